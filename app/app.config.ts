@@ -1,0 +1,46 @@
+import type { ExpoConfig } from 'expo/config';
+
+const identifier = 'app.frontlineideas';
+const brandColor = '#2819B3';
+
+const cameraPermission =
+  'Frontline Ideas uses the camera to take photos and videos for your ideas.';
+const microphonePermission =
+  'Frontline Ideas uses the microphone for the sound of your videos.';
+const photosPermission =
+  'Frontline Ideas attaches the photos and videos that you choose to your ideas.';
+
+const config: ExpoConfig = {
+  name: 'Frontline Ideas',
+  slug: 'frontline-ideas',
+  version: '1.0.0',
+  scheme: 'frontline',
+  userInterfaceStyle: 'light',
+  ios: { bundleIdentifier: identifier, supportsTablet: true },
+  android: {
+    package: identifier,
+    // Unsent work and the read cache belong to one device.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
+  },
+  web: { output: 'single', themeColor: brandColor },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    [
+      'expo-camera',
+      { cameraPermission, microphonePermission, barcodeScannerEnabled: false },
+    ],
+    [
+      'expo-image-picker',
+      { cameraPermission, microphonePermission, photosPermission },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default config;

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { colors, radii, spacing } from '../theme';
+import { Text } from './Text';
+
+type Props = ViewProps & {
+  title?: string;
+  /** Shown opposite the title: a count or a quiet button. */
+  action?: ReactNode;
+};
+
+export function Panel({
+  title,
+  action,
+  style,
+  children,
+  ...rest
+}: Props): ReactElement {
+  return (
+    <View style={[styles.panel, style]} {...rest}>
+      {title ? (
+        <View style={styles.header}>
+          <Text
+            variant="title"
+            role="heading"
+            aria-level={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {action}
+        </View>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.panel,
+    backgroundColor: colors.panel,
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,126 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, sizes, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { BesideKeyboard } from './keyboard';
+import { Text } from './Text';
+
+type Props = {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Stays in view while the content scrolls. Usually a `ButtonRow`. */
+  footer?: ReactNode;
+  children?: ReactNode;
+};
+
+/** Rises from the bottom on a phone, and is a centred dialog in a wide window. */
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  footer,
+  children,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const wide = useWindowDimensions().width >= sizes.wide;
+  if (!visible) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <BesideKeyboard
+        style={[
+          styles.scrim,
+          wide && styles.centered,
+          { paddingTop: insets.top + spacing.xl },
+        ]}
+      >
+        <View
+          style={[
+            styles.sheet,
+            wide && styles.dialog,
+            { paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={styles.header}>
+            <Text variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon="x"
+              label={t('common.close')}
+              color={colors.textMuted}
+              onPress={onClose}
+            />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.outside}
+        />
+      </BesideKeyboard>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  centered: { justifyContent: 'center', paddingBottom: spacing.xl },
+  outside: { position: 'absolute', inset: 0 },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.page,
+  },
+  dialog: { borderRadius: radii.sheet },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import type { ToastKind } from '../helpers/toast';
+import { colors, radii, spacing } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+function notice(icon: IconName, backgroundColor: string) {
+  return function Notice({ text1, isVisible }: ToastConfigParams<unknown>) {
+    return (
+      <View role="status" style={styles.frame}>
+        {isVisible && (
+          <View style={[styles.toast, { backgroundColor }]}>
+            <Icon name={icon} color={colors.onDark} />
+            <Text variant="strong" color={colors.onDark} style={styles.words}>
+              {text1}
+            </Text>
+          </View>
+        )}
+      </View>
+    );
+  };
+}
+
+const config = {
+  success: notice('check-circle', colors.success),
+  error: notice('alert-circle', colors.danger),
+  info: notice('info', colors.text),
+} satisfies Record<ToastKind, unknown>;
+
+const BELOW_HEADER = 68;
+
+export function ToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={config} topOffset={top + BELOW_HEADER} />;
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    maxWidth: 520,
+    paddingHorizontal: spacing.lg,
+    flexShrink: 1,
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+  },
+  words: { flexShrink: 1 },
+});

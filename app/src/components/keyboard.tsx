@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import type { ScrollViewProps, ViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { FormScrollProps } from './keyboard.types';
+
+/** Scrolls the focused field clear of the keyboard and of a sticky footer. */
+export function FormScroll({
+  clearance,
+  ...props
+}: FormScrollProps): ReactElement {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={clearance}
+      {...(props as ScrollViewProps)}
+    />
+  );
+}
+
+/** Rides on top of the keyboard, which covers the home bar. */
+export function AboveKeyboard(props: ViewProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return <KeyboardStickyView offset={{ opened: bottom }} {...props} />;
+}
+
+/** Shrinks to the space that the keyboard leaves. */
+export function BesideKeyboard(props: ViewProps): ReactElement {
+  return <KeyboardAvoidingView behavior="padding" {...props} />;
+}

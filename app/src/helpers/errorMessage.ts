@@ -1,0 +1,12 @@
+import { i18n } from '../i18n';
+
+/** The sentence to show for a failure: a string, or anything with a `message`. */
+export function errorMessage(error: unknown): string {
+  const message =
+    typeof error === 'object' && error !== null && 'message' in error
+      ? error.message
+      : error;
+  return typeof message === 'string' && message !== ''
+    ? message
+    : i18n.t('common.unknownError');
+}

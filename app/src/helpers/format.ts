@@ -1,0 +1,76 @@
+import { getLocales } from 'expo-localization';
+import { i18n } from '../i18n';
+
+/** How this device writes numbers and dates, such as `de-DE`. */
+export const locale: string = getLocales()[0].languageTag;
+
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
+const DAY = 24 * HOUR;
+
+const number = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+const percent = new Intl.NumberFormat(locale, { style: 'percent' });
+const dayParts = { day: 'numeric', month: 'short' } as const;
+const dateParts = { ...dayParts, year: 'numeric' } as const;
+const day = new Intl.DateTimeFormat(locale, dayParts);
+const date = new Intl.DateTimeFormat(locale, dateParts);
+const dateTime = new Intl.DateTimeFormat(locale, {
+  ...dateParts,
+  hour: 'numeric',
+  minute: '2-digit',
+});
+
+export function formatNumber(value: number): string {
+  return number.format(value);
+}
+
+/** Takes a ratio: 3 reads "300%". */
+export function formatPercent(ratio: number): string {
+  return percent.format(ratio);
+}
+
+/** Whole amounts are written without decimals. */
+export function formatMoney(amount: number, currency: string): string {
+  const digits = Number.isInteger(amount) ? 0 : 2;
+  return new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  }).format(amount);
+}
+
+/** Noon of a `YYYY-MM-DD` date on this device, so that no zone shifts the day. */
+export function fromCalendarDate(calendarDate: string): Date {
+  return new Date(`${calendarDate}T12:00:00`);
+}
+
+/** The `YYYY-MM-DD` date that this device shows at the given moment. */
+export function toCalendarDate(moment: Date): string {
+  const wallClock = moment.getTime() - moment.getTimezoneOffset() * MINUTE;
+  return new Date(wallClock).toISOString().slice(0, 10);
+}
+
+export function formatCalendarDate(calendarDate: string): string {
+  return date.format(fromCalendarDate(calendarDate));
+}
+
+/** A calendar date without its year. */
+export function formatDay(calendarDate: string): string {
+  return day.format(fromCalendarDate(calendarDate));
+}
+
+export function formatDateTime(isoTime: string): string {
+  return dateTime.format(new Date(isoTime));
+}
+
+/** "5 min ago" within a week, and the date after that. */
+export function formatRelativeTime(isoTime: string, now = Date.now()): string {
+  const age = now - Date.parse(isoTime);
+  const whole = (unit: number) => ({ count: Math.floor(age / unit) });
+  if (age < MINUTE) return i18n.t('common.justNow');
+  if (age < HOUR) return i18n.t('common.minutesAgo', whole(MINUTE));
+  if (age < DAY) return i18n.t('common.hoursAgo', whole(HOUR));
+  if (age < 7 * DAY) return i18n.t('common.daysAgo', whole(DAY));
+  return date.format(new Date(isoTime));
+}

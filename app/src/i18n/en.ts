@@ -1,0 +1,6 @@
+import { common, steps } from './en/common';
+
+export const en = {
+  common,
+  steps,
+} as const;

@@ -1,0 +1,12 @@
+import { sizes } from './metrics';
+
+export { colors, stepTones, tones, type Tone } from './colors';
+export { opacities, radii, sizes, spacing } from './metrics';
+export { typography } from './typography';
+
+/** Centres content and keeps it readable in a wide window. */
+export const readableColumn = {
+  width: '100%',
+  maxWidth: sizes.readable,
+  alignSelf: 'center',
+} as const;

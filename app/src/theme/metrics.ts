@@ -1,0 +1,21 @@
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
+
+export const radii = { panel: 8, card: 10, sheet: 20, round: 999 } as const;
+
+export const sizes = {
+  /** The smallest side of anything that is pressed. */
+  touch: 48,
+  /** The widest that content grows. */
+  readable: 720,
+  /** The window width from which the tabs become a side rail. */
+  wide: 900,
+} as const;
+
+export const opacities = { pressed: 0.65, disabled: 0.45 } as const;
