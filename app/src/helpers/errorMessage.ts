@@ -1,4 +1,4 @@
-import { i18n } from '../i18n';
+import { t } from 'i18next';
 
 /** The sentence to show for a failure: a string, or anything with a `message`. */
 export function errorMessage(error: unknown): string {
@@ -8,5 +8,5 @@ export function errorMessage(error: unknown): string {
       : error;
   return typeof message === 'string' && message !== ''
     ? message
-    : i18n.t('common.unknownError');
+    : t('common.unknownError');
 }

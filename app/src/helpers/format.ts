@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { i18n } from '../i18n';
+import { t } from 'i18next';
 
 /** How this device writes numbers and dates, such as `de-DE`. */
 export const locale: string = getLocales()[0].languageTag;
@@ -68,9 +68,9 @@ export function formatDateTime(isoTime: string): string {
 export function formatRelativeTime(isoTime: string, now = Date.now()): string {
   const age = now - Date.parse(isoTime);
   const whole = (unit: number) => ({ count: Math.floor(age / unit) });
-  if (age < MINUTE) return i18n.t('common.justNow');
-  if (age < HOUR) return i18n.t('common.minutesAgo', whole(MINUTE));
-  if (age < DAY) return i18n.t('common.hoursAgo', whole(HOUR));
-  if (age < 7 * DAY) return i18n.t('common.daysAgo', whole(DAY));
+  if (age < MINUTE) return t('common.justNow');
+  if (age < HOUR) return t('common.minutesAgo', whole(MINUTE));
+  if (age < DAY) return t('common.hoursAgo', whole(HOUR));
+  if (age < 7 * DAY) return t('common.daysAgo', whole(DAY));
   return date.format(new Date(isoTime));
 }

@@ -1,4 +1,4 @@
-import { createInstance } from 'i18next';
+import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
 
@@ -8,10 +8,7 @@ declare module 'i18next' {
   }
 }
 
-/** For code outside components. Components call `useTranslation`. */
-export const i18n = createInstance();
-
-void i18n.use(initReactI18next).init({
+void i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
