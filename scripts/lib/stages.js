@@ -1,0 +1,113 @@
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { ROOT, TOOLS } from './paths.js';
+import { startPostgres } from './postgres.js';
+import {
+  needChromium,
+  needFfmpeg,
+  needPostgres,
+  needSeaweed,
+} from './programs.js';
+import { capture } from './run.js';
+import { APP, EXPO_SETTINGS, needWebClient } from './webClient.js';
+
+/**
+ * @typedef {object} Stage
+ * @property {(() => Promise<unknown>)[]} [needs] programs to find or install first
+ * @property {(report: string) => ReturnType<typeof capture>} run a test runner writes its JSON to `report`
+ * @property {boolean} [slow] runs only when it is named
+ */
+
+/** Two stages run at once, and share the cores. */
+export const STAGES_AT_ONCE = 2;
+const workers = Math.min(4, Math.ceil(availableParallelism() / STAGES_AT_ONCE));
+
+/**
+ * @param {string} line a program of node_modules and its arguments
+ * @param {{ args?: string[], cwd?: string, env?: Record<string, string> }} [options]
+ */
+function npx(line, { args = [], cwd = ROOT, env } = {}) {
+  return capture(['npx', '--no', '--', ...line.split(' '), ...args], {
+    cwd,
+    env: { ...process.env, ...EXPO_SETTINGS, ...env },
+  });
+}
+
+/**
+ * @param {string} folder
+ * @param {string} report
+ * @param {Record<string, string>} [env]
+ */
+function vitest(folder, report, env) {
+  return npx(
+    `vitest run --maxWorkers=${workers} --reporter=default --reporter=json`,
+    { args: [`--outputFile.json=${report}`], cwd: join(ROOT, folder), env },
+  );
+}
+
+/** @type {Record<string, Stage>} the longest first, so that none is left to run alone */
+export const STAGES = {
+  browser: {
+    needs: [needChromium, needFfmpeg, needWebClient],
+    run: (report) =>
+      npx(`playwright test --workers=${workers} --reporter=list,json`, {
+        env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+      }),
+  },
+  server: {
+    needs: [needFfmpeg, needSeaweed],
+    run: (report) => vitest('server', report, { TEST_DATABASE_URL: '' }),
+  },
+  app: {
+    needs: [needFfmpeg],
+    run: (report) =>
+      npx(`jest --maxWorkers=${workers} --json`, {
+        args: [`--outputFile=${report}`],
+        cwd: APP,
+      }),
+  },
+  postgres: {
+    needs: [needFfmpeg, needSeaweed, needPostgres],
+    async run(report) {
+      const postgres = await startPostgres({ durable: false });
+      try {
+        return await vitest('server', report, {
+          TEST_DATABASE_URL: postgres.url,
+        });
+      } finally {
+        await postgres.close();
+      }
+    },
+  },
+  bundles: {
+    run: () =>
+      npx('expo export --platform ios --platform android', {
+        args: [
+          // Hermes' compiler has no build for Linux on Arm.
+          ...(process.arch === 'x64' ? [] : ['--no-bytecode']),
+          `--output-dir=${join(APP, '.expo', 'bundles')}`,
+          `--max-workers=${workers}`,
+        ],
+        cwd: APP,
+      }),
+  },
+  package: {
+    needs: [needFfmpeg, needWebClient],
+    run: (report) => vitest('scripts', report),
+  },
+  lint: {
+    run: () =>
+      npx('eslint --max-warnings=0 --cache', {
+        args: [`--cache-location=${join(TOOLS, 'eslint-cache')}`],
+      }),
+  },
+  types: { run: () => npx('tsc --build core server app .') },
+  unused: { run: () => npx('knip') },
+  format: { run: () => npx('prettier --check --cache .') },
+  core: { run: (report) => vitest('core', report) },
+  faults: {
+    slow: true,
+    needs: [needFfmpeg, needSeaweed, needPostgres],
+    run: (report) => vitest('faults', report),
+  },
+};
