@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { STEPS } from '../rules/cycle.ts';
+import { idSchema, timeSchema } from './common.ts';
+
+export const DASHBOARD_PERIODS = [30, 90, 365] as const;
+
+/** GET /dashboard. An empty `teamId` means every team. */
+export const dashboardQuerySchema = z.object({
+  teamId: z.union([idSchema, z.literal('')]).optional(),
+  days: z.coerce
+    .number<number>()
+    .pipe(z.literal(DASHBOARD_PERIODS, 'The period is 30, 90 or 365 days'))
+    .default(30),
+});
+export type DashboardQuery = z.infer<typeof dashboardQuerySchema>;
+
+export const dashboardSchema = z.object({
+  /** Today's state, whatever the period. */
+  ideasByStep: z.record(z.enum(STEPS).exclude(['draft']), z.int()),
+  completedCount: z.int(),
+  averageMorale: z.number().nullable(),
+  averageCustomer: z.number().nullable(),
+  totalSavings: z.number(),
+  totalHours: z.number(),
+  /** Done ideas that gave no savings or no hours, each counted as 0. */
+  missingFiguresCount: z.int(),
+  /** A ratio: 3 is 300%. Null where no hours were invested or hours cost nothing. */
+  roi: z.number().nullable(),
+  currency: z.string(),
+  hourlyCost: z.number(),
+  /** Consecutive spans that cover the period, oldest first. */
+  trend: z.array(
+    z.object({
+      from: timeSchema,
+      to: timeSchema,
+      completedCount: z.int(),
+      savings: z.number(),
+    }),
+  ),
+});
+export type Dashboard = z.infer<typeof dashboardSchema>;

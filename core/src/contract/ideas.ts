@@ -1,0 +1,198 @@
+import * as z from 'zod';
+import { CYCLE_STEPS, STEPS } from '../rules/cycle.ts';
+import { TEXT_LIMITS } from '../rules/text.ts';
+import {
+  idSchema,
+  optionalTextSchema,
+  pageQuerySchema,
+  textSchema,
+  timeSchema,
+  unmetSchema,
+} from './common.ts';
+import { ideaFieldsSchema } from './ideaFields.ts';
+import { mediaSchema } from './media.ts';
+import { personSchema } from './person.ts';
+import { pointRulesSchema, shareSchema } from './points.ts';
+import { dueTaskSchema } from './tasks.ts';
+import { attemptSchema, votingSchema } from './votes.ts';
+
+const stepSchema = z.enum(STEPS);
+
+/** An item of GET /ideas, and the reply of GET /ideas/{id}/card. */
+export const ideaCardSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  step: stepSchema,
+  teamId: idSchema,
+  teamName: z.string(),
+  authorId: idSchema,
+  collaboratorIds: z.array(idSchema),
+  /** The author, then the collaborators in the order that they joined. */
+  people: z.array(personSchema),
+  thumbnailUrl: z.string().nullable(),
+  blurhash: z.string().nullable(),
+  commentCount: z.int(),
+  helpWanted: z.boolean(),
+  stalled: z.boolean(),
+  /** Someone else has done something since the caller last opened it. */
+  unread: z.boolean(),
+  /** It is in the caller's verification queue. */
+  needsMyVote: z.boolean(),
+  updatedAt: timeSchema,
+  lastActivityAt: timeSchema,
+});
+export type IdeaCard = z.infer<typeof ideaCardSchema>;
+
+/** What the caller may do now. */
+export const abilitiesSchema = z.object({
+  edit: z.boolean(),
+  submit: z.boolean(),
+  /** The caller is someone who advances it. `unmet` says what is still missing. */
+  advance: z.boolean(),
+  confirm: z.boolean(),
+  reject: z.boolean(),
+  comment: z.boolean(),
+  attachTo: z.array(z.enum(CYCLE_STEPS)),
+  /** Also accepts and declines requests to join. */
+  invite: z.boolean(),
+  removePeople: z.boolean(),
+  leave: z.boolean(),
+  askToJoin: z.boolean(),
+  nudge: z.boolean(),
+  /** "Try this in my team" */
+  copy: z.boolean(),
+  archive: z.boolean(),
+  archiveNeedsReason: z.boolean(),
+  restore: z.boolean(),
+  /** May remove others' comments and media, with a reason. */
+  moderate: z.boolean(),
+});
+export type Abilities = z.infer<typeof abilitiesSchema>;
+
+export const linkedIdeaSchema = ideaCardSchema.pick({
+  id: true,
+  title: true,
+  step: true,
+  teamId: true,
+  teamName: true,
+});
+export type LinkedIdea = z.infer<typeof linkedIdeaSchema>;
+
+/** GET /ideas/{id}, and the reply of every write to an idea except a vote. */
+export const ideaSchema = ideaCardSchema.extend({
+  ...ideaFieldsSchema.shape,
+  orgId: idSchema,
+  createdAt: timeSchema,
+  stepChangedAt: timeSchema,
+  completedAt: timeSchema.nullable(),
+  /** When the caller last sent POST /ideas/{id}/seen. */
+  lastSeenAt: timeSchema.nullable(),
+  people: z.array(personSchema.extend({ active: z.boolean() })),
+  /** Who has asked to join: everyone for those who may invite, otherwise only the caller. */
+  joinRequests: z.array(personSchema),
+  media: z.array(mediaSchema),
+  can: abilitiesSchema,
+  /** What keeps it from advancing. */
+  unmet: z.array(unmetSchema),
+  /** The round of voting, from 1. */
+  round: z.int(),
+  voting: votingSchema,
+  /** Earlier rounds, newest first. */
+  attempts: z.array(attemptSchema),
+  pointRules: pointRulesSchema,
+  paidSteps: z.array(z.enum(CYCLE_STEPS)),
+  /** What the next advance pays. Empty where this step has paid before. */
+  nextPayout: z.array(shareSchema),
+  /** Who has earned what so far, verifiers included. */
+  earnings: z.array(
+    z.object({
+      person: personSchema,
+      amount: z.int(),
+      asVerifier: z.boolean(),
+    }),
+  ),
+  archived: z
+    .object({
+      by: personSchema,
+      step: stepSchema,
+      reason: z.string().nullable(),
+    })
+    .nullable(),
+  /** The idea that this one copies, and the submitted copies of this one. */
+  source: linkedIdeaSchema.nullable(),
+  copies: z.array(linkedIdeaSchema),
+});
+export type Idea = z.infer<typeof ideaSchema>;
+
+/** POST /ideas makes a draft. DELETE /ideas/{id} discards one, and POST /ideas/{id}/submit may be repeated. */
+export const newIdeaBodySchema = z.object({
+  id: idSchema.optional(),
+  title: ideaFieldsSchema.shape.title,
+  relateText: textSchema('The problem', 1, TEXT_LIMITS.step),
+  proposal: ideaFieldsSchema.shape.proposal.optional(),
+  teamId: idSchema.optional(),
+  /** The verified idea that this one tries in another team. */
+  sourceIdeaId: idSchema.optional(),
+});
+export type NewIdeaBody = z.infer<typeof newIdeaBodySchema>;
+
+/**
+ * POST /ideas/{id}/advance gives 409 `idea_updated` after any change since `expectedUpdatedAt`.
+ * PATCH /ideas/{id} gives 409 `edit_conflict` only for a field that it sends and that has
+ * changed since, and names each such field in `unmet`.
+ */
+export const ideaChangeBodySchema = ideaFieldsSchema
+  .partial()
+  .extend({ expectedUpdatedAt: timeSchema });
+export type IdeaChangeBody = z.infer<typeof ideaChangeBodySchema>;
+
+export const advancedIdeaSchema = ideaSchema.extend({
+  awarded: z.array(shareSchema),
+});
+export type AdvancedIdea = z.infer<typeof advancedIdeaSchema>;
+
+/** POST /ideas/{id}/archive; POST /ideas/{id}/restore undoes it. */
+export const archiveBodySchema = z.object({
+  reason: optionalTextSchema('The reason', TEXT_LIMITS.reason).optional(),
+});
+
+/**
+ * POST /ideas/{id}/collaborators, which also accepts a request to join, and POST /ideas/{id}/nudges.
+ * DELETE /ideas/{id}/collaborators/{userId} removes or leaves. POST /ideas/{id}/join-requests asks
+ * to join, and DELETE /ideas/{id}/join-requests/{userId} declines or withdraws.
+ */
+export const userIdBodySchema = z.object({ userId: idSchema });
+
+export const feedFilterSchema = z.enum(['all', 'mine', 'verify']);
+export type FeedFilter = z.infer<typeof feedFilterSchema>;
+
+/**
+ * GET /ideas. Without anything but `filter` and `cursor` it is the Feed. Any other parameter
+ * makes it a search, in which `all` is every submitted idea of the organization.
+ */
+export const ideasQuerySchema = pageQuerySchema.extend({
+  filter: feedFilterSchema.default('all'),
+  q: textSchema('The search', 0, 200).optional(),
+  step: stepSchema.optional(),
+  teamId: idSchema.optional(),
+  /** Ideas done within this many days: those behind the dashboard's figures. */
+  doneWithinDays: z.coerce.number<number>().int().min(1).max(365).optional(),
+});
+export type IdeasQuery = z.input<typeof ideasQuerySchema>;
+
+/** GET /ideas/similar lists a few cards that share words with `q`. */
+export const similarQuerySchema = z.object({
+  q: textSchema('The text', 0, 500),
+});
+
+/** GET /your-turn */
+export const yourTurnSchema = z.object({
+  /** Counted up to 100. */
+  votesOwed: z.int(),
+  unreadCount: z.int(),
+  tasks: z.array(dueTaskSchema),
+  readyIdeas: z.array(
+    ideaCardSchema.pick({ id: true, title: true, step: true }),
+  ),
+});
+export type YourTurn = z.infer<typeof yourTurnSchema>;

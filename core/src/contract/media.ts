@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { CYCLE_STEPS } from '../rules/cycle.ts';
+import { TEXT_LIMITS } from '../rules/text.ts';
+import { idSchema, optionalTextSchema, timeSchema } from './common.ts';
+
+/**
+ * POST /ideas/{id}/media takes the multipart fields `id?`, `step`, `caption?` and `file`.
+ * PUT /me/avatar takes `file`. URLs are signed, expire, and are relative to the server.
+ */
+export const mediaSchema = z.object({
+  id: idSchema,
+  ideaId: idSchema,
+  step: z.enum(CYCLE_STEPS),
+  kind: z.enum(['photo', 'video']),
+  url: z.string(),
+  /** Null for a video until its poster is made. */
+  thumbnailUrl: z.string().nullable(),
+  blurhash: z.string().nullable(),
+  width: z.int(),
+  height: z.int(),
+  durationSeconds: z.number().nullable(),
+  sizeBytes: z.int(),
+  caption: z.string().nullable(),
+  /** A copy that plays everywhere is still being made. */
+  processing: z.boolean(),
+  uploadedBy: idSchema,
+  createdAt: timeSchema,
+  /** `with_reason` is an admin's power over what others may not remove. */
+  removable: z.enum(['yes', 'with_reason', 'no']),
+});
+export type Media = z.infer<typeof mediaSchema>;
+
+/** PATCH /ideas/{id}/media/{mediaId} */
+export const captionBodySchema = z.object({
+  caption: optionalTextSchema('The caption', 200),
+});
+
+/** DELETE /ideas/{id}/media/{mediaId} */
+export const removeMediaBodySchema = z.object({
+  reason: optionalTextSchema('The reason', TEXT_LIMITS.reason).optional(),
+});

@@ -1,0 +1,93 @@
+import * as z from 'zod';
+import { TEXT_LIMITS } from '../rules/text.ts';
+import {
+  idSchema,
+  optionalTextSchema,
+  pageQuerySchema,
+  textSchema,
+  timeSchema,
+} from './common.ts';
+import { personSchema } from './person.ts';
+
+const rewardFieldsSchema = z.object({
+  name: textSchema('The name', 1, TEXT_LIMITS.name),
+  description: textSchema('The description', 0, TEXT_LIMITS.comment),
+  cost: z
+    .int('The cost is a whole number of points')
+    .min(1, 'A reward costs at least 1 point')
+    .max(1_000_000, 'A reward costs at most 1,000,000 points'),
+  kind: z.enum(['gift_card', 'benefit']),
+  /** Null is unlimited. */
+  stock: z
+    .int('Stock is a whole number')
+    .min(0, 'Stock cannot be negative')
+    .max(1_000_000, 'Stock can be at most 1,000,000')
+    .nullable(),
+  active: z.boolean(),
+});
+
+/** GET /rewards pages through the catalog, cheapest first. GET /admin/rewards includes retired ones. */
+export const rewardSchema = rewardFieldsSchema.extend({
+  id: idSchema,
+  orgId: idSchema,
+});
+export type Reward = z.infer<typeof rewardSchema>;
+
+/** POST /admin/rewards */
+export const newRewardBodySchema = rewardFieldsSchema
+  .omit({ active: true })
+  .partial({ stock: true })
+  .extend({ id: idSchema.optional() });
+export type NewRewardBody = z.infer<typeof newRewardBodySchema>;
+
+/** PATCH /admin/rewards/{id}. Send only what changed: the stock moves with each order. */
+export const rewardChangeBodySchema = rewardFieldsSchema.partial();
+export type RewardChangeBody = z.infer<typeof rewardChangeBodySchema>;
+
+const redemptionStatusSchema = z.enum(['pending', 'fulfilled', 'refused']);
+
+/** GET /redemptions pages through the caller's orders, newest first. */
+export const redemptionSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  rewardId: idSchema,
+  rewardName: z.string(),
+  cost: z.int(),
+  status: redemptionStatusSchema,
+  note: z.string().nullable(),
+  createdAt: timeSchema,
+  settledAt: timeSchema.nullable(),
+});
+export type Redemption = z.infer<typeof redemptionSchema>;
+
+/** POST /redemptions */
+export const redeemBodySchema = z.object({
+  id: idSchema.optional(),
+  rewardId: idSchema,
+  expectedCost: z.int().optional(),
+});
+export type RedeemBody = z.infer<typeof redeemBodySchema>;
+
+/** GET /admin/redemptions, newest first. */
+export const ordersQuerySchema = pageQuerySchema.extend({
+  status: redemptionStatusSchema.optional(),
+});
+export const orderSchema = redemptionSchema.extend({
+  person: personSchema.extend({ email: z.string(), active: z.boolean() }),
+  /** Where all the points that this person ever earned came from. */
+  earned: z.object({
+    verifiedIdeas: z.int(),
+    unverifiedIdeas: z.int(),
+    votes: z.int(),
+  }),
+  /** False for an admin's own order while another admin is active. */
+  canFulfil: z.boolean(),
+});
+export type Order = z.infer<typeof orderSchema>;
+
+/** PATCH /admin/redemptions/{id} */
+export const settleBodySchema = z.object({
+  status: redemptionStatusSchema.exclude(['pending']),
+  note: optionalTextSchema('The note', TEXT_LIMITS.comment).optional(),
+});
+export type SettleBody = z.infer<typeof settleBodySchema>;

@@ -1,0 +1,60 @@
+import * as z from 'zod';
+import { TEXT_LIMITS } from '../rules/text.ts';
+import { idSchema, optionalTextSchema, timeSchema } from './common.ts';
+import { ideaFieldsSchema } from './ideaFields.ts';
+import { personSchema } from './person.ts';
+
+const voteSchema = z.enum(['confirm', 'reject']);
+
+/** POST /ideas/{id}/votes. Naming the round keeps a vote from landing on a result that the voter has not read. */
+export const voteBodySchema = z.object({
+  id: idSchema.optional(),
+  vote: voteSchema,
+  comment: optionalTextSchema('The comment', TEXT_LIMITS.comment).optional(),
+  round: z.int().min(1).optional(),
+});
+export type VoteBody = z.infer<typeof voteBodySchema>;
+
+export const verificationSchema = z.object({
+  id: idSchema,
+  ideaId: idSchema,
+  verifierId: idSchema,
+  verifier: personSchema,
+  vote: voteSchema,
+  comment: z.string().nullable(),
+  round: z.int(),
+  pointsEarned: z.int(),
+  createdAt: timeSchema,
+});
+export type Verification = z.infer<typeof verificationSchema>;
+
+export const votingSchema = z.object({
+  /** The current round's confirms. Those of people who have since joined the idea do not count. */
+  votes: z.array(verificationSchema.extend({ counts: z.boolean() })),
+  confirmCount: z.int(),
+  /** At Verify: the team has too few peers, so anyone may vote. */
+  openToOrganization: z.boolean(),
+  /** At Verify: even the whole organization has too few people who may vote, so the idea waits. */
+  tooFewVerifiers: z.boolean(),
+  /** At Verify: up to 20 people who could still confirm, teammates first. */
+  candidates: z.array(personSchema.extend({ nudgedToday: z.boolean() })),
+  /** What a vote would pay the caller. */
+  pointsForVote: z.int(),
+});
+export type Voting = z.infer<typeof votingSchema>;
+
+/** A round that ended in a reject, or because the evidence changed after a confirm. */
+export const attemptSchema = ideaFieldsSchema
+  .pick({
+    experimentText: true,
+    experimentDate: true,
+    verifyResult: true,
+    measurement: true,
+  })
+  .extend({
+    round: z.int(),
+    outcome: z.enum(['rejected', 'changed']),
+    endedAt: timeSchema,
+    votes: z.array(verificationSchema),
+  });
+export type Attempt = z.infer<typeof attemptSchema>;

@@ -1,0 +1,46 @@
+export type ParsedAmount =
+  { ok: true; value: number | null } | { ok: false; message: string };
+
+/**
+ * Reads a number as people type it: `1234,50`, `1 234.50`, `1.234,50`, `€ 1'234`.
+ * A lone separator before exactly three digits could be either kind, so there the
+ * device's own decimal separator decides. Empty text is `null`.
+ */
+export function parseAmount(
+  typed: string,
+  decimalSeparator: string,
+): ParsedAmount {
+  const compact = typed
+    .normalize('NFKC')
+    .replace(/[\s'’$€£¥₹]/g, '')
+    .replace('−', '-');
+  if (compact === '') return { ok: true, value: null };
+
+  const separators = compact.replace(/[^.,]/g, '');
+  const last = separators.at(-1);
+  const looksGrouped = /^-?[1-9]\d{0,2}[.,]\d{3}$/.test(compact);
+  const hasFraction =
+    last !== undefined &&
+    separators.indexOf(last) === separators.length - 1 &&
+    (!looksGrouped || last === decimalSeparator);
+
+  const point = hasFraction ? compact.lastIndexOf(last) : compact.length;
+  const whole = compact.slice(0, point);
+  const fraction = compact.slice(point + 1);
+  // Groups of two are how lakhs and crores are written.
+  const wholeIsValid = /^-?(\d*|\d{1,3}([.,]\d{2,3})*[.,]\d{3})$/.test(whole);
+  if (!wholeIsValid || !/^\d*$/.test(fraction) || !/\d/.test(compact)) {
+    return {
+      ok: false,
+      message: `"${typed.trim()}" is not a number. Write it like 1234${decimalSeparator}50`,
+    };
+  }
+  return {
+    ok: true,
+    value: Number(`${whole.replace(/[.,]/g, '')}.${fraction}0`),
+  };
+}
+
+export function roundToCents(amount: number): number {
+  return Math.round(amount * 100) / 100;
+}

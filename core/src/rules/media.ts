@@ -1,0 +1,34 @@
+const MB = 1_048_576;
+
+export const MEDIA_LIMITS = {
+  perStep: 5,
+  photoBytes: 10 * MB,
+  videoBytes: 100 * MB,
+  videoSeconds: 60,
+} as const;
+
+export interface MediaFacts {
+  kind: 'photo' | 'video';
+  sizeBytes?: number | null;
+  durationSeconds?: number | null;
+}
+
+/** Names the limit that a file is past, with the file's own figure. Unknown figures pass. */
+export function whyMediaIsRefused({
+  kind,
+  sizeBytes,
+  durationSeconds,
+}: MediaFacts): string | null {
+  const maxBytes =
+    kind === 'photo' ? MEDIA_LIMITS.photoBytes : MEDIA_LIMITS.videoBytes;
+  if (sizeBytes != null && sizeBytes > maxBytes) {
+    // Rounded up, so that a file just past the limit never reads as the limit itself.
+    const size = Math.ceil((sizeBytes / MB) * 10) / 10;
+    return `A ${kind} can be at most ${maxBytes / MB} MB. This one is ${size} MB.`;
+  }
+  const seconds = Math.round(durationSeconds ?? 0);
+  if (seconds > MEDIA_LIMITS.videoSeconds) {
+    return `A video can be at most ${MEDIA_LIMITS.videoSeconds} s long. This one is ${seconds} s.`;
+  }
+  return null;
+}

@@ -1,0 +1,119 @@
+import type { Unmet } from '../contract/common.ts';
+import type { Abilities } from '../contract/ideas.ts';
+import type { Role } from '../contract/people.ts';
+import {
+  CYCLE_STEPS,
+  hasPassed,
+  isCycleStep,
+  type CycleStep,
+  type Step,
+} from './cycle.ts';
+import { barredFromVoting, peopleOn, type Ballot } from './verification.ts';
+
+export const MAX_PEOPLE_ON_IDEA = 10;
+
+export interface Actor {
+  id: string;
+  role: Role;
+  teamIds: string[];
+}
+
+export interface IdeaStanding extends Ballot {
+  step: Step;
+  teamId: string;
+  verifyResult: string | null;
+  archivedBy: string | null;
+}
+
+type People = Pick<Ballot, 'authorId' | 'collaboratorIds'>;
+
+export function isOnIdea(userId: string, idea: People): boolean {
+  return peopleOn(idea).includes(userId);
+}
+
+export function canSee(
+  userId: string,
+  idea: { step: Step; authorId: string },
+): boolean {
+  return idea.step !== 'draft' || idea.authorId === userId;
+}
+
+export function canSeeImpact(role: Role): boolean {
+  return role !== 'member';
+}
+
+/** The current step and those before it. A draft's pictures belong to Relate. */
+export function stepsOpenToMedia(step: Step): CycleStep[] {
+  if (step === 'archived') return [];
+  if (step === 'draft') return ['relate'];
+  return CYCLE_STEPS.filter(
+    (earlier) => earlier === step || hasPassed(step, earlier),
+  );
+}
+
+/** Why this person has no say on the idea, whatever its step. */
+export function whyNotVerifier(
+  actor: Actor,
+  idea: IdeaStanding,
+  openToOrganization: boolean,
+): Unmet | null {
+  if (barredFromVoting(idea).includes(actor.id)) {
+    return {
+      code: 'own_idea',
+      message:
+        'You cannot vote on an idea that you are on or have earned points from',
+    };
+  }
+  if (!openToOrganization && !actor.teamIds.includes(idea.teamId)) {
+    return {
+      code: 'other_team',
+      message: 'Voting on this idea is open to its own team',
+    };
+  }
+  return null;
+}
+
+export interface Circumstances {
+  openToOrganization: boolean;
+  /** Whether anyone on the idea can still sign in. */
+  hasActivePeople: boolean;
+  hasAskedToJoin: boolean;
+}
+
+export function abilitiesOn(
+  actor: Actor,
+  idea: IdeaStanding,
+  circumstances: Circumstances,
+): Abilities {
+  const isAuthor = actor.id === idea.authorId;
+  const isAdmin = actor.role === 'admin';
+  const isOn = isOnIdea(actor.id, idea);
+  const isOpen = idea.step !== 'archived';
+  const isUnderway = isCycleStep(idea.step);
+  const hasRoom = peopleOn(idea).length < MAX_PEOPLE_ON_IDEA;
+  const isRescuer = isAdmin && !circumstances.hasActivePeople;
+  const mayVote =
+    idea.step === 'verify' &&
+    !idea.confirmerIds.includes(actor.id) &&
+    whyNotVerifier(actor, idea, circumstances.openToOrganization) === null;
+  return {
+    edit: isOn && isOpen,
+    submit: isAuthor && idea.step === 'draft',
+    advance: isOn && isUnderway,
+    confirm: mayVote && idea.verifyResult !== null,
+    reject: mayVote,
+    comment: isOpen,
+    attachTo: isOn ? stepsOpenToMedia(idea.step) : [],
+    invite:
+      (isOn || isRescuer) && hasRoom && (isUnderway || idea.step === 'draft'),
+    removePeople: isAuthor && (isUnderway || idea.step === 'draft'),
+    leave: isOn && !isAuthor && isUnderway,
+    askToJoin: !isOn && isUnderway && hasRoom && !circumstances.hasAskedToJoin,
+    nudge: isOn && idea.step === 'verify' && idea.verifyResult !== null,
+    copy: isOpen && hasPassed(idea.step, 'verify'),
+    archive: (isAuthor || isAdmin) && isOpen && idea.step !== 'draft',
+    archiveNeedsReason: !isAuthor,
+    restore: !isOpen && idea.archivedBy === actor.id,
+    moderate: isAdmin,
+  };
+}

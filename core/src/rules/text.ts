@@ -1,0 +1,40 @@
+/** The form in which text is stored and counted. */
+export function cleanText(text: string): string {
+  return text.normalize('NFC').trim();
+}
+
+/** Counts code points, so that an emoji is one character to app and server alike. */
+export function textLength(text: string): number {
+  return Array.from(cleanText(text)).length;
+}
+
+/** Drops case and accents, so that "jose" finds "José". */
+export function foldText(text: string): string {
+  return cleanText(
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/[\u0300-\u036f]/g, '')
+      .replace(/[ßæœøłđı]/g, (letter) => PLAIN_SPELLINGS[letter] ?? letter),
+  );
+}
+
+// Unicode gives these letters no decomposition, yet people type them without their marks.
+const PLAIN_SPELLINGS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
+
+export const TEXT_LIMITS = {
+  titleMin: 3,
+  title: 120,
+  name: 80,
+  reason: 500,
+  comment: 1000,
+  step: 10_000,
+} as const;

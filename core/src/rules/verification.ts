@@ -1,0 +1,51 @@
+import type { Role } from '../contract/people.ts';
+
+export const CONFIRMS_NEEDED = 2;
+
+/** The people tied to an idea, as voting sees them. */
+export interface Ballot {
+  authorId: string;
+  collaboratorIds: string[];
+  /** Everyone who has been paid a share of the idea, including those who have left it. */
+  paidUserIds: string[];
+  /** Everyone who confirmed in the current round. */
+  confirmerIds: string[];
+}
+
+export function peopleOn(
+  idea: Pick<Ballot, 'authorId' | 'collaboratorIds'>,
+): string[] {
+  return [idea.authorId, ...idea.collaboratorIds];
+}
+
+/** Whoever gains from an idea, or ever did, may not judge it. */
+export function barredFromVoting(idea: Ballot): string[] {
+  return [...peopleOn(idea), ...idea.paidUserIds];
+}
+
+export function countConfirms(idea: Ballot): number {
+  const barred = barredFromVoting(idea);
+  return idea.confirmerIds.filter((id) => !barred.includes(id)).length;
+}
+
+export interface Teammate {
+  id: string;
+  role: Role;
+  hasSignedIn: boolean;
+}
+
+/**
+ * A team that cannot supply the confirms by itself borrows the whole organization.
+ * Managers and admins are left out of the count so that no idea ever depends on one.
+ */
+export function isOpenToOrganization(
+  idea: Ballot,
+  activeTeammates: Teammate[],
+): boolean {
+  const barred = barredFromVoting(idea);
+  const peers = activeTeammates.filter(
+    ({ id, role, hasSignedIn }) =>
+      role === 'member' && hasSignedIn && !barred.includes(id),
+  );
+  return peers.length < CONFIRMS_NEEDED;
+}
