@@ -1,0 +1,46 @@
+import { extname } from 'node:path';
+import files from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+const OPEN_TO_ALL = { config: { public: true }, schema: { hide: true } };
+
+/** Expo puts a hash of the content in these names, so they never change. */
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+
+/** Serves the exported app under /app. Any address of a screen gets its one page. */
+export async function serveClient(
+  app: FastifyInstance,
+  webDir: string,
+): Promise<void> {
+  await app.register(files, {
+    root: webDir,
+    serve: false,
+    preCompressed: true,
+    cacheControl: false,
+    suppressWarning: true,
+    setHeaders(reply, path) {
+      reply.header(
+        'cache-control',
+        HASHED_NAME.test(path)
+          ? 'public, max-age=31536000, immutable'
+          : 'no-cache',
+      );
+    },
+  });
+
+  for (const entrance of ['/', '/app']) {
+    app.get(entrance, OPEN_TO_ALL, (request, reply) =>
+      reply.redirect(request.url.replace(/^[^?]*/, '/app/')),
+    );
+  }
+
+  app.get<{ Params: { '*': string } }>(
+    '/app/*',
+    OPEN_TO_ALL,
+    (request, reply) => {
+      const path = request.params['*'];
+      // A script of an older release must be a 404, never the page.
+      return reply.sendFile(extname(path) ? path : 'index.html');
+    },
+  );
+}

@@ -1,0 +1,32 @@
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance } from 'fastify';
+
+/**
+ * Requests a minute, for each route and IP address. Only what a stranger can
+ * call is counted, and generously: a whole shift signs in from one address.
+ * Guessing at codes is stopped elsewhere, by limits on each mail address.
+ */
+const PER_MINUTE: [prefix: string, max: number][] = [
+  ['/auth/', 3000],
+  ['/operator/', 3000],
+  ['/access-requests', 300],
+];
+
+export async function addRateLimits(app: FastifyInstance): Promise<void> {
+  app.addHook('onRoute', (route) => {
+    const [, max] =
+      PER_MINUTE.find(([prefix]) => route.url.startsWith(prefix)) ?? [];
+    if (max) route.config = { rateLimit: { max }, ...route.config };
+  });
+  await app.register(rateLimit, {
+    global: false,
+    timeWindow: '1 minute',
+    errorResponseBuilder: (_request, { after }) =>
+      Object.assign(
+        new Error(
+          `Too many requests from this network. Try again in ${after}.`,
+        ),
+        { statusCode: 429, code: 'rate_limited' },
+      ),
+  });
+}
