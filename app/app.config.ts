@@ -16,9 +16,14 @@ const config: ExpoConfig = {
   version: '1.0.0',
   scheme: 'frontline',
   userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: identifier, supportsTablet: true },
   android: {
     package: identifier,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: brandColor,
+    },
     // Unsent work and the read cache belong to one device.
     allowBackup: false,
     blockedPermissions: [
@@ -26,7 +31,11 @@ const config: ExpoConfig = {
       'android.permission.VIBRATE',
     ],
   },
-  web: { output: 'single', themeColor: brandColor },
+  web: {
+    output: 'single',
+    favicon: './assets/favicon.png',
+    themeColor: brandColor,
+  },
   experiments: { baseUrl: '/app' },
   plugins: [
     [
@@ -38,6 +47,14 @@ const config: ExpoConfig = {
       { cameraPermission, microphonePermission, photosPermission },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: brandColor,
+      },
+    ],
     'expo-localization',
     '@react-native-community/datetimepicker',
   ],

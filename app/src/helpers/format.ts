@@ -1,3 +1,4 @@
+import { parseAmount, type ParsedAmount } from '@frontline/core';
 import { getLocales } from 'expo-localization';
 import { t } from 'i18next';
 
@@ -8,7 +9,7 @@ const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
-const number = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+const number = new Intl.NumberFormat(locale, { maximumFractionDigits: 6 });
 const percent = new Intl.NumberFormat(locale, { style: 'percent' });
 const dayParts = { day: 'numeric', month: 'short' } as const;
 const dateParts = { ...dayParts, year: 'numeric' } as const;
@@ -19,6 +20,21 @@ const dateTime = new Intl.DateTimeFormat(locale, {
   hour: 'numeric',
   minute: '2-digit',
 });
+
+const decimalSeparator = getLocales()[0].decimalSeparator ?? '.';
+
+/** Reads a typed number the way that this device writes numbers. */
+export function readAmount(typed: string): ParsedAmount {
+  return parseAmount(typed, decimalSeparator);
+}
+
+/** The text to put in an `AmountField`, which `readAmount` reads back unchanged. */
+export function amountText(value: number | null | undefined): string {
+  if (value === null || value === undefined) return '';
+  return value
+    .toLocaleString('en', { useGrouping: false, maximumFractionDigits: 20 })
+    .replace('.', decimalSeparator);
+}
 
 export function formatNumber(value: number): string {
   return number.format(value);
@@ -36,7 +52,7 @@ export function formatMoney(amount: number, currency: string): string {
     style: 'currency',
     currency,
     minimumFractionDigits: digits,
-    maximumFractionDigits: digits,
+    maximumFractionDigits: 6,
   }).format(amount);
 }
 

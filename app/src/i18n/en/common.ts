@@ -23,7 +23,6 @@ export const common = {
   clearDate: 'Clear the date',
   clearSearch: 'Clear the search',
   readAs: 'Read as {{amount}}',
-  notAnAmount: 'Enter a number, such as {{example}}.',
   justNow: 'just now',
   minutesAgo: '{{count}} min ago',
   hoursAgo: '{{count}} h ago',
