@@ -4,6 +4,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3';
 import type { Config } from '../src/platform/config.ts';
@@ -106,7 +107,8 @@ async function untilWritable(s3: Seaweed['s3'], dir: string): Promise<void> {
         .catch((error: Error) => {
           if (!error.name.startsWith('BucketAlready')) throw error;
         });
-      await storage.put('ready', join(dir, 's3.json'));
+      // A small file would succeed before the store's volumes are up.
+      await storage.put('ready', Readable.from([Buffer.alloc(2 ** 20)]));
       return await storage.delete('ready');
     } catch (error) {
       if (Date.now() > deadline) throw error;

@@ -5,12 +5,15 @@ export const MEDIA_LIMITS = {
   photoBytes: 10 * MB,
   videoBytes: 100 * MB,
   videoSeconds: 60,
+  /** Of a photo, a video frame, or all the frames of an animation. Fits a 64 MP camera. */
+  pixels: 65_000_000,
 } as const;
 
 export interface MediaFacts {
   kind: 'photo' | 'video';
   sizeBytes?: number | null;
   durationSeconds?: number | null;
+  pixels?: number;
 }
 
 /** Names the limit that a file is past, with the file's own figure. Unknown figures pass. */
@@ -18,6 +21,7 @@ export function whyMediaIsRefused({
   kind,
   sizeBytes,
   durationSeconds,
+  pixels = 0,
 }: MediaFacts): string | null {
   const maxBytes =
     kind === 'photo' ? MEDIA_LIMITS.photoBytes : MEDIA_LIMITS.videoBytes;
@@ -29,6 +33,10 @@ export function whyMediaIsRefused({
   const seconds = Math.round(durationSeconds ?? 0);
   if (seconds > MEDIA_LIMITS.videoSeconds) {
     return `A video can be at most ${MEDIA_LIMITS.videoSeconds} s long. This one is ${seconds} s.`;
+  }
+  if (pixels > MEDIA_LIMITS.pixels) {
+    const megapixels = Math.ceil(pixels / 100_000) / 10;
+    return `A ${kind} can have at most ${MEDIA_LIMITS.pixels / 1e6} megapixels. This one has ${megapixels}.`;
   }
   return null;
 }
