@@ -1,6 +1,8 @@
 import { common, steps } from './en/common';
+import { sync } from './en/sync';
 
 export const en = {
   common,
   steps,
+  sync,
 } as const;

@@ -1,0 +1,93 @@
+import { errorSchema } from '@frontline/core';
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import {
+  create,
+  isAxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
+import { t } from 'i18next';
+import { toApiError, type ApiError } from '../helpers/apiError';
+import type { DeviceState } from '../reducers';
+import { connectionDoubted } from '../reducers/connection.reducer';
+import { sessionEnded } from '../reducers/session.reducer';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    token?: string | null;
+  }
+}
+
+const TIMEOUT_MS = 15_000;
+
+function unanswered(code: 'unreachable' | 'timeout'): ApiError {
+  return { status: 0, code, message: t(`sync.${code}`), unmet: [] };
+}
+
+function explain(error: unknown): ApiError {
+  if (!isAxiosError(error) || error.code === 'ERR_CANCELED') {
+    return toApiError(undefined);
+  }
+  if (!error.response?.status) {
+    return unanswered(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+  }
+  const { status, data } = error.response;
+  const refusal = errorSchema.safeParse(data).data;
+  return { ...toApiError(undefined), ...refusal, status };
+}
+
+/** A guest Wi-Fi's login page answers 200 to anything, which must not pass for "saved". */
+function isStrangersPage({ headers }: AxiosResponse): boolean {
+  return String(headers['content-type']).startsWith('text/html');
+}
+
+/** The one HTTP client. It rejects with an `ApiError`. */
+export const client = create({
+  timeout: TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
+
+client.interceptors.request.use((config) => {
+  if (config.token) config.headers.Authorization = `Bearer ${config.token}`;
+  return config;
+});
+
+client.interceptors.response.use(
+  (response) =>
+    isStrangersPage(response)
+      ? Promise.reject(unanswered('unreachable'))
+      : response,
+  (error: unknown) => Promise.reject(explain(error)),
+);
+
+/** Sends a request as whoever is signed in: `await dispatch(request({ url }))`. */
+export function request<Reply>(
+  config: AxiosRequestConfig,
+): ThunkAction<Promise<Reply>, DeviceState, unknown, UnknownAction> {
+  return async (dispatch, getState) => {
+    const { server, token } = getState().session;
+    if (server === null) throw unanswered('unreachable');
+
+    const outcome = await client<Reply>({ ...config, baseURL: server, token })
+      .then(({ data }) => ({ data }))
+      .catch((error: unknown) => ({ error: toApiError(error) }));
+
+    // The phone has changed hands since, and this reply is not the new person's.
+    if (getState().session.token !== token) throw toApiError(undefined);
+
+    if ('data' in outcome) {
+      if (!getState().connection.online) dispatch(connectionDoubted());
+      return outcome.data;
+    }
+
+    const { status, code, message } = outcome.error;
+    if (token !== null && status === 401) {
+      dispatch(sessionEnded({ notice: t('sync.sessionExpired') }));
+    } else if (token !== null && status === 403 && code === 'deactivated') {
+      dispatch(sessionEnded({ notice: message }));
+    } else if (status === 0 || status >= 502) {
+      dispatch(connectionDoubted());
+    }
+    throw outcome.error;
+  };
+}

@@ -1,0 +1,3 @@
+export function defaultServer(): string | undefined {
+  return window.location.origin;
+}

@@ -1,0 +1,69 @@
+import type { Me, Session } from '@frontline/core';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+
+export type OpenSession = Session & { server: string };
+
+export type SessionState = {
+  status: 'loading' | 'signedOut' | 'signedIn';
+  /** Null on a phone that has not been told its server yet. */
+  server: string | null;
+  token: string | null;
+  user: Me | null;
+  /** Why the last session ended, when the person did not ask for it. */
+  notice: string | null;
+};
+
+const initialState: SessionState = {
+  status: 'loading',
+  server: null,
+  token: null,
+  user: null,
+  notice: null,
+};
+
+/** The server accepted a code or a passkey. The session starts once the person's work is loaded. */
+export const signedIn = createAction<Session>('session/signedIn');
+export const signOutAsked = createAction('session/signOutAsked');
+export const serverChosen = createAction<string>('session/serverChosen');
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    serverFound(state, { payload }: PayloadAction<string | null>) {
+      state.server = payload;
+    },
+    sessionOpened(state, { payload }: PayloadAction<OpenSession>) {
+      Object.assign(state, payload);
+    },
+    /** What the device holds for this person is loaded, so their screens can show. */
+    sessionReady(state) {
+      state.status = 'signedIn';
+      state.notice = null;
+    },
+    sessionEnded: (
+      { server },
+      { payload }: PayloadAction<{ notice: string | null }>,
+    ): SessionState => ({
+      ...initialState,
+      ...payload,
+      server,
+      status: 'signedOut',
+    }),
+    profileReceived(state, { payload }: PayloadAction<Me>) {
+      if (state.user?.id === payload.id) state.user = payload;
+    },
+  },
+});
+
+export const {
+  serverFound,
+  sessionOpened,
+  sessionReady,
+  sessionEnded,
+  profileReceived,
+} = sessionSlice.actions;

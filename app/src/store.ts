@@ -1,0 +1,62 @@
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+  type Reducer,
+  type Store,
+} from '@reduxjs/toolkit';
+import { baseApi } from './api/baseApi';
+import { watchConnection } from './effects/connection';
+import {
+  createEffectContext,
+  type AppDispatch,
+  type RootState,
+  type SessionEffect,
+} from './effects/effect';
+import { runOutbox } from './effects/outbox';
+import { keepProfile } from './effects/profile';
+import { keepSavedFields } from './effects/savedFields';
+import { followServerDrafts } from './effects/serverDrafts';
+import { manageSessions } from './effects/session';
+import { reducers } from './reducers';
+import { sessionEnded } from './reducers/session.reducer';
+
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & {
+  dispatch: AppDispatch;
+};
+
+/** Started in this order when someone signs in, and stopped when their session ends. */
+const sessionEffects: SessionEffect[] = [
+  keepSavedFields,
+  runOutbox,
+  followServerDrafts,
+  keepProfile,
+];
+
+const combined = combineReducers({ ...reducers, api: baseApi.reducer });
+
+/** Nothing of one person's stays in memory for the next. */
+const rootReducer: Reducer<RootState> = (state, action) => {
+  if (!state || !sessionEnded.match(action)) return combined(state, action);
+  const { session, connection, api } = state;
+  return combined({ session, connection, api }, action);
+};
+
+/** Makes the store and starts its effects, which run until `signal` aborts. */
+export function createStore(signal = new AbortController().signal): AppStore {
+  const listeners = createListenerMiddleware();
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: (defaults) =>
+      // These two checks walk the whole cache on each keystroke, and uploads carry files.
+      defaults({ immutableCheck: false, serializableCheck: false })
+        .prepend(listeners.middleware)
+        .concat(baseApi.middleware),
+  });
+
+  const contextUntil = (end: AbortSignal) =>
+    createEffectContext(store, listeners, end);
+  manageSessions(contextUntil(signal), contextUntil, sessionEffects);
+  watchConnection(contextUntil(signal));
+  return store;
+}
