@@ -1,0 +1,3 @@
+module.exports = {
+  getRandomValues: (bytes) => require('node:crypto').getRandomValues(bytes),
+};

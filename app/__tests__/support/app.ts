@@ -1,0 +1,51 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { Account } from '../../../e2e/support/organization.ts';
+import { baseApi } from '../../src/api/baseApi';
+import { saveServerAddress } from '../../src/helpers/serverAddress';
+import { signedIn } from '../../src/reducers/session.reducer';
+import { createStore, type AppStore } from '../../src/store';
+import { site } from './server';
+
+let running: { store: AppStore; life: AbortController } | undefined;
+
+/** Waits, outside React, until `check` stops throwing and returns anything but false. */
+export async function until(check: () => unknown, ms = 20_000) {
+  for (const giveUp = Date.now() + ms; ;) {
+    try {
+      if ((await check()) !== false) return;
+      throw new Error(`Still false: ${check}`);
+    } catch (error) {
+      if (Date.now() > giveUp) throw error;
+    }
+    await new Promise((resolve) => setTimeout(resolve, 10));
+  }
+}
+
+/** Ends the app without warning. What it wrote to the device stays. */
+export async function killApp() {
+  running?.life.abort();
+  running?.store.dispatch(baseApi.util.resetApiState());
+  running = undefined;
+  jest.mocked(NetInfo.addEventListener).mockClear();
+  // The mock's writes take a few turns of the microtask queue.
+  await new Promise((resolve) => setTimeout(resolve));
+}
+
+export async function signInAs(store: AppStore, { token, api }: Account) {
+  store.dispatch(signedIn({ token, user: await api.get('/me') }));
+  await until(() => store.getState().session.status === 'signedIn');
+}
+
+/** Starts the app's store on this test's phone, after killing one that runs. */
+export async function startApp({ as }: { as?: Account } = {}) {
+  await killApp();
+  await saveServerAddress(site.url);
+  const life = new AbortController();
+  const store = createStore(life.signal);
+  running = { store, life };
+  await until(() => store.getState().session.status !== 'loading');
+  if (as && store.getState().session.status === 'signedOut') {
+    await signInAs(store, as);
+  }
+  return store;
+}
