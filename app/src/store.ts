@@ -13,8 +13,10 @@ import {
   type RootState,
   type SessionEffect,
 } from './effects/effect';
+import { followLiveEvents } from './effects/live';
 import { runOutbox } from './effects/outbox';
 import { keepProfile } from './effects/profile';
+import { keepReadCache } from './effects/readCache';
 import { keepSavedFields } from './effects/savedFields';
 import { followServerDrafts } from './effects/serverDrafts';
 import { manageSessions } from './effects/session';
@@ -28,9 +30,11 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & {
 /** Started in this order when someone signs in, and stopped when their session ends. */
 const sessionEffects: SessionEffect[] = [
   keepSavedFields,
+  keepReadCache,
   runOutbox,
   followServerDrafts,
   keepProfile,
+  followLiveEvents,
 ];
 
 const combined = combineReducers({ ...reducers, api: baseApi.reducer });

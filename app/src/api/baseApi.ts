@@ -1,6 +1,7 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
 import { toApiError, type ApiError } from '../helpers/apiError';
+import type { DeviceState } from '../reducers';
 import { request } from './client';
 
 /** With `keepOffline`, the reply is kept on the device and shown at once the next time. */
@@ -53,3 +54,7 @@ export const baseApi = createApi({
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
+
+export type ApiState = DeviceState & {
+  api: ReturnType<typeof baseApi.reducer>;
+};

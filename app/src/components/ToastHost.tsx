@@ -2,13 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import type { ToastKind } from '../helpers/toast';
+import type { ToastAction, ToastKind } from '../helpers/toast';
 import { colors, radii, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 function notice(icon: IconName, backgroundColor: string) {
-  return function Notice({ text1, isVisible }: ToastConfigParams<unknown>) {
+  return function Notice({
+    text1,
+    isVisible,
+    hide,
+    props: { action },
+  }: ToastConfigParams<{ action?: ToastAction }>) {
     return (
       <View role="status" style={styles.frame}>
         {isVisible && (
@@ -17,6 +23,25 @@ function notice(icon: IconName, backgroundColor: string) {
             <Text variant="strong" color={colors.onDark} style={styles.words}>
               {text1}
             </Text>
+            {action && (
+              <Touchable
+                role="button"
+                aria-label={action.label}
+                style={styles.action}
+                onPress={() => {
+                  hide();
+                  action.onPress();
+                }}
+              >
+                <Text
+                  variant="strong"
+                  color={colors.onDark}
+                  style={styles.actionLabel}
+                >
+                  {action.label}
+                </Text>
+              </Touchable>
+            )}
           </View>
         )}
       </View>
@@ -42,9 +67,10 @@ const styles = StyleSheet.create({
     maxWidth: 520,
     paddingHorizontal: spacing.lg,
     flexShrink: 1,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
+    pointerEvents: 'box-none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -54,4 +80,10 @@ const styles = StyleSheet.create({
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
   words: { flexShrink: 1 },
+  action: {
+    pointerEvents: 'auto',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  actionLabel: { textDecorationLine: 'underline' },
 });

@@ -3,13 +3,10 @@ import type {
   ThunkDispatch,
   UnknownAction,
 } from '@reduxjs/toolkit';
-import type { baseApi } from '../api/baseApi';
-import type { DeviceState } from '../reducers';
+import type { ApiState } from '../api/baseApi';
 import type { OpenSession } from '../reducers/session.reducer';
 
-export type RootState = DeviceState & {
-  api: ReturnType<typeof baseApi.reducer>;
-};
+export type RootState = ApiState;
 export type AppDispatch = ThunkDispatch<RootState, unknown, UnknownAction>;
 
 /** What an effect works with. Whatever it starts must stop when `signal` aborts. */

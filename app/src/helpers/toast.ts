@@ -2,9 +2,21 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export type ToastKind = 'success' | 'error' | 'info';
+export type ToastAction = { label: string; onPress: () => void };
+
+const TIME_TO_ACT_MS = 8000;
 
 /** A passing notice. What needs an answer belongs in an `ErrorNotice`. */
-export function showToast(message: string, kind: ToastKind = 'success'): void {
-  Toast.show({ type: kind, text1: message });
+export function showToast(
+  message: string,
+  kind: ToastKind = 'success',
+  action?: ToastAction,
+): void {
+  Toast.show({
+    type: kind,
+    text1: message,
+    props: { action },
+    ...(action && { visibilityTime: TIME_TO_ACT_MS }),
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -3,6 +3,7 @@ import type { InfiniteData } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { itemsOf, type Cursor } from '../api/paging';
 import { toApiError, type ApiError } from '../helpers/apiError';
+import { useOnline } from './useOnline';
 
 type PagedQuery<Item> = {
   currentData?: InfiniteData<Page<Item>, Cursor>;
@@ -31,9 +32,11 @@ export function usePagedList<Item extends { id: string }>(
     () => currentData && itemsOf(currentData),
     [currentData],
   );
+  // The Offline banner already says why a list that shows is not fresh.
+  const isExplained = !useOnline() && items !== undefined;
   return {
     items,
-    error: error && !isFetching ? toApiError(error) : undefined,
+    error: error && !isFetching && !isExplained ? toApiError(error) : undefined,
     onRefresh: query.refetch,
     onLoadMore: query.hasNextPage ? query.fetchNextPage : undefined,
     loadingMore: query.isFetchingNextPage,

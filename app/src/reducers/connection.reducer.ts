@@ -1,3 +1,4 @@
+import type { Notice } from '@frontline/core';
 import {
   createAction,
   createSlice,
@@ -6,6 +7,8 @@ import {
 
 /** Something went unanswered. Whether that means offline is for the next health check to say. */
 export const connectionDoubted = createAction('connection/doubted');
+
+export const noticeReceived = createAction<Notice>('connection/noticeReceived');
 
 export const connectionSlice = createSlice({
   name: 'connection',

@@ -1,0 +1,92 @@
+import type { FeedFilter, IdeaCard, Me, Page } from '@frontline/core';
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import { toApiError } from '../helpers/apiError';
+import type { ApiState } from './baseApi';
+import { request } from './client';
+import { feedApi } from './feed';
+
+/** The server's filters, for deciding where a changed card goes without fetching the lists. */
+function belongsIn(filter: FeedFilter, card: IdeaCard, me: Me): boolean {
+  switch (filter) {
+    case 'all':
+      return me.teamIds.includes(card.teamId);
+    case 'mine':
+      return card.authorId === me.id || card.collaboratorIds.includes(me.id);
+    case 'verify':
+      return card.needsMyVote;
+  }
+}
+
+function removeCard(pages: Page<IdeaCard>[], id: string): void {
+  for (const page of pages) {
+    if (page.items.some((card) => card.id === id)) {
+      page.items = page.items.filter((card) => card.id !== id);
+    }
+  }
+}
+
+function replaceCard(pages: Page<IdeaCard>[], card: IdeaCard): void {
+  for (const { items } of pages) {
+    const index = items.findIndex(({ id }) => id === card.id);
+    if (index >= 0) items[index] = card;
+  }
+}
+
+/** Newest activity first. A card older than all that are loaded comes with a later page. */
+function insertCard(pages: Page<IdeaCard>[], card: IdeaCard): void {
+  for (const { items, nextCursor } of pages) {
+    const index = items.findIndex(
+      (other) => other.lastActivityAt <= card.lastActivityAt,
+    );
+    if (index >= 0 || nextCursor === null) {
+      items.splice(index >= 0 ? index : items.length, 0, card);
+      return;
+    }
+  }
+}
+
+/** Fetches one idea's card and puts it into, or takes it out of, every list that is loaded. */
+export function refreshCard(
+  id: string,
+): ThunkAction<Promise<void>, ApiState, unknown, UnknownAction> {
+  const { util } = feedApi;
+  return async (dispatch, getState) => {
+    let card: IdeaCard | undefined;
+    try {
+      card = await dispatch(request<IdeaCard>({ url: `/ideas/${id}/card` }));
+    } catch (error) {
+      // Anything but "gone" is made good when the connection returns.
+      if (toApiError(error).status !== 404) return;
+    }
+
+    // A list that is on its way may be older than this card, and would overwrite it.
+    const { token } = getState().session;
+    const filters = util.selectCachedArgsForQuery(getState(), 'getFeed');
+    await Promise.all(
+      filters.map((filter) =>
+        dispatch(util.getRunningQueryThunk('getFeed', filter)),
+      ),
+    );
+    const { user: me, token: tokenNow } = getState().session;
+    if (!me || tokenNow !== token) return;
+
+    for (const filter of filters) {
+      dispatch(
+        util.updateQueryData('getFeed', filter, ({ pages }) => {
+          removeCard(pages, id);
+          if (card && belongsIn(filter, card, me)) insertCard(pages, card);
+        }),
+      );
+    }
+    for (const search of util.selectCachedArgsForQuery(
+      getState(),
+      'searchIdeas',
+    )) {
+      dispatch(
+        util.updateQueryData('searchIdeas', search, ({ pages }) =>
+          card ? replaceCard(pages, card) : removeCard(pages, id),
+        ),
+      );
+    }
+  };
+}

@@ -1,0 +1,52 @@
+import type { LiveEvent } from '@frontline/core';
+import { createParser } from 'eventsource-parser';
+import { fetch } from 'expo/fetch';
+import type { OpenSession } from '../reducers/session.reducer';
+
+/** The server sends a heartbeat well within this. A dead Wi-Fi link gives no other sign. */
+const SILENCE_MS = 60_000;
+
+/** Reads GET /events until it ends, fails, falls silent or `signal` aborts. Never rejects. */
+export async function readEventStream(
+  { server, token }: OpenSession,
+  onEvent: (event: LiveEvent) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  const connection = new AbortController();
+  const hangUp = () => connection.abort();
+  signal.addEventListener('abort', hangUp);
+  let silence = setTimeout(hangUp, SILENCE_MS);
+
+  try {
+    // A phone's own fetch cannot stream, and EventSource cannot send a header.
+    const response = await fetch(`${server}/events`, {
+      headers: {
+        Authorization: `Bearer ${token}`,
+        Accept: 'text/event-stream',
+      },
+      signal: connection.signal,
+    });
+    if (!response.ok || !response.body) return;
+
+    const parser = createParser({
+      onEvent: ({ data }) => onEvent(JSON.parse(data)),
+    });
+    const decoder = new TextDecoder();
+    const reader = response.body.getReader();
+    for (
+      let chunk = await reader.read();
+      !chunk.done;
+      chunk = await reader.read()
+    ) {
+      clearTimeout(silence);
+      silence = setTimeout(hangUp, SILENCE_MS);
+      parser.feed(decoder.decode(chunk.value, { stream: true }));
+    }
+  } catch {
+    // However a stream ends, the caller opens another.
+  } finally {
+    clearTimeout(silence);
+    signal.removeEventListener('abort', hangUp);
+    hangUp();
+  }
+}
