@@ -1,5 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import type { QueryDefinition } from '@reduxjs/toolkit/query';
+import type { BaseQueryFn, QueryDefinition } from '@reduxjs/toolkit/query';
 import * as z from 'zod';
 import { version } from '../../../package.json';
 import { baseApi, type EndpointOptions } from '../api/baseApi';
@@ -39,7 +39,7 @@ const isQuery =
 
 /** The API as this file sees it: endpoints are known by name only. */
 const anyEndpoint = baseApi.injectEndpoints<
-  Record<string, QueryDefinition<unknown, never, never, unknown>>
+  Record<string, QueryDefinition<unknown, BaseQueryFn, never, unknown>>
 >({ endpoints: () => ({}) });
 
 const pagedData = z.object({
