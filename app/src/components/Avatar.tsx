@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { serverUrl } from '../helpers/serverAddress';
 import { radii, tones } from '../theme';
 
 export type AvatarPerson = { displayName: string; avatarUrl?: string | null };
@@ -51,7 +52,7 @@ export function Avatar({ person, size = 40 }: Props): ReactElement {
       </Text>
       {person.avatarUrl ? (
         <Image
-          source={person.avatarUrl}
+          source={serverUrl(person.avatarUrl)}
           recyclingKey={person.avatarUrl}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}

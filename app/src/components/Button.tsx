@@ -5,7 +5,7 @@ import {
   View,
   type ViewProps,
 } from 'react-native';
-import { colors, opacities, radii, spacing } from '../theme';
+import { colors, opacities, radii, shadow, sizes, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,6 +15,7 @@ const labelColors = {
   secondary: colors.action,
   danger: colors.onDark,
   quiet: colors.action,
+  floating: colors.onDark,
   signIn: colors.indigo,
   onDark: colors.onDark,
 };
@@ -106,6 +107,13 @@ const styles = StyleSheet.create({
   },
   danger: { backgroundColor: colors.danger },
   quiet: { paddingHorizontal: spacing.sm },
+  floating: {
+    ...shadow,
+    minHeight: sizes.floating,
+    paddingRight: spacing.xl,
+    borderRadius: radii.round,
+    backgroundColor: colors.action,
+  },
   signIn: {
     minHeight: 60,
     borderRadius: radii.sheet,

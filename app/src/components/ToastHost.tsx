@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import type { ToastAction, ToastKind } from '../helpers/toast';
-import { colors, radii, spacing } from '../theme';
+import { colors, radii, shadow, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
-    boxShadow: `0 4px 16px ${colors.shadow}`,
+    ...shadow,
   },
   words: { flexShrink: 1 },
   action: {

@@ -1,8 +1,14 @@
+import type { Step } from '@frontline/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+
+export type SignInParams = {
+  Welcome: undefined;
+  NotSetUp: { email?: string } | undefined;
+};
 
 export type TabParams = {
   Feed: undefined;
@@ -13,14 +19,14 @@ export type TabParams = {
 };
 
 export type RootParams = {
-  Welcome: undefined;
-  NotSetUp: { email: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   NewIdea: { draftId?: string; camera?: boolean } | undefined;
   IdeaDetail: { id: string; focus?: 'comments' | 'tasks' | 'people' };
   VerificationQueue: undefined;
   Inbox: undefined;
-  Search: undefined;
+  Search:
+    | { q?: string; step?: Step; teamId?: string; doneWithinDays?: number }
+    | undefined;
   Story: { id: string };
 };
 

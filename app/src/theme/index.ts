@@ -1,3 +1,4 @@
+import { colors } from './colors';
 import { sizes } from './metrics';
 
 export { colors, stepTones, tones, type Tone } from './colors';
@@ -10,3 +11,6 @@ export const readableColumn = {
   maxWidth: sizes.readable,
   alignSelf: 'center',
 } as const;
+
+/** For what floats above the page. */
+export const shadow = { boxShadow: `0 3px 12px ${colors.shadow}` } as const;

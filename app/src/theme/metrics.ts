@@ -12,6 +12,7 @@ export const radii = { panel: 8, card: 10, sheet: 20, round: 999 } as const;
 export const sizes = {
   /** The smallest side of anything that is pressed. */
   touch: 48,
+  floating: 56,
   /** The widest that content grows. */
   readable: 720,
   /** The window width from which the tabs become a side rail. */

@@ -19,6 +19,10 @@ export const common = {
   withCount: '{{label}}, {{count}}',
   points_one: '{{count, number}} point',
   points_other: '{{count, number}} points',
+  crashed: 'This page could not be shown',
+  crashedHint: 'Nothing that you typed is lost.',
+  search: 'Search',
+  noMatches: 'Nothing matches your search.',
   chooseDate: 'Choose a date',
   clearDate: 'Clear the date',
   clearSearch: 'Clear the search',
@@ -39,4 +43,22 @@ export const steps = {
   review: 'Review',
   done: 'Done',
   archived: 'Archived',
+} as const;
+
+export const titles = {
+  page: '{{title}} · Frontline Ideas',
+  Welcome: 'Welcome',
+  NotSetUp: 'Request access',
+  Feed: 'Feed',
+  Score: 'Score & rewards',
+  scoreTab: 'Score',
+  Impact: 'Impact',
+  Admin: 'Admin',
+  Profile: 'Profile',
+  NewIdea: 'New idea',
+  IdeaDetail: 'Idea',
+  VerificationQueue: 'Verification queue',
+  Inbox: 'Inbox',
+  Search: 'Search',
+  Story: 'Story',
 } as const;

@@ -1,0 +1,27 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Splash } from './components/Splash';
+import { forgetLink } from './helpers/links';
+import { useSession } from './hooks/useSession';
+import { RootNavigation } from './navigations/RootNavigation';
+import { SignInNavigation } from './navigations/SignInNavigation';
+import { ServerLinkPrompt } from './screens/WelcomeScreen/ServerLinkPrompt';
+
+export function Root(): ReactElement {
+  const { status, notice } = useSession();
+
+  // An expired session comes back to its page. After a sign-out the next person starts on the Feed.
+  const previous = useRef(status);
+  useEffect(() => {
+    if (previous.current === 'signedIn' && status === 'signedOut' && !notice)
+      forgetLink();
+    previous.current = status;
+  }, [status, notice]);
+
+  if (status === 'loading') return <Splash />;
+  return (
+    <>
+      {status === 'signedIn' ? <RootNavigation /> : <SignInNavigation />}
+      <ServerLinkPrompt />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RootParams } from '../constants/routes';
+import { NewIdeaScreen } from '../screens/NewIdeaScreen/NewIdeaScreen';
+import { SearchScreen } from '../screens/SearchScreen/SearchScreen';
+import { containerOptions } from './containerOptions';
+import { linking } from './linking';
+import { screenLayout, stackOptions } from './screenOptions';
+import { TabNavigation } from './TabNavigation';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+export function RootNavigation(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <NavigationContainer linking={linking} {...containerOptions}>
+      <Stack.Navigator screenOptions={stackOptions} screenLayout={screenLayout}>
+        <Stack.Screen
+          name="Tabs"
+          component={TabNavigation}
+          options={{ headerShown: false }}
+        />
+        <Stack.Screen
+          name="NewIdea"
+          component={NewIdeaScreen}
+          options={{ title: t('titles.NewIdea') }}
+        />
+        <Stack.Screen
+          name="Search"
+          component={SearchScreen}
+          options={{ title: t('titles.Search') }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

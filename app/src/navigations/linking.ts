@@ -1,0 +1,42 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { RootParams, SignInParams } from '../constants/routes';
+import { basePath, currentLink, linkPrefixes } from '../helpers/links';
+
+const flag = (value: string) => value === 'true';
+
+export const linking: LinkingOptions<RootParams> = {
+  prefixes: linkPrefixes(),
+  getInitialURL: currentLink,
+  config: {
+    path: basePath,
+    // Whatever a link opens, Back leads to the Feed.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Feed: 'feed',
+          Score: 'score',
+          Impact: 'impact',
+          Admin: 'admin',
+          Profile: 'profile',
+        },
+      },
+      NewIdea: { path: 'new', parse: { camera: flag } },
+      IdeaDetail: 'ideas/:id',
+      Story: 'ideas/:id/story',
+      VerificationQueue: 'verify',
+      Inbox: 'inbox',
+      Search: { path: 'search', parse: { doneWithinDays: Number } },
+    },
+  },
+};
+
+export const signInLinking: LinkingOptions<SignInParams> = {
+  prefixes: linking.prefixes,
+  config: {
+    path: basePath,
+    initialRouteName: 'Welcome',
+    // Welcome answers to every address and leaves it in place, so that signing in leads there.
+    screens: { NotSetUp: 'request-access', Welcome: '*' },
+  },
+};

@@ -1,0 +1,43 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ComponentProps, ReactElement } from 'react';
+import { Header } from '../components/Header';
+import { OfflineBanner } from '../components/OfflineBanner';
+import { ScreenBoundary } from '../components/ScreenBoundary';
+import { useOnline } from '../hooks/useOnline';
+import { colors } from '../theme';
+
+export function ScreenHeader(
+  props: ComponentProps<typeof Header>,
+): ReactElement {
+  const online = useOnline();
+  // Screens below the top one stay mounted, and must not each announce it.
+  const focused = useIsFocused();
+  return (
+    <>
+      <Header {...props} />
+      {!online && focused && <OfflineBanner />}
+    </>
+  );
+}
+
+/** The `screenOptions` of every stack. */
+export const stackOptions: NativeStackNavigationOptions = {
+  contentStyle: { backgroundColor: colors.page },
+  header: ({ options, back, navigation }) => (
+    <ScreenHeader
+      title={options.title ?? ''}
+      onBack={back && navigation.goBack}
+      actions={options.headerRight?.({ canGoBack: back !== undefined })}
+    />
+  ),
+};
+
+/** The `screenLayout` of every navigator. */
+export function screenLayout({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return <ScreenBoundary>{children}</ScreenBoundary>;
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { DiscardDraftSheet } from '../../components/DiscardDraftSheet';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Pill } from '../../components/Pill';
+import { StepPill } from '../../components/StepPill';
+import { Text } from '../../components/Text';
+import type { RootNavigation } from '../../constants/routes';
+import { useDraft } from '../../hooks/useDraft';
+import { spacing } from '../../theme';
+import { CardFrame } from './CardFrame';
+
+const looks = {
+  local: { tone: 'neutral', icon: 'smartphone' },
+  waiting: { tone: 'warning', icon: 'clock' },
+  submitting: { tone: 'warning', icon: 'clock' },
+  sent: { tone: 'success', icon: 'check' },
+  attention: { tone: 'danger', icon: 'alert-circle' },
+} as const;
+
+type Props = { id: string };
+
+/** A draft on this device, and how far it has come on its way to the server. */
+export const DraftCard = memo(function DraftCard({ id }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const draft = useDraft(id);
+  const [discarding, setDiscarding] = useState(false);
+  const { title, relateText } = draft.fields;
+  const status =
+    draft.status === 'waiting' && draft.isSubmitQueued
+      ? 'submitting'
+      : draft.status;
+  const edit = () => navigation.navigate('NewIdea', { draftId: id });
+
+  return (
+    <CardFrame
+      ideaId={id}
+      onPress={edit}
+      actions={
+        status === 'attention' && (
+          <>
+            <ErrorNotice error={draft.refusal} />
+            <ButtonRow>
+              <Button label={t('common.edit')} onPress={edit} />
+              <Button
+                variant="secondary"
+                label={t('common.retry')}
+                onPress={draft.retry}
+              />
+              <Button
+                variant="quiet"
+                label={t('common.discard')}
+                onPress={() => setDiscarding(true)}
+              />
+            </ButtonRow>
+            <DiscardDraftSheet
+              visible={discarding}
+              onDiscard={draft.discard}
+              onClose={() => setDiscarding(false)}
+            />
+          </>
+        )
+      }
+    >
+      <View style={styles.words}>
+        <Text variant="title" numberOfLines={3}>
+          {title.trim() || t('feed.untitled')}
+        </Text>
+        {relateText ? (
+          <Text variant="meta" numberOfLines={1}>
+            {relateText}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.marks}>
+        <StepPill step="draft" />
+        <Pill label={t(`feed.draftStatus.${status}`)} {...looks[status]} />
+      </View>
+    </CardFrame>
+  );
+});
+
+const styles = StyleSheet.create({
+  words: { gap: spacing.xs },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

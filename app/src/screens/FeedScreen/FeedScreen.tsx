@@ -1,0 +1,81 @@
+import { feedFilterSchema, type FeedFilter } from '@frontline/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { Segmented } from '../../components/Segmented';
+import type { RootNavigation } from '../../constants/routes';
+import { useFeed, type FeedRow } from '../../hooks/useFeed';
+import { DraftCard } from './DraftCard';
+import { FeedCard } from './FeedCard';
+import { FLOATING_SPACE, styles } from './styles';
+import { YourTurn } from './YourTurn';
+
+function renderRow(row: FeedRow): ReactElement {
+  return 'onDevice' in row ? (
+    <DraftCard key={row.id} id={row.id} />
+  ) : (
+    <FeedCard idea={row} />
+  );
+}
+
+export function FeedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const [filter, setFilter] = useState<FeedFilter>('all');
+  const feed = useFeed(filter);
+  const newIdea = {
+    label: t('feed.newIdea'),
+    icon: 'plus',
+    onPress: () => navigation.navigate('NewIdea'),
+  } as const;
+  const invitesFirstIdea = filter !== 'verify' && feed.items?.length === 0;
+
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        {...feed}
+        renderItem={renderRow}
+        bottomSpace={FLOATING_SPACE}
+        header={
+          <>
+            <YourTurn />
+            <Segmented
+              label={t('feed.filter')}
+              options={feedFilterSchema.options.map((value) => ({
+                value,
+                label: t(`feed.filters.${value}`),
+              }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon={filter === 'verify' ? 'check-circle' : 'zap'}
+            title={t(`feed.empty.${filter}`)}
+            hint={t(`feed.emptyHint.${filter}`)}
+            action={invitesFirstIdea ? newIdea : undefined}
+          />
+        }
+      />
+      <View style={styles.overlay}>
+        <View style={styles.floating}>
+          <IconButton
+            icon="camera"
+            label={t('feed.cameraFirst')}
+            onPress={() => navigation.navigate('NewIdea', { camera: true })}
+            style={styles.camera}
+          />
+          {!invitesFirstIdea && <Button variant="floating" {...newIdea} />}
+        </View>
+      </View>
+    </Screen>
+  );
+}

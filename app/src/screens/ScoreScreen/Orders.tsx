@@ -1,0 +1,68 @@
+import type { Redemption } from '@frontline/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useGetMyOrdersInfiniteQuery } from '../../api/rewards';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { Panel } from '../../components/Panel';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { formatRelativeTime } from '../../helpers/format';
+import { usePagedList } from '../../hooks/usePagedList';
+import { styles } from './styles';
+
+const statusTones = {
+  pending: 'warning',
+  fulfilled: 'success',
+  refused: 'danger',
+} as const;
+
+function OrderCard({ order }: { order: Redemption }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <View style={styles.words}>
+          <Text variant="title">{order.rewardName}</Text>
+          <Text variant="meta">
+            {t('common.points', { count: order.cost })} ·{' '}
+            {formatRelativeTime(order.createdAt)}
+          </Text>
+        </View>
+        <Pill
+          label={t(`score.statuses.${order.status}`)}
+          tone={statusTones[order.status]}
+        />
+      </View>
+      <Text>{t(`score.statusHints.${order.status}`)}</Text>
+      {/* A note can hold a gift card's code, which has to be copied. */}
+      {order.note ? (
+        <Panel>
+          <Text selectable>{order.note}</Text>
+        </Panel>
+      ) : null}
+    </Card>
+  );
+}
+
+type Props = { header: ReactNode };
+
+export function Orders({ header }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      {...usePagedList(useGetMyOrdersInfiniteQuery())}
+      header={header}
+      renderItem={(order) => <OrderCard order={order} />}
+      empty={
+        <EmptyState
+          icon="package"
+          title={t('score.noOrders')}
+          hint={t('score.noOrdersHint')}
+        />
+      }
+    />
+  );
+}

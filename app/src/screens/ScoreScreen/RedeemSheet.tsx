@@ -1,0 +1,69 @@
+import type { Reward } from '@frontline/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useRedeemMutation } from '../../api/rewards';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Panel } from '../../components/Panel';
+import { Text } from '../../components/Text';
+import { newId } from '../../helpers/newId';
+import { showToast } from '../../helpers/toast';
+import { useOnline } from '../../hooks/useOnline';
+import { styles } from './styles';
+
+type Props = {
+  reward: Reward;
+  balance: number;
+  onOrdered: () => void;
+  onClose: () => void;
+};
+
+export function RedeemSheet({
+  reward,
+  balance,
+  onOrdered,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  // One id for every try, so that a retry after a lost reply is the same order.
+  const [id] = useState(newId);
+  // The debit can arrive before the reply does, and must not be taken off twice here.
+  const [balanceAfter] = useState(balance - reward.cost);
+  const [redeem, { isLoading, error }] = useRedeemMutation();
+
+  const confirm = async () => {
+    const { data: order } = await redeem({
+      id,
+      rewardId: reward.id,
+      expectedCost: reward.cost,
+    });
+    if (!order) return;
+    showToast(t('score.ordered'));
+    onOrdered();
+  };
+  const line = (label: string, count: number) => (
+    <View style={styles.heading}>
+      <Text style={styles.words}>{label}</Text>
+      <Text variant="strong">{t('common.points', { count })}</Text>
+    </View>
+  );
+
+  return (
+    <ConfirmSheet
+      visible
+      title={t('score.confirmTitle', { name: reward.name })}
+      confirmLabel={t('score.redeem')}
+      busy={isLoading}
+      disabledReason={!online && t('common.needsConnection')}
+      error={error}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      <Panel>
+        {line(t('score.cost'), reward.cost)}
+        {line(t('score.balanceAfter'), balanceAfter)}
+      </Panel>
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { readableColumn, spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  controls: {
+    ...readableColumn,
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  filters: { flexDirection: 'row', gap: spacing.sm },
+  filter: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormScroll } from '../../components/keyboard';
+import { Mark } from '../../components/Mark';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { canChooseServer } from '../../helpers/links';
+import { useOnline } from '../../hooks/useOnline';
+import { useSession } from '../../hooks/useSession';
+import { colors } from '../../theme';
+import { DemoSignIn } from './DemoSignIn';
+import { ServerSheet } from './ServerSheet';
+import { SignInForm } from './SignInForm';
+import { styles } from './styles';
+
+// Keeps "Send me a code" in view below the focused field.
+const BUTTON_CLEARANCE = 120;
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { server, notice } = useSession();
+  const online = useOnline();
+  const [choosingServer, setChoosingServer] = useState(false);
+
+  return (
+    <SafeAreaView role="main" style={styles.page}>
+      {server && !online ? <OfflineBanner /> : null}
+      <FormScroll
+        clearance={BUTTON_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.brand}>
+          <Mark size={48} />
+          <Text variant="title" color={colors.onDark}>
+            {t('common.appName')}
+          </Text>
+        </View>
+        <View style={styles.pitch}>
+          <Text variant="welcome">{t('welcome.title')}</Text>
+          <Text color={colors.onDarkMuted}>{t('welcome.lead')}</Text>
+        </View>
+        {notice ? <Banner tone="warning" message={notice} /> : null}
+        {server ? (
+          <View key={server} style={styles.ways}>
+            <SignInForm />
+            <DemoSignIn />
+          </View>
+        ) : (
+          <Button
+            variant="signIn"
+            label={t('server.choose')}
+            onPress={() => setChoosingServer(true)}
+          />
+        )}
+        {server && canChooseServer ? (
+          <Touchable
+            onPress={() => setChoosingServer(true)}
+            style={styles.server}
+          >
+            <Text
+              variant="meta"
+              centered
+              color={colors.onDarkMuted}
+              style={styles.link}
+            >
+              {t('server.current', { server })}
+            </Text>
+          </Touchable>
+        ) : null}
+      </FormScroll>
+      {choosingServer && (
+        <ServerSheet onClose={() => setChoosingServer(false)} />
+      )}
+    </SafeAreaView>
+  );
+}
