@@ -35,7 +35,7 @@ export function ServerLinkPrompt(): ReactElement | null {
           message={t('server.unencrypted')}
         />
       )}
-      {status === 'signedIn' && (
+      {status === 'signedIn' && server && (
         <Text variant="meta">{t('server.signsOut', { server })}</Text>
       )}
     </ConfirmSheet>
