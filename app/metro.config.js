@@ -1,9 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-// Expo reads these two when it exports, and then drops code that nothing imports.
-process.env.EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH ??= '1';
-process.env.EXPO_UNSTABLE_TREE_SHAKING ??= '1';
-
 const config = getDefaultConfig(__dirname);
 
 // zod re-exports its messages in some fifty languages, and imports English by itself.
