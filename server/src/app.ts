@@ -1,0 +1,68 @@
+import { okSchema } from '@frontline/core';
+import Fastify, { LogController } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { auditRoutes } from './features/audit/routes.ts';
+import { guardRoutes } from './features/auth/guard.ts';
+import { authRoutes } from './features/auth/routes.ts';
+import { commentsRoutes } from './features/comments/routes.ts';
+import { inboxRoutes } from './features/inbox/routes.ts';
+import { liveRoutes } from './features/live/routes.ts';
+import { mediaRoutes } from './features/media/routes.ts';
+import { organizationsRoutes } from './features/organizations/routes.ts';
+import { peopleRoutes } from './features/people/routes.ts';
+import { tasksRoutes } from './features/tasks/routes.ts';
+import { teamsRoutes } from './features/teams/routes.ts';
+import { OK, type Api } from './platform/http/api.ts';
+import { applyContract } from './platform/http/contract.ts';
+import { replyWithError } from './platform/http/errorReplies.ts';
+import type { Services } from './platform/services.ts';
+import { serveWeb } from './web/index.ts';
+
+const FEATURES: ((app: Api) => void | Promise<void>)[] = [
+  authRoutes,
+  organizationsRoutes,
+  peopleRoutes,
+  teamsRoutes,
+  auditRoutes,
+  commentsRoutes,
+  tasksRoutes,
+  mediaRoutes,
+  inboxRoutes,
+  liveRoutes,
+];
+
+export async function buildApp(services: Services): Promise<Api> {
+  const { config, log } = services;
+  const app = Fastify({
+    loggerInstance: log,
+    // An address may be a signed link, which no log should hold.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    frameworkErrors: replyWithError,
+  }).withTypeProvider<ZodTypeProvider>();
+  app.decorate('services', services);
+
+  guardRoutes(app);
+  await applyContract(app);
+  await serveWeb(app, config);
+
+  const open = { access: 'public' } as const;
+  app.get(
+    '/health',
+    {
+      config: open,
+      schema: {
+        summary: 'Whether the server answers',
+        response: { 200: okSchema },
+      },
+    },
+    () => OK,
+  );
+  app.get('/openapi.json', { config: open, schema: { hide: true } }, () =>
+    app.swagger(),
+  );
+  // Each in a context of its own, so that one feature's parsers and hooks stay with it.
+  for (const routes of FEATURES)
+    await app.register(async (context: Api) => routes(context));
+  return app;
+}

@@ -1,0 +1,53 @@
+import { timingSafeEqual } from 'node:crypto';
+import { canSeeImpact } from '@frontline/core';
+import type { FastifyRequest } from 'fastify';
+import type { Access, Api } from '../../platform/http/api.ts';
+import { forbidden } from '../../platform/http/errors.ts';
+import { scopeOf } from '../../platform/scope.ts';
+import type { Services } from '../../platform/services.ts';
+import { findCaller, hashToken, signInRequired } from './sessions.ts';
+
+function defaultAccess(url: string): Access {
+  if (url.startsWith('/operator/')) return 'operator';
+  return url.startsWith('/admin/') ? 'admin' : 'member';
+}
+
+async function admit(
+  services: Services,
+  access: Access,
+  request: FastifyRequest,
+): Promise<void> {
+  const token = /^Bearer +(\S+)/i.exec(
+    request.headers.authorization ?? '',
+  )?.[1];
+  if (!token) throw signInRequired();
+  const tokenHash = hashToken(token);
+  if (access === 'operator') {
+    const expected = hashToken(services.config.operatorToken);
+    if (!timingSafeEqual(Buffer.from(tokenHash), Buffer.from(expected)))
+      throw signInRequired();
+    return;
+  }
+  const caller = await findCaller(services, tokenHash);
+  if (access === 'admin' && caller.role !== 'admin')
+    throw forbidden('Only an admin can do this');
+  if (access === 'manager' && !canSeeImpact(caller.role))
+    throw forbidden('Only managers and admins can see this');
+  request.scope = { ...scopeOf(services, caller.orgId), caller };
+}
+
+/** Closes every route added after it, unless the route says that it is public. */
+export function guardRoutes(app: Api): void {
+  app.decorate('routeTable', []);
+  app.decorateRequest('scope');
+  app.addHook('onRoute', (route) => {
+    const access = route.config?.access ?? defaultAccess(route.url);
+    for (const method of [route.method].flat())
+      app.routeTable.push({ method, url: route.url, access });
+    if (access === 'public') return;
+    route.onRequest = [
+      (request: FastifyRequest) => admit(app.services, access, request),
+      ...[route.onRequest ?? []].flat(),
+    ];
+  });
+}

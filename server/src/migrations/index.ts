@@ -1,0 +1,16 @@
+import { tenancy } from './001-tenancy.ts';
+import { accounts } from './002-accounts.ts';
+import { ideas } from './003-ideas.ts';
+import { points } from './004-points.ts';
+import { collaboration } from './005-collaboration.ts';
+import { media } from './006-media.ts';
+
+/** The SQL of each migration, by name. A released one never changes: add another. */
+export const MIGRATIONS: Record<string, string> = {
+  '001-tenancy': tenancy,
+  '002-accounts': accounts,
+  '003-ideas': ideas,
+  '004-points': points,
+  '005-collaboration': collaboration,
+  '006-media': media,
+};

@@ -1,0 +1,98 @@
+import type {
+  Attempt,
+  CycleStep,
+  IdeaField,
+  IdeaFields,
+  Measurement,
+  Place,
+  Share,
+  Step,
+  TimelineEntry,
+} from '@frontline/core';
+import type { ColumnType, Generated } from 'kysely';
+
+/** Written as JSON text: the driver would turn an array into a PostgreSQL array. */
+type Json<Value> = ColumnType<Value, string | null | undefined, string | null>;
+
+interface IdeasTable extends Omit<
+  IdeaFields,
+  'measurement' | 'places' | 'helpWanted'
+> {
+  orgId: string;
+  id: string;
+  authorId: string;
+  collaboratorIds: Generated<string[]>;
+  step: Step;
+  helpWanted: Generated<boolean>;
+  measurement: Json<Measurement | null>;
+  places: Json<Place[]>;
+  /** When each field last changed, so that edits to different fields do not conflict. */
+  fieldChangedAt: Json<Partial<Record<IdeaField, string>>>;
+  round: Generated<number>;
+  confirmerIds: Generated<string[]>;
+  paidSteps: Generated<CycleStep[]>;
+  paidUserIds: Generated<string[]>;
+  /** Stored so that the queue is an index scan. A vote itself is judged afresh. */
+  awaitingVotes: Generated<boolean>;
+  openToOrganization: Generated<boolean>;
+  sourceIdeaId: string | null;
+  archivedBy: string | null;
+  archivedStep: Step | null;
+  archivedReason: string | null;
+  /** The storage key and placeholder of the card's thumbnail. */
+  coverKey: string | null;
+  coverBlurhash: string | null;
+  commentCount: Generated<number>;
+  createdAt: string;
+  submittedAt: string | null;
+  updatedAt: string;
+  stepChangedAt: string;
+  completedAt: string | null;
+  lastActivityAt: string;
+  lastActorId: string;
+  remindedAt: string | null;
+}
+
+export interface IdeaTables {
+  ideas: IdeasTable;
+  /** Mirrors the author and collaborators, by trigger. */
+  idea_people: { orgId: string; ideaId: string; userId: string };
+  idea_reads: { orgId: string; ideaId: string; userId: string; seenAt: string };
+  join_requests: {
+    orgId: string;
+    ideaId: string;
+    userId: string;
+    createdAt: string;
+  };
+  votes: {
+    orgId: string;
+    id: string;
+    ideaId: string;
+    verifierId: string;
+    round: number;
+    vote: 'confirm' | 'reject';
+    comment: string | null;
+    pointsEarned: number;
+    createdAt: string;
+  };
+  attempts: Omit<Attempt, 'votes' | 'measurement'> & {
+    orgId: string;
+    ideaId: string;
+    measurement: Json<Measurement | null>;
+  };
+  idea_events: {
+    orgId: string;
+    id: string;
+    ideaId: string;
+    /** From 1 within each idea. */
+    position: number;
+    kind: TimelineEntry['kind'];
+    actorId: string;
+    subjectId: string | null;
+    step: Step | null;
+    note: string | null;
+    fields: string[];
+    points: Json<Share[]>;
+    createdAt: string;
+  };
+}

@@ -1,0 +1,9 @@
+export interface MediaTables {
+  media: {
+    orgId: string;
+    id: string;
+    ideaId: string;
+    uploadedBy: string;
+    createdAt: string;
+  };
+}

@@ -1,0 +1,26 @@
+import type {
+  CycleStep,
+  PointEntry,
+  PointRules,
+  Redemption,
+  Reward,
+} from '@frontline/core';
+
+export interface PointTables {
+  point_rules: { orgId: string; reason: keyof PointRules; amount: number };
+  point_entries: {
+    orgId: string;
+    id: string;
+    userId: string;
+    amount: number;
+    reason: PointEntry['reason'];
+    ideaId: string | null;
+    step: CycleStep | null;
+    /** Which share of a payout, or which of a person's paid votes on the idea, from 0. */
+    ordinal: number | null;
+    redemptionId: string | null;
+    createdAt: string;
+  };
+  rewards: Reward;
+  redemptions: Redemption & { orgId: string; settledBy: string | null };
+}
