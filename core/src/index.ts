@@ -1,3 +1,4 @@
+export * from './contract/audit.ts';
 export * from './contract/auth.ts';
 export * from './contract/comments.ts';
 export * from './contract/common.ts';
@@ -8,6 +9,7 @@ export * from './contract/inbox.ts';
 export * from './contract/live.ts';
 export * from './contract/media.ts';
 export * from './contract/organizations.ts';
+export * from './contract/passkeys.ts';
 export * from './contract/people.ts';
 export * from './contract/person.ts';
 export * from './contract/points.ts';
