@@ -1,9 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import type { Account } from '../../../e2e/support/organization.ts';
 import { baseApi } from '../../src/api/baseApi';
+import { deleteSecret } from '../../src/helpers/secret';
 import { saveServerAddress } from '../../src/helpers/serverAddress';
 import { signedIn } from '../../src/reducers/session.reducer';
 import { createStore, type AppStore } from '../../src/store';
+import { network } from './network';
 import { site } from './server';
 
 let running: { store: AppStore; life: AbortController } | undefined;
@@ -31,9 +34,23 @@ export async function killApp() {
   await new Promise((resolve) => setTimeout(resolve));
 }
 
+export async function resetPhone() {
+  await killApp();
+  network.reset();
+  await AsyncStorage.clear();
+  await deleteSecret();
+}
+
 export async function signInAs(store: AppStore, { token, api }: Account) {
-  store.dispatch(signedIn({ token, user: await api.get('/me') }));
-  await until(() => store.getState().session.status === 'signedIn');
+  const user = await api.get('/me');
+  await new Promise<void>((resolve) => {
+    const stop = store.subscribe(() => {
+      if (store.getState().session.status !== 'signedIn') return;
+      stop();
+      resolve();
+    });
+    store.dispatch(signedIn({ token, user }));
+  });
 }
 
 /** Starts the app's store on this test's phone, after killing one that runs. */
@@ -48,4 +65,10 @@ export async function startApp({ as }: { as?: Account } = {}) {
     await signInAs(store, as);
   }
   return store;
+}
+
+/** Cuts the network, and waits until the app has noticed. */
+export async function goOffline(store: AppStore) {
+  network.goOffline();
+  await until(() => !store.getState().connection.online);
 }

@@ -3,13 +3,14 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render } from '@testing-library/react-native';
+import { render, renderHook } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import type { Account } from '../../../e2e/support/organization.ts';
 import { InputRoot } from '../../src/components/InputRoot';
 import { ToastHost } from '../../src/components/ToastHost';
+import type { AppStore } from '../../src/store';
 import { startApp } from './app';
 
 type Options = { as?: Account };
@@ -53,4 +54,9 @@ export async function renderScreen(
     options,
   );
   return { store, navigation, navigations };
+}
+
+export async function hookIn<Result>(store: AppStore, hook: () => Result) {
+  const wrapper = (props: any) => <Provider store={store} {...props} />;
+  return (await renderHook(hook, { wrapper })).result;
 }

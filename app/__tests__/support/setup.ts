@@ -1,12 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import '@shopify/flash-list/jestSetup';
 import { cleanup, configure } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { client } from '../../src/api/client';
-import { deleteSecret } from '../../src/helpers/secret';
 import '../../src/i18n';
-import { killApp } from './app';
-import { network, phoneFetch } from './network';
+import { resetPhone } from './app';
+import { phoneFetch } from './network';
 import { node } from './nodeGlobals';
 
 jest.mock('expo/fetch', () => ({ fetch: require('./network').phoneFetch }));
@@ -41,8 +39,5 @@ console.error = (...parts) => {
 
 afterEach(async () => {
   await cleanup();
-  await killApp();
-  network.reset();
-  await AsyncStorage.clear();
-  await deleteSecret();
+  await resetPhone();
 });

@@ -8,6 +8,7 @@ import {
 import type { EffectContext } from './effect';
 
 const RECHECK_MS = 4000;
+const CHECK_TIMEOUT_MS = 8000;
 
 /**
  * Online means that our own `/health` answers. NetInfo only says when to ask: on Android its
@@ -26,10 +27,12 @@ export function watchConnection(context: EffectContext): void {
     clearTimeout(recheck);
     running += 1;
     run(async () => {
-      const online = await client.get(`${server}/health`, { signal }).then(
-        () => true,
-        () => false,
-      );
+      const online = await client
+        .get(`${server}/health`, { signal, timeout: CHECK_TIMEOUT_MS })
+        .then(
+          () => true,
+          () => false,
+        );
       running -= 1;
       if (thisCheck !== latestCheck) return;
       dispatch(connectionChecked(online));

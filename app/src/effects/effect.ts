@@ -25,7 +25,7 @@ export type EffectContext = {
   /** Calls back after each action that changes the selected value. */
   onChange<Value>(
     select: (state: RootState) => Value,
-    listener: (value: Value, before: Value) => void,
+    listener: (value: Value, action: UnknownAction) => void,
   ): void;
 };
 
@@ -70,10 +70,10 @@ export function createEffectContext(
     },
     onChange(select, listener) {
       let last = select(getState());
-      afterEachAction(() => {
+      afterEachAction((action) => {
         const before = last;
         last = select(getState());
-        if (last !== before) listener(last, before);
+        if (last !== before) listener(last, action);
       });
     },
   };

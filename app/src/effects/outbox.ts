@@ -20,6 +20,8 @@ const { draftStored, itemStored, itemRefused, saveQueued, stallChanged } =
 
 /** A draft is on the device with each keystroke, and goes to the server when typing pauses. */
 const TYPING_PAUSE_MS = 1500;
+/** The browser tab that wrote something sends it. Others step in only if it has not. */
+const OTHER_TAB_MS = 5000;
 
 function queueChangedDrafts({
   dispatch,
@@ -39,9 +41,12 @@ function queueChangedDrafts({
   let pause: ReturnType<typeof setTimeout> | undefined;
   onChange(
     (state) => state.outbox.drafts,
-    () => {
+    (_, action) => {
       clearTimeout(pause);
-      pause = setTimeout(queue, TYPING_PAUSE_MS);
+      pause = setTimeout(
+        queue,
+        draftStored.match(action) ? OTHER_TAB_MS : TYPING_PAUSE_MS,
+      );
     },
   );
   signal.addEventListener('abort', () => clearTimeout(pause));
@@ -70,7 +75,7 @@ function sendInOrder(context: SessionContext) {
         const error = toApiError(thrown);
         if (isTemporary(error)) {
           dispatch(stallChanged(true));
-          retry = setTimeout(wake, backoffMs(failures++));
+          wakeIn(backoffMs(failures++));
           break;
         }
         // After a 401 the session is over, so this throws and the item waits for its author.
@@ -79,6 +84,11 @@ function sendInOrder(context: SessionContext) {
       }
     }
     isSending = false;
+  }
+
+  function wakeIn(ms: number) {
+    clearTimeout(retry);
+    if (!signal.aborted) retry = setTimeout(wake, ms);
   }
 
   function wake() {
@@ -91,7 +101,13 @@ function sendInOrder(context: SessionContext) {
     });
   }
 
-  onChange((state) => state.outbox.items, wake);
+  onChange(
+    (state) => state.outbox.items,
+    (_, action) => {
+      if (itemStored.match(action)) wakeIn(OTHER_TAB_MS);
+      else wake();
+    },
+  );
   onChange((state) => state.connection.online, wake);
   signal.addEventListener('abort', () => clearTimeout(retry));
   wake();

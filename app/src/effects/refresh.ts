@@ -3,8 +3,8 @@ import { baseApi, tagTypes } from '../api/baseApi';
 import { refreshCard } from '../api/cards';
 import { feedApi } from '../api/feed';
 import { coalesce } from '../helpers/coalesce';
-import { noticeReceived } from '../reducers/connection.reducer';
 import type { SessionContext } from './effect';
+import { pushFromStream } from './streamPush';
 
 type Tag = (typeof tagTypes)[number];
 type IdeaEvent = Extract<LiveEvent, { type: 'idea' }>;
@@ -91,7 +91,6 @@ export function refresherFor(
     if (event.type === 'resync') {
       run(() => drafts(...Object.keys(getState().outbox.drafts)));
     }
-    if (event.type === 'inbox' && event.notice)
-      dispatch(noticeReceived(event.notice));
+    if (event.type === 'inbox' && event.notice) pushFromStream(event.notice);
   };
 }

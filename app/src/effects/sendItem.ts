@@ -7,7 +7,7 @@ import { feedApi } from '../api/feed';
 import { toApiError, type ApiError } from '../helpers/apiError';
 import { fieldsOf, isComplete, toIdeaInput } from '../reducers/draftRules';
 import { outboxActions } from '../reducers/outbox.reducer';
-import { selectDraftItem } from '../reducers/outbox.selectors';
+import { hasUnsentChanges } from '../reducers/outbox.selectors';
 import type {
   CommentItem,
   DraftFields,
@@ -33,60 +33,60 @@ function alreadySubmitted(): ApiError {
   return { status: 422, code: 'already_submitted', message, unmet: [] };
 }
 
-/** Makes the server's copy equal `fields`. Any part of this can be repeated without harm. */
-async function saveDraft(
+async function updateDraft(
   { dispatch }: SessionContext,
-  id: string,
+  idea: Idea,
   fields: DraftFields,
 ): Promise<Idea> {
-  const input = toIdeaInput(fields);
-  const idea = await dispatch(
-    request<Idea>({ method: 'POST', url: '/ideas', data: { id, ...input } }),
-  );
-  if (holds(idea, fields)) return idea;
-  // Colleagues may be working on it by now, and an old draft must not overwrite them.
-  if (idea.step !== 'draft') throw alreadySubmitted();
-  return dispatch(
-    request<Idea>({
-      method: 'PATCH',
-      url: `/ideas/${id}`,
-      data: {
-        ...input,
-        sourceIdeaId: undefined,
-        expectedUpdatedAt: idea.updatedAt,
-      },
-    }),
-  ).catch((error: unknown) => {
+  const data = {
+    ...toIdeaInput({ ...fields, sourceIdeaId: null }),
+    expectedUpdatedAt: idea.updatedAt,
+  };
+  try {
+    return await dispatch(
+      request<Idea>({ method: 'PATCH', url: `/ideas/${idea.id}`, data }),
+    );
+  } catch (error) {
     // Another tab of the same person wrote in between. The next try starts from its version.
-    const failure = toApiError(error);
-    throw failure.status === 409 ? { ...failure, status: 0 } : failure;
-  });
+    throw toApiError(error).status === 409 ? toApiError(undefined) : error;
+  }
 }
 
+/**
+ * Makes the server's copy equal this device's, and submits it if asked. Any part can be repeated
+ * without harm. If the draft changes meanwhile, its item stays queued and this starts over.
+ */
 async function sendDraft(context: SessionContext, item: OutboxItem) {
   const { dispatch, getState } = context;
   const id = item.ideaId;
-  const currentFields = () => getState().outbox.drafts[id]?.fields;
-  const fields = currentFields();
-  if (!fields || (item.kind === 'save' && !isComplete(fields))) {
+  const post = (url: string, data: object) =>
+    dispatch(request<Idea>({ method: 'POST', url, data }));
+  const draft = getState().outbox.drafts[id];
+  if (!draft || (item.kind === 'save' && !isComplete(draft.fields))) {
     dispatch(itemSent(item));
     return;
   }
+  const { fields } = draft;
+  const hasChanged = () =>
+    !shallowEqual(getState().outbox.drafts[id]?.fields, fields);
 
-  let idea = await saveDraft(context, id, fields);
+  let idea = await post('/ideas', { id, ...toIdeaInput(fields) });
+  if (!holds(idea, fields)) {
+    if (hasChanged()) return;
+    if (idea.step === 'draft') idea = await updateDraft(context, idea, fields);
+    // Colleagues may be working on it by now, and an old draft must not overwrite them.
+    else if (hasUnsentChanges(draft)) throw alreadySubmitted();
+  }
   dispatch(draftArrived({ id, fields, updatedAt: idea.updatedAt }));
-  const isUnchanged = () => shallowEqual(currentFields(), fields);
 
-  const wantsSubmit = selectDraftItem(getState(), id)?.kind === 'submit';
-  if (idea.step === 'draft' && wantsSubmit && isUnchanged()) {
-    idea = await dispatch(
-      request<Idea>({ method: 'POST', url: `/ideas/${id}/submit` }),
-    );
+  const isStillAsked = item.id in getState().outbox.items && !hasChanged();
+  if (idea.step === 'draft' && item.kind === 'submit' && isStillAsked) {
+    idea = await post(`/ideas/${id}/submit`, {});
   }
 
   if (idea.step === 'draft') {
     if (item.kind === 'save') dispatch(itemSent(item));
-  } else if (isUnchanged()) {
+  } else if (!hasChanged()) {
     dispatch(
       feedApi.util.upsertQueryEntries([
         { endpointName: 'getIdea', arg: id, value: idea },

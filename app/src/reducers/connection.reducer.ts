@@ -1,4 +1,3 @@
-import type { Notice } from '@frontline/core';
 import {
   createAction,
   createSlice,
@@ -7,8 +6,6 @@ import {
 
 /** Something went unanswered. Whether that means offline is for the next health check to say. */
 export const connectionDoubted = createAction('connection/doubted');
-
-export const noticeReceived = createAction<Notice>('connection/noticeReceived');
 
 export const connectionSlice = createSlice({
   name: 'connection',

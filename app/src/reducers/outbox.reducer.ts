@@ -57,12 +57,18 @@ export const outboxSlice = createSlice({
   initialState,
   reducers: {
     draftStored(state, { payload }: Stored<StoredDraft>) {
-      if (payload.value) state.drafts[payload.id] = payload.value;
-      else delete state.drafts[payload.id];
+      const { id, value } = payload;
+      if (value) state.drafts[id] = value;
+      else delete state.drafts[id];
+      // Another tab has sent the submit that this one was waiting for.
+      if (!value && state.items[`submit:${id}`])
+        state.closedDrafts[id] = 'submitted';
     },
     itemStored(state, { payload }: Stored<OutboxItem>) {
       if (payload.value) state.items[payload.id] = payload.value;
       else delete state.items[payload.id];
+      if (payload.value?.kind === 'discard')
+        state.closedDrafts[payload.value.ideaId] = 'discarded';
     },
 
     draftEdited(

@@ -1,0 +1,44 @@
+import { newId } from '../../src/helpers/newId';
+import { outboxActions } from '../../src/reducers/outbox.reducer';
+import {
+  selectQueue,
+  selectUnsentCount,
+} from '../../src/reducers/outbox.selectors';
+import type { DraftFields } from '../../src/reducers/outbox.types';
+import type { AppStore } from '../../src/store';
+import { until } from './app';
+
+export function comment(store: AppStore, ideaId: string, text: string) {
+  const id = newId();
+  store.dispatch(
+    outboxActions.commentQueued({
+      id,
+      ideaId,
+      text,
+      mentionIds: [],
+      now: Date.now(),
+    }),
+  );
+  return id;
+}
+
+export function typeDraft(
+  store: AppStore,
+  changes: Partial<DraftFields>,
+  id = newId(),
+) {
+  store.dispatch(outboxActions.draftEdited({ id, changes, now: Date.now() }));
+  return id;
+}
+
+export function submitDraft(store: AppStore, id: string) {
+  store.dispatch(outboxActions.submitQueued({ id, now: Date.now() }));
+}
+
+export const queueOf = (store: AppStore) => selectQueue(store.getState());
+
+export const allSent = (store: AppStore) =>
+  until(() => {
+    expect(queueOf(store)).toEqual([]);
+    expect(selectUnsentCount(store.getState())).toBe(0);
+  });
