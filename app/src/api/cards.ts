@@ -9,7 +9,7 @@ import { feedApi } from './feed';
 function belongsIn(filter: FeedFilter, card: IdeaCard, me: Me): boolean {
   switch (filter) {
     case 'all':
-      return me.teamIds.includes(card.teamId);
+      return me.teamIds.includes(card.teamId) && card.step !== 'archived';
     case 'mine':
       return card.authorId === me.id || card.collaboratorIds.includes(me.id);
     case 'verify':
