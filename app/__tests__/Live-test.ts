@@ -104,6 +104,17 @@ test('patched lists stay equal to those of the server through the life of ideas'
   }
 });
 
+test("talk on another team's idea costs no request", async () => {
+  const team = await org.admin.api.post('/admin/teams', { name: 'Paint' });
+  const cleo = await org.add('Cleo Park', { teamIds: [team.id] });
+  const theirs = await ideaAt('relate', { author: cleo });
+  const store = await watchFeed();
+  await cleo.api.post(`/ideas/${theirs.id}/comments`, { text: 'Ours alone' });
+  await ideaAt('relate', { author: ben });
+  await matchesServer(store);
+  expect(asked(new RegExp(theirs.id))).toEqual([]);
+});
+
 test('a burst costs fewer requests than it has events', async () => {
   const idea = await ideaAt('relate', { author: ben });
   const store = await watchFeed();

@@ -114,6 +114,20 @@ describe('a draft', () => {
     await waitFor(() => expect(opened.current.exists).toBe(false));
   });
 
+  test('that another device discards comes back if typing goes on here', async () => {
+    const store = await startApp({ as: ana });
+    const id = typeDraft(store, BIN);
+    await allSent(store);
+    await ana.api.delete(`/ideas/${id}`);
+    await until(() => !store.getState().outbox.drafts[id]);
+    typeDraft(store, { proposal: 'Wheels' }, id);
+    await allSent(store);
+    expect(await ana.api.get(`/ideas/${id}`)).toMatchObject({
+      ...BIN,
+      proposal: 'Wheels',
+    });
+  });
+
   test('never overwrites the idea that it has become elsewhere', async () => {
     const store = await startApp({ as: ana });
     const id = typeDraft(store, BIN);

@@ -45,6 +45,22 @@ function insertCard(pages: Page<IdeaCard>[], card: IdeaCard): void {
   }
 }
 
+/** Whether a loaded list shows this idea. */
+export function selectIsListed(state: ApiState, id: string): boolean {
+  const { endpoints, util } = feedApi;
+  const lists = [
+    ...util
+      .selectCachedArgsForQuery(state, 'getFeed')
+      .map((filter) => endpoints.getFeed.select(filter)(state)),
+    ...util
+      .selectCachedArgsForQuery(state, 'searchIdeas')
+      .map((search) => endpoints.searchIdeas.select(search)(state)),
+  ];
+  return lists.some(({ data }) =>
+    data?.pages.some(({ items }) => items.some((card) => card.id === id)),
+  );
+}
+
 /** Fetches one idea's card and puts it into, or takes it out of, every list that is loaded. */
 export function refreshCard(
   id: string,

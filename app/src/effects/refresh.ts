@@ -1,6 +1,6 @@
 import type { LiveEvent } from '@frontline/core';
 import { baseApi, tagTypes } from '../api/baseApi';
-import { refreshCard } from '../api/cards';
+import { refreshCard, selectIsListed } from '../api/cards';
 import { feedApi } from '../api/feed';
 import { coalesce } from '../helpers/coalesce';
 import type { SessionContext } from './effect';
@@ -12,6 +12,8 @@ type IdeaEvent = Extract<LiveEvent, { type: 'idea' }>;
 const PROMPTLY = { gatherMs: 50, restMs: 300 };
 /** For what sums up many ideas: a busy plant changes it all the time. */
 const CALMLY = { gatherMs: 300, restMs: 3000 };
+/** For the ideas of other teams, which seldom concern this person. */
+const RARELY = { gatherMs: 2000, restMs: 30_000 };
 /** Beyond this many changed ideas at once, fetching the lists again is less work. */
 const MOST_CARDS = 10;
 
@@ -66,6 +68,7 @@ export function refresherFor(
 
   const tags = coalesce(invalidate, PROMPTLY, signal);
   const summaries = coalesce(invalidate, CALMLY, signal);
+  const afar = coalesce(invalidate, RARELY, signal);
   const cards = coalesce(refreshCards, PROMPTLY, signal);
   const drafts = coalesce(refreshDrafts, CALMLY, signal);
 
@@ -74,13 +77,27 @@ export function refresherFor(
     () => run(() => tags('Feed', 'YourTurn')),
   );
 
-  function refreshIdea({ ideaId, change }: IdeaEvent) {
+  /** Every change in the organization is announced to everyone, and most call for no request. */
+  function refreshIdea({ ideaId, teamId, change }: IdeaEvent) {
     run(() => tags(...TAGS_OF_IDEA[change].map((tag) => `${tag} ${ideaId}`)));
-    run(() => cards(ideaId));
-    if (change === 'tasks') run(() => summaries('YourTurn'));
+    const state = getState();
+    const isNear =
+      state.session.user?.teamIds.includes(teamId) ||
+      selectIsListed(state, ideaId);
+    // A small team's vote is open to everyone, so any idea may enter a queue that is showing.
+    const mayNeedVote =
+      change === 'idea' &&
+      feedApi.util
+        .selectCachedArgsForQuery(state, 'getFeed')
+        .includes('verify');
+    if (isNear || mayNeedVote) run(() => cards(ideaId));
+
     if (change === 'idea' || change === 'deleted') {
-      run(() => summaries('YourTurn', 'Queue', 'Dashboard'));
+      run(() => summaries('Queue', 'Dashboard'));
       run(() => drafts(ideaId));
+    }
+    if (change === 'idea' || change === 'tasks') {
+      run(() => (isNear ? summaries : afar)('YourTurn'));
     }
   }
 
@@ -91,6 +108,10 @@ export function refresherFor(
     if (event.type === 'resync') {
       run(() => drafts(...Object.keys(getState().outbox.drafts)));
     }
-    if (event.type === 'inbox' && event.notice) pushFromStream(event.notice);
+    if (event.type === 'inbox' && event.notice) {
+      const { ideaId } = event.notice;
+      if (ideaId) run(() => cards(ideaId));
+      pushFromStream(event.notice);
+    }
   };
 }

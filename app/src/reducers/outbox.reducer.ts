@@ -19,6 +19,7 @@ const initialState: OutboxState = {
   items: {},
   sentComments: [],
   closedDrafts: {},
+  closedFields: {},
   isStalled: false,
 };
 
@@ -41,12 +42,29 @@ function queueForDraft(
   state.items[id] = { id, kind, ideaId, position, refusal: null };
 }
 
+function removeDraft(state: OutboxState, id: string): void {
+  const draft = state.drafts[id];
+  if (draft) state.closedFields[id] = draft.fields;
+  delete state.drafts[id];
+}
+
+/** Typing on in a draft that another tab or device has closed brings it back, so no word is lost. */
+function openDraft(state: OutboxState, id: string, now: number): StoredDraft {
+  delete state.closedDrafts[id];
+  return (state.drafts[id] ??= {
+    id,
+    fields: state.closedFields[id] ?? blankFields,
+    createdAt: new Date(now).toISOString(),
+    sent: null,
+  });
+}
+
 function closeDraft(
   state: OutboxState,
   id: string,
   how: 'submitted' | 'discarded',
 ): void {
-  delete state.drafts[id];
+  removeDraft(state, id);
   delete state.items[`save:${id}`];
   delete state.items[`submit:${id}`];
   state.closedDrafts[id] = how;
@@ -59,7 +77,7 @@ export const outboxSlice = createSlice({
     draftStored(state, { payload }: Stored<StoredDraft>) {
       const { id, value } = payload;
       if (value) state.drafts[id] = value;
-      else delete state.drafts[id];
+      else removeDraft(state, id);
       // Another tab has sent the submit that this one was waiting for.
       if (!value && state.items[`submit:${id}`])
         state.closedDrafts[id] = 'submitted';
@@ -76,13 +94,8 @@ export const outboxSlice = createSlice({
       { payload }: Stamped<{ id: string; changes: Partial<DraftFields> }>,
     ) {
       const { id, changes, now } = payload;
-      if (state.closedDrafts[id]) return;
-      const draft = (state.drafts[id] ??= {
-        id,
-        fields: blankFields,
-        createdAt: new Date(now).toISOString(),
-        sent: null,
-      });
+      if (state.closedDrafts[id] && Object.keys(changes).length === 0) return;
+      const draft = openDraft(state, id, now);
       const fields = { ...draft.fields, ...changes };
       if (shallowEqual(fields, draft.fields)) return;
       draft.fields = fields;
@@ -95,7 +108,8 @@ export const outboxSlice = createSlice({
       queueForDraft(state, 'save', payload);
     },
     submitQueued(state, { payload }: Stamped<{ id: string }>) {
-      if (!state.drafts[payload.id]) return;
+      if (state.closedDrafts[payload.id] === 'submitted') return;
+      openDraft(state, payload.id, payload.now);
       delete state.items[`save:${payload.id}`];
       queueForDraft(state, 'submit', payload);
     },

@@ -48,6 +48,8 @@ export type OutboxState = {
   sentComments: CommentItem[];
   /** Drafts that left the device since the app started, and how. */
   closedDrafts: Record<string, 'submitted' | 'discarded'>;
+  /** What those drafts held, in case a form that is still open goes on with one. */
+  closedFields: Record<string, DraftFields>;
   /** The last try failed and the next one is some time away. */
   isStalled: boolean;
 };
