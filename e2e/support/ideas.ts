@@ -1,7 +1,7 @@
 import type { Account } from './organization.ts';
 
 /** What each step needs before the idea can leave it. */
-const STEP_FIELDS = {
+export const STEP_FIELDS = {
   relate: {},
   experiment: {
     experimentText: 'Hung a shadow board at station 4 for one week.',

@@ -23,6 +23,7 @@ export function spawnFrontline(
   const child = spawn(command[0]!, [...command.slice(1), ...args], {
     cwd,
     env: {
+      NODE_ENV: 'production',
       PATH,
       TMPDIR,
       FFMPEG_PATH,

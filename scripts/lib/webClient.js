@@ -50,6 +50,8 @@ async function exportClient(fast) {
       env: { ...process.env, ...EXPO_SETTINGS, ...(!fast && TREE_SHAKING) },
     },
   );
+  // Loaded late: the launcher imports this file before dependencies are installed.
+  await (await import('./serviceWorker.js')).writeServiceWorker(WEB_CLIENT);
   if (fast) return;
   await Promise.all(
     filesUnder(WEB_CLIENT)

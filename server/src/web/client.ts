@@ -1,17 +1,17 @@
 import { extname } from 'node:path';
 import files from '@fastify/static';
-import type { FastifyInstance } from 'fastify';
+import type { Api } from '../platform/http/api.ts';
 
-const OPEN_TO_ALL = { config: { public: true }, schema: { hide: true } };
+const OPEN_TO_ALL = {
+  config: { access: 'public' },
+  schema: { hide: true },
+} as const;
 
 /** Expo puts a hash of the content in these names, so they never change. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 /** Serves the exported app under /app. Any address of a screen gets its one page. */
-export async function serveClient(
-  app: FastifyInstance,
-  webDir: string,
-): Promise<void> {
+export async function serveClient(app: Api, webDir: string): Promise<void> {
   await app.register(files, {
     root: webDir,
     serve: false,
@@ -19,6 +19,9 @@ export async function serveClient(
     cacheControl: false,
     suppressWarning: true,
     setHeaders(reply, path) {
+      // Its scope is the whole site, so that the bare address starts offline too.
+      if (/sw\.js(\.\w+)?$/.test(path))
+        reply.header('service-worker-allowed', '/');
       reply.header(
         'cache-control',
         HASHED_NAME.test(path)

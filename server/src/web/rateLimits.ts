@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance } from 'fastify';
+import type { Api } from '../platform/http/api.ts';
 
 /**
  * Requests a minute, for each route and IP address. Only what a stranger can
@@ -12,7 +12,7 @@ const PER_MINUTE: [prefix: string, max: number][] = [
   ['/access-requests', 300],
 ];
 
-export async function addRateLimits(app: FastifyInstance): Promise<void> {
+export async function addRateLimits(app: Api): Promise<void> {
   app.addHook('onRoute', (route) => {
     const [, max] =
       PER_MINUTE.find(([prefix]) => route.url.startsWith(prefix)) ?? [];
@@ -26,7 +26,7 @@ export async function addRateLimits(app: FastifyInstance): Promise<void> {
         new Error(
           `Too many requests from this network. Try again in ${after}.`,
         ),
-        { statusCode: 429, code: 'rate_limited' },
+        { statusCode: 429 },
       ),
   });
 }

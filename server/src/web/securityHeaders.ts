@@ -1,7 +1,7 @@
 import { IncomingMessage, ServerResponse } from 'node:http';
 import { Socket } from 'node:net';
-import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
+import type { Api } from '../platform/http/api.ts';
 
 type Headers = ReturnType<ServerResponse['getHeaders']>;
 
@@ -44,10 +44,7 @@ function helmetHeaders(isHttps: boolean): Headers {
 }
 
 /** Puts the security headers on every reply. A route may still replace one. */
-export function addSecurityHeaders(
-  app: FastifyInstance,
-  publicUrl: string,
-): void {
+export function addSecurityHeaders(app: Api, publicUrl: string): void {
   const headers = helmetHeaders(publicUrl.startsWith('https:'));
   app.addHook('onRequest', (_request, reply, done) => {
     reply.headers(headers);

@@ -1,0 +1,74 @@
+import { execFileSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { closeSync, openSync, rmSync, writeSync } from 'node:fs';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { expect, onTestFinished, test } from 'vitest';
+import { ideaAt } from '../e2e/support/ideas.ts';
+import { createOrganization } from '../e2e/support/organization.ts';
+import { scratchFolder, scratchServer } from '../e2e/support/scratch.ts';
+import { everyItem, startWorkload } from './support/workload.ts';
+
+/** Only root, on Linux, can mount the small disk that this test fills. */
+const canMount = process.platform === 'linux' && process.getuid?.() === 0;
+
+function smallDisk(): string {
+  const folder = scratchFolder();
+  execFileSync('mount', ['-t', 'tmpfs', '-o', 'size=256m', 'tmpfs', folder]);
+  onTestFinished(() => void execFileSync('umount', ['--lazy', folder]));
+  return folder;
+}
+
+/** Takes every free byte, and keeps taking what comes free until it is released. */
+function fill(disk: string) {
+  const path = join(disk, 'ballast');
+  const file = openSync(path, 'w');
+  const block = Buffer.alloc(64 * 1024);
+  const timer = setInterval(() => {
+    expect(() => {
+      for (;;) writeSync(file, block);
+    }).toThrow('ENOSPC');
+  }, 50);
+  return function release() {
+    clearInterval(timer);
+    closeSync(file);
+    rmSync(path);
+  };
+}
+
+test.runIf(canMount)(
+  'a full disk refuses writes clearly, and loses none',
+  async () => {
+    const disk = smallDisk();
+    const server = await scratchServer({ dataDir: join(disk, 'data') });
+    const workload = await startWorkload(server);
+    const author = (await createOrganization(server)).admin;
+    const comments = `/ideas/${(await ideaAt('relate', { author })).id}/comments`;
+    await workload.progress(60);
+
+    const release = fill(disk);
+    // Uploads fail at once. Comments go on until the database has to grow.
+    let saved = 0;
+    let reply;
+    while (
+      (reply = await author.api.send('POST', comments, {
+        text: randomBytes(490).toString('hex'),
+      })).status < 300
+    ) {
+      saved++;
+    }
+    await sleep(5000);
+    release();
+
+    expect(reply).toMatchObject({
+      status: 503,
+      body: { message: expect.stringMatching(/write/) },
+    });
+    await workload.progress(60);
+    await workload.finish('The disk full');
+    expect(
+      [...workload.errors].filter((error) => !error.startsWith('503')),
+    ).toEqual([]);
+    expect(await everyItem(author, comments)).toHaveLength(saved);
+  },
+);

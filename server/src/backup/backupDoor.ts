@@ -1,0 +1,61 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync, readFileSync, rmSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { createServer, get, type IncomingMessage } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import type { Services } from '../platform/services.ts';
+import { writeBackup } from './writeBackup.ts';
+
+// Only the server can open its embedded database, so `frontline backup` asks it for the
+// archive. The door is on loopback, apart from the API, and its secret address is in the
+// data folder: whoever can use it could read the database's files anyway.
+
+const addressFile = (dataDir: string): string =>
+  join(dataDir, 'backup-address');
+
+/** Opens the door until this process ends. */
+export async function openBackupDoor({
+  config,
+  database,
+  storage,
+  log,
+}: Services): Promise<void> {
+  const secretPath = `/${randomBytes(32).toString('base64url')}`;
+  const door = createServer((request, response) => {
+    if (request.url !== secretPath) return void response.writeHead(404).end();
+    response.setHeader('content-type', 'application/x-tar');
+    writeBackup(database.system, storage, response).then(
+      () => log.info('A backup was taken'),
+      (error: unknown) => log.error({ err: error }, 'A backup failed'),
+    );
+  });
+  await once(door.listen(0, '127.0.0.1').unref(), 'listening');
+  const { port } = door.address() as AddressInfo;
+  const file = addressFile(config.dataDir);
+  await writeFile(file, `http://127.0.0.1:${port}${secretPath}`, {
+    mode: 0o600,
+  });
+  process.on('exit', () => rmSync(file, { force: true }));
+}
+
+/** The archive from the server that runs on this folder, or undefined if none does. */
+export async function askRunningServer(
+  dataDir: string,
+): Promise<IncomingMessage | undefined> {
+  const file = addressFile(dataDir);
+  if (!existsSync(file)) return undefined;
+  try {
+    const [response] = (await once(
+      get(readFileSync(file, 'utf8')),
+      'response',
+    )) as [IncomingMessage];
+    if (response.headers['content-type'] === 'application/x-tar')
+      return response;
+    response.destroy();
+  } catch {
+    // A server that was killed leaves its address behind.
+  }
+  return undefined;
+}

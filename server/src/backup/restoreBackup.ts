@@ -1,0 +1,159 @@
+import { Readable } from 'node:stream';
+import { buffer, json } from 'node:stream/consumers';
+import { gunzipSync } from 'node:zlib';
+import { sql } from 'kysely';
+import { MIGRATIONS } from '../migrations/index.ts';
+import type { Db } from '../platform/database/index.ts';
+import { migrate } from '../platform/database/migrate.ts';
+import type { Storage } from '../platform/storage/index.ts';
+import {
+  isIntact,
+  MANIFEST,
+  readArchive,
+  SEQUENCES,
+  type Entry,
+} from './archive.ts';
+import {
+  listForeignKeys,
+  listMigrations,
+  listTables,
+  type Sequence,
+  type Table,
+} from './catalog.ts';
+import { readManifest } from './manifest.ts';
+
+/** Told the size of each entry, once it is dealt with. */
+type OnProgress = (bytes: number) => void;
+
+export interface CheckedBackup {
+  path: string;
+  migrations: Record<string, string>;
+}
+
+/** A server fills this table merely by starting, so it is no sign of anyone's data. */
+const MADE_AT_START = 'server_secrets';
+
+async function* entriesOf(
+  path: string,
+  onProgress: OnProgress,
+): AsyncGenerator<Entry> {
+  for await (const entry of readArchive(path)) {
+    yield entry;
+    onProgress(entry.size);
+  }
+}
+
+async function manifestOf(path: string): Promise<unknown> {
+  for await (const { name, body } of readArchive(path)) {
+    return name === MANIFEST ? await json(body) : undefined;
+  }
+}
+
+/** Reads a backup through and refuses one that cannot be restored, before anything is changed. */
+export async function checkBackup(
+  path: string,
+  onProgress: OnProgress,
+): Promise<CheckedBackup> {
+  const migrations = readManifest(
+    await manifestOf(path).catch(() => undefined),
+  );
+  if (!migrations) throw new Error(`${path} is not a Frontline Ideas backup.`);
+  if (!(await isIntact(entriesOf(path, onProgress)).catch(() => false))) {
+    throw new Error(`${path} is damaged or cut short; nothing was changed.`);
+  }
+  return { path, migrations };
+}
+
+async function refuseUnlessEmpty(db: Db): Promise<void> {
+  for (const { name } of await listTables(db)) {
+    const { rows } = await sql`select from ${sql.id(name)} limit 1`.execute(db);
+    if (rows.length > 0 && name !== MADE_AT_START) {
+      throw new Error(
+        'This database already holds data. Restore into an empty folder or database; nothing was changed.',
+      );
+    }
+  }
+}
+
+async function insertRows(
+  db: Db,
+  { name, columns }: Table,
+  body: Entry['body'],
+): Promise<void> {
+  const rows = gunzipSync(await buffer(body)).toString();
+  const list = sql.join(columns.map((column) => sql.id(column)));
+  await sql`insert into ${sql.id(name)} (${list}) overriding system value
+    select ${list} from json_populate_recordset(null::${sql.id(name)}, ${rows}::text::json)`.execute(
+    db,
+  );
+}
+
+async function load(
+  db: Db,
+  storage: Storage,
+  entries: AsyncIterable<Entry>,
+): Promise<void> {
+  const tables = await listTables(db);
+  const foreignKeys = await listForeignKeys(db);
+  const setTriggers = async (state: 'enable' | 'disable') => {
+    for (const { name } of tables) {
+      await sql`alter table ${sql.id(name)} ${sql.raw(state)} trigger user`.execute(
+        db,
+      );
+    }
+  };
+
+  // The rows already hold what triggers did, such as balances, and they come in no useful order.
+  await setTriggers('disable');
+  for (const { drop } of foreignKeys) await sql.raw(drop).execute(db);
+  await sql`delete from ${sql.id(MADE_AT_START)}`.execute(db);
+
+  for await (const { name, body } of entries) {
+    const table = tables.find((candidate) =>
+      name.startsWith(`tables/${candidate.name}/`),
+    );
+    if (table) {
+      await insertRows(db, table, body);
+    } else if (name.startsWith('tables/')) {
+      throw new Error(
+        `The backup holds ${name}, a table that Frontline Ideas did not make.`,
+      );
+    } else if (name.startsWith('media/')) {
+      await storage.put(name.slice('media/'.length), Readable.from(body));
+    } else if (name === SEQUENCES) {
+      for (const sequence of (await json(body)) as Sequence[]) {
+        await sql`select setval(quote_ident(${sequence.name}), ${sequence.value}::bigint)`.execute(
+          db,
+        );
+      }
+    } else {
+      await buffer(body);
+    }
+  }
+
+  for (const { add } of foreignKeys) await sql.raw(add).execute(db);
+  await setTriggers('enable');
+}
+
+/** Loads a backup into an empty database, wholly or not at all, and upgrades it to this release. */
+export async function restoreBackup(
+  { path, migrations }: CheckedBackup,
+  db: Db,
+  storage: Storage,
+  onProgress: OnProgress,
+): Promise<void> {
+  await refuseUnlessEmpty(db);
+  if ((await listMigrations(db)).some((name) => !(name in migrations))) {
+    throw new Error(
+      'This backup is older than the tables here. Restore into a folder or database that no server has started on.',
+    );
+  }
+  await migrate(db, migrations);
+  await db
+    .transaction()
+    .execute((transaction) =>
+      load(transaction, storage, entriesOf(path, onProgress)),
+    );
+  await migrate(db, MIGRATIONS);
+  await sql`analyze`.execute(db);
+}

@@ -1,0 +1,111 @@
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Readable, type Writable } from 'node:stream';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { sql } from 'kysely';
+import type { Db } from '../platform/database/index.ts';
+import type { Storage } from '../platform/storage/index.ts';
+import {
+  MANIFEST,
+  SEQUENCES,
+  textEntry,
+  writeArchive,
+  type Entry,
+} from './archive.ts';
+import { listMigrations, listSequences, listTables } from './catalog.ts';
+import { writeManifest } from './manifest.ts';
+
+const ROWS_PER_PART = 1000;
+
+/** Writes every table, as of one moment, into numbered files in `spool`. Gives their names in the archive. */
+async function dumpTables(snapshot: Db, spool: string): Promise<string[]> {
+  const names: string[] = [];
+  // Fails loudly if row-level security would hide any row from this user.
+  await sql`set local row_security = off`.execute(snapshot);
+  for (const table of await listTables(snapshot)) {
+    await sql`declare dump no scroll cursor for
+      select row_to_json(t.*)::text as json from ${sql.id(table.name)} t`.execute(
+      snapshot,
+    );
+    for (let part = 1; ; part++) {
+      const { rows } = await sql<{
+        json: string;
+      }>`fetch ${sql.lit(ROWS_PER_PART)} from dump`.execute(snapshot);
+      if (rows.length === 0) break;
+      const array = `[${rows.map(({ json }) => json).join(',\n')}]`;
+      await writeFile(
+        join(spool, String(names.length)),
+        await promisify(gzip)(array, { level: 1 }),
+      );
+      names.push(`tables/${table.name}/${part}.json.gz`);
+    }
+    await sql`close dump`.execute(snapshot);
+  }
+  return names;
+}
+
+/** The dump goes to disk first: the embedded database serves nobody else meanwhile, so it must not wait for a slow reader. */
+async function* databaseEntries(
+  db: Db,
+  migrations: string[],
+): AsyncGenerator<Entry> {
+  const spool = await mkdtemp(join(tmpdir(), 'frontline-backup-'));
+  try {
+    const { names, sequences } = await db
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .setAccessMode('read only')
+      .execute(async (snapshot) => {
+        if ((await listMigrations(snapshot)).length !== migrations.length) {
+          throw new Error(
+            'The database was upgraded during the backup. Run it again.',
+          );
+        }
+        return {
+          names: await dumpTables(snapshot, spool),
+          sequences: await listSequences(snapshot),
+        };
+      });
+    for (const [index, name] of names.entries()) {
+      const bytes = await readFile(join(spool, String(index)));
+      yield { name, size: bytes.length, body: Readable.from([bytes]) };
+    }
+    yield textEntry(SEQUENCES, JSON.stringify(sequences));
+  } finally {
+    await rm(spool, { recursive: true });
+  }
+}
+
+/** Streams one archive of the database and the media. The server may be at work meanwhile. */
+export async function writeBackup(
+  db: Db,
+  storage: Storage,
+  output: Writable,
+): Promise<void> {
+  const copied = new Set<string>();
+  async function* newMedia(): AsyncGenerator<Entry> {
+    for await (const { key } of storage.list()) {
+      if (copied.has(key) || key.endsWith('.partial')) continue;
+      const file = await storage.read(key);
+      if (!file) continue;
+      copied.add(key);
+      yield { name: `media/${key}`, size: file.length, body: file.body };
+    }
+  }
+
+  async function* entries(): AsyncGenerator<Entry> {
+    const migrations = await listMigrations(db);
+    if (migrations.length === 0)
+      throw new Error('This database holds no Frontline Ideas data.');
+    yield textEntry(MANIFEST, writeManifest(migrations));
+    // A stored file never changes. The first pass keeps those that are deleted
+    // after the dump, and the second those that arrived before it.
+    yield* newMedia();
+    yield* databaseEntries(db, migrations);
+    yield* newMedia();
+  }
+
+  await writeArchive(entries(), output);
+}
