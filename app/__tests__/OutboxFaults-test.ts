@@ -58,6 +58,7 @@ test('whatever goes wrong, each item arrives once, in order, as its author', asy
   const struck = new Set<unknown>();
 
   const property = fc.asyncProperty(scenario, async ({ steps, faults }) => {
+    await resetPhone();
     const idea = await ideaAt('relate', { author: org.admin });
     /** Per person: comments and submits as written, and as they first reached the server. */
     const written = new Map(people.map((person) => [person, [] as string[]]));
@@ -178,7 +179,7 @@ test('whatever goes wrong, each item arrives once, in order, as its author', asy
     }
   });
 
-  await fc.assert(property.afterEach(resetPhone), {
+  await fc.assert(property, {
     seed: 35,
     numRuns: Number(process.env.OUTBOX_RUNS ?? 12),
     endOnFailure: true,
