@@ -4,6 +4,9 @@ import { idSchema, pageQuerySchema, textSchema, timeSchema } from './common.ts';
 import { personSchema } from './person.ts';
 
 export const REACTIONS = ['👍', '❤️', '🎉', '💡', '👀'] as const;
+export type Reaction = (typeof REACTIONS)[number];
+
+export const MAX_MENTIONS = 20;
 
 export const commentSchema = z.object({
   id: idSchema,
@@ -31,6 +34,25 @@ export const commentsQuerySchema = pageQuerySchema.extend({
 export const newCommentBodySchema = z.object({
   id: idSchema.optional(),
   text: textSchema('A comment', 1, TEXT_LIMITS.comment),
-  mentionIds: z.array(idSchema).max(20, 'Mention at most 20 people').optional(),
+  mentionIds: z
+    .array(idSchema)
+    .max(MAX_MENTIONS, `Mention at most ${MAX_MENTIONS} people`)
+    .optional(),
 });
 export type NewCommentBody = z.infer<typeof newCommentBodySchema>;
+
+/** PATCH /comments/{id}. Without `mentionIds`, the mentions stay. */
+export const commentEditBodySchema = newCommentBodySchema.omit({ id: true });
+export type CommentEditBody = z.infer<typeof commentEditBodySchema>;
+
+/** POST /admin/comments/{id}/removal leaves the reason in the comment's place. DELETE /comments/{id} is its author's, and leaves nothing. */
+export const commentRemovalBodySchema = z.object({
+  reason: textSchema('The reason', 1, TEXT_LIMITS.reason),
+});
+
+/** PUT /comments/{id}/reaction. It states the outcome, so that sending it twice is harmless. */
+export const reactionBodySchema = z.object({
+  emoji: z.enum(REACTIONS),
+  mine: z.boolean(),
+});
+export type ReactionBody = z.infer<typeof reactionBodySchema>;

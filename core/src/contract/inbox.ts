@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { idSchema, pageSchema, timeSchema } from './common.ts';
+import { personSchema } from './person.ts';
 
 /** The kinds that need a person, and so are mailed too unless turned off. */
 export const MAILED_KINDS = [
@@ -13,6 +15,7 @@ export const MAILED_KINDS = [
   'order_fulfilled',
   'order_refused',
 ] as const;
+export type MailedKind = (typeof MAILED_KINDS)[number];
 
 export const inboxKindSchema = z.enum([
   ...MAILED_KINDS,
@@ -31,3 +34,35 @@ export const notificationSettingsSchema = z.partialRecord(
   z.boolean(),
 );
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
+
+export function needsAction(kind: InboxKind): kind is MailedKind {
+  return MAILED_KINDS.some((mailed) => mailed === kind);
+}
+
+/** All that has happened on one idea since its reader last looked, led by what needs them most. */
+export const inboxEntrySchema = z.object({
+  id: idSchema,
+  kind: inboxKindSchema,
+  /** Null for an order. */
+  ideaId: idSchema.nullable(),
+  /** The idea's title, or the reward's name. */
+  title: z.string(),
+  actor: personSchema.nullable(),
+  /** A comment, task, reason or note; for `step_advanced`, the step reached. */
+  detail: z.string().nullable(),
+  /** The other kinds folded into it. */
+  otherKinds: z.array(inboxKindSchema),
+  /** How many notices it stands for, and the points that they brought. */
+  count: z.int(),
+  points: z.int(),
+  read: z.boolean(),
+  updatedAt: timeSchema,
+});
+export type InboxEntry = z.infer<typeof inboxEntrySchema>;
+
+/** GET /inbox. POST /inbox/{id}/read marks one entry, and POST /inbox/read all. */
+export const inboxPageSchema = pageSchema(inboxEntrySchema).extend({
+  /** Counted up to 100. */
+  unreadCount: z.int(),
+});
+export type InboxPage = z.infer<typeof inboxPageSchema>;

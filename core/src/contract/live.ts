@@ -28,3 +28,23 @@ export type LiveEvent =
   | { type: 'rewards' }
   /** The profile, role, teams, sessions or organization. */
   | { type: 'me' };
+
+export interface IdeaPlace {
+  id: string;
+  focus?: 'comments' | 'tasks' | 'people';
+}
+
+const PANELS: Partial<Record<InboxKind, IdeaPlace['focus']>> = {
+  commented: 'comments',
+  mentioned: 'comments',
+  task_assigned: 'tasks',
+  join_requested: 'people',
+};
+
+/** Where a notice leads, in the app and from a mail. Null means Score & rewards. */
+export function placeOfNotice({
+  kind,
+  ideaId,
+}: Pick<Notice, 'kind' | 'ideaId'>): IdeaPlace | null {
+  return ideaId === null ? null : { id: ideaId, focus: PANELS[kind] };
+}

@@ -1,0 +1,114 @@
+import {
+  needsAction,
+  type InboxKind,
+  type Notice,
+  type NotificationSettings,
+} from '@frontline/core';
+import { sql, type RawBuilder } from 'kysely';
+import { prepare } from '../../platform/database/prepare.ts';
+import type { Write } from '../../platform/scope.ts';
+import { lookUpPeople } from '../people/directory.ts';
+import { enqueueMail } from './mailNotice.ts';
+
+export interface Notification {
+  kind: InboxKind;
+  recipientIds: string[];
+  actorId: string | null;
+  ideaId: string | null;
+  /** The idea's title, or the reward's name. */
+  title: string;
+  /** A reason, a note, a task or the step reached. */
+  detail?: string | null;
+  /** In place of `detail`, so that a comment's words leave the inbox when they leave the idea. */
+  commentId?: string;
+  points?: number;
+}
+
+/** Which notice leads an entry. Points have a place of their own, so they never hide their cause. */
+export function weightOf(kind: InboxKind): number {
+  if (needsAction(kind)) return 2;
+  return kind === 'points_earned' ? 0 : 1;
+}
+
+const HEADLINE = ['kind', 'weight', 'actorId', 'commentId', 'detail'].map(
+  (column) =>
+    sql.raw(
+      `"${column}" = case when excluded.weight >= entry.weight then excluded."${column}" else entry."${column}" end`,
+    ),
+);
+
+/**
+ * The statement that files a notice and returns who got it. It reads the one row of a relation
+ * named `notice`. Writes on one idea hold its lock and other ideas have other entries, so two
+ * of these never wait for each other.
+ */
+export const FILE_NOTICE: RawBuilder<unknown> = sql`
+  insert into inbox_entries as entry
+    ("orgId", "userId", "ideaId", title, kind, weight, "actorId", "commentId", detail, kinds, points, "updatedAt")
+  select notice."orgId", recipient.id, "ideaId", title, kind, weight, "actorId", "commentId", detail, array[kind], points, time
+  from notice, lateral (
+    select id from users
+    where "orgId" = notice."orgId" and id = any(notice."recipientIds") and active and id is distinct from notice."actorId"
+    order by id
+  ) recipient
+  on conflict ("orgId", "userId", "ideaId") where not read do update set
+    ${sql.join(HEADLINE)},
+    title = excluded.title,
+    kinds = array_remove(entry.kinds, excluded.kind) || excluded.kind,
+    count = entry.count + 1,
+    points = entry.points + excluded.points,
+    "updatedAt" = excluded."updatedAt"
+  returning "userId"`;
+
+type Params = Required<Omit<Notification, 'commentId'>> & {
+  orgId: string;
+  commentId: string | null;
+  weight: number;
+  time: string;
+};
+
+const fileNotice = prepare(
+  (_db, params: Params) => sql<{ id: string; settings: NotificationSettings }>`
+    with notice as (
+      select ${params.orgId}::uuid as "orgId", ${params.recipientIds}::uuid[] as "recipientIds",
+        ${params.ideaId}::uuid as "ideaId", ${params.title}::text as title, ${params.kind}::text as kind,
+        ${params.weight}::smallint as weight, ${params.actorId}::uuid as "actorId", ${params.commentId}::uuid as "commentId",
+        ${params.detail}::text as detail, ${params.points}::integer as points, ${params.time}::timestamptz as time
+    ), told as (${FILE_NOTICE})
+    select id, "notificationSettings" as settings from users
+    where "orgId" = ${params.orgId} and id = any(array(select "userId" from told))`,
+);
+
+/** Tells people in their inbox, live, and by mail. The actor and deactivated people are left out. */
+export async function notify(
+  tx: Write,
+  notification: Notification,
+): Promise<void> {
+  const { kind, recipientIds, actorId, ideaId, title } = notification;
+  if (recipientIds.every((id) => id === actorId)) return;
+  const { detail = null, commentId = null, points = 0 } = notification;
+  const told = await fileNotice(tx.db, {
+    ...notification,
+    detail,
+    commentId,
+    points,
+    orgId: tx.orgId,
+    weight: weightOf(kind),
+    time: tx.now.toISOString(),
+  });
+  if (told.length === 0) return;
+
+  const people = await lookUpPeople(tx, [actorId]);
+  const actorName = actorId && people.person(actorId).displayName;
+  const notice: Notice = { kind, ideaId, title, actorName };
+  tx.publish(
+    { type: 'inbox', notice },
+    told.map(({ id }) => id),
+  );
+  if (!needsAction(kind)) return;
+  await enqueueMail(
+    tx,
+    { ...notice, kind, detail, commentId },
+    told.filter(({ settings }) => settings[kind] !== false).map(({ id }) => id),
+  );
+}

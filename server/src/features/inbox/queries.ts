@@ -1,0 +1,137 @@
+import type { InboxPage } from '@frontline/core';
+import { sql } from 'kysely';
+import {
+  PAGE_SIZE,
+  readTimeCursor,
+  toPage,
+} from '../../platform/database/paging.ts';
+import { prepare } from '../../platform/database/prepare.ts';
+import { notFound } from '../../platform/http/errors.ts';
+import type { CallerScope, CallerWrite } from '../../platform/scope.ts';
+import { lookUpPeople } from '../people/directory.ts';
+
+interface Reader {
+  orgId: string;
+  userId: string;
+}
+
+const selectUnreadCount = prepare(
+  (_db, { orgId, userId }: Reader) => sql<{ count: number }>`
+    select count(*) from (
+      select from inbox_entries where "orgId" = ${orgId} and "userId" = ${userId} and not read limit 100
+    ) unread`,
+);
+
+/** Counted up to 100. */
+export async function countUnread({
+  db,
+  orgId,
+  caller,
+}: CallerScope): Promise<number> {
+  const [row] = await selectUnreadCount(db, { orgId, userId: caller.id });
+  return row?.count ?? 0;
+}
+
+const selectEntries = prepare(
+  (db, params: Reader & { time: string; id: string }) =>
+    db
+      .selectFrom('inbox_entries as entry')
+      .select([
+        'id',
+        'kind',
+        'ideaId',
+        'title',
+        'actorId',
+        'kinds',
+        'count',
+        'points',
+        'read',
+        'updatedAt',
+      ])
+      .select(
+        sql<string | null>`coalesce(detail, (
+          select nullif(text, '') from comments where "orgId" = entry."orgId" and id = entry."commentId"
+        ))`.as('detail'),
+      )
+      .where('orgId', '=', params.orgId)
+      .where('userId', '=', params.userId)
+      .where(sql<boolean>`("updatedAt", id) < (${params.time}, ${params.id})`)
+      .orderBy('updatedAt', 'desc')
+      .orderBy('id', 'desc')
+      .limit(sql.lit(PAGE_SIZE + 1)),
+);
+
+export async function listInbox(
+  scope: CallerScope,
+  cursor: string | undefined,
+): Promise<InboxPage> {
+  const { db, orgId, caller } = scope;
+  const before = readTimeCursor(cursor);
+  const [rows, unreadCount] = await Promise.all([
+    selectEntries(db, { orgId, userId: caller.id, ...before }),
+    countUnread(scope),
+  ]);
+  const { items, nextCursor } = toPage(rows, (row) => [row.updatedAt, row.id]);
+  const people = await lookUpPeople(
+    scope,
+    items.map(({ actorId }) => actorId),
+  );
+  return {
+    items: items.map(({ actorId, kinds, ...entry }) => ({
+      ...entry,
+      actor: actorId === null ? null : people.person(actorId),
+      otherKinds: kinds.filter((kind) => kind !== entry.kind),
+    })),
+    nextCursor,
+    unreadCount,
+  };
+}
+
+function markingRead({ db, orgId, caller }: CallerWrite) {
+  return db
+    .updateTable('inbox_entries')
+    .set({ read: true })
+    .where('orgId', '=', orgId)
+    .where('userId', '=', caller.id);
+}
+
+function tellOwnDevices(tx: CallerWrite): void {
+  tx.publish({ type: 'inbox' }, [tx.caller.id]);
+}
+
+/** Whoever has opened an idea has seen what the inbox had to say about it. */
+export async function markIdeaRead(
+  tx: CallerWrite,
+  ideaId: string,
+): Promise<void> {
+  const { numUpdatedRows } = await markingRead(tx)
+    .where('ideaId', '=', ideaId)
+    .where(sql<boolean>`not read`)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) tellOwnDevices(tx);
+}
+
+export async function markEntryRead(
+  tx: CallerWrite,
+  id: string,
+): Promise<void> {
+  const { numUpdatedRows } = await markingRead(tx)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) throw notFound('This entry');
+  tellOwnDevices(tx);
+}
+
+export async function markAllRead(tx: CallerWrite): Promise<void> {
+  // A locked entry is getting news this moment. It stays unread, and waiting for it could deadlock.
+  const unread = tx.db
+    .selectFrom('inbox_entries')
+    .select('id')
+    .where('orgId', '=', tx.orgId)
+    .where('userId', '=', tx.caller.id)
+    .where(sql<boolean>`not read`)
+    .forUpdate()
+    .skipLocked();
+  await markingRead(tx).where('id', 'in', unread).execute();
+  tellOwnDevices(tx);
+}
