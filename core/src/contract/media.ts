@@ -3,10 +3,7 @@ import { CYCLE_STEPS } from '../rules/cycle.ts';
 import { TEXT_LIMITS } from '../rules/text.ts';
 import { idSchema, optionalTextSchema, timeSchema } from './common.ts';
 
-/**
- * POST /ideas/{id}/media takes the multipart fields `id?`, `step`, `caption?` and `file`.
- * PUT /me/avatar takes `file`. URLs are signed, expire, and are relative to the server.
- */
+/** Its URLs are signed, expire, and are relative to the server. */
 export const mediaSchema = z.object({
   id: idSchema,
   ideaId: idSchema,
@@ -34,6 +31,19 @@ export type Media = z.infer<typeof mediaSchema>;
 export const captionBodySchema = z.object({
   caption: optionalTextSchema('The caption', 200),
 });
+
+/** POST /ideas/{id}/media takes these multipart fields and a `file`, in any order. */
+export const uploadFieldsSchema = z.object({
+  id: idSchema.optional(),
+  /** A draft's pictures belong to Relate, so `draft` means `relate`. */
+  step: z.enum([...CYCLE_STEPS, 'draft']),
+  caption: captionBodySchema.shape.caption.optional(),
+});
+export type UploadFields = z.infer<typeof uploadFieldsSchema>;
+
+/** The reply of PUT /me/avatar, which takes a multipart `file`, and of DELETE /me/avatar. */
+export const avatarSchema = z.object({ avatarUrl: z.string().nullable() });
+export type Avatar = z.infer<typeof avatarSchema>;
 
 /** DELETE /ideas/{id}/media/{mediaId} */
 export const removeMediaBodySchema = z.object({

@@ -1,3 +1,7 @@
+import type { Media } from '../contract/media.ts';
+import type { Step } from './cycle.ts';
+import { isOnIdea, type Actor } from './permissions.ts';
+
 const MB = 1_048_576;
 
 export const MEDIA_LIMITS = {
@@ -39,4 +43,15 @@ export function whyMediaIsRefused({
     return `A ${kind} can have at most ${MEDIA_LIMITS.pixels / 1e6} megapixels. This one has ${megapixels}.`;
   }
   return null;
+}
+
+/** `isConfirmed`: it was there when a confirm that still stands was given. */
+export function mediaRemovability(
+  actor: Pick<Actor, 'id' | 'role'>,
+  idea: { step: Step; authorId: string; collaboratorIds: string[] },
+  isConfirmed: boolean,
+): Media['removable'] {
+  if (idea.step === 'archived') return 'no';
+  if (isOnIdea(actor.id, idea) && !isConfirmed) return 'yes';
+  return actor.role === 'admin' ? 'with_reason' : 'no';
 }

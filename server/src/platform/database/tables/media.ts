@@ -1,8 +1,29 @@
+import type { CycleStep, Media } from '@frontline/core';
+import type { Generated } from 'kysely';
+
 export interface MediaTables {
   media: {
     orgId: string;
     id: string;
     ideaId: string;
+    step: CycleStep;
+    kind: Media['kind'];
+    /** The upload, without its metadata. */
+    fileKey: string;
+    /** A video's H.264 copy. It is served in place of the upload. */
+    copyKey: string | null;
+    thumbnailKey: string | null;
+    blurhash: string | null;
+    width: number;
+    height: number;
+    durationSeconds: number | null;
+    /** Of the file that is served. */
+    sizeBytes: number;
+    isHdr: Generated<boolean>;
+    needsCopy: Generated<boolean>;
+    /** A video that arrived while ffmpeg was missing, so its jobs are not queued yet. */
+    awaitsFfmpeg: Generated<boolean>;
+    caption: string | null;
     uploadedBy: string;
     createdAt: string;
   };

@@ -1,0 +1,119 @@
+import { mediaRemovability, type Media } from '@frontline/core';
+import { sql, type Selectable } from 'kysely';
+import { prepare } from '../../platform/database/prepare.ts';
+import type { Tables } from '../../platform/database/tables/index.ts';
+import { notFound } from '../../platform/http/errors.ts';
+import type { CallerScope, Scope, Write } from '../../platform/scope.ts';
+import type { IdeaColumns } from '../ideas/activity.ts';
+import type { IdeaHead } from '../ideas/queries.ts';
+import { discardFiles } from './files.ts';
+
+export type MediaRow = Selectable<Tables['media']>;
+
+export const KEY_COLUMNS = ['fileKey', 'copyKey', 'thumbnailKey'] as const;
+
+const selectOfIdea = prepare((db, params: { orgId: string; ideaId: string }) =>
+  db
+    .selectFrom('media')
+    .selectAll()
+    .select(
+      sql<boolean>`exists (
+        select from votes join ideas on ideas."orgId" = votes."orgId" and ideas.id = votes."ideaId"
+        where votes."orgId" = media."orgId" and votes."ideaId" = media."ideaId" and votes.round = ideas.round
+          and votes.vote = 'confirm' and votes."createdAt" >= media."createdAt")`.as(
+        'isConfirmed',
+      ),
+    )
+    .where('orgId', '=', params.orgId)
+    .where('ideaId', '=', params.ideaId)
+    .orderBy('createdAt'),
+);
+
+/** An idea's photos and videos, oldest first. */
+export async function listMedia(
+  { db, orgId, caller, services: { links } }: CallerScope,
+  idea: IdeaHead,
+): Promise<Media[]> {
+  const rows = await selectOfIdea(db, { orgId, ideaId: idea.id });
+  return rows.map((row) => ({
+    id: row.id,
+    ideaId: row.ideaId,
+    step: row.step,
+    kind: row.kind,
+    url: links.urlFor(row.copyKey ?? row.fileKey),
+    thumbnailUrl: row.thumbnailKey && links.urlFor(row.thumbnailKey),
+    blurhash: row.blurhash,
+    width: row.width,
+    height: row.height,
+    durationSeconds: row.durationSeconds,
+    sizeBytes: row.sizeBytes,
+    caption: row.caption,
+    processing: row.needsCopy && !row.awaitsFfmpeg,
+    uploadedBy: row.uploadedBy,
+    createdAt: row.createdAt,
+    removable: mediaRemovability(caller, idea, row.isConfirmed),
+  }));
+}
+
+export async function findMedia(
+  scope: CallerScope,
+  idea: IdeaHead,
+  id: string,
+): Promise<Media> {
+  const media = (await listMedia(scope, idea)).find((item) => item.id === id);
+  if (!media) throw notFound('This photo or video');
+  return media;
+}
+
+export function findMediaRow(
+  { db, orgId }: Scope,
+  id: string,
+): Promise<MediaRow | undefined> {
+  return db
+    .selectFrom('media')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
+/** What the idea's card shows: its first photo, or else its first video's poster. */
+export async function findCover(
+  { db, orgId }: Scope,
+  ideaId: string,
+): Promise<IdeaColumns> {
+  const cover = await db
+    .selectFrom('media')
+    .select(['thumbnailKey', 'blurhash'])
+    .where('orgId', '=', orgId)
+    .where('ideaId', '=', ideaId)
+    .where('thumbnailKey', 'is not', null)
+    .orderBy('kind')
+    .orderBy('createdAt')
+    .limit(1)
+    .executeTakeFirst();
+  return {
+    coverKey: cover?.thumbnailKey ?? null,
+    coverBlurhash: cover?.blurhash ?? null,
+  };
+}
+
+/** Call before deleting an idea. Its files go once that has committed. */
+export async function deleteFilesOfIdea(
+  tx: Write,
+  ideaId: string,
+): Promise<void> {
+  const rows = await tx.db
+    .selectFrom('media')
+    .select(KEY_COLUMNS)
+    .where('orgId', '=', tx.orgId)
+    .where('ideaId', '=', ideaId)
+    .execute();
+  tx.afterCommit(
+    () =>
+      void discardFiles(
+        tx.services,
+        rows.flatMap((row) => Object.values(row)),
+      ),
+  );
+}
