@@ -17,7 +17,6 @@ create table media (
   "sizeBytes" integer not null,
   "isHdr" boolean not null default false,
   "needsCopy" boolean not null default false,
-  "awaitsFfmpeg" boolean not null default false,
   caption text,
   "uploadedBy" uuid not null,
   "createdAt" timestamptz(3) not null,
@@ -26,7 +25,7 @@ create table media (
   foreign key ("orgId", "uploadedBy") references users
 );
 create index on media ("orgId", "ideaId", "createdAt");
-create index on media ("orgId") where "awaitsFfmpeg";
+create index on media ("orgId") where "needsCopy" or "thumbnailKey" is null;
 
 ${fence('media')}
 `;

@@ -7,6 +7,7 @@ import type { CallerScope, Scope, Write } from '../../platform/scope.ts';
 import type { IdeaColumns } from '../ideas/activity.ts';
 import type { IdeaHead } from '../ideas/queries.ts';
 import { discardFiles } from './files.ts';
+import { findFfmpeg } from './video/ffmpeg.ts';
 
 export type MediaRow = Selectable<Tables['media']>;
 
@@ -31,10 +32,11 @@ const selectOfIdea = prepare((db, params: { orgId: string; ideaId: string }) =>
 
 /** An idea's photos and videos, oldest first. */
 export async function listMedia(
-  { db, orgId, caller, services: { links } }: CallerScope,
+  { db, orgId, caller, services: { config, links } }: CallerScope,
   idea: IdeaHead,
 ): Promise<Media[]> {
   const rows = await selectOfIdea(db, { orgId, ideaId: idea.id });
+  const canConvert = (await findFfmpeg(config.ffmpeg)) !== undefined;
   return rows.map((row) => ({
     id: row.id,
     ideaId: row.ideaId,
@@ -48,7 +50,7 @@ export async function listMedia(
     durationSeconds: row.durationSeconds,
     sizeBytes: row.sizeBytes,
     caption: row.caption,
-    processing: row.needsCopy && !row.awaitsFfmpeg,
+    processing: row.needsCopy && canConvert,
     uploadedBy: row.uploadedBy,
     createdAt: row.createdAt,
     removable: mediaRemovability(caller, idea, row.isConfirmed),

@@ -21,8 +21,6 @@ export interface MediaTables {
     sizeBytes: number;
     isHdr: Generated<boolean>;
     needsCopy: Generated<boolean>;
-    /** A video that arrived while ffmpeg was missing, so its jobs are not queued yet. */
-    awaitsFfmpeg: Generated<boolean>;
     caption: string | null;
     uploadedBy: string;
     createdAt: string;

@@ -1,0 +1,166 @@
+import { stat } from 'node:fs/promises';
+import {
+  isOnIdea,
+  MEDIA_LIMITS,
+  stepsOpenToMedia,
+  type CycleStep,
+  type Media,
+  type UploadFields,
+} from '@frontline/core';
+import type { Insertable } from 'kysely';
+import type { Tables } from '../../platform/database/tables/index.ts';
+import {
+  conflict,
+  forbidden,
+  HttpError,
+  unmetRule,
+} from '../../platform/http/errors.ts';
+import { transact, type CallerScope } from '../../platform/scope.ts';
+import { activityTime, recordActivity } from '../ideas/activity.ts';
+import {
+  findIdeaHead,
+  lockIdeaHead,
+  refuseIfArchived,
+  type IdeaHead,
+} from '../ideas/queries.ts';
+import { addToTimeline } from '../ideas/timeline.ts';
+import { storageFailure, withNewFiles, type Keep } from './files.ts';
+import { identify } from './identify.ts';
+import { preparePhoto } from './photo/preparePhoto.ts';
+import { findCover, findMedia, listMedia } from './queries.ts';
+import type { Upload } from './receiveUpload.ts';
+import { refusals, refused } from './refusals.ts';
+import { findFfmpeg } from './video/ffmpeg.ts';
+import { queueVideoJobs } from './video/jobs.ts';
+import { prepareVideo } from './video/prepareVideo.ts';
+
+type FileColumns = Omit<
+  Insertable<Tables['media']>,
+  'orgId' | 'id' | 'ideaId' | 'step' | 'uploadedBy' | 'createdAt'
+>;
+
+/**
+ * Adds a photo or a video to a step. Its files are durable before its row is
+ * written, and the same `id` again gives the first result.
+ */
+export async function attachMedia(
+  scope: CallerScope,
+  ideaId: string,
+  upload: Upload,
+  { id = crypto.randomUUID(), step: named, caption }: UploadFields,
+): Promise<Media> {
+  const step = named === 'draft' ? 'relate' : named;
+  // Asked twice: now to spare the work, and again under the lock, where the answer holds.
+  const earlier = await admit(
+    scope,
+    await findIdeaHead(scope, ideaId),
+    id,
+    step,
+  );
+  if (earlier) return earlier;
+
+  return withNewFiles(scope, async (keep, discard) => {
+    const file = await storeFile(scope, upload, keep).catch(
+      (error: unknown) => {
+        throw error instanceof HttpError ? error : storageFailure(error);
+      },
+    );
+    // The upload may have taken minutes.
+    const now = scope.services.clock.now();
+
+    const { media, isNew } = await transact({ ...scope, now }, async (tx) => {
+      const idea = await lockIdeaHead(tx, ideaId);
+      const twin = await admit(tx, idea, id, step);
+      if (twin) return { media: twin, isNew: false };
+
+      const row = await tx.db
+        .insertInto('media')
+        .values({
+          ...file,
+          orgId: tx.orgId,
+          id,
+          ideaId,
+          step,
+          caption,
+          uploadedBy: tx.caller.id,
+          createdAt: activityTime(tx, idea),
+        })
+        .onConflict((clash) => clash.doNothing())
+        .returningAll()
+        .executeTakeFirstOrThrow(idTaken);
+      await queueVideoJobs(tx, row);
+      await addToTimeline(tx, idea, { kind: 'media_added', step });
+      await recordActivity(tx, idea, 'media', await findCover(tx, ideaId));
+      return { media: await findMedia(tx, idea, id), isNew: true };
+    });
+    if (!isNew) await discard();
+    return media;
+  });
+}
+
+function idTaken(): HttpError {
+  return conflict('id_taken', 'This id belongs to another upload');
+}
+
+/** Refuses what may not be attached. Gives the first result for an upload that is sent again. */
+async function admit(
+  scope: CallerScope,
+  idea: IdeaHead,
+  id: string,
+  step: CycleStep,
+): Promise<Media | undefined> {
+  const attached = await listMedia(scope, idea);
+  const earlier = attached.find((media) => media.id === id);
+  if (earlier?.uploadedBy === scope.caller.id) return earlier;
+
+  if (!isOnIdea(scope.caller.id, idea)) {
+    throw forbidden('Only the people on this idea can add photos and videos');
+  }
+  refuseIfArchived(idea);
+  if (!stepsOpenToMedia(idea.step).includes(step)) {
+    throw unmetRule(
+      'step_not_reached',
+      'This idea has not reached that step yet',
+    );
+  }
+  if (
+    attached.filter((media) => media.step === step).length >=
+    MEDIA_LIMITS.perStep
+  ) {
+    throw refused(refusals.stepIsFull());
+  }
+  return undefined;
+}
+
+async function storeFile(
+  { services }: CallerScope,
+  upload: Upload,
+  keep: Keep,
+): Promise<FileColumns> {
+  const kind = await identify(upload);
+  if (kind === 'photo') {
+    const { picture, extension, thumbnail, ...facts } = await preparePhoto(
+      upload.path,
+    );
+    return {
+      ...facts,
+      kind,
+      sizeBytes: picture.length,
+      fileKey: await keep(picture, extension),
+      thumbnailKey: await keep(thumbnail, 'webp'),
+    };
+  }
+
+  const ffmpeg = await findFfmpeg(services.config.ffmpeg);
+  const { path, extension, playsEverywhere, ...facts } = await prepareVideo(
+    upload.path,
+    ffmpeg,
+  );
+  return {
+    ...facts,
+    kind,
+    sizeBytes: (await stat(path)).size,
+    fileKey: await keep(path, extension),
+    needsCopy: !playsEverywhere,
+  };
+}

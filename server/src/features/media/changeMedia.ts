@@ -1,0 +1,87 @@
+import { isOnIdea, type Media } from '@frontline/core';
+import {
+  forbidden,
+  unmetRule,
+  type HttpError,
+} from '../../platform/http/errors.ts';
+import { transact, type CallerScope } from '../../platform/scope.ts';
+import { announce, recordActivity } from '../ideas/activity.ts';
+import {
+  lockIdeaHead,
+  refuseIfArchived,
+  type IdeaHead,
+} from '../ideas/queries.ts';
+import { addToTimeline } from '../ideas/timeline.ts';
+import { discardFiles } from './files.ts';
+import { findCover, findMedia, KEY_COLUMNS } from './queries.ts';
+
+interface Address {
+  id: string;
+  mediaId: string;
+}
+
+/** A caption is part of the evidence, so it may change for as long as its picture may be removed. */
+export function captionMedia(
+  scope: CallerScope,
+  { id, mediaId }: Address,
+  caption: string | null,
+): Promise<Media> {
+  return transact(scope, async (tx) => {
+    const idea = await lockIdeaHead(tx, id);
+    const media = await findMedia(tx, idea, mediaId);
+    refuseIfArchived(idea);
+    if (media.removable !== 'yes') throw notTheirs(tx, idea);
+
+    await tx.db
+      .updateTable('media')
+      .set({ caption })
+      .where('orgId', '=', tx.orgId)
+      .where('id', '=', mediaId)
+      .execute();
+    announce(tx, idea, 'media');
+    return { ...media, caption };
+  });
+}
+
+/** Removes a photo or a video with its files. An admin's reason goes into the timeline. */
+export async function removeMedia(
+  scope: CallerScope,
+  { id, mediaId }: Address,
+  reason: string | null | undefined,
+): Promise<void> {
+  const keys = await transact(scope, async (tx) => {
+    const idea = await lockIdeaHead(tx, id);
+    const { removable, step } = await findMedia(tx, idea, mediaId);
+    refuseIfArchived(idea);
+    if (removable === 'no') throw notTheirs(tx, idea);
+    if (removable === 'with_reason' && !reason) {
+      throw unmetRule('reason_required', 'Give a reason for removing this');
+    }
+
+    const removed = await tx.db
+      .deleteFrom('media')
+      .where('orgId', '=', tx.orgId)
+      .where('id', '=', mediaId)
+      .returning(KEY_COLUMNS)
+      .executeTakeFirstOrThrow();
+    await addToTimeline(tx, idea, {
+      kind: 'media_removed',
+      step,
+      note: reason,
+    });
+    await recordActivity(tx, idea, 'media', await findCover(tx, id));
+    return Object.values(removed);
+  });
+  await discardFiles(scope.services, keys);
+}
+
+function notTheirs({ caller }: CallerScope, idea: IdeaHead): HttpError {
+  return isOnIdea(caller.id, idea)
+    ? forbidden(
+        'Verifiers have confirmed this, so it stays as it is. An admin can remove it.',
+        'media_confirmed',
+      )
+    : forbidden(
+        'Only the people on this idea can change its photos and videos',
+      );
+}

@@ -1,0 +1,161 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { decode } from 'blurhash';
+import sharp from 'sharp';
+import { afterAll, expect, test, vi } from 'vitest';
+import {
+  ffmpeg,
+  marked,
+  markOf,
+  sampleHeic,
+} from '../../../../test/sampleMedia.ts';
+import { preparePhoto } from './preparePhoto.ts';
+
+vi.setConfig({ testTimeout: 120_000 });
+const dir = await mkdtemp(join(tmpdir(), 'frontline-photo-'));
+afterAll(() => rm(dir, { recursive: true }));
+
+async function prepare(file: Buffer | Promise<Buffer>) {
+  const path = join(dir, randomUUID());
+  await writeFile(path, await file);
+  return preparePhoto(path);
+}
+
+const plain = (background: string, width = 64, height = 64) =>
+  sharp({ create: { width, height, channels: 4, background } });
+
+async function expectColour(picture: Buffer, colour: number[]) {
+  const dot = await sharp(picture, { ignoreIcc: true })
+    .resize(1, 1)
+    .raw()
+    .toBuffer();
+  const errors = colour.map((value, channel) =>
+    Math.abs(dot[channel]! - value),
+  );
+  expect(Math.max(...errors), `${[...dot]} should be ${colour}`).toBeLessThan(
+    10,
+  );
+}
+
+test.each([
+  [1, 'top left', 120],
+  [2, 'top right', 120],
+  [3, 'bottom right', 120],
+  [4, 'bottom left', 120],
+  [5, 'top left', 80],
+  [6, 'top right', 80],
+  [7, 'bottom right', 80],
+  [8, 'bottom left', 80],
+])(
+  'EXIF orientation %i is drawn in, on the thumbnail too',
+  async (orientation, mark, width) => {
+    const photo = await prepare(
+      marked().withMetadata({ orientation }).jpeg().toBuffer(),
+    );
+    expect([
+      await markOf(photo.picture),
+      await markOf(photo.thumbnail),
+      photo.width,
+    ]).toEqual([mark, mark, width]);
+  },
+);
+
+test.each(['jpeg', 'png', 'webp', 'avif'] as const)(
+  'a %s loses its location and becomes a JPEG',
+  async (format) => {
+    const original = await marked()
+      .withExif({
+        IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '48/1 51/1 30/1' },
+      })
+      .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">Paris</x:xmpmeta>')
+      .toFormat(format)
+      .toBuffer();
+    expect((await sharp(original).metadata()).exif).toBeDefined();
+
+    const { picture, thumbnail } = await prepare(original);
+    for (const file of [picture, thumbnail]) {
+      const { exif, xmp, iptc, icc } = await sharp(file).metadata();
+      expect({ exif, xmp, iptc, icc }).toEqual({});
+    }
+    expect((await sharp(picture).metadata()).format).toBe('jpeg');
+    expect(await markOf(picture)).toBe('top left');
+  },
+);
+
+test('a HEIC is turned once', async () => {
+  const photo = await prepare(sampleHeic(marked(), { turns: 3 }));
+  expect([photo.width, photo.height, await markOf(photo.picture)]).toEqual([
+    80,
+    120,
+    'top right',
+  ]);
+});
+
+test('Display P3 becomes sRGB, whether a profile or a number names it', async () => {
+  const green = [40, 180, 60];
+  const wide = await plain(`rgb(${green})`)
+    .removeAlpha()
+    .withIccProfile('p3')
+    .png()
+    .toBuffer();
+  const { icc } = await sharp(wide).metadata();
+  const values = await sharp(wide, { ignoreIcc: true }).raw().toBuffer();
+  expect(values[0]).toBeGreaterThan(80);
+  const bare = () =>
+    sharp(values, { raw: { width: 64, height: 64, channels: 3 } });
+
+  for (const file of [
+    wide,
+    await sampleHeic(bare(), { colours: icc }),
+    await sampleHeic(bare(), { colours: 12 }),
+  ]) {
+    await expectColour((await prepare(file)).picture, green);
+  }
+});
+
+test('CMYK becomes sRGB, and transparency white', async () => {
+  const print = await prepare(marked().toColourspace('cmyk').jpeg().toBuffer());
+  expect((await sharp(print.picture).metadata()).space).toBe('srgb');
+  await expectColour(
+    (await prepare(plain('transparent').png().toBuffer())).picture,
+    [255, 255, 255],
+  );
+});
+
+test('an animation still moves', async () => {
+  const photo = await prepare(
+    ffmpeg('-f lavfi -i testsrc=s=64x48:r=5:d=1', 'out.gif'),
+  );
+  expect(photo).toMatchObject({ extension: 'gif', width: 64, height: 48 });
+  expect((await sharp(photo.picture).metadata()).pages).toBe(5);
+});
+
+test('the placeholder has the colour of the photo', async () => {
+  const { blurhash } = await prepare(plain('rgb(200,30,30)').png().toBuffer());
+  const middle = decode(blurhash, 3, 3).subarray(16, 19);
+  expect(middle[0]).toBeGreaterThan(170);
+  expect(middle[2]).toBeLessThan(60);
+});
+
+test('65 megapixels are shrunk, and one row more is refused', async () => {
+  const photo = await prepare(plain('grey', 10_000, 6_500).jpeg().toBuffer());
+  expect(photo).toMatchObject({ width: 4096, height: 2662 });
+  await expect(
+    prepare(plain('grey', 10_000, 6_501).jpeg().toBuffer()),
+  ).rejects.toThrow('at most 65 megapixels. This one has 65.1.');
+});
+
+test('half a file is refused as damaged', async () => {
+  const large = () => marked(800, 600);
+  for (const file of [
+    await large().jpeg().toBuffer(),
+    await large().png().toBuffer(),
+    await sampleHeic(large()),
+  ]) {
+    await expect(prepare(file.subarray(0, file.length / 2))).rejects.toThrow(
+      'damaged',
+    );
+  }
+});

@@ -1,0 +1,95 @@
+import { createWriteStream } from 'node:fs';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { MEDIA_LIMITS } from '@frontline/core';
+import type { FastifyRequest } from 'fastify';
+import type * as z from 'zod';
+import { invalidInput } from '../../platform/http/errors.ts';
+import { storageFailure } from './files.ts';
+import { withScratch } from './scratch.ts';
+
+export interface Upload {
+  /** In a folder of its own. Of a file past every limit, only the start is there. */
+  path: string;
+  sizeBytes: number;
+}
+
+/** A phone that leaves the network never closes its connection. */
+const SILENCE_MS = 60_000;
+
+/** Streams a multipart request's `file` to disk, and keeps it there while `use` runs. */
+export function receiveUpload<Fields, Result>(
+  request: FastifyRequest,
+  schema: z.ZodType<Fields>,
+  use: (upload: Upload, fields: Fields) => Promise<Result>,
+): Promise<Result> {
+  if (!request.isMultipart())
+    throw invalidInput('Send the file as multipart/form-data');
+
+  return withScratch(request.server.services.config, async (folder) => {
+    const path = join(folder, 'upload');
+    const { sizeBytes, fields } = await readParts(request, path).catch(
+      (error: unknown) => {
+        // A client reads our reply only once it has sent the rest.
+        request.raw.unpipe().resume();
+        const isDiskFault =
+          error instanceof Error &&
+          'syscall' in error &&
+          !request.raw.destroyed;
+        throw isDiskFault
+          ? storageFailure(error)
+          : invalidInput(
+              'The upload was broken off, or is not a form with one file',
+            );
+      },
+    );
+    if (sizeBytes === undefined)
+      throw invalidInput('The form has no field named file');
+
+    const parsed = schema.safeParse(fields);
+    if (parsed.success) return use({ path, sizeBytes }, parsed.data);
+    const faults = parsed.error.issues.map(({ path: [name], message }) => ({
+      code: String(name),
+      message,
+    }));
+    throw invalidInput(
+      faults.map(({ code, message }) => `${code}: ${message}`).join('. '),
+      faults,
+    );
+  });
+}
+
+async function readParts(
+  request: FastifyRequest,
+  path: string,
+): Promise<{ sizeBytes?: number; fields: Record<string, unknown> }> {
+  const fields: Record<string, unknown> = {};
+  let sizeBytes: number | undefined;
+  const silence = setTimeout(() => request.raw.destroy(), SILENCE_MS);
+
+  // Bytes past the limit are counted and dropped, so that the refusal can give the file's own size.
+  async function* withinLimit(
+    chunks: AsyncIterable<Buffer>,
+  ): AsyncIterable<Buffer> {
+    sizeBytes = 0;
+    for await (const chunk of chunks) {
+      silence.refresh();
+      if (sizeBytes < MEDIA_LIMITS.videoBytes) yield chunk;
+      sizeBytes += chunk.length;
+    }
+  }
+
+  try {
+    const parts = request.parts({
+      isPartAFile: (name) => name === 'file',
+      limits: { files: 1, fileSize: Infinity, fields: 20, fieldSize: 8192 },
+    });
+    for await (const part of parts) {
+      if (part.type === 'field') fields[part.fieldname] = part.value;
+      else await pipeline(part.file, withinLimit, createWriteStream(path));
+    }
+    return { sizeBytes, fields };
+  } finally {
+    clearTimeout(silence);
+  }
+}

@@ -1,0 +1,51 @@
+import { DAY_MS, idSchema } from '@frontline/core';
+import { scopeOf } from '../../platform/scope.ts';
+import type { Services } from '../../platform/services.ts';
+import { KEY_COLUMNS } from './queries.ts';
+
+/**
+ * Deletes the files that no row refers to, which a crash or an outage leaves.
+ * A younger file may belong to an upload or a restore that is under way.
+ */
+export async function sweepOrphans(services: Services): Promise<void> {
+  const { storage, clock } = services;
+  const before = clock.now().getTime() - DAY_MS;
+  // A store lists its files folder by folder, so one organization's keys are held at a time.
+  let known:
+    { orgId: string; keys: Set<string | null> | undefined } | undefined;
+
+  for await (const { key, modifiedAt } of storage.list()) {
+    if (modifiedAt.getTime() > before) continue;
+    const [orgId = ''] = key.split('/');
+    if (known?.orgId !== orgId)
+      known = { orgId, keys: await keysInUse(services, orgId) };
+    if (known.keys && !known.keys.has(key)) await storage.delete(key);
+  }
+}
+
+/** Undefined for a folder that is no organization's: a server on the wrong database must delete nothing. */
+async function keysInUse(
+  services: Services,
+  orgId: string,
+): Promise<Set<string | null> | undefined> {
+  if (!idSchema.safeParse(orgId).success) return undefined;
+  const { db } = scopeOf(services, orgId);
+  const organization = await db
+    .selectFrom('organizations')
+    .select('id')
+    .where('id', '=', orgId)
+    .executeTakeFirst();
+  if (!organization) return undefined;
+
+  const media = await db
+    .selectFrom('media')
+    .select(KEY_COLUMNS)
+    .where('orgId', '=', orgId)
+    .execute();
+  const people = await db
+    .selectFrom('users')
+    .select('avatarKey')
+    .where('orgId', '=', orgId)
+    .execute();
+  return new Set([...media, ...people].flatMap((row) => Object.values(row)));
+}
