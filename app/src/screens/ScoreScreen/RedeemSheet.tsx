@@ -6,9 +6,11 @@ import { useRedeemMutation } from '../../api/rewards';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
+import { isTemporary, toApiError } from '../../helpers/apiError';
 import { newId } from '../../helpers/newId';
 import { showToast } from '../../helpers/toast';
 import { useOnline } from '../../hooks/useOnline';
+import { useSavedText } from '../../hooks/useSavedFields';
 import { styles } from './styles';
 
 type Props = {
@@ -26,18 +28,21 @@ export function RedeemSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  // One id for every try, so that a retry after a lost reply is the same order.
-  const [id] = useState(newId);
+  // An order whose reply was lost keeps its id on the device, so that trying again cannot order twice.
+  const [unanswered, setUnanswered] = useSavedText(`order:${reward.id}`);
   // The debit can arrive before the reply does, and must not be taken off twice here.
   const [balanceAfter] = useState(balance - reward.cost);
   const [redeem, { isLoading, error }] = useRedeemMutation();
 
   const confirm = async () => {
-    const { data: order } = await redeem({
+    const id = unanswered || newId();
+    setUnanswered(id);
+    const { data: order, error: failure } = await redeem({
       id,
       rewardId: reward.id,
       expectedCost: reward.cost,
     });
+    if (order || !isTemporary(toApiError(failure))) setUnanswered('');
     if (!order) return;
     showToast(t('score.ordered'));
     onOrdered();
