@@ -1,5 +1,5 @@
 import type { Redemption } from '@frontline/core';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGetMyOrdersInfiniteQuery } from '../../api/rewards';
@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { formatRelativeTime } from '../../helpers/format';
 import { usePagedList } from '../../hooks/usePagedList';
 import { styles } from './styles';
+import { useUnansweredOrder } from './useUnansweredOrder';
 
 const statusTones = {
   pending: 'warning',
@@ -21,6 +22,11 @@ const statusTones = {
 
 function OrderCard({ order }: { order: Redemption }): ReactElement {
   const { t } = useTranslation();
+  const [unanswered, setUnanswered] = useUnansweredOrder(order.rewardId);
+  useEffect(() => {
+    if (unanswered === order.id) setUnanswered('');
+  }, [unanswered, order.id, setUnanswered]);
+
   return (
     <Card>
       <View style={styles.heading}>

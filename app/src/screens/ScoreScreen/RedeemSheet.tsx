@@ -10,8 +10,8 @@ import { isTemporary, toApiError } from '../../helpers/apiError';
 import { newId } from '../../helpers/newId';
 import { showToast } from '../../helpers/toast';
 import { useOnline } from '../../hooks/useOnline';
-import { useSavedText } from '../../hooks/useSavedFields';
 import { styles } from './styles';
+import { useUnansweredOrder } from './useUnansweredOrder';
 
 type Props = {
   reward: Reward;
@@ -28,8 +28,7 @@ export function RedeemSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  // An order whose reply was lost keeps its id on the device, so that trying again cannot order twice.
-  const [unanswered, setUnanswered] = useSavedText(`order:${reward.id}`);
+  const [unanswered, setUnanswered] = useUnansweredOrder(reward.id);
   // The debit can arrive before the reply does, and must not be taken off twice here.
   const [balanceAfter] = useState(balance - reward.cost);
   const [redeem, { isLoading, error }] = useRedeemMutation();
