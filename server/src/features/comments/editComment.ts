@@ -1,0 +1,40 @@
+import type { Comment, CommentEditBody } from '@frontline/core';
+import { forbidden } from '../../platform/http/errors.ts';
+import { transact, type CallerScope } from '../../platform/scope.ts';
+import { announce } from '../ideas/activity.ts';
+import { refuseIfArchived } from '../ideas/queries.ts';
+import { notifyMentioned, refuseStrangers } from './mentions.ts';
+import { lockComment, presentComment, refuseIfRemoved } from './queries.ts';
+
+/** Only people whom the edit newly mentions are told. */
+export function editComment(
+  scope: CallerScope,
+  id: string,
+  body: CommentEditBody,
+): Promise<Comment> {
+  return transact(scope, async (tx) => {
+    const { idea, comment } = await lockComment(tx, id);
+    if (comment.authorId !== tx.caller.id)
+      throw forbidden('Only its author can edit a comment');
+    refuseIfArchived(idea);
+    refuseIfRemoved(comment);
+    const mentionIds = [...new Set(body.mentionIds ?? comment.mentionIds)];
+    const addedIds = mentionIds.filter(
+      (userId) => !comment.mentionIds.includes(userId),
+    );
+    await refuseStrangers(tx, addedIds);
+
+    const { text } = body;
+    const editedAt =
+      text === comment.text ? comment.editedAt : tx.now.toISOString();
+    await tx.db
+      .updateTable('comments')
+      .set({ text, mentionIds, editedAt })
+      .where('orgId', '=', tx.orgId)
+      .where('id', '=', id)
+      .execute();
+    await notifyMentioned(tx, idea, id, addedIds);
+    announce(tx, idea, 'comments');
+    return presentComment(tx, { ...comment, text, mentionIds, editedAt });
+  });
+}

@@ -1,0 +1,60 @@
+import { forbidden } from '../../platform/http/errors.ts';
+import {
+  transact,
+  type CallerScope,
+  type CallerWrite,
+} from '../../platform/scope.ts';
+import { announce } from '../ideas/activity.ts';
+import { refuseIfArchived } from '../ideas/queries.ts';
+import { lockComment, refuseIfRemoved } from './queries.ts';
+
+async function erase(
+  { db, orgId }: CallerWrite,
+  id: string,
+  mark: { deleted: true } | { removedReason: string },
+): Promise<void> {
+  await db
+    .updateTable('comments')
+    .set({ ...mark, text: '', mentionIds: [], editedAt: null })
+    .where('orgId', '=', orgId)
+    .where('id', '=', id)
+    .execute();
+  await db
+    .deleteFrom('comment_reactions')
+    .where('orgId', '=', orgId)
+    .where('commentId', '=', id)
+    .execute();
+}
+
+/** An author takes back their own comment, which leaves no trace in the thread. */
+export function deleteComment(scope: CallerScope, id: string): Promise<void> {
+  return transact(scope, async (tx) => {
+    const { idea, comment } = await lockComment(tx, id);
+    if (comment.authorId !== tx.caller.id)
+      throw forbidden('Only its author can delete a comment');
+    refuseIfArchived(idea);
+    refuseIfRemoved(comment);
+    await erase(tx, id, { deleted: true });
+    await tx.db
+      .updateTable('ideas')
+      .set((row) => ({ commentCount: row('commentCount', '-', 1) }))
+      .where('orgId', '=', tx.orgId)
+      .where('id', '=', idea.id)
+      .execute();
+    announce(tx, idea, 'comments');
+  });
+}
+
+/** An admin replaces a comment with the reason, on an archived idea too, since those can still be read. */
+export function removeComment(
+  scope: CallerScope,
+  id: string,
+  reason: string,
+): Promise<void> {
+  return transact(scope, async (tx) => {
+    const { idea, comment } = await lockComment(tx, id);
+    if (comment.removedReason !== null) return;
+    await erase(tx, id, { removedReason: reason });
+    announce(tx, idea, 'comments');
+  });
+}

@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import type { Comment, NewCommentBody } from '@frontline/core';
+import { sql } from 'kysely';
+import { prepare } from '../../platform/database/prepare.ts';
+import { conflict } from '../../platform/http/errors.ts';
+import {
+  transact,
+  type CallerScope,
+  type CallerWrite,
+} from '../../platform/scope.ts';
+import { announce } from '../ideas/activity.ts';
+import {
+  findIdeaHead,
+  refuseIfArchived,
+  type IdeaHead,
+} from '../ideas/queries.ts';
+import { FILE_NOTICE, weightOf } from '../inbox/notify.ts';
+import { notifyMentioned, refuseStrangers } from './mentions.ts';
+import { findComment, presentComment, type CommentRow } from './queries.ts';
+
+interface Draft {
+  id: string;
+  ideaId: string;
+  authorId: string;
+  text: string;
+  mentionIds: string[];
+}
+
+/**
+ * The busiest write, so one statement does all of it: it locks the idea, stores the comment, lifts
+ * the idea in the Feed and tells its people. It returns no row, and changes nothing, if the id is
+ * taken or the author may not comment there.
+ */
+const insertComment = prepare(
+  (_db, params: Draft & { orgId: string; now: string }) => sql<
+    IdeaHead & { toldIds: string[] }
+  >`
+    with idea as (
+      select "orgId", id, title, step, "teamId", "authorId", "collaboratorIds",
+        greatest(${params.now}::timestamptz, "lastActivityAt" + interval '1 millisecond') as "lastActivityAt"
+      from ideas
+      where "orgId" = ${params.orgId} and id = ${params.ideaId}
+        and step <> 'archived' and (step <> 'draft' or "authorId" = ${params.authorId})
+      for no key update
+    ), comment as (
+      insert into comments ("orgId", id, "ideaId", "authorId", text, "mentionIds", "createdAt")
+      select "orgId", ${params.id}, id, ${params.authorId}, ${params.text}, ${params.mentionIds}, "lastActivityAt" from idea
+      on conflict do nothing
+      returning id, "authorId", "mentionIds", "createdAt"
+    ), lifted as (
+      update ideas
+      set "commentCount" = "commentCount" + 1, "lastActivityAt" = comment."createdAt", "lastActorId" = comment."authorId"
+      from comment where ideas."orgId" = ${params.orgId} and ideas.id = ${params.ideaId}
+    ), notice as (
+      select "orgId", idea.id as "ideaId", title, 'commented' as kind, ${sql.lit(weightOf('commented'))} as weight,
+        comment."authorId" as "actorId", comment.id as "commentId", null as detail, 0 as points, "createdAt" as time,
+        array(select id from unnest(idea."authorId" || "collaboratorIds") id where id <> all("mentionIds")) as "recipientIds"
+      from idea, comment where step <> 'draft'
+    ), told as (${FILE_NOTICE})
+    select idea.id, title, step, "teamId", idea."authorId", "collaboratorIds", "lastActivityAt",
+      to_json(array(select "userId" from told)) as "toldIds"
+    from idea, comment`,
+);
+
+async function store(
+  tx: CallerWrite,
+  draft: Draft,
+): Promise<CommentRow | undefined> {
+  await refuseStrangers(tx, draft.mentionIds);
+  const [idea] = await insertComment(tx.db, {
+    ...draft,
+    orgId: tx.orgId,
+    now: tx.now.toISOString(),
+  });
+  if (!idea) return undefined;
+
+  announce(tx, idea, 'comments');
+  if (idea.toldIds.length > 0) {
+    const { id: ideaId, title } = idea;
+    const actorName = tx.caller.displayName;
+    tx.publish(
+      {
+        type: 'inbox',
+        notice: { kind: 'commented', ideaId, title, actorName },
+      },
+      idea.toldIds,
+    );
+  }
+  await notifyMentioned(tx, idea, draft.id, draft.mentionIds);
+  return {
+    ...draft,
+    reactions: null,
+    removedReason: null,
+    createdAt: idea.lastActivityAt,
+    editedAt: null,
+  };
+}
+
+/** A lone statement has committed by the time that it returns, so its effects need not wait. */
+function withoutTransaction(scope: CallerScope): CallerWrite {
+  const { orgId, services } = scope;
+  return {
+    ...scope,
+    publish: (event, userIds) =>
+      void services.events.publish({ orgId, userIds, event }),
+    afterCommit: (effect) => effect(),
+  };
+}
+
+/** Why nothing was stored: a replay, which gets its first result even on an idea archived since, or a refusal. */
+async function findEarlier(
+  scope: CallerScope,
+  draft: Draft,
+): Promise<CommentRow> {
+  const idea = await findIdeaHead(scope, draft.ideaId);
+  const earlier = await findComment(scope, draft.id);
+  if (
+    earlier?.comment.authorId === draft.authorId &&
+    earlier.comment.ideaId === draft.ideaId
+  )
+    return earlier.comment;
+  if (earlier)
+    throw conflict('id_taken', 'Another comment already has this id');
+  refuseIfArchived(idea);
+  throw conflict('idea_updated', 'This idea was updated, reload');
+}
+
+export async function postComment(
+  scope: CallerScope,
+  ideaId: string,
+  { id = randomUUID(), text, mentionIds = [] }: NewCommentBody,
+): Promise<Comment> {
+  const draft = {
+    id,
+    ideaId,
+    authorId: scope.caller.id,
+    text,
+    mentionIds: [...new Set(mentionIds)],
+  };
+  const stored =
+    mentionIds.length > 0
+      ? await transact(scope, (tx) => store(tx, draft))
+      : await store(withoutTransaction(scope), draft);
+  return presentComment(scope, stored ?? (await findEarlier(scope, draft)));
+}

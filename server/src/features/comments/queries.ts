@@ -1,0 +1,143 @@
+import { REACTIONS, type Comment, type Page } from '@frontline/core';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/database/index.ts';
+import {
+  PAGE_SIZE,
+  readTimeCursor,
+  toPage,
+} from '../../platform/database/paging.ts';
+import { prepare } from '../../platform/database/prepare.ts';
+import { notFound, unmetRule } from '../../platform/http/errors.ts';
+import type { CallerScope, CallerWrite, Scope } from '../../platform/scope.ts';
+import { findIdeaHead, lockIdeaHead, type IdeaHead } from '../ideas/queries.ts';
+import { lookUpPeople, type Directory } from '../people/directory.ts';
+
+export interface CommentRow extends Omit<
+  Comment,
+  'author' | 'mentions' | 'reactions'
+> {
+  mentionIds: string[];
+  reactions: Comment['reactions'] | null;
+}
+
+interface Reader {
+  orgId: string;
+  userId: string;
+}
+
+function commentsFor(db: Db, { orgId, userId }: Reader) {
+  return db
+    .selectFrom('comments')
+    .select([
+      'id',
+      'ideaId',
+      'authorId',
+      'text',
+      'mentionIds',
+      'removedReason',
+      'createdAt',
+      'editedAt',
+    ])
+    .select(
+      sql<CommentRow['reactions']>`(select json_agg(tally) from (
+        select emoji, count(*), bool_or("userId" = ${userId}) as mine from comment_reactions
+        where "orgId" = comments."orgId" and "commentId" = comments.id group by emoji
+      ) tally)`.as('reactions'),
+    )
+    .where('orgId', '=', orgId);
+}
+
+function peopleIn({ authorId, mentionIds }: CommentRow): string[] {
+  return [authorId, ...mentionIds];
+}
+
+function toComment(
+  { mentionIds, reactions, ...row }: CommentRow,
+  people: Directory,
+): Comment {
+  return {
+    ...row,
+    author: people.person(row.authorId),
+    mentions: mentionIds.map((id) => people.person(id)),
+    reactions: (reactions ?? []).sort(
+      (a, b) => REACTIONS.indexOf(a.emoji) - REACTIONS.indexOf(b.emoji),
+    ),
+  };
+}
+
+export async function presentComment(
+  scope: Scope,
+  row: CommentRow,
+): Promise<Comment> {
+  return toComment(row, await lookUpPeople(scope, peopleIn(row)));
+}
+
+function preparePage(direction: 'asc' | 'desc') {
+  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+  return prepare(
+    (db, params: Reader & { ideaId: string; time: string; id: string }) =>
+      commentsFor(db, params)
+        .where('ideaId', '=', params.ideaId)
+        .where(
+          sql<boolean>`not deleted and ("createdAt", id) ${beyond} (${params.time}, ${params.id})`,
+        )
+        .orderBy('createdAt', direction)
+        .orderBy('id', direction)
+        .limit(sql.lit(PAGE_SIZE + 1)),
+  );
+}
+
+const selectPage = { oldest: preparePage('asc'), newest: preparePage('desc') };
+
+export async function listComments(
+  scope: CallerScope,
+  ideaId: string,
+  { order, cursor }: { order: keyof typeof selectPage; cursor?: string },
+): Promise<Page<Comment>> {
+  const { db, orgId, caller } = scope;
+  const start = readTimeCursor(cursor);
+  if (order === 'oldest' && !cursor) start.time = '-infinity';
+  await findIdeaHead(scope, ideaId);
+  const rows = await selectPage[order](db, {
+    orgId,
+    userId: caller.id,
+    ideaId,
+    ...start,
+  });
+  const { items, nextCursor } = toPage(rows, (row) => [row.createdAt, row.id]);
+  const people = await lookUpPeople(scope, items.flatMap(peopleIn));
+  return { items: items.map((row) => toComment(row, people)), nextCursor };
+}
+
+const selectComment = prepare((db, params: Reader & { id: string }) =>
+  commentsFor(db, params).select('deleted').where('id', '=', params.id),
+);
+
+/** Finds a deleted one too. It does not check that the caller may see its idea. */
+export async function findComment(
+  { db, orgId, caller }: CallerScope,
+  id: string,
+): Promise<{ comment: CommentRow; deleted: boolean } | undefined> {
+  const [row] = await selectComment(db, { orgId, userId: caller.id, id });
+  if (!row) return undefined;
+  const { deleted, ...comment } = row;
+  return { comment, deleted };
+}
+
+/** Locks the comment's idea, then reads the comment as it stands under that lock. */
+export async function lockComment(
+  tx: CallerWrite,
+  id: string,
+): Promise<{ idea: IdeaHead; comment: CommentRow }> {
+  const unlocked = await findComment(tx, id);
+  if (!unlocked) throw notFound('This comment');
+  const idea = await lockIdeaHead(tx, unlocked.comment.ideaId);
+  const found = await findComment(tx, id);
+  if (!found || found.deleted) throw notFound('This comment');
+  return { idea, comment: found.comment };
+}
+
+export function refuseIfRemoved(comment: CommentRow): void {
+  if (comment.removedReason !== null)
+    throw unmetRule('comment_removed', 'An admin has removed this comment');
+}
