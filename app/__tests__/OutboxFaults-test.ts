@@ -146,7 +146,7 @@ test('whatever goes wrong, each item arrives once, in order, as its author', asy
     }
 
     network.goOnline();
-    for (const _ of people) {
+    for (let turn = 0; turn < people.length; turn++) {
       await handOver();
       await until(async () => {
         await signInIfAsked();
