@@ -7,7 +7,7 @@ import { availablePort, lanAddress } from '../server/src/cli/network.ts';
 import { dataOption, portOption } from '../server/src/cli/options.ts';
 import { ROOT } from './lib/paths.js';
 import { handOver } from './lib/run.js';
-import { APP, EXPO_SETTINGS } from './lib/webClient.js';
+import { APP, EXPO, EXPO_SETTINGS } from './lib/webClient.js';
 
 const program = new Command('npm run phone --')
   .description('Serve the app to a phone on the same network.')
@@ -52,12 +52,7 @@ await once(server.stdout, 'data');
 server.off('exit', stopEarly);
 
 process.exitCode = await handOver(
-  [
-    process.execPath,
-    join(ROOT, 'node_modules/expo/bin/cli'),
-    'start',
-    devClient ? '--dev-client' : '--go',
-  ],
+  [...EXPO, 'start', devClient ? '--dev-client' : '--go'],
   {
     cwd: APP,
     env: {

@@ -9,6 +9,8 @@ import { filesUnder, whenStale } from './stamps.js';
 export const APP = join(ROOT, 'app');
 export const WEB_CLIENT = join(APP, 'dist');
 
+export const EXPO = ['node', join(ROOT, 'node_modules', 'expo', 'bin', 'cli')];
+
 /** Keeps Expo's command line from calling its maker's servers. */
 export const EXPO_SETTINGS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
@@ -37,14 +39,7 @@ async function precompress(file) {
 /** @param {boolean} fast */
 async function exportClient(fast) {
   await runQuietly(
-    [
-      'npx',
-      'expo',
-      'export',
-      '--platform',
-      'web',
-      ...(fast ? ['--no-minify'] : []),
-    ],
+    [...EXPO, 'export', '--platform', 'web', ...(fast ? ['--no-minify'] : [])],
     {
       cwd: APP,
       env: { ...process.env, ...EXPO_SETTINGS, ...(!fast && TREE_SHAKING) },
