@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { idSchema } from './common.ts';
+import { TEXT_LIMITS } from '../rules/text.ts';
+import { idSchema, pageQuerySchema, textSchema } from './common.ts';
 import { notificationSettingsSchema } from './inbox.ts';
 import { organizationSchema } from './organizations.ts';
 import { personSchema } from './person.ts';
@@ -25,9 +26,69 @@ export const meSchema = userSchema.extend({
 });
 export type Me = z.infer<typeof meSchema>;
 
-/** GET /people?q= pages through active colleagues, teammates first. */
+/** PATCH /me. Notification settings that are left out stay as they are. */
+export const profileChangeBodySchema = z
+  .object({
+    displayName: textSchema('Your name', 1, TEXT_LIMITS.name),
+    notificationSettings: notificationSettingsSchema,
+  })
+  .partial();
+export type ProfileChangeBody = z.infer<typeof profileChangeBodySchema>;
+
+export const peopleQuerySchema = pageQuerySchema.extend({
+  q: textSchema('The search', 0, 254).optional(),
+});
+export type PeopleQuery = z.infer<typeof peopleQuerySchema>;
+
+/** GET /people?q= pages through everyone active, teammates first. */
 export const colleagueSchema = personSchema.extend({
   teamNames: z.array(z.string()),
   isTeammate: z.boolean(),
 });
 export type Colleague = z.infer<typeof colleagueSchema>;
+
+/** GET /admin/people pages through everyone, by name. */
+export const accountsQuerySchema = peopleQuerySchema.extend({
+  teamId: idSchema.optional(),
+});
+export type AccountsQuery = z.infer<typeof accountsQuerySchema>;
+export const accountSchema = userSchema.extend({ hasSignedIn: z.boolean() });
+export type Account = z.infer<typeof accountSchema>;
+
+/** With none, the person is in General. */
+const teamIdsSchema = z.array(idSchema).max(200);
+
+/** PATCH /admin/people/{id} */
+export const accountChangeBodySchema = z
+  .object({ role: roleSchema, active: z.boolean(), teamIds: teamIdsSchema })
+  .partial();
+export type AccountChangeBody = z.infer<typeof accountChangeBodySchema>;
+
+/** POST /admin/people. `emails` is pasted text, or its lines. */
+export const inviteBodySchema = z.object({
+  emails: z.union([z.string(), z.array(z.string())], {
+    error: 'Enter at least one e-mail address',
+  }),
+  role: roleSchema.optional(),
+  teamIds: teamIdsSchema.optional(),
+});
+export type InviteBody = z.infer<typeof inviteBodySchema>;
+
+/** What became of one address, or of a line that had none. */
+export const inviteResultSchema = z.object({
+  line: z.int(),
+  /** The address, or the text that could not be read as one. */
+  text: z.string(),
+  outcome: z.enum([
+    'invited',
+    'has_account',
+    'deactivated',
+    'duplicate',
+    'other_organization',
+    'invalid',
+    'no_address',
+  ]),
+  /** Set when the address has an account here. */
+  person: z.object({ id: idSchema, displayName: z.string() }).nullable(),
+});
+export type InviteResult = z.infer<typeof inviteResultSchema>;

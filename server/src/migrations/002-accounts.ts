@@ -24,6 +24,8 @@ create table users (
   id uuid not null,
   email text not null unique,
   "displayName" text not null,
+  -- The name without case or accents, for searching and sorting.
+  "searchName" text collate "C" not null,
   "avatarKey" text,
   role text not null check (role in ('member', 'manager', 'admin')),
   active boolean not null default true,
@@ -33,6 +35,9 @@ create table users (
   "createdAt" timestamptz(3) not null,
   primary key ("orgId", id)
 );
+
+create index on users ("orgId", "searchName", id);
+create index on users ("orgId", id) where role <> 'member';
 
 create table teams (
   "orgId" uuid not null references organizations,
@@ -47,7 +52,6 @@ create table team_members (
   "orgId" uuid not null,
   "teamId" uuid not null,
   "userId" uuid not null,
-  "isManager" boolean not null default false,
   primary key ("orgId", "teamId", "userId"),
   foreign key ("orgId", "teamId") references teams,
   foreign key ("orgId", "userId") references users
@@ -64,5 +68,58 @@ create table sessions (
 );
 create index on sessions ("orgId", "userId");
 
-${fence('organization_domains', 'users', 'teams', 'team_members', 'sessions')}
+create table passkeys (
+  id text primary key,
+  "orgId" uuid not null,
+  "userId" uuid not null,
+  "publicKey" text not null,
+  counter bigint not null,
+  transports text[] not null,
+  "createdAt" timestamptz(3) not null,
+  "lastUsedAt" timestamptz(3),
+  foreign key ("orgId", "userId") references users
+);
+create index on passkeys ("orgId", "userId");
+
+create table admin_actions (
+  "orgId" uuid not null,
+  position bigint generated always as identity,
+  id uuid not null,
+  "actorId" uuid not null,
+  summary text not null,
+  "createdAt" timestamptz(3) not null,
+  primary key ("orgId", position),
+  foreign key ("orgId", "actorId") references users
+);
+
+${fence('organization_domains', 'users', 'teams', 'team_members', 'sessions', 'passkeys', 'admin_actions')}
+revoke update, delete on admin_actions from frontline_tenant;
+
+-- The rest are filled before anyone's organization is known, so the tenant role cannot read them.
+create table sign_in_codes (
+  email text primary key,
+  "codeHash" text,
+  "codeExpiresAt" timestamptz(3),
+  "wrongTries" integer not null default 0,
+  "sentAt" jsonb not null default '[]',
+  "failedAt" jsonb not null default '[]',
+  "updatedAt" timestamptz(3) not null
+);
+
+create table passkey_challenges (
+  challenge text primary key,
+  -- Who is adding a passkey. Null for a sign-in.
+  "userId" uuid,
+  "expiresAt" timestamptz(3) not null
+);
+
+create table access_requests (
+  id uuid primary key,
+  email text not null,
+  "orgName" text not null,
+  contact text not null,
+  "createdAt" timestamptz(3) not null
+);
+create index on access_requests ("createdAt", id);
+create index on access_requests (email);
 `;

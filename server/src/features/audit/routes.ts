@@ -1,3 +1,21 @@
+import {
+  adminActionSchema,
+  pageQuerySchema,
+  pageSchema,
+} from '@frontline/core';
 import type { Api } from '../../platform/http/api.ts';
+import { listAdminActions } from './queries.ts';
 
-export async function auditRoutes(_app: Api): Promise<void> {}
+export function auditRoutes(app: Api): void {
+  app.get(
+    '/admin/actions',
+    {
+      schema: {
+        summary: 'What admins have done, newest first',
+        querystring: pageQuerySchema,
+        response: { 200: pageSchema(adminActionSchema) },
+      },
+    },
+    ({ scope, query }) => listAdminActions(scope, query.cursor),
+  );
+}

@@ -1,3 +1,81 @@
-import type { Api } from '../../platform/http/api.ts';
+import {
+  domainCheckSchema,
+  emailBodySchema,
+  okSchema,
+  sessionSchema,
+  verifyCodeBodySchema,
+} from '@frontline/core';
+import { OK, type Api } from '../../platform/http/api.ts';
+import { loadSecret } from '../../platform/secrets.ts';
+import { findHome, requireHome } from './admission.ts';
+import { removeExpiredCredentials } from './cleanUp.ts';
+import { SignInCodes } from './codes.ts';
+import { signInByAddress, signOut } from './signIn.ts';
 
-export async function authRoutes(_app: Api): Promise<void> {}
+export async function authRoutes(app: Api): Promise<void> {
+  const { services } = app;
+  const codes = new SignInCodes(
+    services,
+    await loadSecret(services.database.system, 'sign-in codes'),
+  );
+  await services.jobs.every('expired-credentials', '41 * * * *', () =>
+    removeExpiredCredentials(services),
+  );
+
+  app.post(
+    '/auth/domain-check',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Whether an address belongs to an organization',
+        body: emailBodySchema,
+        response: { 200: domainCheckSchema },
+      },
+    },
+    async ({ body }) => ({
+      organizationFound: (await findHome(services, body.email)) !== undefined,
+    }),
+  );
+
+  app.post(
+    '/auth/code',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Mail a one-time code',
+        body: emailBodySchema,
+        response: { 200: okSchema },
+      },
+    },
+    async ({ body }) => {
+      await requireHome(services, body.email);
+      await codes.send(body.email);
+      return OK;
+    },
+  );
+
+  app.post(
+    '/auth/code/verify',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Sign in with a code',
+        body: verifyCodeBodySchema,
+        response: { 200: sessionSchema },
+      },
+    },
+    async ({ body }) => {
+      await codes.redeem(body.email, body.code);
+      return signInByAddress(services, body.email);
+    },
+  );
+
+  app.post(
+    '/auth/signout',
+    { schema: { summary: 'End this session', response: { 200: okSchema } } },
+    async ({ scope }) => {
+      await signOut(scope);
+      return OK;
+    },
+  );
+}

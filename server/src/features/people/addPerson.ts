@@ -1,38 +1,60 @@
-import type { Role } from '@frontline/core';
+import { foldText, type Role } from '@frontline/core';
 import type { Write } from '../../platform/scope.ts';
+import { resolveTeams } from '../teams/queries.ts';
 
-export interface NewPerson {
+interface Identity {
   email: string;
   displayName: string;
+}
+
+interface Placement {
   role: Role;
   /** With none, they join General. */
   teamIds: string[];
 }
 
+export type AddedPerson = Identity & { id: string };
+
+/** Leaves out anyone whose address has an account, in whichever organization. */
+export async function addPeople(
+  tx: Write,
+  people: Identity[],
+  { role, teamIds }: Placement,
+): Promise<AddedPerson[]> {
+  const { db, orgId, now } = tx;
+  const teams = await resolveTeams(tx, teamIds);
+  if (people.length === 0) return [];
+  const added = await db
+    .insertInto('users')
+    .values(
+      people.map(({ email, displayName }) => ({
+        orgId,
+        id: crypto.randomUUID(),
+        email,
+        displayName,
+        searchName: foldText(displayName),
+        role,
+        createdAt: now.toISOString(),
+      })),
+    )
+    .onConflict((taken) => taken.column('email').doNothing())
+    .returning(['id', 'email', 'displayName'])
+    .execute();
+  if (added.length === 0) return [];
+  for (const team of teams)
+    await db
+      .insertInto('team_members')
+      .values(added.map(({ id }) => ({ orgId, teamId: team.id, userId: id })))
+      .execute();
+  return added;
+}
+
 /** Returns the new person's id. */
 export async function addPerson(
-  { db, orgId, now }: Write,
-  { teamIds, ...person }: NewPerson,
+  tx: Write,
+  person: Identity & Placement,
 ): Promise<string> {
-  const id = crypto.randomUUID();
-  await db
-    .insertInto('users')
-    .values({ ...person, orgId, id, createdAt: now.toISOString() })
-    .execute();
-  const teams = db.selectFrom('teams').where('orgId', '=', orgId);
-  await db
-    .insertInto('team_members')
-    .columns(['orgId', 'teamId', 'userId'])
-    .expression(
-      (teamIds.length > 0
-        ? teams.where('id', 'in', teamIds)
-        : teams.where('isGeneral', '=', true)
-      ).select((eb) => [
-        'orgId',
-        'id',
-        eb.cast(eb.val(id), 'uuid').as('userId'),
-      ]),
-    )
-    .execute();
-  return id;
+  const [added] = await addPeople(tx, [person], person);
+  if (!added) throw new Error('This address already has an account');
+  return added.id;
 }

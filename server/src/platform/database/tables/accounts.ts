@@ -1,6 +1,9 @@
 import type { NotificationSettings, Role } from '@frontline/core';
 import type { ColumnType, Generated } from 'kysely';
 
+/** Milliseconds since 1970, written as JSON. */
+type Moments = ColumnType<number[], never, string>;
+
 export interface AccountTables {
   organizations: {
     id: string;
@@ -16,6 +19,8 @@ export interface AccountTables {
     id: string;
     email: string;
     displayName: string;
+    /** `foldText(displayName)` */
+    searchName: string;
     avatarKey: string | null;
     role: Role;
     active: Generated<boolean>;
@@ -39,7 +44,6 @@ export interface AccountTables {
     orgId: string;
     teamId: string;
     userId: string;
-    isManager: Generated<boolean>;
   };
   sessions: {
     tokenHash: string;
@@ -47,5 +51,44 @@ export interface AccountTables {
     userId: string;
     createdAt: string;
     expiresAt: string;
+  };
+  passkeys: {
+    id: string;
+    orgId: string;
+    userId: string;
+    publicKey: string;
+    counter: number;
+    transports: string[];
+    createdAt: string;
+    lastUsedAt: string | null;
+  };
+  admin_actions: {
+    orgId: string;
+    position: Generated<number>;
+    id: string;
+    actorId: string;
+    summary: string;
+    createdAt: string;
+  };
+  sign_in_codes: {
+    email: string;
+    codeHash: string | null;
+    codeExpiresAt: string | null;
+    wrongTries: Generated<number>;
+    sentAt: Moments;
+    failedAt: Moments;
+    updatedAt: string;
+  };
+  passkey_challenges: {
+    challenge: string;
+    userId: string | null;
+    expiresAt: string;
+  };
+  access_requests: {
+    id: string;
+    email: string;
+    orgName: string;
+    contact: string;
+    createdAt: string;
   };
 }

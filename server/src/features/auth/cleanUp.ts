@@ -1,0 +1,23 @@
+import { DAY_MS } from '@frontline/core';
+import type { Services } from '../../platform/services.ts';
+
+/** Only frees space: whatever has expired is refused whether or not it is still stored. */
+export async function removeExpiredCredentials({
+  database: { system },
+  clock,
+}: Services): Promise<void> {
+  const now = clock.now();
+  await system
+    .deleteFrom('sessions')
+    .where('expiresAt', '<', now.toISOString())
+    .execute();
+  await system
+    .deleteFrom('passkey_challenges')
+    .where('expiresAt', '<', now.toISOString())
+    .execute();
+  // An address's limits look back one day.
+  await system
+    .deleteFrom('sign_in_codes')
+    .where('updatedAt', '<', new Date(now.getTime() - DAY_MS).toISOString())
+    .execute();
+}

@@ -1,0 +1,69 @@
+import type { Session } from '@frontline/core';
+import {
+  scopeOf,
+  transact,
+  type CallerScope,
+  type Write,
+} from '../../platform/scope.ts';
+import type { Services } from '../../platform/services.ts';
+import { refreshVotingScope } from '../ideas/votingScope.ts';
+import { lockOrganization } from '../organizations/queries.ts';
+import { addPeople } from '../people/addPerson.ts';
+import { nameFromAddress } from '../people/addresses.ts';
+import { getMe } from '../people/queries.ts';
+import { requireHome } from './admission.ts';
+import { createSession, deactivated } from './sessions.ts';
+
+/** For someone who has proved who they are. */
+export async function startSession(
+  tx: Write,
+  userId: string,
+): Promise<Session> {
+  const user = await getMe(tx, userId);
+  if (!user.active) throw deactivated();
+  return { token: await createSession(tx, userId), user };
+}
+
+/** For someone who has proved their address. Without an account, they join as a member. */
+export async function signInByAddress(
+  services: Services,
+  email: string,
+): Promise<Session> {
+  const home = await requireHome(services, email);
+  return transact(scopeOf(services, home.orgId), async (tx) => {
+    if (!home.userId)
+      await addPeople(tx, [{ email, displayName: nameFromAddress(email) }], {
+        role: 'member',
+        teamIds: [],
+      });
+    const { id, firstSignedInAt } = await tx.db
+      .selectFrom('users')
+      .select(['id', 'firstSignedInAt'])
+      .where('orgId', '=', tx.orgId)
+      .where('email', '=', email)
+      .executeTakeFirstOrThrow();
+    if (firstSignedInAt) return startSession(tx, id);
+
+    // Two teammates who arrive together must each count the other as a verifier.
+    await lockOrganization(tx);
+    const session = await startSession(tx, id);
+    await tx.db
+      .updateTable('users')
+      .set({ firstSignedInAt: tx.now.toISOString() })
+      .where('orgId', '=', tx.orgId)
+      .where('id', '=', id)
+      .execute();
+    await refreshVotingScope(tx, session.user.teamIds);
+    return session;
+  });
+}
+
+export function signOut(scope: CallerScope): Promise<void> {
+  return transact(scope, async (tx) => {
+    await tx.db
+      .deleteFrom('sessions')
+      .where('tokenHash', '=', tx.caller.tokenHash)
+      .execute();
+    tx.publish({ type: 'me' }, [tx.caller.id]);
+  });
+}

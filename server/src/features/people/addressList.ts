@@ -1,0 +1,146 @@
+import { emailSchema, TEXT_LIMITS, textSchema } from '@frontline/core';
+
+export interface ListEntry {
+  /** From 1. */
+  line: number;
+  /** The address, or the text that could not be read as one. */
+  text: string;
+  kind: 'address' | 'invalid' | 'no_address';
+  name: string | null;
+}
+
+interface Columns {
+  separator: string;
+  email: number;
+  /** In the order in which they make a name. */
+  name: number[];
+}
+
+// A quoted name, a bracketed note, a separator, or a word.
+const TOKEN = /"[^"]*"|\([^()]*\)|[\t,;|]|[^\s,;|<>"()[\]]+/g;
+const SEPARATOR = /^[\t,;|]$/;
+const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+
+const EMAIL_HEADING =
+  /^((work|business|primary|user) )?(e ?)?mail( ?add?ress?e?)?$/;
+const NAME_HEADINGS = [
+  [/^(first|given) ?name$/, /^((last|family) ?name|surname)$/],
+  [/^((full|display|employee) ?)?name$/],
+];
+
+const nameSchema = textSchema('The name', 1, TEXT_LIMITS.name).regex(
+  /^[\p{L}\p{M} .'’-]+$/u,
+);
+
+function toName(words: string[]): string | null {
+  const text = words.join(' ').replaceAll('"', '').replace(/\s+/g, ' ');
+  // Directories and mail programs write "Lima, Ana".
+  const spoken = text
+    .replace(/^([^,]+),([^,]+)$/, '$2 $1')
+    .replace(/^[\s'-]+|[\s':-]+$/g, '');
+  return nameSchema.safeParse(spoken).data ?? null;
+}
+
+/** Never repairs an address, since the result could be someone else's. */
+function toEntry(line: number, word: string, name: string | null): ListEntry {
+  const text = word.replace(/^'?(mailto:)?|['.:]{1,3}$/gi, '');
+  const email = emailSchema.safeParse(text).data;
+  return {
+    line,
+    text: email ?? text,
+    kind: email ? 'address' : 'invalid',
+    name,
+  };
+}
+
+/** An unquoted "Lima, Ana <…>" looks like two cells, and an address in quotes like a name. */
+function tokenize(text: string): string[] {
+  return (text.match(TOKEN) ?? []).flatMap((token) => {
+    if (/^["(]/.test(token) && token.includes('@'))
+      return tokenize(token.slice(1, -1));
+    return token.startsWith('(') ? [] : [token];
+  });
+}
+
+/** Without headings, only the words right next to an address are taken for its name. */
+function readFreeLine(line: number, text: string): ListEntry[] {
+  const entries: ListEntry[] = [];
+  let cells: string[][] = [[]];
+  const filledCells = () => cells.filter((cell) => cell.length > 0);
+  for (const token of tokenize(text.replace(/^\s*(to|cc|bcc|from):/i, ''))) {
+    if (SEPARATOR.test(token)) cells.push([]);
+    else if (!token.includes('@')) cells.at(-1)?.push(token);
+    else {
+      const names = filledCells().flatMap((cell) => toName(cell) ?? []);
+      const isFirstAndLast =
+        names.length === 2 && names.every((name) => !name.includes(' '));
+      entries.push(
+        toEntry(
+          line,
+          token,
+          names.length === 1 || isFirstAndLast ? toName(names) : null,
+        ),
+      );
+      cells = [[]];
+    }
+  }
+  const [only, ...others] = entries;
+  if (only && others.length === 0) only.name ??= toName(filledCells()[0] ?? []);
+  return entries;
+}
+
+function splitCells(text: string, separator: string): string[] {
+  const cells = [''];
+  let isQuoted = false;
+  for (const character of text) {
+    if (character === '"') isQuoted = !isQuoted;
+    else if (character === separator && !isQuoted) cells.push('');
+    else cells.push(`${cells.pop()}${character}`);
+  }
+  return cells.map((cell) => cell.trim());
+}
+
+function readHeadings(text: string): Columns | undefined {
+  const separator = /[\t;,|]/.exec(text)?.[0];
+  if (!separator) return undefined;
+  const headings = splitCells(text, separator).map((cell) =>
+    cell.toLowerCase().replace(/[\s_-]+/g, ' '),
+  );
+  const find = (pattern: RegExp) =>
+    headings.findIndex((heading) => pattern.test(heading));
+  const email = find(EMAIL_HEADING);
+  const name = NAME_HEADINGS.map((patterns) => patterns.map(find)).find(
+    (found) => !found.includes(-1),
+  );
+  return email < 0 ? undefined : { separator, email, name: name ?? [] };
+}
+
+/** Under headings, other columns are ignored: one may hold the address of a supervisor. */
+function readRow(line: number, text: string, columns: Columns): ListEntry[] {
+  const cells = splitCells(text, columns.separator);
+  if (cells.length === 1) return readFreeLine(line, text);
+  const name = toName(columns.name.map((index) => cells[index] ?? ''));
+  return readFreeLine(line, cells[columns.email] ?? '').map((entry) => ({
+    ...entry,
+    name: name ?? entry.name,
+  }));
+}
+
+/** Reads one address, or a list pasted from a spreadsheet or a mail program. */
+export function readAddressList(pasted: string): ListEntry[] {
+  let columns: Columns | undefined;
+  return pasted
+    .replace(INVISIBLE, '')
+    .split(/\r\n|[\r\n]/)
+    .flatMap((text, index): ListEntry[] => {
+      const line = index + 1;
+      if (!/[^\s,;|"]/.test(text)) return [];
+      if (!text.includes('@')) columns = readHeadings(text) ?? columns;
+      const entries = columns
+        ? readRow(line, text, columns)
+        : readFreeLine(line, text);
+      return entries.length > 0
+        ? entries
+        : [{ line, text: text.trim(), kind: 'no_address', name: null }];
+    });
+}

@@ -1,0 +1,63 @@
+import type { Team, TeamSummary } from '@frontline/core';
+import { sql } from 'kysely';
+import { notFound } from '../../platform/http/errors.ts';
+import type { Scope } from '../../platform/scope.ts';
+
+const activeMembers = sql`from team_members join users on users."orgId" = team_members."orgId" and users.id = "userId"
+  where team_members."orgId" = teams."orgId" and "teamId" = teams.id and active`;
+
+function selectTeams({ db, orgId }: Scope) {
+  return db
+    .selectFrom('teams')
+    .select([
+      'id',
+      'orgId',
+      'name',
+      sql<
+        string[]
+      >`array(select users.id ${activeMembers} and role = 'manager' order by "searchName")`.as(
+        'managerIds',
+      ),
+    ])
+    .where('orgId', '=', orgId)
+    .orderBy(sql`lower(name)`);
+}
+
+export function listTeams(scope: Scope): Promise<Team[]> {
+  return selectTeams(scope).execute();
+}
+
+export function listTeamSummaries(scope: Scope): Promise<TeamSummary[]> {
+  return selectTeams(scope)
+    .select([
+      'isGeneral',
+      sql<number>`(select count(*) ${activeMembers})`.as('activeMemberCount'),
+    ])
+    .execute();
+}
+
+export function getTeam(scope: Scope, id: string): Promise<Team> {
+  return selectTeams(scope)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('This team'));
+}
+
+/** The teams with these ids, or General for none. Throws 404 for an id that is not the organization's. */
+export async function resolveTeams(
+  { db, orgId }: Scope,
+  ids: string[],
+): Promise<Pick<Team, 'id' | 'name'>[]> {
+  const teams = await db
+    .selectFrom('teams')
+    .select(['id', 'name'])
+    .where('orgId', '=', orgId)
+    .where((eb) =>
+      ids.length > 0
+        ? eb('id', '=', sql<string>`any(${ids})`)
+        : eb('isGeneral', '=', true),
+    )
+    .orderBy('name')
+    .execute();
+  if (teams.length < new Set(ids).size) throw notFound('This team');
+  return teams;
+}
