@@ -66,6 +66,7 @@ export async function startFrontline(args: string[], launch?: Launch) {
   });
   return {
     port,
+    pid: child.pid!,
     url: `http://localhost:${port}`,
     output,
     isRunning: () => child.exitCode === null && child.signalCode === null,
