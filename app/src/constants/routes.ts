@@ -21,7 +21,10 @@ export type TabParams = {
 export type RootParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   NewIdea: { draftId?: string; camera?: boolean } | undefined;
-  IdeaDetail: { id: string; focus?: 'comments' | 'tasks' | 'people' };
+  IdeaDetail: {
+    id: string;
+    focus?: 'comments' | 'tasks' | 'people' | 'history';
+  };
   VerificationQueue: undefined;
   Inbox: undefined;
   Search:

@@ -1,8 +1,10 @@
 import { common, steps, titles } from './en/common';
 import { feed, search } from './en/feed';
+import { conflict, idea, measuring, spreading, timeline } from './en/idea';
 import { impact } from './en/impact';
 import { newIdea } from './en/newIdea';
 import { score } from './en/score';
+import { queue, voting } from './en/voting';
 import { notSetUp, server, welcome } from './en/welcome';
 import { sync } from './en/sync';
 
@@ -16,6 +18,13 @@ export const en = {
   feed,
   search,
   newIdea,
+  idea,
+  measuring,
+  spreading,
+  conflict,
+  timeline,
+  voting,
+  queue,
   score,
   impact,
   sync,

@@ -3,8 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootParams } from '../constants/routes';
+import { IdeaDetailScreen } from '../screens/IdeaDetailScreen/IdeaDetailScreen';
 import { NewIdeaScreen } from '../screens/NewIdeaScreen/NewIdeaScreen';
 import { SearchScreen } from '../screens/SearchScreen/SearchScreen';
+import { VerificationQueueScreen } from '../screens/VerificationQueueScreen/VerificationQueueScreen';
 import { containerOptions } from './containerOptions';
 import { linking } from './linking';
 import { screenLayout, stackOptions } from './screenOptions';
@@ -26,6 +28,16 @@ export function RootNavigation(): ReactElement {
           name="NewIdea"
           component={NewIdeaScreen}
           options={{ title: t('titles.NewIdea') }}
+        />
+        <Stack.Screen
+          name="IdeaDetail"
+          component={IdeaDetailScreen}
+          options={{ title: t('titles.IdeaDetail') }}
+        />
+        <Stack.Screen
+          name="VerificationQueue"
+          component={VerificationQueueScreen}
+          options={{ title: t('titles.VerificationQueue') }}
         />
         <Stack.Screen
           name="Search"

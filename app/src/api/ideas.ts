@@ -1,0 +1,138 @@
+import type {
+  AdvancedIdea,
+  Idea,
+  IdeaChangeBody,
+  Page,
+  TimelineEntry,
+  Verification,
+  VoteBody,
+} from '@frontline/core';
+import type { Dispatch } from '@reduxjs/toolkit';
+import type { ApiState } from './baseApi';
+import { refreshCard } from './cards';
+import { feedApi } from './feed';
+import { byCursor, type Cursor } from './paging';
+
+type OnIdea<Body = unknown> = { ideaId: string } & Body;
+
+const post =
+  (action: string) =>
+  ({ ideaId, ...data }: OnIdea) => ({
+    method: 'POST',
+    url: `/ideas/${ideaId}/${action}`,
+    data,
+  });
+
+const timelineOf = (ideaId: string) =>
+  ({ type: 'Timeline', id: ideaId }) as const;
+
+/** A write answers with the idea, which then needs no second request. */
+async function showReply(
+  _request: unknown,
+  {
+    dispatch,
+    queryFulfilled,
+  }: { dispatch: Dispatch; queryFulfilled: Promise<{ data: Idea }> },
+): Promise<void> {
+  // Whoever made the request shows its failure.
+  const reply = await queryFulfilled.catch(() => null);
+  if (!reply) return;
+  dispatch(
+    feedApi.util.upsertQueryEntries([
+      { endpointName: 'getIdea', arg: reply.data.id, value: reply.data },
+    ]),
+  );
+}
+
+const ideaWrite = {
+  onQueryStarted: showReply,
+  invalidatesTags: (_idea: unknown, _error: unknown, { ideaId }: OnIdea) => [
+    timelineOf(ideaId),
+  ],
+};
+
+export const {
+  useEditIdeaMutation,
+  useAdvanceIdeaMutation,
+  useArchiveIdeaMutation,
+  useRestoreIdeaMutation,
+  useNudgeVerifierMutation,
+  useVoteMutation,
+  useMarkIdeaSeenMutation,
+  useGetTimelineInfiniteQuery,
+  usePrefetch,
+} = feedApi.injectEndpoints({
+  endpoints: (build) => ({
+    editIdea: build.mutation<Idea, OnIdea<IdeaChangeBody>>({
+      ...ideaWrite,
+      query: ({ ideaId, ...data }) => ({
+        method: 'PATCH',
+        url: `/ideas/${ideaId}`,
+        data,
+      }),
+    }),
+    advanceIdea: build.mutation<AdvancedIdea, OnIdea<IdeaChangeBody>>({
+      ...ideaWrite,
+      query: post('advance'),
+      invalidatesTags: (idea, _error, { ideaId }) =>
+        idea ? [timelineOf(ideaId), 'Me', 'Points', 'YourTurn'] : [],
+    }),
+    archiveIdea: build.mutation<Idea, OnIdea<{ reason: string | null }>>({
+      ...ideaWrite,
+      query: post('archive'),
+    }),
+    restoreIdea: build.mutation<Idea, OnIdea>({
+      ...ideaWrite,
+      query: post('restore'),
+    }),
+    nudgeVerifier: build.mutation<Idea, OnIdea<{ userId: string }>>({
+      ...ideaWrite,
+      query: post('nudges'),
+    }),
+    vote: build.mutation<Verification, OnIdea<Required<VoteBody>>>({
+      query: post('votes'),
+      // After a refusal too: it means that the idea has moved on.
+      invalidatesTags: (_vote, _error, { ideaId }) => [
+        { type: 'Idea', id: ideaId },
+        timelineOf(ideaId),
+        'Me',
+        'Points',
+        'YourTurn',
+      ],
+      async onQueryStarted({ ideaId }, { dispatch, queryFulfilled }) {
+        if (!(await queryFulfilled.catch(() => null))) return;
+        dispatch(
+          feedApi.util.updateQueryData('getFeed', 'verify', ({ pages }) => {
+            for (const page of pages) {
+              page.items = page.items.filter(({ id }) => id !== ideaId);
+            }
+          }),
+        );
+      },
+    }),
+    markIdeaSeen: build.mutation<unknown, OnIdea>({
+      query: post('seen'),
+      async onQueryStarted({ ideaId }, { dispatch, queryFulfilled }) {
+        if (await queryFulfilled.catch(() => null))
+          await dispatch(refreshCard(ideaId));
+      },
+    }),
+    getTimeline: build.infiniteQuery<Page<TimelineEntry>, string, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ queryArg: ideaId, pageParam: cursor }) => ({
+        url: `/ideas/${ideaId}/timeline`,
+        params: { cursor },
+      }),
+      providesTags: (_pages, _error, ideaId) => [timelineOf(ideaId)],
+      extraOptions: { keepOffline: true },
+    }),
+  }),
+});
+
+/** Whether this version of the idea is the reply to a write made on this device. */
+export function selectIsOwnVersion(state: ApiState, idea: Idea): boolean {
+  return Object.values(state.api.mutations).some((write) => {
+    const reply = write?.data as Partial<Idea> | undefined;
+    return reply?.id === idea.id && reply.updatedAt === idea.updatedAt;
+  });
+}

@@ -1,0 +1,36 @@
+import type { IdeaFields } from '@frontline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatCalendarDate } from '../helpers/format';
+import { LabelledText } from './LabelledText';
+import { MeasuredResult } from './MeasuredResult';
+
+type TrialProps = { of: Pick<IdeaFields, 'experimentText' | 'experimentDate'> };
+type ResultProps = { of: Pick<IdeaFields, 'verifyResult' | 'measurement'> };
+
+export function Trial({
+  of: { experimentText, experimentDate },
+}: TrialProps): ReactElement {
+  const { t } = useTranslation();
+  const date = experimentDate && formatCalendarDate(experimentDate);
+  return experimentText && date ? (
+    <LabelledText label={t('queue.trialOn', { date })} text={experimentText} />
+  ) : (
+    <LabelledText
+      label={t(`idea.fields.${date ? 'experimentDate' : 'experimentText'}`)}
+      text={date ?? experimentText}
+    />
+  );
+}
+
+export function Result({
+  of: { verifyResult, measurement },
+}: ResultProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <LabelledText label={t('idea.fields.verifyResult')} text={verifyResult} />
+      {measurement && <MeasuredResult measurement={measurement} />}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { t } from 'i18next';
+
+export const RATED_FIELDS = ['moraleImpact', 'customerImpact'] as const;
+export type RatedField = (typeof RATED_FIELDS)[number];
+
+/** The words for the ratings 1 to 5. */
+export function anchorsOf(field: RatedField): readonly string[] {
+  return t(`idea.anchors.${field}`, { returnObjects: true });
+}
+
+export function describeRating(field: RatedField, value: number): string {
+  return t('idea.rating', { value, anchor: anchorsOf(field)[value - 1] });
+}

@@ -1,0 +1,69 @@
+import type { Idea } from '@frontline/core';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetIdeaQuery } from '../../api/feed';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import type { ScreenProps } from '../../constants/routes';
+import { toApiError } from '../../helpers/apiError';
+import { useDraft } from '../../hooks/useDraft';
+import { useOnline } from '../../hooks/useOnline';
+import { IdeaPage } from './IdeaPage';
+import { UnsubmittedIdea } from './UnsubmittedIdea';
+
+type Props = ScreenProps<'IdeaDetail'>;
+
+function ServerIdea({ route, navigation }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { id, focus } = route.params;
+  const online = useOnline();
+  const { data: idea, error, isFetching, refetch } = useGetIdeaQuery(id);
+  const [opened, setOpened] = useState<Idea>();
+  const [hasAsked, setHasAsked] = useState(false);
+  // The cached idea shows at once. A request that is already on its way is joined, not repeated.
+  useEffect(() => {
+    void refetch().then(() => setHasAsked(true));
+  }, [refetch]);
+  if (hasAsked && idea && !opened) setOpened(idea);
+
+  const failure = error && !isFetching ? toApiError(error) : undefined;
+  const notice = <ErrorNotice error={failure} onRetry={refetch} />;
+  if (failure?.status === 404 || failure?.status === 400) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="search"
+          title={t('idea.missing')}
+          hint={t('idea.missingHint')}
+          action={{
+            label: t('idea.toFeed'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  if (!idea) return <Screen>{failure ? notice : <Skeleton />}</Screen>;
+  if (idea.step === 'draft') return <UnsubmittedIdea id={id} texts={idea} />;
+  return (
+    <IdeaPage
+      idea={idea}
+      opened={opened}
+      focus={focus}
+      refetch={refetch}
+      notice={online && notice}
+    />
+  );
+}
+
+export function IdeaDetailScreen(props: Props): ReactElement {
+  const { id } = props.route.params;
+  const draft = useDraft(id);
+  return draft.exists ? (
+    <UnsubmittedIdea id={id} texts={draft.fields} />
+  ) : (
+    <ServerIdea key={id} {...props} />
+  );
+}

@@ -1,0 +1,46 @@
+import type { Idea } from '@frontline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AvatarRow } from '../../components/AvatarRow';
+import { Pill } from '../../components/Pill';
+import { StepPill } from '../../components/StepPill';
+import { Text } from '../../components/Text';
+import { styles } from './styles';
+
+type Props = { idea: Idea };
+
+export function IdeaHeading({ idea }: Props): ReactElement {
+  const { t } = useTranslation();
+  const earned = idea.earnings.reduce((sum, { amount }) => sum + amount, 0);
+  const isOver = idea.step === 'done' || idea.step === 'archived';
+  return (
+    <View style={styles.tight}>
+      <Text variant="page" selectable>
+        {idea.title}
+      </Text>
+      <View style={styles.row}>
+        <AvatarRow people={idea.people} size={26} />
+        <Text variant="meta" style={styles.grow}>
+          {idea.teamName}
+          {earned > 0 && ` · ${t('idea.earnedSoFar', { count: earned })}`}
+        </Text>
+        {isOver && (
+          <View>
+            <StepPill step={idea.step} />
+          </View>
+        )}
+      </View>
+      {!isOver && (idea.stalled || idea.helpWanted) && (
+        <View style={styles.wrap}>
+          {idea.stalled && (
+            <Pill tone="warning" icon="clock" label={t('idea.stalled')} />
+          )}
+          {idea.helpWanted && (
+            <Pill tone="accent" icon="life-buoy" label={t('idea.helpWanted')} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

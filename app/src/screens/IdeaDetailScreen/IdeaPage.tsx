@@ -1,0 +1,132 @@
+import type { AdvancedIdea, Idea } from '@frontline/core';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import type { ScrollRef } from '../../components/keyboard.types';
+import { Screen } from '../../components/Screen';
+import { Segmented } from '../../components/Segmented';
+import { Stepper } from '../../components/Stepper';
+import type { RootNavigation, RootParams } from '../../constants/routes';
+import { VoteActions } from '../VerificationQueueScreen/VoteActions';
+import { ArchivedNotice, RestoreButton } from './Archiving';
+import { ConflictSheet } from './editing/ConflictSheet';
+import { useIdeaEditor } from './editing/useIdeaEditor';
+import type { Refetch } from './editing/useSeenVersion';
+import { Earnings } from './history/Earnings';
+import { Timeline } from './history/Timeline';
+import { IdeaHeading } from './IdeaHeading';
+import { PointsWon } from './PointsWon';
+import { StepActions } from './StepActions';
+import { TryInMyTeam } from './steps/Spread';
+import { Steps } from './steps/Steps';
+import { useMarkSeen } from './useMarkSeen';
+
+const SECTIONS = ['steps', 'comments', 'team', 'history'] as const;
+type Section = (typeof SECTIONS)[number];
+type Focus = RootParams['IdeaDetail']['focus'];
+
+function sectionOf(focus: Focus): Section {
+  if (focus === 'people' || focus === 'tasks') return 'team';
+  return focus === 'comments' || focus === 'history' ? focus : 'steps';
+}
+
+const FOCUS_OF_SECTION: Record<Section, Focus> = {
+  steps: undefined,
+  comments: 'comments',
+  team: 'people',
+  history: 'history',
+};
+
+type Props = {
+  idea: Idea;
+  /** The server's first answer after the screen opened. */
+  opened: Idea | undefined;
+  focus: Focus;
+  refetch: Refetch;
+  notice: ReactNode;
+};
+
+export function IdeaPage({
+  idea,
+  opened,
+  focus,
+  refetch,
+  notice,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const scroll = useRef<ScrollRef>(null);
+  const [advanced, setAdvanced] = useState<AdvancedIdea>();
+  const section = sectionOf(focus);
+  const editor = useIdeaEditor({
+    idea,
+    opened,
+    refetch,
+    onAdvanced: (reply) => {
+      setAdvanced(reply);
+      scroll.current?.scrollTo({ y: 0, animated: false });
+    },
+  });
+  useMarkSeen(idea, opened !== undefined);
+
+  function mainAction(): ReactNode {
+    const { can } = idea;
+    if (can.advance || editor.unsaved.length > 0)
+      return <StepActions idea={idea} editor={editor} />;
+    if (can.reject) return <VoteActions idea={idea} />;
+    if (can.restore) return <RestoreButton idea={idea} />;
+    if (can.copy && !can.edit)
+      return <TryInMyTeam idea={idea} variant="primary" />;
+    return idea.step === 'done' && storyButton('primary');
+  }
+  const storyButton = (variant: 'primary' | 'secondary') => (
+    <Button
+      variant={variant}
+      icon="printer"
+      label={t('idea.printStory')}
+      onPress={() => navigation.navigate('Story', { id: idea.id })}
+    />
+  );
+
+  return (
+    <Screen scrollRef={scroll} footer={section === 'steps' && mainAction()}>
+      {notice}
+      <IdeaHeading idea={idea} />
+      <Stepper
+        step={idea.archived?.step ?? idea.step}
+        muted={idea.archived !== null}
+      />
+      {idea.archived && <ArchivedNotice archived={idea.archived} />}
+      {advanced?.stepChangedAt === idea.stepChangedAt && (
+        <PointsWon key={idea.stepChangedAt} advanced={advanced} />
+      )}
+      <Segmented
+        label={t('idea.sections')}
+        value={section}
+        options={SECTIONS.map((value) => ({
+          value,
+          label: `${t(`idea.tabs.${value}`)}${value === 'comments' && idea.commentCount > 0 ? ` ${idea.commentCount}` : ''}`,
+        }))}
+        onChange={(chosen) =>
+          navigation.setParams({ focus: FOCUS_OF_SECTION[chosen] })
+        }
+      />
+      {section === 'steps' &&
+        idea.step === 'done' &&
+        !idea.can.edit &&
+        storyButton('secondary')}
+      {section === 'steps' && <Steps idea={idea} editor={editor} />}
+      {/*COLLAB*/}
+      {section === 'history' && (
+        <>
+          <Earnings earnings={idea.earnings} />
+          <Timeline ideaId={idea.id} />
+        </>
+      )}
+      {editor.choosing && (
+        <ConflictSheet idea={idea} editor={editor} field={editor.choosing} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,142 @@
+import {
+  EVIDENCE_FIELDS,
+  refusedEdits,
+  type Idea,
+  type IdeaFields,
+} from '@frontline/core';
+import {
+  readFields,
+  toFormValues,
+  type FormErrors,
+  type FormField,
+  type FormValues,
+} from './formValues';
+
+/** What was typed into a field, and what the field held when the typing began. */
+type Edit = { typed: FormValues[FormField]; base: FormValues[FormField] };
+export type Edits = Partial<Record<FormField, Edit>>;
+
+export type Resolution = 'mine' | 'theirs' | 'both';
+
+export type EditState = {
+  values: FormValues;
+  /** Fields that differ from the server's and can be saved. */
+  unsaved: FormField[];
+  /** Those among them that someone else has changed since the typing began. */
+  conflicts: FormField[];
+  /** Fields that differ from the server's but may no longer be changed. */
+  stranded: FormField[];
+  changes: Partial<IdeaFields>;
+  errors: FormErrors;
+};
+
+const same = (a: unknown, b: unknown) =>
+  JSON.stringify(a) === JSON.stringify(b);
+const namesIn = (edits: Edits) => Object.keys(edits) as FormField[];
+
+export function isLocked(idea: Idea, field: FormField): boolean {
+  // The field's present value breaks no rule, so only a lock can refuse it.
+  return (
+    !idea.can.edit ||
+    refusedEdits(idea.step, { [field]: idea[field] }).length > 0
+  );
+}
+
+/** Lays the edits over the server's idea. */
+export function editState(idea: Idea, edits: Edits): EditState {
+  const saved = toFormValues(idea);
+  const values = { ...saved };
+  for (const name of namesIn(edits))
+    Object.assign(values, { [name]: edits[name]?.typed });
+
+  const differing = namesIn(edits).filter(
+    (name) => !same(readFields([name], values), readFields([name], saved)),
+  );
+  const unsaved = differing.filter((name) => !isLocked(idea, name));
+  const { fields: changes, errors } = readFields(unsaved, values);
+  if ('measurement' in changes && values.verifyResult.trim() === '')
+    changes.verifyResult = null;
+  return {
+    values,
+    unsaved,
+    conflicts: unsaved.filter((name) => !same(edits[name]?.base, saved[name])),
+    stranded: differing.filter((name) => isLocked(idea, name)),
+    changes,
+    errors,
+  };
+}
+
+export function without(edits: Edits, names: FormField[]): Edits {
+  return Object.fromEntries(
+    Object.entries(edits).filter(
+      ([name]) => !names.includes(name as FormField),
+    ),
+  );
+}
+
+export function withTyped(
+  edits: Edits,
+  idea: Idea,
+  name: FormField,
+  typed: Edit['typed'],
+): Edits {
+  const saved = toFormValues(idea)[name];
+  if (same(typed, saved)) return without(edits, [name]);
+  const earlier = editState(idea, edits).unsaved.includes(name)
+    ? edits[name]
+    : undefined;
+  return { ...edits, [name]: { typed, base: earlier ? earlier.base : saved } };
+}
+
+/** Drops what the server took. Whatever was typed while it travelled builds on the reply. */
+export function afterSaving(edits: Edits, sent: Edits, reply: Idea): Edits {
+  const saved = toFormValues(reply);
+  const remaining = without(edits, namesIn(sent));
+  for (const name of namesIn(sent)) {
+    const typed = edits[name]?.typed;
+    if (typed !== undefined && !same(typed, sent[name]?.typed)) {
+      remaining[name] = { typed, base: saved[name] };
+    }
+  }
+  return remaining;
+}
+
+export function canKeepBoth(name: FormField): boolean {
+  return (
+    name.endsWith('Text') ||
+    ['proposal', 'verifyResult', 'places'].includes(name)
+  );
+}
+
+function joined(theirs: Edit['typed'], mine: Edit['typed']): Edit['typed'] {
+  if (Array.isArray(theirs) && Array.isArray(mine)) {
+    return [
+      ...theirs,
+      ...mine.filter((place) => !theirs.some((other) => same(other, place))),
+    ];
+  }
+  return [theirs, mine].filter(Boolean).join('\n\n');
+}
+
+export function resolved(
+  edits: Edits,
+  idea: Idea,
+  name: FormField,
+  choice: Resolution,
+): Edits {
+  const mine = edits[name];
+  if (!mine || choice === 'theirs') return without(edits, [name]);
+  const theirs = toFormValues(idea)[name];
+  return {
+    ...edits,
+    [name]: {
+      base: theirs,
+      typed: choice === 'both' ? joined(theirs, mine.typed) : mine.typed,
+    },
+  };
+}
+
+/** Whether saving would change what verifiers judge. */
+export function changesEvidence({ unsaved }: EditState): boolean {
+  return unsaved.some((name) => EVIDENCE_FIELDS.includes(name));
+}

@@ -1,0 +1,37 @@
+import type { Idea } from '@frontline/core';
+import { useState } from 'react';
+import { selectIsOwnVersion } from '../../../api/ideas';
+import { useAppSelector } from '../../../hooks/useStore';
+
+export type Refetch = () => Promise<{ data?: Idea; error?: unknown }>;
+
+type SeenVersion = {
+  seen: Pick<Idea, 'updatedAt' | 'step'>;
+  accept: () => void;
+  /** Fetches the idea and accepts it. Resolves to whether the server answered. */
+  reload: () => Promise<boolean>;
+};
+
+/**
+ * The version that an advance is checked against: the one that was opened, written here or
+ * reloaded. A live update does not count, since it can land a moment before the press.
+ */
+export function useSeenVersion(
+  idea: Idea,
+  opened: Idea | undefined,
+  refetch: Refetch,
+): SeenVersion {
+  const [accepted, setAccepted] = useState<Idea>();
+  const isOwn = useAppSelector((state) => selectIsOwnVersion(state, idea));
+  if (isOwn && accepted?.updatedAt !== idea.updatedAt) setAccepted(idea);
+
+  return {
+    seen: accepted ?? opened ?? idea,
+    accept: () => setAccepted(idea),
+    reload: async () => {
+      const { data, error } = await refetch();
+      if (!error) setAccepted(data);
+      return !error;
+    },
+  };
+}

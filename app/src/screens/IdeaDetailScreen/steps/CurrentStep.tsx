@@ -1,0 +1,66 @@
+import type { CycleStep, Idea } from '@frontline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Trial } from '../../../components/Evidence';
+import { Text } from '../../../components/Text';
+import { styles } from '../styles';
+import { Checklist } from './Checklist';
+import { StartEditing, StopEditing } from './EditControls';
+import { TrialFields, type EditorProps } from './fields';
+import { StepContent } from './StepContent';
+import { StepForm } from './StepForm';
+import { useStepEditing } from './useStepEditing';
+import { Verifiers } from './Verifiers';
+
+type Props = EditorProps & { idea: Idea; step: CycleStep };
+
+export function CurrentStep({ idea, step, editor }: Props): ReactElement {
+  const { t } = useTranslation();
+  const editing = useStepEditing(idea, step, editor);
+  // The problem came with the idea, and a result is with the peers, so both are there to be read.
+  const isWritten =
+    step === 'relate' || (step === 'verify' && idea.verifyResult !== null);
+  const showsForm = editing.canEdit && (!isWritten || editing.isEditing);
+
+  return (
+    <Card testID="current-step">
+      <View style={styles.tight}>
+        <View style={styles.row}>
+          <Text variant="heading" aria-level={2} style={styles.grow}>
+            {t(`steps.${step}`)}
+          </Text>
+          {isWritten && <StartEditing step={step} editing={editing} />}
+        </View>
+        {idea.can.advance && <Text>{t(`idea.guide.${step}.purpose`)}</Text>}
+        {showsForm && (
+          <Text variant="meta">
+            {t('idea.example', { example: t(`idea.guide.${step}.example`) })}
+          </Text>
+        )}
+      </View>
+      {step === 'verify' && idea.can.reject && <Trial of={idea} />}
+      {showsForm ? (
+        <StepForm idea={idea} step={step} editor={editor} />
+      ) : (
+        <StepContent idea={idea} step={step} />
+      )}
+      {showsForm && isWritten && <StopEditing editing={editing} />}
+      {/*MEDIA*/}
+      {step === 'relate' && editing.canEdit && (
+        <View style={styles.divided}>
+          <View>
+            <Text variant="title">{t('idea.planTrial')}</Text>
+            <Text variant="meta">{t('idea.planTrialHint')}</Text>
+          </View>
+          <TrialFields editor={editor} optional />
+        </View>
+      )}
+      {step === 'verify' && <Verifiers idea={idea} />}
+      {idea.can.advance && (
+        <Checklist idea={idea} step={step} editor={editor} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import type { CycleStep, Idea } from '@frontline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Result, Trial } from '../../../components/Evidence';
+import { LabelledText } from '../../../components/LabelledText';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { formatMoney, formatNumber } from '../../../helpers/format';
+import { describeRating, RATED_FIELDS } from '../../../helpers/ratings';
+import { useMe } from '../../../hooks/useMe';
+import { useTeamChoices } from '../../../hooks/useTeamChoices';
+import { FIELDS_OF_STEP, type FormField } from '../editing/formValues';
+
+type Props = { idea: Idea; step: CycleStep };
+
+function Places({ places }: Pick<Idea, 'places'>): ReactElement[] {
+  const teams = useTeamChoices();
+  return places.map(({ name, teamId }, index) => (
+    <ListRow
+      key={index}
+      icon="map-pin"
+      tone="teal"
+      title={name}
+      subtitle={teams.find(({ value }) => value === teamId)?.label}
+    />
+  ));
+}
+
+/** What a step holds on the server, for reading. */
+export function StepContent({ idea, step }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { currency } = useMe().organization;
+  const { savingsEstimate: savings, hoursInvested: hours } = idea;
+  const show = (name: FormField, text: string | null) => (
+    <LabelledText key={name} label={t(`idea.fields.${name}`)} text={text} />
+  );
+  const isEmpty = FIELDS_OF_STEP[step].every((name) =>
+    name === 'places' ? idea.places.length === 0 : idea[name] === null,
+  );
+  if (isEmpty) return <Text variant="meta">{t('idea.nothingYet')}</Text>;
+
+  switch (step) {
+    case 'relate':
+      return (
+        <>
+          {show('relateText', idea.relateText)}
+          {show('proposal', idea.proposal)}
+        </>
+      );
+    case 'experiment':
+      return <Trial of={idea} />;
+    case 'verify':
+      return <Result of={idea} />;
+    case 'expand':
+      return (
+        <>
+          {idea.places.length > 0 && <Places places={idea.places} />}
+          {show('expandText', idea.expandText)}
+        </>
+      );
+    case 'review':
+      return (
+        <>
+          {show('reviewText', idea.reviewText)}
+          {RATED_FIELDS.map((name) =>
+            show(
+              name,
+              idea[name] === null ? null : describeRating(name, idea[name]),
+            ),
+          )}
+          {show(
+            'savingsEstimate',
+            savings === null ? null : formatMoney(savings, currency),
+          )}
+          {show('hoursInvested', hours === null ? null : formatNumber(hours))}
+        </>
+      );
+  }
+}

@@ -1,0 +1,67 @@
+import {
+  CYCLE_STEPS,
+  hasPassed,
+  isCycleStep,
+  type Idea,
+} from '@frontline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { Panel } from '../../../components/Panel';
+import { formatRelativeTime } from '../../../helpers/format';
+import { ArchiveButton } from '../Archiving';
+import { StrandedText } from '../editing/StrandedText';
+import { Attempts, RejectNotice } from './Attempts';
+import { CurrentStep } from './CurrentStep';
+import { EarlierStep } from './EarlierStep';
+import type { EditorProps } from './fields';
+import { LinkedIdeaRow, Spread } from './Spread';
+
+type Props = EditorProps & { idea: Idea };
+
+/** The step at hand first, then the story so far. */
+export function Steps({ idea, editor }: Props): ReactElement {
+  const { t } = useTranslation();
+  const reached = idea.archived?.step ?? idea.step;
+  const earlier = CYCLE_STEPS.filter(
+    (step) => hasPassed(reached, step) || (idea.archived && step === reached),
+  );
+  return (
+    <>
+      {editor.stranded.length > 0 && <StrandedText editor={editor} />}
+      {idea.step === 'experiment' && <RejectNotice attempts={idea.attempts} />}
+      {idea.stalled && idea.can.advance && (
+        <Banner
+          tone="warning"
+          icon="clock"
+          message={t('idea.stalledHint', {
+            when: formatRelativeTime(idea.updatedAt),
+          })}
+        />
+      )}
+      {isCycleStep(idea.step) && (
+        <CurrentStep
+          key={idea.step}
+          idea={idea}
+          step={idea.step}
+          editor={editor}
+        />
+      )}
+      {/*BEFOREAFTER*/}
+      {earlier.map((step) => (
+        <EarlierStep key={step} idea={idea} step={step} editor={editor} />
+      ))}
+      <Attempts attempts={idea.attempts} />
+      {idea.source && (
+        <Panel>
+          <LinkedIdeaRow
+            linked={idea.source}
+            title={t('spreading.source', { team: idea.source.teamName })}
+          />
+        </Panel>
+      )}
+      <Spread idea={idea} />
+      {idea.can.archive && <ArchiveButton idea={idea} />}
+    </>
+  );
+}

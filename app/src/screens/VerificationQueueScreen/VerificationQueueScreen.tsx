@@ -1,0 +1,116 @@
+import type { IdeaCard } from '@frontline/core';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetFeedInfiniteQuery, useGetIdeaQuery } from '../../api/feed';
+import { usePrefetch } from '../../api/ideas';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import type { ScreenProps } from '../../constants/routes';
+import { usePagedList } from '../../hooks/usePagedList';
+import { VerifierCard } from './VerifierCard';
+import { VoteActions } from './VoteActions';
+
+type BallotProps = { card: IdeaCard; header: ReactNode; children: ReactNode };
+
+function Ballot({ card, header, children }: BallotProps): ReactElement {
+  const { data: idea, error, refetch } = useGetIdeaQuery(card.id);
+  return (
+    <Screen footer={idea?.can.reject && <VoteActions idea={idea} />}>
+      {header}
+      {idea && <VerifierCard idea={idea} />}
+      {!idea &&
+        (error ? (
+          <ErrorNotice error={error} onRetry={refetch} />
+        ) : (
+          <Skeleton count={1} />
+        ))}
+      {children}
+    </Screen>
+  );
+}
+
+export function VerificationQueueScreen({
+  navigation,
+}: ScreenProps<'VerificationQueue'>): ReactElement {
+  const { t } = useTranslation();
+  const { items, error, onRefresh, onLoadMore, loadingMore } = usePagedList(
+    useGetFeedInfiniteQuery('verify'),
+  );
+  const prefetch = usePrefetch('getIdea');
+  const [chosenId, setChosenId] = useState<string>();
+  const current = items?.find(({ id }) => id === chosenId) ?? items?.[0];
+  // An idea that joins the queue must not take the place of the one being read.
+  if (current && current.id !== chosenId) setChosenId(current.id);
+  const others = items?.filter((card) => card !== current) ?? [];
+  const nextId = others[0]?.id;
+
+  useEffect(() => {
+    if (nextId) prefetch(nextId);
+  }, [nextId, prefetch]);
+  const isPageUsedUp = items?.length === 0 && onLoadMore !== undefined;
+  useEffect(() => {
+    if (isPageUsedUp) onLoadMore?.();
+  }, [isPageUsedUp, onLoadMore]);
+
+  if (!current) {
+    const isEmpty = items !== undefined && !isPageUsedUp;
+    return (
+      <Screen>
+        <ErrorNotice error={error} onRetry={onRefresh} />
+        {!error && !isEmpty && <Skeleton count={1} />}
+        {!error && isEmpty && (
+          <EmptyState
+            icon="check-circle"
+            title={t('queue.empty')}
+            hint={t('queue.emptyHint')}
+            action={{
+              label: t('idea.toFeed'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
+            }}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const count = others.length + 1;
+  return (
+    <Ballot
+      key={current.id}
+      card={current}
+      header={
+        <Text variant="meta">
+          {t(onLoadMore ? 'queue.positionMore' : 'queue.position', { count })}
+        </Text>
+      }
+    >
+      {(others.length > 0 || onLoadMore) && (
+        <Panel title={t('queue.upNext')}>
+          {others.map(({ id, title, teamName }) => (
+            <ListRow
+              key={id}
+              title={title}
+              subtitle={teamName}
+              onPress={() => setChosenId(id)}
+            />
+          ))}
+          {onLoadMore && (
+            <Button
+              variant="quiet"
+              label={t('common.showMore')}
+              busy={loadingMore}
+              onPress={onLoadMore}
+            />
+          )}
+        </Panel>
+      )}
+      <ErrorNotice error={error} onRetry={onRefresh} />
+    </Ballot>
+  );
+}
