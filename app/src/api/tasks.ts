@@ -1,0 +1,62 @@
+import type { NewTaskBody, Page, Task, TaskChangeBody } from '@frontline/core';
+import { baseApi } from './baseApi';
+
+type Target = { id: string; ideaId: string };
+
+const taskLists = (_reply: unknown, _error: unknown, { ideaId }: Target) => [
+  { type: 'Tasks' as const, id: ideaId },
+  'YourTurn' as const,
+];
+
+const listApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getTasks: build.query<Page<Task>, string>({
+      query: (ideaId) => `/ideas/${ideaId}/tasks`,
+      providesTags: (_tasks, _error, id) => [{ type: 'Tasks', id }],
+      extraOptions: { keepOffline: true },
+    }),
+  }),
+});
+
+export const {
+  useGetTasksQuery,
+  useAddTaskMutation,
+  useChangeTaskMutation,
+  useDeleteTaskMutation,
+} = listApi.injectEndpoints({
+  endpoints: (build) => ({
+    addTask: build.mutation<Task, Target & NewTaskBody>({
+      query: ({ ideaId, ...data }) => ({
+        method: 'POST',
+        url: `/ideas/${ideaId}/tasks`,
+        data,
+      }),
+      invalidatesTags: taskLists,
+    }),
+    changeTask: build.mutation<Task, Target & { change: TaskChangeBody }>({
+      query: ({ id, change }) => ({
+        method: 'PATCH',
+        url: `/tasks/${id}`,
+        data: change,
+      }),
+      // A tick shows at once, and is taken back if the server refuses it.
+      onQueryStarted(
+        { id, ideaId, change: { done } },
+        { dispatch, queryFulfilled },
+      ) {
+        const { undo } = dispatch(
+          listApi.util.updateQueryData('getTasks', ideaId, ({ items }) => {
+            const task = items.find((item) => item.id === id);
+            if (task && done !== undefined) task.done = done;
+          }),
+        );
+        queryFulfilled.catch(undo);
+      },
+      invalidatesTags: taskLists,
+    }),
+    deleteTask: build.mutation<unknown, Target>({
+      query: ({ id }) => ({ method: 'DELETE', url: `/tasks/${id}` }),
+      invalidatesTags: taskLists,
+    }),
+  }),
+});

@@ -1,0 +1,148 @@
+import type { Comment, Idea, Person } from '@frontline/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useEditCommentMutation } from '../../../api/comments';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { formatRelativeTime } from '../../../helpers/format';
+import { useMe } from '../../../hooks/useMe';
+import { useOnline } from '../../../hooks/useOnline';
+import { colors } from '../../../theme';
+import { CommentFrame } from './CommentFrame';
+import { Composer } from './Composer';
+import { DeleteSheet } from './DeleteSheet';
+import { namesById, splitAtMentions } from './mentions';
+import { Reactions } from './Reactions';
+import { RemovalSheet } from './RemovalSheet';
+import { styles } from './styles';
+
+type Props = {
+  idea: Idea;
+  comment: Comment;
+  onReply: (author: Person) => void;
+};
+
+type Mode = 'reading' | 'choosing' | 'editing' | 'deleting' | 'removing';
+
+export function CommentItem({ idea, comment, onReply }: Props): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const isMine = useMe().id === comment.authorId;
+  const [mode, setMode] = useState<Mode>('reading');
+  const [editComment] = useEditCommentMutation();
+  const { id, ideaId, author, text, mentions, removedReason } = comment;
+  const { can } = idea;
+  const close = () => setMode('reading');
+  const time = formatRelativeTime(comment.createdAt);
+  const when = comment.editedAt ? t('comments.edited', { time }) : time;
+
+  if (removedReason !== null) {
+    return (
+      <CommentFrame author={author} when={when}>
+        <Text variant="meta">
+          {t('comments.removed', { reason: removedReason })}
+        </Text>
+      </CommentFrame>
+    );
+  }
+  if (mode === 'editing') {
+    return (
+      <CommentFrame author={author} when={when}>
+        <Composer
+          id={id}
+          people={idea.people}
+          editing={{ text, mentioned: namesById(mentions), onClose: close }}
+          onSubmit={(edited, mentionIds) =>
+            editComment({ id, ideaId, text: edited, mentionIds }).unwrap()
+          }
+        />
+      </CommentFrame>
+    );
+  }
+
+  const isChoosing = mode === 'choosing';
+  const canChange = isMine && can.comment;
+  const opens = (next: Mode) =>
+    ({
+      variant: 'quiet',
+      disabled: !online,
+      onPress: () => setMode(next),
+    }) as const;
+  const names = mentions.map(({ displayName }) => displayName);
+  return (
+    <CommentFrame
+      author={author}
+      when={when}
+      corner={
+        (can.comment || can.moderate) && (
+          <IconButton
+            icon={isChoosing ? 'chevron-up' : 'more-horizontal'}
+            color={colors.textMuted}
+            label={t('comments.actions', { name: author.displayName })}
+            onPress={() => setMode(isChoosing ? 'reading' : 'choosing')}
+          />
+        )
+      }
+    >
+      <Text selectable>
+        {splitAtMentions(text, names).map((part, place) =>
+          place % 2 === 0 ? (
+            part
+          ) : (
+            <Text key={place} variant="strong" color={colors.action}>
+              {part}
+            </Text>
+          ),
+        )}
+      </Text>
+      <Reactions
+        comment={comment}
+        showAll={isChoosing && can.comment && online}
+        disabled={!can.comment || !online}
+        onReact={close}
+      />
+      {isChoosing && (
+        <View style={styles.actions}>
+          {!isMine && can.comment && (
+            <Button
+              variant="quiet"
+              icon="corner-up-left"
+              label={t('comments.reply')}
+              onPress={() => {
+                close();
+                onReply(author);
+              }}
+            />
+          )}
+          {canChange && (
+            <Button
+              icon="edit-2"
+              label={t('common.edit')}
+              {...opens('editing')}
+            />
+          )}
+          {canChange && (
+            <Button
+              icon="trash-2"
+              label={t('common.delete')}
+              {...opens('deleting')}
+            />
+          )}
+          {!canChange && can.moderate && (
+            <Button
+              icon="slash"
+              label={t('common.remove')}
+              {...opens('removing')}
+            />
+          )}
+        </View>
+      )}
+      {mode === 'deleting' && <DeleteSheet comment={comment} onClose={close} />}
+      {mode === 'removing' && (
+        <RemovalSheet comment={comment} onClose={close} />
+      )}
+    </CommentFrame>
+  );
+}

@@ -1,0 +1,103 @@
+import type { Idea } from '@frontline/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { Pill } from '../../../components/Pill';
+import { Text } from '../../../components/Text';
+import { formatRelativeTime } from '../../../helpers/format';
+import { useMe } from '../../../hooks/useMe';
+import type { UnsentComment } from '../../../hooks/useOutboxComments';
+import { colors } from '../../../theme';
+import { CommentFrame } from './CommentFrame';
+import { Composer } from './Composer';
+import { styles } from './styles';
+
+const LOOKS = {
+  waiting: { icon: 'clock', tone: 'warning' },
+  sent: { icon: 'check', tone: 'success' },
+  attention: { icon: 'alert-circle', tone: 'danger' },
+} as const;
+
+type Props = {
+  idea: Idea;
+  comment: UnsentComment;
+  onEdit: (id: string, text: string, mentionIds: string[]) => void;
+  onRetry: () => void;
+  onDiscard: (id: string) => void;
+};
+
+/** A comment that is still in the outbox, or on its way from there into the thread. */
+export function UnsentItem({
+  idea,
+  comment,
+  onEdit,
+  onRetry,
+  onDiscard,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const [mode, setMode] = useState<'reading' | 'editing' | 'discarding'>(
+    'reading',
+  );
+  const { id, text, status, refusal } = comment;
+  const close = () => setMode('reading');
+  // The outbox has ids but no names, so an edit keeps the mentions unless it drops every `@`.
+  const keptIn = (edited: string) =>
+    edited.includes('@') ? comment.mentionIds : [];
+
+  return (
+    <CommentFrame author={me} when={formatRelativeTime(comment.createdAt)}>
+      {mode === 'editing' && status === 'attention' ? (
+        <Composer
+          id={id}
+          people={idea.people}
+          editing={{ text, mentioned: {}, onClose: close }}
+          onSubmit={(edited, mentionIds) =>
+            onEdit(id, edited, [...new Set([...keptIn(edited), ...mentionIds])])
+          }
+        />
+      ) : (
+        <Text selectable>{text}</Text>
+      )}
+      <Pill label={t(`comments.status.${status}`)} {...LOOKS[status]} />
+      {refusal ? (
+        <Text role="alert" variant="meta" color={colors.danger}>
+          {refusal}
+        </Text>
+      ) : null}
+      {status === 'attention' && mode !== 'editing' && (
+        <View style={styles.actions}>
+          <Button
+            variant="quiet"
+            icon="edit-2"
+            label={t('common.edit')}
+            onPress={() => setMode('editing')}
+          />
+          <Button
+            variant="quiet"
+            icon="refresh-cw"
+            label={t('common.retry')}
+            onPress={onRetry}
+          />
+          <Button
+            variant="quiet"
+            icon="trash-2"
+            label={t('common.discard')}
+            onPress={() => setMode('discarding')}
+          />
+        </View>
+      )}
+      <ConfirmSheet
+        visible={mode === 'discarding'}
+        danger
+        title={t('comments.discardTitle')}
+        message={t('comments.discardHint')}
+        confirmLabel={t('common.discard')}
+        onConfirm={() => onDiscard(id)}
+        onClose={close}
+      />
+    </CommentFrame>
+  );
+}

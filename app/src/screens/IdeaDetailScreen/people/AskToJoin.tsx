@@ -1,0 +1,56 @@
+import type { Idea } from '@frontline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useAskToJoinMutation,
+  useDropJoinRequestMutation,
+} from '../../../api/collaborators';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { Text } from '../../../components/Text';
+import { useMe } from '../../../hooks/useMe';
+import { useOnline } from '../../../hooks/useOnline';
+
+type Props = { idea: Idea };
+
+/** An outsider's way in: the button, then the request while it waits. */
+export function AskToJoin({ idea }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { id: userId } = useMe();
+  const online = useOnline();
+  const [ask, asking] = useAskToJoinMutation();
+  const [withdraw, withdrawing] = useDropJoinRequestMutation();
+
+  if (idea.joinRequests.some(({ id }) => id === userId)) {
+    return (
+      <>
+        <Banner
+          icon="clock"
+          message={t('people.asked')}
+          action={{
+            label: t('people.withdraw'),
+            busy: withdrawing.isLoading,
+            onPress: () => withdraw({ ideaId: idea.id, userId }),
+          }}
+        />
+        <ErrorNotice error={withdrawing.error} />
+      </>
+    );
+  }
+  if (!idea.can.askToJoin) return null;
+  return (
+    <>
+      {idea.helpWanted && <Text>{t('people.wantsHelp')}</Text>}
+      <Button
+        variant="secondary"
+        icon="user-plus"
+        label={t('people.askToJoin')}
+        busy={asking.isLoading}
+        disabledReason={!online && t('common.needsConnection')}
+        onPress={() => ask(idea.id)}
+      />
+      <ErrorNotice error={asking.error} />
+    </>
+  );
+}

@@ -1,0 +1,117 @@
+import { MAX_PEOPLE_ON_IDEA, type Idea, type Person } from '@frontline/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { Panel } from '../../../components/Panel';
+import { Text } from '../../../components/Text';
+import { useMe } from '../../../hooks/useMe';
+import { useOnline } from '../../../hooks/useOnline';
+import { colors } from '../../../theme';
+import { AskToJoin } from './AskToJoin';
+import { HelpWanted } from './HelpWanted';
+import { InviteSheet } from './InviteSheet';
+import { JoinRequest } from './JoinRequest';
+import { PartingSheet } from './PartingSheet';
+
+type Props = { idea: Idea };
+
+export function PeoplePanel({ idea }: Props): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const online = useOnline();
+  const [inviting, setInviting] = useState<{ applicant?: Person }>();
+  const [parting, setParting] = useState<Person>();
+  const { can } = idea;
+
+  function exitFor(person: Person) {
+    const exit = { disabled: !online, onPress: () => setParting(person) };
+    if (person.id === me.id)
+      return (
+        can.leave && (
+          <Button variant="quiet" label={t('people.leave')} {...exit} />
+        )
+      );
+    return (
+      can.removePeople && (
+        <IconButton
+          icon="user-minus"
+          color={colors.textMuted}
+          label={t('people.remove', { name: person.displayName })}
+          {...exit}
+        />
+      )
+    );
+  }
+
+  function roleOf({ id, active }: Idea['people'][number]) {
+    if (!active) return t('people.deactivated');
+    return t(id === idea.authorId ? 'people.author' : 'people.collaborator');
+  }
+
+  return (
+    <Panel
+      title={t('people.title')}
+      action={
+        can.invite && (
+          <Button
+            variant="quiet"
+            icon="user-plus"
+            label={t('people.invite')}
+            disabled={!online}
+            onPress={() => setInviting({})}
+          />
+        )
+      }
+    >
+      <View>
+        {idea.people.map((person) => (
+          <ListRow
+            key={person.id}
+            leading={<Avatar person={person} size={40} />}
+            title={
+              person.id === me.id
+                ? t('people.you', { name: person.displayName })
+                : person.displayName
+            }
+            subtitle={roleOf(person)}
+            trailing={exitFor(person)}
+          />
+        ))}
+      </View>
+      {can.edit && idea.people.length >= MAX_PEOPLE_ON_IDEA && (
+        <Text variant="meta">
+          {t('people.full', { count: MAX_PEOPLE_ON_IDEA })}
+        </Text>
+      )}
+      {can.invite &&
+        idea.joinRequests.map((applicant) => (
+          <JoinRequest
+            key={applicant.id}
+            ideaId={idea.id}
+            applicant={applicant}
+            onAccept={() => setInviting({ applicant })}
+          />
+        ))}
+      <AskToJoin idea={idea} />
+      {can.advance && <HelpWanted idea={idea} />}
+      {inviting && (
+        <InviteSheet
+          idea={idea}
+          {...inviting}
+          onClose={() => setInviting(undefined)}
+        />
+      )}
+      {parting && (
+        <PartingSheet
+          ideaId={idea.id}
+          person={parting}
+          onClose={() => setParting(undefined)}
+        />
+      )}
+    </Panel>
+  );
+}

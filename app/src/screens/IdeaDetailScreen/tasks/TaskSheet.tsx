@@ -1,0 +1,108 @@
+import type { Idea, Task } from '@frontline/core';
+import { useState, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDeleteTaskMutation } from '../../../api/tasks';
+import { Button } from '../../../components/Button';
+import { ChoiceChips } from '../../../components/ChoiceChips';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { DateField } from '../../../components/DateField';
+import { FormTextField } from '../../../components/FormTextField';
+import { useTaskForm } from './useTaskForm';
+
+const NOBODY = 'nobody';
+
+type Props = { idea: Idea; task?: Task; onClose: () => void };
+
+/** Adds a task, or changes or deletes the given one. */
+export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { control, keepText, save, isSaving, error } = useTaskForm(
+    idea.id,
+    task,
+    onClose,
+  );
+  const [deleteTask, deleting] = useDeleteTaskMutation();
+  const [isAsking, setIsAsking] = useState(false);
+  const assignees = [
+    ...idea.people
+      .filter(({ active }) => active)
+      .map(({ id, displayName }) => ({ value: id, label: displayName })),
+    { value: NOBODY, label: t('tasks.nobody') },
+  ];
+
+  if (task && isAsking) {
+    const confirm = async () => {
+      const result = await deleteTask({ id: task.id, ideaId: idea.id });
+      if (result.error) return;
+      keepText('');
+      onClose();
+    };
+    return (
+      <ConfirmSheet
+        visible
+        danger
+        title={t('tasks.deleteTitle')}
+        message={task.text}
+        confirmLabel={t('common.delete')}
+        busy={deleting.isLoading}
+        error={deleting.error}
+        onConfirm={confirm}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      title={t(task ? 'tasks.editTitle' : 'tasks.newTitle')}
+      confirmLabel={t('common.save')}
+      busy={isSaving}
+      error={error}
+      onConfirm={save}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('tasks.text')}
+        autoFocus={!task}
+        onChangeText={keepText}
+      />
+      <Controller
+        control={control}
+        name="assigneeId"
+        render={({ field }) => (
+          <ChoiceChips
+            label={t('tasks.assignee')}
+            options={assignees}
+            value={field.value ?? NOBODY}
+            onChange={(id) => field.onChange(id === NOBODY ? null : id)}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="dueDate"
+        render={({ field, fieldState }) => (
+          <DateField
+            optional
+            label={t('tasks.dueDate')}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {task && (
+        <Button
+          variant="quiet"
+          icon="trash-2"
+          label={t('tasks.delete')}
+          onPress={() => setIsAsking(true)}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,128 @@
+import {
+  needsAction,
+  STEPS,
+  type InboxEntry,
+  type InboxKind,
+} from '@frontline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { Pill } from '../../components/Pill';
+import { StepPill } from '../../components/StepPill';
+import { Text } from '../../components/Text';
+import { formatRelativeTime } from '../../helpers/format';
+import { describeEvent } from '../../helpers/inboxNotice';
+import { colors, radii, spacing, tones, type Tone } from '../../theme';
+
+const LOOKS: Record<InboxKind, [IconName, Tone]> = {
+  added: ['user-plus', 'action'],
+  join_requested: ['user-plus', 'accent'],
+  mentioned: ['at-sign', 'action'],
+  task_assigned: ['check-square', 'action'],
+  vote_wanted: ['check-circle', 'accent'],
+  nudged: ['check-circle', 'accent'],
+  rejected: ['rotate-ccw', 'warning'],
+  stalled: ['clock', 'warning'],
+  order_fulfilled: ['gift', 'success'],
+  order_refused: ['gift', 'danger'],
+  commented: ['message-circle', 'info'],
+  confirmed: ['check', 'success'],
+  step_advanced: ['arrow-right', 'teal'],
+  points_earned: ['award', 'success'],
+  suggested_for_team: ['users', 'teal'],
+  copied: ['copy', 'teal'],
+};
+
+type Props = { entry: InboxEntry; onPress: () => void };
+
+export function EntryCard({ entry, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { kind, actor, detail, points, read } = entry;
+  const [icon, tone] = LOOKS[kind];
+  const { text, tint } = tones[read ? 'neutral' : tone];
+  const reached =
+    kind === 'step_advanced'
+      ? STEPS.find((step) => step === detail)
+      : undefined;
+  const others = entry.otherKinds.filter((other) => other !== 'points_earned');
+  const unnamed = entry.count - 1 - entry.otherKinds.length;
+
+  return (
+    <Card onPress={onPress} style={[styles.card, !read && styles.unread]}>
+      <View style={[styles.icon, { backgroundColor: tint }]}>
+        <Icon name={icon} color={text} />
+      </View>
+      <View style={styles.words}>
+        <Text variant={read ? 'body' : 'strong'}>
+          {describeEvent({ kind, actorName: actor?.displayName ?? null })}
+        </Text>
+        <Text variant="strong" color={colors.indigo} numberOfLines={2}>
+          {entry.title}
+        </Text>
+        {detail && !reached ? (
+          <Text
+            color={colors.textMuted}
+            numberOfLines={kind === 'order_refused' ? undefined : 3}
+          >
+            {detail}
+          </Text>
+        ) : null}
+        <View style={styles.facts}>
+          {reached && <StepPill step={reached} />}
+          {points > 0 && (
+            <Pill
+              tone="success"
+              icon="award"
+              label={t('inbox.earned', {
+                points: t('common.points', { count: points }),
+              })}
+            />
+          )}
+          {others.map((other) => (
+            <Pill
+              key={other}
+              icon={LOOKS[other][0]}
+              tone={needsAction(other) ? LOOKS[other][1] : 'neutral'}
+              label={t(`inbox.folded.${other}`)}
+            />
+          ))}
+        </View>
+        <Text variant="meta">
+          {formatRelativeTime(entry.updatedAt)}
+          {unnamed > 0 && ` · ${t('inbox.more', { count: unnamed })}`}
+        </Text>
+      </View>
+      {!read && (
+        <View role="img" aria-label={t('inbox.isUnread')} style={styles.dot} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  unread: { borderColor: colors.action },
+  icon: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+  words: { flex: 1, gap: 2 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    paddingVertical: 2,
+  },
+  dot: {
+    width: 12,
+    height: 12,
+    marginTop: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
+  },
+});
