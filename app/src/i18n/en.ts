@@ -1,3 +1,4 @@
+import { comments, inbox, people, tasks } from './en/collaboration';
 import { common, steps, titles } from './en/common';
 import { feed, search } from './en/feed';
 import { conflict, idea, measuring, spreading, timeline } from './en/idea';
@@ -25,6 +26,10 @@ export const en = {
   timeline,
   voting,
   queue,
+  people,
+  comments,
+  tasks,
+  inbox,
   score,
   impact,
   sync,

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootParams } from '../constants/routes';
 import { IdeaDetailScreen } from '../screens/IdeaDetailScreen/IdeaDetailScreen';
+import { InboxScreen } from '../screens/InboxScreen/InboxScreen';
 import { NewIdeaScreen } from '../screens/NewIdeaScreen/NewIdeaScreen';
 import { SearchScreen } from '../screens/SearchScreen/SearchScreen';
 import { VerificationQueueScreen } from '../screens/VerificationQueueScreen/VerificationQueueScreen';
@@ -38,6 +39,11 @@ export function RootNavigation(): ReactElement {
           name="VerificationQueue"
           component={VerificationQueueScreen}
           options={{ title: t('titles.VerificationQueue') }}
+        />
+        <Stack.Screen
+          name="Inbox"
+          component={InboxScreen}
+          options={{ title: t('titles.Inbox') }}
         />
         <Stack.Screen
           name="Search"

@@ -4,8 +4,10 @@ import {
   type CallerScope,
   type CallerWrite,
 } from '../../platform/scope.ts';
+import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { announce } from '../ideas/activity.ts';
 import { refuseIfArchived } from '../ideas/queries.ts';
+import { lookUpPeople } from '../people/directory.ts';
 import { lockComment, refuseIfRemoved } from './queries.ts';
 
 async function erase(
@@ -55,6 +57,12 @@ export function removeComment(
     const { idea, comment } = await lockComment(tx, id);
     if (comment.removedReason !== null) return;
     await erase(tx, id, { removedReason: reason });
+    const people = await lookUpPeople(tx, [comment.authorId]);
+    const { displayName } = people.person(comment.authorId);
+    await recordAdminAction(
+      tx,
+      `Removed a comment by ${displayName} on “${idea.title}”: ${reason}`,
+    );
     announce(tx, idea, 'comments');
   });
 }
