@@ -5,6 +5,10 @@ import { auditRoutes } from './features/audit/routes.ts';
 import { guardRoutes } from './features/auth/guard.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { commentsRoutes } from './features/comments/routes.ts';
+import { ideasRoutes } from './features/ideas/routes.ts';
+import { pointsRoutes } from './features/points/routes.ts';
+import { rewardsRoutes } from './features/rewards/routes.ts';
+import { dashboardRoutes } from './features/dashboard/routes.ts';
 import { inboxRoutes } from './features/inbox/routes.ts';
 import { liveRoutes } from './features/live/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
@@ -24,6 +28,10 @@ const FEATURES: ((app: Api) => void | Promise<void>)[] = [
   peopleRoutes,
   teamsRoutes,
   auditRoutes,
+  ideasRoutes,
+  pointsRoutes,
+  rewardsRoutes,
+  dashboardRoutes,
   commentsRoutes,
   tasksRoutes,
   mediaRoutes,

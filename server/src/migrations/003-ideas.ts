@@ -27,6 +27,7 @@ create table ideas (
   "paidUserIds" uuid[] not null default '{}',
   "awaitingVotes" boolean not null default false,
   "openToOrganization" boolean not null default false,
+  "readyToAdvance" boolean not null default false,
   "relateText" text not null,
   proposal text,
   "experimentText" text,

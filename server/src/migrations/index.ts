@@ -4,6 +4,7 @@ import { ideas } from './003-ideas.ts';
 import { points } from './004-points.ts';
 import { collaboration } from './005-collaboration.ts';
 import { media } from './006-media.ts';
+import { findings } from './007-findings.ts';
 
 /** The SQL of each migration, by name. A released one never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -13,4 +14,5 @@ export const MIGRATIONS: Record<string, string> = {
   '004-points': points,
   '005-collaboration': collaboration,
   '006-media': media,
+  '007-findings': findings,
 };

@@ -42,11 +42,26 @@ export function scopeOf(services: Services, orgId: string): Scope {
   };
 }
 
+const DEADLOCK = '40P01';
+
 /**
  * Runs `work` in one transaction and releases its side effects only if that commits.
  * Inside, use only the scope that `work` is given: the embedded database has one connection.
  */
 export async function transact<Outer extends Scope, Result>(
+  scope: Outer,
+  work: (tx: Outer & Effects) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await attempt(scope, work);
+  } catch (error) {
+    // PostgreSQL breaks a deadlock by undoing one side, which then finds the way clear.
+    if ((error as { code?: string }).code !== DEADLOCK) throw error;
+    return attempt(scope, work);
+  }
+}
+
+async function attempt<Outer extends Scope, Result>(
   scope: Outer,
   work: (tx: Outer & Effects) => Promise<Result>,
 ): Promise<Result> {

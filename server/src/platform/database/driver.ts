@@ -17,22 +17,38 @@ export type Db = Kysely<Tables>;
 const MAX_PREPARED_STATEMENTS = 1000;
 const statementNames = new Map<string, string>();
 
+/** Starts a statement whose best plan depends on its values, such as a search. */
+export const PLAN_AFRESH = '/* plan afresh */';
+
 /** A named statement is parsed and planned once per connection. */
 function statementName(text: string): string | undefined {
+  const known = statementNames.get(text);
   if (
-    !statementNames.has(text) &&
-    statementNames.size < MAX_PREPARED_STATEMENTS
-  ) {
-    statementNames.set(text, `s${statementNames.size}`);
-  }
-  return statementNames.get(text);
+    known ||
+    statementNames.size >= MAX_PREPARED_STATEMENTS ||
+    text.startsWith(PLAN_AFRESH)
+  )
+    return known;
+  const name = `s${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
 }
 
 class Connection implements DatabaseConnection {
   readonly client: pg.PoolClient;
+  #previous: Promise<unknown> | undefined;
 
   constructor(client: pg.PoolClient) {
     this.client = client;
+  }
+
+  /** Statements may be sent together. Without a pipeline, they take turns. */
+  send(query: pg.QueryConfig): Promise<pg.QueryResult> {
+    if (this.client.pipeline) return this.client.query(query);
+    const run = (): Promise<pg.QueryResult> => this.client.query(query);
+    const result = this.#previous?.then(run, run) ?? run();
+    this.#previous = result;
+    return result;
   }
 
   async executeQuery<Row>({
@@ -40,7 +56,7 @@ class Connection implements DatabaseConnection {
     parameters,
   }: CompiledQuery): Promise<QueryResult<Row>> {
     const name = parameters.length > 0 ? statementName(text) : undefined;
-    const { rows = [], rowCount } = await this.client.query({
+    const { rows = [], rowCount } = await this.send({
       name,
       text,
       values: parameters as unknown[],
@@ -89,26 +105,24 @@ function createDriver(pool: pg.Pool, orgId: string | null): Driver {
     init: () => Promise.resolve(),
     destroy: () => Promise.resolve(),
     acquireConnection: async () => new Connection(await connectAs(pool, orgId)),
-    async beginTransaction(
-      { client }: Connection,
-      { isolationLevel, accessMode }: TransactionSettings,
+    beginTransaction(
+      connection: Connection,
+      { isolationLevel, accessMode = 'read write' }: TransactionSettings,
     ) {
-      const begun = client.query(
-        `begin ${isolationLevel ? `isolation level ${isolationLevel}` : ''} ${accessMode ?? ''}`,
-      );
-      // In a pipeline the first statement follows without waiting. Only a broken
-      // connection fails a `begin`, and that statement reports it.
-      if (client.pipeline) begun.catch(() => undefined);
-      else await begun;
+      const text = `begin isolation level ${isolationLevel ?? 'read committed'} ${accessMode}`;
+      // The first statement follows without waiting. Only a broken connection
+      // fails a `begin`, and that statement reports it.
+      connection.send({ text }).catch(() => undefined);
+      return Promise.resolve();
     },
-    async commitTransaction({ client }: Connection) {
-      const { command } = await client.query('commit');
+    async commitTransaction(connection: Connection) {
+      const { command } = await connection.send({ text: 'commit' });
       // After a failed statement whose error was caught, PostgreSQL answers `commit` by rolling back.
       if (command !== 'COMMIT')
         throw new Error('The transaction was rolled back');
     },
-    async rollbackTransaction({ client }: Connection) {
-      await client.query('rollback');
+    async rollbackTransaction(connection: Connection) {
+      await connection.send({ text: 'rollback' });
     },
     releaseConnection({ client }: Connection) {
       client.release();

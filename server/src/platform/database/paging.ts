@@ -35,20 +35,25 @@ export function toPage<Row>(
   };
 }
 
-// PostgreSQL has no year 0.
-const timeKeySchema = z.tuple([
-  timeSchema.refine((time) => time >= '0001'),
+// PostgreSQL has no year 0, and refuses a time with hundreds of digits.
+export const timeKeySchema = z.tuple([
+  timeSchema.max(24).refine((time) => time >= '0001'),
   idSchema,
 ]);
 
-/** For a list sorted by time and id, newest first. The first page starts beyond every row, so one statement serves all pages. */
-export function readTimeCursor(cursor: string | undefined): {
+/** Where a first page starts, so that one statement serves all pages. */
+export const BEYOND_ALL: [time: string, id: string] = [
+  'infinity',
+  'ffffffff-ffff-ffff-ffff-ffffffffffff',
+];
+
+export interface TimeKey {
   time: string;
   id: string;
-} {
-  const [time, id] = readCursor(cursor, timeKeySchema) ?? [
-    'infinity',
-    'ffffffff-ffff-ffff-ffff-ffffffffffff',
-  ];
+}
+
+/** For a list sorted by time and id, newest first. */
+export function readTimeCursor(cursor: string | undefined): TimeKey {
+  const [time, id] = readCursor(cursor, timeKeySchema) ?? BEYOND_ALL;
   return { time, id };
 }

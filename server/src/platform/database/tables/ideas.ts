@@ -35,6 +35,7 @@ interface IdeasTable extends Omit<
   /** Stored so that the queue is an index scan. A vote itself is judged afresh. */
   awaitingVotes: Generated<boolean>;
   openToOrganization: Generated<boolean>;
+  readyToAdvance: Generated<boolean>;
   sourceIdeaId: string | null;
   archivedBy: string | null;
   archivedStep: Step | null;
@@ -57,6 +58,31 @@ export interface IdeaTables {
   ideas: IdeasTable;
   /** Mirrors the author and collaborators, by trigger. */
   idea_people: { orgId: string; ideaId: string; userId: string };
+  /** Submitted ideas, for search. Apart from `ideas`, so that a comment rewrites none of its indexes. */
+  idea_index: {
+    orgId: string;
+    ideaId: string;
+    teamId: string;
+    step: Step;
+    /** When it was done, or else submitted. */
+    listedAt: string;
+    document: string;
+  };
+  /** Every word that the organization's ideas have used, to correct typos against. */
+  search_words: { orgId: string; word: string };
+  /** Running totals for the dashboard. The nil team id stands for the whole organization. */
+  step_counts: { orgId: string; teamId: string; step: Step; count: number };
+  impact_days: {
+    orgId: string;
+    teamId: string;
+    day: string;
+    count: number;
+    savings: number;
+    hours: number;
+    morale: number;
+    customer: number;
+    missingFigures: number;
+  };
   idea_reads: { orgId: string; ideaId: string; userId: string; seenAt: string };
   join_requests: {
     orgId: string;

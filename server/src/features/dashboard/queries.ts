@@ -1,0 +1,135 @@
+import {
+  DAY_MS,
+  returnOnInvestment,
+  roundToCents,
+  type Dashboard,
+  type DashboardQuery,
+} from '@frontline/core';
+import { sql } from 'kysely';
+import { prepare } from '../../platform/database/prepare.ts';
+import type { Scope } from '../../platform/scope.ts';
+import { requireTeams } from '../ideas/teamCheck.ts';
+import { ALL_TEAMS, IMPACT_SUMS } from './tallies.ts';
+
+const SPANS_IN_PERIOD = { 30: 6, 90: 9, 365: 12 } as const;
+
+interface SpanTotals {
+  span: number;
+  count: number;
+  savings: number;
+  hours: number;
+  morale: number;
+  customer: number;
+  missingFigures: number;
+}
+
+interface Filter {
+  orgId: string;
+  teamId: string;
+}
+
+// Whole days come from the running totals. The period starts within a day, whose ideas are read one by one.
+const selectSpans = prepare(
+  (
+    _db,
+    params: Filter & { since: string; spanStarts: string[] },
+  ) => sql<SpanTotals>`
+    select width_bucket(day, ${params.spanStarts}::date[]) - 1 as span, sum(count) as count, sum(savings) as savings,
+      sum(hours) as hours, sum(morale) as morale, sum(customer) as customer, sum("missingFigures") as "missingFigures"
+    from (
+      select day, count, savings, hours, morale, customer, "missingFigures" from impact_days
+      where "orgId" = ${params.orgId} and "teamId" = ${params.teamId} and day > ${params.since}::timestamptz::date
+      union all
+      select "listedAt"::date, ${IMPACT_SUMS}
+      from idea_index listed
+      join ideas on ideas."orgId" = listed."orgId" and ideas.id = listed."ideaId", (select 1 as sign) weight
+      where listed."orgId" = ${params.orgId} and listed.step = 'done' and ${params.teamId} in (listed."teamId", ${sql.lit(ALL_TEAMS)})
+        and "listedAt" >= ${params.since} and "listedAt" < (${params.since}::timestamptz::date + 1)::timestamptz
+      group by 1
+    ) days
+    group by 1`,
+);
+
+const selectStanding = prepare((db, params: Filter) =>
+  db
+    .selectFrom('organizations')
+    .select(['currency', 'hourlyCost'])
+    .select(
+      sql<Partial<
+        Dashboard['ideasByStep']
+      > | null>`(select json_object_agg(step, count) from step_counts
+        where "orgId" = organizations.id and "teamId" = ${params.teamId})`.as(
+        'steps',
+      ),
+    )
+    .where('id', '=', params.orgId),
+);
+
+/** The first span starts with the period, and the others at midnight UTC. */
+function spanStartsOf(since: number, days: DashboardQuery['days']): string[] {
+  const spans = SPANS_IN_PERIOD[days];
+  const midnight = since - (since % DAY_MS);
+  return Array.from({ length: spans }, (_, span) =>
+    new Date(
+      span === 0
+        ? since
+        : midnight + (Math.round((span * days) / spans) + 1) * DAY_MS,
+    ).toISOString(),
+  );
+}
+
+export async function getDashboard(
+  scope: Scope,
+  { teamId, days }: DashboardQuery,
+): Promise<Dashboard> {
+  const { db, orgId, now } = scope;
+  if (teamId) await requireTeams(scope, [teamId]);
+  const filter = { orgId, teamId: teamId || ALL_TEAMS };
+  const since = new Date(now.getTime() - days * DAY_MS);
+  const spanStarts = spanStartsOf(since.getTime(), days);
+  const [[standing], spans] = await Promise.all([
+    selectStanding(db, filter),
+    selectSpans(db, { ...filter, since: since.toISOString(), spanStarts }),
+  ]);
+  if (!standing) throw new Error('The caller has no organization');
+
+  const total = (figure: keyof SpanTotals): number =>
+    roundToCents(spans.reduce((sum, span) => sum + span[figure], 0));
+  const mean = (figure: keyof SpanTotals): number | null =>
+    total('count') === 0 ? null : total(figure) / total('count');
+  return {
+    ideasByStep: {
+      relate: 0,
+      experiment: 0,
+      verify: 0,
+      expand: 0,
+      review: 0,
+      done: 0,
+      archived: 0,
+      ...standing.steps,
+    },
+    completedCount: total('count'),
+    averageMorale: mean('morale'),
+    averageCustomer: mean('customer'),
+    totalSavings: total('savings'),
+    totalHours: total('hours'),
+    missingFiguresCount: total('missingFigures'),
+    roi: returnOnInvestment(
+      total('savings'),
+      total('hours'),
+      standing.hourlyCost,
+    ),
+    currency: standing.currency,
+    hourlyCost: standing.hourlyCost,
+    trend: spanStarts.map((from, index) => {
+      const { count = 0, savings = 0 } =
+        spans.find(({ span }) => span === index) ?? {};
+      return {
+        from,
+        to: spanStarts[index + 1] ?? now.toISOString(),
+        completedCount: count,
+        savings,
+      };
+    }),
+  };
+}

@@ -1,0 +1,95 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  describeMeasurement,
+  EVIDENCE_FIELDS,
+  refusedEdits,
+  type IdeaField,
+  type IdeaFields,
+} from '@frontline/core';
+import { sql } from 'kysely';
+import { refuseUnmet } from '../../platform/http/errors.ts';
+import type { CallerWrite } from '../../platform/scope.ts';
+import type { IdeaRow } from './queries.ts';
+import { closeRound } from './rounds.ts';
+import { revised } from './saveIdea.ts';
+import { requireTeams } from './teamCheck.ts';
+import { tell } from './tell.ts';
+import { addToTimeline } from './timeline.ts';
+
+type Edits = Partial<IdeaFields>;
+
+/** A measurement writes the result's sentence, unless someone has written their own. */
+function withResultSentence(idea: IdeaRow, edits: Edits): Edits {
+  const { measurement, verifyResult } = { ...idea, ...edits };
+  const isOurs =
+    verifyResult === null ||
+    (idea.measurement !== null &&
+      verifyResult === describeMeasurement(idea.measurement));
+  return measurement && isOurs
+    ? { ...edits, verifyResult: describeMeasurement(measurement) }
+    : edits;
+}
+
+const teamsIn = (places: IdeaFields['places']): string[] =>
+  places.flatMap(({ teamId }) => teamId ?? []);
+
+async function tellTeams(
+  tx: CallerWrite,
+  idea: IdeaRow,
+  teamIds: string[],
+): Promise<void> {
+  if (teamIds.length === 0) return;
+  const members = await tx.db
+    .selectFrom('team_members')
+    .select('userId')
+    .distinct()
+    .where('orgId', '=', tx.orgId)
+    .where('teamId', '=', sql<string>`any(${teamIds})`)
+    .execute();
+  await tell(
+    tx,
+    idea,
+    'suggested_for_team',
+    members.map(({ userId }) => userId),
+  );
+}
+
+/** The locked idea with the edits made, for the caller to save. Where nothing differs, it is the same object. */
+export async function applyEdits(
+  tx: CallerWrite,
+  idea: IdeaRow,
+  sent: Edits,
+): Promise<IdeaRow> {
+  const edits: Edits = Object.fromEntries(
+    Object.entries(withResultSentence(idea, sent)).filter(
+      ([field, value]) => !isDeepStrictEqual(idea[field as IdeaField], value),
+    ),
+  );
+  const fields = Object.keys(edits) as IdeaField[];
+  if (fields.length === 0) return idea;
+
+  const newTeams = teamsIn(edits.places ?? []).filter(
+    (teamId) => !teamsIn(idea.places).includes(teamId),
+  );
+  await requireTeams(tx, [
+    ...newTeams,
+    ...(edits.teamId ? [edits.teamId] : []),
+  ]);
+  refuseUnmet(refusedEdits(idea.step, edits));
+
+  const edited = revised(tx, idea, edits);
+  edited.fieldChangedAt = {
+    ...idea.fieldChangedAt,
+    ...Object.fromEntries(fields.map((field) => [field, edited.updatedAt])),
+  };
+  await addToTimeline(tx, idea, { kind: 'edited', fields });
+  if (
+    idea.confirmerIds.length > 0 &&
+    fields.some((field) => EVIDENCE_FIELDS.includes(field))
+  ) {
+    Object.assign(edited, await closeRound(tx, idea, 'changed'));
+    await addToTimeline(tx, idea, { kind: 'votes_cleared' });
+  }
+  await tellTeams(tx, edited, newTeams);
+  return edited;
+}

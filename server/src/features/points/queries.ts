@@ -1,0 +1,131 @@
+import type { Order, PointsPage } from '@frontline/core';
+import { sql } from 'kysely';
+import {
+  PAGE_SIZE,
+  readTimeCursor,
+  toPage,
+  type TimeKey,
+} from '../../platform/database/paging.ts';
+import { prepare } from '../../platform/database/prepare.ts';
+import type { Db } from '../../platform/database/index.ts';
+import type { CallerScope, CallerWrite, Scope } from '../../platform/scope.ts';
+
+interface Owner {
+  orgId: string;
+  userId: string;
+}
+
+const balanceOf = (db: Db, { orgId, userId }: Owner) =>
+  db
+    .selectFrom('users')
+    .select('pointBalance')
+    .where('orgId', '=', orgId)
+    .where('id', '=', userId);
+
+const selectBalance = prepare(balanceOf);
+
+const selectHistory = prepare((db, params: Owner & TimeKey) =>
+  db
+    .selectFrom('point_entries as entry')
+    .select([
+      'id',
+      'userId',
+      'amount',
+      'reason',
+      'ideaId',
+      'step',
+      'redemptionId',
+      'createdAt',
+    ])
+    .select([
+      sql<
+        string | null
+      >`(select title from ideas where "orgId" = entry."orgId" and id = entry."ideaId")`.as(
+        'ideaTitle',
+      ),
+      sql<
+        string | null
+      >`(select "rewardName" from redemptions where "orgId" = entry."orgId" and id = entry."redemptionId")`.as(
+        'rewardName',
+      ),
+    ])
+    .where('orgId', '=', params.orgId)
+    .where('userId', '=', params.userId)
+    .where(sql<boolean>`("createdAt", id) < (${params.time}, ${params.id})`)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1)),
+);
+
+export async function listPoints(
+  { db, orgId, caller }: CallerScope,
+  cursor?: string,
+): Promise<PointsPage> {
+  const params = { orgId, userId: caller.id, ...readTimeCursor(cursor) };
+  const [[owner], entries] = await Promise.all([
+    selectBalance(db, params),
+    selectHistory(db, params),
+  ]);
+  return {
+    balance: owner?.pointBalance ?? 0,
+    ...toPage(entries, ({ createdAt, id }) => [createdAt, id]),
+  };
+}
+
+/** Holds the caller's balance until the write ends. */
+export async function lockBalance({
+  db,
+  orgId,
+  caller,
+}: CallerWrite): Promise<number> {
+  const { pointBalance } = await balanceOf(db, { orgId, userId: caller.id })
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  return pointBalance;
+}
+
+const selectEarnings = prepare(
+  (db, params: { orgId: string; ideaId: string }) =>
+    db
+      .selectFrom('point_entries')
+      .select([
+        'userId',
+        sql<boolean>`reason = 'verified_peer'`.as('asVerifier'),
+        sql<number>`sum(amount)`.as('amount'),
+      ])
+      .where('orgId', '=', params.orgId)
+      .where('ideaId', '=', params.ideaId)
+      .groupBy(['userId', 'asVerifier'])
+      .orderBy('asVerifier')
+      .orderBy(sql`sum(amount)`, 'desc'),
+);
+
+export function listEarnings(
+  { db, orgId }: Scope,
+  ideaId: string,
+): ReturnType<typeof selectEarnings> {
+  return selectEarnings(db, { orgId, ideaId });
+}
+
+/** Where each person's points came from. An idea counts as verified once it is past Verify, until it is archived. */
+export async function sumEarnedBySource(
+  { db, orgId }: Scope,
+  userIds: string[],
+): Promise<Map<string, Order['earned']>> {
+  const { rows } = await sql<Order['earned'] & { userId: string }>`
+    select "userId",
+      coalesce(sum(amount) filter (where source = 'verified'), 0) as "verifiedIdeas",
+      coalesce(sum(amount) filter (where source = 'unverified'), 0) as "unverifiedIdeas",
+      coalesce(sum(amount) filter (where source = 'vote'), 0) as votes
+    from (
+      select "userId", amount, case
+        when reason = 'verified_peer' then 'vote'
+        when (select step from ideas where "orgId" = entry."orgId" and id = entry."ideaId") in ('expand', 'review', 'done') then 'verified'
+        else 'unverified' end as source
+      from point_entries entry
+      where "orgId" = ${orgId} and "userId" = any(${userIds}) and "ideaId" is not null
+      offset 0
+    ) earned
+    group by "userId"`.execute(db);
+  return new Map(rows.map(({ userId, ...earned }) => [userId, earned]));
+}

@@ -1,0 +1,59 @@
+import {
+  whyNotRedeemable,
+  type RedeemBody,
+  type Redemption,
+} from '@frontline/core';
+import { conflict, refuseUnmet } from '../../platform/http/errors.ts';
+import { transact, type CallerScope } from '../../platform/scope.ts';
+import { chargeForOrder } from '../points/ledger.ts';
+import { lockBalance } from '../points/queries.ts';
+import { lockReward, moveStock, REDEMPTION_COLUMNS } from './queries.ts';
+
+/** Takes the points and one from the stock together. Sending the same id again orders nothing more. */
+export function redeem(
+  scope: CallerScope,
+  { id = crypto.randomUUID(), rewardId, expectedCost }: RedeemBody,
+): Promise<Redemption> {
+  return transact(scope, async (tx) => {
+    const { db, orgId, caller } = tx;
+    // The reward, then the balance: a refund locks them in the same order.
+    const reward = await lockReward(tx, rewardId);
+    const balance = await lockBalance(tx);
+    const earlier = await db
+      .selectFrom('redemptions')
+      .select(REDEMPTION_COLUMNS)
+      .where('orgId', '=', orgId)
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (earlier?.userId === caller.id) return earlier;
+    if (expectedCost !== undefined && expectedCost !== reward.cost) {
+      throw conflict(
+        'cost_changed',
+        `This reward now costs ${reward.cost} points`,
+      );
+    }
+    refuseUnmet(whyNotRedeemable(reward, balance));
+
+    const order = await db
+      .insertInto('redemptions')
+      .values({
+        orgId,
+        id,
+        userId: caller.id,
+        rewardId,
+        rewardName: reward.name,
+        cost: reward.cost,
+        status: 'pending',
+        createdAt: tx.now.toISOString(),
+      })
+      .onConflict((clash) => clash.doNothing())
+      .returning(REDEMPTION_COLUMNS)
+      .executeTakeFirstOrThrow(() =>
+        conflict('id_taken', 'Another order has this id'),
+      );
+    await moveStock(tx, rewardId, -1);
+    await chargeForOrder(tx, order);
+    tx.publish({ type: 'rewards' });
+    return order;
+  });
+}

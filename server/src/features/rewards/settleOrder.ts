@@ -1,0 +1,61 @@
+import type { Redemption, SettleBody } from '@frontline/core';
+import { conflict, forbidden, notFound } from '../../platform/http/errors.ts';
+import { transact, type CallerScope } from '../../platform/scope.ts';
+import { recordAdminAction } from '../audit/recordAdminAction.ts';
+import { notify } from '../inbox/notify.ts';
+import { lookUpPeople } from '../people/directory.ts';
+import { refundOrder } from '../points/ledger.ts';
+import { mayFulfilFor, moveStock, REDEMPTION_COLUMNS } from './queries.ts';
+
+/** An order leaves pending once. A refusal returns what was paid, and the item to stock. */
+export function settleOrder(
+  scope: CallerScope,
+  id: string,
+  { status, note = null }: SettleBody,
+): Promise<Redemption> {
+  return transact(scope, async (tx) => {
+    const { db, orgId, caller } = tx;
+    const order = await db
+      .selectFrom('redemptions')
+      .select(REDEMPTION_COLUMNS)
+      .where('orgId', '=', orgId)
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(() => notFound('This order'));
+    if (order.status !== 'pending')
+      throw conflict(
+        'already_settled',
+        `This order has already been ${order.status}`,
+      );
+    if (status === 'fulfilled' && !(await mayFulfilFor(tx, order.userId)))
+      throw forbidden('Another admin has to fulfil your own order');
+
+    const outcome = { status, note, settledAt: tx.now.toISOString() };
+    await db
+      .updateTable('redemptions')
+      .set({ ...outcome, settledBy: caller.id })
+      .where('orgId', '=', orgId)
+      .where('id', '=', id)
+      .execute();
+    if (status === 'refused') {
+      await moveStock(tx, order.rewardId, 1);
+      await refundOrder(tx, order);
+    }
+    const buyer = (await lookUpPeople(tx, [order.userId])).person(order.userId);
+    await recordAdminAction(
+      tx,
+      `${status === 'refused' ? 'Refused' : 'Fulfilled'} the order of "${order.rewardName}" for ${buyer.displayName}`,
+    );
+    await notify(tx, {
+      kind: `order_${status}`,
+      recipientIds: [buyer.id],
+      actorId: caller.id,
+      ideaId: null,
+      title: order.rewardName,
+      detail: note,
+    });
+    tx.publish({ type: 'points' }, [buyer.id]);
+    tx.publish({ type: 'rewards' });
+    return { ...order, ...outcome };
+  });
+}
