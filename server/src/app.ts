@@ -19,6 +19,7 @@ import { teamsRoutes } from './features/teams/routes.ts';
 import { OK, type Api } from './platform/http/api.ts';
 import { applyContract } from './platform/http/contract.ts';
 import { replyWithError } from './platform/http/errorReplies.ts';
+import { unavailable } from './platform/http/errors.ts';
 import type { Services } from './platform/services.ts';
 import { serveWeb } from './web/index.ts';
 
@@ -60,11 +61,15 @@ export async function buildApp(services: Services): Promise<Api> {
     {
       config: open,
       schema: {
-        summary: 'Whether the server answers',
+        summary: 'Whether the server has its database',
         response: { 200: okSchema },
       },
     },
-    () => OK,
+    () => {
+      // The listener for live events notices a lost database, so this needs no query of its own.
+      if (!services.events.isHearing) throw unavailable();
+      return OK;
+    },
   );
   app.get('/openapi.json', { config: open, schema: { hide: true } }, () =>
     app.swagger(),

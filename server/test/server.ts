@@ -19,13 +19,15 @@ const adminUrl = process.env.TEST_DATABASE_URL;
 /** PGlite runs one transaction at a time, so only PostgreSQL can show a race. */
 export const onPostgres = Boolean(adminUrl);
 
-async function createDatabase(serverUrl: string) {
+/** The address of a new PostgreSQL database, or none where the tests run embedded. */
+export async function emptyDatabase() {
+  if (!adminUrl) return undefined;
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const admin = new pg.Client(serverUrl);
+  const admin = new pg.Client(adminUrl);
   await admin.connect();
   await admin.query(`create database ${name}`);
   await admin.end();
-  return Object.assign(new URL(serverUrl), { pathname: name }).href;
+  return Object.assign(new URL(adminUrl), { pathname: name }).href;
 }
 
 /** A reply with a field that its schema lacks, or of the wrong type, becomes a 500. */
@@ -48,9 +50,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export async function startTestServer(overrides: Partial<Config> = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'frontline-test-'));
   await cp(inject('templateDir'), dataDir, { recursive: true });
-  const databaseUrl =
-    overrides.databaseUrl ??
-    (adminUrl ? await createDatabase(adminUrl) : undefined);
+  const databaseUrl = overrides.databaseUrl ?? (await emptyDatabase());
   let offsetMs = 0;
   const clock = {
     now: () => new Date(Date.now() + offsetMs),

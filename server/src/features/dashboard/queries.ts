@@ -43,7 +43,7 @@ const selectSpans = prepare(
       select "listedAt"::date, ${IMPACT_SUMS}
       from idea_index listed
       join ideas on ideas."orgId" = listed."orgId" and ideas.id = listed."ideaId", (select 1 as sign) weight
-      where listed."orgId" = ${params.orgId} and listed.step = 'done' and ${params.teamId} in (listed."teamId", ${sql.lit(ALL_TEAMS)})
+      where listed."orgId" = ${params.orgId} and listed.step = 'done' and ${params.teamId}::uuid in (listed."teamId", ${sql.lit(ALL_TEAMS)})
         and "listedAt" >= ${params.since} and "listedAt" < (${params.since}::timestamptz::date + 1)::timestamptz
       group by 1
     ) days

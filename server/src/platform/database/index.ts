@@ -46,6 +46,17 @@ export async function openDatabase(config: DatabaseConfig): Promise<Database> {
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
 
+  try {
+    (await connectAs(pool, null)).release();
+  } catch (error) {
+    await pool.end();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(
+      `Cannot use the database at DATABASE_URL: ${message || code}`,
+      { cause: error },
+    );
+  }
+
   const views = new LRUCache<string, Db>({
     max: 1000,
     memoMethod: (orgId) => createDb(pool, orgId),

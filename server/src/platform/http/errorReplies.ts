@@ -1,6 +1,6 @@
 import type { ErrorReply } from '@frontline/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { HttpError } from './errors.ts';
+import { HttpError, unavailable } from './errors.ts';
 
 // PostgreSQL's classes for a lost connection, a deadlock, a full disk and a shutdown; then Node's own.
 const OUTAGE_CODE =
@@ -19,11 +19,7 @@ function toHttpError(error: FastifyError): HttpError {
   if (statusCode < 500)
     return new HttpError(statusCode, 'invalid_input', error.message);
   if (OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(error.message)) {
-    return new HttpError(
-      503,
-      'unavailable',
-      'The server cannot reach or write its data just now. Try again shortly.',
-    );
+    return unavailable();
   }
   return new HttpError(
     500,

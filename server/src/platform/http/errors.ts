@@ -49,3 +49,11 @@ export function refuseUnmet(unmet: Unmet[]): void {
   const [first] = unmet;
   if (first) throw new HttpError(422, first.code, first.message, unmet);
 }
+
+export function unavailable(): HttpError {
+  return new HttpError(
+    503,
+    'unavailable',
+    'The server cannot reach or write its data just now. Try again shortly.',
+  );
+}

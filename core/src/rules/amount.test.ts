@@ -1,0 +1,57 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { parseAmount } from './amount.ts';
+
+test.each([
+  ['1234,50', 1234.5],
+  ['1234.50', 1234.5],
+  ['1.234,50', 1234.5],
+  ['1,234.50', 1234.5],
+  ['1 234,5', 1234.5],
+  ["€ 1'234", 1234],
+  ['1,234,567', 1234567],
+  ['12,34,567.5', 1234567.5],
+  ['0,125', 0.125],
+  ['.5', 0.5],
+  ['１２', 12],
+  ['-3', -3],
+  [' ', null],
+])('%s reads the same on any phone', (typed, value) => {
+  expect([parseAmount(typed, '.'), parseAmount(typed, ',')]).toEqual([
+    { ok: true, value },
+    { ok: true, value },
+  ]);
+});
+
+test("the phone's own separator decides what 1,234 means", () => {
+  expect([parseAmount('1,234', '.'), parseAmount('1,234', ',')]).toMatchObject([
+    { value: 1234 },
+    { value: 1.234 },
+  ]);
+});
+
+test.each(['ten', '1,2,3', '1e3', '-', '5k'])(
+  '%s is refused by name',
+  (typed) => {
+    expect(parseAmount(typed, '.')).toEqual({
+      ok: false,
+      message: expect.stringContaining(`"${typed}"`),
+    });
+  },
+);
+
+test('an amount reads back as its locale writes it', () => {
+  fc.assert(
+    fc.property(
+      fc.nat(1e9),
+      fc.constantFrom('en', 'de', 'fr', 'de-CH', 'en-IN', 'pl'),
+      (cents, locale) => {
+        const separator = (0.5).toLocaleString(locale).charAt(1);
+        expect(
+          parseAmount((cents / 100).toLocaleString(locale), separator),
+        ).toEqual({ ok: true, value: cents / 100 });
+      },
+    ),
+    { seed: 1 },
+  );
+});
