@@ -42,11 +42,10 @@ export const people = {
 } as const;
 
 export const comments = {
-  title: 'Comments',
   empty: 'No comments yet. Leave a note for the next shift.',
   emptyClosed: 'No comments.',
   earlier: 'Show earlier comments',
-  new: 'New since you last looked',
+  new: 'New',
   edited: '{{time}} · edited',
   removed: 'Removed by an admin: {{reason}}',
   write: 'Write a comment',

@@ -10,16 +10,19 @@ import { Stepper } from '../../components/Stepper';
 import type { RootNavigation, RootParams } from '../../constants/routes';
 import { VoteActions } from '../VerificationQueueScreen/VoteActions';
 import { ArchivedNotice, RestoreButton } from './Archiving';
+import { CommentsPanel } from './comments/CommentsPanel';
 import { ConflictSheet } from './editing/ConflictSheet';
 import { useIdeaEditor } from './editing/useIdeaEditor';
 import type { Refetch } from './editing/useSeenVersion';
 import { Earnings } from './history/Earnings';
 import { Timeline } from './history/Timeline';
 import { IdeaHeading } from './IdeaHeading';
+import { PeoplePanel } from './people/PeoplePanel';
 import { PointsWon } from './PointsWon';
 import { StepActions } from './StepActions';
 import { TryInMyTeam } from './steps/Spread';
 import { Steps } from './steps/Steps';
+import { TasksPanel } from './tasks/TasksPanel';
 import { useMarkSeen } from './useMarkSeen';
 
 const SECTIONS = ['steps', 'comments', 'team', 'history'] as const;
@@ -117,7 +120,16 @@ export function IdeaPage({
         !idea.can.edit &&
         storyButton('secondary')}
       {section === 'steps' && <Steps idea={idea} editor={editor} />}
-      {/*COLLAB*/}
+      {section === 'comments' && (
+        <CommentsPanel idea={idea} lastSeenAt={opened?.lastSeenAt} />
+      )}
+      {section === 'team' && (
+        <>
+          {focus === 'tasks' && <TasksPanel idea={idea} />}
+          <PeoplePanel idea={idea} />
+          {focus !== 'tasks' && <TasksPanel idea={idea} />}
+        </>
+      )}
       {section === 'history' && (
         <>
           <Earnings earnings={idea.earnings} />

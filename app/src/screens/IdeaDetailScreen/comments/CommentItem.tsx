@@ -21,12 +21,18 @@ import { styles } from './styles';
 type Props = {
   idea: Idea;
   comment: Comment;
+  isNew: boolean;
   onReply: (author: Person) => void;
 };
 
 type Mode = 'reading' | 'choosing' | 'editing' | 'deleting' | 'removing';
 
-export function CommentItem({ idea, comment, onReply }: Props): ReactElement {
+export function CommentItem({
+  idea,
+  comment,
+  isNew,
+  onReply,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const isMine = useMe().id === comment.authorId;
@@ -75,6 +81,7 @@ export function CommentItem({ idea, comment, onReply }: Props): ReactElement {
     <CommentFrame
       author={author}
       when={when}
+      isNew={isNew}
       corner={
         (can.comment || can.moderate) && (
           <IconButton
