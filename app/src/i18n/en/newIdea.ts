@@ -17,6 +17,5 @@ export const newIdea = {
   similar: 'Someone may be on it already',
   similarMeta: '{{step}} · {{team}}',
   askToJoin: 'Ask to join',
-  askToJoinIdea: 'Ask to join {{title}}',
-  asked: 'Asked',
+  asked: 'Asked to join',
 } as const;

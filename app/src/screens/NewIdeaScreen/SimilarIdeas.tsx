@@ -1,34 +1,16 @@
-import type { IdeaCard } from '@frontline/core';
-import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetSimilarIdeasQuery } from '../../api/discovery';
-import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
-import type { RootNavigation } from '../../constants/routes';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useOnline } from '../../hooks/useOnline';
+import { SimilarIdea } from './SimilarIdea';
 
 const MIN_LETTERS = 5;
 const MAX_LETTERS = 200;
 const MAX_SHOWN = 3;
 const PAUSE_MS = 600;
-
-const SimilarIdea = memo(function SimilarIdea({ idea }: { idea: IdeaCard }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation<RootNavigation>();
-  return (
-    <ListRow
-      title={idea.title}
-      subtitle={t('newIdea.similarMeta', {
-        step: t(`steps.${idea.step}`),
-        team: idea.teamName,
-      })}
-      onPress={() => navigation.navigate('IdeaDetail', { id: idea.id })}
-    />
-  );
-});
 
 type Props = { text: string };
 
