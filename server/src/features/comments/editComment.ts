@@ -3,7 +3,8 @@ import { forbidden } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
 import { announce } from '../ideas/activity.ts';
 import { refuseIfArchived } from '../ideas/queries.ts';
-import { notifyMentioned, refuseStrangers } from './mentions.ts';
+import { refuseStrangers } from '../people/refuseStrangers.ts';
+import { notifyMentioned } from './mentions.ts';
 import { lockComment, presentComment, refuseIfRemoved } from './queries.ts';
 
 /** Only people whom the edit newly mentions are told. */

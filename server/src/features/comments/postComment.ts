@@ -15,7 +15,8 @@ import {
   type IdeaHead,
 } from '../ideas/queries.ts';
 import { FILE_NOTICE, weightOf } from '../inbox/notify.ts';
-import { notifyMentioned, refuseStrangers } from './mentions.ts';
+import { refuseStrangers } from '../people/refuseStrangers.ts';
+import { notifyMentioned } from './mentions.ts';
 import { findComment, presentComment, type CommentRow } from './queries.ts';
 
 interface Draft {

@@ -58,6 +58,7 @@ async function assign(
   { assigneeId, text, done }: Pick<TaskRow, 'assigneeId' | 'text' | 'done'>,
 ): Promise<void> {
   if (assigneeId === null) return;
+  await refuseStrangers(tx, [assigneeId]);
   const people = await lookUpPeople(tx, [assigneeId]);
   if (!people.isActive(assigneeId) || !isOnIdea(assigneeId, idea))
     throw unmetRule(

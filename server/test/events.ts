@@ -1,0 +1,30 @@
+import { once } from 'node:events';
+import { get, type IncomingMessage } from 'node:http';
+import { createInterface } from 'node:readline';
+import type { LiveEvent } from '@frontline/core';
+import { expect, onTestFinished } from 'vitest';
+
+export const PATIENTLY = { timeout: 20_000, interval: 20 };
+
+/** Opens GET /events for the rest of the test, and waits for its first event. */
+export async function listen(
+  server: { url: string },
+  { headers }: { headers: object },
+) {
+  const request = get(`${server.url}/events`, { headers: { ...headers } });
+  onTestFinished(() => void request.destroy());
+  const [response] = (await once(request, 'response')) as [IncomingMessage];
+  const events: LiveEvent[] = [];
+  createInterface(response)
+    .on('error', () => undefined)
+    .on('line', (line) => {
+      if (line.startsWith('data: ')) events.push(JSON.parse(line.slice(6)));
+    });
+  const ended = new Promise((resolve) => response.on('close', resolve));
+  const hears = (event: object) =>
+    expect
+      .poll(() => events, PATIENTLY)
+      .toContainEqual(expect.objectContaining(event));
+  await hears({ type: 'resync' });
+  return { response, events, ended, hears };
+}
