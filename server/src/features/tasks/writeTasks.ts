@@ -25,6 +25,7 @@ import {
 } from '../ideas/queries.ts';
 import { notify } from '../inbox/notify.ts';
 import { lookUpPeople } from '../people/directory.ts';
+import { refuseStrangers } from '../people/refuseStrangers.ts';
 import {
   findTask,
   presentTask,
