@@ -46,8 +46,6 @@ export async function runFrontline(args: string[], launch?: Launch) {
   return { code: await exitCode, output: output() };
 }
 
-export type ServerProcess = Awaited<ReturnType<typeof startFrontline>>;
-
 /** Starts `frontline serve` or `demo`, on a free port unless one is given, and waits until it answers. */
 export async function startFrontline(args: string[], launch?: Launch) {
   const [name = 'serve', ...options] = args;
