@@ -1,8 +1,39 @@
 import * as z from 'zod';
-import { timeSchema } from './common.ts';
+import { idSchema, timeSchema } from './common.ts';
 
+/** GET /me/passkeys lists all of the caller's on one page. */
 export const passkeySchema = z.object({
-  id: z.string(),
+  id: idSchema,
   createdAt: timeSchema,
+  lastUsedAt: timeSchema.nullable(),
 });
 export type Passkey = z.infer<typeof passkeySchema>;
+
+/** POST /me/passkeys/options and POST /auth/passkey/options reply with WebAuthn's JSON options. */
+export const passkeyOptionsSchema = z.looseObject({ challenge: z.string() });
+
+const bytesSchema = z.base64url().max(20_000);
+const credentialSchema = z.object({
+  id: z.base64url().max(1400),
+  rawId: bytesSchema,
+  type: z.literal('public-key'),
+});
+
+/** POST /me/passkeys takes the credential that the device made. */
+export const newPasskeyBodySchema = credentialSchema.extend({
+  response: z.object({
+    clientDataJSON: bytesSchema,
+    attestationObject: bytesSchema,
+  }),
+});
+export type NewPasskeyBody = z.infer<typeof newPasskeyBodySchema>;
+
+/** POST /auth/passkey/verify takes the device's answer, and replies with a Session. */
+export const passkeyAnswerBodySchema = credentialSchema.extend({
+  response: z.object({
+    clientDataJSON: bytesSchema,
+    authenticatorData: bytesSchema,
+    signature: bytesSchema,
+  }),
+});
+export type PasskeyAnswerBody = z.infer<typeof passkeyAnswerBodySchema>;

@@ -69,17 +69,17 @@ create table sessions (
 create index on sessions ("orgId", "userId");
 
 create table passkeys (
-  id text primary key,
   "orgId" uuid not null,
   "userId" uuid not null,
+  id uuid not null,
+  "credentialId" text not null unique,
   "publicKey" text not null,
   counter bigint not null,
-  transports text[] not null,
   "createdAt" timestamptz(3) not null,
   "lastUsedAt" timestamptz(3),
+  primary key ("orgId", "userId", id),
   foreign key ("orgId", "userId") references users
 );
-create index on passkeys ("orgId", "userId");
 
 create table admin_actions (
   "orgId" uuid not null,

@@ -10,6 +10,7 @@ import { loadSecret } from '../../platform/secrets.ts';
 import { findHome, requireHome } from './admission.ts';
 import { removeExpiredCredentials } from './cleanUp.ts';
 import { SignInCodes } from './codes.ts';
+import { passkeyRoutes } from './passkeys/routes.ts';
 import { signInByAddress, signOut } from './signIn.ts';
 
 export async function authRoutes(app: Api): Promise<void> {
@@ -21,6 +22,8 @@ export async function authRoutes(app: Api): Promise<void> {
   await services.jobs.every('expired-credentials', '41 * * * *', () =>
     removeExpiredCredentials(services),
   );
+
+  passkeyRoutes(app);
 
   app.post(
     '/auth/domain-check',

@@ -11,9 +11,11 @@ import type { Api } from '../../platform/http/api.ts';
 import { listAccessRequests, requestAccess } from './accessRequests.ts';
 import { changeOrganization } from './changeOrganization.ts';
 import { createOrganization } from './createOrganization.ts';
+import { serveOperatorPage } from './operatorPage.ts';
 
 export async function organizationsRoutes(app: Api): Promise<void> {
   const { services } = app;
+  await serveOperatorPage(app);
 
   app.post(
     '/operator/organizations',

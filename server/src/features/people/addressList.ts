@@ -19,6 +19,8 @@ interface Columns {
 // A quoted name, a bracketed note, a separator, or a word.
 const TOKEN = /"[^"]*"|\([^()]*\)|[\t,;|]|[^\s,;|<>"()[\]]+/g;
 const SEPARATOR = /^[\t,;|]$/;
+// In "ana. lima@acme.test" the first word is no name, and the rest is someone else's address.
+const START_OF_ADDRESS = /^([a-z][\w.+-]*|[A-Z][\w-]+\.)$/;
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 
 const EMAIL_HEADING =
@@ -53,7 +55,7 @@ function toEntry(line: number, word: string, name: string | null): ListEntry {
   };
 }
 
-/** An unquoted "Lima, Ana <…>" looks like two cells, and an address in quotes like a name. */
+/** An address may stand in quotes or brackets too. Other bracketed notes are dropped. */
 function tokenize(text: string): string[] {
   return (text.match(TOKEN) ?? []).flatMap((token) => {
     if (/^["(]/.test(token) && token.includes('@'))
@@ -62,30 +64,39 @@ function tokenize(text: string): string[] {
   });
 }
 
+/** One cell is a name, and so are two of one word each. More could be anything. */
+function nameAmong(cells: string[][], isSurnameFirst: boolean): string | null {
+  const names = cells.flatMap((cell) => toName(cell) ?? []);
+  if (names.length === 1) return toName(names);
+  if (names.length !== 2 || names.some((name) => name.includes(' ')))
+    return null;
+  return toName(isSurnameFirst ? names.toReversed() : names);
+}
+
 /** Without headings, only the words right next to an address are taken for its name. */
 function readFreeLine(line: number, text: string): ListEntry[] {
   const entries: ListEntry[] = [];
   let cells: string[][] = [[]];
-  const filledCells = () => cells.filter((cell) => cell.length > 0);
   for (const token of tokenize(text.replace(/^\s*(to|cc|bcc|from):/i, ''))) {
+    const cell = cells.at(-1) ?? [];
     if (SEPARATOR.test(token)) cells.push([]);
-    else if (!token.includes('@')) cells.at(-1)?.push(token);
-    else {
-      const names = filledCells().flatMap((cell) => toName(cell) ?? []);
-      const isFirstAndLast =
-        names.length === 2 && names.every((name) => !name.includes(' '));
+    else if (token.includes('@')) {
+      const spaced = `${cell.join(' ')} ${token}`;
+      const isBroken =
+        START_OF_ADDRESS.test(cell.join(' ')) && text.includes(spaced);
       entries.push(
         toEntry(
           line,
-          token,
-          names.length === 1 || isFirstAndLast ? toName(names) : null,
+          isBroken ? spaced : token,
+          nameAmong(cells, text.includes(`<${token}`)),
         ),
       );
       cells = [[]];
-    }
+    } else if (token !== 'and') cell.push(token);
   }
   const [only, ...others] = entries;
-  if (only && others.length === 0) only.name ??= toName(filledCells()[0] ?? []);
+  if (only && others.length === 0)
+    only.name ??= toName(cells.find((cell) => cell.length > 0) ?? []);
   return entries;
 }
 

@@ -58,7 +58,7 @@ export interface AccountTables {
     userId: string;
     publicKey: string;
     counter: number;
-    transports: string[];
+    credentialId: string;
     createdAt: string;
     lastUsedAt: string | null;
   };

@@ -1,0 +1,124 @@
+import type { NewPasskeyBody, Passkey } from '@frontline/core';
+import {
+  generateRegistrationOptions,
+  verifyRegistrationResponse,
+  type PublicKeyCredentialCreationOptionsJSON,
+} from '@simplewebauthn/server';
+import {
+  decodeAttestationObject,
+  isoBase64URL,
+} from '@simplewebauthn/server/helpers';
+import { conflict, notFound } from '../../../platform/http/errors.ts';
+import type { CallerScope } from '../../../platform/scope.ts';
+import { getAccount } from '../../people/queries.ts';
+import {
+  CEREMONY_MS,
+  completeCeremony,
+  relyingPartyId,
+  rememberChallenge,
+} from './ceremony.ts';
+
+const PASSKEY_COLUMNS = ['id', 'createdAt', 'lastUsedAt'] as const;
+// ES256, Ed25519 and RS256: between them, every phone and browser.
+const supportedAlgorithmIDs = [-7, -8, -257];
+
+function selectOwn({ db, orgId, caller }: CallerScope) {
+  return db
+    .selectFrom('passkeys')
+    .where('orgId', '=', orgId)
+    .where('userId', '=', caller.id);
+}
+
+export function listPasskeys(scope: CallerScope): Promise<Passkey[]> {
+  return selectOwn(scope)
+    .select(PASSKEY_COLUMNS)
+    .orderBy('createdAt')
+    .execute();
+}
+
+export async function beginEnrolment(
+  scope: CallerScope,
+): Promise<PublicKeyCredentialCreationOptionsJSON> {
+  const { id, email, displayName } = await getAccount(scope, scope.caller.id);
+  const options = await generateRegistrationOptions({
+    rpName: 'Frontline Ideas',
+    rpID: relyingPartyId(scope.services.config),
+    userID: new TextEncoder().encode(id),
+    userName: email,
+    userDisplayName: displayName,
+    timeout: CEREMONY_MS,
+    supportedAlgorithmIDs,
+    excludeCredentials: await selectOwn(scope)
+      .select('credentialId as id')
+      .execute(),
+    authenticatorSelection: {
+      residentKey: 'required',
+      userVerification: 'required',
+    },
+  });
+  await rememberChallenge(scope.services, options.challenge, id);
+  return options;
+}
+
+/** We ask for none, and checking a certificate would fetch whatever addresses it names. */
+function refuseCertificates(attestationObject: string): void {
+  const attestation = decodeAttestationObject(
+    isoBase64URL.toBuffer(attestationObject),
+  );
+  if (
+    !['none', 'packed'].includes(attestation.get('fmt')) ||
+    attestation.get('attStmt').get('x5c')
+  )
+    throw new Error('The credential carries a certificate');
+}
+
+export async function addPasskey(
+  { services, db, orgId, caller, now }: CallerScope,
+  made: NewPasskeyBody,
+): Promise<Passkey> {
+  const { clientDataJSON, attestationObject } = made.response;
+  const credential = await completeCeremony(
+    services,
+    { clientDataJSON, userId: caller.id },
+    async (expectations) => {
+      refuseCertificates(attestationObject);
+      const { registrationInfo } = await verifyRegistrationResponse({
+        ...expectations,
+        supportedAlgorithmIDs,
+        response: { ...made, clientExtensionResults: {} },
+      });
+      if (registrationInfo?.credential.id !== made.id)
+        throw new Error('The credential is not the one that was signed');
+      return registrationInfo.credential;
+    },
+  );
+  return db
+    .insertInto('passkeys')
+    .values({
+      orgId,
+      userId: caller.id,
+      id: crypto.randomUUID(),
+      credentialId: credential.id,
+      publicKey: isoBase64URL.fromBuffer(credential.publicKey),
+      counter: credential.counter,
+      createdAt: now.toISOString(),
+    })
+    .onConflict((known) => known.doNothing())
+    .returning(PASSKEY_COLUMNS)
+    .executeTakeFirstOrThrow(() =>
+      conflict('passkey_exists', 'This passkey is already in use'),
+    );
+}
+
+export async function removePasskey(
+  { db, orgId, caller }: CallerScope,
+  id: string,
+): Promise<void> {
+  await db
+    .deleteFrom('passkeys')
+    .where('orgId', '=', orgId)
+    .where('userId', '=', caller.id)
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => notFound('This passkey'));
+}

@@ -1,0 +1,74 @@
+import { expect, test } from 'vitest';
+import { readAddressList } from './addressList.ts';
+
+const read = (text: string) =>
+  readAddressList(text)
+    .filter(({ kind }) => kind === 'address')
+    .map(({ text: email, name }) => [email, name]);
+
+test.each([
+  ',',
+  ', ',
+  ';',
+  '; ',
+  ' ',
+  '\t',
+  '\n',
+  '\r\n',
+  '\r',
+  ' | ',
+  ' and ',
+  '\u00a0',
+])('reads addresses separated by %j', (separator) => {
+  expect(
+    read(`Ana@Acme.test${separator}o'neil+l2@acme.test${separator}`),
+  ).toEqual([
+    ['ana@acme.test', null],
+    ["o'neil+l2@acme.test", null],
+  ]);
+});
+
+test.each([
+  'Ana Lima <ana@acme.test>, José Ruiz <jose@acme.test>',
+  'To: "Lima, Ana" <ana@acme.test>; "Ruiz, José" <jose@acme.test>',
+  'Lima, Ana <ana@acme.test>; Ruiz, José <jose@acme.test>',
+  "'Ana Lima' <ana@acme.test>; José Ruiz [mailto:jose@acme.test]",
+  'Ana Lima (ana@acme.test), José Ruiz (Nights) <jose@acme.test>.',
+  'Ana\tLima\tana@acme.test\tPacking\nJosé\tRuiz\tjose@acme.test\tPaint',
+  'ana@acme.test;Ana Lima;Packing\njose@acme.test;José Ruiz;Paint',
+  '1041,Ana Lima,ana@acme.test\n1042,José Ruiz,jose@acme.test',
+  '- Ana Lima: ana@acme.test\n- José Ruiz - \u200bjose@acme.test',
+  '\ufeff"Name","E-mail"\r\n"Lima, Ana","ana@acme.test"\r\n,\r\n"Ruiz, José","jose@acme.test"',
+  'Staff list\nTeam;Last name;First name;Email address;Manager email\nPacking;Lima;Ana;ana@acme.test;boss@acme.test\nPaint;Ruiz;José;jose@acme.test;boss@acme.test',
+])('finds the names in %j', (text) => {
+  expect(read(text)).toEqual([
+    ['ana@acme.test', 'Ana Lima'],
+    ['jose@acme.test', 'José Ruiz'],
+  ]);
+});
+
+test('takes no name where several cells could be one', () => {
+  expect(read('Packing\tAna Lima\tana@acme.test')).toEqual([
+    ['ana@acme.test', null],
+  ]);
+});
+
+test('reports what it cannot read by line, and repairs nothing', () => {
+  const entries = readAddressList(
+    'Name\n\nana@acme\njosé@acme.test\nbo@@acme.test\nbo at acme.test',
+  );
+  expect(entries.map(({ line, text, kind }) => [line, text, kind])).toEqual([
+    [1, 'Name', 'no_address'],
+    [3, 'ana@acme', 'invalid'],
+    [4, 'josé@acme.test', 'invalid'],
+    [5, 'bo@@acme.test', 'invalid'],
+    [6, 'bo at acme.test', 'no_address'],
+  ]);
+});
+
+test.each(['ana lima@acme.test', 'Ana. lima@acme.test', 'ana @acme.test'])(
+  'takes %j for a slip, not for another address',
+  (text) => {
+    expect(readAddressList(text)).toMatchObject([{ text, kind: 'invalid' }]);
+  },
+);
