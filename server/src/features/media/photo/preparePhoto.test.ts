@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { decode } from 'blurhash';
 import sharp from 'sharp';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import {
   ffmpeg,
   marked,
@@ -13,7 +13,6 @@ import {
 } from '../../../../test/sampleMedia.ts';
 import { preparePhoto } from './preparePhoto.ts';
 
-vi.setConfig({ testTimeout: 120_000 });
 const dir = await mkdtemp(join(tmpdir(), 'frontline-photo-'));
 afterAll(() => rm(dir, { recursive: true }));
 

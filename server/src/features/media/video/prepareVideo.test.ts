@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import {
   FFMPEG,
   ffmpeg,
@@ -12,7 +12,6 @@ import {
 import { findFfmpeg } from './ffmpeg.ts';
 import { prepareVideo } from './prepareVideo.ts';
 
-vi.setConfig({ testTimeout: 120_000 });
 const dir = await mkdtemp(join(tmpdir(), 'frontline-video-'));
 afterAll(() => rm(dir, { recursive: true }));
 const program = (await findFfmpeg(FFMPEG))!;
