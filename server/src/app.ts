@@ -5,6 +5,7 @@ import { auditRoutes } from './features/audit/routes.ts';
 import { guardRoutes } from './features/auth/guard.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { commentsRoutes } from './features/comments/routes.ts';
+import { demoRoutes } from './features/demo/routes.ts';
 import { ideasRoutes } from './features/ideas/routes.ts';
 import { pointsRoutes } from './features/points/routes.ts';
 import { rewardsRoutes } from './features/rewards/routes.ts';
@@ -38,6 +39,7 @@ const FEATURES: ((app: Api) => void | Promise<void>)[] = [
   mediaRoutes,
   inboxRoutes,
   liveRoutes,
+  demoRoutes,
 ];
 
 export async function buildApp(services: Services): Promise<Api> {
@@ -48,6 +50,8 @@ export async function buildApp(services: Services): Promise<Api> {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     frameworkErrors: replyWithError,
+    // Setting up queues, or the demo's sample plant, takes what it takes.
+    pluginTimeout: 0,
   }).withTypeProvider<ZodTypeProvider>();
   app.decorate('services', services);
 

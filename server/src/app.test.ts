@@ -1,0 +1,232 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { addCrew, ideaAt } from '../test/ideas.ts';
+import { samplePhoto } from '../test/sampleMedia.ts';
+import { startTestServer } from '../test/server.ts';
+import { mediaClient } from '../test/uploads.ts';
+
+// These tests walk the server's own table of routes, so a new route is covered as soon as it exists.
+const server = await startTestServer();
+const routes = server.app.routeTable.filter(({ method }) => method !== 'HEAD');
+const nameOf = ({ method, url }) => `${method} ${url}`;
+
+/** An organization with one of everything that has an id, named by the word before `:id` in an address. */
+async function furnishedOrganization() {
+  const org = await server.newOrganization();
+  const { ana, bo, cy } = await addCrew(org);
+  const admin = await org.addPerson('Admin', { role: 'admin' });
+  const idea = await ideaAt('verify', ana, { collaborators: [bo] });
+  const reward = await admin.post('/admin/rewards', {
+    name: 'Coffee',
+    description: '',
+    cost: 1,
+    kind: 'benefit',
+  });
+  const ids = {
+    ideas: idea.id,
+    teams: org.generalTeamId,
+    rewards: reward.id,
+    redemptions: (await ana.post('/redemptions', { rewardId: reward.id })).id,
+    comments: (await ana.post(`/ideas/${idea.id}/comments`, { text: 'Hello' }))
+      .id,
+    tasks: (await ana.post(`/ideas/${idea.id}/tasks`, { text: 'Count them' }))
+      .id,
+    media: (await mediaClient(server).upload(ana, idea.id, await samplePhoto()))
+      .body.id,
+    inbox: (await cy.get('/inbox')).items[0].id,
+    // Making one takes an authenticator. Its own tests try another person's.
+    passkeys: 'not-a-passkey',
+    ...Object.fromEntries(
+      ['people', 'members', 'collaborators', 'join-requests'].map((word) => [
+        word,
+        bo.id,
+      ]),
+    ),
+  };
+  return { org, ana, admin, idea, ids };
+}
+const theirs = await furnishedOrganization();
+const ours = await furnishedOrganization();
+
+function address(url: string, ids: Record<string, string>) {
+  return url.replace(/([\w-]+)\/:\w+/g, (_, word) => {
+    if (!ids[word])
+      throw new Error(
+        `Give furnishedOrganization one of "${word}", so that ${url} can be walked`,
+      );
+    return `${word}/${ids[word]}`;
+  });
+}
+
+/** Valid for every route that takes an id, since each ignores the fields that it does not know. */
+const ANY_BODY = {
+  expectedUpdatedAt: theirs.idea.updatedAt,
+  title: 'Taken over',
+  name: 'Taken over',
+  text: 'Taken over',
+  caption: 'Taken over',
+  reason: 'Because',
+  vote: 'confirm',
+  userId: theirs.ids.people,
+  status: 'refused',
+  emoji: '👍',
+  mine: true,
+  active: false,
+  done: true,
+};
+
+const call = (client, { method, url }, ids = theirs.ids) =>
+  client.request(
+    method,
+    address(url, ids),
+    method === 'GET' ? undefined : ANY_BODY,
+  );
+
+async function everythingOf(orgId: string) {
+  const { system } = server.services.database;
+  const tables = await sql<{
+    name: string;
+  }>`select table_name as name from information_schema.columns
+    where table_schema = 'public' and column_name = 'orgId' order by 1`.execute(
+    system,
+  );
+  const contents = [];
+  for (const { name } of tables.rows) {
+    contents.push(
+      (
+        await sql`select t::text from ${sql.table(name)} t where "orgId" = ${orgId} order by 1`.execute(
+          system,
+        )
+      ).rows,
+    );
+  }
+  return contents;
+}
+
+async function statusesOf(client, walked, ids = theirs.ids) {
+  const statuses = {};
+  for (const route of walked)
+    statuses[nameOf(route)] = (await call(client, route, ids)).status;
+  return statuses;
+}
+const all = (walked, status) =>
+  Object.fromEntries(walked.map((route) => [nameOf(route), status]));
+
+test('only these routes are open to a stranger', () => {
+  const open = routes
+    .filter(
+      ({ access, url }) =>
+        access === 'public' && !/^\/(app|\.well-known)\b/.test(url),
+    )
+    .map(nameOf);
+  expect(open.sort()).toMatchInlineSnapshot(`
+    [
+      "GET /",
+      "GET /demo",
+      "GET /files/:folder/:name",
+      "GET /health",
+      "GET /openapi.json",
+      "POST /access-requests",
+      "POST /auth/code",
+      "POST /auth/code/verify",
+      "POST /auth/domain-check",
+    ]
+  `);
+});
+
+test('every other route gives a stranger, and a made-up token, 401', async () => {
+  const closed = routes.filter(({ access }) => access !== 'public');
+  expect(await statusesOf(server.stranger, closed)).toEqual(all(closed, 401));
+  expect(await statusesOf(server.clientFor('made-up'), closed)).toEqual(
+    all(closed, 401),
+  );
+});
+
+test("an admin's session is not the operator's token, nor the other way round", async () => {
+  const operators = routes.filter(({ access }) => access === 'operator');
+  const members = routes.filter(({ access }) => access === 'member');
+  expect(await statusesOf(theirs.admin, operators)).toEqual(
+    all(operators, 401),
+  );
+  expect(await statusesOf(server.operator, members)).toEqual(all(members, 401));
+});
+
+test('a member reaches no manager or admin route, and a manager no admin route', async () => {
+  const admins = routes.filter(({ url }) => url.startsWith('/admin/'));
+  const raised = [
+    ...admins,
+    ...routes.filter(({ access }) => access === 'manager'),
+  ];
+  expect(raised.map(nameOf)).toContain('GET /dashboard');
+  expect(await statusesOf(theirs.ana, raised)).toEqual(all(raised, 403));
+  expect(
+    await statusesOf(
+      await theirs.org.addPerson('Manager', { role: 'manager' }),
+      admins,
+    ),
+  ).toEqual(all(admins, 403));
+});
+
+test("another organization's ids give 404 on every route, and nothing changes", async () => {
+  const before = await everythingOf(theirs.org.id);
+  const withIds = routes.filter(
+    ({ access, url }) => access !== 'public' && url.includes(':'),
+  );
+  expect(await statusesOf(ours.admin, withIds)).toEqual(all(withIds, 404));
+
+  const { ideas, teams, people, rewards } = theirs.ids;
+  const draft = { title: 'Ours', relateText: 'Ours' };
+  const edit = { expectedUpdatedAt: ours.idea.updatedAt };
+  const mine = `/ideas/${ours.idea.id}`;
+  const smuggled = [
+    await ours.ana.request('POST', '/ideas', { ...draft, teamId: teams }),
+    await ours.ana.request('POST', '/ideas', { ...draft, sourceIdeaId: ideas }),
+    await ours.ana.request('PATCH', mine, {
+      ...edit,
+      places: [{ name: 'There', teamId: teams }],
+    }),
+    await ours.ana.request('POST', `${mine}/collaborators`, { userId: people }),
+    await ours.ana.request('POST', `${mine}/nudges`, { userId: people }),
+    await ours.ana.request('POST', `${mine}/comments`, {
+      text: 'Hi',
+      mentionIds: [people],
+    }),
+    await ours.ana.request('POST', '/redemptions', { rewardId: rewards }),
+    await ours.ana.request('GET', `/ideas?teamId=${teams}`),
+    await ours.admin.request('GET', `/dashboard?teamId=${teams}`),
+    await ours.admin.request('PATCH', `/admin/people/${ours.ana.id}`, {
+      teamIds: [teams],
+    }),
+  ];
+  expect(smuggled.map(({ status }) => status)).toEqual(smuggled.map(() => 404));
+  expect(await everythingOf(theirs.org.id)).toEqual(before);
+});
+
+test("no list holds another organization's ids", async () => {
+  // The live stream never ends; its own tests check who hears what.
+  const lists = routes.filter(
+    ({ method, url, access }) =>
+      method === 'GET' &&
+      !url.includes(':') &&
+      url !== '/events' &&
+      !['public', 'operator'].includes(access),
+  );
+  for (const { url } of lists) {
+    const text = JSON.stringify(await ours.admin.get(`${url}?q=labels`));
+    for (const id of [theirs.org.id, ...Object.values(theirs.ids)])
+      expect(text, url).not.toContain(id);
+  }
+});
+
+test('the OpenAPI document describes the routes and their rules', async () => {
+  const { paths } = await server.stranger.get('/openapi.json');
+  const { post } = paths['/ideas'];
+  expect(
+    post.requestBody.content['application/json'].schema.properties.title,
+  ).toMatchObject({ minLength: 3, maxLength: 120 });
+  expect([post.security, paths['/auth/code'].post.security]).toEqual([
+    [{ bearer: [] }],
+    [],
+  ]);
+  expect(Object.keys(post.responses)).toEqual(['201', 'default']);
+});

@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+import { startTestServer } from '../../../test/server.ts';
+
+const demo = await startTestServer({ demo: true });
+const real = await startTestServer();
+const signIn = async (role) =>
+  demo.clientFor((await demo.stranger.post('/demo/sign-in', { role })).token);
+
+test('one tap signs in as each role, to a plant with ideas at every step', async () => {
+  const { people } = await demo.stranger.get('/demo');
+  expect(people.map(({ role }) => role)).toEqual([
+    'member',
+    'manager',
+    'admin',
+  ]);
+  for (const person of people)
+    expect(await (await signIn(person.role)).get('/me')).toMatchObject(person);
+
+  const {
+    ideasByStep: { archived, ...underway },
+    roi,
+  } = await (await signIn('manager')).get('/dashboard');
+  expect([archived, Math.min(...Object.values<number>(underway))]).toEqual([
+    0, 1,
+  ]);
+  expect(roi).toBeGreaterThan(0);
+  const member = await signIn('member');
+  expect((await member.get('/your-turn')).votesOwed).toBe(2);
+  const latest = (await member.get('/ideas')).items[0];
+  expect(Date.parse(latest.lastActivityAt)).toBeLessThan(Date.now());
+});
+
+test('a real server has none of the shortcuts', async () => {
+  expect(await real.stranger.get('/demo')).toEqual({ people: [] });
+  expect(
+    (await real.stranger.request('POST', '/demo/sign-in', { role: 'admin' }))
+      .status,
+  ).toBe(404);
+  expect(
+    await real.services.database.system
+      .selectFrom('users')
+      .selectAll()
+      .execute(),
+  ).toEqual([]);
+});
