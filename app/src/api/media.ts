@@ -1,0 +1,127 @@
+import type { Media } from '@frontline/core';
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import { t } from 'i18next';
+import { toApiError, type ApiError } from '../helpers/apiError';
+import { appendFile } from '../helpers/media/files';
+import { baseApi, type ApiState } from './baseApi';
+import { request } from './client';
+import { feedApi } from './feed';
+
+type Thunk<Result> = ThunkAction<Result, ApiState, unknown, UnknownAction>;
+type MediaKey = Pick<Media, 'id' | 'ideaId'>;
+
+const STALL_SECONDS = 15;
+/** After the last byte nothing moves while the network drains and the server reads the file. */
+const REPLY_SECONDS = 60;
+
+type FileRequest = {
+  method: 'POST' | 'PUT';
+  url: string;
+  fields?: Record<string, string>;
+  file: { uri: string; mimeType: string };
+  /** Aborting it breaks the upload off. */
+  control?: AbortController;
+  onProgress?: (share: number) => void;
+};
+
+function stalled(seconds: number): ApiError {
+  const message = t('media.upload.stalled', { seconds });
+  return { status: 0, code: 'timeout', message, unmet: [] };
+}
+
+/** Sends a file as multipart. It may take any time, as long as it keeps moving. */
+export function sendFile<Reply>({
+  fields = {},
+  file,
+  control = new AbortController(),
+  onProgress,
+  ...target
+}: FileRequest): Thunk<Promise<Reply>> {
+  return async (dispatch) => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let timeout: ApiError | undefined;
+    let sentBytes = 0;
+    let isOver = false;
+
+    function allow(seconds: number) {
+      clearTimeout(timer);
+      timer = setTimeout(() => {
+        timeout = stalled(seconds);
+        control.abort();
+      }, seconds * 1000);
+    }
+
+    // The fields go first, so that the server can refuse before it has read the file.
+    const data = new FormData();
+    for (const [name, text] of Object.entries(fields)) data.append(name, text);
+    appendFile(data, file.uri, file.mimeType);
+
+    allow(STALL_SECONDS);
+    try {
+      return await dispatch(
+        request<Reply>({
+          ...target,
+          data,
+          headers: { 'Content-Type': 'multipart/form-data' },
+          timeout: 0,
+          signal: control.signal,
+          onUploadProgress({ loaded, progress = 0 }) {
+            if (isOver || control.signal.aborted || loaded <= sentBytes) return;
+            sentBytes = loaded;
+            allow(progress < 1 ? STALL_SECONDS : REPLY_SECONDS);
+            onProgress?.(progress);
+          },
+        }),
+      );
+    } catch (error) {
+      throw timeout ?? toApiError(error);
+    } finally {
+      isOver = true;
+      clearTimeout(timer);
+    }
+  };
+}
+
+/** Shows a file that has just arrived in its idea, without fetching the idea again. */
+export function cacheMedia(media: Media): Thunk<Promise<void>> {
+  const { util } = feedApi;
+  return async (dispatch) => {
+    // A reply that is on its way may be older than this, and would overwrite it.
+    await dispatch(util.getRunningQueryThunk('getIdea', media.ideaId));
+    dispatch(
+      util.updateQueryData('getIdea', media.ideaId, (idea) => {
+        if (!idea.media.some(({ id }) => id === media.id)) idea.media.push(media);
+      }),
+    );
+  };
+}
+
+export function mediaPath({ id, ideaId }: MediaKey): string {
+  return `/ideas/${ideaId}/media/${id}`;
+}
+
+const refreshIdea = (_reply: unknown, _error: unknown, { ideaId }: MediaKey) => [
+  { type: 'Idea' as const, id: ideaId },
+];
+
+export const { useSetCaptionMutation, useRemoveMediaMutation } =
+  baseApi.injectEndpoints({
+    endpoints: (build) => ({
+      setCaption: build.mutation<Media, MediaKey & { caption: string }>({
+        query: ({ caption, ...key }) => ({
+          method: 'PATCH',
+          url: mediaPath(key),
+          data: { caption },
+        }),
+        invalidatesTags: refreshIdea,
+      }),
+      removeMedia: build.mutation<unknown, MediaKey & { reason?: string }>({
+        query: ({ reason, ...key }) => ({
+          method: 'DELETE',
+          url: mediaPath(key),
+          data: { reason },
+        }),
+        invalidatesTags: refreshIdea,
+      }),
+    }),
+  });

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../../theme';
+import { BesideKeyboard } from '../keyboard';
+import { useBrowserBack } from './useBrowserBack';
+
+type Props = { label: string; onBack: () => void; children: ReactNode };
+
+/** The dark page of the camera and the viewer, over the screen that opened it. */
+export function FullScreen({ label, onBack, children }: Props): ReactElement {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  useBrowserBack(onBack);
+  useEffect(() => navigation.addListener('blur', onBack), [navigation, onBack]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onBack}
+    >
+      <BesideKeyboard style={styles.page}>
+        <View
+          style={[
+            styles.page,
+            {
+              paddingTop: top,
+              paddingRight: right,
+              paddingBottom: bottom,
+              paddingLeft: left,
+            },
+          ]}
+        >
+          {children}
+        </View>
+      </BesideKeyboard>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.black },
+});

@@ -1,0 +1,80 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatClock } from '../../helpers/media/clock';
+import type { MediaKind } from '../../helpers/media/localMedia';
+import { serverUrl } from '../../helpers/serverAddress';
+import { colors, radii, spacing } from '../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+type Props = {
+  /** Without one, or until it has loaded, an icon shows the kind. */
+  uri: string | null;
+  blurhash?: string | null;
+  kind?: MediaKind;
+  durationSeconds?: number | null;
+  size?: number | '100%';
+};
+
+/** Decoration only: whatever holds it says what it shows. */
+export function Thumbnail({
+  uri,
+  blurhash,
+  kind = 'photo',
+  durationSeconds,
+  size = 72,
+}: Props): ReactElement {
+  return (
+    <View aria-hidden style={[styles.frame, { width: size }]}>
+      <Icon name={kind === 'video' ? 'video' : 'image'} size={24} />
+      {uri !== null && (
+        <Image
+          source={serverUrl(uri)}
+          placeholder={blurhash ? { blurhash } : undefined}
+          placeholderContentFit="cover"
+          recyclingKey={uri}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {kind === 'video' && (
+        <View style={styles.badge}>
+          <Icon name="play" size={12} color={colors.onDark} />
+          {durationSeconds ? (
+            <Text
+              variant="caption"
+              color={colors.onDark}
+              maxFontSizeMultiplier={1.2}
+            >
+              {formatClock(durationSeconds)}
+            </Text>
+          ) : null}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.panel,
+    backgroundColor: colors.skeleton,
+  },
+  badge: {
+    position: 'absolute',
+    left: spacing.xs,
+    bottom: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radii.round,
+    backgroundColor: colors.overPicture,
+  },
+});

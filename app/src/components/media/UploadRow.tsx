@@ -1,0 +1,166 @@
+import type { CycleStep } from '@frontline/core';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { findKeptFile } from '../../helpers/media/files';
+import type { MediaKind } from '../../helpers/media/localMedia';
+import {
+  describeUpload,
+  type UploadStatus,
+} from '../../helpers/media/uploadStatus';
+import { colors, radii, spacing } from '../../theme';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { IconButton } from '../IconButton';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { Thumbnail } from './Thumbnail';
+
+export type UploadView = {
+  id: string;
+  step: CycleStep;
+  kind: MediaKind;
+  caption: string;
+  durationSeconds: number | null;
+  status: UploadStatus;
+};
+
+type Props = {
+  upload: UploadView;
+  /** In place of the caption, when the row stands for several files. */
+  title?: string;
+  onRetry: (id: string) => void;
+  onCancel?: (id: string) => void;
+};
+
+function usePreview({ id, kind }: UploadView): string | null {
+  const [found, setFound] = useState<{ id: string; uri: string | null }>();
+  useEffect(() => {
+    if (kind === 'video') return;
+    // Without a preview the row shows an icon, and the queue reports a file that is gone.
+    findKeptFile(id).then(
+      (uri) => setFound({ id, uri }),
+      () => undefined,
+    );
+  }, [id, kind]);
+  return found?.id === id ? found.uri : null;
+}
+
+/** A file on its way to the server. */
+export function UploadRow({
+  upload,
+  title,
+  onRetry,
+  onCancel,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const preview = usePreview(upload);
+  const [isAsking, setAsking] = useState(false);
+  const { id, kind, caption, durationSeconds, status } = upload;
+  const name = title ?? (caption || t(`media.kinds.${kind}`));
+  const percent = status.is === 'sending' ? Math.floor(status.share * 100) : 0;
+
+  return (
+    <View testID="upload" style={styles.frame}>
+      <View style={styles.row}>
+        <Thumbnail uri={preview} size={64} {...{ kind, durationSeconds }} />
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={1}>
+            {name}
+          </Text>
+          {status.is === 'failed' ? (
+            <Text variant="label" role="alert" color={colors.danger}>
+              {describeUpload(status)}
+            </Text>
+          ) : (
+            <Text variant="meta">{describeUpload(status)}</Text>
+          )}
+          {status.is === 'sending' && (
+            <View
+              accessible
+              role="progressbar"
+              aria-label={name}
+              aria-valuemin={0}
+              aria-valuemax={100}
+              aria-valuenow={percent}
+              style={styles.track}
+            >
+              <View style={[styles.fill, { width: `${percent}%` }]} />
+            </View>
+          )}
+        </View>
+        {onCancel && (
+          <IconButton
+            icon="x"
+            label={t('media.upload.cancel')}
+            color={colors.textMuted}
+            onPress={() => setAsking(true)}
+          />
+        )}
+      </View>
+      {status.is === 'failed' && (
+        <View style={styles.failure}>
+          <Text variant="meta" style={styles.reason}>
+            {status.reason}
+          </Text>
+          <Button
+            variant="secondary"
+            icon="refresh-cw"
+            label={t('common.retry')}
+            onPress={() => onRetry(id)}
+          />
+        </View>
+      )}
+      <Sheet
+        visible={isAsking}
+        title={t('media.upload.cancelTitle')}
+        onClose={() => setAsking(false)}
+        footer={
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={t('media.keep')}
+              onPress={() => setAsking(false)}
+            />
+            <Button
+              variant="danger"
+              label={t('common.discard')}
+              onPress={() => onCancel?.(id)}
+            />
+          </ButtonRow>
+        }
+      >
+        <Text>{t('media.upload.cancelMessage')}</Text>
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.page,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  words: { flex: 1, gap: 2 },
+  track: {
+    height: 6,
+    marginTop: spacing.xs,
+    overflow: 'hidden',
+    borderRadius: radii.round,
+    backgroundColor: colors.skeleton,
+  },
+  fill: { height: '100%', backgroundColor: colors.action },
+  failure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

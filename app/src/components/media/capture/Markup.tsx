@@ -1,0 +1,161 @@
+import {
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { burnMarks } from '../../../helpers/media/burnMarks';
+import type { Point, Tool } from '../../../helpers/media/marks';
+import { prepareMedia } from '../../../helpers/media/prepare';
+import { colors, inks, radii, spacing } from '../../../theme';
+import { Button } from '../../Button';
+import { ErrorNotice } from '../../ErrorNotice';
+import { Text } from '../../Text';
+import { Touchable } from '../../Touchable';
+import { BottomBar, Fitted, PillButton, TopBar } from '../Stage';
+import { MarkedPhoto } from './MarkedPhoto';
+import type { Shot } from './shot';
+
+const TOOLS = [
+  { tool: 'arrow', icon: 'arrow-up-right' },
+  { tool: 'circle', icon: 'circle' },
+  { tool: 'pen', icon: 'edit-3' },
+] as const;
+const INKS = ['magenta', 'yellow', 'cyan'] as const;
+
+type Props = {
+  shot: Shot;
+  aspectRatio: number;
+  onDone: (shot: Shot) => void;
+  onClose: () => void;
+};
+
+export function Markup({
+  shot,
+  aspectRatio,
+  onDone,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const picture = useRef<ComponentRef<typeof View>>(null);
+  const [marks, setMarks] = useState(shot.marks);
+  const [tool, setTool] = useState<Tool>('arrow');
+  const [color, setColor] = useState<string>(inks.magenta);
+  const [isSaving, setSaving] = useState(false);
+  const [hasFailed, setFailed] = useState(false);
+  const { uri } = shot.media;
+
+  const begin = (point: Point) =>
+    setMarks((all) => [...all, { tool, color, points: [point] }]);
+  const extend = (point: Point) =>
+    setMarks((all) =>
+      all.map((mark, index) =>
+        index === all.length - 1
+          ? { ...mark, points: [...mark.points, point] }
+          : mark,
+      ),
+    );
+
+  async function finish() {
+    if (marks.length === 0) return onDone({ ...shot, marks, marked: undefined });
+    if (!picture.current) return;
+    setSaving(true);
+    const prepared = await burnMarks({ uri, marks, view: picture.current })
+      .then((burned) =>
+        prepareMedia({ kind: 'photo', uri: burned, mimeType: 'image/jpeg' }),
+      )
+      .catch(() => null);
+    setSaving(false);
+    if (prepared && 'media' in prepared) {
+      onDone({ ...shot, marks, marked: prepared.media });
+    } else {
+      setFailed(true);
+    }
+  }
+
+  return (
+    <>
+      <TopBar onClose={onClose} title={t('media.review.markUp')}>
+        <Button label={t('common.done')} busy={isSaving} onPress={finish} />
+      </TopBar>
+      <Fitted aspectRatio={aspectRatio}>
+        {(size) => (
+          <MarkedPhoto
+            ref={picture}
+            {...{ uri, size, marks }}
+            onStart={begin}
+            onMove={extend}
+          />
+        )}
+      </Fitted>
+      <BottomBar>
+        <ErrorNotice error={hasFailed && t('media.markup.failed')} />
+        <Text variant="meta" color={colors.onDark} centered>
+          {t('media.markup.hint')}
+        </Text>
+        <View
+          role="radiogroup"
+          aria-label={t('media.markup.tool')}
+          style={styles.row}
+        >
+          {TOOLS.map((option) => (
+            <PillButton
+              key={option.tool}
+              role="radio"
+              icon={option.icon}
+              label={t(`media.markup.tools.${option.tool}`)}
+              selected={option.tool === tool}
+              onPress={() => setTool(option.tool)}
+            />
+          ))}
+        </View>
+        <View style={styles.row}>
+          <View
+            role="radiogroup"
+            aria-label={t('media.markup.ink')}
+            style={styles.row}
+          >
+            {INKS.map((ink) => (
+              <Touchable
+                key={ink}
+                role="radio"
+                aria-label={t(`media.markup.inks.${ink}`)}
+                aria-checked={inks[ink] === color}
+                onPress={() => setColor(inks[ink])}
+                style={[styles.well, inks[ink] === color && styles.chosen]}
+              >
+                <View style={[styles.ink, { backgroundColor: inks[ink] }]} />
+              </Touchable>
+            ))}
+          </View>
+          <PillButton
+            icon="corner-up-left"
+            label={t('media.markup.undo')}
+            disabled={marks.length === 0}
+            onPress={() => setMarks(marks.slice(0, -1))}
+          />
+        </View>
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  well: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 3,
+    borderColor: colors.transparent,
+    borderRadius: radii.round,
+  },
+  chosen: { borderColor: colors.onDark },
+  ink: { width: 34, height: 34, borderRadius: radii.round },
+});

@@ -1,0 +1,144 @@
+import {
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { releaseFile } from '../../../helpers/media/files';
+import type {
+  CaptionedMedia,
+  LocalMedia,
+  MediaKind,
+} from '../../../helpers/media/localMedia';
+import { ConfirmSheet } from '../../ConfirmSheet';
+import type { Obstacle } from './BlockedNotice';
+import { Camera } from './Camera';
+import { Markup } from './Markup';
+import { Review } from './Review';
+import { newShot, releaseShot, type Shot } from './shot';
+import type { Facing } from './Viewfinder.types';
+
+export type StudioStart = { camera: MediaKind } | { picked: LocalMedia[] };
+
+type Props = {
+  start: StudioStart;
+  /** Is given what the system's Back should do. */
+  back: Ref<() => void>;
+  isAvatar: boolean;
+  ghostUri?: string;
+  /** About files that were picked with these and turned down. */
+  notice?: string;
+  onUse: (media: CaptionedMedia) => Promise<void>;
+  onBlocked: (obstacle: Obstacle) => void;
+  onClose: () => void;
+};
+
+/** The camera, then the review of what it took or the library gave, and the mark-up from there. */
+export function Studio({
+  start,
+  back,
+  isAvatar,
+  ghostUri,
+  notice,
+  onUse,
+  onBlocked,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const isCamera = 'camera' in start;
+  const [mode, setMode] = useState(isCamera ? start.camera : 'photo');
+  const [facing, setFacing] = useState<Facing>(isAvatar ? 'front' : 'back');
+  const [shots, setShots] = useState(isCamera ? [] : start.picked.map(newShot));
+  const [index, setIndex] = useState(0);
+  const [marking, setMarking] = useState<{ shot: Shot; aspectRatio: number }>();
+  const [isLeaving, setLeaving] = useState(false);
+
+  const change = (changed: Shot) =>
+    setShots((all) =>
+      all.map((shot) => (shot.media === changed.media ? changed : shot)),
+    );
+  const drop = ({ media }: Shot) =>
+    setShots((all) => all.filter((shot) => shot.media !== media));
+
+  function leave() {
+    shots.forEach(releaseShot);
+    onClose();
+  }
+
+  function goBack() {
+    const hasWork = shots.some(
+      ({ caption, marked }) => isCamera || caption !== '' || marked,
+    );
+    if (marking) setMarking(undefined);
+    else if (hasWork) setLeaving(true);
+    else leave();
+  }
+  useImperativeHandle(back, () => goBack);
+
+  async function attachAll() {
+    for (const shot of shots) {
+      const { media, marked, caption } = shot;
+      await onUse({ ...(marked ?? media), caption: caption.trim() });
+      if (marked) releaseFile(media.uri);
+      if (shot !== shots.at(-1)) drop(shot);
+    }
+    onClose();
+  }
+
+  if (marking) {
+    return (
+      <Markup
+        {...marking}
+        onClose={goBack}
+        onDone={(marked) => {
+          if (marking.shot.marked) releaseFile(marking.shot.marked.uri);
+          change(marked);
+          setMarking(undefined);
+        }}
+      />
+    );
+  }
+
+  const [first, ...others] = shots;
+  if (!first) {
+    return (
+      <Camera
+        {...{ mode, facing, ghostUri, onBlocked, onClose }}
+        onModeChange={isAvatar ? undefined : setMode}
+        onFlip={() => setFacing(facing === 'back' ? 'front' : 'back')}
+        onShot={(media) => setShots([newShot(media)])}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Review
+        shots={[first, ...others]}
+        index={index}
+        notice={notice}
+        onShow={setIndex}
+        isPlain={isAvatar}
+        canRetake={isCamera}
+        onChange={change}
+        onMarkUp={(shot, aspectRatio) => setMarking({ shot, aspectRatio })}
+        onDrop={(shot) => {
+          drop(shot);
+          releaseShot(shot);
+        }}
+        onUse={attachAll}
+        onClose={goBack}
+      />
+      <ConfirmSheet
+        danger
+        visible={isLeaving}
+        title={t('media.review.discardTitle')}
+        message={t('media.review.discardMessage')}
+        confirmLabel={t('common.discard')}
+        onConfirm={leave}
+        onClose={() => setLeaving(false)}
+      />
+    </>
+  );
+}

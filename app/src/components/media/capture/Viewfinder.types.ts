@@ -1,0 +1,27 @@
+import type { Ref } from 'react';
+import type { MediaKind, PickedFile } from '../../../helpers/media/localMedia';
+
+export type Facing = 'back' | 'front';
+
+export type Lens = {
+  takePhoto: () => Promise<PickedFile>;
+  /** Resolves after `stop`, or by itself at the longest that a video may be. */
+  record: () => Promise<PickedFile>;
+  stop: () => void;
+};
+
+export type LensAbilities = {
+  hasTorch: boolean;
+  canFlip: boolean;
+  hasSound: boolean;
+};
+
+/** A viewfinder keeps its `mode` and `facing`: to change them, give it a new key. */
+export type ViewfinderProps = {
+  ref: Ref<Lens>;
+  mode: MediaKind;
+  facing: Facing;
+  torch: boolean;
+  onReady: (abilities: LensAbilities) => void;
+  onBlocked: (obstacle: 'camera' | 'noCamera') => void;
+};

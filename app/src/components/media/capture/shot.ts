@@ -1,0 +1,21 @@
+import { releaseFile } from '../../../helpers/media/files';
+import type { LocalMedia } from '../../../helpers/media/localMedia';
+import type { Mark } from '../../../helpers/media/marks';
+
+/** A file under review. The unmarked one is kept, so that marks can still be undone. */
+export type Shot = {
+  media: LocalMedia;
+  caption: string;
+  marks: Mark[];
+  /** The photo with `marks` burned in. */
+  marked?: LocalMedia;
+};
+
+export function newShot(media: LocalMedia): Shot {
+  return { media, caption: '', marks: [] };
+}
+
+export function releaseShot({ media, marked }: Shot): void {
+  releaseFile(media.uri);
+  if (marked) releaseFile(marked.uri);
+}

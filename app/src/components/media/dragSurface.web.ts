@@ -1,0 +1,5 @@
+export const dragSurface = {
+  touchAction: 'none',
+  userSelect: 'none',
+  cursor: 'pointer',
+} as const;

@@ -1,0 +1,105 @@
+import type { Media } from '@frontline/core';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { colors, sizes, spacing } from '../../../theme';
+import type { IconName } from '../../Icon';
+import { IconButton } from '../../IconButton';
+import { Text } from '../../Text';
+import { BottomBar, TopBar } from '../Stage';
+import { MediaActions, type MediaEdits } from './MediaActions';
+import { Slide } from './Slide';
+import { useArrowKeys } from './useArrowKeys';
+import type { Zoom } from './Zoomable';
+
+const ZOOM_STEP = 2;
+
+type Props = {
+  media: Media[];
+  item: Media;
+  edits?: MediaEdits;
+  onShow: (id: string) => void;
+  onClose: () => void;
+};
+
+/** Shows one item of a gallery. Every gesture has a button too. */
+export function Viewer({
+  media,
+  item,
+  edits,
+  onShow,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const zoom = useRef<Zoom>(null);
+  const index = media.indexOf(item);
+
+  function step(direction: 1 | -1) {
+    const neighbour = media[index + direction];
+    if (neighbour) onShow(neighbour.id);
+  }
+  useArrowKeys(step);
+
+  const control = (
+    icon: IconName,
+    name: 'previous' | 'next' | 'zoomIn' | 'zoomOut',
+  ) => ({
+    icon,
+    label: t(`media.viewer.${name}`),
+    color: colors.onDark,
+    style: styles.control,
+  });
+
+  return (
+    // A modal lies outside the app's own root on Android, and the browser has none.
+    <GestureHandlerRootView>
+      <TopBar
+        onClose={onClose}
+        title={t('media.viewer.place', { index: index + 1, count: media.length })}
+      >
+        {edits && <MediaActions key={item.id} item={item} edits={edits} />}
+      </TopBar>
+      <Slide key={item.id} item={item} zoom={zoom} onSwipe={step} />
+      <BottomBar>
+        {item.caption ? (
+          <Text color={colors.onDark} centered>
+            {item.caption}
+          </Text>
+        ) : null}
+        <View style={styles.controls}>
+          <IconButton
+            {...control('chevron-left', 'previous')}
+            disabled={index === 0}
+            onPress={() => step(-1)}
+          />
+          <View style={styles.zoom}>
+            <IconButton
+              {...control('zoom-out', 'zoomOut')}
+              onPress={() => zoom.current?.by(1 / ZOOM_STEP)}
+            />
+            <IconButton
+              {...control('zoom-in', 'zoomIn')}
+              onPress={() => zoom.current?.by(ZOOM_STEP)}
+            />
+          </View>
+          <IconButton
+            {...control('chevron-right', 'next')}
+            disabled={index === media.length - 1}
+            onPress={() => step(1)}
+          />
+        </View>
+      </BottomBar>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', justifyContent: 'space-between' },
+  zoom: { flexDirection: 'row', gap: spacing.md },
+  control: {
+    width: sizes.floating,
+    height: sizes.floating,
+    backgroundColor: colors.onDarkTint,
+  },
+});

@@ -1,0 +1,42 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+// The system purges its cache when it likes. The folder's own path changes with an iOS update, so
+// only ids are stored.
+const folder = () => new Directory(Paths.document, 'uploads');
+const keptFile = (id: string) => new File(folder(), id);
+
+export function sizeOf(uri: string): number {
+  return new File(uri).size;
+}
+
+/** Frees a temporary file. Anything outside the app's cache is not ours to delete. */
+export function releaseFile(uri: string): void {
+  const file = new File(uri);
+  if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+}
+
+/** Copies a file to where it outlasts the app and its cache. */
+export async function keepFile(id: string, uri: string): Promise<void> {
+  folder().create({ idempotent: true, intermediates: true });
+  await new File(uri).copy(keptFile(id));
+}
+
+export async function findKeptFile(id: string): Promise<string | null> {
+  const file = keptFile(id);
+  return file.exists ? file.uri : null;
+}
+
+export async function removeKeptFile(id: string): Promise<void> {
+  const file = keptFile(id);
+  if (file.exists) file.delete();
+}
+
+/** React Native streams a part of this shape from disk. */
+export function appendFile(form: FormData, uri: string, type: string): void {
+  const part = {
+    uri,
+    name: 'upload',
+    type: type || 'application/octet-stream',
+  };
+  form.append('file', part as unknown as Blob);
+}

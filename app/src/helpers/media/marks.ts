@@ -1,0 +1,56 @@
+export type Tool = 'arrow' | 'circle' | 'pen';
+
+/** In units of which the photo's long edge has `MARK_SPAN`, at whatever size it is shown. */
+export type Point = { x: number; y: number };
+
+export type Mark = { tool: Tool; color: string; points: [Point, ...Point[]] };
+
+export const MARK_SPAN = 1000;
+/** Each line lies on a wider dark one, so that it shows on any background. */
+export const LINE_WIDTH = 11;
+export const OUTLINE_WIDTH = 17;
+
+/** A shorter drag is a tap, which places a mark of the usual size. */
+const TAP_REACH = 20;
+const USUAL_SIZE = 110;
+const ARROW_HEAD = 55;
+const ARROW_SPREAD = Math.PI / 6;
+
+const at = ({ x, y }: Point) => `${x.toFixed(1)} ${y.toFixed(1)}`;
+const isTap = (from: Point, to: Point) =>
+  Math.hypot(to.x - from.x, to.y - from.y) < TAP_REACH;
+
+function arrow(from: Point, tip: Point): string {
+  const inward = (value: number) =>
+    value + (value > 2 * USUAL_SIZE ? -USUAL_SIZE : USUAL_SIZE);
+  const tail = isTap(from, tip) ? { x: inward(tip.x), y: inward(tip.y) } : from;
+  const back = Math.atan2(tail.y - tip.y, tail.x - tip.x);
+  const barb = (turn: number) =>
+    at({
+      x: tip.x + ARROW_HEAD * Math.cos(back + turn),
+      y: tip.y + ARROW_HEAD * Math.sin(back + turn),
+    });
+  return `M${at(tail)}L${at(tip)}M${barb(ARROW_SPREAD)}L${at(tip)}L${barb(-ARROW_SPREAD)}`;
+}
+
+/** The drag runs across the circle, from one edge to the other. */
+function circle(from: Point, to: Point): string {
+  const x = (from.x + to.x) / 2;
+  const y = (from.y + to.y) / 2;
+  const radius = isTap(from, to)
+    ? USUAL_SIZE
+    : Math.hypot(to.x - x, to.y - y);
+  const [left, right] = [at({ x: x - radius, y }), at({ x: x + radius, y })];
+  const half = `A${at({ x: radius, y: radius })} 0 1 0 `;
+  return `M${left}${half}${right}${half}${left}`;
+}
+
+/** The mark as SVG path data, which the screen and the saved picture both draw. */
+export function pathOf({ tool, points }: Mark): string {
+  const [first] = points;
+  const last = points.at(-1) ?? first;
+  if (tool === 'arrow') return arrow(first, last);
+  if (tool === 'circle') return circle(first, last);
+  // The nudge makes a single point show as a dot.
+  return `M${points.map(at).join('L')}l0.1 0`;
+}

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { baseApi } from '../api/baseApi';
+import { sendFile } from '../api/media';
+import { useCapture } from '../components/media/capture/useCapture';
+import { releaseFile } from '../helpers/media/files';
+import type { LocalMedia } from '../helpers/media/localMedia';
+import { useAppDispatch } from './useStore';
+
+type AvatarPicker = {
+  pick: () => void;
+  isUploading: boolean;
+  /** Why the chosen file was turned down. */
+  error: string | undefined;
+  /** The sheet, the camera and any note on permissions. Render it below the button. */
+  sheet: ReactElement;
+};
+
+/** Takes or picks a profile photo. It is not queued: a failure shows beside the photo, to try again. */
+export function usePickAvatar(): AvatarPicker {
+  const dispatch = useAppDispatch();
+  const [isUploading, setUploading] = useState(false);
+
+  async function upload(file: LocalMedia) {
+    setUploading(true);
+    await dispatch(
+      sendFile({ method: 'PUT', url: '/me/avatar', file }),
+    ).finally(() => setUploading(false));
+    releaseFile(file.uri);
+    dispatch(baseApi.util.invalidateTags(['Me']));
+  }
+
+  const { chooseSource, refusal, view } = useCapture({
+    purpose: 'avatar',
+    room: 1,
+    onUse: upload,
+  });
+  return { pick: chooseSource, isUploading, error: refusal, sheet: view };
+}

@@ -1,0 +1,74 @@
+import { CYCLE_STEPS } from '@frontline/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as z from 'zod';
+
+/** Stored on devices, beside a file of the same id. Later releases must go on reading it. */
+export const storedUpload = z.object({
+  /** Becomes the id of the media, so that a second try makes no second copy. */
+  id: z.string(),
+  ideaId: z.string(),
+  step: z.enum(CYCLE_STEPS),
+  kind: z.enum(['photo', 'video']),
+  mimeType: z.string(),
+  durationSeconds: z.number().nullable(),
+  caption: z.string(),
+  position: z.number(),
+  /** The server's reason. A refused file is sent again only by Retry. */
+  refusal: z.string().nullable(),
+});
+export type Upload = z.infer<typeof storedUpload>;
+
+type UploadsState = {
+  items: Record<string, Upload>;
+  /** From 0 to 1, for the files that are on their way. */
+  progress: Record<string, number>;
+  /** Why the last try broke off. A restart or a new connection forgets it. */
+  faults: Record<string, string>;
+};
+
+type About<Payload> = PayloadAction<Payload & { id: string }>;
+
+const initialState: UploadsState = { items: {}, progress: {}, faults: {} };
+
+function forget(state: UploadsState, id: string): void {
+  delete state.items[id];
+  delete state.progress[id];
+  delete state.faults[id];
+}
+
+export const uploadsSlice = createSlice({
+  name: 'uploads',
+  initialState,
+  reducers: {
+    uploadStored(state, { payload }: About<{ value: Upload | undefined }>) {
+      if (payload.value) state.items[payload.id] = payload.value;
+      else forget(state, payload.id);
+    },
+    uploadProgressed(state, { payload }: About<{ share: number }>) {
+      if (state.items[payload.id]) state.progress[payload.id] = payload.share;
+    },
+    uploadBrokeOff(state, { payload }: About<{ message: string }>) {
+      delete state.progress[payload.id];
+      if (state.items[payload.id]) state.faults[payload.id] = payload.message;
+    },
+    uploadRefused(state, { payload }: About<{ message: string }>) {
+      delete state.progress[payload.id];
+      const upload = state.items[payload.id];
+      if (upload) upload.refusal = payload.message;
+    },
+    uploadRetried(state, { payload: id }: PayloadAction<string>) {
+      delete state.faults[id];
+      const upload = state.items[id];
+      if (upload) upload.refusal = null;
+    },
+    uploadsResumed(state) {
+      state.faults = {};
+    },
+    uploadArrived: (state, { payload: id }: PayloadAction<string>) =>
+      forget(state, id),
+    uploadCancelled: (state, { payload: id }: PayloadAction<string>) =>
+      forget(state, id),
+  },
+});
+
+export const uploadActions = uploadsSlice.actions;

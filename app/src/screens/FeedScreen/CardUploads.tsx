@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UploadRow } from '../../components/media/UploadRow';
+import { useUploads } from '../../hooks/useUploads';
+
+type Props = { ideaId: string };
+
+/** Each failed upload with its Retry, and one row for all that are on their way. */
+export function CardUploads({ ideaId }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { uploads, retry, cancel } = useUploads(ideaId);
+  const failed = uploads.filter(({ status }) => status.is === 'failed');
+  const underway = uploads.filter(({ status }) => status.is !== 'failed');
+  const leading =
+    underway.find(({ status }) => status.is === 'sending') ?? underway[0];
+  const count = underway.length;
+
+  return (
+    <>
+      {failed.map((upload) => (
+        <UploadRow key={upload.id} upload={upload} onRetry={retry} onCancel={cancel} />
+      ))}
+      {leading && (
+        <UploadRow
+          key={leading.id}
+          upload={leading}
+          title={count > 1 ? t('media.upload.several', { count }) : undefined}
+          onRetry={retry}
+          onCancel={count > 1 ? undefined : cancel}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,151 @@
+import { MEDIA_LIMITS, type Media } from '@frontline/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRemoveMediaMutation, useSetCaptionMutation } from '../../../api/media';
+import { Button } from '../../../components/Button';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { useCapture } from '../../../components/media/capture/useCapture';
+import { Gallery } from '../../../components/media/Gallery';
+import { UploadRow } from '../../../components/media/UploadRow';
+import { useIncomingFiles } from '../../../components/media/useIncomingFiles';
+import { Text } from '../../../components/Text';
+import { pickingFor } from '../../../effects/interruptedPick';
+import { queueUpload, type UploadTarget } from '../../../effects/queueUpload';
+import { beforePhoto } from '../../../helpers/media/pairing';
+import { useOnline } from '../../../hooks/useOnline';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { useUploads } from '../../../hooks/useUploads';
+import { colors, radii, spacing, tones } from '../../../theme';
+
+type Props = {
+  target: UploadTarget;
+  /** Of the whole idea. */
+  media: Media[];
+  canAdd: boolean;
+  /** Takes the files that are pasted, or dropped elsewhere on the page. */
+  isMain: boolean;
+  startWithCamera?: boolean;
+};
+
+/** The photos and videos of one step: those on the server, those on their way, and adding more. */
+export function MediaSection({
+  target,
+  media,
+  canAdd,
+  isMain,
+  startWithCamera = false,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const [setCaption] = useSetCaptionMutation();
+  const [removeMedia] = useRemoveMediaMutation();
+  const { ideaId, step, isDraft } = target;
+  const { uploads, retry, cancel } = useUploads(ideaId);
+
+  const attached = media.filter((item) => item.step === step);
+  // The server may have a file whose reply was lost.
+  const unsent = uploads.filter(
+    (upload) =>
+      upload.step === step && !attached.some(({ id }) => id === upload.id),
+  );
+  const count = attached.length + unsent.length;
+  const max = MEDIA_LIMITS.perStep;
+  const room = canAdd ? Math.max(0, max - count) : 0;
+
+  const capture = useCapture({
+    purpose: 'idea',
+    room,
+    ghostUri: step === 'relate' ? undefined : beforePhoto(media)?.url,
+    onUse: (file) => dispatch(queueUpload(target, file)),
+    onPicking: (isPicking) => dispatch(pickingFor(isPicking ? target : null)),
+  });
+  const { zoneRef, isDraggedOver } = useIncomingFiles({
+    enabled: useIsFocused() && canAdd,
+    takesRest: isMain,
+    onFiles: capture.takeFiles,
+  });
+
+  const [opensCamera] = useState(startWithCamera);
+  const openCamera = useEffectEvent(() => capture.openSource('photo'));
+  useEffect(() => {
+    if (opensCamera) void openCamera();
+  }, [opensCamera]);
+
+  if (!canAdd && count === 0) return null;
+  return (
+    <View ref={zoneRef} testID={`media-${step}`} style={styles.section}>
+      {(isDraft || count > 0) && (
+        <View style={styles.heading}>
+          <Text variant={isDraft ? 'strong' : 'label'}>{t('media.title')}</Text>
+          {canAdd && (
+            <Text variant="meta">
+              {count > 0 ? t('media.count', { count, max }) : t('common.optional')}
+            </Text>
+          )}
+        </View>
+      )}
+      <Gallery
+        media={attached}
+        edits={{
+          online,
+          canCaption: canAdd,
+          setCaption: ({ id }, caption) =>
+            setCaption({ id, ideaId, caption }).unwrap(),
+          remove: ({ id }, reason) =>
+            removeMedia({ id, ideaId, reason }).unwrap(),
+        }}
+      />
+      {unsent.map((upload) => (
+        <UploadRow key={upload.id} upload={upload} onRetry={retry} onCancel={cancel} />
+      ))}
+      <ErrorNotice error={capture.refusal} />
+      {capture.view}
+      {room > 0 && (
+        <Button
+          variant="secondary"
+          icon="camera"
+          label={t('media.add')}
+          accessibilityLabel={
+            isDraft ? undefined : t('media.addTo', { step: t(`steps.${step}`) })
+          }
+          onPress={capture.chooseSource}
+        />
+      )}
+      {canAdd && room === 0 && (
+        <Text variant="meta">{t('media.full', { max })}</Text>
+      )}
+      {isDraggedOver && (
+        <View style={styles.drop}>
+          <Text variant="strong" color={colors.action}>
+            {t('media.dropHere')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  drop: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.action,
+    borderRadius: radii.card,
+    backgroundColor: tones.action.tint,
+    pointerEvents: 'none',
+  },
+});
