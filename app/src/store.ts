@@ -13,6 +13,7 @@ import {
   type RootState,
   type SessionEffect,
 } from './effects/effect';
+import { finishInterruptedPick } from './effects/interruptedPick';
 import { followLiveEvents } from './effects/live';
 import { runOutbox } from './effects/outbox';
 import { keepProfile } from './effects/profile';
@@ -20,6 +21,7 @@ import { keepReadCache } from './effects/readCache';
 import { keepSavedFields } from './effects/savedFields';
 import { followServerDrafts } from './effects/serverDrafts';
 import { manageSessions } from './effects/session';
+import { runUploads } from './effects/uploads';
 import { reducers } from './reducers';
 import { sessionEnded } from './reducers/session.reducer';
 
@@ -32,6 +34,8 @@ const sessionEffects: SessionEffect[] = [
   keepSavedFields,
   keepReadCache,
   runOutbox,
+  runUploads,
+  finishInterruptedPick,
   followServerDrafts,
   keepProfile,
   followLiveEvents,

@@ -90,7 +90,8 @@ export function cacheMedia(media: Media): Thunk<Promise<void>> {
     await dispatch(util.getRunningQueryThunk('getIdea', media.ideaId));
     dispatch(
       util.updateQueryData('getIdea', media.ideaId, (idea) => {
-        if (!idea.media.some(({ id }) => id === media.id)) idea.media.push(media);
+        if (!idea.media.some(({ id }) => id === media.id))
+          idea.media.push(media);
       }),
     );
   };
@@ -100,9 +101,11 @@ export function mediaPath({ id, ideaId }: MediaKey): string {
   return `/ideas/${ideaId}/media/${id}`;
 }
 
-const refreshIdea = (_reply: unknown, _error: unknown, { ideaId }: MediaKey) => [
-  { type: 'Idea' as const, id: ideaId },
-];
+const refreshIdea = (
+  _reply: unknown,
+  _error: unknown,
+  { ideaId }: MediaKey,
+) => [{ type: 'Idea' as const, id: ideaId }];
 
 export const { useSetCaptionMutation, useRemoveMediaMutation } =
   baseApi.injectEndpoints({

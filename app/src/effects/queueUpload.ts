@@ -17,7 +17,11 @@ import type { RootState } from './effect';
 export const uploadRecords = deviceRecords('upload', storedUpload);
 
 /** `isDraft` also creates the draft, if nothing has been typed into it yet. */
-export type UploadTarget = { ideaId: string; step: CycleStep; isDraft: boolean };
+export type UploadTarget = {
+  ideaId: string;
+  step: CycleStep;
+  isDraft: boolean;
+};
 
 /** Resolves once the file is safe on the device. If it rejects, the caller still has the file. */
 export function queueUpload(
@@ -35,7 +39,14 @@ export function queueUpload(
     const id = newId();
     const last = selectUploads(getState()).at(-1)?.position ?? 0;
     const position = Math.max(Date.now(), last + 1);
-    const upload: Upload = { ...media, id, ideaId, step, position, refusal: null };
+    const upload: Upload = {
+      ...media,
+      id,
+      ideaId,
+      step,
+      position,
+      refusal: null,
+    };
     try {
       await keepFile(id, uri);
       await uploadRecords.write({ server, user }, id, upload);

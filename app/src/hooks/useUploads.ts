@@ -1,7 +1,10 @@
 import { shallowEqual } from 'react-redux';
 import type { UploadView } from '../components/media/UploadRow';
 import { uploadActions } from '../reducers/uploads.reducer';
-import { selectUploads, selectUploadStatus } from '../reducers/uploads.selectors';
+import {
+  selectUploads,
+  selectUploadStatus,
+} from '../reducers/uploads.selectors';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 type IdeaUploads = {

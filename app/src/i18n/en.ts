@@ -3,6 +3,7 @@ import { common, steps, titles } from './en/common';
 import { feed, search } from './en/feed';
 import { conflict, idea, measuring, spreading, timeline } from './en/idea';
 import { impact } from './en/impact';
+import { media } from './en/media';
 import { newIdea } from './en/newIdea';
 import { score } from './en/score';
 import { queue, voting } from './en/voting';
@@ -19,6 +20,7 @@ export const en = {
   feed,
   search,
   newIdea,
+  media,
   idea,
   measuring,
   spreading,

@@ -17,11 +17,20 @@ export const colors = {
   onDarkMuted: '#D9D4FF',
   onDarkTint: 'rgba(255, 255, 255, 0.16)',
   scrim: 'rgba(0, 0, 0, 0.55)',
+  /** Behind white text on a picture, at 4.5:1 even if the picture is white. */
+  overPicture: 'rgba(0, 0, 0, 0.7)',
   shadow: 'rgba(29, 18, 131, 0.3)',
   transparent: 'transparent',
   success: '#176B36',
   warning: '#7F4F00',
   danger: '#B3261E',
+} as const;
+
+/** For drawing on photos. */
+export const inks = {
+  magenta: '#FF1F7D',
+  yellow: '#FFD60A',
+  cyan: '#19D3FF',
 } as const;
 
 /** A text colour and the tint that it is readable on. */

@@ -1,7 +1,7 @@
 import { colors } from './colors';
 import { sizes } from './metrics';
 
-export { colors, stepTones, tones, type Tone } from './colors';
+export { colors, inks, stepTones, tones, type Tone } from './colors';
 export { opacities, radii, sizes, spacing } from './metrics';
 export { typography } from './typography';
 

@@ -18,7 +18,11 @@ const MAX_HEIGHT = 440;
 
 type Props = { media: Media[] };
 
-function Side({ photo, label, align }: {
+function Side({
+  photo,
+  label,
+  align,
+}: {
   photo: Media;
   label: string;
   align: 'left' | 'right';
@@ -29,7 +33,9 @@ function Side({ photo, label, align }: {
         source={serverUrl(photo.url)}
         placeholder={photo.blurhash ? { blurhash: photo.blurhash } : undefined}
         placeholderContentFit="cover"
-        accessibilityLabel={photo.caption ? `${label}: ${photo.caption}` : label}
+        accessibilityLabel={
+          photo.caption ? `${label}: ${photo.caption}` : label
+        }
         style={styles.photo}
       />
       <View aria-hidden style={[styles.tag, { [align]: spacing.sm }]}>
@@ -79,7 +85,11 @@ export function BeforeAfter({ media }: Props): ReactElement | null {
         <Side photo={after} label={t('media.compare.after')} align="right" />
         <View style={[styles.clip, { width: divider }]}>
           <View style={[styles.whole, { width }]}>
-            <Side photo={before} label={t('media.compare.before')} align="left" />
+            <Side
+              photo={before}
+              label={t('media.compare.before')}
+              align="left"
+            />
           </View>
         </View>
         <View style={[styles.line, { left: divider - 1 }]} />

@@ -126,7 +126,9 @@ export function Player({
               valueText: clock,
               onChange: moveTo,
             })}
-            onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
+            onLayout={({ nativeEvent }) =>
+              setTrackWidth(nativeEvent.layout.width)
+            }
             style={[styles.slider, dragSurface]}
           >
             <View style={styles.track}>

@@ -10,9 +10,17 @@ import { Touchable } from '../Touchable';
 
 // The parts that the camera, the mark-up and the viewer are laid out with.
 
-type TopBarProps = { onClose: () => void; title?: string; children?: ReactNode };
+type TopBarProps = {
+  onClose: () => void;
+  title?: string;
+  children?: ReactNode;
+};
 
-export function TopBar({ onClose, title, children }: TopBarProps): ReactElement {
+export function TopBar({
+  onClose,
+  title,
+  children,
+}: TopBarProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.top}>

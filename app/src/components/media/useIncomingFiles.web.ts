@@ -46,7 +46,8 @@ export function useIncomingFiles({
       // Left alone, the browser would show the file in place of the app.
       event.preventDefault();
       setDraggedOver(false);
-      if (isMine(event)) void describeFiles(event.dataTransfer.files).then(take);
+      if (isMine(event))
+        void describeFiles(event.dataTransfer.files).then(take);
     }
 
     function paste(event: ClipboardEvent) {

@@ -37,9 +37,7 @@ function arrow(from: Point, tip: Point): string {
 function circle(from: Point, to: Point): string {
   const x = (from.x + to.x) / 2;
   const y = (from.y + to.y) / 2;
-  const radius = isTap(from, to)
-    ? USUAL_SIZE
-    : Math.hypot(to.x - x, to.y - y);
+  const radius = isTap(from, to) ? USUAL_SIZE : Math.hypot(to.x - x, to.y - y);
   const [left, right] = [at({ x: x - radius, y }), at({ x: x + radius, y })];
   const half = `A${at({ x: radius, y: radius })} 0 1 0 `;
   return `M${left}${half}${right}${half}${left}`;

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../theme';
+import { CardUploads } from './CardUploads';
 
 type Props = {
   ideaId: string;
@@ -24,6 +25,7 @@ export function CardFrame({
         {children}
       </Touchable>
       {actions}
+      <CardUploads ideaId={ideaId} />
     </Card>
   );
 }

@@ -18,7 +18,12 @@ export function CardUploads({ ideaId }: Props): ReactElement {
   return (
     <>
       {failed.map((upload) => (
-        <UploadRow key={upload.id} upload={upload} onRetry={retry} onCancel={cancel} />
+        <UploadRow
+          key={upload.id}
+          upload={upload}
+          onRetry={retry}
+          onCancel={cancel}
+        />
       ))}
       {leading && (
         <UploadRow

@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../constants/routes';
 import { showToast } from '../../helpers/toast';
 import { useDraft } from '../../hooks/useDraft';
 import { useTeamChoices } from '../../hooks/useTeamChoices';
+import { DraftMedia } from './DraftMedia';
 import { SimilarIdeas } from './SimilarIdeas';
 
 const textsSchema = newIdeaBodySchema.pick({
@@ -105,6 +106,7 @@ export function DraftForm({ id, startWithCamera }: Props): ReactElement {
         label={t('newIdea.problem')}
         placeholder={t('newIdea.problemExample')}
       />
+      <DraftMedia draftId={id} startWithCamera={startWithCamera} />
       {!draft.fields.sourceIdeaId && (
         <SimilarIdeas text={`${title} ${relateText}`} />
       )}

@@ -151,7 +151,9 @@ export function Camera({
         <View style={[styles.row, styles.controls]}>
           <View style={styles.side} />
           <Shutter
-            action={isRecording ? 'stop' : mode === 'video' ? 'record' : 'shoot'}
+            action={
+              isRecording ? 'stop' : mode === 'video' ? 'record' : 'shoot'
+            }
             disabled={!abilities || activity === 'saving'}
             onPress={isRecording ? stop : capture}
           />

@@ -57,9 +57,22 @@ export function MarkedPhoto({
       <View style={StyleSheet.absoluteFill}>
         <Svg {...size} viewBox={`0 0 ${width * scale} ${height * scale}`}>
           {marks.map((mark, index) => (
-            <G key={index} fill="none" strokeLinecap="round" strokeLinejoin="round">
-              <Path d={pathOf(mark)} stroke={colors.scrim} strokeWidth={OUTLINE_WIDTH} />
-              <Path d={pathOf(mark)} stroke={mark.color} strokeWidth={LINE_WIDTH} />
+            <G
+              key={index}
+              fill="none"
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            >
+              <Path
+                d={pathOf(mark)}
+                stroke={colors.scrim}
+                strokeWidth={OUTLINE_WIDTH}
+              />
+              <Path
+                d={pathOf(mark)}
+                stroke={mark.color}
+                strokeWidth={LINE_WIDTH}
+              />
             </G>
           ))}
         </Svg>

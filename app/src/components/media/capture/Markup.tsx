@@ -1,9 +1,4 @@
-import {
-  useRef,
-  useState,
-  type ComponentRef,
-  type ReactElement,
-} from 'react';
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { burnMarks } from '../../../helpers/media/burnMarks';
@@ -59,7 +54,8 @@ export function Markup({
     );
 
   async function finish() {
-    if (marks.length === 0) return onDone({ ...shot, marks, marked: undefined });
+    if (marks.length === 0)
+      return onDone({ ...shot, marks, marked: undefined });
     if (!picture.current) return;
     setSaving(true);
     const prepared = await burnMarks({ uri, marks, view: picture.current })

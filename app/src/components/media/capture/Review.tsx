@@ -112,10 +112,17 @@ export function Review({
             onError={() => setShapes((all) => ({ ...all, [uri]: null }))}
             style={[styles.stage, shape === null && styles.hidden]}
           />
-          {shape === null && <StageNote message={t('media.review.noPreview')} />}
+          {shape === null && (
+            <StageNote message={t('media.review.noPreview')} />
+          )}
         </View>
       )}
-      <View style={[styles.panel, { marginBottom: -bottom, paddingBottom: bottom + spacing.lg }]}>
+      <View
+        style={[
+          styles.panel,
+          { marginBottom: -bottom, paddingBottom: bottom + spacing.lg },
+        ]}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.form}

@@ -39,7 +39,10 @@ export function Viewfinder({
 
   useEffect(() => {
     let isShown = true;
-    const opening = openStream(mode, facing === 'back' ? 'environment' : 'user');
+    const opening = openStream(
+      mode,
+      facing === 'back' ? 'environment' : 'user',
+    );
     opening.then(
       (opened) => {
         if (!isShown || !preview.current) return;

@@ -24,7 +24,11 @@ export function Slide({ item, zoom, onSwipe }: Props): ReactElement {
   const retry = () => setAttempt(attempt + 1);
 
   const zoomable = (picture: ReactElement) => (
-    <Zoomable ref={zoom} aspectRatio={item.width / item.height} onSwipe={onSwipe}>
+    <Zoomable
+      ref={zoom}
+      aspectRatio={item.width / item.height}
+      onSwipe={onSwipe}
+    >
       {picture}
     </Zoomable>
   );

@@ -56,7 +56,10 @@ export function Viewer({
     <GestureHandlerRootView>
       <TopBar
         onClose={onClose}
-        title={t('media.viewer.place', { index: index + 1, count: media.length })}
+        title={t('media.viewer.place', {
+          index: index + 1,
+          count: media.length,
+        })}
       >
         {edits && <MediaActions key={item.id} item={item} edits={edits} />}
       </TopBar>

@@ -3,7 +3,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRemoveMediaMutation, useSetCaptionMutation } from '../../../api/media';
+import {
+  useRemoveMediaMutation,
+  useSetCaptionMutation,
+} from '../../../api/media';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { useCapture } from '../../../components/media/capture/useCapture';
@@ -82,7 +85,9 @@ export function MediaSection({
           <Text variant={isDraft ? 'strong' : 'label'}>{t('media.title')}</Text>
           {canAdd && (
             <Text variant="meta">
-              {count > 0 ? t('media.count', { count, max }) : t('common.optional')}
+              {count > 0
+                ? t('media.count', { count, max })
+                : t('common.optional')}
             </Text>
           )}
         </View>
@@ -99,7 +104,12 @@ export function MediaSection({
         }}
       />
       {unsent.map((upload) => (
-        <UploadRow key={upload.id} upload={upload} onRetry={retry} onCancel={cancel} />
+        <UploadRow
+          key={upload.id}
+          upload={upload}
+          onRetry={retry}
+          onCancel={cancel}
+        />
       ))}
       <ErrorNotice error={capture.refusal} />
       {capture.view}
