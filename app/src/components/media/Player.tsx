@@ -1,6 +1,12 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { formatClock } from '../../helpers/media/clock';
@@ -15,6 +21,7 @@ import { useDrag } from './useDrag';
 
 /** A video counts as over this close to its end. */
 const END_SECONDS = 0.3;
+const TICK_MS = 200;
 
 type Props = {
   uri: string;
@@ -45,9 +52,7 @@ export function Player({
   frame = (picture) => picture,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const player = useVideoPlayer(uri, (created) => {
-    created.timeUpdateEventInterval = 0.25;
-  });
+  const player = useVideoPlayer(uri);
   const status = useEvent(player, 'statusChange')?.status ?? player.status;
   const isPlaying = useEvent(player, 'playingChange')?.isPlaying ?? false;
   const isMuted = useEvent(player, 'mutedChange')?.muted ?? false;
@@ -57,13 +62,18 @@ export function Player({
   const duration = durationSeconds ?? stated;
   const share = duration > 0 ? clampShare(time / duration) : 0;
 
+  const startsByItself = useRef(autoPlay);
   useEffect(() => {
-    if (autoPlay) player.play();
-    const updates = player.addListener('timeUpdate', ({ currentTime }) =>
-      setTime(currentTime),
-    );
-    return () => updates.remove();
-  }, [player, autoPlay]);
+    if (status !== 'readyToPlay' || !startsByItself.current) return;
+    startsByItself.current = false;
+    player.play();
+  }, [player, status]);
+
+  // In the browser, the player's own time updates never stop once they are turned on.
+  useEffect(() => {
+    const timer = setInterval(() => setTime(player.currentTime), TICK_MS);
+    return () => clearInterval(timer);
+  }, [player]);
 
   function moveTo(target: number) {
     const seconds = clampShare(target) * duration;

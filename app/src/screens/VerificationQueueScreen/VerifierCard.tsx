@@ -8,6 +8,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Result, Trial } from '../../components/Evidence';
 import { LabelledText } from '../../components/LabelledText';
+import { BeforeAfter } from '../../components/media/BeforeAfter';
+import { Gallery } from '../../components/media/Gallery';
 import { Text } from '../../components/Text';
 import type { RootNavigation } from '../../constants/routes';
 import { styles } from './styles';
@@ -43,7 +45,8 @@ export function VerifierCard({ idea }: Props): ReactElement {
       />
       <Trial of={idea} />
       <Result of={idea} />
-      {/*BEFOREAFTER*/}
+      <BeforeAfter media={idea.media} />
+      <Gallery media={idea.media} />
       {reject && (
         <LabelledText
           label={t('queue.sentBackBefore', {

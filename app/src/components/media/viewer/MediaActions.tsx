@@ -17,7 +17,6 @@ import { IconButton } from '../../IconButton';
 /** Both changes reject with the server's refusal. */
 export type MediaEdits = {
   online: boolean;
-  canCaption: boolean;
   setCaption: (item: Media, caption: string) => Promise<unknown>;
   remove: (item: Media, reason: string | undefined) => Promise<unknown>;
 };
@@ -81,7 +80,7 @@ export function MediaActions({ item, edits }: Props): ReactElement {
 
   return (
     <>
-      {edits.canCaption && item.removable === 'yes' && (
+      {item.removable === 'yes' && (
         <IconButton
           icon="type"
           label={t('media.viewer.editCaption')}

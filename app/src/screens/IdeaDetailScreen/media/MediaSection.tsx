@@ -96,7 +96,6 @@ export function MediaSection({
         media={attached}
         edits={{
           online,
-          canCaption: canAdd,
           setCaption: ({ id }, caption) =>
             setCaption({ id, ideaId, caption }).unwrap(),
           remove: ({ id }, reason) =>

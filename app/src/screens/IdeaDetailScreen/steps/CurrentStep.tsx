@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Trial } from '../../../components/Evidence';
 import { Text } from '../../../components/Text';
+import { StepMedia } from '../media/StepMedia';
 import { styles } from '../styles';
 import { Checklist } from './Checklist';
 import { StartEditing, StopEditing } from './EditControls';
@@ -47,7 +48,7 @@ export function CurrentStep({ idea, step, editor }: Props): ReactElement {
         <StepContent idea={idea} step={step} />
       )}
       {showsForm && isWritten && <StopEditing editing={editing} />}
-      {/*MEDIA*/}
+      <StepMedia idea={idea} step={step} />
       {step === 'relate' && editing.canEdit && (
         <View style={styles.divided}>
           <View>

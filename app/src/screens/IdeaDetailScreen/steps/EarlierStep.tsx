@@ -2,6 +2,7 @@ import type { CycleStep, Idea } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { Panel } from '../../../components/Panel';
 import { useTranslation } from 'react-i18next';
+import { StepMedia } from '../media/StepMedia';
 import { StartEditing, StopEditing } from './EditControls';
 import type { EditorProps } from './fields';
 import { StepContent } from './StepContent';
@@ -28,7 +29,7 @@ export function EarlierStep({ idea, step, editor }: Props): ReactElement {
       ) : (
         <StepContent idea={idea} step={step} />
       )}
-      {/*MEDIA*/}
+      <StepMedia idea={idea} step={step} />
       {step === 'verify' && <VoteList votes={idea.voting.votes} />}
     </Panel>
   );

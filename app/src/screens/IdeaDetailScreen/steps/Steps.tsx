@@ -7,6 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
+import { BeforeAfter } from '../../../components/media/BeforeAfter';
 import { Panel } from '../../../components/Panel';
 import { formatRelativeTime } from '../../../helpers/format';
 import { ArchiveButton } from '../Archiving';
@@ -47,7 +48,7 @@ export function Steps({ idea, editor }: Props): ReactElement {
           editor={editor}
         />
       )}
-      {/*BEFOREAFTER*/}
+      <BeforeAfter media={idea.media} />
       {earlier.map((step) => (
         <EarlierStep key={step} idea={idea} step={step} editor={editor} />
       ))}
