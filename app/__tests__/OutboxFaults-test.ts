@@ -6,7 +6,13 @@ import { sessionEnded } from '../src/reducers/session.reducer';
 import { killApp, resetPhone, signInAs, startApp, until } from './support/app';
 import { lostConnection, network } from './support/network';
 import { newOrganization } from './support/server';
-import { allSent, comment, submitDraft, typeDraft } from './support/work';
+import {
+  allSent,
+  comment,
+  queueOf,
+  submitDraft,
+  typeDraft,
+} from './support/work';
 
 jest.mock('../src/helpers/wait', () => ({
   ...jest.requireActual('../src/helpers/wait'),
@@ -150,8 +156,7 @@ test('whatever goes wrong, each item arrives once, in order, as its author', asy
       await handOver();
       await until(async () => {
         await signInIfAsked();
-        const { items } = store.getState().outbox;
-        return Object.keys(items).length === 0;
+        expect(queueOf(store)).toEqual([]);
       });
       await allSent(store);
     }

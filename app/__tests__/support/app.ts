@@ -16,7 +16,7 @@ export async function until(check: () => unknown, ms = 20_000) {
   for (const giveUp = Date.now() + ms; ;) {
     try {
       if ((await check()) !== false) return;
-      throw new Error(`Still false: ${check}`);
+      throw new Error('The condition is still false');
     } catch (error) {
       if (Date.now() > giveUp) throw error;
     }

@@ -3,7 +3,6 @@ import { cleanup, configure } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { client } from '../../src/api/client';
 import '../../src/i18n';
-import { resetPhone } from './app';
 import { phoneFetch } from './network';
 import { node } from './nodeGlobals';
 
@@ -39,5 +38,6 @@ console.error = (...parts) => {
 
 afterEach(async () => {
   await cleanup();
-  await resetPhone();
+  // Loaded this late, the app's modules can still be mocked by a test file.
+  await jest.requireActual('./app').resetPhone();
 });

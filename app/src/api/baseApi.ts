@@ -31,7 +31,7 @@ export const tagTypes = [
   'Comments',
   'Tasks',
   'Timeline',
-  'Queue',
+
   'YourTurn',
   'Inbox',
   'Points',

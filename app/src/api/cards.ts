@@ -1,5 +1,9 @@
 import type { FeedFilter, IdeaCard, Me, Page } from '@frontline/core';
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import {
+  createNextState,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { toApiError } from '../helpers/apiError';
 import type { ApiState } from './baseApi';
 import { request } from './client';
@@ -87,11 +91,18 @@ export function refreshCard(
     if (!me || tokenNow !== token) return;
 
     for (const filter of filters) {
+      const { data } = feedApi.endpoints.getFeed.select(filter)(getState());
+      if (!data) continue;
+      const value = createNextState(data, ({ pages }) => {
+        removeCard(pages, id);
+        if (card && belongsIn(filter, card, me)) insertCard(pages, card);
+      });
+      // `updateQueryData` would clone the cards that move, and so re-render them all.
       dispatch(
-        util.updateQueryData('getFeed', filter, ({ pages }) => {
-          removeCard(pages, id);
-          if (card && belongsIn(filter, card, me)) insertCard(pages, card);
-        }),
+        util.upsertQueryEntries(
+          [{ endpointName: 'getFeed', arg: filter, value }],
+          { keepRequestState: true, keepUnusedDataTimer: true },
+        ),
       );
     }
     for (const search of util.selectCachedArgsForQuery(

@@ -17,6 +17,8 @@ export const feedApi = baseApi.injectEndpoints({
         params: { filter, cursor },
       }),
       providesTags: ['Feed'],
+      // It compares by position, and would copy every card that a live event has shifted.
+      structuralSharing: false,
       extraOptions: { keepOffline: true },
     }),
     searchIdeas: build.infiniteQuery<

@@ -86,6 +86,7 @@ export async function keepReadCache(context: SessionContext): Promise<void> {
   const saved = new Map(Object.entries(await replies.load(session)));
   /** The data last seen under each key that is kept. */
   const followed = new Map<string, unknown>();
+  let savedAt = 0;
   const entryOf = (key: string) => getState().api.queries[key];
 
   function store(key: string, reply: SavedReply | undefined) {
@@ -106,7 +107,8 @@ export async function keepReadCache(context: SessionContext): Promise<void> {
       if (data === undefined) continue;
       const endpointName = key.slice(0, key.indexOf('('));
       const json = JSON.stringify(firstPageOf(data));
-      store(key, { version, endpointName, json, savedAt: Date.now() });
+      savedAt = Math.max(Date.now(), savedAt + 1);
+      store(key, { version, endpointName, json, savedAt });
       if (!entryOf(key)) followed.delete(key);
     }
     overflowOf(saved).forEach(forget);

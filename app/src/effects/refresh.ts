@@ -93,7 +93,7 @@ export function refresherFor(
     if (isNear || mayNeedVote) run(() => cards(ideaId));
 
     if (change === 'idea' || change === 'deleted') {
-      run(() => summaries('Queue', 'Dashboard'));
+      run(() => summaries('Dashboard'));
       run(() => drafts(ideaId));
     }
     if (change === 'idea' || change === 'tasks') {

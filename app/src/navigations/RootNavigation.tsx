@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootParams } from '../constants/routes';
+import { streamPushChannel } from '../effects/streamPush';
 import { IdeaDetailScreen } from '../screens/IdeaDetailScreen/IdeaDetailScreen';
 import { InboxScreen } from '../screens/InboxScreen/InboxScreen';
 import { NewIdeaScreen } from '../screens/NewIdeaScreen/NewIdeaScreen';
@@ -10,6 +11,7 @@ import { SearchScreen } from '../screens/SearchScreen/SearchScreen';
 import { VerificationQueueScreen } from '../screens/VerificationQueueScreen/VerificationQueueScreen';
 import { containerOptions } from './containerOptions';
 import { linking } from './linking';
+import { PushNotices } from './PushNotices';
 import { screenLayout, stackOptions } from './screenOptions';
 import { TabNavigation } from './TabNavigation';
 
@@ -51,6 +53,7 @@ export function RootNavigation(): ReactElement {
           options={{ title: t('titles.Search') }}
         />
       </Stack.Navigator>
+      <PushNotices channel={streamPushChannel} />
     </NavigationContainer>
   );
 }
