@@ -1,0 +1,56 @@
+import type { Account, AccountChangeBody, AccountsQuery, InviteBody, InviteResult, NewTeamBody, Page, Team, TeamSummary } from '@frontline/core';
+import { baseApi } from './baseApi';
+import { byCursor, type Cursor } from './paging';
+
+type Membership = { teamId: string; userId: string; isMember: boolean };
+
+// No live event tells of another admin's changes, so each visit asks again.
+const fresh = { keepUnusedDataFor: 0 };
+const invalidatesTags = ['People', 'Teams'] as const;
+
+/** People and teams as an admin sees them. */
+export const {
+  useGetAccountsInfiniteQuery, useGetAccountQuery, useInviteMutation, useChangeAccountMutation,
+  useGetTeamSummariesQuery, useCreateTeamMutation, useRenameTeamMutation, useSetMembershipMutation,
+} = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getAccounts: build.infiniteQuery<Page<Account>, AccountsQuery, Cursor>({
+      ...fresh,
+      infiniteQueryOptions: byCursor,
+      query: ({ queryArg, pageParam: cursor }) => ({ url: '/admin/people', params: { ...queryArg, cursor } }),
+      providesTags: ['People'],
+    }),
+    getAccount: build.query<Account, string>({
+      ...fresh,
+      query: (id) => `/admin/people/${encodeURIComponent(id)}`,
+      providesTags: ['People'],
+    }),
+    invite: build.mutation<InviteResult[], InviteBody>({
+      query: (data) => ({ method: 'POST', url: '/admin/people', data }),
+      transformResponse: (page: Page<InviteResult>) => page.items,
+      invalidatesTags,
+    }),
+    changeAccount: build.mutation<Account, AccountChangeBody & { id: string }>({
+      query: ({ id, ...data }) => ({ method: 'PATCH', url: `/admin/people/${id}`, data }),
+      invalidatesTags: [...invalidatesTags, 'Me'],
+    }),
+    getTeamSummaries: build.query<TeamSummary[], void>({
+      ...fresh,
+      query: () => '/admin/teams',
+      transformResponse: (page: Page<TeamSummary>) => page.items,
+      providesTags: ['Teams'],
+    }),
+    createTeam: build.mutation<Team, NewTeamBody>({
+      query: (data) => ({ method: 'POST', url: '/admin/teams', data }),
+      invalidatesTags: ['Teams'],
+    }),
+    renameTeam: build.mutation<Team, Pick<Team, 'id' | 'name'>>({
+      query: ({ id, ...data }) => ({ method: 'PATCH', url: `/admin/teams/${id}`, data }),
+      invalidatesTags: ['Teams', 'Me'],
+    }),
+    setMembership: build.mutation<Account, Membership>({
+      query: ({ teamId, userId, isMember }) => ({ method: isMember ? 'PUT' : 'DELETE', url: `/admin/teams/${teamId}/members/${userId}` }),
+      invalidatesTags,
+    }),
+  }),
+});

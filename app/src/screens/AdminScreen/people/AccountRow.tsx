@@ -1,0 +1,16 @@
+import type { Account } from '@frontline/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../components/Avatar';
+import { ListRow } from '../../../components/ListRow';
+
+type Props = { account: Account; trailing?: ReactNode; onPress?: () => void };
+
+export function AccountRow({ account, ...row }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { role, active, hasSignedIn } = account;
+  const standing: string[] = [t(`roles.${role}`)];
+  if (!active) standing.push(t('admin.people.deactivated'));
+  else if (!hasSignedIn) standing.push(t('admin.people.invited'));
+  return <ListRow {...row} leading={<Avatar person={account} />} title={account.displayName} subtitle={`${account.email}\n${standing.join(' · ')}`} />;
+}

@@ -1,0 +1,46 @@
+import type { Reward } from '@frontline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useChangeRewardMutation } from '../../../api/admin';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Card } from '../../../components/Card';
+import { Pill } from '../../../components/Pill';
+import { Text } from '../../../components/Text';
+import { errorMessage } from '../../../helpers/errorMessage';
+import { showToast } from '../../../helpers/toast';
+import { useOnline } from '../../../hooks/useOnline';
+import { styles } from '../styles';
+
+type Props = { reward: Reward; onEdit: () => void };
+
+export function CatalogCard({ reward, onEdit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const [changeReward, { isLoading }] = useChangeRewardMutation();
+  const { id, name, description, cost, kind, stock, active } = reward;
+  const action = active ? 'retire' : 'restore';
+  const facts = [t('common.points', { count: cost }), t(`score.kinds.${kind}`), stock === null ? t('admin.rewards.unlimited') : t('admin.rewards.left', { count: stock })];
+  const toggle = async () => {
+    const { error } = await changeReward({ id, active: !active });
+    if (error) showToast(errorMessage(error), 'error');
+  };
+
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <View style={styles.words}>
+          <Text variant="title">{name}</Text>
+          <Text variant="meta">{facts.join(' · ')}</Text>
+        </View>
+        {!active && <Pill label={t('admin.rewards.retired')} />}
+      </View>
+      {description ? <Text>{description}</Text> : null}
+      <ButtonRow>
+        <Button variant="secondary" label={t('common.edit')} accessibilityLabel={t('admin.rewards.editNamed', { name })} onPress={onEdit} />
+        <Button variant="secondary" label={t(`admin.rewards.${action}`)} accessibilityLabel={t(`admin.rewards.${action}Named`, { name })} busy={isLoading} disabled={!online} onPress={toggle} />
+      </ButtonRow>
+    </Card>
+  );
+}

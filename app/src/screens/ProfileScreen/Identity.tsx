@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useRemoveAvatarMutation } from '../../api/profile';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Text } from '../../components/Text';
+import { useMe } from '../../hooks/useMe';
+import { useOnline } from '../../hooks/useOnline';
+import { usePickAvatar } from '../../hooks/usePickAvatar';
+import { styles } from './styles';
+
+export function Identity(): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const online = useOnline();
+  const { pick, isUploading, error, sheet } = usePickAvatar();
+  const [removeAvatar, removal] = useRemoveAvatarMutation();
+
+  return (
+    <>
+      <View style={styles.identity}>
+        <Avatar person={me} size={100} />
+        <Text variant="page" centered style={styles.words}>{me.displayName}</Text>
+        <Text centered style={styles.words}>{me.email}</Text>
+        <Text variant="meta" centered style={styles.words}>
+          {t('profile.roleAt', { role: t(`roles.${me.role}`), organization: me.organization.name })}
+        </Text>
+      </View>
+      <ButtonRow>
+        <Button variant="quiet" icon="camera" label={t(me.avatarUrl ? 'profile.changePhoto' : 'profile.addPhoto')} busy={isUploading} disabled={!online} onPress={pick} />
+        {me.avatarUrl ? <Button variant="quiet" icon="trash-2" label={t('profile.removePhoto')} busy={removal.isLoading} disabled={!online} onPress={removeAvatar} /> : null}
+      </ButtonRow>
+      <ErrorNotice error={error || removal.error} />
+      {sheet}
+    </>
+  );
+}

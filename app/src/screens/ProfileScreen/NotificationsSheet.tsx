@@ -1,0 +1,32 @@
+import { MAILED_KINDS, type NotificationSettings } from '@frontline/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useChangeProfileMutation } from '../../api/profile';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useMe } from '../../hooks/useMe';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
+
+type Props = { onClose: () => void };
+
+export function NotificationsSheet({ onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { notificationSettings: saved } = useMe();
+  const offlineReason = useOfflineReason();
+  const [changes, setChanges] = useState<NotificationSettings>({});
+  const [changeProfile, { isLoading, error }] = useChangeProfileMutation();
+  const save = async () => {
+    if ((await changeProfile({ notificationSettings: changes })).data) onClose();
+  };
+
+  return (
+    <ConfirmSheet visible title={t('profile.notifications')} message={t('profile.mailLead')} confirmLabel={t('common.save')} busy={isLoading} disabledReason={offlineReason} error={error} onConfirm={save} onClose={onClose}>
+      <View>
+        {MAILED_KINDS.map((kind) => (
+          <SwitchRow key={kind} label={t(`profile.kinds.${kind}`)} value={changes[kind] ?? saved[kind] ?? true} onChange={(isMailed) => setChanges({ ...changes, [kind]: isMailed })} />
+        ))}
+      </View>
+    </ConfirmSheet>
+  );
+}

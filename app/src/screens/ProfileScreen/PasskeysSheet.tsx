@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetPasskeysQuery, useRemovePasskeyMutation } from '../../api/passkeys';
+import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { formatDateTime, formatRelativeTime } from '../../helpers/format';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
+import { usePasskeyEnrolment } from '../../hooks/usePasskey';
+
+type Props = { onClose: () => void };
+
+export function PasskeysSheet({ onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const offlineReason = useOfflineReason();
+  const { data: passkeys, error, isLoading, refetch } = useGetPasskeysQuery(undefined, { refetchOnMountOrArgChange: true });
+  const enrolment = usePasskeyEnrolment();
+  const [remove, removal] = useRemovePasskeyMutation();
+
+  return (
+    <Sheet
+      visible
+      title={t('passkeys.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={enrolment.error ?? removal.error} />
+          <Button icon="plus" label={t('passkeys.add')} busy={enrolment.isBusy} disabledReason={enrolment.isAvailable ? offlineReason : t('passkeys.unavailable')} onPress={enrolment.start} />
+        </>
+      }
+    >
+      <Text>{t('passkeys.lead')}</Text>
+      {isLoading && <Skeleton count={1} />}
+      <ErrorNotice error={error} onRetry={refetch} />
+      {passkeys?.map(({ id, createdAt, lastUsedAt }) => {
+        const time = formatDateTime(createdAt);
+        return (
+          <ListRow
+            key={id}
+            icon="key"
+            title={t('passkeys.addedAt', { time })}
+            subtitle={lastUsedAt ? t('passkeys.lastUsed', { time: formatRelativeTime(lastUsedAt) }) : t('passkeys.neverUsed')}
+            trailing={<Button variant="quiet" label={t('common.remove')} accessibilityLabel={t('passkeys.remove', { time })} disabled={removal.isLoading || Boolean(offlineReason)} onPress={() => remove(id)} />}
+          />
+        );
+      })}
+    </Sheet>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
+import { Pill } from '../../components/Pill';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useMe } from '../../hooks/useMe';
+import { Identity } from './Identity';
+import { NameSheet } from './NameSheet';
+import { NotificationsSheet } from './NotificationsSheet';
+import { PasskeysSheet } from './PasskeysSheet';
+import { SignOutButton } from './SignOutButton';
+import { styles } from './styles';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { teams } = useMe();
+  const [sheet, setSheet] = useState<'name' | 'notifications' | 'passkeys'>();
+  const close = () => setSheet(undefined);
+
+  return (
+    <Screen>
+      <Identity />
+      <Panel title={t('profile.teams')}>
+        <View style={styles.teams}>
+          {teams.map(({ id, name }) => <Pill key={id} label={name} tone="action" icon="users" />)}
+        </View>
+        <Text variant="meta">{t('profile.teamsHint')}</Text>
+      </Panel>
+      <View>
+        <ListRow icon="edit-2" title={t('profile.changeName')} onPress={() => setSheet('name')} />
+        <ListRow icon="bell" title={t('profile.notifications')} subtitle={t('profile.notificationsHint')} onPress={() => setSheet('notifications')} />
+        <ListRow icon="key" title={t('passkeys.title')} subtitle={t('passkeys.hint')} onPress={() => setSheet('passkeys')} />
+      </View>
+      <SignOutButton />
+      {sheet === 'name' && <NameSheet onClose={close} />}
+      {sheet === 'notifications' && <NotificationsSheet onClose={close} />}
+      {sheet === 'passkeys' && <PasskeysSheet onClose={close} />}
+    </Screen>
+  );
+}

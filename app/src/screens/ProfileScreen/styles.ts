@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  identity: { alignItems: 'center', gap: spacing.xs },
+  words: { maxWidth: '100%' },
+  teams: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});
