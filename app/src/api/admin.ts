@@ -1,15 +1,36 @@
-import type { AdminAction, NewRewardBody, Order, Organization, OrganizationChangeBody, Page, PointRules, Reward, RewardChangeBody, SettleBody } from '@frontline/core';
+import type {
+  AdminAction,
+  NewRewardBody,
+  Order,
+  Organization,
+  OrganizationChangeBody,
+  Page,
+  PointRules,
+  Reward,
+  RewardChangeBody,
+  SettleBody,
+} from '@frontline/core';
 import { baseApi } from './baseApi';
 import { byCursor, type Cursor } from './paging';
 
 export const {
-  useGetAllRewardsInfiniteQuery, useCreateRewardMutation, useChangeRewardMutation, useGetOrdersInfiniteQuery, useSettleOrderMutation,
-  useGetPointRulesQuery, useSetPointRulesMutation, useChangeOrganizationMutation, useGetAdminActionsInfiniteQuery,
+  useGetAllRewardsInfiniteQuery,
+  useCreateRewardMutation,
+  useChangeRewardMutation,
+  useGetOrdersInfiniteQuery,
+  useSettleOrderMutation,
+  useGetPointRulesQuery,
+  useSetPointRulesMutation,
+  useChangeOrganizationMutation,
+  useGetAdminActionsInfiniteQuery,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getAllRewards: build.infiniteQuery<Page<Reward>, void, Cursor>({
       infiniteQueryOptions: byCursor,
-      query: ({ pageParam: cursor }) => ({ url: '/admin/rewards', params: { cursor } }),
+      query: ({ pageParam: cursor }) => ({
+        url: '/admin/rewards',
+        params: { cursor },
+      }),
       providesTags: ['Rewards'],
     }),
     createReward: build.mutation<Reward, NewRewardBody>({
@@ -17,16 +38,27 @@ export const {
       invalidatesTags: ['Rewards'],
     }),
     changeReward: build.mutation<Reward, RewardChangeBody & { id: string }>({
-      query: ({ id, ...data }) => ({ method: 'PATCH', url: `/admin/rewards/${id}`, data }),
+      query: ({ id, ...data }) => ({
+        method: 'PATCH',
+        url: `/admin/rewards/${id}`,
+        data,
+      }),
       invalidatesTags: ['Rewards'],
     }),
     getOrders: build.infiniteQuery<Page<Order>, Order['status'], Cursor>({
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg: status, pageParam: cursor }) => ({ url: '/admin/redemptions', params: { status, cursor } }),
+      query: ({ queryArg: status, pageParam: cursor }) => ({
+        url: '/admin/redemptions',
+        params: { status, cursor },
+      }),
       providesTags: ['Redemptions'],
     }),
     settleOrder: build.mutation<unknown, SettleBody & { id: string }>({
-      query: ({ id, ...data }) => ({ method: 'PATCH', url: `/admin/redemptions/${id}`, data }),
+      query: ({ id, ...data }) => ({
+        method: 'PATCH',
+        url: `/admin/redemptions/${id}`,
+        data,
+      }),
       invalidatesTags: ['Redemptions', 'Rewards'],
     }),
     getPointRules: build.query<PointRules, void>({
@@ -45,7 +77,10 @@ export const {
     }),
     getAdminActions: build.infiniteQuery<Page<AdminAction>, void, Cursor>({
       infiniteQueryOptions: byCursor,
-      query: ({ pageParam: cursor }) => ({ url: '/admin/actions', params: { cursor } }),
+      query: ({ pageParam: cursor }) => ({
+        url: '/admin/actions',
+        params: { cursor },
+      }),
       providesTags: ['Audit'],
       keepUnusedDataFor: 0,
     }),

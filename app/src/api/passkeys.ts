@@ -1,10 +1,24 @@
-import type { NewPasskeyBody, Page, Passkey, PasskeyAnswerBody, Session } from '@frontline/core';
-import type { CreationOptions, RequestOptions } from '../helpers/passkeys.types';
+import type {
+  NewPasskeyBody,
+  Page,
+  Passkey,
+  PasskeyAnswerBody,
+  Session,
+} from '@frontline/core';
+import type {
+  CreationOptions,
+  RequestOptions,
+} from '../helpers/passkeys.types';
 import { startSession } from './auth';
 import { baseApi } from './baseApi';
 
 export const {
-  useGetPasskeysQuery, useBeginEnrolmentMutation, useAddPasskeyMutation, useRemovePasskeyMutation, useBeginPasskeySignInMutation, useVerifyPasskeyMutation,
+  useGetPasskeysQuery,
+  useBeginEnrolmentMutation,
+  useAddPasskeyMutation,
+  useRemovePasskeyMutation,
+  useBeginPasskeySignInMutation,
+  useVerifyPasskeyMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getPasskeys: build.query<Passkey[], void>({

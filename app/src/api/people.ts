@@ -1,4 +1,14 @@
-import type { Account, AccountChangeBody, AccountsQuery, InviteBody, InviteResult, NewTeamBody, Page, Team, TeamSummary } from '@frontline/core';
+import type {
+  Account,
+  AccountChangeBody,
+  AccountsQuery,
+  InviteBody,
+  InviteResult,
+  NewTeamBody,
+  Page,
+  Team,
+  TeamSummary,
+} from '@frontline/core';
 import { baseApi } from './baseApi';
 import { byCursor, type Cursor } from './paging';
 
@@ -10,14 +20,23 @@ const invalidatesTags = ['People', 'Teams'] as const;
 
 /** People and teams as an admin sees them. */
 export const {
-  useGetAccountsInfiniteQuery, useGetAccountQuery, useInviteMutation, useChangeAccountMutation,
-  useGetTeamSummariesQuery, useCreateTeamMutation, useRenameTeamMutation, useSetMembershipMutation,
+  useGetAccountsInfiniteQuery,
+  useGetAccountQuery,
+  useInviteMutation,
+  useChangeAccountMutation,
+  useGetTeamSummariesQuery,
+  useCreateTeamMutation,
+  useRenameTeamMutation,
+  useSetMembershipMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getAccounts: build.infiniteQuery<Page<Account>, AccountsQuery, Cursor>({
       ...fresh,
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg, pageParam: cursor }) => ({ url: '/admin/people', params: { ...queryArg, cursor } }),
+      query: ({ queryArg, pageParam: cursor }) => ({
+        url: '/admin/people',
+        params: { ...queryArg, cursor },
+      }),
       providesTags: ['People'],
     }),
     getAccount: build.query<Account, string>({
@@ -31,7 +50,11 @@ export const {
       invalidatesTags,
     }),
     changeAccount: build.mutation<Account, AccountChangeBody & { id: string }>({
-      query: ({ id, ...data }) => ({ method: 'PATCH', url: `/admin/people/${id}`, data }),
+      query: ({ id, ...data }) => ({
+        method: 'PATCH',
+        url: `/admin/people/${id}`,
+        data,
+      }),
       invalidatesTags: [...invalidatesTags, 'Me'],
     }),
     getTeamSummaries: build.query<TeamSummary[], void>({
@@ -45,11 +68,18 @@ export const {
       invalidatesTags: ['Teams'],
     }),
     renameTeam: build.mutation<Team, Pick<Team, 'id' | 'name'>>({
-      query: ({ id, ...data }) => ({ method: 'PATCH', url: `/admin/teams/${id}`, data }),
+      query: ({ id, ...data }) => ({
+        method: 'PATCH',
+        url: `/admin/teams/${id}`,
+        data,
+      }),
       invalidatesTags: ['Teams', 'Me'],
     }),
     setMembership: build.mutation<Account, Membership>({
-      query: ({ teamId, userId, isMember }) => ({ method: isMember ? 'PUT' : 'DELETE', url: `/admin/teams/${teamId}/members/${userId}` }),
+      query: ({ teamId, userId, isMember }) => ({
+        method: isMember ? 'PUT' : 'DELETE',
+        url: `/admin/teams/${teamId}/members/${userId}`,
+      }),
       invalidatesTags,
     }),
   }),

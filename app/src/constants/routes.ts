@@ -10,11 +10,28 @@ export type SignInParams = {
   NotSetUp: { email?: string } | undefined;
 };
 
+export type AdminParams = {
+  AdminHome: undefined;
+  AdminPeople: undefined;
+  AdminInvite: undefined;
+  AdminPerson: { id: string };
+  AdminTeams: undefined;
+  AdminTeam: { id: string };
+  AdminRewards: undefined;
+  AdminRedemptions: undefined;
+  AdminPointRules: undefined;
+  AdminOrganization: undefined;
+  AdminActions: undefined;
+};
+
+export type AdminScreenProps<Name extends keyof AdminParams> =
+  NativeStackScreenProps<AdminParams, Name>;
+
 export type TabParams = {
   Feed: undefined;
   Score: undefined;
   Impact: undefined;
-  Admin: undefined;
+  Admin: NavigatorScreenParams<AdminParams> | undefined;
   Profile: undefined;
 };
 

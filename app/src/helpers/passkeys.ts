@@ -12,7 +12,12 @@ function nullIfCancelled(error: { code?: string; message?: string }): null {
 
 export const passkeyDevice: PasskeyDevice = {
   isAvailable: (server) =>
-    server.startsWith('https:') && requireOptionalNativeModule<{ isSupported: () => boolean }>('ReactNativePasskeys')?.isSupported() === true,
-  create: async (options) => (await loadPackage()).create(options).catch(nullIfCancelled),
-  get: async (options) => (await loadPackage()).get(options).catch(nullIfCancelled),
+    server.startsWith('https:') &&
+    requireOptionalNativeModule<{ isSupported: () => boolean }>(
+      'ReactNativePasskeys',
+    )?.isSupported() === true,
+  create: async (options) =>
+    (await loadPackage()).create(options).catch(nullIfCancelled),
+  get: async (options) =>
+    (await loadPackage()).get(options).catch(nullIfCancelled),
 };

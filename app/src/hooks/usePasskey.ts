@@ -1,6 +1,11 @@
 import { t } from 'i18next';
 import { useState } from 'react';
-import { useAddPasskeyMutation, useBeginEnrolmentMutation, useBeginPasskeySignInMutation, useVerifyPasskeyMutation } from '../api/passkeys';
+import {
+  useAddPasskeyMutation,
+  useBeginEnrolmentMutation,
+  useBeginPasskeySignInMutation,
+  useVerifyPasskeyMutation,
+} from '../api/passkeys';
 import { errorMessage } from '../helpers/errorMessage';
 import { passkeyDevice } from '../helpers/passkeys';
 import { showToast } from '../helpers/toast';
@@ -41,7 +46,9 @@ export function usePasskeySignIn(): Ceremony {
   const [begin] = useBeginPasskeySignInMutation();
   const [verify] = useVerifyPasskeyMutation();
   return useCeremony(async () => {
-    const answer = await passkeyDevice.get(await begin().unwrap()).catch(explainDeviceError);
+    const answer = await passkeyDevice
+      .get(await begin().unwrap())
+      .catch(explainDeviceError);
     // A browser does not say whether the person cancelled or had no passkey.
     if (!answer) throw new Error(t('passkeys.noneUsed'));
     await verify(answer).unwrap();
@@ -52,7 +59,9 @@ export function usePasskeyEnrolment(): Ceremony {
   const [begin] = useBeginEnrolmentMutation();
   const [add] = useAddPasskeyMutation();
   return useCeremony(async () => {
-    const made = await passkeyDevice.create(await begin().unwrap()).catch(explainDeviceError);
+    const made = await passkeyDevice
+      .create(await begin().unwrap())
+      .catch(explainDeviceError);
     if (!made) return;
     await add(made).unwrap();
     showToast(t('passkeys.added'));

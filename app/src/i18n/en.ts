@@ -1,10 +1,12 @@
 import { comments, inbox, people, tasks } from './en/collaboration';
+import { admin } from './en/admin';
 import { common, steps, titles } from './en/common';
 import { feed, search } from './en/feed';
 import { conflict, idea, measuring, spreading, timeline } from './en/idea';
 import { impact } from './en/impact';
 import { media } from './en/media';
 import { newIdea } from './en/newIdea';
+import { passkeys, profile, roles } from './en/profile';
 import { score } from './en/score';
 import { queue, voting } from './en/voting';
 import { notSetUp, server, welcome } from './en/welcome';
@@ -34,5 +36,9 @@ export const en = {
   inbox,
   score,
   impact,
+  admin,
+  profile,
+  roles,
+  passkeys,
   sync,
 } as const;

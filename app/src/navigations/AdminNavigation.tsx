@@ -20,7 +20,13 @@ const Stack = createNativeStackNavigator<AdminParams>();
 export function AdminNavigation(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Stack.Navigator screenLayout={screenLayout} screenOptions={({ route }) => ({ ...stackOptions, title: t(`admin.titles.${route.name}`) })}>
+    <Stack.Navigator
+      screenLayout={screenLayout}
+      screenOptions={({ route }) => ({
+        ...stackOptions,
+        title: t(`admin.titles.${route.name}`),
+      })}
+    >
       <Stack.Screen name="AdminHome" component={AdminScreen} />
       <Stack.Screen name="AdminPeople" component={PeopleScreen} />
       <Stack.Screen name="AdminInvite" component={InviteScreen} />

@@ -19,6 +19,13 @@ import { ScreenHeader, screenLayout } from './screenOptions';
 const ImpactScreen = lazy(async () => ({
   default: (await import('../screens/ImpactScreen/ImpactScreen')).ImpactScreen,
 }));
+const AdminNavigation = lazy(async () => ({
+  default: (await import('./AdminNavigation')).AdminNavigation,
+}));
+const ProfileScreen = lazy(async () => ({
+  default: (await import('../screens/ProfileScreen/ProfileScreen'))
+    .ProfileScreen,
+}));
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -91,6 +98,14 @@ export function TabNavigation(): ReactElement {
       {canSeeImpact(role) && (
         <Tabs.Screen name="Impact" component={ImpactScreen} />
       )}
+      {role === 'admin' && (
+        <Tabs.Screen
+          name="Admin"
+          component={AdminNavigation}
+          options={{ headerShown: false }}
+        />
+      )}
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
   );
 }

@@ -50,17 +50,18 @@ export const newOrganizationBodySchema = z.object({
 });
 export type NewOrganizationBody = z.infer<typeof newOrganizationBodySchema>;
 
+export const organizationSettingsSchema = z.object({
+  currency: currencySchema,
+  hourlyCost: hourlyCostSchema,
+  stallDays: z
+    .int('Days are a whole number')
+    .min(1, 'Give at least 1 day')
+    .max(365, 'Give at most 365 days'),
+});
+
 /** PATCH /admin/organization */
-export const organizationChangeBodySchema = z
-  .object({
-    currency: currencySchema,
-    hourlyCost: hourlyCostSchema,
-    stallDays: z
-      .int('Days are a whole number')
-      .min(1, 'Give at least 1 day')
-      .max(365, 'Give at most 365 days'),
-  })
-  .partial();
+export const organizationChangeBodySchema =
+  organizationSettingsSchema.partial();
 export type OrganizationChangeBody = z.infer<
   typeof organizationChangeBodySchema
 >;

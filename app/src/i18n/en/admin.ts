@@ -40,14 +40,16 @@ export const admin = {
     teamsHint: 'Someone with no team is put in the general one.',
     deactivate: 'Deactivate',
     deactivateTitle: 'Deactivate {{name}}?',
-    deactivateMessage: 'They are signed out at once and cannot sign in. Their ideas stay, and their points are frozen.',
+    deactivateMessage:
+      'They are signed out at once and cannot sign in. Their ideas stay, and their points are frozen.',
     reactivate: 'Reactivate',
     reactivateTitle: 'Reactivate {{name}}?',
     reactivateMessage: 'They can sign in again, and use their points.',
   },
   invite: {
     addresses: 'E-mail addresses',
-    addressesHint: 'Type one, or paste a list from a spreadsheet or a mail. Names beside the addresses are kept.',
+    addressesHint:
+      'Type one, or paste a list from a spreadsheet or a mail. Names beside the addresses are kept.',
     team: 'Team',
     send: 'Send invitations',
     result_one: '{{count}} person invited',
@@ -90,7 +92,8 @@ export const admin = {
     edit: 'Edit reward',
     editNamed: 'Edit {{name}}',
     empty: 'No rewards yet',
-    emptyHint: 'Add a gift card or a benefit that people can spend their points on.',
+    emptyHint:
+      'Add a gift card or a benefit that people can spend their points on.',
     description: 'Description',
     kind: 'Kind',
     cost: 'Cost in points',
@@ -106,27 +109,41 @@ export const admin = {
   },
   orders: {
     status: 'Status',
-    empty: { pending: 'No orders are waiting', fulfilled: 'No fulfilled orders', refused: 'No refused orders' },
+    empty: {
+      pending: 'No orders are waiting',
+      fulfilled: 'No fulfilled orders',
+      refused: 'No refused orders',
+    },
     emptyHint: 'An order is pending as soon as someone redeems points.',
     earned: 'Where their points came from',
-    sources: { verifiedIdeas: 'Ideas that peers verified', unverifiedIdeas: 'Unverified or archived ideas', votes: 'Votes' },
+    sources: {
+      verifiedIdeas: 'Ideas that peers verified',
+      unverifiedIdeas: 'Unverified or archived ideas',
+      votes: 'Votes',
+    },
     own: 'Another admin has to fulfil your own order.',
     actions: { fulfilled: 'Mark fulfilled', refused: 'Refuse' },
     titles: { fulfilled: 'Fulfil {{reward}}?', refused: 'Refuse {{reward}}?' },
     messages: {
       fulfilled: '{{name}} is told that it is ready. This cannot be undone.',
-      refused: '{{name}} gets {{points}} back, and the stock is restored. This cannot be undone.',
+      refused:
+        '{{name}} gets {{points}} back, and the stock is restored. This cannot be undone.',
     },
     note: 'Note',
     noteHints: {
-      fulfilled: 'A gift card’s code, or where to collect it. Only they and admins see it.',
+      fulfilled:
+        'A gift card’s code, or where to collect it. Only they and admins see it.',
       refused: 'Say why. Only they and admins see it.',
     },
     settled: { fulfilled: 'Order fulfilled', refused: 'Order refused' },
   },
   rules: {
     lead: 'A change applies from now on. Points already earned stay as they are.',
-    labels: { step_advanced: 'Each step advanced', verified_peer: 'Each vote', completed: 'Bonus for reaching Done' },
+    labels: {
+      step_advanced: 'Each step advanced',
+      verified_peer: 'Each vote',
+      completed: 'Bonus for reaching Done',
+    },
     hints: {
       step_advanced: 'Split among the people on the idea.',
       verified_peer: 'To the verifier, for Confirm and Reject alike.',
@@ -141,5 +158,8 @@ export const admin = {
     stallDays: 'Days until an idea stands still',
     stallDaysHint: 'After this long without a change, its people are reminded.',
   },
-  actions: { empty: 'Nothing recorded yet', emptyHint: 'Every change that an admin makes is listed here.' },
+  actions: {
+    empty: 'Nothing recorded yet',
+    emptyHint: 'Every change that an admin makes is listed here.',
+  },
 } as const;

@@ -1,4 +1,8 @@
-export const roles = { member: 'Member', manager: 'Manager', admin: 'Admin' } as const;
+export const roles = {
+  member: 'Member',
+  manager: 'Manager',
+  admin: 'Admin',
+} as const;
 
 export const profile = {
   roleAt: '{{role}} at {{organization}}',
@@ -26,8 +30,10 @@ export const profile = {
   },
   signOut: 'Sign out',
   unsentTitle: 'Sign out with unsent work?',
-  unsent_one: '{{count}} item has not been sent yet. It stays on this device, hidden from others, until you sign in here again.',
-  unsent_other: '{{count}} items have not been sent yet. They stay on this device, hidden from others, until you sign in here again.',
+  unsent_one:
+    '{{count}} item has not been sent yet. It stays on this device, hidden from others, until you sign in here again.',
+  unsent_other:
+    '{{count}} items have not been sent yet. They stay on this device, hidden from others, until you sign in here again.',
   signOutAnyway: 'Sign out anyway',
 } as const;
 
@@ -35,7 +41,8 @@ export const passkeys = {
   title: 'Passkeys',
   hint: 'Sign in without a code',
   lead: 'A passkey signs you in with your fingerprint, face or screen lock. Add one only on a device that is yours alone: whoever can unlock it can sign in as you.',
-  unavailable: 'Passkeys cannot be made here. You can always sign in with a code.',
+  unavailable:
+    'Passkeys cannot be made here. You can always sign in with a code.',
   add: 'Add a passkey',
   added: 'Passkey added',
   addedAt: 'Added {{time}}',
@@ -43,7 +50,8 @@ export const passkeys = {
   neverUsed: 'Not used yet',
   remove: 'Remove the passkey added {{time}}',
   signIn: 'Use a passkey',
-  noneUsed: 'No passkey was used. Sign in with a code, then add one in Profile.',
+  noneUsed:
+    'No passkey was used. Sign in with a code, then add one in Profile.',
   alreadyHere: 'This device already has your passkey.',
   failed: 'This device could not use a passkey. A code still works.',
 } as const;

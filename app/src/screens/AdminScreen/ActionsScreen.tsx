@@ -18,10 +18,18 @@ export function ActionsScreen(): ReactElement {
         renderItem={({ actor, summary, createdAt }) => (
           <Card>
             <Text>{summary}</Text>
-            <Text variant="meta">{actor.displayName} · {formatDateTime(createdAt)}</Text>
+            <Text variant="meta">
+              {actor.displayName} · {formatDateTime(createdAt)}
+            </Text>
           </Card>
         )}
-        empty={<EmptyState icon="list" title={t('admin.actions.empty')} hint={t('admin.actions.emptyHint')} />}
+        empty={
+          <EmptyState
+            icon="list"
+            title={t('admin.actions.empty')}
+            hint={t('admin.actions.emptyHint')}
+          />
+        }
       />
     </Screen>
   );

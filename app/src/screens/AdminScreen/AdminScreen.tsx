@@ -17,12 +17,19 @@ const SECTIONS = [
   ['AdminActions', 'list'],
 ] as const;
 
-export function AdminScreen({ navigation }: AdminScreenProps<'AdminHome'>): ReactElement {
+export function AdminScreen({
+  navigation,
+}: AdminScreenProps<'AdminHome'>): ReactElement {
   const { t } = useTranslation();
   const pending = useGetOrdersInfiniteQuery('pending').data?.pages[0];
   const waiting = pending?.items.length ? (
     <View>
-      <Pill tone="accent" label={t('admin.waiting', { number: `${pending.items.length}${pending.nextCursor ? '+' : ''}` })} />
+      <Pill
+        tone="accent"
+        label={t('admin.waiting', {
+          number: `${pending.items.length}${pending.nextCursor ? '+' : ''}`,
+        })}
+      />
     </View>
   ) : undefined;
 
@@ -30,7 +37,14 @@ export function AdminScreen({ navigation }: AdminScreenProps<'AdminHome'>): Reac
     <Screen>
       <View>
         {SECTIONS.map(([name, icon]) => (
-          <ListRow key={name} icon={icon} title={t(`admin.titles.${name}`)} subtitle={t(`admin.hints.${name}`)} trailing={name === 'AdminRedemptions' ? waiting : undefined} onPress={() => navigation.navigate(name)} />
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`admin.titles.${name}`)}
+            subtitle={t(`admin.hints.${name}`)}
+            trailing={name === 'AdminRedemptions' ? waiting : undefined}
+            onPress={() => navigation.navigate(name)}
+          />
         ))}
       </View>
     </Screen>

@@ -15,7 +15,12 @@ export function SubmitFooter({ label, request, onPress }: Props): ReactElement {
   return (
     <>
       <ErrorNotice error={request.error} />
-      <Button label={label} busy={request.isLoading} disabledReason={offlineReason} onPress={onPress} />
+      <Button
+        label={label}
+        busy={request.isLoading}
+        disabledReason={offlineReason}
+        onPress={onPress}
+      />
     </>
   );
 }

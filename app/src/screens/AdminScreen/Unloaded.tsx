@@ -7,5 +7,9 @@ type Props = { query: { error?: unknown; refetch: () => unknown } };
 
 /** Stands in for a screen until its data has arrived. */
 export function Unloaded({ query: { error, refetch } }: Props): ReactElement {
-  return <Screen>{error ? <ErrorNotice error={error} onRetry={refetch} /> : <Skeleton />}</Screen>;
+  return (
+    <Screen>
+      {error ? <ErrorNotice error={error} onRetry={refetch} /> : <Skeleton />}
+    </Screen>
+  );
 }

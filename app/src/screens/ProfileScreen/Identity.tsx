@@ -23,15 +23,38 @@ export function Identity(): ReactElement {
     <>
       <View style={styles.identity}>
         <Avatar person={me} size={100} />
-        <Text variant="page" centered style={styles.words}>{me.displayName}</Text>
-        <Text centered style={styles.words}>{me.email}</Text>
+        <Text variant="page" centered style={styles.words}>
+          {me.displayName}
+        </Text>
+        <Text centered style={styles.words}>
+          {me.email}
+        </Text>
         <Text variant="meta" centered style={styles.words}>
-          {t('profile.roleAt', { role: t(`roles.${me.role}`), organization: me.organization.name })}
+          {t('profile.roleAt', {
+            role: t(`roles.${me.role}`),
+            organization: me.organization.name,
+          })}
         </Text>
       </View>
       <ButtonRow>
-        <Button variant="quiet" icon="camera" label={t(me.avatarUrl ? 'profile.changePhoto' : 'profile.addPhoto')} busy={isUploading} disabled={!online} onPress={pick} />
-        {me.avatarUrl ? <Button variant="quiet" icon="trash-2" label={t('profile.removePhoto')} busy={removal.isLoading} disabled={!online} onPress={removeAvatar} /> : null}
+        <Button
+          variant="quiet"
+          icon="camera"
+          label={t(me.avatarUrl ? 'profile.changePhoto' : 'profile.addPhoto')}
+          busy={isUploading}
+          disabled={!online}
+          onPress={pick}
+        />
+        {me.avatarUrl ? (
+          <Button
+            variant="quiet"
+            icon="trash-2"
+            label={t('profile.removePhoto')}
+            busy={removal.isLoading}
+            disabled={!online}
+            onPress={removeAvatar}
+          />
+        ) : null}
       </ButtonRow>
       <ErrorNotice error={error || removal.error} />
       {sheet}

@@ -16,14 +16,34 @@ export function NameSheet({ onClose }: Props): ReactElement {
   const { displayName } = useMe();
   const offlineReason = useOfflineReason();
   const [changeProfile, { isLoading, error }] = useChangeProfileMutation();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(profileChangeBodySchema), defaultValues: { displayName } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(profileChangeBodySchema),
+    defaultValues: { displayName },
+  });
   const save = handleSubmit(async (change) => {
     if ((await changeProfile(change)).data) onClose();
   });
 
   return (
-    <ConfirmSheet visible title={t('profile.changeName')} confirmLabel={t('common.save')} busy={isLoading} disabledReason={offlineReason} error={error} onConfirm={save} onClose={onClose}>
-      <FormTextField control={control} name="displayName" label={t('profile.name')} autoFocus autoCapitalize="words" autoComplete="name" onSubmitEditing={() => save()} />
+    <ConfirmSheet
+      visible
+      title={t('profile.changeName')}
+      confirmLabel={t('common.save')}
+      busy={isLoading}
+      disabledReason={offlineReason}
+      error={error}
+      onConfirm={save}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('profile.name')}
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="name"
+        onSubmitEditing={() => save()}
+      />
     </ConfirmSheet>
   );
 }

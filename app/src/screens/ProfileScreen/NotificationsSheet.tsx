@@ -17,14 +17,32 @@ export function NotificationsSheet({ onClose }: Props): ReactElement {
   const [changes, setChanges] = useState<NotificationSettings>({});
   const [changeProfile, { isLoading, error }] = useChangeProfileMutation();
   const save = async () => {
-    if ((await changeProfile({ notificationSettings: changes })).data) onClose();
+    if ((await changeProfile({ notificationSettings: changes })).data)
+      onClose();
   };
 
   return (
-    <ConfirmSheet visible title={t('profile.notifications')} message={t('profile.mailLead')} confirmLabel={t('common.save')} busy={isLoading} disabledReason={offlineReason} error={error} onConfirm={save} onClose={onClose}>
+    <ConfirmSheet
+      visible
+      title={t('profile.notifications')}
+      message={t('profile.mailLead')}
+      confirmLabel={t('common.save')}
+      busy={isLoading}
+      disabledReason={offlineReason}
+      error={error}
+      onConfirm={save}
+      onClose={onClose}
+    >
       <View>
         {MAILED_KINDS.map((kind) => (
-          <SwitchRow key={kind} label={t(`profile.kinds.${kind}`)} value={changes[kind] ?? saved[kind] ?? true} onChange={(isMailed) => setChanges({ ...changes, [kind]: isMailed })} />
+          <SwitchRow
+            key={kind}
+            label={t(`profile.kinds.${kind}`)}
+            value={changes[kind] ?? saved[kind] ?? true}
+            onChange={(isMailed) =>
+              setChanges({ ...changes, [kind]: isMailed })
+            }
+          />
         ))}
       </View>
     </ConfirmSheet>

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetPasskeysQuery, useRemovePasskeyMutation } from '../../api/passkeys';
+import {
+  useGetPasskeysQuery,
+  useRemovePasskeyMutation,
+} from '../../api/passkeys';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListRow } from '../../components/ListRow';
@@ -16,7 +19,12 @@ type Props = { onClose: () => void };
 export function PasskeysSheet({ onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const offlineReason = useOfflineReason();
-  const { data: passkeys, error, isLoading, refetch } = useGetPasskeysQuery(undefined, { refetchOnMountOrArgChange: true });
+  const {
+    data: passkeys,
+    error,
+    isLoading,
+    refetch,
+  } = useGetPasskeysQuery(undefined, { refetchOnMountOrArgChange: true });
   const enrolment = usePasskeyEnrolment();
   const [remove, removal] = useRemovePasskeyMutation();
 
@@ -28,7 +36,15 @@ export function PasskeysSheet({ onClose }: Props): ReactElement {
       footer={
         <>
           <ErrorNotice error={enrolment.error ?? removal.error} />
-          <Button icon="plus" label={t('passkeys.add')} busy={enrolment.isBusy} disabledReason={enrolment.isAvailable ? offlineReason : t('passkeys.unavailable')} onPress={enrolment.start} />
+          <Button
+            icon="plus"
+            label={t('passkeys.add')}
+            busy={enrolment.isBusy}
+            disabledReason={
+              enrolment.isAvailable ? offlineReason : t('passkeys.unavailable')
+            }
+            onPress={enrolment.start}
+          />
         </>
       }
     >
@@ -42,8 +58,22 @@ export function PasskeysSheet({ onClose }: Props): ReactElement {
             key={id}
             icon="key"
             title={t('passkeys.addedAt', { time })}
-            subtitle={lastUsedAt ? t('passkeys.lastUsed', { time: formatRelativeTime(lastUsedAt) }) : t('passkeys.neverUsed')}
-            trailing={<Button variant="quiet" label={t('common.remove')} accessibilityLabel={t('passkeys.remove', { time })} disabled={removal.isLoading || Boolean(offlineReason)} onPress={() => remove(id)} />}
+            subtitle={
+              lastUsedAt
+                ? t('passkeys.lastUsed', {
+                    time: formatRelativeTime(lastUsedAt),
+                  })
+                : t('passkeys.neverUsed')
+            }
+            trailing={
+              <Button
+                variant="quiet"
+                label={t('common.remove')}
+                accessibilityLabel={t('passkeys.remove', { time })}
+                disabled={removal.isLoading || Boolean(offlineReason)}
+                onPress={() => remove(id)}
+              />
+            }
           />
         );
       })}

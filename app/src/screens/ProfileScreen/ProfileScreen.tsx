@@ -25,14 +25,30 @@ export function ProfileScreen(): ReactElement {
       <Identity />
       <Panel title={t('profile.teams')}>
         <View style={styles.teams}>
-          {teams.map(({ id, name }) => <Pill key={id} label={name} tone="action" icon="users" />)}
+          {teams.map(({ id, name }) => (
+            <Pill key={id} label={name} tone="action" icon="users" />
+          ))}
         </View>
         <Text variant="meta">{t('profile.teamsHint')}</Text>
       </Panel>
       <View>
-        <ListRow icon="edit-2" title={t('profile.changeName')} onPress={() => setSheet('name')} />
-        <ListRow icon="bell" title={t('profile.notifications')} subtitle={t('profile.notificationsHint')} onPress={() => setSheet('notifications')} />
-        <ListRow icon="key" title={t('passkeys.title')} subtitle={t('passkeys.hint')} onPress={() => setSheet('passkeys')} />
+        <ListRow
+          icon="edit-2"
+          title={t('profile.changeName')}
+          onPress={() => setSheet('name')}
+        />
+        <ListRow
+          icon="bell"
+          title={t('profile.notifications')}
+          subtitle={t('profile.notificationsHint')}
+          onPress={() => setSheet('notifications')}
+        />
+        <ListRow
+          icon="key"
+          title={t('passkeys.title')}
+          subtitle={t('passkeys.hint')}
+          onPress={() => setSheet('passkeys')}
+        />
       </View>
       <SignOutButton />
       {sheet === 'name' && <NameSheet onClose={close} />}

@@ -14,8 +14,21 @@ export function SignOutButton(): ReactElement {
 
   return (
     <>
-      <Button variant="secondary" icon="log-out" label={t('profile.signOut')} onPress={() => (unsentCount > 0 ? setWarnedOf(unsentCount) : signOut())} />
-      <ConfirmSheet visible={warnedOf > 0} danger title={t('profile.unsentTitle')} message={t('profile.unsent', { count: warnedOf })} confirmLabel={t('profile.signOutAnyway')} onConfirm={signOut} onClose={() => setWarnedOf(0)} />
+      <Button
+        variant="secondary"
+        icon="log-out"
+        label={t('profile.signOut')}
+        onPress={() => (unsentCount > 0 ? setWarnedOf(unsentCount) : signOut())}
+      />
+      <ConfirmSheet
+        visible={warnedOf > 0}
+        danger
+        title={t('profile.unsentTitle')}
+        message={t('profile.unsent', { count: warnedOf })}
+        confirmLabel={t('profile.signOutAnyway')}
+        onConfirm={signOut}
+        onClose={() => setWarnedOf(0)}
+      />
     </>
   );
 }

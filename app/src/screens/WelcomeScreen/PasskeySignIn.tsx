@@ -10,7 +10,13 @@ export function PasskeySignIn(): ReactElement | null {
   if (!isAvailable) return null;
   return (
     <>
-      <Button variant="onDark" icon="key" label={t('passkeys.signIn')} busy={isBusy} onPress={start} />
+      <Button
+        variant="onDark"
+        icon="key"
+        label={t('passkeys.signIn')}
+        busy={isBusy}
+        onPress={start}
+      />
       <ErrorNotice error={error} />
     </>
   );

@@ -12,5 +12,12 @@ export function AccountRow({ account, ...row }: Props): ReactElement {
   const standing: string[] = [t(`roles.${role}`)];
   if (!active) standing.push(t('admin.people.deactivated'));
   else if (!hasSignedIn) standing.push(t('admin.people.invited'));
-  return <ListRow {...row} leading={<Avatar person={account} />} title={account.displayName} subtitle={`${account.email}\n${standing.join(' · ')}`} />;
+  return (
+    <ListRow
+      {...row}
+      leading={<Avatar person={account} />}
+      title={account.displayName}
+      subtitle={`${account.email}\n${standing.join(' · ')}`}
+    />
+  );
 }

@@ -18,9 +18,21 @@ export function AccountSearch({ renderAccount }: Props): ReactElement {
     <PagedList
       {...usePagedList(useGetAccountsInfiniteQuery({ q }))}
       gap={0}
-      header={<SearchField label={t('admin.people.search')} value={search} onChangeText={setSearch} />}
+      header={
+        <SearchField
+          label={t('admin.people.search')}
+          value={search}
+          onChangeText={setSearch}
+        />
+      }
       renderItem={renderAccount}
-      empty={<EmptyState icon="search" title={t('admin.people.nobody')} hint={t('admin.people.nobodyHint')} />}
+      empty={
+        <EmptyState
+          icon="search"
+          title={t('admin.people.nobody')}
+          hint={t('admin.people.nobodyHint')}
+        />
+      }
     />
   );
 }

@@ -19,26 +19,55 @@ const OUTCOMES = [
   { outcome: 'invited', icon: 'check', tone: 'success' },
 ] as const;
 
-type Props = { results: InviteResult[]; onAgain: () => void; onDone: () => void };
+type Props = {
+  results: InviteResult[];
+  onAgain: () => void;
+  onDone: () => void;
+};
 
-export function InviteReport({ results, onAgain, onDone }: Props): ReactElement {
+export function InviteReport({
+  results,
+  onAgain,
+  onDone,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const having = (outcome: InviteResult['outcome']) => results.filter((result) => result.outcome === outcome);
+  const having = (outcome: InviteResult['outcome']) =>
+    results.filter((result) => result.outcome === outcome);
 
   return (
     <Screen
       footer={
         <ButtonRow>
-          <Button variant="secondary" label={t(having('invalid').length > 0 ? 'admin.invite.correct' : 'admin.invite.again')} onPress={onAgain} />
+          <Button
+            variant="secondary"
+            label={t(
+              having('invalid').length > 0
+                ? 'admin.invite.correct'
+                : 'admin.invite.again',
+            )}
+            onPress={onAgain}
+          />
           <Button label={t('common.done')} onPress={onDone} />
         </ButtonRow>
       }
     >
-      <Text variant="heading" aria-level={2}>{t('admin.invite.result', { count: having('invited').length })}</Text>
+      <Text variant="heading" aria-level={2}>
+        {t('admin.invite.result', { count: having('invited').length })}
+      </Text>
       <View>
         {OUTCOMES.flatMap(({ outcome, ...look }) =>
           having(outcome).map(({ line, text, person }, index) => (
-            <ListRow {...look} key={`${outcome} ${index}`} title={text} subtitle={t('admin.invite.line', { line, outcome: t(`admin.invite.outcomes.${outcome}`, { name: person?.displayName }) })} />
+            <ListRow
+              {...look}
+              key={`${outcome} ${index}`}
+              title={text}
+              subtitle={t('admin.invite.line', {
+                line,
+                outcome: t(`admin.invite.outcomes.${outcome}`, {
+                  name: person?.displayName ?? text,
+                }),
+              })}
+            />
           )),
         )}
       </View>

@@ -2,7 +2,11 @@ import type { AccountChangeBody } from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useChangeAccountMutation, useGetAccountQuery, useGetTeamSummariesQuery } from '../../../api/people';
+import {
+  useChangeAccountMutation,
+  useGetAccountQuery,
+  useGetTeamSummariesQuery,
+} from '../../../api/people';
 import { Checkbox } from '../../../components/Checkbox';
 import { Field } from '../../../components/Field';
 import { Screen } from '../../../components/Screen';
@@ -14,7 +18,10 @@ import { AccountRow } from './AccountRow';
 import { ActivationButton } from './ActivationButton';
 import { RoleChips } from './RoleChips';
 
-export function PersonScreen({ route, navigation }: AdminScreenProps<'AdminPerson'>): ReactElement {
+export function PersonScreen({
+  route,
+  navigation,
+}: AdminScreenProps<'AdminPerson'>): ReactElement {
   const { t } = useTranslation();
   const accountQuery = useGetAccountQuery(route.params.id);
   const teamsQuery = useGetTeamSummariesQuery();
@@ -26,7 +33,12 @@ export function PersonScreen({ route, navigation }: AdminScreenProps<'AdminPerso
 
   const { role = account.role, teamIds = account.teamIds } = changes;
   const setTeam = (teamId: string, isMember: boolean) =>
-    setChanges({ ...changes, teamIds: isMember ? [...teamIds, teamId] : teamIds.filter((id) => id !== teamId) });
+    setChanges({
+      ...changes,
+      teamIds: isMember
+        ? [...teamIds, teamId]
+        : teamIds.filter((id) => id !== teamId),
+    });
   const save = async () => {
     if (!(await changeAccount({ ...changes, id: account.id })).data) return;
     showToast(t('admin.saved'));
@@ -34,12 +46,30 @@ export function PersonScreen({ route, navigation }: AdminScreenProps<'AdminPerso
   };
 
   return (
-    <Screen footer={<SubmitFooter label={t('common.save')} request={request} onPress={save} />}>
+    <Screen
+      footer={
+        <SubmitFooter
+          label={t('common.save')}
+          request={request}
+          onPress={save}
+        />
+      }
+    >
       <AccountRow account={account} />
-      <RoleChips value={role} onChange={(chosen) => setChanges({ ...changes, role: chosen })} />
+      <RoleChips
+        value={role}
+        onChange={(chosen) => setChanges({ ...changes, role: chosen })}
+      />
       <Field label={t('admin.people.teams')} hint={t('admin.people.teamsHint')}>
         <View>
-          {teamsQuery.data.map(({ id, name }) => <Checkbox key={id} label={name} checked={teamIds.includes(id)} onChange={(isMember) => setTeam(id, isMember)} />)}
+          {teamsQuery.data.map(({ id, name }) => (
+            <Checkbox
+              key={id}
+              label={name}
+              checked={teamIds.includes(id)}
+              onChange={(isMember) => setTeam(id, isMember)}
+            />
+          ))}
         </View>
       </Field>
       <ActivationButton account={account} />

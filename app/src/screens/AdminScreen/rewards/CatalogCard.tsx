@@ -21,7 +21,13 @@ export function CatalogCard({ reward, onEdit }: Props): ReactElement {
   const [changeReward, { isLoading }] = useChangeRewardMutation();
   const { id, name, description, cost, kind, stock, active } = reward;
   const action = active ? 'retire' : 'restore';
-  const facts = [t('common.points', { count: cost }), t(`score.kinds.${kind}`), stock === null ? t('admin.rewards.unlimited') : t('admin.rewards.left', { count: stock })];
+  const facts = [
+    t('common.points', { count: cost }),
+    t(`score.kinds.${kind}`),
+    stock === null
+      ? t('admin.rewards.unlimited')
+      : t('admin.rewards.left', { count: stock }),
+  ];
   const toggle = async () => {
     const { error } = await changeReward({ id, active: !active });
     if (error) showToast(errorMessage(error), 'error');
@@ -38,8 +44,20 @@ export function CatalogCard({ reward, onEdit }: Props): ReactElement {
       </View>
       {description ? <Text>{description}</Text> : null}
       <ButtonRow>
-        <Button variant="secondary" label={t('common.edit')} accessibilityLabel={t('admin.rewards.editNamed', { name })} onPress={onEdit} />
-        <Button variant="secondary" label={t(`admin.rewards.${action}`)} accessibilityLabel={t(`admin.rewards.${action}Named`, { name })} busy={isLoading} disabled={!online} onPress={toggle} />
+        <Button
+          variant="secondary"
+          label={t('common.edit')}
+          accessibilityLabel={t('admin.rewards.editNamed', { name })}
+          onPress={onEdit}
+        />
+        <Button
+          variant="secondary"
+          label={t(`admin.rewards.${action}`)}
+          accessibilityLabel={t(`admin.rewards.${action}Named`, { name })}
+          busy={isLoading}
+          disabled={!online}
+          onPress={toggle}
+        />
       </ButtonRow>
     </Card>
   );

@@ -25,16 +25,31 @@ export function OrderCard({ order, onSettle }: Props): ReactElement {
       <View style={styles.heading}>
         <View style={styles.words}>
           <Text variant="title">{order.rewardName}</Text>
-          <Text variant="meta">{t('common.points', { count: order.cost })} · {formatRelativeTime(order.createdAt)}</Text>
+          <Text variant="meta">
+            {t('common.points', { count: order.cost })} ·{' '}
+            {formatRelativeTime(order.createdAt)}
+          </Text>
         </View>
-        {!person.active && <Pill tone="danger" icon="user-x" label={t('admin.people.deactivated')} />}
+        {!person.active && (
+          <Pill
+            tone="danger"
+            icon="user-x"
+            label={t('admin.people.deactivated')}
+          />
+        )}
       </View>
-      <ListRow leading={<Avatar person={person} />} title={person.displayName} subtitle={person.email} />
+      <ListRow
+        leading={<Avatar person={person} />}
+        title={person.displayName}
+        subtitle={person.email}
+      />
       <Panel>
         <Text variant="label">{t('admin.orders.earned')}</Text>
         {SOURCES.map((source) => (
           <View key={source} accessible style={styles.heading}>
-            <Text variant="meta" style={styles.words}>{t(`admin.orders.sources.${source}`)}</Text>
+            <Text variant="meta" style={styles.words}>
+              {t(`admin.orders.sources.${source}`)}
+            </Text>
             <Text variant="label">{formatNumber(earned[source])}</Text>
           </View>
         ))}
@@ -42,8 +57,16 @@ export function OrderCard({ order, onSettle }: Props): ReactElement {
       {order.note ? <Text selectable>{order.note}</Text> : null}
       {order.status === 'pending' && (
         <ButtonRow>
-          <Button variant="secondary" label={t('admin.orders.actions.refused')} onPress={() => onSettle('refused')} />
-          <Button label={t('admin.orders.actions.fulfilled')} disabledReason={!order.canFulfil && t('admin.orders.own')} onPress={() => onSettle('fulfilled')} />
+          <Button
+            variant="secondary"
+            label={t('admin.orders.actions.refused')}
+            onPress={() => onSettle('refused')}
+          />
+          <Button
+            label={t('admin.orders.actions.fulfilled')}
+            disabledReason={!order.canFulfil && t('admin.orders.own')}
+            onPress={() => onSettle('fulfilled')}
+          />
         </ButtonRow>
       )}
     </Card>

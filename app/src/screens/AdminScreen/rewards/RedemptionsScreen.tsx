@@ -13,17 +13,43 @@ import { SettleSheet } from './SettleSheet';
 export function RedemptionsScreen(): ReactElement {
   const { t } = useTranslation();
   const [shown, setShown] = useState<Order['status']>('pending');
-  const [settling, setSettling] = useState<{ order: Order; status: SettleBody['status'] }>();
+  const [settling, setSettling] = useState<{
+    order: Order;
+    status: SettleBody['status'];
+  }>();
 
   return (
     <Screen scroll={false}>
       <PagedList
         {...usePagedList(useGetOrdersInfiniteQuery(shown))}
-        header={<Segmented label={t('admin.orders.status')} options={orderSchema.shape.status.options.map((value) => ({ value, label: t(`score.statuses.${value}`) }))} value={shown} onChange={setShown} />}
-        renderItem={(order) => <OrderCard order={order} onSettle={(status) => setSettling({ order, status })} />}
-        empty={<EmptyState icon="package" title={t(`admin.orders.empty.${shown}`)} hint={t('admin.orders.emptyHint')} />}
+        header={
+          <Segmented
+            label={t('admin.orders.status')}
+            options={orderSchema.shape.status.options.map((value) => ({
+              value,
+              label: t(`score.statuses.${value}`),
+            }))}
+            value={shown}
+            onChange={setShown}
+          />
+        }
+        renderItem={(order) => (
+          <OrderCard
+            order={order}
+            onSettle={(status) => setSettling({ order, status })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="package"
+            title={t(`admin.orders.empty.${shown}`)}
+            hint={t('admin.orders.emptyHint')}
+          />
+        }
       />
-      {settling && <SettleSheet {...settling} onClose={() => setSettling(undefined)} />}
+      {settling && (
+        <SettleSheet {...settling} onClose={() => setSettling(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -3,7 +3,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useChangeRewardMutation, useCreateRewardMutation } from '../../../api/admin';
+import type * as z from 'zod';
+import {
+  useChangeRewardMutation,
+  useCreateRewardMutation,
+} from '../../../api/admin';
 import { ChoiceChips } from '../../../components/ChoiceChips';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { FormTextField } from '../../../components/FormTextField';
@@ -16,7 +20,30 @@ import { typedNumber } from '../typedNumber';
 
 const formSchema = rewardSchema
   .pick({ name: true, description: true, kind: true })
-  .extend({ cost: typedNumber.pipe(rewardSchema.shape.cost), stock: typedNumber.pipe(rewardSchema.shape.stock) });
+  .extend({
+    cost: typedNumber.pipe(rewardSchema.shape.cost),
+    stock: typedNumber.pipe(rewardSchema.shape.stock),
+  });
+
+type FormText = z.input<typeof formSchema>;
+
+const BLANK: FormText = {
+  name: '',
+  description: '',
+  kind: 'gift_card',
+  cost: '',
+  stock: '',
+};
+
+function toText({ name, description, kind, cost, stock }: Reward): FormText {
+  return {
+    name,
+    description,
+    kind,
+    cost: amountText(cost),
+    stock: amountText(stock),
+  };
+}
 
 type Props = {
   /** As it was when the sheet opened. Without one, a reward is created. */
@@ -34,31 +61,73 @@ export function RewardSheet({ reward, onClose }: Props): ReactElement {
   const { isLoading, error } = reward ? changing : creation;
   const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: reward
-      ? { ...reward, cost: amountText(reward.cost), stock: amountText(reward.stock) }
-      : { name: '', description: '', kind: 'gift_card', cost: '', stock: '', ...unfinished },
+    defaultValues: reward ? toText(reward) : { ...BLANK, ...unfinished },
   });
-  const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
+  const { value: kind, onChange: setKind } = useController({
+    control,
+    name: 'kind',
+  }).field;
 
   useEffect(() => {
     if (reward) return undefined;
-    return subscribe({ formState: { values: true }, callback: ({ values }) => keep({ ...values }) });
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values }) => keep({ ...values }),
+    });
   }, [reward, subscribe, keep]);
 
   const save = handleSubmit(async (fields) => {
-    const { data } = await (reward ? change({ ...changedFields(reward, fields), id }) : create({ ...fields, id }));
+    const { data } = await (reward
+      ? change({ ...changedFields(reward, fields), id })
+      : create({ ...fields, id }));
     if (!data) return;
     if (!reward) keep(undefined);
     onClose();
   });
 
   return (
-    <ConfirmSheet visible title={t(reward ? 'admin.rewards.edit' : 'admin.rewards.create')} confirmLabel={t('common.save')} busy={isLoading} disabledReason={offlineReason} error={error} onConfirm={save} onClose={onClose}>
+    <ConfirmSheet
+      visible
+      title={t(reward ? 'admin.rewards.edit' : 'admin.rewards.create')}
+      confirmLabel={t('common.save')}
+      busy={isLoading}
+      disabledReason={offlineReason}
+      error={error}
+      onConfirm={save}
+      onClose={onClose}
+    >
       <FormTextField control={control} name="name" label={t('admin.name')} />
-      <ChoiceChips label={t('admin.rewards.kind')} options={rewardSchema.shape.kind.options.map((value) => ({ value, label: t(`score.kinds.${value}`) }))} value={kind} onChange={setKind} />
-      <FormTextField control={control} name="cost" label={t('admin.rewards.cost')} inputMode="numeric" />
-      <FormTextField control={control} name="stock" label={t('admin.rewards.stock')} hint={t('admin.rewards.stockHint')} optional inputMode="numeric" />
-      <FormTextField control={control} name="description" label={t('admin.rewards.description')} optional multiline minLines={2} />
+      <ChoiceChips
+        label={t('admin.rewards.kind')}
+        options={rewardSchema.shape.kind.options.map((value) => ({
+          value,
+          label: t(`score.kinds.${value}`),
+        }))}
+        value={kind}
+        onChange={setKind}
+      />
+      <FormTextField
+        control={control}
+        name="cost"
+        label={t('admin.rewards.cost')}
+        inputMode="numeric"
+      />
+      <FormTextField
+        control={control}
+        name="stock"
+        label={t('admin.rewards.stock')}
+        hint={t('admin.rewards.stockHint')}
+        optional
+        inputMode="numeric"
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('admin.rewards.description')}
+        optional
+        multiline
+        minLines={2}
+      />
     </ConfirmSheet>
   );
 }

@@ -14,13 +14,32 @@ export function RewardsScreen(): ReactElement {
   const { t } = useTranslation();
   const [editing, setEditing] = useState<{ reward?: Reward }>();
   return (
-    <Screen scroll={false} footer={<Button icon="plus" label={t('admin.rewards.create')} onPress={() => setEditing({})} />}>
+    <Screen
+      scroll={false}
+      footer={
+        <Button
+          icon="plus"
+          label={t('admin.rewards.create')}
+          onPress={() => setEditing({})}
+        />
+      }
+    >
       <PagedList
         {...usePagedList(useGetAllRewardsInfiniteQuery())}
-        renderItem={(reward) => <CatalogCard reward={reward} onEdit={() => setEditing({ reward })} />}
-        empty={<EmptyState icon="gift" title={t('admin.rewards.empty')} hint={t('admin.rewards.emptyHint')} />}
+        renderItem={(reward) => (
+          <CatalogCard reward={reward} onEdit={() => setEditing({ reward })} />
+        )}
+        empty={
+          <EmptyState
+            icon="gift"
+            title={t('admin.rewards.empty')}
+            hint={t('admin.rewards.emptyHint')}
+          />
+        }
       />
-      {editing && <RewardSheet {...editing} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <RewardSheet {...editing} onClose={() => setEditing(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -10,7 +10,11 @@ import { showToast } from '../../../helpers/toast';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useSavedText } from '../../../hooks/useSavedFields';
 
-type Props = { order: Order; status: SettleBody['status']; onClose: () => void };
+type Props = {
+  order: Order;
+  status: SettleBody['status'];
+  onClose: () => void;
+};
 
 export function SettleSheet({ order, status, onClose }: Props): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +22,10 @@ export function SettleSheet({ order, status, onClose }: Props): ReactElement {
   // By outcome too: a gift card's code must not turn up in a refusal.
   const [note, keepNote] = useSavedText(`order:${order.id}:${status}`);
   const [settle, { isLoading, error }] = useSettleOrderMutation();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(settleBodySchema), defaultValues: { status, note } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(settleBodySchema),
+    defaultValues: { status, note },
+  });
   const confirm = handleSubmit(async (body) => {
     if ((await settle({ ...body, id: order.id })).error) return;
     keepNote('');
@@ -31,11 +38,28 @@ export function SettleSheet({ order, status, onClose }: Props): ReactElement {
       visible
       danger={status === 'refused'}
       title={t(`admin.orders.titles.${status}`, { reward: order.rewardName })}
-      message={t(`admin.orders.messages.${status}`, { name: order.person.displayName, points: t('common.points', { count: order.cost }) })}
+      message={t(`admin.orders.messages.${status}`, {
+        name: order.person.displayName,
+        points: t('common.points', { count: order.cost }),
+      })}
       confirmLabel={t(`admin.orders.actions.${status}`)}
-      busy={isLoading} disabledReason={offlineReason} error={error} onConfirm={confirm} onClose={onClose}
+      busy={isLoading}
+      disabledReason={offlineReason}
+      error={error}
+      onConfirm={confirm}
+      onClose={onClose}
     >
-      <FormTextField control={control} name="note" label={t('admin.orders.note')} hint={t(`admin.orders.noteHints.${status}`)} optional multiline minLines={2} autoCorrect={false} onChangeText={keepNote} />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('admin.orders.note')}
+        hint={t(`admin.orders.noteHints.${status}`)}
+        optional
+        multiline
+        minLines={2}
+        autoCorrect={false}
+        onChangeText={keepNote}
+      />
     </ConfirmSheet>
   );
 }

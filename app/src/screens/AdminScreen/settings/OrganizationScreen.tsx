@@ -16,7 +16,10 @@ import { SubmitFooter } from '../SubmitFooter';
 import { typedNumber } from '../typedNumber';
 
 const { shape } = organizationSettingsSchema;
-const formSchema = organizationSettingsSchema.extend({ hourlyCost: typedNumber.pipe(shape.hourlyCost), stallDays: typedNumber.pipe(shape.stallDays) });
+const formSchema = organizationSettingsSchema.extend({
+  hourlyCost: typedNumber.pipe(shape.hourlyCost),
+  stallDays: typedNumber.pipe(shape.stallDays),
+});
 
 export function OrganizationScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,22 +27,60 @@ export function OrganizationScreen(): ReactElement {
   const [changeOrganization, request] = useChangeOrganizationMutation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    values: { currency: organization.currency, hourlyCost: amountText(organization.hourlyCost), stallDays: amountText(organization.stallDays) },
+    values: {
+      currency: organization.currency,
+      hourlyCost: amountText(organization.hourlyCost),
+      stallDays: amountText(organization.stallDays),
+    },
     resetOptions: { keepDirtyValues: true },
   });
-  const { field: { value, onChange }, fieldState } = useController({ control, name: 'hourlyCost' });
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: 'hourlyCost' });
   const save = handleSubmit(async (settings) => {
     if ((await changeOrganization(settings)).data) showToast(t('admin.saved'));
   });
 
   return (
-    <Screen footer={<SubmitFooter label={t('common.save')} request={request} onPress={save} />}>
+    <Screen
+      footer={
+        <SubmitFooter
+          label={t('common.save')}
+          request={request}
+          onPress={save}
+        />
+      }
+    >
       <Panel title={organization.name}>
-        <Text>{t('admin.organization.domains', { domains: organization.emailDomains.join(', ') })}</Text>
+        <Text>
+          {t('admin.organization.domains', {
+            domains: organization.emailDomains.join(', '),
+          })}
+        </Text>
       </Panel>
-      <FormTextField control={control} name="currency" label={t('admin.organization.currency')} hint={t('admin.organization.currencyHint')} autoCapitalize="characters" autoCorrect={false} />
-      <AmountField label={t('admin.organization.hourlyCost')} currency={organization.currency} value={value} error={fieldState.error?.message} onChangeText={onChange} />
-      <FormTextField control={control} name="stallDays" label={t('admin.organization.stallDays')} hint={t('admin.organization.stallDaysHint')} inputMode="numeric" />
+      <FormTextField
+        control={control}
+        name="currency"
+        label={t('admin.organization.currency')}
+        hint={t('admin.organization.currencyHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <AmountField
+        label={t('admin.organization.hourlyCost')}
+        currency={organization.currency}
+        value={value}
+        error={fieldState.error?.message}
+        onChangeText={onChange}
+      />
+      <FormTextField
+        control={control}
+        name="stallDays"
+        label={t('admin.organization.stallDays')}
+        hint={t('admin.organization.stallDaysHint')}
+        inputMode="numeric"
+      />
     </Screen>
   );
 }

@@ -4,7 +4,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { useGetPointRulesQuery, useSetPointRulesMutation } from '../../../api/admin';
+import {
+  useGetPointRulesQuery,
+  useSetPointRulesMutation,
+} from '../../../api/admin';
 import { FormTextField } from '../../../components/FormTextField';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -21,17 +24,36 @@ function PointRulesForm({ rules }: { rules: PointRules }): ReactElement {
   const [setRules, request] = useSetPointRulesMutation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: Object.fromEntries(ruleNames.options.map((name) => [name, String(rules[name])])),
+    defaultValues: {
+      step_advanced: String(rules.step_advanced),
+      verified_peer: String(rules.verified_peer),
+      completed: String(rules.completed),
+    },
   });
   const save = handleSubmit(async (changed) => {
     if (!(await setRules(changed)).error) showToast(t('admin.saved'));
   });
 
   return (
-    <Screen footer={<SubmitFooter label={t('common.save')} request={request} onPress={save} />}>
+    <Screen
+      footer={
+        <SubmitFooter
+          label={t('common.save')}
+          request={request}
+          onPress={save}
+        />
+      }
+    >
       <Text>{t('admin.rules.lead')}</Text>
       {ruleNames.options.map((name) => (
-        <FormTextField key={name} control={control} name={name} label={t(`admin.rules.labels.${name}`)} hint={t(`admin.rules.hints.${name}`)} inputMode="numeric" />
+        <FormTextField
+          key={name}
+          control={control}
+          name={name}
+          label={t(`admin.rules.labels.${name}`)}
+          hint={t(`admin.rules.hints.${name}`)}
+          inputMode="numeric"
+        />
       ))}
     </Screen>
   );
@@ -39,5 +61,9 @@ function PointRulesForm({ rules }: { rules: PointRules }): ReactElement {
 
 export function PointRulesScreen(): ReactElement {
   const query = useGetPointRulesQuery();
-  return query.data ? <PointRulesForm rules={query.data} /> : <Unloaded query={query} />;
+  return query.data ? (
+    <PointRulesForm rules={query.data} />
+  ) : (
+    <Unloaded query={query} />
+  );
 }

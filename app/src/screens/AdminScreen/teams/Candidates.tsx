@@ -22,9 +22,19 @@ export function Candidates({ team }: Props): ReactElement {
           account={account}
           trailing={
             account.teamIds.includes(team.id) ? (
-              <Text variant="label" color={colors.success}>{t('admin.teams.inTeam')}</Text>
+              <Text variant="label" color={colors.success}>
+                {t('admin.teams.inTeam')}
+              </Text>
             ) : (
-              <Button variant="secondary" label={t('admin.teams.add')} accessibilityLabel={t('admin.teams.addPerson', { name: account.displayName })} disabled={!online} onPress={() => setMember(account.id, true)} />
+              <Button
+                variant="secondary"
+                label={t('admin.teams.add')}
+                accessibilityLabel={t('admin.teams.addPerson', {
+                  name: account.displayName,
+                })}
+                disabled={!online}
+                onPress={() => setMember(account.id, true)}
+              />
             )
           }
         />

@@ -20,10 +20,14 @@ export function Members({ team }: Props): ReactElement {
   const { t } = useTranslation();
   const [isRenaming, setRenaming] = useState(false);
   const setMember = useMembership(team.id);
-  const canLeave = ({ teamIds }: Account) => !team.isGeneral || teamIds.length > 1;
+  const canLeave = ({ teamIds }: Account) =>
+    !team.isGeneral || teamIds.length > 1;
   const remove = async ({ id, displayName }: Account) => {
     if (!(await setMember(id, false))) return;
-    showToast(t('admin.teams.removed', { name: displayName }), 'success', { label: t('admin.teams.undo'), onPress: () => setMember(id, true) });
+    showToast(t('admin.teams.removed', { name: displayName }), 'success', {
+      label: t('admin.teams.undo'),
+      onPress: () => setMember(id, true),
+    });
   };
 
   return (
@@ -32,17 +36,50 @@ export function Members({ team }: Props): ReactElement {
         {...usePagedList(useGetAccountsInfiniteQuery({ teamId: team.id }))}
         gap={0}
         header={
-          <Panel title={team.name} action={<Button variant="quiet" icon="edit-2" label={t('admin.teams.rename')} onPress={() => setRenaming(true)} />}>
-            {team.isGeneral && <Text variant="meta">{t('admin.teams.generalHint')}</Text>}
+          <Panel
+            title={team.name}
+            action={
+              <Button
+                variant="quiet"
+                icon="edit-2"
+                label={t('admin.teams.rename')}
+                onPress={() => setRenaming(true)}
+              />
+            }
+          >
+            {team.isGeneral && (
+              <Text variant="meta">{t('admin.teams.generalHint')}</Text>
+            )}
             <Text variant="meta">{t('admin.teams.managersHint')}</Text>
           </Panel>
         }
         renderItem={(account) => (
-          <AccountRow account={account} trailing={canLeave(account) && <IconButton icon="user-minus" label={t('admin.teams.removePerson', { name: account.displayName })} onPress={() => remove(account)} />} />
+          <AccountRow
+            account={account}
+            trailing={
+              canLeave(account) && (
+                <IconButton
+                  icon="user-minus"
+                  label={t('admin.teams.removePerson', {
+                    name: account.displayName,
+                  })}
+                  onPress={() => remove(account)}
+                />
+              )
+            }
+          />
         )}
-        empty={<EmptyState icon="users" title={t('admin.teams.empty')} hint={t('admin.teams.emptyHint')} />}
+        empty={
+          <EmptyState
+            icon="users"
+            title={t('admin.teams.empty')}
+            hint={t('admin.teams.emptyHint')}
+          />
+        }
       />
-      {isRenaming && <TeamNameSheet team={team} onClose={() => setRenaming(false)} />}
+      {isRenaming && (
+        <TeamNameSheet team={team} onClose={() => setRenaming(false)} />
+      )}
     </>
   );
 }

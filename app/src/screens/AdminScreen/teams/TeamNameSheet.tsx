@@ -3,7 +3,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCreateTeamMutation, useRenameTeamMutation } from '../../../api/people';
+import {
+  useCreateTeamMutation,
+  useRenameTeamMutation,
+} from '../../../api/people';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { FormTextField } from '../../../components/FormTextField';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
@@ -22,14 +25,32 @@ export function TeamNameSheet({ team, onClose }: Props): ReactElement {
   const creation = useCreateTeamMutation();
   const renaming = useRenameTeamMutation();
   const [saveTeam, { isLoading, error }] = team ? renaming : creation;
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(teamNameBodySchema), defaultValues: { name: team?.name ?? '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(teamNameBodySchema),
+    defaultValues: { name: team?.name ?? '' },
+  });
   const save = handleSubmit(async ({ name }) => {
     if ((await saveTeam({ id, name })).data) onClose();
   });
 
   return (
-    <ConfirmSheet visible title={t(team ? 'admin.teams.rename' : 'admin.teams.create')} confirmLabel={t('common.save')} busy={isLoading} disabledReason={offlineReason} error={error} onConfirm={save} onClose={onClose}>
-      <FormTextField control={control} name="name" label={t('admin.name')} autoFocus onSubmitEditing={() => save()} />
+    <ConfirmSheet
+      visible
+      title={t(team ? 'admin.teams.rename' : 'admin.teams.create')}
+      confirmLabel={t('common.save')}
+      busy={isLoading}
+      disabledReason={offlineReason}
+      error={error}
+      onConfirm={save}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('admin.name')}
+        autoFocus
+        onSubmitEditing={() => save()}
+      />
     </ConfirmSheet>
   );
 }

@@ -9,16 +9,28 @@ import { Unloaded } from '../Unloaded';
 import { Candidates } from './Candidates';
 import { Members } from './Members';
 
-export function TeamScreen({ route }: AdminScreenProps<'AdminTeam'>): ReactElement {
+export function TeamScreen({
+  route,
+}: AdminScreenProps<'AdminTeam'>): ReactElement {
   const { t } = useTranslation();
   const teams = useGetTeamSummariesQuery();
   const [isAdding, setAdding] = useState(false);
   if (!teams.data) return <Unloaded query={teams} />;
   const team = teams.data.find(({ id }) => id === route.params.id);
-  if (!team) return <EmptyState icon="users" title={t('admin.teams.missing')} />;
+  if (!team)
+    return <EmptyState icon="users" title={t('admin.teams.missing')} />;
 
   return (
-    <Screen scroll={false} footer={<Button icon={isAdding ? 'check' : 'user-plus'} label={t(isAdding ? 'common.done' : 'admin.teams.addPeople')} onPress={() => setAdding(!isAdding)} />}>
+    <Screen
+      scroll={false}
+      footer={
+        <Button
+          icon={isAdding ? 'check' : 'user-plus'}
+          label={t(isAdding ? 'common.done' : 'admin.teams.addPeople')}
+          onPress={() => setAdding(!isAdding)}
+        />
+      }
+    >
       {isAdding ? <Candidates team={team} /> : <Members team={team} />}
     </Screen>
   );

@@ -8,13 +8,24 @@ import { Screen } from '../../../components/Screen';
 import type { AdminScreenProps } from '../../../constants/routes';
 import { TeamNameSheet } from './TeamNameSheet';
 
-export function TeamsScreen({ navigation }: AdminScreenProps<'AdminTeams'>): ReactElement {
+export function TeamsScreen({
+  navigation,
+}: AdminScreenProps<'AdminTeams'>): ReactElement {
   const { t } = useTranslation();
   const { data: teams, error, refetch } = useGetTeamSummariesQuery();
   const [isCreating, setCreating] = useState(false);
 
   return (
-    <Screen scroll={false} footer={<Button icon="plus" label={t('admin.teams.create')} onPress={() => setCreating(true)} />}>
+    <Screen
+      scroll={false}
+      footer={
+        <Button
+          icon="plus"
+          label={t('admin.teams.create')}
+          onPress={() => setCreating(true)}
+        />
+      }
+    >
       <PagedList
         items={teams}
         error={error}
@@ -23,7 +34,12 @@ export function TeamsScreen({ navigation }: AdminScreenProps<'AdminTeams'>): Rea
         // There is always the general team.
         empty={null}
         renderItem={({ id, name, activeMemberCount, managerIds }) => (
-          <ListRow icon="users" title={name} subtitle={`${t('admin.teams.members', { count: activeMemberCount })} · ${t('admin.teams.managers', { count: managerIds.length })}`} onPress={() => navigation.navigate('AdminTeam', { id })} />
+          <ListRow
+            icon="users"
+            title={name}
+            subtitle={`${t('admin.teams.members', { count: activeMemberCount })} · ${t('admin.teams.managers', { count: managerIds.length })}`}
+            onPress={() => navigation.navigate('AdminTeam', { id })}
+          />
         )}
       />
       {isCreating && <TeamNameSheet onClose={() => setCreating(false)} />}
