@@ -10,6 +10,12 @@ const microphonePermission =
 const photosPermission =
   'Frontline Ideas attaches the photos and videos that you choose to your ideas.';
 
+// iOS offers a passkey only to an app that names the passkey's domain.
+const server = process.env.EXPO_PUBLIC_SERVER_URL;
+const associatedDomains = server?.startsWith('https://')
+  ? [`webcredentials:${new URL(server).hostname}`]
+  : undefined;
+
 const config: ExpoConfig = {
   name: 'Frontline Ideas',
   slug: 'frontline-ideas',
@@ -17,7 +23,11 @@ const config: ExpoConfig = {
   scheme: 'frontline',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: identifier, supportsTablet: true },
+  ios: {
+    bundleIdentifier: identifier,
+    supportsTablet: true,
+    associatedDomains,
+  },
   android: {
     package: identifier,
     adaptiveIcon: {

@@ -46,7 +46,7 @@ test('a cost that changed behind the question is not charged', async () => {
   await userEvent.press(await button('Redeem Canteen voucher'));
   await org.admin.api.patch(`/admin/rewards/${reward.id}`, { cost: 80 });
   await userEvent.press(await button('Redeem'));
-  await screen.findByRole('alert');
+  await screen.findByText(/now costs|cost has changed/);
   expect((await ana.api.get('/points')).balance).toBe(100);
 });
 

@@ -39,7 +39,7 @@ test('a wrong code is refused, and a pasted subject line signs in', async () => 
   const code = await site.mail.nextCode(`ana@${domain}`);
 
   await enterCode(code === '000000' ? '111111' : '000000');
-  expect(await screen.findByRole('alert')).toHaveTextContent(/code/i);
+  await screen.findByText(/That code is not right/);
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
 
   await enterCode(`${code.slice(0, 3)} ${code.slice(3)} is your code`);

@@ -31,6 +31,6 @@ export function AvatarRow({ people, max = 4, size = 30 }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   ring: { borderWidth: 2, borderColor: colors.page, borderRadius: radii.round },
-  overlap: { marginLeft: -spacing.sm },
+  overlap: { marginLeft: -6 },
   more: { marginLeft: spacing.xs },
 });

@@ -27,6 +27,7 @@ export function Banner({
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
+      aria-live={tone === 'danger' ? 'assertive' : undefined}
       style={[styles.banner, { backgroundColor: tint }]}
     >
       <View style={styles.note}>

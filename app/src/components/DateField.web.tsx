@@ -1,6 +1,13 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { View } from 'react-native';
-import { colors, radii, sizes, spacing, typography } from '../theme';
+import {
+  colors,
+  fontFamily,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../theme';
 import type { DateFieldProps } from './DateField.types';
 import { Field, inputBox } from './Field';
 
@@ -41,6 +48,6 @@ const input: CSSProperties = {
   borderRadius: radii.panel,
   background: colors.transparent,
   color: colors.text,
-  fontFamily: 'system-ui, sans-serif',
+  fontFamily,
   fontSize: typography.body.fontSize,
 };

@@ -61,7 +61,10 @@ export const inputBox = StyleSheet.create({
     boxShadow: `0 0 0 1px ${colors.action}`,
     backgroundColor: colors.page,
   },
-  invalid: { borderColor: colors.danger },
+  invalid: {
+    borderColor: colors.danger,
+    boxShadow: `0 0 0 1px ${colors.danger}`,
+  },
 });
 
 const styles = StyleSheet.create({

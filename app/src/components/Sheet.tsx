@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { BesideKeyboard } from './keyboard';
+import { Rise } from './Rise';
 import { Text } from './Text';
 
 type Props = {
@@ -52,7 +53,7 @@ export function Sheet({
           { paddingTop: insets.top + spacing.xl },
         ]}
       >
-        <View
+        <Rise
           style={[
             styles.sheet,
             wide && styles.dialog,
@@ -77,7 +78,7 @@ export function Sheet({
             {children}
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </Rise>
         <Pressable
           aria-hidden
           tabIndex={-1}

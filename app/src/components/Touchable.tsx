@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -18,10 +19,20 @@ export function Touchable({
   role = 'button',
   ...rest
 }: Props): ReactElement {
+  // On the web, Space presses only a button. Checkboxes, radios, switches and tabs expect it too.
+  const spaceKey: object | false = Platform.OS === 'web' &&
+    role !== 'button' && {
+      onKeyDown(event: KeyboardEvent<HTMLElement>) {
+        if (event.key !== ' ') return;
+        event.preventDefault();
+        event.currentTarget.click();
+      },
+    };
   return (
     <Pressable
       role={role}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...spaceKey}
       {...rest}
     />
   );

@@ -1,11 +1,12 @@
 import { canSeeImpact } from '@frontline/core';
 import {
+  BottomTabBar,
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { lazy, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import type { TabParams } from '../constants/routes';
@@ -13,7 +14,14 @@ import { useMe } from '../hooks/useMe';
 import { FeedActions } from '../screens/FeedScreen/FeedActions';
 import { FeedScreen } from '../screens/FeedScreen/FeedScreen';
 import { ScoreScreen } from '../screens/ScoreScreen/ScoreScreen';
-import { colors, sizes, spacing, tones, typography } from '../theme';
+import {
+  colors,
+  fontFamily,
+  sizes,
+  spacing,
+  tones,
+  typography,
+} from '../theme';
 import { ScreenHeader, screenLayout } from './screenOptions';
 
 const ImpactScreen = lazy(async () => ({
@@ -30,6 +38,7 @@ const ProfileScreen = lazy(async () => ({
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const BAR_HEIGHT = 60;
+const labelFont = fontFamily ? { fontFamily } : {};
 
 const icons: Record<keyof TabParams, IconName> = {
   Feed: 'home',
@@ -55,13 +64,13 @@ const sideRail: BottomTabNavigationOptions = {
   tabBarVariant: 'material',
   tabBarLabelPosition: 'beside-icon',
   tabBarActiveBackgroundColor: tones.action.tint,
-  tabBarLabelStyle: typography.strong,
+  tabBarLabelStyle: { ...typography.strong, ...labelFont },
   tabBarStyle: { minWidth: 220, paddingTop: spacing.md },
 };
 
 const bottomBar = (homeBar: number): BottomTabNavigationOptions => ({
   tabBarLabelPosition: 'below-icon',
-  tabBarLabelStyle: typography.caption,
+  tabBarLabelStyle: { ...typography.caption, ...labelFont },
   tabBarStyle: { height: BAR_HEIGHT + homeBar },
 });
 
@@ -74,6 +83,14 @@ export function TabNavigation(): ReactElement {
   return (
     <Tabs.Navigator
       backBehavior="history"
+      tabBar={(props) => (
+        <View
+          role="navigation"
+          style={{ flexDirection: wide ? 'row' : 'column' }}
+        >
+          <BottomTabBar {...props} />
+        </View>
+      )}
       screenLayout={screenLayout}
       screenOptions={({ route: { name } }) => ({
         ...tabOptions,

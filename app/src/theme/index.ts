@@ -3,7 +3,7 @@ import { sizes } from './metrics';
 
 export { colors, inks, stepTones, tones, type Tone } from './colors';
 export { opacities, radii, sizes, spacing } from './metrics';
-export { typography } from './typography';
+export { fontFamily, typography } from './typography';
 
 /** Centres content and keeps it readable in a wide window. */
 export const readableColumn = {

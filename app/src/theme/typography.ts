@@ -1,3 +1,10 @@
+import { Platform } from 'react-native';
+
+/** For the few places in a browser that do not get the system font by themselves. */
+export const fontFamily = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+});
+
 export const typography = {
   welcome: { fontSize: 35, lineHeight: 42, fontWeight: '700' },
   page: { fontSize: 25, lineHeight: 31, fontWeight: '700' },

@@ -1,6 +1,6 @@
 export const newIdea = {
   title: 'Title',
-  titleExample: 'Move the tape gun to the packing bench',
+  titleExample: 'Your idea in a few words',
   problem: 'Problem',
   problemExample: 'What goes wrong, where, and how often?',
   proposal: 'Proposed change',

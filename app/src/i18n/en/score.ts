@@ -24,10 +24,9 @@ export const score = {
   confirmTitle: 'Redeem {{name}}?',
   cost: 'Cost',
   balanceAfter: 'Balance afterwards',
-  ordered: 'Ordered. You will be told when it is ready.',
   statuses: { pending: 'Pending', fulfilled: 'Fulfilled', refused: 'Refused' },
   statusHints: {
-    pending: 'An admin will hand it over.',
+    pending: 'Ordered. You will be told when it is ready.',
     fulfilled: 'Enjoy your reward.',
     refused: 'Your points are back in your balance.',
   },

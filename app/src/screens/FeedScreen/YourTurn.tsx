@@ -48,11 +48,11 @@ export function YourTurn(): ReactElement | null {
         }
       />
     )),
-    ...turn.readyIdeas.map(({ id, title, step }) => (
+    ...turn.readyIdeas.map(({ id, title }) => (
       <ListRow
         key={id}
         icon="chevrons-right"
-        title={t('feed.ready', { step: t(`steps.${step}`) })}
+        title={t('feed.ready')}
         subtitle={title}
         onPress={() => navigation.navigate('IdeaDetail', { id })}
       />

@@ -1,7 +1,7 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Line, Rect, Text } from 'react-native-svg';
-import { colors, spacing, typography } from '../../theme';
+import { colors, fontFamily, spacing, typography } from '../../theme';
 
 const HEIGHT = 190;
 const PLOT_TOP = 10;
@@ -12,7 +12,7 @@ const DATE_WIDTH = 60;
 const lettering = {
   fill: colors.textMuted,
   fontSize: typography.caption.fontSize,
-  fontFamily: Platform.select({ web: 'system-ui, sans-serif' }),
+  fontFamily,
 };
 
 /** Round whole numbers from 0 to at least `highest`, in no more than four steps. */

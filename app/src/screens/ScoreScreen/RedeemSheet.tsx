@@ -8,7 +8,6 @@ import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { isTemporary, toApiError } from '../../helpers/apiError';
 import { newId } from '../../helpers/newId';
-import { showToast } from '../../helpers/toast';
 import { useOnline } from '../../hooks/useOnline';
 import { styles } from './styles';
 import { useUnansweredOrder } from './useUnansweredOrder';
@@ -42,9 +41,7 @@ export function RedeemSheet({
       expectedCost: reward.cost,
     });
     if (order || !isTemporary(toApiError(failure))) setUnanswered('');
-    if (!order) return;
-    showToast(t('score.ordered'));
-    onOrdered();
+    if (order) onOrdered();
   };
   const line = (label: string, count: number) => (
     <View style={styles.heading}>
