@@ -46,7 +46,7 @@ test('a cost that changed behind the question is not charged', async () => {
   await userEvent.press(await button('Redeem Canteen voucher'));
   await org.admin.api.patch(`/admin/rewards/${reward.id}`, { cost: 80 });
   await userEvent.press(await button('Redeem'));
-  await screen.findByText(/now costs|cost has changed/);
+  await screen.findByText('This reward now costs 80 points');
   expect((await ana.api.get('/points')).balance).toBe(100);
 });
 

@@ -10,14 +10,6 @@ import { lostConnection, network } from './support/network';
 import { renderWithStore } from './support/render';
 import { newOrganization, site } from './support/server';
 
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  createURL: () => 'frontline://',
-  getLinkingURL: jest.fn(() => null),
-  clearInitialURL: jest.fn(),
-  addEventListener: jest.fn(() => ({ remove() {} })),
-}));
-
 const press = async (name: string) =>
   userEvent.press(await screen.findByRole('button', { name }));
 
@@ -97,4 +89,13 @@ test('a server that arrives by link is used only once confirmed', async () => {
   await scan();
   await press('Connect');
   expect(await screen.findByText(`Server: ${offered}`)).toBeOnTheScreen();
+});
+
+test('a link that opened the app leads to its screen after the sign-in', async () => {
+  const { admin } = await newOrganization();
+  jest.mocked(Linking.getLinkingURL).mockReturnValue('frontline://score');
+  await renderWithStore(<Root />);
+  await askForCode(admin.email);
+  await enterCode(await site.mail.nextCode(admin.email));
+  expect(await screen.findByText('Your balance')).toBeOnTheScreen();
 });

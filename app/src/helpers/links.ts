@@ -3,7 +3,6 @@ import {
   clearInitialURL,
   createURL,
   getLinkingURL,
-  parse,
 } from 'expo-linking';
 import { parseServerAddress } from './serverAddress';
 
@@ -29,9 +28,10 @@ export function forgetLink(): void {
 /** Reports the server in each `frontline://connect?server=…` link, until the returned function is called. */
 export function onServerLink(listener: (server: string) => void): () => void {
   const read = (url: string | null) => {
-    const offered =
-      url && /\/connect\/?\?/.test(url) && parse(url).queryParams?.server;
-    const server = typeof offered === 'string' && parseServerAddress(offered);
+    const query = /\/connect\/?\?([^#]*)/.exec(url ?? '')?.[1];
+    const server =
+      query &&
+      parseServerAddress(new URLSearchParams(query).get('server') ?? '');
     if (server) listener(server);
   };
   read(getLinkingURL());

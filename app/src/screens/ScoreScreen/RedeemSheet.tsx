@@ -7,7 +7,9 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { isTemporary, toApiError } from '../../helpers/apiError';
+import { errorMessage } from '../../helpers/errorMessage';
 import { newId } from '../../helpers/newId';
+import { showToast } from '../../helpers/toast';
 import { useOnline } from '../../hooks/useOnline';
 import { styles } from './styles';
 import { useUnansweredOrder } from './useUnansweredOrder';
@@ -42,6 +44,11 @@ export function RedeemSheet({
     });
     if (order || !isTemporary(toApiError(failure))) setUnanswered('');
     if (order) onOrdered();
+    // The question was about the old cost. The catalog behind it now shows the new one.
+    if (toApiError(failure).code === 'cost_changed') {
+      showToast(errorMessage(failure), 'error');
+      onClose();
+    }
   };
   const line = (label: string, count: number) => (
     <View style={styles.heading}>
