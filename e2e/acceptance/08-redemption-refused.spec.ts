@@ -21,8 +21,7 @@ test('Check 8: a refused redemption restores the balance and the stock', async (
   await expect(balance).toHaveText('50 points');
   expect((await ana.api.get('/rewards')).items).toMatchObject([{ stock: 2 }]);
 
-  const admin = await open(org.admin, '/app/admin');
-  await admin.getByRole('button', { name: 'Redemptions' }).click();
+  const admin = await open(org.admin, '/app/admin/redemptions');
   await admin.getByRole('button', { name: 'Refuse' }).click();
   await admin
     .getByRole('dialog')

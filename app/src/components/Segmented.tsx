@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../theme';
 import type { Choice } from './ChoiceChips';
@@ -7,7 +8,8 @@ import { Touchable } from './Touchable';
 
 type Props<Value> = {
   label: string;
-  options: readonly Choice<Value>[];
+  /** `hasNews` puts a dot on a view that is not the open one. */
+  options: readonly (Choice<Value> & { hasNews?: boolean })[];
   value: Value;
   onChange: (value: Value) => void;
 };
@@ -19,15 +21,21 @@ export function Segmented<Value extends string | number>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
+  const { t } = useTranslation();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const selected = option.value === value;
+        const dotted = option.hasNews && !selected;
         return (
           <Touchable
             key={option.value}
             role="tab"
-            aria-label={option.label}
+            aria-label={
+              dotted
+                ? t('common.withNews', { label: option.label })
+                : option.label
+            }
             aria-selected={selected}
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && styles.selected]}
@@ -39,6 +47,7 @@ export function Segmented<Value extends string | number>({
             >
               {option.label}
             </Text>
+            {dotted && <View style={styles.dot} />}
           </Touchable>
         );
       })}
@@ -58,6 +67,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     borderRadius: radii.card,
+  },
+  dot: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    width: 8,
+    height: 8,
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
   },
   selected: { backgroundColor: colors.indigo },
 });

@@ -16,6 +16,7 @@ export const common = {
   offline: 'Offline',
   needsConnection: 'This needs a connection.',
   unknownError: 'Something went wrong. Try again.',
+  withNews: '{{label}}, new',
   withCount: '{{label}}, {{count}}',
   points_one: '{{count, number}} point',
   points_other: '{{count, number}} points',

@@ -10,7 +10,7 @@ import { isTemporary, toApiError } from '../../helpers/apiError';
 import { errorMessage } from '../../helpers/errorMessage';
 import { newId } from '../../helpers/newId';
 import { showToast } from '../../helpers/toast';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { styles } from './styles';
 import { useUnansweredOrder } from './useUnansweredOrder';
 
@@ -28,7 +28,7 @@ export function RedeemSheet({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const online = useOnline();
+  const offlineReason = useOfflineReason();
   const [unanswered, setUnanswered] = useUnansweredOrder(reward.id);
   // The debit can arrive before the reply does, and must not be taken off twice here.
   const [balanceAfter] = useState(balance - reward.cost);
@@ -63,7 +63,7 @@ export function RedeemSheet({
       title={t('score.confirmTitle', { name: reward.name })}
       confirmLabel={t('score.redeem')}
       busy={isLoading}
-      disabledReason={!online && t('common.needsConnection')}
+      disabledReason={offlineReason}
       error={error}
       onConfirm={confirm}
       onClose={onClose}

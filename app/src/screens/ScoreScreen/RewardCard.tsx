@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { colors } from '../../theme';
 import { styles } from './styles';
 
@@ -13,7 +13,7 @@ type Props = { reward: Reward; balance: number; onRedeem: () => void };
 
 export function RewardCard({ reward, balance, onRedeem }: Props): ReactElement {
   const { t } = useTranslation();
-  const online = useOnline();
+  const offlineReason = useOfflineReason();
   const [unmet] = whyNotRedeemable(reward, balance);
   const kind = t(`score.kinds.${reward.kind}`);
   return (
@@ -35,9 +35,7 @@ export function RewardCard({ reward, balance, onRedeem }: Props): ReactElement {
       <Button
         label={t('score.redeem')}
         accessibilityLabel={t('score.redeemReward', { name: reward.name })}
-        disabledReason={
-          unmet?.message ?? (!online && t('common.needsConnection'))
-        }
+        disabledReason={unmet?.message ?? offlineReason}
         onPress={onRedeem}
       />
     </Card>

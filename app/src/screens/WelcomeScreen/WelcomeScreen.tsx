@@ -14,6 +14,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { useSession } from '../../hooks/useSession';
 import { colors } from '../../theme';
 import { DemoSignIn } from './DemoSignIn';
+import { PasskeySignIn } from './PasskeySignIn';
 import { ServerSheet } from './ServerSheet';
 import { SignInForm } from './SignInForm';
 import { styles } from './styles';
@@ -49,6 +50,7 @@ export function WelcomeScreen(): ReactElement {
         {server ? (
           <View key={server} style={styles.ways}>
             <SignInForm />
+            <PasskeySignIn />
             <DemoSignIn />
           </View>
         ) : (

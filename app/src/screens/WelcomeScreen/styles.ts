@@ -18,7 +18,7 @@ export const styles = StyleSheet.create({
     marginLeft: -spacing.sm,
   },
   pitch: { gap: spacing.md, marginBottom: spacing.sm },
-  ways: { gap: spacing.xxl },
+  ways: { gap: spacing.md },
   server: { justifyContent: 'center' },
   link: { textDecorationLine: 'underline' },
 });
