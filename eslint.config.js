@@ -126,6 +126,10 @@ export default defineConfig(
     },
   },
   {
+    files: ['server/src/**/operatorPage/*.js'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
     files: ['app/**/*.js'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },

@@ -40,9 +40,11 @@ export async function scratchMailServer() {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 100,
-      async onData(stream, _session, done) {
-        received.push(await text(stream));
-        done();
+      onData(stream, _session, done) {
+        text(stream).then((mail) => {
+          received.push(mail);
+          done();
+        }, done);
       },
     });
     // An instance that is killed drops its connections.
