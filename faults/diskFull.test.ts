@@ -1,6 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { closeSync, openSync, rmSync, writeSync } from 'node:fs';
+import {
+  closeSync,
+  openSync,
+  rmSync,
+  statfsSync,
+  writeFileSync,
+  writeSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
@@ -70,5 +77,39 @@ test.runIf(canMount)(
       [...workload.errors].filter((error) => !error.startsWith('503')),
     ).toEqual([]);
     expect(await everyItem(author, comments)).toHaveLength(saved);
+  },
+);
+
+test.runIf(canMount)(
+  'the server recovers when its write-ahead log has no room to grow',
+  async () => {
+    const disk = smallDisk();
+    const server = await scratchServer({ dataDir: join(disk, 'data') });
+    const author = (await createOrganization(server)).admin;
+    const newDraft = () =>
+      author.api.send('POST', '/ideas', {
+        title: 'A long one',
+        relateText: randomBytes(5000).toString('hex'),
+      });
+
+    // Tables grow by pages, but the log needs 16 MB at once. PostgreSQL stops when it cannot have them.
+    const { bavail, bsize } = statfsSync(disk);
+    const ballast = join(disk, 'ballast');
+    writeFileSync(ballast, Buffer.alloc(bavail * bsize - 15.5 * 2 ** 20));
+    let saved = 0;
+    let reply;
+    while ((reply = await newDraft()).status < 300) saved++;
+    expect(reply.status).toBe(503);
+    await sleep(5000);
+    rmSync(ballast);
+
+    await expect
+      .poll(async () => (await newDraft()).status, {
+        timeout: 60_000,
+        interval: 500,
+      })
+      .toBe(201);
+    expect(await everyItem(author, '/ideas')).toHaveLength(saved + 1);
+    console.log(`No room for the log: ${saved} writes acknowledged, none lost`);
   },
 );
