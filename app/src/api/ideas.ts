@@ -27,7 +27,7 @@ const timelineOf = (ideaId: string) =>
   ({ type: 'Timeline', id: ideaId }) as const;
 
 /** A write answers with the idea, which then needs no second request. */
-async function showReply(
+export async function showReply(
   _request: unknown,
   {
     dispatch,
@@ -113,8 +113,9 @@ export const {
     markIdeaSeen: build.mutation<unknown, OnIdea>({
       query: post('seen'),
       async onQueryStarted({ ideaId }, { dispatch, queryFulfilled }) {
-        if (await queryFulfilled.catch(() => null))
-          await dispatch(refreshCard(ideaId));
+        if (!(await queryFulfilled.catch(() => null))) return;
+        
+        await dispatch(refreshCard(ideaId));
       },
     }),
     getTimeline: build.infiniteQuery<Page<TimelineEntry>, string, Cursor>({

@@ -1,13 +1,16 @@
 import { t } from 'i18next';
+import type { idea } from '../i18n/en/idea';
 
 export const RATED_FIELDS = ['moraleImpact', 'customerImpact'] as const;
 export type RatedField = (typeof RATED_FIELDS)[number];
 
 /** The words for the ratings 1 to 5. */
-export function anchorsOf(field: RatedField): readonly string[] {
+export function anchorsOf(
+  field: RatedField,
+): (typeof idea.anchors)[RatedField] {
   return t(`idea.anchors.${field}`, { returnObjects: true });
 }
 
 export function describeRating(field: RatedField, value: number): string {
-  return t('idea.rating', { value, anchor: anchorsOf(field)[value - 1] });
+  return t('idea.rating', { value, anchor: anchorsOf(field)[value - 1] ?? '' });
 }

@@ -8,6 +8,7 @@ import { media } from './en/media';
 import { newIdea } from './en/newIdea';
 import { passkeys, profile, roles } from './en/profile';
 import { score } from './en/score';
+import { story } from './en/story';
 import { queue, voting } from './en/voting';
 import { notSetUp, server, welcome } from './en/welcome';
 import { sync } from './en/sync';
@@ -30,6 +31,7 @@ export const en = {
   timeline,
   voting,
   queue,
+  story,
   people,
   comments,
   tasks,

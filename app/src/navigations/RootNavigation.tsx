@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootParams } from '../constants/routes';
 import { streamPushChannel } from '../effects/streamPush';
@@ -14,6 +14,10 @@ import { linking } from './linking';
 import { PushNotices } from './PushNotices';
 import { screenLayout, stackOptions } from './screenOptions';
 import { TabNavigation } from './TabNavigation';
+
+const StoryScreen = lazy(async () => ({
+  default: (await import('../screens/StoryScreen/StoryScreen')).StoryScreen,
+}));
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -36,6 +40,11 @@ export function RootNavigation(): ReactElement {
           name="IdeaDetail"
           component={IdeaDetailScreen}
           options={{ title: t('titles.IdeaDetail') }}
+        />
+        <Stack.Screen
+          name="Story"
+          component={StoryScreen}
+          options={{ title: t('titles.Story') }}
         />
         <Stack.Screen
           name="VerificationQueue"

@@ -24,7 +24,7 @@ export const voting = {
   voted_confirm: 'Confirmed',
   voted_reject: 'Sent back to Experiment',
   votedAndWon: '{{outcome}}. {{won}}',
-  changed: 'The trial or its result has changed. Read it again, then vote.',
+
   peers: 'Peer verification',
   tally: '{{count}} of {{needed}} confirmed',
   confirmedWhen: 'Confirmed {{when}}',
@@ -41,6 +41,8 @@ export const voting = {
   nudgeName: 'Nudge {{name}}',
   nudged: 'Nudged today',
   sentBack: '{{name}} sent this back',
+  oldResult:
+    'This is still the result of the attempt that was sent back. Update it with what you found this time.',
   noReason: 'No reason was given. Ask in the comments.',
   attempts: 'Earlier attempts',
   attempt: 'Attempt {{number}}',

@@ -25,7 +25,7 @@ export function Confetti(): ReactElement {
     animation.start();
     return () => animation.stop();
   }, [fall]);
-  const between = (...outputRange: number[] | string[]) =>
+  const between = <Value extends number | string>(...outputRange: Value[]) =>
     fall.interpolate({ inputRange: [0, 1], outputRange });
 
   return (

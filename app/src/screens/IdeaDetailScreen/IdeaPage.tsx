@@ -1,7 +1,15 @@
 import type { AdvancedIdea, Idea } from '@frontline/core';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGetCommentsInfiniteQuery } from '../../api/comments';
+import { useGetTasksQuery } from '../../api/tasks';
 import { Button } from '../../components/Button';
 import type { ScrollRef } from '../../components/keyboard.types';
 import { Screen } from '../../components/Screen';
@@ -72,6 +80,9 @@ export function IdeaPage({
     },
   });
   useMarkSeen(idea, opened !== undefined);
+  // Fetched ahead, so that their tabs open at once, and offline too.
+  useGetCommentsInfiniteQuery(idea.id);
+  useGetTasksQuery(idea.id);
 
   function mainAction(): ReactNode {
     const { can } = idea;

@@ -42,7 +42,7 @@ export function PointsWon({
     .map(({ userId, amount }) =>
       t('timeline.paid', {
         amount,
-        name: people.find(({ id }) => id === userId)?.displayName,
+        name: people.find(({ id }) => id === userId)?.displayName ?? '',
       }),
     );
   const announcement = `${news}. ${mine > 0 ? t('idea.won', { count: mine }) : ''}`;

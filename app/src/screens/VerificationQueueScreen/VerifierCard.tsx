@@ -34,7 +34,7 @@ export function VerifierCard({ idea }: Props): ReactElement {
           <Text variant="meta" style={styles.grow}>
             {t('idea.byline', {
               team: idea.teamName,
-              name: idea.people[0]?.displayName,
+              name: idea.people[0]?.displayName ?? '',
             })}
           </Text>
         </View>

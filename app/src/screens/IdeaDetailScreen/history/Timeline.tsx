@@ -58,9 +58,9 @@ function Entry({
         <Text variant="strong">
           {t(`timeline.${kind}`, {
             actor: actor.displayName,
-            subject: subject?.displayName,
-            step: step && t(`steps.${step}`),
-            note,
+            subject: subject?.displayName ?? '',
+            step: step ? t(`steps.${step}`) : '',
+            note: note ?? '',
           })}
         </Text>
         {note && kind !== 'copied' ? <Text selectable>“{note}”</Text> : null}

@@ -31,7 +31,7 @@ export function Checklist({ idea, step, editor }: Props): ReactElement {
   const nameOf = (userId: string) =>
     userId === me.id
       ? t('idea.you')
-      : idea.people.find(({ id }) => id === userId)?.displayName;
+      : (idea.people.find(({ id }) => id === userId)?.displayName ?? '');
 
   return (
     <View style={styles.divided}>

@@ -2,6 +2,7 @@ import type { CycleStep, Idea } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Trial } from '../../../components/Evidence';
 import { Text } from '../../../components/Text';
@@ -20,9 +21,17 @@ type Props = EditorProps & { idea: Idea; step: CycleStep };
 export function CurrentStep({ idea, step, editor }: Props): ReactElement {
   const { t } = useTranslation();
   const editing = useStepEditing(idea, step, editor);
+  const [latest] = idea.attempts;
+  const isSentBack =
+    step === 'verify' &&
+    latest?.outcome === 'rejected' &&
+    latest.verifyResult !== null &&
+    latest.verifyResult === idea.verifyResult &&
+    idea.voting.confirmCount === 0;
   // The problem came with the idea, and a result is with the peers, so both are there to be read.
   const isWritten =
-    step === 'relate' || (step === 'verify' && idea.verifyResult !== null);
+    step === 'relate' ||
+    (step === 'verify' && idea.verifyResult !== null && !isSentBack);
   const showsForm = editing.canEdit && (!isWritten || editing.isEditing);
 
   return (
@@ -41,6 +50,13 @@ export function CurrentStep({ idea, step, editor }: Props): ReactElement {
           </Text>
         )}
       </View>
+      {isSentBack && showsForm && (
+        <Banner
+          tone="warning"
+          icon="corner-up-left"
+          message={t('voting.oldResult')}
+        />
+      )}
       {step === 'verify' && idea.can.reject && <Trial of={idea} />}
       {showsForm ? (
         <StepForm idea={idea} step={step} editor={editor} />

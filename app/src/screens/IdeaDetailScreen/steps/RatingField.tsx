@@ -26,7 +26,7 @@ export function RatingField({ editor, name }: Props): ReactElement {
       hint={
         chosen
           ? describeRating(name, chosen)
-          : t('idea.ratingHint', { low: anchors[0], high: anchors.at(-1) })
+          : t('idea.ratingHint', { low: anchors[0], high: anchors[4] })
       }
     >
       <View role="radiogroup" aria-label={label} style={styles.scale}>
