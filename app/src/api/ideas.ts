@@ -7,8 +7,8 @@ import type {
   Verification,
   VoteBody,
 } from '@frontline/core';
-import type { Dispatch } from '@reduxjs/toolkit';
-import type { ApiState } from './baseApi';
+import type { Dispatch, UnknownAction } from '@reduxjs/toolkit';
+
 import { refreshCard } from './cards';
 import { feedApi } from './feed';
 import { byCursor, type Cursor } from './paging';
@@ -27,7 +27,7 @@ const timelineOf = (ideaId: string) =>
   ({ type: 'Timeline', id: ideaId }) as const;
 
 /** A write answers with the idea, which then needs no second request. */
-export async function showReply(
+async function showReply(
   _request: unknown,
   {
     dispatch,
@@ -44,7 +44,7 @@ export async function showReply(
   );
 }
 
-const ideaWrite = {
+export const ideaWrite = {
   onQueryStarted: showReply,
   invalidatesTags: (_idea: unknown, _error: unknown, { ideaId }: OnIdea) => [
     timelineOf(ideaId),
@@ -100,7 +100,8 @@ export const {
         'YourTurn',
       ],
       async onQueryStarted({ ideaId }, { dispatch, queryFulfilled }) {
-        if (!(await queryFulfilled.catch(() => null))) return;
+        if (!(await queryFulfilled.catch(() => null)))
+          return dispatch(refreshCard(ideaId));
         dispatch(
           feedApi.util.updateQueryData('getFeed', 'verify', ({ pages }) => {
             for (const page of pages) {
@@ -114,7 +115,7 @@ export const {
       query: post('seen'),
       async onQueryStarted({ ideaId }, { dispatch, queryFulfilled }) {
         if (!(await queryFulfilled.catch(() => null))) return;
-        
+
         await dispatch(refreshCard(ideaId));
       },
     }),
@@ -130,10 +131,10 @@ export const {
   }),
 });
 
-/** Whether this version of the idea is the reply to a write made on this device. */
-export function selectIsOwnVersion(state: ApiState, idea: Idea): boolean {
-  return Object.values(state.api.mutations).some((write) => {
-    const reply = write?.data as Partial<Idea> | undefined;
-    return reply?.id === idea.id && reply.updatedAt === idea.updatedAt;
-  });
+/** The idea that the server sent back, if this action ends a write made on this device. */
+export function ideaWrittenBy(action: UnknownAction): Idea | undefined {
+  if (action.type !== `${feedApi.reducerPath}/executeMutation/fulfilled`)
+    return undefined;
+  const reply = action.payload as Partial<Idea> | undefined;
+  return reply?.can ? (reply as Idea) : undefined;
 }

@@ -6,20 +6,19 @@ export const idea = {
     team: 'Team',
     history: 'History',
   },
+  commentsTab: 'Comments {{count, number}}',
   byline: '{{team}} · {{name}}',
   earnedSoFar_one: '{{count, number}} point earned',
   earnedSoFar_other: '{{count, number}} points earned',
   helpWanted: 'Help wanted',
   stalled: 'Standing still',
-  stalledHint:
-    'Nothing has changed since {{when}}. What is the smallest next move?',
+  stalledHint: 'Last changed: {{when}}. What is the smallest next move?',
   missing: 'This idea is not here',
   missingHint: 'The link may be wrong, or belong to another organization.',
   toFeed: 'Go to the Feed',
   progress: 'Step {{number}} of 5: {{step}}',
   progressDone: 'All five steps are done',
   progressDraft: 'Not submitted yet',
-  stepNumber: 'Step {{number}} of 5',
   draftHint: 'Only you can see this draft. Submit it to start the five steps.',
   queuedHint:
     'This idea is saved on this device. It is submitted as soon as there is a connection.',
@@ -29,7 +28,7 @@ export const idea = {
   sendToPeers: 'Send to peers',
   sentToPeers: 'Saved. Your peers are asked to verify it.',
   saved: 'Saved. Everyone on the idea can see it.',
-  unsaved: 'Kept on this device. Save it for your colleagues.',
+  unsaved: 'On this device only. Save to share it.',
   unsavedOffline:
     'Kept on this device. Saving and advancing need a connection.',
   updated: 'This idea was updated, reload',
@@ -43,7 +42,6 @@ export const idea = {
     'Saving a new trial or result clears the confirmation. Your peers then vote again.',
   clearsVotes_other:
     'Saving a new trial or result clears the confirmations. Your peers then vote again.',
-  locked: 'Peers confirmed this, so it stays as it is.',
   nothingYet: 'Nothing written here.',
   example: 'For example: {{example}}',
   planTrial: 'Already know what you will try?',
@@ -62,8 +60,6 @@ export const idea = {
   won_other: '+{{count, number}} points for you',
   reached: 'On to {{step}}',
   finished: 'You did it!',
-  doneTitle: 'This improvement is done',
-  doneOn: 'Finished on {{when}}. Put its story on the team board.',
   printStory: 'Print the story',
   archive: 'Archive this idea',
   archiveTitle: 'Archive this idea?',
@@ -98,7 +94,7 @@ export const idea = {
   guide: {
     relate: {
       purpose:
-        'Describe the problem so that a colleague on another shift would recognise it.',
+        'Describe the problem so that a colleague on another shift would recognize it.',
       example: 'We walk to the far rack for tape about 30 times a shift.',
     },
     experiment: {
@@ -178,7 +174,7 @@ export const spreading = {
   place: 'Place {{number}}',
   placeExample: 'Packing bench 3',
   placeTeam: 'Team to tell about place {{number}}',
-  noTeam: 'Tell no team',
+  noTeam: 'No team to tell',
   tell: 'Tell {{team}}',
   addPlace: 'Add a place',
   removePlace: 'Remove place {{number}}',

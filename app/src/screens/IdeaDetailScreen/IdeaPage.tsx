@@ -8,14 +8,13 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetCommentsInfiniteQuery } from '../../api/comments';
-import { useGetTasksQuery } from '../../api/tasks';
 import { Button } from '../../components/Button';
 import type { ScrollRef } from '../../components/keyboard.types';
 import { Screen } from '../../components/Screen';
-import { Segmented } from '../../components/Segmented';
+
 import { Stepper } from '../../components/Stepper';
-import type { RootNavigation, RootParams } from '../../constants/routes';
+import type { RootNavigation } from '../../constants/routes';
+import { useMe } from '../../hooks/useMe';
 import { VoteActions } from '../VerificationQueueScreen/VoteActions';
 import { ArchivedNotice, RestoreButton } from './Archiving';
 import { CommentsPanel } from './comments/CommentsPanel';
@@ -25,29 +24,15 @@ import type { Refetch } from './editing/useSeenVersion';
 import { Earnings } from './history/Earnings';
 import { Timeline } from './history/Timeline';
 import { IdeaHeading } from './IdeaHeading';
+import { AskToJoin } from './people/AskToJoin';
 import { PeoplePanel } from './people/PeoplePanel';
 import { PointsWon } from './PointsWon';
+import { sectionOf, SectionTabs, type Focus } from './SectionTabs';
 import { StepActions } from './StepActions';
 import { TryInMyTeam } from './steps/Spread';
 import { Steps } from './steps/Steps';
 import { TasksPanel } from './tasks/TasksPanel';
 import { useMarkSeen } from './useMarkSeen';
-
-const SECTIONS = ['steps', 'comments', 'team', 'history'] as const;
-type Section = (typeof SECTIONS)[number];
-type Focus = RootParams['IdeaDetail']['focus'];
-
-function sectionOf(focus: Focus): Section {
-  if (focus === 'people' || focus === 'tasks') return 'team';
-  return focus === 'comments' || focus === 'history' ? focus : 'steps';
-}
-
-const FOCUS_OF_SECTION: Record<Section, Focus> = {
-  steps: undefined,
-  comments: 'comments',
-  team: 'people',
-  history: 'history',
-};
 
 type Props = {
   idea: Idea;
@@ -67,6 +52,7 @@ export function IdeaPage({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
+  const me = useMe();
   const scroll = useRef<ScrollRef>(null);
   const [advanced, setAdvanced] = useState<AdvancedIdea>();
   const section = sectionOf(focus);
@@ -80,9 +66,6 @@ export function IdeaPage({
     },
   });
   useMarkSeen(idea, opened !== undefined);
-  // Fetched ahead, so that their tabs open at once, and offline too.
-  useGetCommentsInfiniteQuery(idea.id);
-  useGetTasksQuery(idea.id);
 
   function mainAction(): ReactNode {
     const { can } = idea;
@@ -92,6 +75,8 @@ export function IdeaPage({
     if (can.restore) return <RestoreButton idea={idea} />;
     if (can.copy && !can.edit)
       return <TryInMyTeam idea={idea} variant="primary" />;
+    if (can.askToJoin || idea.joinRequests.some(({ id }) => id === me.id))
+      return <AskToJoin idea={idea} />;
     return idea.step === 'done' && storyButton('primary');
   }
   const storyButton = (variant: 'primary' | 'secondary') => (
@@ -115,16 +100,10 @@ export function IdeaPage({
       {advanced?.stepChangedAt === idea.stepChangedAt && (
         <PointsWon key={idea.stepChangedAt} advanced={advanced} />
       )}
-      <Segmented
-        label={t('idea.sections')}
-        value={section}
-        options={SECTIONS.map((value) => ({
-          value,
-          label: `${t(`idea.tabs.${value}`)}${value === 'comments' && idea.commentCount > 0 ? ` ${idea.commentCount}` : ''}`,
-        }))}
-        onChange={(chosen) =>
-          navigation.setParams({ focus: FOCUS_OF_SECTION[chosen] })
-        }
+      <SectionTabs
+        idea={idea}
+        section={section}
+        lastSeenAt={opened?.lastSeenAt}
       />
       {section === 'steps' &&
         idea.step === 'done' &&

@@ -50,7 +50,10 @@ export function StepActions({ idea, editor }: Props): ReactElement {
           action={{ label: t('idea.reload'), onPress: editor.reload }}
         />
       ) : (
-        <ErrorNotice error={editor.refusal} />
+        <ErrorNotice
+          error={editor.refusal}
+          onRetry={online ? editor.retry : undefined}
+        />
       )}
       {!editor.refusal && note() && (
         <Text variant="meta" centered>

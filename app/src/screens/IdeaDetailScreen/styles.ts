@@ -14,7 +14,8 @@ export const styles = StyleSheet.create({
   },
   columns: { flexDirection: 'row', gap: spacing.md },
   grow: { flex: 1, minWidth: 0 },
-  start: { alignSelf: 'flex-start' },
+  // A button is taller than the heading, and must not push the text down.
+  besideHeading: { marginVertical: -spacing.md, marginRight: -spacing.sm },
   divided: {
     gap: spacing.md,
     paddingTop: spacing.lg,

@@ -23,7 +23,7 @@ h1.clamp { margin-top: 4px; line-height: 1.2; -webkit-line-clamp: 3; }
 h2 { margin-bottom: 2px; font-size: 13px; letter-spacing: 0.06em; text-transform: uppercase; color: ${tones.accent.text}; }
 main { flex: 1; min-height: 0; display: flex; flex-direction: column; justify-content: space-evenly; gap: 12px; overflow: hidden; }
 main p { white-space: pre-line; }
-.pictures { flex: 1; min-height: 150px; max-height: 300px; display: flex; gap: 16px; }
+.pictures { flex: 1; min-height: 140px; max-height: 300px; display: flex; gap: 16px; }
 figure { flex: 1; position: relative; overflow: hidden; border-radius: 10px; background: ${colors.panel}; }
 figure img { position: absolute; width: 100%; height: 100%; object-fit: contain; }
 figcaption { position: absolute; top: 8px; left: 8px; padding: 2px 12px; border-radius: 99px; font-weight: 700; color: ${colors.onDark}; background: ${colors.indigo}; }
@@ -33,8 +33,8 @@ figcaption { position: absolute; top: 8px; left: 8px; padding: 2px 12px; border-
 .before { background: ${colors.outline}; }
 .after { background: ${colors.action}; }
 .figures { display: flex; gap: 12px; }
-.figures div { flex: 1 1 auto; max-width: 45%; padding: 12px; border-radius: 10px; background: ${tones.action.tint}; }
-.figures div:only-child, .figures div:nth-child(-n + 2):nth-last-child(-n + 2) { max-width: none; }
+.figures div { flex: 1 1 auto; min-width: 156px; padding: 12px; border-radius: 10px; background: ${tones.action.tint}; }
+.figures span { width: 0; min-width: 100%; font-size: 12px; }
 .figures b { font-size: 22px; color: ${colors.indigo}; }
 footer { display: flex; align-items: center; gap: 12px; padding-top: 10px; border-top: 2px solid ${colors.border}; }
 footer section { flex: 1; }

@@ -14,7 +14,7 @@ import { markup, type Markup } from './markup';
 import { LINE_HEIGHT, SHEET, sheetStyle } from './sheetStyle';
 
 /** The height that is left for the passages' text, and what each extra takes from it. */
-const ROOM = { text: 400, pictures: 166, chart: 50 };
+const ROOM = { text: 445, pictures: 166, chart: 50 };
 const TYPE_SIZES = [24, 21, 18, 16, 14, 13];
 /** A generous width of a letter, as a share of the type size. */
 const LETTER_WIDTH = 0.56;

@@ -6,7 +6,11 @@ import {
   useAdvanceIdeaMutation,
   useEditIdeaMutation,
 } from '../../../api/ideas';
-import { toApiError, type ApiError } from '../../../helpers/apiError';
+import {
+  isTemporary,
+  toApiError,
+  type ApiError,
+} from '../../../helpers/apiError';
 import { showToast } from '../../../helpers/toast';
 import {
   afterSaving,
@@ -22,6 +26,8 @@ import type { FormErrors, FormField, FormValues } from './formValues';
 import { useEdits } from './useEdits';
 import { useSeenVersion, type Refetch } from './useSeenVersion';
 
+const DOUBLE_TAP_MS = 500;
+
 type Action = 'save' | 'advance';
 
 export type IdeaEditor = EditState & {
@@ -33,6 +39,8 @@ export type IdeaEditor = EditState & {
   busy: Action | null;
   /** Why the last save or advance did not happen. */
   refusal: string | null;
+  /** Repeats it, where that may help. */
+  retry: (() => void) | undefined;
   isOutdated: boolean;
   /** Counts the saves, so that a form that was opened for one can close. */
   saveCount: number;
@@ -67,6 +75,7 @@ export function useIdeaEditor({
   const [busy, setBusy] = useState<Action | null>(null);
   const [failure, setFailure] = useState<{
     error: ApiError;
+    action: Action;
     moment: string;
   } | null>(null);
   const [showsErrors, setShowsErrors] = useState(false);
@@ -106,6 +115,8 @@ export function useIdeaEditor({
         }).unwrap();
         settle(reply);
         onAdvanced(reply);
+        // The next step's button is in the same place, and a gloved double tap must not reach it.
+        await new Promise((resume) => setTimeout(resume, DOUBLE_TAP_MS));
       } else {
         // No field has changed between the start of its edit and this version, or it would be a conflict.
         const reply = await editIdea({
@@ -127,7 +138,7 @@ export function useIdeaEditor({
         error.code === 'edit_conflict' ? (await refetch()).data : undefined;
       if (latest && editState(latest, sending).conflicts.length > 0)
         setIsChoosing(true);
-      else setFailure({ error, moment });
+      else setFailure({ error, action, moment });
     }
     setBusy(null);
   }
@@ -149,17 +160,16 @@ export function useIdeaEditor({
     saveCount,
     isOutdated,
     refusal: Object.values(errors)[0] ?? (error && messagesOf(error)),
+    retry:
+      failure && isTemporary(failure.error)
+        ? () => void send(failure.action, edits)
+        : undefined,
     choosing: isChoosing ? state.conflicts[0] : undefined,
     set: (name, typed) => {
       updateEdits((latest) => withTyped(latest, idea, name, typed));
       if (!isOutdated) setFailure(null);
       // Whoever writes in the form of a new step has seen that the idea moved.
-      if (
-        seen.step !== idea.step &&
-        !(name in edits) &&
-        state.unsaved.length === 0
-      )
-        accept();
+      if (seen.step !== idea.step && state.unsaved.length === 0) accept();
     },
     discard: (names) => {
       updateEdits((latest) => without(latest, names));
@@ -172,11 +182,13 @@ export function useIdeaEditor({
       setFailure(null);
       showToast(t('idea.reloaded'), 'info');
     },
-    resolve: (name, choice) =>
+    resolve: (name, choice) => {
+      accept();
       void send(
         'save',
         updateEdits((latest) => resolved(latest, idea, name, choice)),
-      ),
+      );
+    },
     stopChoosing: () => setIsChoosing(false),
   };
 }

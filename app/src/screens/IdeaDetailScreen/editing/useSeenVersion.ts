@@ -1,7 +1,12 @@
 import type { Idea } from '@frontline/core';
-import { useState } from 'react';
-import { selectIsOwnVersion } from '../../../api/ideas';
-import { useAppSelector } from '../../../hooks/useStore';
+import {
+  addListener,
+  removeListener,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { useEffect, useState } from 'react';
+import { ideaWrittenBy } from '../../../api/ideas';
+import { useAppDispatch } from '../../../hooks/useStore';
 
 export type Refetch = () => Promise<{ data?: Idea; error?: unknown }>;
 
@@ -21,9 +26,18 @@ export function useSeenVersion(
   opened: Idea | undefined,
   refetch: Refetch,
 ): SeenVersion {
+  const dispatch = useAppDispatch();
   const [accepted, setAccepted] = useState<Idea>();
-  const isOwn = useAppSelector((state) => selectIsOwnVersion(state, idea));
-  if (isOwn && accepted?.updatedAt !== idea.updatedAt) setAccepted(idea);
+  const { id } = idea;
+
+  useEffect(() => {
+    const ownWrites = {
+      predicate: (action: UnknownAction) => ideaWrittenBy(action)?.id === id,
+      effect: (action: UnknownAction) => setAccepted(ideaWrittenBy(action)),
+    };
+    dispatch(addListener(ownWrites));
+    return () => void dispatch(removeListener(ownWrites));
+  }, [dispatch, id]);
 
   return {
     seen: accepted ?? opened ?? idea,

@@ -74,16 +74,18 @@ export function Checklist({ idea, step, editor }: Props): ReactElement {
       {idea.paidSteps.includes(step) ? (
         <Text variant="meta">{t('idea.paidBefore')}</Text>
       ) : (
-        <View style={styles.wrap}>
-          <Text variant="meta">{t('idea.payout')}</Text>
-          {idea.nextPayout.map(({ userId, amount }) => (
-            <Pill
-              key={userId}
-              tone="action"
-              icon="award"
-              label={t('timeline.paid', { name: nameOf(userId), amount })}
-            />
-          ))}
+        <View style={styles.tight}>
+          <Text variant="strong">{t('idea.payout')}</Text>
+          <View style={styles.wrap}>
+            {idea.nextPayout.map(({ userId, amount }) => (
+              <Pill
+                key={userId}
+                tone="action"
+                icon="award"
+                label={t('timeline.paid', { name: nameOf(userId), amount })}
+              />
+            ))}
+          </View>
         </View>
       )}
     </View>

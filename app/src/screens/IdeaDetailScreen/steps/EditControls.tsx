@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { DiscardEdits } from '../editing/DiscardEdits';
+import { styles } from '../styles';
 import type { StepEditing } from './useStepEditing';
 
 type Props = { step: CycleStep; editing: StepEditing };
@@ -17,6 +18,7 @@ export function StartEditing({ step, editing }: Props): ReactElement | null {
       label={t('common.edit')}
       accessibilityLabel={t('idea.editStep', { step: t(`steps.${step}`) })}
       onPress={editing.start}
+      style={styles.besideHeading}
     />
   );
 }

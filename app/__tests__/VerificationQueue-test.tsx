@@ -1,0 +1,72 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { ideaAt } from '../../e2e/support/ideas.ts';
+import { VerificationQueueScreen } from '../src/screens/VerificationQueueScreen/VerificationQueueScreen';
+import { network } from './support/network';
+import { renderScreen } from './support/render';
+import { newOrganization } from './support/server';
+
+const button = (name: string) => screen.findByRole('button', { name });
+
+async function openQueue() {
+  const org = await newOrganization();
+  const ana = await org.add('Ana Ruiz');
+  const ben = await org.add('Ben Okafor');
+  const idea = await ideaAt('verify', {
+    author: ana,
+    fields: { title: 'Tape holder' },
+  });
+  await renderScreen(VerificationQueueScreen, { as: ben });
+  await button('Confirm');
+  return { ana, ben, onServer: () => ana.api.get(`/ideas/${idea.id}`) };
+}
+
+test('a reject carries the chosen reasons and the comment', async () => {
+  const { onServer } = await openQueue();
+  await userEvent.press(await button('Reject'));
+  await fireEvent.changeText(
+    screen.getByLabelText('Comment'),
+    'Try nights too.',
+  );
+  for (const name of [
+    'It is not safe.',
+    'The trial was too short.',
+    'It is not safe.',
+  ]) {
+    await userEvent.press(screen.getByRole('checkbox', { name }));
+  }
+  await userEvent.press(await button('Yes, reject'));
+
+  await screen.findByText('Nothing to verify');
+  expect((await onServer()).attempts[0].votes).toMatchObject([
+    { vote: 'reject', comment: 'Try nights too. The trial was too short.' },
+  ]);
+});
+
+test('an idea that joins the queue waits behind the one being read', async () => {
+  const { ana } = await openQueue();
+  await ideaAt('verify', { author: ana, fields: { title: 'Floor marks' } });
+  await screen.findByText('2 ideas await your vote');
+  expect(screen.getByTestId('verifier-card')).toHaveTextContent(/Tape holder/);
+
+  await userEvent.press(await button('Confirm'));
+  await userEvent.press(await button('Yes, confirm'));
+  await waitFor(() =>
+    expect(screen.getByTestId('verifier-card')).toHaveTextContent(
+      /Floor marks/,
+    ),
+  );
+});
+
+test('voting is disabled offline', async () => {
+  await openQueue();
+  await act(network.goOffline);
+  await screen.findByText('This needs a connection.');
+  expect(await button('Confirm')).toBeDisabled();
+  expect(await button('Reject')).toBeDisabled();
+});
