@@ -126,10 +126,15 @@ test('only these routes are open to a stranger', () => {
       "GET /files/:folder/:name",
       "GET /health",
       "GET /openapi.json",
+      "GET /operator",
+      "GET /operator/page.css",
+      "GET /operator/page.js",
       "POST /access-requests",
       "POST /auth/code",
       "POST /auth/code/verify",
       "POST /auth/domain-check",
+      "POST /auth/passkey/options",
+      "POST /auth/passkey/verify",
     ]
   `);
 });

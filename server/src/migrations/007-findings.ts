@@ -2,7 +2,6 @@ import { fence } from './fence.ts';
 
 /** What search and the dashboard read. Each write to an idea keeps it current. */
 export const findings = `
-create extension if not exists pg_trgm;
 create extension if not exists fuzzystrmatch;
 
 create table idea_index (
@@ -25,7 +24,6 @@ create table search_words (
   word text collate "C" not null,
   primary key ("orgId", word)
 );
-create index on search_words using gin (word gin_trgm_ops);
 
 create table step_counts (
   "orgId" uuid not null references organizations,

@@ -8,7 +8,7 @@ import {
 import { sql } from 'kysely';
 import { prepare } from '../../platform/database/prepare.ts';
 import type { Scope } from '../../platform/scope.ts';
-import { requireTeams } from '../ideas/teamCheck.ts';
+import { resolveTeams } from '../teams/queries.ts';
 import { ALL_TEAMS, IMPACT_SUMS } from './tallies.ts';
 
 const SPANS_IN_PERIOD = { 30: 6, 90: 9, 365: 12 } as const;
@@ -83,7 +83,7 @@ export async function getDashboard(
   { teamId, days }: DashboardQuery,
 ): Promise<Dashboard> {
   const { db, orgId, now } = scope;
-  if (teamId) await requireTeams(scope, [teamId]);
+  if (teamId) await resolveTeams(scope, [teamId]);
   const filter = { orgId, teamId: teamId || ALL_TEAMS };
   const since = new Date(now.getTime() - days * DAY_MS);
   const spanStarts = spanStartsOf(since.getTime(), days);

@@ -12,7 +12,7 @@ import type { CallerWrite } from '../../platform/scope.ts';
 import type { IdeaRow } from './queries.ts';
 import { closeRound } from './rounds.ts';
 import { revised } from './saveIdea.ts';
-import { requireTeams } from './teamCheck.ts';
+import { resolveTeams } from '../teams/queries.ts';
 import { tell } from './tell.ts';
 import { addToTimeline } from './timeline.ts';
 
@@ -71,10 +71,8 @@ export async function applyEdits(
   const newTeams = teamsIn(edits.places ?? []).filter(
     (teamId) => !teamsIn(idea.places).includes(teamId),
   );
-  await requireTeams(tx, [
-    ...newTeams,
-    ...(edits.teamId ? [edits.teamId] : []),
-  ]);
+  const namedTeams = [...newTeams, ...(edits.teamId ? [edits.teamId] : [])];
+  if (namedTeams.length > 0) await resolveTeams(tx, namedTeams);
   refuseUnmet(refusedEdits(idea.step, edits));
 
   const edited = revised(tx, idea, edits);

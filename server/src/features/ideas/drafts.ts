@@ -16,7 +16,7 @@ import { announce, recordActivity } from './activity.ts';
 import { abilitiesOf } from './authorise.ts';
 import { findIdea, lockIdea, lockIdeaHead, type IdeaRow } from './queries.ts';
 import { revised, saveIdea } from './saveIdea.ts';
-import { requireTeams } from './teamCheck.ts';
+import { resolveTeams } from '../teams/queries.ts';
 import { tell } from './tell.ts';
 import { addToTimeline } from './timeline.ts';
 
@@ -44,9 +44,8 @@ export function createDraft(
   return transact(scope, async (tx) => {
     if (await isReplay(tx, id)) return id;
     const { db, orgId, caller } = tx;
-    const team = teamId ?? caller.teamIds[0];
-    if (!team) throw notFound('Your team');
-    await requireTeams(tx, [team]);
+    const [team] = await resolveTeams(tx, teamId ? [teamId] : caller.teamIds);
+    if (!team) throw notFound('This team');
     if (
       fields.sourceIdeaId &&
       !(await abilitiesOf(tx, await findIdea(tx, fields.sourceIdeaId))).copy
@@ -63,7 +62,7 @@ export function createDraft(
         ...fields,
         orgId,
         id,
-        teamId: team,
+        teamId: team.id,
         step: 'draft',
         authorId: caller.id,
         lastActorId: caller.id,

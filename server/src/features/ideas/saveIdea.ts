@@ -8,8 +8,8 @@ import {
 } from '@frontline/core';
 import type { CallerWrite } from '../../platform/scope.ts';
 import { retally } from '../dashboard/tallies.ts';
-import { recordActivity, type IdeaColumns } from './activity.ts';
-import type { IdeaRow } from './queries.ts';
+import { announce, recordActivity, type IdeaColumns } from './activity.ts';
+import { findIdeaHead, type IdeaRow } from './queries.ts';
 import { indexIdeas } from './search/indexIdeas.ts';
 import { tell } from './tell.ts';
 import { findVerifiers } from './verifiers.ts';
@@ -89,6 +89,10 @@ export async function saveIdea(
       idea.step === 'done'
     )
       await retally(tx, [before], [idea]);
+  }
+  if (idea.sourceIdeaId && idea.step !== before.step) {
+    // The original shows how far each copy has come.
+    announce(tx, await findIdeaHead(tx, idea.sourceIdeaId), 'idea');
   }
   if (verifiers && (!before.awaitingVotes || idea.round !== before.round)) {
     await tell(tx, idea, 'vote_wanted', verifiers.candidateIds);

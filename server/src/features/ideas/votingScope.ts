@@ -29,6 +29,29 @@ export function listActiveTeammates(
   return selectTeammates(db, { orgId, teamId });
 }
 
+// Each queue has an index of its own.
+const selectWaiting = prepare(
+  (db, params: { orgId: string; teamId: string }) => {
+    const inQueue = (isOpen: boolean) =>
+      db
+        .selectFrom('ideas')
+        .select([
+          'id',
+          'authorId',
+          'collaboratorIds',
+          'paidUserIds',
+          'confirmerIds',
+          'openToOrganization',
+        ])
+        .where('orgId', '=', params.orgId)
+        .where('teamId', '=', params.teamId)
+        .where(
+          sql<boolean>`"awaitingVotes" and "openToOrganization" = ${sql.lit(isOpen)}`,
+        );
+    return inQueue(true).unionAll(inQueue(false));
+  },
+);
+
 /**
  * Moves these teams' waiting ideas between the team's queue and the organization's. Call it
  * whenever someone joins or leaves a team, first signs in, or changes role or active state.
@@ -38,21 +61,7 @@ export async function refreshVotingScope(
   teamIds: Iterable<string>,
 ): Promise<void> {
   for (const teamId of new Set(teamIds)) {
-    const inTeam = tx.db
-      .selectFrom('ideas')
-      .where('orgId', '=', tx.orgId)
-      .where('teamId', '=', teamId);
-    const waiting = await inTeam
-      .select([
-        'id',
-        'authorId',
-        'collaboratorIds',
-        'paidUserIds',
-        'confirmerIds',
-        'openToOrganization',
-      ])
-      .where('awaitingVotes', '=', true)
-      .execute();
+    const waiting = await selectWaiting(tx.db, { orgId: tx.orgId, teamId });
     if (waiting.length === 0) continue;
     const teammates = await listActiveTeammates(tx, teamId);
     for (const idea of waiting) {

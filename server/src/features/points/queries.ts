@@ -97,7 +97,8 @@ const selectEarnings = prepare(
       .where('ideaId', '=', params.ideaId)
       .groupBy(['userId', 'asVerifier'])
       .orderBy('asVerifier')
-      .orderBy(sql`sum(amount)`, 'desc'),
+      .orderBy(sql`sum(amount)`, 'desc')
+      .orderBy('userId'),
 );
 
 export function listEarnings(
@@ -118,13 +119,13 @@ export async function sumEarnedBySource(
       coalesce(sum(amount) filter (where source = 'unverified'), 0) as "unverifiedIdeas",
       coalesce(sum(amount) filter (where source = 'vote'), 0) as votes
     from (
-      select "userId", amount, case
+      select "userId", sum(amount) as amount, case
         when reason = 'verified_peer' then 'vote'
-        when (select step from ideas where "orgId" = entry."orgId" and id = entry."ideaId") in ('expand', 'review', 'done') then 'verified'
+        when (select step from idea_index where "orgId" = ${orgId} and "ideaId" = entry."ideaId") in ('expand', 'review', 'done') then 'verified'
         else 'unverified' end as source
       from point_entries entry
       where "orgId" = ${orgId} and "userId" = any(${userIds}) and "ideaId" is not null
-      offset 0
+      group by "userId", "ideaId", reason
     ) earned
     group by "userId"`.execute(db);
   return new Map(rows.map(({ userId, ...earned }) => [userId, earned]));

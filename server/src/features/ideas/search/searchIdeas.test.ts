@@ -31,6 +31,8 @@ test.each([
   ['pal', [pallets, cafe]],
   ['plalet', [pallets, cafe]],
   ['wraper jam', [pallets]],
+  ['mournengs', [pallets]],
+  ['krapper', [pallets]],
   ['the cold film', [pallets]],
   ['cafe', [cafe]],
   ['strasse', [cafe]],

@@ -16,7 +16,7 @@ import {
 } from '../../../platform/database/paging.ts';
 import type { CallerScope } from '../../../platform/scope.ts';
 import { findCards, needsVoteOf } from '../cards.ts';
-import { requireTeams } from '../teamCheck.ts';
+import { resolveTeams } from '../../teams/queries.ts';
 import { readTerms, toQuery } from './terms.ts';
 import { IN_TITLE } from './words.ts';
 
@@ -102,7 +102,7 @@ export async function searchIdeas(
     0,
     BEYOND_ALL,
   ];
-  if (search.teamId) await requireTeams(scope, [search.teamId]);
+  if (search.teamId) await resolveTeams(scope, [search.teamId]);
   const filters = filtersOf(scope, search);
   const hits: (Hit & { tier: number })[] = [];
   for (const [tier, matches] of (await tiersOf(scope, search.q)).entries()) {
