@@ -34,7 +34,7 @@ test('An admin invites a pasted list, and corrects the line that was wrong', asy
     .poll(() => site.mail.mailsTo(`jose@${org.domain}`))
     .toHaveLength(1);
 
-  await button(page, 'Correct addresses').click();
+  await button(page, 'Correct').click();
   await expect(page.getByLabel('E-mail addresses')).toHaveValue('bo@plant');
   await page.getByLabel('E-mail addresses').fill(`bo@${org.domain}`);
   await button(page, 'Send invitations').click();

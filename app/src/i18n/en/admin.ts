@@ -65,7 +65,7 @@ export const admin = {
       no_address: 'no address, skipped',
     },
     again: 'Invite more',
-    correct: 'Correct addresses',
+    correct: 'Correct',
   },
   teams: {
     create: 'New team',

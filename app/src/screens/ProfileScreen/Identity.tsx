@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useRemoveAvatarMutation } from '../../api/profile';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Text } from '../../components/Text';
 import { useMe } from '../../hooks/useMe';
@@ -36,7 +35,7 @@ export function Identity(): ReactElement {
           })}
         </Text>
       </View>
-      <ButtonRow>
+      <View style={styles.photoActions}>
         <Button
           variant="quiet"
           icon="camera"
@@ -55,7 +54,7 @@ export function Identity(): ReactElement {
             onPress={removeAvatar}
           />
         ) : null}
-      </ButtonRow>
+      </View>
       <ErrorNotice error={error || removal.error} />
       {sheet}
     </>

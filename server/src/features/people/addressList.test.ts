@@ -39,6 +39,7 @@ test.each([
   '1041,Ana Lima,ana@acme.test\n1042,José Ruiz,jose@acme.test',
   '- Ana Lima: ana@acme.test\n- José Ruiz - \u200bjose@acme.test',
   '\ufeff"Name","E-mail"\r\n"Lima, Ana","ana@acme.test"\r\n,\r\n"Ruiz, José","jose@acme.test"',
+  'Notes\tName\tEmail\n"Nights\nonly"\t"Ana\nLima"\tana@acme.test\n6" pipes\tJosé Ruiz\tjose@acme.test',
   'Staff list\nTeam;Last name;First name;Email address;Manager email\nPacking;Lima;Ana;ana@acme.test;boss@acme.test\nPaint;Ruiz;José;jose@acme.test;boss@acme.test',
 ])('finds the names in %j', (text) => {
   expect(read(text)).toEqual([

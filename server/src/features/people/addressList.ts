@@ -18,6 +18,8 @@ interface Columns {
 
 // A quoted name, a bracketed note, a separator, or a word.
 const TOKEN = /"[^"]*"|\([^()]*\)|[\t,;|]|[^\s,;|<>"()[\]]+/g;
+// A spreadsheet puts quotes around a cell that has a line break in it.
+const ROW = /(?:(?<![^\n\t,;|])"[^"@]*"(?=[\n\t,;|])|[^\n])*\n/g;
 const SEPARATOR = /^[\t,;|]$/;
 // In "ana. lima@acme.test" the first word is no name, and the rest is someone else's address.
 const START_OF_ADDRESS = /^([a-z][\w.+-]*|[A-Z][\w-]+\.)$/;
@@ -36,6 +38,7 @@ const nameSchema = textSchema('The name', 1, TEXT_LIMITS.name).regex(
 
 function toName(words: string[]): string | null {
   const text = words.join(' ').replaceAll('"', '').replace(/\s+/g, ' ');
+  if (text.length > 2 * TEXT_LIMITS.name) return null;
   // Directories and mail programs write "Lima, Ana".
   const spoken = text
     .replace(/^([^,]+),([^,]+)$/, '$2 $1')
@@ -139,19 +142,22 @@ function readRow(line: number, text: string, columns: Columns): ListEntry[] {
 
 /** Reads one address, or a list pasted from a spreadsheet or a mail program. */
 export function readAddressList(pasted: string): ListEntry[] {
+  const entries: ListEntry[] = [];
   let columns: Columns | undefined;
-  return pasted
-    .replace(INVISIBLE, '')
-    .split(/\r\n|[\r\n]/)
-    .flatMap((text, index): ListEntry[] => {
-      const line = index + 1;
-      if (!/[^\s,;|"]/.test(text)) return [];
-      if (!text.includes('@')) columns = readHeadings(text) ?? columns;
-      const entries = columns
-        ? readRow(line, text, columns)
-        : readFreeLine(line, text);
-      return entries.length > 0
-        ? entries
-        : [{ line, text: text.trim(), kind: 'no_address', name: null }];
-    });
+  let nextLine = 1;
+  const plain = pasted.replace(INVISIBLE, '').replace(/\r\n?/g, '\n');
+  for (const [row] of `${plain}\n`.matchAll(ROW)) {
+    const line = nextLine;
+    nextLine += row.split('\n').length - 1;
+    const text = row.slice(0, -1).replaceAll('\n', ' ');
+    if (!/[^\s,;|"]/.test(text)) continue;
+    if (!text.includes('@')) columns = readHeadings(text) ?? columns;
+    const found = columns
+      ? readRow(line, text, columns)
+      : readFreeLine(line, text);
+    for (const entry of found) entries.push(entry);
+    if (found.length === 0)
+      entries.push({ line, text: text.trim(), kind: 'no_address', name: null });
+  }
+  return entries;
 }

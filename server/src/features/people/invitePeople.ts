@@ -1,20 +1,26 @@
-import type { InviteBody, InviteResult } from '@frontline/core';
+import type { InviteBody, InviteResult, Role } from '@frontline/core';
 import { sql } from 'kysely';
 import { unmetRule } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { lockOrganization } from '../organizations/queries.ts';
-import { addPeople } from './addPerson.ts';
+import { addPeople, type AddedPerson } from './addPerson.ts';
 import { domainOf, nameFromAddress } from './addresses.ts';
 import { readAddressList, type ListEntry } from './addressList.ts';
 import { queueInvitations } from './invitationMail.ts';
 
 const MAX_ENTRIES = 1000;
+const MAX_NAMED = 5;
 const MAX_QUOTED_LENGTH = 300;
 
 function readEntries(emails: InviteBody['emails']): ListEntry[] {
-  const entries = readAddressList([emails].flat().join('\n'));
-  if (entries.length > MAX_ENTRIES)
+  const pasted = [emails].flat().join('\n');
+  // Reading is not worth its time for what is plainly too long.
+  const entries =
+    pasted.split('@').length > 5 * MAX_ENTRIES
+      ? undefined
+      : readAddressList(pasted);
+  if (!entries || entries.length > MAX_ENTRIES)
     throw unmetRule(
       'too_many_addresses',
       'Paste at most 1,000 lines or addresses at a time',
@@ -27,6 +33,13 @@ function readEntries(emails: InviteBody['emails']): ListEntry[] {
       ? `Line ${wrong.line}: "${wrong.text.slice(0, MAX_QUOTED_LENGTH)}" is not an address like name@company.com`
       : 'Enter at least one address like name@company.com',
   );
+}
+
+/** A long list is cut short, unless it makes admins. */
+function describeInvitations(people: AddedPerson[], role: Role): string {
+  const named = role === 'admin' ? people : people.slice(0, MAX_NAMED);
+  const others = people.length - named.length;
+  return `Invited ${named.map(({ email }) => email).join(', ')}${others > 0 ? ` and ${others} more` : ''} as ${role}`;
 }
 
 /** Whoever has an address there joins that organization, and no other may take them first. */
@@ -67,10 +80,7 @@ export async function invitePeople(
     const added = await addPeople(tx, newcomers, { role, teamIds });
     await queueInvitations(tx, added, tx.caller.displayName);
     if (added.length > 0)
-      await recordAdminAction(
-        tx,
-        `Invited ${added.map(({ email }) => email).join(', ')} as ${role}`,
-      );
+      await recordAdminAction(tx, describeInvitations(added, role));
 
     const rows = await tx.db
       .selectFrom('users')

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Account, Colleague, InviteResult } from '@frontline/core';
 import { describe, expect, test, vi } from 'vitest';
 import type { Client } from '../../../test/client.ts';
+import { ideaAt } from '../../../test/ideas.ts';
 import { mailsTo, signInByCode } from '../../../test/mail.ts';
 import { startTestServer } from '../../../test/server.ts';
 
@@ -177,6 +178,32 @@ describe('changing an account', () => {
     );
     expect(replies.filter(({ status }) => status === 200)).toHaveLength(7);
   });
+});
+
+test('a vote opens to everyone and closes again as teammates arrive and leave', async () => {
+  const { org, admin, at } = await setUp();
+  const teamIds = [await org.addTeam('Packing')];
+  const author = await org.addPerson('Ana', { teamIds });
+  const bo = await org.addPerson('Bo', { teamIds });
+  const outsider = await org.addPerson('Di');
+  await ideaAt('verify', author);
+  const isOpen = async () =>
+    (await outsider.get('/ideas?filter=verify')).items.length === 1;
+
+  await admin.post('/admin/people', { emails: at('cy'), teamIds });
+  expect(await isOpen()).toBe(true);
+  await signInByCode(server, at('cy'));
+  expect(await isOpen()).toBe(false);
+  for (const [leave, comeBack] of [
+    [{ active: false }, { active: true }],
+    [{ role: 'manager' }, { role: 'member' }],
+    [{ teamIds: [] }, { teamIds }],
+  ]) {
+    await admin.patch(`/admin/people/${bo.id}`, leave);
+    expect(await isOpen()).toBe(true);
+    await admin.patch(`/admin/people/${bo.id}`, comeBack);
+    expect(await isOpen()).toBe(false);
+  }
 });
 
 test('notification settings change one at a time', async () => {

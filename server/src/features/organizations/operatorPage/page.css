@@ -2,6 +2,9 @@
 :root {
   --indigo: #1d1283;
   --action: #492ed1;
+  --font:
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial,
+    sans-serif;
   --muted: #555;
 }
 * {
@@ -14,14 +17,11 @@
 body {
   color: #333;
   background: #fff;
-  font:
-    16px/1.4 system-ui,
-    sans-serif;
+  font: 16px/1.4 var(--font);
   overflow-wrap: anywhere;
 }
 header {
   display: flex;
-  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   column-gap: 16px;
@@ -30,6 +30,7 @@ header {
   background: var(--indigo);
 }
 header a {
+  flex: none;
   padding: 13px 0;
   color: inherit;
 }
@@ -88,9 +89,7 @@ input {
   border-radius: 8px;
   color: inherit;
   background: #f7f7f7;
-  font:
-    16px system-ui,
-    sans-serif;
+  font: 16px var(--font);
 }
 button,
 .button {
