@@ -103,8 +103,7 @@ export const inbox = {
   markAll: 'Mark all as read',
   someone: 'Someone',
   notice: '{{event}}: {{title}}',
-  more_one: '1 more update',
-  more_other: '{{count, number}} more updates',
+  updates: '{{count, number}} updates',
   earned: '+{{points}}',
   events: {
     added: '{{name}} added you',

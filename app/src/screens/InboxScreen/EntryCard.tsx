@@ -47,7 +47,6 @@ export function EntryCard({ entry, onPress }: Props): ReactElement {
       ? STEPS.find((step) => step === detail)
       : undefined;
   const others = entry.otherKinds.filter((other) => other !== 'points_earned');
-  const unnamed = entry.count - 1 - entry.otherKinds.length;
 
   return (
     <Card onPress={onPress} style={[styles.card, !read && styles.unread]}>
@@ -91,7 +90,8 @@ export function EntryCard({ entry, onPress }: Props): ReactElement {
         </View>
         <Text variant="meta">
           {formatRelativeTime(entry.updatedAt)}
-          {unnamed > 0 && ` · ${t('inbox.more', { count: unnamed })}`}
+          {entry.count > 1 &&
+            ` · ${t('inbox.updates', { count: entry.count })}`}
         </Text>
       </View>
       {!read && (

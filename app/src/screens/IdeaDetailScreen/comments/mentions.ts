@@ -55,7 +55,7 @@ export function splitAtMentions(text: string, names: string[]): string[] {
   const choices = [...names]
     .sort((a, b) => b.length - a.length)
     .map((name) => mentionOf(name).replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'));
-  return text.split(new RegExp(`(${choices.join('|')})`));
+  return text.split(new RegExp(`(${choices.join('|')})(?!\\w)`));
 }
 
 /** Deleting a name from the text takes the mention back. */

@@ -67,6 +67,15 @@ export function PeoplePanel({ idea }: Props): ReactElement {
         )
       }
     >
+      {can.invite &&
+        idea.joinRequests.map((applicant) => (
+          <JoinRequest
+            key={applicant.id}
+            ideaId={idea.id}
+            applicant={applicant}
+            onAccept={() => setInviting({ applicant })}
+          />
+        ))}
       <View>
         {idea.people.map((person) => (
           <ListRow
@@ -87,15 +96,6 @@ export function PeoplePanel({ idea }: Props): ReactElement {
           {t('people.full', { count: MAX_PEOPLE_ON_IDEA })}
         </Text>
       )}
-      {can.invite &&
-        idea.joinRequests.map((applicant) => (
-          <JoinRequest
-            key={applicant.id}
-            ideaId={idea.id}
-            applicant={applicant}
-            onAccept={() => setInviting({ applicant })}
-          />
-        ))}
       <AskToJoin idea={idea} />
       {can.advance && <HelpWanted idea={idea} />}
       {inviting && (

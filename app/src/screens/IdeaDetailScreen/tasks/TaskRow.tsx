@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Checkbox } from '../../../components/Checkbox';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
-import { formatDay, toCalendarDate } from '../../../helpers/format';
+import { formatCalendarDate, toCalendarDate } from '../../../helpers/format';
 import { useMe } from '../../../hooks/useMe';
 import { colors, spacing } from '../../../theme';
 
@@ -39,7 +39,9 @@ export function TaskRow({
     : (assignee?.displayName ?? t('tasks.nobody'));
   const urgency = dueDate && !done ? urgencyOf(dueDate) : undefined;
   const due =
-    urgency && dueDate && t(urgency.words, { date: formatDay(dueDate) });
+    urgency &&
+    dueDate &&
+    t(urgency.words, { date: formatCalendarDate(dueDate) });
 
   return (
     <View style={styles.row}>

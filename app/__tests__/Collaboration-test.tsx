@@ -1,0 +1,94 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ideaAt } from '../../e2e/support/ideas.ts';
+import { IdeaDetailScreen } from '../src/screens/IdeaDetailScreen/IdeaDetailScreen';
+import { InboxScreen } from '../src/screens/InboxScreen/InboxScreen';
+import { network } from './support/network';
+import { renderScreen } from './support/render';
+import { newOrganization } from './support/server';
+
+const press = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function setUp() {
+  const org = await newOrganization();
+  const [ana, ben] = [await org.add('Ana Lima'), await org.add('Ben Cole')];
+  const { id } = await ideaAt('relate', { author: ana, collaborators: [ben] });
+  const open = (focus: string) =>
+    renderScreen(IdeaDetailScreen, { as: ana, params: { id, focus } });
+  const thread = async () => (await ben.api.get(`/ideas/${id}/comments`)).items;
+  return { ana, ben, id, open, thread };
+}
+
+test('a comment of 1,001 emoji is refused and kept, and one of 1,000 is sent', async () => {
+  const { open, thread } = await setUp();
+  await open('comments');
+  await type('Write a comment', '👍'.repeat(1001));
+  await press('Send');
+  await screen.findByText('A comment can have at most 1,000 characters');
+  expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue(
+    '👍'.repeat(1001),
+  );
+
+  await type('Write a comment', '👍'.repeat(1000));
+  await press('Send');
+  await screen.findByRole('button', { name: /^Actions for/ });
+  expect(await thread()).toMatchObject([{ text: '👍'.repeat(1000) }]);
+});
+
+test('a mention written offline waits, is refused, and goes out once edited', async () => {
+  const { ana, ben, id, open, thread } = await setUp();
+  await open('comments');
+  await screen.findByText(/No comments yet/);
+  network.goOffline();
+  await type('Write a comment', '@be');
+  await press(/Ben Cole/);
+  await press('Send');
+  await screen.findByText('Waiting to send');
+
+  await ana.api.post(`/ideas/${id}/archive`);
+  network.goOnline();
+  await screen.findByText('Needs attention');
+  await ana.api.post(`/ideas/${id}/restore`);
+  await press('Edit');
+  await type('Edit your comment', '@Ben Cole, it is back');
+  await press('Save');
+  await screen.findByRole('button', { name: /^Actions for/ });
+  expect(await thread()).toMatchObject([
+    { text: '@Ben Cole, it is back', mentions: [{ id: ben.id }] },
+  ]);
+});
+
+test('a tick that the server does not take is undone, and says why', async () => {
+  const { ana, id, open } = await setUp();
+  await ana.api.post(`/ideas/${id}/tasks`, { text: 'Measure' });
+  await open('tasks');
+  const task = await screen.findByRole('checkbox', { name: /Measure/ });
+  network.intercept(async (request, send) =>
+    request.method === 'PATCH'
+      ? Response.json(
+          { code: 'server_error', message: 'Not now' },
+          { status: 500 },
+        )
+      : send(),
+  );
+  await fireEvent.press(task);
+  await screen.findByText('Not now');
+  expect(screen.getByRole('checkbox', { name: /Measure/ })).not.toBeChecked();
+});
+
+test('an inbox entry opens its place and becomes read', async () => {
+  const { ana, ben, id } = await setUp();
+  await ana.api.post(`/ideas/${id}/tasks`, {
+    text: 'Measure',
+    assigneeId: ben.id,
+  });
+  const { navigations } = await renderScreen(InboxScreen, { as: ben });
+  await screen.findByText('1 unread');
+  await fireEvent.press(screen.getByText('Ana Lima gave you a task'));
+  expect(navigations).toMatchObject([
+    { name: 'IdeaDetail', params: { id, focus: 'tasks' } },
+  ]);
+  await waitFor(() => expect(screen.queryByText('1 unread')).toBeNull());
+});
