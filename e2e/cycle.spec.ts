@@ -263,3 +263,23 @@ test('reaching done throws no confetti at someone who asked for reduced motion',
   await expect(page.getByText('+40 points for you')).toBeVisible();
   await expect(page.getByTestId('confetti')).toHaveCount(0);
 });
+
+test('the Comments tab marks what is new until it is opened', async ({
+  org,
+  open,
+}) => {
+  const ana = await org.add('Ana Ruiz');
+  const idea = await ideaAt('relate', { author: ana });
+  const page = await open(ana, ideaPath(idea));
+  await expectStep(page, 'Relate');
+  await org.admin.api.post(`/ideas/${idea.id}/comments`, {
+    text: 'Line 2 has it too.',
+  });
+
+  await page.getByRole('tab', { name: 'Comments 1, new' }).click();
+  await expect(page.getByText('Line 2 has it too.')).toBeVisible();
+  await page.getByRole('tab', { name: 'Steps' }).click();
+  await expect(
+    page.getByRole('tab', { name: 'Comments 1', exact: true }),
+  ).toBeVisible();
+});
