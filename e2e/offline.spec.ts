@@ -102,15 +102,12 @@ test("one person's queued comment is neither shown nor sent for the next", async
   async function signOut() {
     await page.goto('/app/profile');
     await page.getByRole('button', { name: 'Sign out', exact: true }).click();
-    await page
-      .getByRole('dialog')
-      .getByRole('button', { name: /^Sign out/ })
-      .click();
   }
 
   await page.route(isPosted, (route) => route.abort());
   await writeComment(page, 'For my eyes');
   await signOut();
+  await page.getByRole('button', { name: 'Sign out anyway' }).click();
   await signIn(ben.email);
   await page.unroute(isPosted);
   await page.goto(commentsPath(idea));

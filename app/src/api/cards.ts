@@ -75,8 +75,10 @@ export function refreshCard(
     try {
       card = await dispatch(request<IdeaCard>({ url: `/ideas/${id}/card` }));
     } catch (error) {
-      // Anything but "gone" is made good when the connection returns.
-      if (toApiError(error).status !== 404) return;
+      if (toApiError(error).status !== 404) {
+        dispatch(util.invalidateTags(['Feed']));
+        return;
+      }
     }
 
     // A list that is on its way may be older than this card, and would overwrite it.

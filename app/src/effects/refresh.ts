@@ -2,6 +2,7 @@ import type { LiveEvent } from '@frontline/core';
 import { baseApi, tagTypes } from '../api/baseApi';
 import { refreshCard, selectIsListed } from '../api/cards';
 import { feedApi } from '../api/feed';
+import { toApiError } from '../helpers/apiError';
 import { coalesce } from '../helpers/coalesce';
 import type { SessionContext } from './effect';
 import { pushFromStream } from './streamPush';
@@ -26,10 +27,9 @@ const TAGS_OF_IDEA: Record<IdeaEvent['change'], Tag[]> = {
 };
 
 const TAGS_OF_EVENT: Record<
-  Exclude<LiveEvent['type'], 'idea'>,
-  readonly Tag[]
+  Exclude<LiveEvent['type'], 'idea' | 'resync'>,
+  Tag[]
 > = {
-  resync: tagTypes,
   inbox: ['Inbox', 'YourTurn'],
   points: ['Points', 'Redemptions', 'Me'],
   rewards: ['Rewards', 'Redemptions'],
@@ -101,13 +101,39 @@ export function refresherFor(
     }
   }
 
+  /**
+   * The stream's first event comes while the first screen is loading. A request that then times out
+   * should show its error, and not start another wait.
+   */
+  async function catchUpOnStart() {
+    const { util } = baseApi;
+    const running = dispatch(util.getRunningQueriesThunk());
+    const results = await Promise.all(running);
+    const timedOut = running
+      .filter(
+        (_, index) => toApiError(results[index]?.error).code === 'timeout',
+      )
+      .map(({ queryCacheKey }) => queryCacheKey);
+    const isSpared = (type: Tag) =>
+      util
+        .selectInvalidatedBy(getState(), [type])
+        .some(({ queryCacheKey }) => timedOut.includes(queryCacheKey));
+    await tags(...tagTypes.filter((type) => !isSpared(type)));
+  }
+
+  let hasStarted = false;
+  function catchUp() {
+    run(hasStarted ? () => tags(...tagTypes) : catchUpOnStart);
+    hasStarted = true;
+    run(() => drafts(...Object.keys(getState().outbox.drafts)));
+  }
+
   return (event) => {
     if (event.type === 'idea') return refreshIdea(event);
+    if (event.type === 'resync') return catchUp();
     // A newer server may send events that this release has not heard of.
     run(() => tags(...(TAGS_OF_EVENT[event.type] ?? [])));
-    if (event.type === 'resync') {
-      run(() => drafts(...Object.keys(getState().outbox.drafts)));
-    }
+
     if (event.type === 'inbox' && event.notice) {
       const { ideaId } = event.notice;
       if (ideaId) run(() => cards(ideaId));
