@@ -8,7 +8,6 @@ import { ideaAt } from '../../e2e/support/ideas.ts';
 import * as summary from '../src/components/IdeaSummary';
 import { Root } from '../src/Root';
 import { FeedScreen } from '../src/screens/FeedScreen/FeedScreen';
-import { until } from './support/app';
 import { network } from './support/network';
 import { renderScreen, renderWithStore } from './support/render';
 import { newOrganization } from './support/server';
@@ -60,11 +59,13 @@ test('a live event renders only the card that it concerns', async () => {
   const rendered = jest.spyOn(summary, 'IdeaSummary');
   await renderScreen(FeedScreen, { as: ana });
   await screen.findByText('Floor tape');
-  await until(() => network.requests.includes('GET /events'));
+  // Connecting refreshes the whole list, so the first event only shows that this is over.
+  await ben.api.post(`/ideas/${top.id}/comments`, { text: 'Parts ordered.' });
+  await screen.findByLabelText('1 comment');
 
   rendered.mockClear();
   await ben.api.post(`/ideas/${top.id}/comments`, { text: 'Started today.' });
-  await screen.findByLabelText('1 comment');
+  await screen.findByLabelText('2 comments');
   expect(new Set(rendered.mock.calls.map(([{ idea }]) => idea.title))).toEqual(
     new Set(['Drip tray']),
   );

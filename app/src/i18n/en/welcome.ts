@@ -4,7 +4,6 @@ export const welcome = {
   email: 'Work e-mail',
   emailExample: 'name@company.com',
   sendCode: 'Send me a code',
-  passkey: 'Sign in with a passkey',
   demo: 'This is a demo with sample data. Look around as:',
   demoAs: 'Sign in as {{role}}',
   roles: { member: 'Member', manager: 'Manager', admin: 'Admin' },
