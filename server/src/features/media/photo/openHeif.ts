@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { crc32, deflateSync } from 'node:zlib';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { inWorker } from '../decoding.ts';
@@ -35,7 +35,10 @@ export async function openHeif(
     .flatten({ background: 'white' })
     .png({ compressionLevel: 0 })
     .toBuffer();
-  return sharp(withProfile(png, profile));
+  // Joined on disk, beside the upload: copying this much in memory would hold up other requests.
+  const tagged = `${path}.png`;
+  await writeFile(tagged, withProfile(png, profile));
+  return sharp(tagged);
 }
 
 /** Some phones name Display P3 by a number, which sharp does not report, in place of a profile. */
@@ -55,7 +58,7 @@ async function impliedProfile(path: string): Promise<Buffer | undefined> {
   return (await sharp(swatch).metadata()).icc;
 }
 
-function withProfile(png: Buffer, profile: Buffer): Buffer {
+function withProfile(png: Buffer, profile: Buffer): Buffer[] {
   const body = Buffer.concat([
     Buffer.from('iCCPicc\0\0'),
     deflateSync(profile),
@@ -64,9 +67,9 @@ function withProfile(png: Buffer, profile: Buffer): Buffer {
   chunk.writeUInt32BE(body.length - 'iCCP'.length);
   body.copy(chunk, 4);
   chunk.writeUInt32BE(crc32(body), body.length + 4);
-  return Buffer.concat([
+  return [
     png.subarray(0, PNG_HEADER_BYTES),
     chunk,
     png.subarray(PNG_HEADER_BYTES),
-  ]);
+  ];
 }
