@@ -38,6 +38,17 @@ async function launch([name = '', ...args]) {
   return handOver([node, join(ROOT, script), ...fixedArgs, ...args]);
 }
 
+/** npm hands a request to stop to its shell, and some shells end without passing it on. */
+function stopWithParent() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 200).unref();
+}
+
+if (process.env.npm_lifecycle_event) stopWithParent();
 try {
   process.exitCode = await launch(process.argv.slice(2));
 } catch (error) {
