@@ -12,7 +12,10 @@ import {
   type TestFile,
 } from './support/media.ts';
 
-test('an idea with a photo takes six taps from the Feed', async ({ org, open }) => {
+test('an idea with a photo takes six taps from the Feed', async ({
+  org,
+  open,
+}) => {
   const ana = await org.add('Ana Ruiz');
   const page = await open(ana, '/app/', CAMERA);
   await button(page, 'Start with a photo').click();
@@ -26,7 +29,9 @@ test('an idea with a photo takes six taps from the Feed', async ({ org, open }) 
 
   await expect(button(page, 'Photo 1 of 1')).toBeVisible();
   const { items } = await ana.api.get('/ideas?filter=mine');
-  expect(items).toMatchObject([{ step: 'relate', thumbnailUrl: expect.any(String) }]);
+  expect(items).toMatchObject([
+    { step: 'relate', thumbnailUrl: expect.any(String) },
+  ]);
 });
 
 for (const [sound, permissions] of [
@@ -36,10 +41,14 @@ for (const [sound, permissions] of [
   test(`records a video ${sound} the microphone`, async ({ org, open }) => {
     const ana = await org.add('Ana Ruiz');
     const idea = await ideaAt('relate', { author: ana });
-    const page = await open(ana, `/app/ideas/${idea.id}`, { permissions: [...permissions] });
+    const page = await open(ana, `/app/ideas/${idea.id}`, {
+      permissions: [...permissions],
+    });
     await chooseSource(page, 'Record a video');
     await button(page, 'Start recording').click();
-    await expect(page.getByText(/has no sound/)).toHaveCount(sound === 'with' ? 0 : 1);
+    await expect(page.getByText(/has no sound/)).toHaveCount(
+      sound === 'with' ? 0 : 1,
+    );
     await expect(page.getByRole('timer')).toHaveText(/^5[0-7] s left$/);
     await button(page, 'Stop recording').click();
     await button(page, 'Use video').click();
@@ -64,7 +73,10 @@ test('a recording stops by itself within the limit', async ({ org, open }) => {
   await expect(page.getByText('0:00 / 0:59')).toBeVisible();
 });
 
-test('Back closes the camera and keeps the screen, and asks before a photo is lost', async ({ org, open }) => {
+test('Back closes the camera and keeps the screen, and asks before a photo is lost', async ({
+  org,
+  open,
+}) => {
   const page = await open(await org.add('Ana Ruiz'), '/app/', CAMERA);
   await button(page, 'Start with a photo').click();
   await button(page, 'Take photo').click();
@@ -77,7 +89,11 @@ test('Back closes the camera and keeps the screen, and asks before a photo is lo
   await expect(page.getByLabel('Title')).toBeVisible();
 });
 
-test('the "before" photo lies over the camera on a later step', async ({ org, open }) => {
+test('the "before" photo lies over the camera on a later step', async ({
+  org,
+  open,
+  site,
+}) => {
   const ana = await org.add('Ana Ruiz');
   const idea = await ideaAt('experiment', { author: ana });
   const form = mediaForm((await plainPhoto()).buffer, { step: 'relate' });
@@ -86,17 +102,25 @@ test('the "before" photo lies over the camera on a later step', async ({ org, op
   await chooseSource(page, 'Take a photo');
 
   const ghost = page.getByTestId('ghost');
-  await expect(ghost.locator('img')).toHaveAttribute('src', new RegExp(before.id));
+  await expect(ghost.locator('img')).toHaveAttribute(
+    'src',
+    site.url + before.url,
+  );
   await page.getByRole('switch', { name: /before/ }).click();
   await expect(ghost).toBeHidden();
 });
 
-test('where a page gets no camera, the device’s own opens', async ({ org, open }) => {
+test('where a page gets no camera, the device’s own opens', async ({
+  org,
+  open,
+}) => {
   const ana = await org.add('Ana Ruiz');
   const idea = await ideaAt('relate', { author: ana });
   const page = await open(ana, `/app/ideas/${idea.id}`);
   // As on plain HTTP.
-  await page.evaluate(() => Reflect.deleteProperty(Navigator.prototype, 'mediaDevices'));
+  await page.evaluate(() =>
+    Reflect.deleteProperty(Navigator.prototype, 'mediaDevices'),
+  );
   const choosing = page.waitForEvent('filechooser');
   await chooseSource(page, 'Take a photo');
   const chooser = await choosing;
@@ -106,7 +130,10 @@ test('where a page gets no camera, the device’s own opens', async ({ org, open
   await mediaOn(ana, idea.id, 1);
 });
 
-test('marks are burned into the photo, but not one that was undone', async ({ org, open }) => {
+test('marks are burned into the photo, but not one that was undone', async ({
+  org,
+  open,
+}) => {
   const ana = await org.add('Ana Ruiz');
   const idea = await ideaAt('relate', { author: ana });
   const page = await open(ana, `/app/ideas/${idea.id}`);
@@ -134,7 +161,10 @@ test('marks are burned into the photo, but not one that was undone', async ({ or
 
   const [photo] = await mediaOn(ana, idea.id, 1);
   expect(photo).toMatchObject({ caption: 'The leak', width: 800, height: 600 });
-  const greens = await sharp(await download(page, photo.url)).extractChannel('green').raw().toBuffer();
+  const greens = await sharp(await download(page, photo.url))
+    .extractChannel('green')
+    .raw()
+    .toBuffer();
   const isInked = (x: number, y: number) => greens[y * 800 + x]! < 128;
   expect({
     arrow: isInked(380, 60),
@@ -142,10 +172,21 @@ test('marks are burned into the photo, but not one that was undone', async ({ or
     circleMiddle: isInked(400, 300),
     pen: isInked(400, 480),
     undone: isInked(400, 540),
-  }).toEqual({ arrow: true, circleEdge: true, circleMiddle: false, pen: true, undone: false });
+  }).toEqual({
+    arrow: true,
+    circleEdge: true,
+    circleMiddle: false,
+    pen: true,
+    undone: false,
+  });
 });
 
-function handOver(page: Page, how: 'drop' | 'paste', onto: string, { name, mimeType, buffer }: TestFile) {
+function handOver(
+  page: Page,
+  how: 'drop' | 'paste',
+  onto: string,
+  { name, mimeType, buffer }: TestFile,
+) {
   return page.locator(onto).evaluate(
     (target, { how, name, type, bytes }) => {
       const data = new DataTransfer();
@@ -161,17 +202,28 @@ function handOver(page: Page, how: 'drop' | 'paste', onto: string, { name, mimeT
   );
 }
 
-test('a dropped file goes to the step under it, and a pasted one to the current step', async ({ org, open }) => {
+test('a dropped file goes to the step under it, and a pasted one to the current step', async ({
+  org,
+  open,
+}) => {
   const ana = await org.add('Ana Ruiz');
   const idea = await ideaAt('experiment', { author: ana });
   const page = await open(ana, `/app/ideas/${idea.id}`);
-  await handOver(page, 'drop', '[data-testid=media-relate]', await plainPhoto());
+  await handOver(
+    page,
+    'drop',
+    '[data-testid=media-relate]',
+    await plainPhoto(),
+  );
   await button(page, 'Use photo').click();
   await mediaOn(ana, idea.id, 1);
   await handOver(page, 'paste', 'body', await plainPhoto());
   await button(page, 'Use photo').click();
 
-  expect(await mediaOn(ana, idea.id, 2)).toMatchObject([{ step: 'relate' }, { step: 'experiment' }]);
+  expect(await mediaOn(ana, idea.id, 2)).toMatchObject([
+    { step: 'relate' },
+    { step: 'experiment' },
+  ]);
 });
 
 test('takes a profile photo', async ({ org, open }) => {

@@ -1,9 +1,22 @@
 import { existsSync, readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { marked, markOf, padded, sampleHeic, sampleVideo } from '../server/test/sampleMedia.ts';
+import {
+  marked,
+  markOf,
+  padded,
+  sampleHeic,
+  sampleVideo,
+} from '../server/test/sampleMedia.ts';
 import { expect, ideaAt, test } from './support/index.ts';
-import { attachFiles, button, download, mediaOn, pickFiles, plainPhoto } from './support/media.ts';
+import {
+  attachFiles,
+  button,
+  download,
+  mediaOn,
+  pickFiles,
+  plainPhoto,
+} from './support/media.ts';
 
 const MB = 1_048_576;
 
@@ -14,23 +27,33 @@ async function watchUploadSizes(page: Page) {
   await page.evaluate(() => {
     const { send } = XMLHttpRequest.prototype;
     XMLHttpRequest.prototype.send = function (body) {
-      if (body instanceof FormData) (window as any).noteSize((body.get('file') as Blob).size);
+      if (body instanceof FormData)
+        (window as any).noteSize((body.get('file') as Blob).size);
       send.call(this, body);
     };
   });
   return sizes;
 }
 
-test('a photo with EXIF orientation 6 and a location arrives upright and without it', async ({ org, open }) => {
+test('a photo with EXIF orientation 6 and a location arrives upright and without it', async ({
+  org,
+  open,
+}) => {
   const ana = await org.add('Ana Ruiz');
   const idea = await ideaAt('relate', { author: ana });
   const page = await open(ana, `/app/ideas/${idea.id}`);
   const buffer = await marked(120, 80)
     .withMetadata({ orientation: 6 })
-    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '48/1 51/1 30/1' } })
+    .withExifMerge({
+      IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '48/1 51/1 30/1' },
+    })
     .jpeg()
     .toBuffer();
-  await attachFiles(page, { name: 'turned.jpg', mimeType: 'image/jpeg', buffer });
+  await attachFiles(page, {
+    name: 'turned.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
 
   const [photo] = await mediaOn(ana, idea.id, 1);
   expect(photo).toMatchObject({ width: 80, height: 120 });
@@ -42,30 +65,42 @@ test('a photo with EXIF orientation 6 and a location arrives upright and without
   }
 });
 
-test('a HEIC with an empty type is accepted and shown', async ({ org, open }) => {
+test('a HEIC with an empty type is accepted and shown', async ({
+  org,
+  open,
+}) => {
   const ana = await org.add('Ana Ruiz');
   const idea = await ideaAt('relate', { author: ana });
   const page = await open(ana, `/app/ideas/${idea.id}`);
-  const bytes = [...(await sampleHeic())];
+  const bytes = [...(await sampleHeic(marked(128, 96)))];
   const choosing = page.waitForEvent('filechooser');
   await button(page, /^Add photo/).click();
   await button(page, 'Choose from library').click();
   // Playwright's own way would guess a type from the name.
-  await (await choosing).element().evaluate((input: HTMLInputElement, bytes) => {
-    const data = new DataTransfer();
-    data.items.add(new File([new Uint8Array(bytes)], 'IMG_0001.HEIC'));
-    input.files = data.files;
-    input.dispatchEvent(new Event('change'));
-  }, bytes);
+  await (
+    await choosing
+  )
+    .element()
+    .evaluate((input: HTMLInputElement, bytes) => {
+      const data = new DataTransfer();
+      data.items.add(new File([new Uint8Array(bytes)], 'IMG_0001.HEIC'));
+      input.files = data.files;
+      input.dispatchEvent(new Event('change'));
+    }, bytes);
   await expect(page.getByText(/no preview of this format/)).toBeVisible();
   await button(page, 'Use photo').click();
 
   await button(page, 'Photo 1 of 1').click();
   const shown = page.getByRole('dialog').getByAltText('Photo').last();
-  await expect.poll(() => shown.evaluate((img: HTMLImageElement) => img.naturalWidth)).toBeGreaterThan(0);
+  await expect
+    .poll(() => shown.evaluate((img: HTMLImageElement) => img.naturalWidth))
+    .toBeGreaterThan(0);
 });
 
-test('files past a limit are refused before any upload, and the others go on', async ({ org, open }) => {
+test('files past a limit are refused before any upload, and the others go on', async ({
+  org,
+  open,
+}) => {
   const ana = await org.add('Ana Ruiz');
   const idea = await ideaAt('relate', { author: ana });
   const page = await open(ana, `/app/ideas/${idea.id}`);
@@ -73,14 +108,32 @@ test('files past a limit are refused before any upload, and the others go on', a
   const gif = await marked().gif().toBuffer();
   await pickFiles(
     page,
-    { name: 'long.mp4', mimeType: 'video/mp4', buffer: await sampleVideo({ seconds: 63 }) },
-    { name: 'large.gif', mimeType: 'image/gif', buffer: padded(gif, 10 * MB + 1) },
-    { name: 'plan.svg', mimeType: 'image/svg+xml', buffer: Buffer.from('<svg/>') },
+    {
+      name: 'long.mp4',
+      mimeType: 'video/mp4',
+      buffer: await sampleVideo({ seconds: 63 }),
+    },
+    {
+      name: 'large.gif',
+      mimeType: 'image/gif',
+      buffer: padded(gif, 10 * MB + 1),
+    },
+    {
+      name: 'plan.svg',
+      mimeType: 'image/svg+xml',
+      buffer: Buffer.from('<svg/>'),
+    },
   );
   const alert = page.getByRole('alert');
-  await expect(alert).toContainText('long.mp4: A video can be at most 60 s long. This one is 63 s.');
-  await expect(alert).toContainText('large.gif: A photo can be at most 10 MB. This one is 10.1 MB.');
-  await expect(alert).toContainText('plan.svg: This file is not a photo or a video.');
+  await expect(alert).toContainText(
+    'long.mp4: A video can be at most 60 s long. This one is 63 s.',
+  );
+  await expect(alert).toContainText(
+    'large.gif: A photo can be at most 10 MB. This one is 10.1 MB.',
+  );
+  await expect(alert).toContainText(
+    'plan.svg: This file is not a photo or a video.',
+  );
   expect(sizes).toEqual([]);
 
   await attachFiles(page, ...Array(6).fill(await plainPhoto()));
@@ -89,7 +142,10 @@ test('files past a limit are refused before any upload, and the others go on', a
   await expect(button(page, /^Add photo/)).toBeHidden();
 });
 
-test('a video from the library plays in the viewer, with pause, seek and mute', async ({ org, open }) => {
+test('a video from the library plays in the viewer, with pause, seek and mute', async ({
+  org,
+  open,
+}) => {
   const ana = await org.add('Ana Ruiz');
   const idea = await ideaAt('relate', { author: ana });
   const page = await open(ana, `/app/ideas/${idea.id}`);
@@ -98,7 +154,8 @@ test('a video from the library plays in the viewer, with pause, seek and mute', 
   await button(page, 'Video 1 of 1').click();
 
   const video = page.getByRole('dialog').locator('video');
-  const time = () => video.evaluate((element: HTMLVideoElement) => element.currentTime);
+  const time = () =>
+    video.evaluate((element: HTMLVideoElement) => element.currentTime);
   await expect.poll(time).toBeGreaterThan(0);
   await button(page, 'Pause').click();
   await expect(video).toHaveJSProperty('paused', true);
@@ -115,20 +172,36 @@ test('a 12 MP photo travels as about 500 kB', async ({ org, open }) => {
   const page = await open(ana, `/app/ideas/${idea.id}`);
   const sizes = await watchUploadSizes(page);
   const noise = { type: 'gaussian', mean: 128, sigma: 30 } as const;
-  const create = { width: 4032, height: 3024, channels: 3, background: 'grey', noise } as const;
+  const create = {
+    width: 4032,
+    height: 3024,
+    channels: 3,
+    background: 'grey',
+    noise,
+  } as const;
   const buffer = await sharp({ create }).jpeg({ quality: 98 }).toBuffer();
   expect(buffer.length).toBeGreaterThan(10 * MB);
-  await attachFiles(page, { name: 'large.jpg', mimeType: 'image/jpeg', buffer });
+  await attachFiles(page, {
+    name: 'large.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
 
   const [photo] = await mediaOn(ana, idea.id, 1);
   expect(photo.width).toBeGreaterThanOrEqual(1600);
   expect(sizes[0]).toBeLessThan(600_000);
 });
 
-test('files from real phones arrive through the app in their own shape', async ({ org, open }) => {
+test('files from real phones arrive through the app in their own shape', async ({
+  org,
+  open,
+}) => {
   const folder = new URL('../../shared/media/', import.meta.url);
   const manifest = new URL('manifest.json', folder);
-  test.skip(!existsSync(manifest), 'The sample files are not beside this checkout');
+  test.skip(
+    !existsSync(manifest),
+    'The sample files are not beside this checkout',
+  );
   test.slow();
   const ana = await org.add('Ana Ruiz');
   const page = await open(ana);
@@ -141,6 +214,9 @@ test('files from real phones arrive through the app in their own shape', async (
     await attachFiles(page, { name: sample.file, mimeType: '', buffer });
     const [{ kind, width, height }] = await mediaOn(ana, idea.id, 1);
     expect(kind, sample.file).toBe(sample.kind);
-    expect(width / height, sample.file).toBeCloseTo(sample.displayWidth / sample.displayHeight, 1);
+    expect(width / height, sample.file).toBeCloseTo(
+      sample.displayWidth / sample.displayHeight,
+      1,
+    );
   }
 });

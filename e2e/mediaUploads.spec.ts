@@ -1,9 +1,18 @@
 import { expect, ideaAt, test } from './support/index.ts';
-import { attachFiles, button, keptFileCount, mediaOn, plainPhoto } from './support/media.ts';
+import {
+  attachFiles,
+  button,
+  keptFileCount,
+  mediaOn,
+  plainPhoto,
+} from './support/media.ts';
 
 const UPLOADS = '**/ideas/*/media';
 
-test('a queued photo survives going offline, a reload and a cleared cache', async ({ org, open }) => {
+test('a queued photo survives going offline, a reload and a cleared cache', async ({
+  org,
+  open,
+}) => {
   const ana = await org.add('Ana Ruiz');
   const idea = await ideaAt('relate', { author: ana });
   const page = await open(ana, '/app/');
@@ -15,7 +24,9 @@ test('a queued photo survives going offline, a reload and a cleared cache', asyn
   await context.setOffline(true);
   await expect(page.getByText('Offline', { exact: true }).last()).toBeVisible();
   await attachFiles(page, await plainPhoto());
-  await expect(page.getByText('Waiting for a connection')).toBeVisible();
+  await expect(
+    page.getByTestId('media-relate').getByText('Waiting for a connection'),
+  ).toBeVisible();
   const session = await context.newCDPSession(page);
   await session.send('Network.clearBrowserCache');
   await page.close();
@@ -27,7 +38,10 @@ test('a queued photo survives going offline, a reload and a cleared cache', asyn
   await expect.poll(() => keptFileCount(reopened)).toBe(0);
 });
 
-test('a photo on an empty draft is still there after a reload, and goes with the draft', async ({ org, open }) => {
+test('a photo on an empty draft is still there after a reload, and goes with the draft', async ({
+  org,
+  open,
+}) => {
   const page = await open(await org.add('Ana Ruiz'));
   await button(page, 'New idea').first().click();
   await attachFiles(page, await plainPhoto());
@@ -38,11 +52,17 @@ test('a photo on an empty draft is still there after a reload, and goes with the
   await expect(upload.locator('img')).toHaveJSProperty('naturalWidth', 800);
 
   await button(page, 'Discard draft').click();
-  await page.getByRole('dialog').getByRole('button', { name: /Discard/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Discard/ })
+    .click();
   await expect.poll(() => keptFileCount(page)).toBe(0);
 });
 
-test('a failed upload stays on the card, and Retry after a lost reply makes no second copy', async ({ org, open }) => {
+test('a failed upload stays on the card, and Retry after a lost reply makes no second copy', async ({
+  org,
+  open,
+}) => {
   const ana = await org.add('Ana Ruiz');
   const idea = await ideaAt('relate', { author: ana });
   const page = await open(ana);
@@ -54,7 +74,10 @@ test('a failed upload stays on the card, and Retry after a lost reply makes no s
   });
   session.on('Fetch.requestPaused', ({ requestId }) =>
     losesReplies
-      ? session.send('Fetch.failRequest', { requestId, errorReason: 'ConnectionReset' })
+      ? session.send('Fetch.failRequest', {
+          requestId,
+          errorReason: 'ConnectionReset',
+        })
       : session.send('Fetch.continueRequest', { requestId }),
   );
   await page.getByText(idea.title).last().click();
@@ -70,7 +93,10 @@ test('a failed upload stays on the card, and Retry after a lost reply makes no s
   expect(await mediaOn(ana, idea.id, 1)).toMatchObject([{ id: first.id }]);
 });
 
-test('an upload that makes no progress for 15 s fails, and can be cancelled', async ({ org, open }) => {
+test('an upload that makes no progress for 15 s fails, and can be cancelled', async ({
+  org,
+  open,
+}) => {
   const ana = await org.add('Ana Ruiz');
   const idea = await ideaAt('relate', { author: ana });
   const page = await open(ana);
@@ -84,7 +110,9 @@ test('an upload that makes no progress for 15 s fails, and can be cancelled', as
   await expect(step.getByRole('progressbar')).toBeVisible();
 
   await page.clock.fastForward(15_000);
-  await expect(step.getByText('Nothing got through for 15 seconds.')).toBeVisible();
+  await expect(
+    step.getByText('Nothing got through for 15 seconds.'),
+  ).toBeVisible();
   await step.getByRole('button', { name: 'Cancel upload' }).click();
   await button(page, 'Discard').click();
   await expect(step.getByTestId('upload')).toBeHidden();

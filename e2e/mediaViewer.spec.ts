@@ -1,5 +1,11 @@
 import type { Page } from '@playwright/test';
-import { expect, ideaAt, mediaForm, test, type Account } from './support/index.ts';
+import {
+  expect,
+  ideaAt,
+  mediaForm,
+  test,
+  type Account,
+} from './support/index.ts';
 import { button, mediaOn, plainPhoto } from './support/media.ts';
 
 async function addPhoto({ api }: Account, ideaId: string, step: string) {
@@ -11,24 +17,43 @@ async function addPhoto({ api }: Account, ideaId: string, step: string) {
 async function touch(page: Page, ...fingers: [from: number, to: number][]) {
   const session = await page.context().newCDPSession(page);
   const at = (share: number) =>
-    fingers.map(([from, to], id) => ({ id, x: from + (to - from) * share, y: 400 }));
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
+    fingers.map(([from, to], id) => ({
+      id,
+      x: from + (to - from) * share,
+      y: 400,
+    }));
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: at(0),
+  });
   for (let step = 1; step <= 10; step++) {
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(step / 10) });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: at(step / 10),
+    });
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
 }
 
-test('the viewer pages and zooms by gesture, button and key, and Back closes it', async ({ org, open }) => {
+test('the viewer pages and zooms by gesture, button and key, and Back closes it', async ({
+  org,
+  open,
+}) => {
   const ana = await org.add('Ana Ruiz');
   const idea = await ideaAt('relate', { author: ana });
-  for (let count = 0; count < 3; count++) await addPhoto(ana, idea.id, 'relate');
+  for (let count = 0; count < 3; count++)
+    await addPhoto(ana, idea.id, 'relate');
   const page = await open(ana, '/app/', { hasTouch: true });
   await page.getByText(idea.title).last().click();
   await button(page, 'Photo 1 of 3').click();
   const viewer = page.getByRole('dialog');
   const scale = () =>
-    page.getByTestId('zoomed').evaluate((view) => new DOMMatrix(getComputedStyle(view).transform).a);
+    page
+      .getByTestId('zoomed')
+      .evaluate((view) => new DOMMatrix(getComputedStyle(view).transform).a);
 
   await button(page, 'Next').click();
   await expect(viewer).toContainText('2 of 3');
@@ -52,7 +77,10 @@ test('the viewer pages and zooms by gesture, button and key, and Back closes it'
   await expect(page).toHaveURL(new RegExp(idea.id));
 });
 
-test('the author captions and removes a photo, and a colleague can do neither', async ({ org, open }) => {
+test('the author captions and removes a photo, and a colleague can do neither', async ({
+  org,
+  open,
+}) => {
   const [ana, ben] = [await org.add('Ana Ruiz'), await org.add('Ben Cole')];
   const idea = await ideaAt('relate', { author: ana });
   await addPhoto(ana, idea.id, 'relate');
@@ -88,7 +116,10 @@ test('an admin removes a photo only with a reason', async ({ org, open }) => {
   await mediaOn(ana, idea.id, 0);
 });
 
-test('a verifier compares before and after by dragging, by key and by button', async ({ org, open }) => {
+test('a verifier compares before and after by dragging, by key and by button', async ({
+  org,
+  open,
+}) => {
   const [ana, ben] = [await org.add('Ana Ruiz'), await org.add('Ben Cole')];
   const idea = await ideaAt('verify', { author: ana });
   await addPhoto(ana, idea.id, 'relate');

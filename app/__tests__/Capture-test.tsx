@@ -1,6 +1,9 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import {
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { captureRef } from 'react-native-view-shot';
 import { ideaAt } from '../../e2e/support/ideas.ts';
@@ -10,7 +13,13 @@ import { StepMedia } from '../src/screens/IdeaDetailScreen/media/StepMedia';
 import { NewIdeaScreen } from '../src/screens/NewIdeaScreen/NewIdeaScreen';
 import { until } from './support/app';
 import { network } from './support/network';
-import { cachedFile, cachedFiles, cachedPhoto, pathOf, wipePhone } from './support/phoneFiles';
+import {
+  cachedFile,
+  cachedFiles,
+  cachedPhoto,
+  pathOf,
+  wipePhone,
+} from './support/phoneFiles';
 import { renderScreen } from './support/render';
 import { newOrganization } from './support/server';
 
@@ -18,7 +27,8 @@ jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 const { lens } = jest.requireMock('expo-camera');
-const answer = (ask: unknown, granted: boolean) => (ask as jest.Mock).mockResolvedValue({ granted });
+const answer = (ask: unknown, granted: boolean) =>
+  (ask as jest.Mock).mockResolvedValue({ granted });
 const press = async (name: string | RegExp, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name, disabled: false }));
 
@@ -46,31 +56,52 @@ async function openSource(source: RegExp) {
 }
 
 test.each([
-  ['camera', /Take a photo/, Camera.requestCameraPermissionsAsync, 'Camera access is off'],
-  ['library', /Choose from library/, requestMediaLibraryPermissionsAsync, 'Photo library access is off'],
-])('a denied %s is explained, Settings opens, and the idea still saves', async (_, source, ask, title) => {
-  answer(ask, false);
-  jest.mocked(openSettings).mockClear();
-  const { navigations } = await renderScreen(NewIdeaScreen, { as: ana });
-  await press('Add photo or video');
-  await press(source);
-  await screen.findByText(title);
-  await press('Open Settings');
-  expect(openSettings).toHaveBeenCalledTimes(1);
+  [
+    'camera',
+    /Take a photo/,
+    Camera.requestCameraPermissionsAsync,
+    'Camera access is off',
+  ],
+  [
+    'library',
+    /Choose from library/,
+    requestMediaLibraryPermissionsAsync,
+    'Photo library access is off',
+  ],
+])(
+  'a denied %s is explained, Settings opens, and the idea still saves',
+  async (_, source, ask, title) => {
+    answer(ask, false);
+    jest.mocked(openSettings).mockClear();
+    const { navigations } = await renderScreen(NewIdeaScreen, { as: ana });
+    await press('Add photo or video');
+    await press(source);
+    await screen.findByText(title);
+    await press('Open Settings');
+    expect(openSettings).toHaveBeenCalledTimes(1);
 
-  await fireEvent.changeText(screen.getByLabelText('Title'), 'Guard on the saw');
-  await fireEvent.changeText(screen.getByLabelText('Problem'), 'It rattles.');
-  await press('Submit');
-  await until(() => navigations.some(({ name }) => name === 'IdeaDetail'));
-});
+    await fireEvent.changeText(
+      screen.getByLabelText('Title'),
+      'Guard on the saw',
+    );
+    await fireEvent.changeText(screen.getByLabelText('Problem'), 'It rattles.');
+    await press('Submit');
+    await until(() => navigations.some(({ name }) => name === 'IdeaDetail'));
+  },
+);
 
 test('takes a photo with the torch, flips, retakes, and sends it shrunk', async () => {
-  lens.takePictureAsync.mockImplementation(async () => ({ uri: await cachedPhoto(4032, 3024) }));
+  lens.takePictureAsync.mockImplementation(async () => ({
+    uri: await cachedPhoto(4032, 3024),
+  }));
   const media = await openSource(/Take a photo/);
   await press('Torch', 'switch');
   expect(screen.getByTestId('camera')).toHaveProp('enableTorch', true);
   await press('Flip camera');
-  expect(screen.getByTestId('camera').props).toMatchObject({ facing: 'front', enableTorch: false });
+  expect(screen.getByTestId('camera').props).toMatchObject({
+    facing: 'front',
+    enableTorch: false,
+  });
   await press('Take photo');
   await press('Retake');
   await press('Take photo');
@@ -84,38 +115,76 @@ test('takes a photo with the torch, flips, retakes, and sends it shrunk', async 
 test('records without sound when the microphone is denied, for 60 s at most', async () => {
   answer(Camera.requestMicrophonePermissionsAsync, false);
   lens.recordAsync.mockImplementation(
-    () => new Promise((resolve) => lens.stopRecording.mockImplementation(() => resolve({ uri: cachedFile('video') }))),
+    () =>
+      new Promise((resolve) =>
+        lens.stopRecording.mockImplementation(() =>
+          resolve({ uri: cachedFile('video') }),
+        ),
+      ),
   );
   await openSource(/Record a video/);
   await screen.findByText(/has no sound/);
-  expect(screen.getByTestId('camera').props).toMatchObject({ mode: 'video', mute: true, videoBitrate: 1_500_000 });
+  expect(screen.getByTestId('camera').props).toMatchObject({
+    mode: 'video',
+    mute: true,
+    videoBitrate: 1_500_000,
+  });
 
   await press('Start recording');
-  expect(lens.recordAsync).toHaveBeenCalledWith({ maxDuration: 60, codec: 'avc1' });
+  expect(lens.recordAsync).toHaveBeenCalledWith({
+    maxDuration: 60,
+    codec: 'avc1',
+  });
   await screen.findByText(/^5\d s left$/);
   await press('Stop recording');
   await screen.findByRole('button', { name: 'Use video' });
 });
 
 test('refuses a 63 s clip from the library, naming the limit', async () => {
-  const clip = { uri: cachedFile('video'), type: 'video', duration: 63_000, width: 1, height: 1 } as const;
-  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [clip] });
+  const clip = {
+    uri: cachedFile('video'),
+    type: 'video',
+    duration: 63_000,
+    width: 1,
+    height: 1,
+  } as const;
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockResolvedValue({ canceled: false, assets: [clip] });
   await openSource(/Choose from library/);
-  await screen.findByText('A video can be at most 60 s long. This one is 63 s.');
+  await screen.findByText(
+    'A video can be at most 60 s long. This one is 63 s.',
+  );
   expect(network.requests.join()).not.toContain('/media');
 });
 
 test('sends the marked picture in place of the photo, and shows it in the viewer', async () => {
-  const photo = { uri: await cachedPhoto(400, 300), type: 'image', width: 400, height: 300 } as const;
-  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [photo] });
-  jest.mocked(captureRef).mockResolvedValue(pathOf(await cachedPhoto(800, 600)));
+  const photo = {
+    uri: await cachedPhoto(400, 300),
+    type: 'image',
+    width: 400,
+    height: 300,
+  } as const;
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockResolvedValue({ canceled: false, assets: [photo] });
+  jest
+    .mocked(captureRef)
+    .mockResolvedValue(pathOf(await cachedPhoto(800, 600)));
   const media = await openSource(/Choose from library/);
-  await fireEvent(await screen.findByLabelText('Photo'), 'load', { nativeEvent: { source: photo } });
+  await fireEvent(await screen.findByLabelText('Photo'), 'load', {
+    nativeEvent: { source: photo },
+  });
   await press('Mark up');
   const nativeEvent = { locationX: 9, locationY: 9, pageX: 9, pageY: 9 };
-  await fireEvent(screen.getByLabelText('Drawing area'), 'responderGrant', { nativeEvent });
+  await fireEvent(screen.getByLabelText('Drawing area'), 'responderGrant', {
+    nativeEvent,
+  });
   await press('Done');
-  await fireEvent.changeText(await screen.findByLabelText('Caption'), 'The leak');
+  await fireEvent.changeText(
+    await screen.findByLabelText('Caption'),
+    'The leak',
+  );
   await press('Use photo');
 
   await press('Photo 1 of 1: The leak');

@@ -10,12 +10,21 @@ import { queueUpload } from '../src/effects/queueUpload';
 import { outboxActions } from '../src/reducers/outbox.reducer';
 import { signOutAsked } from '../src/reducers/session.reducer';
 import { uploadActions } from '../src/reducers/uploads.reducer';
-import { selectUploads, selectUploadStatus } from '../src/reducers/uploads.selectors';
+import {
+  selectUploads,
+  selectUploadStatus,
+} from '../src/reducers/uploads.selectors';
 import type { AppStore } from '../src/store';
-import storedQueue from './fixtures/uploads-format-1.json';
-import { killApp, signInAs, startApp, until } from './support/app';
+import storedQueue from './fixtures/storedUploads-1.json';
+import { goOffline, killApp, signInAs, startApp, until } from './support/app';
 import { lostConnection, network } from './support/network';
-import { cachedFile, cachedPhoto, clearCache, keptFiles, wipePhone } from './support/phoneFiles';
+import {
+  cachedFile,
+  cachedPhoto,
+  clearCache,
+  keptFiles,
+  wipePhone,
+} from './support/phoneFiles';
 import { newOrganization, site } from './support/server';
 
 let org: Awaited<ReturnType<typeof newOrganization>>;
@@ -31,30 +40,38 @@ beforeEach(async () => {
 });
 afterEach(wipePhone);
 
-const isUpload = ({ method, url }: Request) => method === 'POST' && url.endsWith('/media');
-const uploadCount = () => network.requests.filter((line) => /^POST .*media$/.test(line)).length;
-const onServer = async (id = ideaId) => (await ana.api.get(`/ideas/${id}`)).media;
+const isUpload = ({ method, url }: Request) =>
+  method === 'POST' && url.endsWith('/media');
+const uploadCount = () =>
+  network.requests.filter((line) => /^POST .*media$/.test(line)).length;
+const onServer = async (id = ideaId) =>
+  (await ana.api.get(`/ideas/${id}`)).media;
 const statuses = () =>
-  selectUploads(store.getState()).map((upload) => selectUploadStatus(store.getState(), upload));
-const allSent = () => until(() => statuses().length === 0 && keptFiles().length === 0);
+  selectUploads(store.getState()).map((upload) =>
+    selectUploadStatus(store.getState(), upload),
+  );
+const allSent = () =>
+  until(() => statuses().length === 0 && keptFiles().length === 0);
 const firstId = () => selectUploads(store.getState())[0]!.id;
 
 async function queue(file: object = {}, target: object = {}) {
   await store.dispatch(
     queueUpload(
       { ideaId, step: 'relate', isDraft: false, ...target },
-      { kind: 'photo', uri: await cachedPhoto(), mimeType: 'image/jpeg', durationSeconds: null, caption: '', ...file },
+      {
+        kind: 'photo',
+        uri: await cachedPhoto(),
+        mimeType: 'image/jpeg',
+        durationSeconds: null,
+        caption: '',
+        ...file,
+      },
     ),
   );
 }
 
-async function goOffline() {
-  network.goOffline();
-  await until(() => !store.getState().connection.online);
-}
-
 test('a queued photo uploads after the app was killed and its cache cleared', async () => {
-  await goOffline();
+  await goOffline(store);
   await queue({ caption: 'The leak' });
   expect(statuses()).toEqual([{ is: 'offline' }]);
   await killApp();
@@ -68,7 +85,10 @@ test('a queued photo uploads after the app was killed and its cache cleared', as
 
 test('reads the queue as this release stores it', async () => {
   await killApp();
-  const text = JSON.stringify(storedQueue).replaceAll('SERVER', site.url).replaceAll('USER', ana.id).replaceAll('IDEA', ideaId);
+  const text = JSON.stringify(storedQueue)
+    .replaceAll('SERVER', site.url)
+    .replaceAll('USER', ana.id)
+    .replaceAll('IDEA', ideaId);
   const folder = new Directory(Paths.document, 'uploads');
   folder.create();
   for (const [key, record] of Object.entries<any>(JSON.parse(text))) {
@@ -79,7 +99,9 @@ test('reads the queue as this release stores it', async () => {
   store = await startApp();
   await until(() => keptFiles().length === 1);
   expect(await onServer()).toMatchObject([{ caption: 'The leak' }]);
-  expect(statuses()).toEqual([{ is: 'failed', reason: expect.stringContaining('damaged') }]);
+  expect(statuses()).toEqual([
+    { is: 'failed', reason: expect.stringContaining('damaged') },
+  ]);
 });
 
 test('tries again by itself after a lost reply, and makes no second copy', async () => {
@@ -115,7 +137,10 @@ test('neither a comment nor a photo waits for a video', async () => {
   store.dispatch(outboxActions.commentQueued({ ...comment, now: Date.now() }));
 
   await until(async () => (await onServer()).length === 1);
-  await until(async () => (await ana.api.get(`/ideas/${ideaId}/comments`)).items.length === 1);
+  await until(
+    async () =>
+      (await ana.api.get(`/ideas/${ideaId}/comments`)).items.length === 1,
+  );
   await until(() => statuses().length === 1);
   expect(statuses()).toMatchObject([{ is: 'sending' }]);
 });
@@ -125,7 +150,9 @@ test('a refused file keeps its reason, holds up no other, and is sent again only
   await queue();
   await until(() => keptFiles().length === 1);
   store = await startApp();
-  expect(statuses()).toEqual([{ is: 'failed', reason: expect.stringContaining('not a photo') }]);
+  expect(statuses()).toEqual([
+    { is: 'failed', reason: expect.stringContaining('not a photo') },
+  ]);
   expect(uploadCount()).toBe(2);
 
   store.dispatch(uploadActions.uploadRetried(firstId()));
@@ -134,10 +161,9 @@ test('a refused file keeps its reason, holds up no other, and is sent again only
 
 test('one person’s file is neither shown nor sent as another’s, and waits for its owner', async () => {
   const ben = await org.add('Ben Cole');
-  await goOffline();
+  await goOffline(store);
   await queue();
   store.dispatch(signOutAsked());
-  await until(() => network.requests.length > 0 && store.getState().session.status === 'signedOut');
   await killApp();
   network.goOnline();
 
@@ -168,15 +194,18 @@ test('cancelling after the last byte takes the file off the server again', async
 });
 
 test('an upload may take any time while it moves, and fails after 15 s of standing still', async () => {
-  await goOffline();
+  await goOffline(store);
   await queue();
   let report: ((loaded: number) => void) | undefined;
   const slowLink = client.interceptors.request.use((config) => {
     const { onUploadProgress, signal } = config;
     if (!onUploadProgress) return config;
-    report = (loaded) => onUploadProgress({ loaded, progress: loaded / 10 } as never);
+    report = (loaded) =>
+      onUploadProgress({ loaded, progress: loaded / 10 } as never);
     const adapter = () =>
-      new Promise<never>((_, reject) => signal?.addEventListener?.('abort', reject));
+      new Promise<never>((_, reject) =>
+        signal?.addEventListener?.('abort', reject),
+      );
     return { ...config, adapter };
   });
   network.goOnline();
@@ -191,7 +220,9 @@ test('an upload may take any time while it moves, and fails after 15 s of standi
     }
     expect(statuses()).toEqual([{ is: 'sending', share: 0.4 }]);
     await jest.advanceTimersByTimeAsync(1000);
-    expect(statuses()).toEqual([{ is: 'failed', reason: 'Nothing got through for 15 seconds.' }]);
+    expect(statuses()).toEqual([
+      { is: 'failed', reason: 'Nothing got through for 15 seconds.' },
+    ]);
   } finally {
     jest.useRealTimers();
   }
@@ -199,8 +230,15 @@ test('an upload may take any time while it moves, and fails after 15 s of standi
 
 test('attaches what was chosen while Android had ended the app', async () => {
   store.dispatch(pickingFor({ ideaId, step: 'relate', isDraft: false }));
-  const asset = { uri: await cachedPhoto(), type: 'image', width: 400, height: 300 } as const;
-  jest.mocked(getPendingResultAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  const asset = {
+    uri: await cachedPhoto(),
+    type: 'image',
+    width: 400,
+    height: 300,
+  } as const;
+  jest
+    .mocked(getPendingResultAsync)
+    .mockResolvedValue({ canceled: false, assets: [asset] });
   store = await startApp();
   await until(async () => (await onServer()).length === 1);
 });

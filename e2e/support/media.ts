@@ -24,7 +24,9 @@ export async function plainPhoto(
 
 /** Opens the sheet of the first step on the page, and takes one of its sources. */
 export async function chooseSource(page: Page, source: string | RegExp) {
-  await button(page, /^Add photo or video/).first().click();
+  await button(page, /^Add photo or video/)
+    .first()
+    .click();
   await page.getByRole('dialog').getByRole('button', { name: source }).click();
 }
 
@@ -58,7 +60,9 @@ export function keptFileCount(page: Page): Promise<number> {
       new Promise<number>((resolve) => {
         const opening = indexedDB.open('frontline-uploads');
         opening.onsuccess = () => {
-          const files = opening.result.transaction('files').objectStore('files');
+          const files = opening.result
+            .transaction('files')
+            .objectStore('files');
           const counting = files.count();
           counting.onsuccess = () => resolve(counting.result);
         };

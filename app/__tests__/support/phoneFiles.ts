@@ -6,8 +6,10 @@ import sharp from 'sharp';
 
 export const pathOf = (uri: string) => uri.replace('file://', '');
 
-const namesIn = ({ uri }: Directory) => (existsSync(pathOf(uri)) ? readdirSync(pathOf(uri)) : []);
-export const keptFiles = () => namesIn(new Directory(Paths.document, 'uploads'));
+const namesIn = ({ uri }: Directory) =>
+  existsSync(pathOf(uri)) ? readdirSync(pathOf(uri)) : [];
+export const keptFiles = () =>
+  namesIn(new Directory(Paths.document, 'uploads'));
 export const cachedFiles = () => namesIn(Paths.cache);
 
 export function clearCache() {
