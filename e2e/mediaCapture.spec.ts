@@ -181,6 +181,29 @@ test('marks are burned into the photo, but not one that was undone', async ({
   });
 });
 
+test('a recording outlasts a colleague’s advance and Back, and goes to its own step', async ({
+  org,
+  open,
+}) => {
+  const [ana, ben] = [await org.add('Ana Ruiz'), await org.add('Ben Cole')];
+  const idea = await ideaAt('relate', { author: ana, collaborators: [ben] });
+  const page = await open(ana, '/app/', CAMERA);
+  await page.getByText(idea.title).last().click();
+  await chooseSource(page, 'Record a video');
+  await button(page, 'Start recording').click();
+  await expect(page.getByRole('timer')).toHaveText(/^5[0-8] s left$/);
+
+  await ben.api.post(`/ideas/${idea.id}/advance`, {
+    expectedUpdatedAt: idea.updatedAt,
+  });
+  await expect(page.getByTestId('media-experiment')).toBeAttached();
+  await page.evaluate(() => history.back());
+  await button(page, 'Use video').click();
+  expect(await mediaOn(ana, idea.id, 1)).toMatchObject([
+    { kind: 'video', step: 'relate' },
+  ]);
+});
+
 function handOver(
   page: Page,
   how: 'drop' | 'paste',

@@ -87,7 +87,8 @@ test('the author captions and removes a photo, and a colleague can do neither', 
   const page = await open(ana, `/app/ideas/${idea.id}`);
   await button(page, 'Photo 1 of 1').click();
   await button(page, 'Edit caption').click();
-  await page.getByRole('textbox', { name: 'Caption' }).fill('Loose guard');
+  await page.getByRole('textbox', { name: 'Caption' }).click();
+  await page.keyboard.type('Loose guard');
   await page.keyboard.press('Enter');
 
   const bens = await open(ben, `/app/ideas/${idea.id}`);

@@ -9,6 +9,7 @@ import { captureRef } from 'react-native-view-shot';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import type { Account } from '../../e2e/support/organization.ts';
 import { useGetIdeaQuery } from '../src/api/feed';
+import { CaptureHost } from '../src/screens/IdeaDetailScreen/media/CaptureHost';
 import { StepMedia } from '../src/screens/IdeaDetailScreen/media/StepMedia';
 import { NewIdeaScreen } from '../src/screens/NewIdeaScreen/NewIdeaScreen';
 import { until } from './support/app';
@@ -47,7 +48,11 @@ async function openSource(source: RegExp) {
   const { id } = await ideaAt('relate', { author: ana });
   function Step() {
     const { data } = useGetIdeaQuery(id);
-    return data ? <StepMedia idea={data} step="relate" /> : null;
+    return data ? (
+      <CaptureHost>
+        <StepMedia idea={data} step="relate" />
+      </CaptureHost>
+    ) : null;
   }
   await renderScreen(Step, { as: ana });
   await press(/^Add photo or video/);

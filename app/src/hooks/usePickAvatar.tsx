@@ -29,10 +29,16 @@ export function usePickAvatar(): AvatarPicker {
     dispatch(baseApi.util.invalidateTags(['Me']));
   }
 
-  const { chooseSource, refusal, view } = useCapture({
-    purpose: 'avatar',
-    room: 1,
-    onUse: upload,
-  });
-  return { pick: chooseSource, isUploading, error: refusal, sheet: view };
+  const { chooseSource, refusal, notes, overlay } = useCapture();
+  return {
+    pick: () => chooseSource({ purpose: 'avatar', room: 1, onUse: upload }),
+    isUploading,
+    error: refusal,
+    sheet: (
+      <>
+        {notes}
+        {overlay}
+      </>
+    ),
+  };
 }

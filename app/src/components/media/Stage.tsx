@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Size } from '../../helpers/media/localMedia';
-import { colors, radii, readableColumn, spacing } from '../../theme';
+import { colors, opacities, radii, readableColumn, spacing } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -68,7 +68,11 @@ export function PillButton({
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.pill, selected && styles.selected]}
+      style={[
+        styles.pill,
+        selected && styles.selected,
+        disabled && styles.disabled,
+      ]}
     >
       {icon && <Icon name={icon} color={color} />}
       <Text variant="label" color={color} maxFontSizeMultiplier={1.4}>
@@ -136,6 +140,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.onDarkTint,
   },
   selected: { backgroundColor: colors.page },
+  disabled: { opacity: opacities.disabled },
   space: { flex: 1 },
   centre: {
     position: 'absolute',

@@ -38,7 +38,7 @@ export function Thumbnail({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {kind === 'video' && (
+      {kind === 'video' && (uri !== null || size === '100%') && (
         <View style={styles.badge}>
           <Icon name="play" size={12} color={colors.onDark} />
           {durationSeconds ? (

@@ -21,7 +21,6 @@ export type UploadView = {
   step: CycleStep;
   kind: MediaKind;
   caption: string;
-  durationSeconds: number | null;
   status: UploadStatus;
 };
 
@@ -56,14 +55,14 @@ export function UploadRow({
   const { t } = useTranslation();
   const preview = usePreview(upload);
   const [isAsking, setAsking] = useState(false);
-  const { id, kind, caption, durationSeconds, status } = upload;
+  const { id, kind, caption, status } = upload;
   const name = title ?? (caption || t(`media.kinds.${kind}`));
   const percent = status.is === 'sending' ? Math.floor(status.share * 100) : 0;
 
   return (
     <View testID="upload" style={styles.frame}>
       <View style={styles.row}>
-        <Thumbnail uri={preview} size={64} {...{ kind, durationSeconds }} />
+        <Thumbnail uri={preview} size={64} kind={kind} />
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={1}>
             {name}

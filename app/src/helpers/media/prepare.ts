@@ -7,10 +7,10 @@ import { openPhoto } from './photos';
 const LONG_EDGE = 2048;
 const SMALL_ENOUGH_BYTES = 600_000;
 
-const BEST: PhotoFormat = { longEdge: LONG_EDGE, quality: 0.8 };
+const BEST: PhotoFormat = { longEdge: LONG_EDGE, quality: 0.85 };
 /** Tried in turn on a photo that is so full of detail that it stays too large. */
 const SMALLER: PhotoFormat[] = [
-  { longEdge: LONG_EDGE, quality: 0.65 },
+  { longEdge: LONG_EDGE, quality: 0.7 },
   { longEdge: 1600, quality: 0.6 },
 ];
 

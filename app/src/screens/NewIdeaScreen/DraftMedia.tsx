@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useGetIdeaQuery } from '../../api/feed';
 import { useAppSelector } from '../../hooks/useStore';
+import { CaptureHost } from '../IdeaDetailScreen/media/CaptureHost';
 import { MediaSection } from '../IdeaDetailScreen/media/MediaSection';
 
 type Props = { draftId: string; startWithCamera?: boolean };
@@ -12,12 +13,14 @@ export function DraftMedia({ draftId, startWithCamera }: Props): ReactElement {
   );
   const { data: draft } = useGetIdeaQuery(isOnServer ? draftId : skipToken);
   return (
-    <MediaSection
-      target={{ ideaId: draftId, step: 'relate', isDraft: true }}
-      media={draft?.media ?? []}
-      canAdd
-      isMain
-      startWithCamera={startWithCamera}
-    />
+    <CaptureHost>
+      <MediaSection
+        target={{ ideaId: draftId, step: 'relate', isDraft: true }}
+        media={draft?.media ?? []}
+        canAdd
+        isMain
+        startWithCamera={startWithCamera}
+      />
+    </CaptureHost>
   );
 }

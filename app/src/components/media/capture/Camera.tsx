@@ -1,5 +1,11 @@
 import { Image } from 'expo-image';
-import { useRef, useState, type ReactElement } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LocalMedia, MediaKind } from '../../../helpers/media/localMedia';
@@ -18,6 +24,8 @@ import type { Lens, LensAbilities, ViewfinderProps } from './Viewfinder.types';
 const MODES = ['photo', 'video'] as const;
 
 type Props = Pick<ViewfinderProps, 'mode' | 'facing' | 'onBlocked'> & {
+  /** Is given what the system's Back should do. */
+  back: Ref<() => void>;
   ghostUri?: string;
   /** Without it the camera takes photos only. */
   onModeChange?: (mode: MediaKind) => void;
@@ -29,6 +37,7 @@ type Props = Pick<ViewfinderProps, 'mode' | 'facing' | 'onBlocked'> & {
 export function Camera({
   mode,
   facing,
+  back,
   ghostUri,
   onModeChange,
   onFlip,
@@ -60,6 +69,10 @@ export function Camera({
     lens.current?.stop();
   }
 
+  // Leaving in the middle of a video ends it and shows it, so that it is not lost.
+  const leave = isRecording ? stop : onClose;
+  useImperativeHandle(back, () => leave);
+
   async function capture() {
     if (!lens.current) return;
     const { takePhoto, record } = lens.current;
@@ -75,7 +88,7 @@ export function Camera({
 
   return (
     <>
-      <TopBar onClose={isRecording ? stop : onClose}>
+      <TopBar onClose={leave}>
         {hasGhost && (
           <PillButton
             role="switch"

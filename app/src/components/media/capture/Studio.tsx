@@ -1,5 +1,6 @@
 import {
   useImperativeHandle,
+  useRef,
   useState,
   type ReactElement,
   type Ref,
@@ -54,6 +55,8 @@ export function Studio({
   const [marking, setMarking] = useState<{ shot: Shot; aspectRatio: number }>();
   const [isLeaving, setLeaving] = useState(false);
 
+  const cameraBack = useRef<() => void>(null);
+
   const change = (changed: Shot) =>
     setShots((all) =>
       all.map((shot) => (shot.media === changed.media ? changed : shot)),
@@ -70,7 +73,8 @@ export function Studio({
     const hasWork = shots.some(
       ({ caption, marked }) => isCamera || caption !== '' || marked,
     );
-    if (marking) setMarking(undefined);
+    if (cameraBack.current) cameraBack.current();
+    else if (marking) setMarking(undefined);
     else if (hasWork) setLeaving(true);
     else leave();
   }
@@ -105,6 +109,7 @@ export function Studio({
     return (
       <Camera
         {...{ mode, facing, ghostUri, onBlocked, onClose }}
+        back={cameraBack}
         onModeChange={isAvatar ? undefined : setMode}
         onFlip={() => setFacing(facing === 'back' ? 'front' : 'back')}
         onShot={(media) => setShots([newShot(media)])}

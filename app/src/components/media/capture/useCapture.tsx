@@ -1,5 +1,5 @@
-import { MEDIA_LIMITS } from '@frontline/core';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { MEDIA_LIMITS, type CycleStep } from '@frontline/core';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type {
@@ -19,8 +19,14 @@ import type { StudioStart } from './Studio';
 const loadStudio = async () => (await import('./Studio')).Studio;
 const Studio = onDemand(loadStudio);
 
-type Options = {
-  purpose: 'idea' | 'avatar';
+/** For where a photo may be taken, since the connection may be gone by then. */
+export function preloadCapture(): void {
+  loadStudio().catch(() => undefined);
+}
+
+export type CaptureRequest = {
+  /** What the files are for: `avatar`, or a step. */
+  purpose: 'avatar' | CycleStep;
   /** How many more files fit. */
   room: number;
   /** The "before" photo, to line the camera up with. */
@@ -31,76 +37,102 @@ type Options = {
   onPicking?: (isPicking: boolean) => void;
 };
 
-type Capture = {
-  chooseSource: () => void;
-  openSource: (source: Source) => Promise<void>;
-  takeFiles: (files: PickedFile[]) => Promise<void>;
-  /** Why some of the last files were turned down. */
+/** How far the last request has come. */
+type Progress = {
+  request: CaptureRequest;
+  isChoosing?: boolean;
+  isPreparing?: boolean;
+  obstacle?: Obstacle;
+  /** Why some of its files were turned down. */
+  refusal?: string;
+  studio?: StudioStart;
+};
+
+export type Capture = {
+  chooseSource: (request: CaptureRequest) => void;
+  openSource: (request: CaptureRequest, source: Source) => Promise<void>;
+  takeFiles: (request: CaptureRequest, files: PickedFile[]) => Promise<void>;
+  /** Of the last request, which `refusal` and `notes` are about. */
+  purpose: CaptureRequest['purpose'] | undefined;
   refusal: string | undefined;
-  view: ReactElement;
+  /** To show beside the button that asked. */
+  notes: ReactElement | null;
+  /** The sheet and the camera, to render anywhere. */
+  overlay: ReactElement | null;
 };
 
 /** From the sheet of sources, through the camera or the library, to files that are ready to send. */
-export function useCapture({
-  purpose,
-  room,
-  ghostUri,
-  onUse,
-  onPicking,
-}: Options): Capture {
+export function useCapture(): Capture {
   const { t } = useTranslation();
-  const [isChoosing, setChoosing] = useState(false);
-  const [isPreparing, setPreparing] = useState(false);
-  const [obstacle, setObstacle] = useState<Obstacle>();
-  const [refusal, setRefusal] = useState<string>();
-  const [studio, setStudio] = useState<StudioStart>();
+  const [progress, setProgress] = useState<Progress>();
   const back = useRef<() => void>(null);
-  const photosOnly = purpose === 'avatar';
-  const close = () => setStudio(undefined);
 
-  // Fetched ahead, since the connection may be gone by the time of the photo.
-  const hasRoom = room > 0;
-  useEffect(() => {
-    if (hasRoom) loadStudio().catch(() => undefined);
-  }, [hasRoom]);
-
-  async function takeFiles(files: PickedFile[]) {
+  async function takeFiles(request: CaptureRequest, files: PickedFile[]) {
     if (files.length === 0) return;
-    setPreparing(true);
-    const { ready, refusals, leftOut } = await prepareBatch(files, room);
+    setProgress({ request, isPreparing: true });
+    const { ready, refusals, leftOut } = await prepareBatch(
+      files,
+      request.room,
+    );
     if (leftOut > 0) {
       const max = MEDIA_LIMITS.perStep;
       refusals.push(t('media.leftOut', { count: leftOut, max }));
     }
-    setPreparing(false);
-    setRefusal(refusals.join('\n') || undefined);
-    if (ready.length > 0) setStudio({ picked: ready });
+    setProgress({
+      request,
+      refusal: refusals.join('\n') || undefined,
+      studio: ready.length > 0 ? { picked: ready } : undefined,
+    });
   }
 
-  async function openLibrary() {
+  async function openLibrary(request: CaptureRequest) {
+    const { purpose, room, onPicking } = request;
     onPicking?.(true);
-    const picked = await pickFromLibrary({ limit: room, photosOnly }).finally(
-      () => onPicking?.(false),
-    );
-    if (picked === 'denied') setObstacle('library');
-    else await takeFiles(picked);
+    const picked = await pickFromLibrary({
+      limit: room,
+      photosOnly: purpose === 'avatar',
+    }).finally(() => onPicking?.(false));
+    if (picked === 'denied') setProgress({ request, obstacle: 'library' });
+    else await takeFiles(request, picked);
   }
 
-  async function openSource(source: Source) {
-    setObstacle(undefined);
-    setRefusal(undefined);
+  async function openSource(request: CaptureRequest, source: Source) {
+    setProgress({ request });
     try {
-      if (source === 'library') return await openLibrary();
+      if (source === 'library') return await openLibrary(request);
       const answer = await askForCamera(source);
-      if (answer === 'inApp') setStudio({ camera: source });
-      else if (answer === 'denied') setObstacle('camera');
-      else await takeFiles(answer);
+      if (answer === 'inApp')
+        setProgress({ request, studio: { camera: source } });
+      else if (answer === 'denied')
+        setProgress({ request, obstacle: 'camera' });
+      else await takeFiles(request, answer);
     } catch {
-      setRefusal(t('media.unreadable'));
+      setProgress({ request, refusal: t('media.unreadable') });
     }
   }
 
-  const view = (
+  const actions = {
+    chooseSource: (request: CaptureRequest) =>
+      setProgress({ request, isChoosing: true }),
+    openSource,
+    takeFiles,
+    purpose: progress?.request.purpose,
+    refusal: progress?.refusal,
+  };
+  if (!progress) return { ...actions, notes: null, overlay: null };
+
+  const {
+    request,
+    isChoosing = false,
+    isPreparing,
+    obstacle,
+    refusal,
+    studio,
+  } = progress;
+  const isAvatar = request.purpose === 'avatar';
+  const close = () => setProgress({ request, refusal });
+
+  const notes = (
     <>
       {isPreparing && (
         <View role="status" style={styles.preparing}>
@@ -111,46 +143,39 @@ export function useCapture({
       {obstacle && (
         <BlockedNotice
           obstacle={obstacle}
-          onTryCamera={() => openSource('photo')}
-          onUseLibrary={() => openSource('library')}
+          onTryCamera={() => openSource(request, 'photo')}
+          onUseLibrary={() => openSource(request, 'library')}
         />
-      )}
-      <SourceSheet
-        visible={isChoosing}
-        photosOnly={photosOnly}
-        onChoose={openSource}
-        onClose={() => setChoosing(false)}
-      />
-      {studio && (
-        <FullScreen
-          label={t('camera' in studio ? 'media.camera.title' : 'media.title')}
-          onBack={() => (back.current ?? close)()}
-        >
-          <Studio
-            start={studio}
-            back={back}
-            isAvatar={photosOnly}
-            ghostUri={ghostUri}
-            notice={refusal}
-            onUse={onUse}
-            onBlocked={(reason) => {
-              close();
-              setObstacle(reason);
-            }}
-            onClose={close}
-          />
-        </FullScreen>
       )}
     </>
   );
 
-  return {
-    chooseSource: () => setChoosing(true),
-    openSource,
-    takeFiles,
-    refusal,
-    view,
-  };
+  const overlay = studio ? (
+    <FullScreen
+      label={t('camera' in studio ? 'media.camera.title' : 'media.title')}
+      onBack={() => (back.current ?? close)()}
+    >
+      <Studio
+        start={studio}
+        back={back}
+        isAvatar={isAvatar}
+        ghostUri={request.ghostUri}
+        notice={refusal}
+        onUse={request.onUse}
+        onBlocked={(reason) => setProgress({ request, obstacle: reason })}
+        onClose={close}
+      />
+    </FullScreen>
+  ) : (
+    <SourceSheet
+      visible={isChoosing}
+      photosOnly={isAvatar}
+      onChoose={(source) => openSource(request, source)}
+      onClose={close}
+    />
+  );
+
+  return { ...actions, notes, overlay };
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,12 @@ import {
   type Media,
 } from '@frontline/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import {
+  useEffect,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -13,6 +18,8 @@ import { colors } from '../../../theme';
 import { ConfirmSheet } from '../../ConfirmSheet';
 import { FormTextField } from '../../FormTextField';
 import { IconButton } from '../../IconButton';
+
+const FADE_MS = 450;
 
 /** Both changes reject with the server's refusal. */
 export type MediaEdits = {
@@ -37,10 +44,15 @@ type SheetProps = Pick<
 /** A question with at most one field. It stays open, with the text, if the server refuses. */
 function EditSheet({ field, onSubmit, ...sheet }: SheetProps): ReactElement {
   const [error, setError] = useState<unknown>();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(z.object({ text: field?.rule ?? z.string() })),
     defaultValues: { text: field?.initial ?? '' },
   });
+  // In a browser the viewer holds on to the focus until the sheet has faded in.
+  useEffect(() => {
+    const timer = setTimeout(() => setFocus('text'), FADE_MS);
+    return () => clearTimeout(timer);
+  }, [setFocus]);
   const submit = handleSubmit(({ text }) =>
     onSubmit(text ?? '').then(sheet.onClose, setError),
   );
@@ -58,7 +70,6 @@ function EditSheet({ field, onSubmit, ...sheet }: SheetProps): ReactElement {
           name="text"
           label={field.label}
           hint={field.hint}
-          autoFocus
           onSubmitEditing={() => submit()}
         />
       )}

@@ -9,7 +9,10 @@ import {
 } from '../../../api/media';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
-import { useCapture } from '../../../components/media/capture/useCapture';
+import {
+  preloadCapture,
+  type CaptureRequest,
+} from '../../../components/media/capture/useCapture';
 import { Gallery } from '../../../components/media/Gallery';
 import { UploadRow } from '../../../components/media/UploadRow';
 import { useIncomingFiles } from '../../../components/media/useIncomingFiles';
@@ -21,6 +24,7 @@ import { useOnline } from '../../../hooks/useOnline';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useUploads } from '../../../hooks/useUploads';
 import { colors, radii, spacing, tones } from '../../../theme';
+import { useHostedCapture } from './CaptureHost';
 
 type Props = {
   target: UploadTarget;
@@ -58,21 +62,26 @@ export function MediaSection({
   const max = MEDIA_LIMITS.perStep;
   const room = canAdd ? Math.max(0, max - count) : 0;
 
-  const capture = useCapture({
-    purpose: 'idea',
+  const capture = useHostedCapture();
+  const request: CaptureRequest = {
+    purpose: step,
     room,
     ghostUri: step === 'relate' ? undefined : beforePhoto(media)?.url,
     onUse: (file) => dispatch(queueUpload(target, file)),
     onPicking: (isPicking) => dispatch(pickingFor(isPicking ? target : null)),
-  });
+  };
   const { zoneRef, isDraggedOver } = useIncomingFiles({
     enabled: useIsFocused() && canAdd,
     takesRest: isMain,
-    onFiles: capture.takeFiles,
+    onFiles: (files) => capture.takeFiles(request, files),
   });
 
+  useEffect(() => {
+    if (canAdd) preloadCapture();
+  }, [canAdd]);
+
   const [opensCamera] = useState(startWithCamera);
-  const openCamera = useEffectEvent(() => capture.openSource('photo'));
+  const openCamera = useEffectEvent(() => capture.openSource(request, 'photo'));
   useEffect(() => {
     if (opensCamera) void openCamera();
   }, [opensCamera]);
@@ -82,7 +91,12 @@ export function MediaSection({
     <View ref={zoneRef} testID={`media-${step}`} style={styles.section}>
       {(isDraft || count > 0) && (
         <View style={styles.heading}>
-          <Text variant={isDraft ? 'strong' : 'label'}>{t('media.title')}</Text>
+          <Text
+            variant={isMain ? 'strong' : 'label'}
+            color={isMain ? undefined : colors.textMuted}
+          >
+            {t('media.title')}
+          </Text>
           {canAdd && (
             <Text variant="meta">
               {count > 0
@@ -110,8 +124,12 @@ export function MediaSection({
           onCancel={cancel}
         />
       ))}
-      <ErrorNotice error={capture.refusal} />
-      {capture.view}
+      {capture.purpose === step && (
+        <>
+          <ErrorNotice error={capture.refusal} />
+          {capture.notes}
+        </>
+      )}
       {room > 0 && (
         <Button
           variant="secondary"
@@ -120,7 +138,7 @@ export function MediaSection({
           accessibilityLabel={
             isDraft ? undefined : t('media.addTo', { step: t(`steps.${step}`) })
           }
-          onPress={capture.chooseSource}
+          onPress={() => capture.chooseSource(request)}
         />
       )}
       {canAdd && room === 0 && (

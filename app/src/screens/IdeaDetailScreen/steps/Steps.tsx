@@ -12,6 +12,7 @@ import { Panel } from '../../../components/Panel';
 import { formatRelativeTime } from '../../../helpers/format';
 import { ArchiveButton } from '../Archiving';
 import { StrandedText } from '../editing/StrandedText';
+import { CaptureHost } from '../media/CaptureHost';
 import { Attempts, RejectNotice } from './Attempts';
 import { CurrentStep } from './CurrentStep';
 import { EarlierStep } from './EarlierStep';
@@ -28,7 +29,7 @@ export function Steps({ idea, editor }: Props): ReactElement {
     (step) => hasPassed(reached, step) || (idea.archived && step === reached),
   );
   return (
-    <>
+    <CaptureHost>
       {editor.stranded.length > 0 && <StrandedText editor={editor} />}
       {idea.step === 'experiment' && <RejectNotice attempts={idea.attempts} />}
       {idea.stalled && idea.can.advance && (
@@ -63,6 +64,6 @@ export function Steps({ idea, editor }: Props): ReactElement {
       )}
       <Spread idea={idea} />
       {idea.can.archive && <ArchiveButton idea={idea} />}
-    </>
+    </CaptureHost>
   );
 }
