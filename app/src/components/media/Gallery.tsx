@@ -6,11 +6,9 @@ import { spacing } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FullScreen } from './FullScreen';
-import { onDemand } from './onDemand';
 import { Thumbnail } from './Thumbnail';
 import type { MediaEdits } from './viewer/MediaActions';
-
-const Viewer = onDemand(async () => (await import('./viewer/Viewer')).Viewer);
+import { Viewer } from './viewer/viewerChunk';
 
 type Props = {
   media: Media[];

@@ -11,18 +11,10 @@ import { askForCamera, pickFromLibrary } from '../../../helpers/media/sources';
 import { colors, spacing } from '../../../theme';
 import { Text } from '../../Text';
 import { FullScreen } from '../FullScreen';
-import { onDemand } from '../onDemand';
 import { BlockedNotice, type Obstacle } from './BlockedNotice';
 import { SourceSheet, type Source } from './SourceSheet';
 import type { StudioStart } from './Studio';
-
-const loadStudio = async () => (await import('./Studio')).Studio;
-const Studio = onDemand(loadStudio);
-
-/** For where a photo may be taken, since the connection may be gone by then. */
-export function preloadCapture(): void {
-  loadStudio().catch(() => undefined);
-}
+import { Studio } from './studioChunk';
 
 export type CaptureRequest = {
   /** What the files are for: `avatar`, or a step. */

@@ -9,10 +9,8 @@ import {
 } from '../../../api/media';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
-import {
-  preloadCapture,
-  type CaptureRequest,
-} from '../../../components/media/capture/useCapture';
+import { preloadStudio } from '../../../components/media/capture/studioChunk';
+import type { CaptureRequest } from '../../../components/media/capture/useCapture';
 import { Gallery } from '../../../components/media/Gallery';
 import { UploadRow } from '../../../components/media/UploadRow';
 import { useIncomingFiles } from '../../../components/media/useIncomingFiles';
@@ -77,7 +75,7 @@ export function MediaSection({
   });
 
   useEffect(() => {
-    if (canAdd) preloadCapture();
+    if (canAdd) preloadStudio();
   }, [canAdd]);
 
   const [opensCamera] = useState(startWithCamera);

@@ -1,0 +1,4 @@
+import { onDemand } from '../onDemand';
+
+// Its gesture and animation libraries would not fit into the first load.
+export const Viewer = onDemand(async () => (await import('./Viewer')).Viewer);
