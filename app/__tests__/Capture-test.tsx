@@ -24,10 +24,9 @@ import {
 import { renderScreen } from './support/render';
 import { newOrganization } from './support/server';
 
-jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
-const { lens } = jest.requireMock('expo-camera');
+const { lens } = require('expo-camera');
 const answer = (ask: unknown, granted: boolean) =>
   (ask as jest.Mock).mockResolvedValue({ granted });
 const press = async (name: string | RegExp, role = 'button') =>
