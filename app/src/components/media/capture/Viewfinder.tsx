@@ -12,6 +12,12 @@ import { VIDEO_BITS_PER_SECOND } from '../../../helpers/media/localMedia';
 import { Fitted } from '../Stage';
 import type { ViewfinderProps } from './Viewfinder.types';
 
+// Only while filming, so that it can never limit the size of a photo.
+const VIDEO_FORMAT = {
+  videoQuality: '720p',
+  videoBitrate: VIDEO_BITS_PER_SECOND,
+} as const;
+
 export function Viewfinder({
   ref,
   mode,
@@ -63,8 +69,7 @@ export function Viewfinder({
           facing={facing}
           enableTorch={torch}
           mute={!hasSound}
-          videoQuality="720p"
-          videoBitrate={VIDEO_BITS_PER_SECOND}
+          {...(isVideo && VIDEO_FORMAT)}
           responsiveOrientationWhenOrientationLocked
           onCameraReady={() =>
             onReady({ hasTorch: facing === 'back', canFlip: true, hasSound })
