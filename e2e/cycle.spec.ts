@@ -203,6 +203,9 @@ test('the next idea follows a vote, and a vote on a changed result is refused wi
   });
   await ideaAt('verify', { author: ana, fields: { title: 'Tape holder' } });
   const page = await open(ben, '/app/verify');
+  // With live updates down, only the round that the vote names can protect it.
+  await page.route('**/events', () => undefined);
+  await page.reload();
   const card = page.getByTestId('verifier-card');
   await expect(card).toContainText('Tape holder');
   await confirm(page);
@@ -212,9 +215,7 @@ test('the next idea follows a vote, and a vote on a changed result is refused wi
   await field(page, 'Comment').fill('Saw it on Monday.');
   await edit(ana, second, { verifyResult: 'It made no difference.' });
   await button(page, 'Yes, confirm').click();
-  await expect(
-    page.getByRole('alert').filter({ hasNotText: 'points' }),
-  ).toBeVisible();
+  await expect(page.getByText('Read it again, then vote.')).toBeVisible();
   await expect(card).toContainText('It made no difference.');
   expect(await balances(ben)).toEqual([5]);
 

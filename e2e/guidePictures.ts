@@ -1,5 +1,5 @@
 // Takes the pictures in docs/images from the demo's sample plant. Build the browser client first.
-import { chromium } from '@playwright/test';
+import { chromium, type Locator, type Page } from '@playwright/test';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { ROOT } from '../scripts/lib/paths.js';
@@ -32,9 +32,9 @@ try {
     );
     return ideaPath(items[0]);
   };
-  const take = async (name: string) => {
+  const take = async (name: string, subject: Page | Locator = page) => {
     await page.waitForTimeout(SETTLE_MS);
-    await sharp(await page.screenshot())
+    await sharp(await subject.screenshot())
       .extend({ top: 2, right: 2, bottom: 2, left: 2, background: 'lightgrey' })
       .png({ palette: true })
       .toFile(join(ROOT, 'docs/images', `${name}.png`));
@@ -59,7 +59,7 @@ try {
 
   await button(page, 'Print the story').click();
   await page.getByTestId('story').waitFor();
-  await take('story');
+  await take('story', page.getByTestId('story').locator('..'));
 } finally {
   await demo.stop();
 }

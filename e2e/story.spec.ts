@@ -29,8 +29,8 @@ async function expectOnePage(page: Page) {
   }
   const cutOff = await page
     .getByTestId('story')
-    .locator('main')
-    .evaluate((main) => main.scrollHeight - main.clientHeight);
+    .locator('.body')
+    .evaluate((body) => body.scrollHeight - body.clientHeight);
   expect(cutOff).toBeLessThanOrEqual(1);
 }
 

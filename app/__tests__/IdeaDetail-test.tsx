@@ -168,6 +168,19 @@ test('a half-filled measurement names what it lacks, and its sentence follows it
   });
 });
 
+test('a result that was half typed when a reject came blocks nothing, and is there again at Verify', async () => {
+  const { org, id } = await openIdeaAt('verify');
+  await userEvent.press(await button('Edit Verify'));
+  await userEvent.press(await button('Add before and after numbers'));
+  await type('Before', '18');
+  await org.admin.api.post(`/ideas/${id}/votes`, { vote: 'reject' });
+  await screen.findByText('Olga Admin sent this back');
+
+  await type('Trial', 'A month this time.');
+  await userEvent.press(await button('Advance to Verify'));
+  expect(await screen.findByLabelText('Before')).toHaveDisplayValue('18');
+});
+
 test('an idea of another organization is not here', async () => {
   const { id } = await ideaAt('relate', {
     author: (await newOrganization()).admin,

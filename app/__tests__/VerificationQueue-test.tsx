@@ -63,6 +63,19 @@ test('an idea that joins the queue waits behind the one being read', async () =>
   );
 });
 
+test('a result that changes behind the open sheet has to be read again', async () => {
+  const { ana, onServer } = await openQueue();
+  await userEvent.press(await button('Confirm'));
+  const { id, updatedAt } = await onServer();
+  await ana.api.patch(`/ideas/${id}`, {
+    expectedUpdatedAt: updatedAt,
+    verifyResult: 'No difference.',
+  });
+
+  await screen.findByText(/Read it again/);
+  expect(screen.queryByRole('button', { name: 'Yes, confirm' })).toBeNull();
+});
+
 test('voting is disabled offline', async () => {
   await openQueue();
   await act(network.goOffline);

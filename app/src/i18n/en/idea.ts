@@ -31,6 +31,8 @@ export const idea = {
   unsaved: 'On this device only. Save to share it.',
   unsavedOffline:
     'Kept on this device. Saving and advancing need a connection.',
+  waiting_one: 'Waiting for one more peer to confirm.',
+  waiting_other: 'Waiting for {{count}} peers to confirm.',
   updated: 'This idea was updated, reload',
   reload: 'Reload',
   reloaded: 'This is the latest version. What you typed is kept.',

@@ -25,6 +25,8 @@ export const voting = {
   voted_reject: 'Sent back to Experiment',
   votedAndWon: '{{outcome}}. {{won}}',
 
+  changed:
+    'The trial or its result has just changed. Read it again, then vote.',
   peers: 'Peer verification',
   tally: '{{count}} of {{needed}} confirmed',
   confirmedWhen: 'Confirmed {{when}}',

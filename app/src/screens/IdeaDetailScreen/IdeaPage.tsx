@@ -1,12 +1,6 @@
 import type { AdvancedIdea, Idea } from '@frontline/core';
 import { useNavigation } from '@react-navigation/native';
-import {
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import type { ScrollRef } from '../../components/keyboard.types';

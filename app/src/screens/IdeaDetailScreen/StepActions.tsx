@@ -37,7 +37,10 @@ export function StepActions({ idea, editor }: Props): ReactElement {
       return t(hasUnsaved ? 'idea.unsavedOffline' : 'common.needsConnection');
     if (hasNewEvidence && confirmCount > 0)
       return t('idea.clearsVotes', { count: confirmCount });
-    return hasUnsaved ? t('idea.unsaved') : null;
+    if (hasUnsaved) return t('idea.unsaved');
+    return isWaiting && idea.verifyResult !== null
+      ? t('idea.waiting', { count: CONFIRMS_NEEDED - confirmCount })
+      : null;
   }
 
   return (

@@ -21,8 +21,8 @@ header { padding: 18px 24px; border-radius: 10px; color: ${colors.onDark}; backg
 header p { color: ${colors.onDarkMuted}; font-weight: 600; }
 h1.clamp { margin-top: 4px; line-height: 1.2; -webkit-line-clamp: 3; }
 h2 { margin-bottom: 2px; font-size: 13px; letter-spacing: 0.06em; text-transform: uppercase; color: ${tones.accent.text}; }
-main { flex: 1; min-height: 0; display: flex; flex-direction: column; justify-content: space-evenly; gap: 12px; overflow: hidden; }
-main p { white-space: pre-line; }
+.body { flex: 1; min-height: 0; display: flex; flex-direction: column; justify-content: space-evenly; gap: 12px; overflow: hidden; }
+.body p { white-space: pre-line; }
 .pictures { flex: 1; min-height: 140px; max-height: 300px; display: flex; gap: 16px; }
 figure { flex: 1; position: relative; overflow: hidden; border-radius: 10px; background: ${colors.panel}; }
 figure img { position: absolute; width: 100%; height: 100%; object-fit: contain; }

@@ -136,7 +136,7 @@ export function storyMarkup(idea: Idea, currency: string): string {
         <p class="clamp">${t('story.byline', { team: idea.teamName, date: finished })}</p>
         <h1 class="clamp" style="font-size: ${idea.title.length > 70 ? 22 : 30}px">${idea.title}</h1>
       </header>
-      <main>
+      <div class="body">
         ${pictures.length > 0 && markup`<div class="pictures">${pictures}</div>`}
         ${passages.map(
           ({ name, text }, index) =>
@@ -146,7 +146,7 @@ export function storyMarkup(idea: Idea, currency: string): string {
               ${name === 'verifyResult' && idea.measurement && chart(idea.measurement)}
             </section>`,
         )}
-      </main>
+      </div>
       <div class="figures">${figuresOf(idea, currency)}</div>
       <footer>
         <section>

@@ -1,55 +1,29 @@
-import { voteBodySchema, type Idea, type VoteBody } from '@frontline/core';
+import {
+  EVIDENCE_FIELDS,
+  voteBodySchema,
+  type Idea,
+  type VoteBody,
+} from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useVoteMutation } from '../../api/ideas';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { Chip } from '../../components/Chip';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { toApiError } from '../../helpers/apiError';
 import { newId } from '../../helpers/newId';
 import { showToast } from '../../helpers/toast';
 import { useOnline } from '../../hooks/useOnline';
 import { useSavedText } from '../../hooks/useSavedFields';
-import { styles } from './styles';
+import { CommonReasons } from './CommonReasons';
 
 type Vote = VoteBody['vote'];
 type Props = { idea: Idea };
 
-function CommonReasons({
-  comment,
-  onChange,
-}: {
-  comment: string;
-  onChange: (comment: string) => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const toggled = (reason: string) =>
-    (comment.includes(reason)
-      ? comment.replace(`${reason} `, '').replace(reason, '')
-      : `${comment.trimEnd()} ${reason}`
-    ).trim();
-  return (
-    <View
-      role="group"
-      aria-label={t('voting.reasonsLabel')}
-      style={styles.reasons}
-    >
-      {t('voting.reasons', { returnObjects: true }).map((reason) => (
-        <Chip
-          key={reason}
-          label={reason}
-          selected={comment.includes(reason)}
-          onPress={() => onChange(toggled(reason))}
-        />
-      ))}
-    </View>
-  );
-}
+const evidenceOf = (idea: Idea) =>
+  JSON.stringify([idea.round, ...EVIDENCE_FIELDS.map((name) => idea[name])]);
 
 /** Confirm and Reject. The second tap is in a sheet, so that a double tap cannot vote on the next idea unread. */
 export function VoteActions({ idea }: Props): ReactElement {
@@ -61,12 +35,13 @@ export function VoteActions({ idea }: Props): ReactElement {
   const [asking, setAsking] = useState<Vote | null>(null);
   // Sending a vote again after a lost reply repeats its id, so that it counts once.
   const [ids] = useState(() => ({ confirm: newId(), reject: newId() }));
-  const [roundRead, setRoundRead] = useState(idea.round);
-  const isOutdated = error !== undefined && toApiError(error).status === 409;
+  const [evidenceRead, setEvidenceRead] = useState(() => evidenceOf(idea));
+  // A live update can change the evidence behind the open sheet.
+  const hasChanged = evidenceRead !== evidenceOf(idea);
   const { pointsForVote } = idea.voting;
 
   const ask = (vote: Vote) => {
-    if (isOutdated) setRoundRead(idea.round);
+    setEvidenceRead(evidenceOf(idea));
     reset();
     setAsking(vote);
   };
@@ -81,7 +56,7 @@ export function VoteActions({ idea }: Props): ReactElement {
       ideaId: idea.id,
       id: ids[vote],
       vote,
-      round: roundRead,
+      round: idea.round,
       comment: text.data ?? null,
     });
     if (!data) return;
@@ -108,8 +83,8 @@ export function VoteActions({ idea }: Props): ReactElement {
 
   return (
     <>
-      {isOutdated ? (
-        <ErrorNotice error={error} />
+      {hasChanged ? (
+        <ErrorNotice error={t('voting.changed')} />
       ) : (
         <Text variant="meta" centered>
           {note()}
@@ -130,7 +105,7 @@ export function VoteActions({ idea }: Props): ReactElement {
           onPress={() => ask('confirm')}
         />
       </ButtonRow>
-      {asking && !isOutdated && (
+      {asking && !hasChanged && (
         <ConfirmSheet
           visible
           danger={asking === 'reject'}

@@ -5,6 +5,7 @@ import {
   type IdeaFields,
 } from '@frontline/core';
 import {
+  FIELDS_OF_STEP,
   readFields,
   toFormValues,
   type FormErrors,
@@ -26,6 +27,8 @@ export type EditState = {
   conflicts: FormField[];
   /** Fields that differ from the server's but may no longer be changed. */
   stranded: FormField[];
+  /** Every differing field that a save leaves on the device. */
+  heldBack: FormField[];
   changes: Partial<IdeaFields>;
   errors: FormErrors;
 };
@@ -42,6 +45,11 @@ export function isLocked(idea: Idea, field: FormField): boolean {
   );
 }
 
+/** A result that was being typed when a reject came has no form until Verify, and waits for it. */
+function isOutOfSight(idea: Idea, field: FormField): boolean {
+  return idea.step === 'experiment' && FIELDS_OF_STEP.verify.includes(field);
+}
+
 /** Lays the edits over the server's idea. */
 export function editState(idea: Idea, edits: Edits): EditState {
   const saved = toFormValues(idea);
@@ -52,7 +60,9 @@ export function editState(idea: Idea, edits: Edits): EditState {
   const differing = namesIn(edits).filter(
     (name) => !same(readFields([name], values), readFields([name], saved)),
   );
-  const unsaved = differing.filter((name) => !isLocked(idea, name));
+  const unsaved = differing.filter(
+    (name) => !isLocked(idea, name) && !isOutOfSight(idea, name),
+  );
   const { fields: changes, errors } = readFields(unsaved, values);
   if ('measurement' in changes && values.verifyResult.trim() === '')
     changes.verifyResult = null;
@@ -60,6 +70,7 @@ export function editState(idea: Idea, edits: Edits): EditState {
     values,
     unsaved,
     conflicts: unsaved.filter((name) => !same(edits[name]?.base, saved[name])),
+    heldBack: differing.filter((name) => !unsaved.includes(name)),
     stranded: differing.filter((name) => isLocked(idea, name)),
     changes,
     errors,

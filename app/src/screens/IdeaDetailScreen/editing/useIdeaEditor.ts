@@ -86,7 +86,7 @@ export function useIdeaEditor({
   const moment = `${idea.updatedAt} ${idea.voting.confirmCount}`;
 
   async function send(action: Action, sending: Edits) {
-    const { changes, errors, conflicts, stranded, unsaved } = editState(
+    const { changes, errors, conflicts, heldBack, unsaved } = editState(
       idea,
       sending,
     );
@@ -103,7 +103,7 @@ export function useIdeaEditor({
     const request = { ideaId: idea.id, ...changes };
     const settle = (reply: Idea) => {
       updateEdits((latest) =>
-        afterSaving(latest, without(sending, stranded), reply),
+        afterSaving(latest, without(sending, heldBack), reply),
       );
       setSaveCount((count) => count + 1);
     };
