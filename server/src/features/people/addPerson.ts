@@ -46,6 +46,10 @@ export async function addPeople(
       .insertInto('team_members')
       .values(added.map(({ id }) => ({ orgId, teamId: team.id, userId: id })))
       .execute();
+  tx.publish(
+    { type: 'me' },
+    added.map(({ id }) => id),
+  );
   return added;
 }
 

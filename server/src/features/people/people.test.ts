@@ -277,6 +277,17 @@ describe('teams', () => {
     ]);
   });
 
+  test('show a newcomer at once, although their list is cached', async () => {
+    const { admin, at } = await setUp();
+    const size = async () =>
+      (await admin.get('/admin/teams')).items[0].activeMemberCount;
+    expect(await size()).toBe(1);
+    await admin.post('/admin/people', { emails: at('bo') });
+    expect(await size()).toBe(2);
+    await signInByCode(server, at('cy'));
+    expect(await size()).toBe(3);
+  });
+
   test('are managed by their members who are managers', async () => {
     const { org, admin } = await setUp();
     const team = await org.addTeam('Assembly');

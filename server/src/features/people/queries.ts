@@ -44,8 +44,13 @@ const hasSignedIn = sql<boolean>`"firstSignedInAt" is not null`.as(
   'hasSignedIn',
 );
 
-function isInAnyOf(teamIds: string[]) {
-  return sql<boolean>`exists (select from team_members where "orgId" = users."orgId" and "userId" = users.id and "teamId" = any(${teamIds}))`;
+function membersOf(orgId: string, teamIds: readonly string[]) {
+  return sql`select "userId" from team_members where "orgId" = ${orgId} and "teamId" = any(${teamIds})`;
+}
+
+/** As an array, the members are looked up by key, and nobody else is read. */
+function isInAnyOf(orgId: string, teamIds: readonly string[]) {
+  return sql<boolean>`id = any(array(${membersOf(orgId, teamIds)}))`;
 }
 
 function avatarUrlOf(
@@ -118,7 +123,7 @@ function selectByName(
   return query
     .orderBy('searchName')
     .orderBy('id')
-    .limit(PAGE_SIZE + 1);
+    .limit(sql.lit(PAGE_SIZE + 1));
 }
 
 export async function listAccounts(
@@ -128,7 +133,7 @@ export async function listAccounts(
   let query = selectByName(scope, q, readCursor(cursor, idSchema));
   if (teamId) {
     await resolveTeams(scope, [teamId]);
-    query = query.where(isInAnyOf([teamId]));
+    query = query.where(isInAnyOf(scope.orgId, [teamId]));
   }
   const rows = await query
     .select([...USER_COLUMNS, hasSignedIn, teamsOfUser])
@@ -141,20 +146,24 @@ export async function listAccounts(
 
 const colleagueCursorSchema = z.tuple([z.boolean(), idSchema]);
 
-/** Teammates and the others are read apart, so that each can follow the index and stop early. */
+/** Teammates and the others are read apart, so that each part can use its own index. */
 export async function listColleagues(
   scope: CallerScope,
   { q, cursor }: PeopleQuery,
 ): Promise<Page<Colleague>> {
-  const sharesTeam = isInAnyOf([...scope.caller.teamIds]);
+  const { orgId, teamIds } = scope.caller;
   async function read(
     isTeammate: boolean,
     afterId?: string,
   ): Promise<Colleague[]> {
     const rows = await selectByName(scope, q, afterId)
       .select(['id', 'displayName', 'avatarKey', teamsOfUser])
-      .where('active', '=', true)
-      .where((eb) => (isTeammate ? sharesTeam : eb.not(sharesTeam)))
+      .where(sql<boolean>`active`)
+      .where(
+        isTeammate
+          ? isInAnyOf(orgId, teamIds)
+          : sql<boolean>`id not in (${membersOf(orgId, teamIds)})`,
+      )
       .execute();
     return rows.map(({ id, displayName, avatarKey, teams }) => ({
       id,

@@ -23,23 +23,38 @@ function selectTeams({ db, orgId }: Scope) {
     .orderBy(sql`lower(name)`);
 }
 
+/** Not for use inside a transaction, whose own changes it would miss or publish early. */
+async function remembered<Value>(
+  { services: { accountCache }, orgId }: Scope,
+  name: string,
+  load: () => Promise<Value>,
+): Promise<Value> {
+  const key = `${name} ${orgId}`;
+  const known = accountCache.get<Value>(key);
+  if (known) return known;
+  const remember = accountCache.beginLoad();
+  const value = await load();
+  remember(key, orgId, value);
+  return value;
+}
+
 export function listTeams(scope: Scope): Promise<Team[]> {
-  return selectTeams(scope).execute();
+  return remembered(scope, 'teams', () => selectTeams(scope).execute());
 }
 
 export function listTeamSummaries(scope: Scope): Promise<TeamSummary[]> {
-  return selectTeams(scope)
-    .select([
-      'isGeneral',
-      sql<number>`(select count(*) ${activeMembers})`.as('activeMemberCount'),
-    ])
-    .execute();
+  return remembered(scope, 'team summaries', () =>
+    selectTeams(scope)
+      .select([
+        'isGeneral',
+        sql<number>`(select count(*) ${activeMembers})`.as('activeMemberCount'),
+      ])
+      .execute(),
+  );
 }
 
-export function getTeam(scope: Scope, id: string): Promise<Team> {
-  return selectTeams(scope)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => notFound('This team'));
+export function findTeam(scope: Scope, id: string): Promise<Team | undefined> {
+  return selectTeams(scope).where('id', '=', id).executeTakeFirst();
 }
 
 /** The teams with these ids, or General for none. Throws 404 for an id that is not the organization's. */
@@ -54,7 +69,7 @@ export async function resolveTeams(
     .where((eb) =>
       ids.length > 0
         ? eb('id', '=', sql<string>`any(${ids})`)
-        : eb('isGeneral', '=', true),
+        : eb.ref('isGeneral'),
     )
     .orderBy('name')
     .execute();

@@ -1,14 +1,23 @@
 import { foldText, type NewTeamBody, type Team } from '@frontline/core';
-import { conflict } from '../../platform/http/errors.ts';
+import { conflict, notFound } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { lockOrganization } from '../organizations/queries.ts';
-import { getTeam, listTeams } from './queries.ts';
+import { findTeam } from './queries.ts';
 
-function requireFreeName(name: string, otherTeams: Team[]): void {
-  const namesake = otherTeams.find(
-    (team) => foldText(team.name) === foldText(name),
-  );
+async function requireFreeName(
+  { db, orgId }: CallerScope,
+  id: string,
+  name: string,
+): Promise<void> {
+  const others = await db
+    .selectFrom('teams')
+    .select('name')
+    .where('orgId', '=', orgId)
+    .where('id', '<>', id)
+    .execute();
+  const folded = foldText(name);
+  const namesake = others.find((team) => foldText(team.name) === folded);
   if (namesake)
     throw conflict(
       'name_taken',
@@ -22,10 +31,9 @@ export function createTeam(
 ): Promise<Team> {
   return transact(scope, async (tx) => {
     await lockOrganization(tx);
-    const teams = await listTeams(tx);
-    const repeated = teams.find((team) => team.id === id);
+    const repeated = await findTeam(tx, id);
     if (repeated) return repeated;
-    requireFreeName(name, teams);
+    await requireFreeName(tx, id, name);
 
     const team = { orgId: tx.orgId, id, name };
     await tx.db.insertInto('teams').values(team).execute();
@@ -42,12 +50,10 @@ export function renameTeam(
 ): Promise<Team> {
   return transact(scope, async (tx) => {
     await lockOrganization(tx);
-    const team = await getTeam(tx, id);
+    const team = await findTeam(tx, id);
+    if (!team) throw notFound('This team');
     if (team.name === name) return team;
-    requireFreeName(
-      name,
-      (await listTeams(tx)).filter((other) => other.id !== id),
-    );
+    await requireFreeName(tx, id, name);
 
     await tx.db
       .updateTable('teams')
