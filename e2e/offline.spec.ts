@@ -112,13 +112,13 @@ test("one person's queued comment is neither shown nor sent for the next", async
   await page.unroute(isPosted);
   await page.goto(commentsPath(idea));
   await writeComment(page, 'Mine');
-  await expect.poll(() => thread(idea, ana)).toEqual(['Ben: Mine']);
+  await expect.poll(() => thread(idea, org.admin)).toEqual(['Ben: Mine']);
   await expect(page.getByText('For my eyes')).toHaveCount(0);
 
   await signOut();
   await signIn(ana.email);
   await expect
-    .poll(() => thread(idea, ben))
+    .poll(() => thread(idea, org.admin))
     .toEqual(['Ben: Mine', 'Ana: For my eyes']);
 });
 

@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import type { Account } from '../../e2e/support/organization.ts';
 import { authApi } from '../src/api/auth';
+import { request } from '../src/api/client';
 import { feedApi } from '../src/api/feed';
 import { newId } from '../src/helpers/newId';
 import { parseServerAddress, serverUrl } from '../src/helpers/serverAddress';
@@ -76,8 +77,8 @@ describe('with a person', () => {
   test('the cache keeps the twenty ideas opened last', async () => {
     const store = await startApp({ as: ana });
     const idea = await ideaAt('relate', { author: ana });
-    network.intercept(async (request, send) =>
-      request.url.includes('/ideas/') ? Response.json(idea) : send(),
+    network.intercept(async (sent, send) =>
+      sent.url.includes('/ideas/') ? Response.json(idea) : send(),
     );
     const ids = Array.from({ length: 25 }, newId);
     for (const id of ids) await store.dispatch(getIdea.initiate(id));
@@ -115,9 +116,9 @@ describe('with a person', () => {
     const { id } = await ideaAt('draft', { author: ana });
     const store = await startApp({ as: ana });
     const held: (() => void)[] = [];
-    network.intercept(async (request, send) => {
-      if (!request.url.includes('/ideas')) return send();
-      const reply = request.url.includes(id)
+    network.intercept(async (sent, send) => {
+      if (!sent.url.includes('/ideas')) return send();
+      const reply = sent.url.includes(id)
         ? await send()
         : Response.json({}, { status: 401 });
       await new Promise<void>((release) => held.push(release));
@@ -137,6 +138,13 @@ describe('with a person', () => {
     expect(JSON.stringify(store.getState())).not.toContain(id);
   });
 
+  test('a POST needs no body', async () => {
+    const { id } = await ideaAt('draft', { author: ana });
+    const store = await startApp({ as: ana });
+    const submit = request({ method: 'POST', url: `/ideas/${id}/submit` });
+    expect(await store.dispatch(submit)).toMatchObject({ step: 'relate' });
+  });
+
   test('deactivation ends an idle session, with the reason', async () => {
     const store = await startApp({ as: ana });
     await org.admin.api.patch(`/admin/people/${ana.id}`, { active: false });
@@ -147,9 +155,9 @@ describe('with a person', () => {
   test('another server never gets the token', async () => {
     const store = await startApp({ as: ana });
     const seen: (string | null)[] = [];
-    network.intercept(async (request, send) => {
-      if (request.url.startsWith(site.url)) return send();
-      seen.push(request.headers.get('authorization'));
+    network.intercept(async (sent, send) => {
+      if (sent.url.startsWith(site.url)) return send();
+      seen.push(sent.headers.get('authorization'));
       return Response.json({ ok: true });
     });
     store.dispatch(serverChosen('https://other.test'));

@@ -49,6 +49,8 @@ export const client = create({
 
 client.interceptors.request.use((config) => {
   if (config.token) config.headers.Authorization = `Bearer ${config.token}`;
+  // On a phone, axios would label an empty body as a form, which the server refuses.
+  if (config.data === undefined) config.headers.setContentType(false);
   return config;
 });
 

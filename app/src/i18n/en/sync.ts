@@ -8,6 +8,7 @@ export const sync = {
   storageFull:
     'This device has no room to save your work. Keep the app open until it is sent.',
   refused: 'Something you wrote was not sent. {{reason}}',
+  commentParked: 'Your comment was not sent',
   open: 'Open',
   newVersion: 'A new version is ready',
   reload: 'Reload',
