@@ -235,3 +235,16 @@ test('the OpenAPI document describes the routes and their rules', async () => {
   ]);
   expect(Object.keys(post.responses)).toEqual(['201', 'default']);
 });
+
+test.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'an empty body is fine when labelled %s',
+  async (type) => {
+    const headers = { ...ours.ana.headers, 'content-type': type };
+    const reply = await server.app.inject({
+      method: 'POST',
+      url: `/ideas/${ours.idea.id}/seen`,
+      headers,
+    });
+    expect(reply.statusCode).toBe(200);
+  },
+);

@@ -65,6 +65,7 @@ export async function startTestServer(overrides: Partial<Config> = {}) {
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
   afterAll(async () => {
+    app.server.closeAllConnections();
     await app.close();
     await closeServices(services);
     await rm(dataDir, { recursive: true });

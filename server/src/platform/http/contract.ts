@@ -8,10 +8,10 @@ import { invalidInput, notFound } from './errors.ts';
 
 /** Holds requests to the schemas of `core`, and publishes those as the OpenAPI document. */
 export async function applyContract(app: Api): Promise<void> {
-  // Clients often label a POST as JSON although it has nothing to say.
+  // Clients label even a POST that has nothing to say, some as JSON and some as a form.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser(
-    'application/json',
+    ['application/json', 'application/x-www-form-urlencoded'],
     { parseAs: 'string' },
     (request, body: string, done) => {
       if (body === '') done(null, undefined);
