@@ -119,3 +119,29 @@ test('an upload that makes no progress for 15 s fails, and can be cancelled', as
   await expect.poll(() => keptFileCount(page)).toBe(0);
   await mediaOn(ana, idea.id, 0);
 });
+
+test('two tabs share one queue, and no file arrives twice', async ({
+  org,
+  open,
+}) => {
+  const ana = await org.add('Ana Ruiz');
+  const idea = await ideaAt('relate', { author: ana });
+  const first = await open(ana, `/app/ideas/${idea.id}`);
+  const context = first.context();
+  const second = await context.newPage();
+  await second.goto(`/app/ideas/${idea.id}`);
+  await attachFiles(second, await plainPhoto());
+  await expect(button(first, 'Photo 1 of 1')).toBeVisible();
+
+  await context.setOffline(true);
+  await attachFiles(second, await plainPhoto('red'), await plainPhoto('blue'));
+  await expect(
+    first.getByTestId('media-relate').getByTestId('upload'),
+  ).toHaveCount(2);
+  await context.setOffline(false);
+  for (const page of [first, second]) {
+    await expect(button(page, 'Photo 3 of 3')).toBeVisible();
+    await expect(page.getByTestId('upload')).toHaveCount(0);
+  }
+  await mediaOn(ana, idea.id, 3);
+});

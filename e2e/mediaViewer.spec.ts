@@ -141,3 +141,28 @@ test('a verifier compares before and after by dragging, by key and by button', a
   await slider.press('Home');
   await expect.poll(share).toBe(0);
 });
+
+test('the viewer opens by Retry after a lost connection, and Escape closes one layer at a time', async ({
+  org,
+  open,
+}) => {
+  const ana = await org.add('Ana Ruiz');
+  const idea = await ideaAt('relate', { author: ana });
+  await addPhoto(ana, idea.id, 'relate');
+  const page = await open(ana, `/app/ideas/${idea.id}`);
+  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Photo 1 of 1').click();
+  await expect(page.getByText(/could not be opened/)).toBeVisible();
+  await page.context().setOffline(false);
+  await page.getByRole('dialog').getByRole('button', { name: 'Retry' }).click();
+
+  await button(page, 'Remove').click();
+  await expect(
+    page.getByRole('dialog', { name: 'Remove this photo?' }),
+  ).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog', { name: 'Viewer' })).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
