@@ -15,7 +15,7 @@ import { LINE_HEIGHT, SHEET, sheetStyle } from './sheetStyle';
 
 /** The height that is left for the passages' text, and what each extra takes from it. */
 const ROOM = { text: 445, pictures: 166, chart: 50 };
-const TYPE_SIZES = [24, 21, 18, 16, 14, 13];
+const TYPE_SIZES = [20, 18, 16, 14, 13];
 /** A generous width of a letter, as a share of the type size. */
 const LETTER_WIDTH = 0.56;
 const QR_MARGIN = 4;
