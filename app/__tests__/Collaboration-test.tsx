@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import { IdeaDetailScreen } from '../src/screens/IdeaDetailScreen/IdeaDetailScreen';
 import { InboxScreen } from '../src/screens/InboxScreen/InboxScreen';
+import { until } from './support/app';
 import { network } from './support/network';
 import { renderScreen } from './support/render';
 import { newOrganization } from './support/server';
@@ -90,5 +91,5 @@ test('an inbox entry opens its place and becomes read', async () => {
   expect(navigations).toMatchObject([
     { name: 'IdeaDetail', params: { id, focus: 'tasks' } },
   ]);
-  await waitFor(() => expect(screen.queryByText('1 unread')).toBeNull());
+  await until(() => screen.queryByText('1 unread') === null);
 });

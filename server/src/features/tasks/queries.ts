@@ -103,7 +103,7 @@ export async function unassignTasks(
     .where('orgId', '=', tx.orgId)
     .where('ideaId', '=', ideaId)
     .where('assigneeId', '=', userId)
-    .where('done', '=', false)
+    .where(sql<boolean>`not done`)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) return;
   const { teamId } = await tx.db

@@ -1,7 +1,7 @@
 import type { Idea } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSetHelpWantedMutation } from '../../../api/collaborators';
+import { useEditIdeaMutation } from '../../../api/ideas';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useOnline } from '../../../hooks/useOnline';
@@ -13,17 +13,20 @@ export function HelpWanted({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const [setHelpWanted, { isLoading, originalArgs, error }] =
-    useSetHelpWantedMutation();
+  const [editIdea, { isLoading, originalArgs, error }] = useEditIdeaMutation();
   return (
     <>
       <SwitchRow
         label={t('people.helpWanted')}
         hint={t('people.helpWantedHint')}
-        value={isLoading && originalArgs ? originalArgs.helpWanted : helpWanted}
+        value={(isLoading ? originalArgs?.helpWanted : undefined) ?? helpWanted}
         disabled={!online || isLoading}
         onChange={(value) =>
-          setHelpWanted({ id, updatedAt, helpWanted: value })
+          editIdea({
+            ideaId: id,
+            expectedUpdatedAt: updatedAt,
+            helpWanted: value,
+          })
         }
       />
       <ErrorNotice error={error} />
