@@ -41,6 +41,8 @@ export async function liveRoutes(app: Api): Promise<void> {
       schema: { summary: 'Server-sent events that say what has changed' },
     },
     ({ scope: { orgId, caller }, socket }, reply) => {
+      // The stream ends with its connection, so no event needs a chunk header of its own.
+      reply.raw.removeHeader('transfer-encoding');
       reply.header('connection', 'close').sse.sendHeaders();
       if (isClosing || socket.destroyed) return;
       reply.sse.keepAlive();

@@ -31,12 +31,16 @@ export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
     { value: NOBODY, label: t('tasks.nobody') },
   ];
 
+  // A new task's text waits for the next try. An abandoned edit would hide a colleague's later one.
+  const close = () => {
+    if (task) keepText('');
+    onClose();
+  };
+
   if (task && isAsking) {
     const confirm = async () => {
       const result = await deleteTask({ id: task.id, ideaId: idea.id });
-      if (result.error) return;
-      keepText('');
-      onClose();
+      if (!result.error) close();
     };
     return (
       <ConfirmSheet
@@ -48,7 +52,7 @@ export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
         busy={deleting.isLoading}
         error={deleting.error}
         onConfirm={confirm}
-        onClose={onClose}
+        onClose={close}
       />
     );
   }
@@ -61,7 +65,7 @@ export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
       busy={isSaving}
       error={error}
       onConfirm={save}
-      onClose={onClose}
+      onClose={close}
     >
       <FormTextField
         control={control}
