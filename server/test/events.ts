@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
-import { createInterface } from 'node:readline';
 import type { LiveEvent } from '@frontline/core';
 import { expect, onTestFinished } from 'vitest';
 
@@ -15,11 +14,14 @@ export async function listen(
   onTestFinished(() => void request.destroy());
   const [response] = (await once(request, 'response')) as [IncomingMessage];
   const events: LiveEvent[] = [];
-  createInterface(response)
-    .on('error', () => undefined)
-    .on('line', (line) => {
-      if (line.startsWith('data: ')) events.push(JSON.parse(line.slice(6)));
-    });
+  // A stream that is cut can end in half a frame.
+  let unfinished = '';
+  response.setEncoding('utf8').on('data', (text: string) => {
+    const frames = (unfinished + text).split('\n\n');
+    unfinished = frames.pop() ?? '';
+    for (const frame of frames)
+      if (frame.startsWith('data: ')) events.push(JSON.parse(frame.slice(6)));
+  });
   const ended = new Promise((resolve) => response.on('close', resolve));
   const hears = (event: object) =>
     expect
