@@ -89,3 +89,33 @@ test('a half-written idea and a search survive a reload', async ({
   await page.reload();
   await expect(page.getByRole('button', { name: idea.title })).toBeVisible();
 });
+
+test('the Feed is where it was left, after an idea and after another tab', async ({
+  org,
+  open,
+}) => {
+  for (let number = 30; number >= 1; number--) {
+    await ideaAt('relate', {
+      author: org.admin,
+      fields: { title: `Idea ${number}.` },
+    });
+  }
+  const page = await open(await org.add('Ana Ruiz'));
+  await page.getByText('Idea 1.').hover();
+  const card = page.getByTestId('feed-card').filter({ hasText: 'Idea 30.' });
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(card).toBeInViewport({ timeout: 300 });
+  }).toPass();
+
+  await card.click();
+  await expect(page).toHaveURL(/\/app\/ideas\//);
+  await expect(shown(page, 'We lose minutes')).toBeVisible();
+  await page.goBack();
+  await expect(card).toBeInViewport();
+
+  await page.getByRole('navigation').getByLabel('Profile').click();
+  await expect(page.locator('[inert]').getByText('Idea 30.')).toBeAttached();
+  await page.goBack();
+  await expect(card).toBeInViewport();
+});

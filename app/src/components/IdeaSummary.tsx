@@ -53,7 +53,9 @@ export function IdeaSummary({ idea }: Props): ReactElement {
         </View>
       )}
       <View style={styles.marks}>
-        <StepPill step={idea.step} />
+        <View>
+          <StepPill step={idea.step} />
+        </View>
         {idea.unread && (
           <View style={styles.unread}>
             <Text variant="caption" color={colors.onDark}>

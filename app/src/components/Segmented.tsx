@@ -56,8 +56,10 @@ export function Segmented<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
+  // With large text a segment moves to a second row, rather than break a word.
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radii.card,
     backgroundColor: colors.panel,
   },
@@ -65,7 +67,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.card,
   },
   dot: {

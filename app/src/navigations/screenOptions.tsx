@@ -6,6 +6,7 @@ import { OfflineBanner } from '../components/OfflineBanner';
 import { ScreenBoundary } from '../components/ScreenBoundary';
 import { useOnline } from '../hooks/useOnline';
 import { colors } from '../theme';
+import { WhileFocused } from './WhileFocused';
 
 export function ScreenHeader(
   props: ComponentProps<typeof Header>,
@@ -14,10 +15,10 @@ export function ScreenHeader(
   // Screens below the top one stay mounted, and must not each announce it.
   const focused = useIsFocused();
   return (
-    <>
+    <WhileFocused>
       <Header {...props} />
       {!online && focused && <OfflineBanner />}
-    </>
+    </WhileFocused>
   );
 }
 
@@ -39,5 +40,9 @@ export function screenLayout({
 }: {
   children: ReactElement;
 }): ReactElement {
-  return <ScreenBoundary>{children}</ScreenBoundary>;
+  return (
+    <WhileFocused fill>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </WhileFocused>
+  );
 }

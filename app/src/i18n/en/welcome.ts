@@ -5,7 +5,7 @@ export const welcome = {
   emailExample: 'name@company.com',
   sendCode: 'Send me a code',
   demo: 'This is a demo with sample data. Look around as:',
-  demoAs: 'Sign in as {{role}}',
+  demoAs: 'Sign in as {{role}} {{displayName}}',
   roles: { member: 'Member', manager: 'Manager', admin: 'Admin' },
   codeTitle: 'Enter your code',
   codeSent: 'We sent six digits to {{email}}. They work for ten minutes.',

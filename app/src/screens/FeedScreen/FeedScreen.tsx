@@ -38,6 +38,18 @@ export function FeedScreen(): ReactElement {
 
   return (
     <Screen scroll={false}>
+      {/* Before the list, so that a keyboard or a screen reader reaches it without passing every card. */}
+      <View style={styles.overlay}>
+        <View style={styles.floating}>
+          <IconButton
+            icon="camera"
+            label={t('feed.cameraFirst')}
+            onPress={() => navigation.navigate('NewIdea', { camera: true })}
+            style={styles.camera}
+          />
+          {!invitesFirstIdea && <Button variant="floating" {...newIdea} />}
+        </View>
+      </View>
       <PagedList
         {...feed}
         renderItem={renderRow}
@@ -65,17 +77,6 @@ export function FeedScreen(): ReactElement {
           />
         }
       />
-      <View style={styles.overlay}>
-        <View style={styles.floating}>
-          <IconButton
-            icon="camera"
-            label={t('feed.cameraFirst')}
-            onPress={() => navigation.navigate('NewIdea', { camera: true })}
-            style={styles.camera}
-          />
-          {!invitesFirstIdea && <Button variant="floating" {...newIdea} />}
-        </View>
-      </View>
     </Screen>
   );
 }

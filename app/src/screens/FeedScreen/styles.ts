@@ -7,6 +7,7 @@ export const FLOATING_SPACE = sizes.floating + 2 * spacing.lg;
 export const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
+    zIndex: 1,
     left: 0,
     right: 0,
     bottom: 0,
