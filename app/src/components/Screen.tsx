@@ -1,6 +1,16 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import {
+  use,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import {
+  SafeAreaView,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { colors, readableColumn, spacing } from '../theme';
 import { AboveKeyboard, FormScroll } from './keyboard';
 import type { ScrollRef } from './keyboard.types';
@@ -22,6 +32,10 @@ export function Screen({
   children,
 }: Props): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
+  // Inside a tab, the tab bar already covers the home bar.
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const homeBar = useSafeAreaInsets().bottom;
+  const clearOfHomeBar = { paddingBottom: tabBarHeight ? 0 : homeBar };
   return (
     <SafeAreaView role="main" edges={['left', 'right']} style={styles.page}>
       {scroll ? (
@@ -32,14 +46,14 @@ export function Screen({
           contentContainerStyle={styles.content}
         >
           {children}
-          {!footer && <SafeAreaView edges={['bottom']} />}
+          {!footer && <View style={clearOfHomeBar} />}
         </FormScroll>
       ) : (
         children
       )}
       {footer ? (
-        <AboveKeyboard>
-          <SafeAreaView edges={['bottom']} style={styles.footer}>
+        <AboveKeyboard below={tabBarHeight || homeBar}>
+          <View style={[styles.footer, clearOfHomeBar]}>
             <View
               style={styles.actions}
               onLayout={(event) =>
@@ -48,7 +62,7 @@ export function Screen({
             >
               {footer}
             </View>
-          </SafeAreaView>
+          </View>
         </AboveKeyboard>
       ) : null}
     </SafeAreaView>

@@ -5,8 +5,7 @@ import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { FormScrollProps } from './keyboard.types';
+import type { AboveKeyboardProps, FormScrollProps } from './keyboard.types';
 
 /** Scrolls the focused field clear of the keyboard and of a sticky footer. */
 export function FormScroll({
@@ -21,10 +20,12 @@ export function FormScroll({
   );
 }
 
-/** Rides on top of the keyboard, which covers the home bar. */
-export function AboveKeyboard(props: ViewProps): ReactElement {
-  const { bottom } = useSafeAreaInsets();
-  return <KeyboardStickyView offset={{ opened: bottom }} {...props} />;
+/** Rides on top of the keyboard. */
+export function AboveKeyboard({
+  below,
+  ...props
+}: AboveKeyboardProps): ReactElement {
+  return <KeyboardStickyView offset={{ opened: below }} {...props} />;
 }
 
 /** Shrinks to the space that the keyboard leaves. */

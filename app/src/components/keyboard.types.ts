@@ -1,5 +1,5 @@
 import type { ComponentRef, Ref } from 'react';
-import type { ScrollView, ScrollViewProps } from 'react-native';
+import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
 
 export type ScrollRef = ComponentRef<typeof ScrollView>;
 
@@ -7,4 +7,9 @@ export type FormScrollProps = ScrollViewProps & {
   /** The space to keep between the focused field and the keyboard. */
   clearance: number;
   ref?: Ref<ScrollRef>;
+};
+
+export type AboveKeyboardProps = ViewProps & {
+  /** The height of the bar below it, which the keyboard covers. */
+  below: number;
 };

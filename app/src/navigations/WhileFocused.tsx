@@ -1,14 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 type Props = { fill?: boolean; children: ReactNode };
 
-/** A browser keeps the other tabs behind the open one, where the Tab key must not reach them. */
+const hiddenInBrowser = Platform.select<object>({
+  web: { visibility: 'hidden' },
+});
+
+/** A browser keeps other screens behind the open one, where the Tab key must not reach them. */
 export function WhileFocused({ fill, children }: Props): ReactElement {
-  const webProps: object = { inert: !useIsFocused() };
+  const focused = useIsFocused();
   return (
-    <View style={fill && styles.fill} {...webProps}>
+    <View style={[fill && styles.fill, !focused && hiddenInBrowser]}>
       {children}
     </View>
   );

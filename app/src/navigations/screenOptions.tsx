@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentProps, ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Header } from '../components/Header';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { ScreenBoundary } from '../components/ScreenBoundary';
@@ -25,6 +26,8 @@ export function ScreenHeader(
 /** The `screenOptions` of every stack. */
 export const stackOptions: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: colors.page },
+  // Otherwise a browser takes the screen below out of the layout, and its list loses its place.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
   header: ({ options, back, navigation }) => (
     <ScreenHeader
       title={options.title ?? ''}

@@ -13,6 +13,7 @@ import type { RootNavigation } from '../../constants/routes';
 import { useFeed, type FeedRow } from '../../hooks/useFeed';
 import { DraftCard } from './DraftCard';
 import { FeedCard } from './FeedCard';
+import { ParkedComments } from './ParkedComments';
 import { FLOATING_SPACE, styles } from './styles';
 import { YourTurn } from './YourTurn';
 
@@ -56,6 +57,7 @@ export function FeedScreen(): ReactElement {
         bottomSpace={FLOATING_SPACE}
         header={
           <>
+            <ParkedComments />
             <YourTurn />
             <Segmented
               label={t('feed.filter')}
