@@ -44,12 +44,17 @@ export function optionalTextSchema(
     .overwrite((text) => text || null);
 }
 
+// No quotes, comments or routing marks: each would give one mailbox many addresses.
+const EMAIL =
+  /^[\w'&+\u00C0-\u024F-]+(\.[\w'&+\u00C0-\u024F-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
+
 export const emailSchema = z
   .string({ error: 'Enter your work e-mail address' })
   .trim()
   .toLowerCase()
+  .normalize()
   .max(254, 'This address is too long')
-  .regex(z.regexes.email, 'Enter an address like name@company.com');
+  .regex(EMAIL, 'Enter an address like name@company.com');
 
 export const calendarDateSchema = z.iso
   .date('Give the date as year-month-day, like 2026-03-01')

@@ -6,12 +6,13 @@ import { personSchema } from './person.ts';
 
 const voteSchema = z.enum(['confirm', 'reject']);
 
-/** POST /ideas/{id}/votes. Naming the round keeps a vote from landing on a result that the voter has not read. */
+/** POST /ideas/{id}/votes. Naming the round and the version read keeps a vote from landing on a result that the voter has not read. */
 export const voteBodySchema = z.object({
   id: idSchema.optional(),
   vote: voteSchema,
   comment: optionalTextSchema('The comment', TEXT_LIMITS.comment).optional(),
   round: z.int().min(1).optional(),
+  expectedUpdatedAt: timeSchema.optional(),
 });
 export type VoteBody = z.infer<typeof voteBodySchema>;
 

@@ -14,6 +14,8 @@ test.each([
   ['0,125', 0.125],
   ['.5', 0.5],
   ['１２', 12],
+  ['١٬٢٣٤٫٥', 1234.5],
+  ['१२.५', 12.5],
   ['-3', -3],
   [' ', null],
 ])('%s reads the same on any phone', (typed, value) => {
@@ -30,7 +32,7 @@ test("the phone's own separator decides what 1,234 means", () => {
   ]);
 });
 
-test.each(['ten', '1,2,3', '1e3', '-', '5k'])(
+test.each(['ten', '1,2,3', '1.234,567.890', '1e3', '-', '5k'])(
   '%s is refused by name',
   (typed) => {
     expect(parseAmount(typed, '.')).toEqual({

@@ -1,6 +1,9 @@
 export type ParsedAmount =
   { ok: true; value: number | null } | { ok: false; message: string };
 
+// Arabic and Persian digits start at a multiple of 16; Devanagari and Bengali ones start 6 later.
+const LOCAL_DIGITS = /[٠-٩۰-۹०-९০-৯]/g;
+
 /**
  * Reads a number as people type it: `1234,50`, `1 234.50`, `1.234,50`, `€ 1'234`.
  * A lone separator before exactly three digits could be either kind, so there the
@@ -12,7 +15,11 @@ export function parseAmount(
 ): ParsedAmount {
   const compact = typed
     .normalize('NFKC')
-    .replace(/[\s'’$€£¥₹]/g, '')
+    .replace(LOCAL_DIGITS, (digit) =>
+      String((digit.charCodeAt(0) % 16) - (digit > '\u0900' ? 6 : 0)),
+    )
+    .replace(/[\s'’٬$€£¥₹]/g, '')
+    .replace('٫', '.')
     .replace('−', '-');
   if (compact === '') return { ok: true, value: null };
 
@@ -22,13 +29,13 @@ export function parseAmount(
   const hasFraction =
     last !== undefined &&
     separators.indexOf(last) === separators.length - 1 &&
-    (!looksGrouped || last === decimalSeparator);
+    (!looksGrouped || last === decimalSeparator || typed.includes('٫'));
 
   const point = hasFraction ? compact.lastIndexOf(last) : compact.length;
   const whole = compact.slice(0, point);
   const fraction = compact.slice(point + 1);
   // Groups of two are how lakhs and crores are written.
-  const wholeIsValid = /^-?(\d*|\d{1,3}([.,]\d{2,3})*[.,]\d{3})$/.test(whole);
+  const wholeIsValid = /^-?(\d*|\d{1,3}([.,])(\d{2,3}\2)*\d{3})$/.test(whole);
   if (!wholeIsValid || !/^\d*$/.test(fraction) || !/\d/.test(compact)) {
     return {
       ok: false,

@@ -51,7 +51,7 @@ export function mediaRemovability(
   idea: { step: Step; authorId: string; collaboratorIds: string[] },
   isConfirmed: boolean,
 ): Media['removable'] {
-  if (idea.step === 'archived') return 'no';
-  if (isOnIdea(actor.id, idea) && !isConfirmed) return 'yes';
+  const isFixed = isConfirmed || idea.step === 'archived';
+  if (isOnIdea(actor.id, idea) && !isFixed) return 'yes';
   return actor.role === 'admin' ? 'with_reason' : 'no';
 }

@@ -75,8 +75,8 @@ export function whyNotVerifier(
 
 export interface Circumstances {
   openToOrganization: boolean;
-  /** Whether anyone on the idea can still sign in. */
-  hasActivePeople: boolean;
+  /** Knows the idea's people and whoever archived it. */
+  isActive(userId: string): boolean;
   hasAskedToJoin: boolean;
 }
 
@@ -91,7 +91,9 @@ export function abilitiesOn(
   const isOpen = idea.step !== 'archived';
   const isUnderway = isCycleStep(idea.step);
   const hasRoom = peopleOn(idea).length < MAX_PEOPLE_ON_IDEA;
-  const isRescuer = isAdmin && !circumstances.hasActivePeople;
+  const isRescuer =
+    isAdmin && !peopleOn(idea).some((id) => circumstances.isActive(id));
+  const { archivedBy } = idea;
   const mayVote =
     idea.step === 'verify' &&
     !idea.confirmerIds.includes(actor.id) &&
@@ -106,14 +108,18 @@ export function abilitiesOn(
     attachTo: isOn ? stepsOpenToMedia(idea.step) : [],
     invite:
       (isOn || isRescuer) && hasRoom && (isUnderway || idea.step === 'draft'),
-    removePeople: isAuthor && (isUnderway || idea.step === 'draft'),
+    removePeople:
+      (isAuthor || isRescuer) && (isUnderway || idea.step === 'draft'),
     leave: isOn && !isAuthor && isUnderway,
     askToJoin: !isOn && isUnderway && hasRoom && !circumstances.hasAskedToJoin,
     nudge: isOn && idea.step === 'verify' && idea.verifyResult !== null,
     copy: isOpen && hasPassed(idea.step, 'verify'),
     archive: (isAuthor || isAdmin) && isOpen && idea.step !== 'draft',
     archiveNeedsReason: !isAuthor,
-    restore: !isOpen && idea.archivedBy === actor.id,
+    restore:
+      archivedBy !== null &&
+      (archivedBy === actor.id ||
+        (isAdmin && !circumstances.isActive(archivedBy))),
     moderate: isAdmin,
   };
 }

@@ -57,6 +57,7 @@ export function VoteActions({ idea }: Props): ReactElement {
       id: ids[vote],
       vote,
       round: idea.round,
+      expectedUpdatedAt: idea.updatedAt,
       comment: text.data ?? null,
     });
     if (!data) return;

@@ -1,6 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
 import {
-  describeMeasurement,
   EVIDENCE_FIELDS,
   refusedEdits,
   type IdeaField,
@@ -9,26 +7,13 @@ import {
 import { sql } from 'kysely';
 import { refuseUnmet } from '../../platform/http/errors.ts';
 import type { CallerWrite } from '../../platform/scope.ts';
+import { effectiveEdits, type Edits } from './effectiveEdits.ts';
 import type { IdeaRow } from './queries.ts';
 import { closeRound } from './rounds.ts';
 import { revised } from './saveIdea.ts';
 import { resolveTeams } from '../teams/queries.ts';
 import { tell } from './tell.ts';
 import { addToTimeline } from './timeline.ts';
-
-type Edits = Partial<IdeaFields>;
-
-/** A measurement writes the result's sentence, unless someone has written their own. */
-function withResultSentence(idea: IdeaRow, edits: Edits): Edits {
-  const { measurement, verifyResult } = { ...idea, ...edits };
-  const isOurs =
-    verifyResult === null ||
-    (idea.measurement !== null &&
-      verifyResult === describeMeasurement(idea.measurement));
-  return measurement && isOurs
-    ? { ...edits, verifyResult: describeMeasurement(measurement) }
-    : edits;
-}
 
 const teamsIn = (places: IdeaFields['places']): string[] =>
   places.flatMap(({ teamId }) => teamId ?? []);
@@ -60,11 +45,7 @@ export async function applyEdits(
   idea: IdeaRow,
   sent: Edits,
 ): Promise<IdeaRow> {
-  const edits: Edits = Object.fromEntries(
-    Object.entries(withResultSentence(idea, sent)).filter(
-      ([field, value]) => !isDeepStrictEqual(idea[field as IdeaField], value),
-    ),
-  );
+  const edits = effectiveEdits(idea, sent);
   const fields = Object.keys(edits) as IdeaField[];
   if (fields.length === 0) return idea;
 

@@ -32,9 +32,12 @@ export async function abilitiesOf(
   scope: CallerScope,
   idea: IdeaRow,
 ): Promise<Abilities> {
-  const hasActivePeople = (await activePeopleOn(scope, idea)).length > 0;
+  const { isActive } = await lookUpPeople(scope, [
+    ...peopleOn(idea),
+    idea.archivedBy,
+  ]);
   return abilitiesOn(scope.caller, idea, {
-    hasActivePeople,
+    isActive,
     openToOrganization: false,
     hasAskedToJoin: false,
   });

@@ -185,3 +185,30 @@ test('a verifier can be nudged once a day', async () => {
   server.clock.advance(24 * 3600_000 + 1);
   expect((await nudge(ana, bo.id)).status).toBe(200);
 });
+
+test('a vote does not land on a result that changed after the voter read it', async () => {
+  const { ana, bo } = await plant();
+  const { id, updatedAt } = await ideaAt('verify', ana);
+  const { body } = await edit(ana, id, { verifyResult: '500 hours saved' });
+  expect(
+    (await vote(bo, id, 'confirm', { expectedUpdatedAt: updatedAt })).status,
+  ).toBe(409);
+  await edit(ana, id, { helpWanted: true });
+  expect(
+    (await vote(bo, id, 'confirm', { expectedUpdatedAt: body.updatedAt }))
+      .status,
+  ).toBe(201);
+});
+
+test('a new trial after a reject does not bring the rejected result back to the queues', async () => {
+  const { ana, bo } = await plant();
+  const { id } = await ideaAt('verify', ana);
+  await vote(bo, id, 'reject');
+  const { body } = await advance(ana, id, { experimentText: 'A whole month' });
+  expect(body).toMatchObject({
+    step: 'verify',
+    verifyResult: null,
+    attempts: [{ verifyResult: 'Half the walking' }],
+  });
+  expect(await queueOf(bo)).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import {
+  EVIDENCE_FIELDS,
   isOpenToOrganization,
   peopleOn,
   pointsForVote,
@@ -15,6 +16,7 @@ import {
 import { lookUpPeople } from '../people/directory.ts';
 import { payForVote } from '../points/ledger.ts';
 import { getPointRules } from '../points/pointRules.ts';
+import { changedSince } from './effectiveEdits.ts';
 import { lockIdea, refuseIfArchived, type IdeaRow } from './queries.ts';
 import { closeRound } from './rounds.ts';
 import { revised, saveIdea } from './saveIdea.ts';
@@ -26,7 +28,7 @@ import { listActiveTeammates } from './votingScope.ts';
 async function refuseUnfitVote(
   tx: CallerWrite,
   idea: IdeaRow,
-  { vote, round = idea.round }: VoteBody,
+  { vote, round = idea.round, expectedUpdatedAt = idea.updatedAt }: VoteBody,
 ): Promise<void> {
   const open = isOpenToOrganization(
     idea,
@@ -34,7 +36,10 @@ async function refuseUnfitVote(
   );
   const barrier = whyNotVerifier(tx.caller, idea, open);
   if (barrier) throw forbidden(barrier.message, barrier.code);
-  if (round !== idea.round)
+  if (
+    round !== idea.round ||
+    changedSince(idea, expectedUpdatedAt, EVIDENCE_FIELDS).length > 0
+  )
     throw conflict('idea_updated', 'This idea was updated, reload');
   refuseIfArchived(idea);
   if (idea.step !== 'verify')

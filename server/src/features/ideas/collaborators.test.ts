@@ -118,3 +118,18 @@ test('an archived idea is read-only and keeps its points; whoever archived it re
   expect(await idsIn(cy, '/ideas?filter=verify')).toContain(id);
   expect(await balanceOf(author)).toBe(10);
 });
+
+test('an admin restores what a deactivated person archived, and can make room on it', async () => {
+  const leavers = [await org.addPerson('First'), await org.addPerson('Second')];
+  const { id } = await ideaAt('relate', leavers[0], {
+    collaborators: [leavers[1]],
+  });
+  await leavers[0].post(`/ideas/${id}/archive`);
+  for (const leaver of leavers)
+    await admin.patch(`/admin/people/${leaver.id}`, { active: false });
+  expect((await admin.post(`/ideas/${id}/restore`)).step).toBe('relate');
+  expect(
+    (await admin.delete(`/ideas/${id}/collaborators/${leavers[1].id}`))
+      .collaboratorIds,
+  ).toEqual([]);
+});

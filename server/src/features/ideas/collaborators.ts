@@ -123,7 +123,7 @@ export function removeCollaborator(
         ),
       }),
     );
-    await unassignTasks(tx, id, userId);
+    await unassignTasks(tx, idea, userId);
     await addToTimeline(
       tx,
       idea,

@@ -83,7 +83,7 @@ export async function getIdea(scope: CallerScope, id: string): Promise<Idea> {
   );
   const can = abilitiesOn(caller, idea, {
     openToOrganization: voting.openToOrganization,
-    hasActivePeople: activeIds.length > 0,
+    isActive: directory.isActive,
     hasAskedToJoin: idea.askerIds.includes(caller.id),
   });
   const { step, archivedBy, archivedStep } = idea;

@@ -45,6 +45,8 @@ test('only its author sees a draft, even a collaborator-to-be or an admin', asyn
     ])
       expect(await idsIn(other, `/ideas${list}`)).not.toContain(id);
   }
+  await ana.post(`/ideas/${id}/tasks`, { text: 'Secret', assigneeId: bo.id });
+  expect((await bo.get('/your-turn')).tasks).toEqual([]);
   expect((await bo.get('/inbox')).items).toEqual([]);
   expect(await idsIn(ana, '/ideas?filter=mine')).toContain(id);
 });

@@ -121,3 +121,16 @@ test('a team named at Expand is told, and its copy shows on the original as it m
     ideaAt('draft', ana, { fields: { sourceIdeaId: copy.id } }),
   ).rejects.toThrow('not_verified');
 });
+
+test('the same measurement spelled with nulls is no change, and removing it takes its sentence along', async () => {
+  const { id } = await ideaAt('experiment', ana);
+  const measurement = { what: 'Scrap', before: 4, after: 2, unit: 'kg' };
+  const { updatedAt } = (await edit(ana, id, { measurement })).body;
+  expect(
+    (await edit(ana, id, { measurement: { ...measurement, frequency: null } }))
+      .body.updatedAt,
+  ).toBe(updatedAt);
+  expect(
+    (await edit(ana, id, { measurement: null })).body.verifyResult,
+  ).toBeNull();
+});

@@ -3,6 +3,7 @@ import { conflict } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
 import { applyEdits } from './applyEdits.ts';
 import { requireOnIdea } from './authorise.ts';
+import { changedSince } from './effectiveEdits.ts';
 import { lockIdea, refuseIfArchived } from './queries.ts';
 import { saveIdea } from './saveIdea.ts';
 
@@ -16,10 +17,10 @@ export function editIdea(
     const idea = await lockIdea(tx, id);
     requireOnIdea(tx, idea, 'edit this idea');
     refuseIfArchived(idea);
-    const clashes = (Object.keys(edits) as IdeaField[]).filter(
-      (field) =>
-        Date.parse(idea.fieldChangedAt[field] ?? '') >
-        Date.parse(expectedUpdatedAt),
+    const clashes = changedSince(
+      idea,
+      expectedUpdatedAt,
+      Object.keys(edits) as IdeaField[],
     );
     if (clashes.length > 0) {
       const message = 'This was changed while you were editing it';

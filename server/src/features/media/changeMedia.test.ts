@@ -127,3 +127,13 @@ test("media is not reached through one's own idea, or from another organization"
   ).toBe(404);
   expect((await download(media.url)).status).toBe(200);
 });
+
+test('archiving does not hide a picture from an admin, whose removal is recorded', async () => {
+  const { ana, admin, path, ideaPath } = await setUp();
+  await ana.post(`${ideaPath}/archive`);
+  await admin.delete(path, { reason: 'Shows a face' });
+  expect((await ana.get(ideaPath)).media).toEqual([]);
+  expect((await admin.get('/admin/actions')).items[0].summary).toContain(
+    'Shows a face',
+  );
+});

@@ -5,6 +5,7 @@ import {
   type HttpError,
 } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
+import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { announce, recordActivity } from '../ideas/activity.ts';
 import {
   lockIdeaHead,
@@ -51,11 +52,18 @@ export async function removeMedia(
 ): Promise<void> {
   const keys = await transact(scope, async (tx) => {
     const idea = await lockIdeaHead(tx, id);
-    const { removable, step } = await findMedia(tx, idea, mediaId);
-    refuseIfArchived(idea);
-    if (removable === 'no') throw notTheirs(tx, idea);
-    if (removable === 'with_reason' && !reason) {
-      throw unmetRule('reason_required', 'Give a reason for removing this');
+    const { removable, step, kind } = await findMedia(tx, idea, mediaId);
+    if (removable === 'no') {
+      refuseIfArchived(idea);
+      throw notTheirs(tx, idea);
+    }
+    if (removable === 'with_reason') {
+      if (!reason)
+        throw unmetRule('reason_required', 'Give a reason for removing this');
+      await recordAdminAction(
+        tx,
+        `Removed a ${kind} from the idea "${idea.title}": ${reason}`,
+      );
     }
 
     const removed = await tx.db

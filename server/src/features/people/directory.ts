@@ -12,7 +12,7 @@ interface Entry {
 
 export interface Directory {
   person(id: string): Person;
-  isActive(id: string): boolean;
+  isActive: (id: string) => boolean;
 }
 
 const selectEntries = prepare((db, params: { orgId: string; ids: string[] }) =>

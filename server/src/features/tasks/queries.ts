@@ -2,6 +2,8 @@ import type { DueTask, Page, Task } from '@frontline/core';
 import { sql } from 'kysely';
 import { prepare } from '../../platform/database/prepare.ts';
 import type { CallerScope, Scope, Write } from '../../platform/scope.ts';
+import { announce } from '../ideas/activity.ts';
+import type { IdeaHead } from '../ideas/queries.ts';
 import { findIdeaHead } from '../ideas/queries.ts';
 import { lookUpPeople, type Directory } from '../people/directory.ts';
 
@@ -76,7 +78,7 @@ const selectDueTasks = prepare(
       .select(['tasks.id', 'ideaId', 'title as ideaTitle', 'text', 'dueDate'])
       .where('tasks.orgId', '=', params.orgId)
       .where('assigneeId', '=', params.userId)
-      .where(sql<boolean>`not done and step <> 'archived'`)
+      .where(sql<boolean>`not done and step not in ('draft', 'archived')`)
       .orderBy('dueDate')
       .orderBy('tasks.createdAt')
       .limit(sql.lit(DUE_TASKS_SHOWN)),
@@ -94,23 +96,16 @@ export function listDueTasks({
 /** Frees the open tasks of someone who leaves the locked idea. What they finished stays theirs. */
 export async function unassignTasks(
   tx: Write,
-  ideaId: string,
+  idea: IdeaHead,
   userId: string,
 ): Promise<void> {
   const { numUpdatedRows } = await tx.db
     .updateTable('tasks')
     .set({ assigneeId: null })
     .where('orgId', '=', tx.orgId)
-    .where('ideaId', '=', ideaId)
+    .where('ideaId', '=', idea.id)
     .where('assigneeId', '=', userId)
     .where(sql<boolean>`not done`)
     .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) return;
-  const { teamId } = await tx.db
-    .selectFrom('ideas')
-    .select('teamId')
-    .where('orgId', '=', tx.orgId)
-    .where('id', '=', ideaId)
-    .executeTakeFirstOrThrow();
-  tx.publish({ type: 'idea', ideaId, teamId, change: 'tasks' });
+  if (numUpdatedRows > 0) announce(tx, idea, 'tasks');
 }
