@@ -27,7 +27,7 @@ export const {
       providesTags: ['Passkeys'],
     }),
     beginEnrolment: build.mutation<CreationOptions, void>({
-      query: () => ({ method: 'POST', url: '/me/passkeys/options' }),
+      query: () => ({ method: 'POST', url: '/me/passkeys/options', data: {} }),
     }),
     addPasskey: build.mutation<Passkey, NewPasskeyBody>({
       query: (data) => ({ method: 'POST', url: '/me/passkeys', data }),
@@ -38,7 +38,7 @@ export const {
       invalidatesTags: ['Passkeys'],
     }),
     beginPasskeySignIn: build.mutation<RequestOptions, void>({
-      query: () => ({ method: 'POST', url: '/auth/passkey/options' }),
+      query: () => ({ method: 'POST', url: '/auth/passkey/options', data: {} }),
     }),
     verifyPasskey: build.mutation<Session, PasskeyAnswerBody>({
       query: (data) => ({ method: 'POST', url: '/auth/passkey/verify', data }),
