@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/index.ts';
+import { samplePhoto } from './support/samplePhoto.ts';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name });
@@ -31,6 +32,25 @@ test('A member changes their name and what is mailed to them, and signs out', as
   await expect
     .poll(async () => (await ana.api.send('GET', '/me')).status)
     .toBe(401);
+});
+
+test('A photo is added and removed', async ({ org, open }) => {
+  const page = await open(await org.add('Ana Lima'), '/app/profile');
+  const photo = page.locator('img[src*="/files/"]');
+  await button(page, 'Add photo').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /library|file/i).click();
+  await (
+    await chooser
+  ).setFiles({
+    name: 'me.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await samplePhoto(),
+  });
+  await button(page, 'Use photo').click();
+  await expect(photo).toBeVisible();
+  await button(page, 'Remove photo').click();
+  await expect(photo).toBeHidden();
 });
 
 test('A passkey is added, signs in, and stops working once removed', async ({

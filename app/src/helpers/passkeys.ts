@@ -1,8 +1,11 @@
 import { requireOptionalNativeModule } from 'expo';
+import type * as NativePasskeys from 'react-native-passkeys';
 import type { PasskeyDevice } from './passkeys.types';
 
-// The package throws on import where its native part is missing, as in Expo Go.
-const loadPackage = () => import('react-native-passkeys');
+function loadPackage(): typeof NativePasskeys {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws on import without its native part, as in Expo Go
+  return require('react-native-passkeys') as typeof NativePasskeys;
+}
 
 /** iOS says so in the error's code, and Android in its message. */
 function nullIfCancelled(error: { code?: string; message?: string }): null {
@@ -17,7 +20,6 @@ export const passkeyDevice: PasskeyDevice = {
       'ReactNativePasskeys',
     )?.isSupported() === true,
   create: async (options) =>
-    (await loadPackage()).create(options).catch(nullIfCancelled),
-  get: async (options) =>
-    (await loadPackage()).get(options).catch(nullIfCancelled),
+    loadPackage().create(options).catch(nullIfCancelled),
+  get: async (options) => loadPackage().get(options).catch(nullIfCancelled),
 };
