@@ -262,6 +262,21 @@ describe('the device', () => {
     expect(store.getState().outbox.drafts[id]?.fields).toMatchObject(BIN);
   });
 
+  test('that cannot be read still opens the app, and loses nothing', async () => {
+    const id = typeDraft(await startApp({ as: ana }), { title: 'Ladder st' });
+    const multiGet = jest.mocked(AsyncStorage.multiGet);
+    const read = multiGet.getMockImplementation()!;
+    multiGet.mockRejectedValue(new Error('disk I/O error'));
+    const blind = await startApp().finally(() =>
+      multiGet.mockImplementation(read),
+    );
+    expect(blind.getState().session.status).toBe('signedIn');
+    typeDraft(blind, { title: 'Another' });
+
+    const { drafts } = (await startApp()).getState().outbox;
+    expect(drafts[id]?.fields.title).toBe('Ladder st');
+  });
+
   // Never change the fixture. A new format gets a new fixture, and this one must still open.
   test('opens and sends what the first release stored', async () => {
     const idea = await ideaAt('relate', { author: ana });

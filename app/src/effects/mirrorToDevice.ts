@@ -48,7 +48,14 @@ export async function mirrorToDevice<Value>(
   }
 
   records.watch(session, receive, signal);
-  for (const [id, value] of Object.entries(await records.load(session))) {
+  // What cannot be read stays where it is, and the app still opens.
+  const loaded = await records
+    .load(session)
+    .catch((): Record<string, Value> => {
+      showToast(t('sync.storageUnreadable'), 'error');
+      return {};
+    });
+  for (const [id, value] of Object.entries(loaded)) {
     if (!onDevice.has(id)) receive(id, value);
   }
   onChange(select, writeChanges);

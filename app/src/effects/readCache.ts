@@ -83,7 +83,8 @@ function overflowOf(saved: Map<string, SavedReply>): string[] {
 export async function keepReadCache(context: SessionContext): Promise<void> {
   const { session, dispatch, getState, onAction, onChange, run, signal } =
     context;
-  const saved = new Map(Object.entries(await replies.load(session)));
+  const loaded = await replies.load(session).catch(() => ({}));
+  const saved = new Map<string, SavedReply>(Object.entries(loaded));
   /** The data last seen under each key that is kept. */
   const followed = new Map<string, unknown>();
   let savedAt = 0;

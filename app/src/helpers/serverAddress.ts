@@ -22,7 +22,9 @@ export function parseServerAddress(typed: string): string | null {
 
 /** The address that the person confirmed on this phone, else the build's or the page's own. */
 export async function loadServerAddress(): Promise<string | null> {
-  const chosen = await AsyncStorage.getItem(CHOSEN_SERVER_KEY);
+  const chosen = await AsyncStorage.getItem(CHOSEN_SERVER_KEY).catch(
+    () => null,
+  );
   const server = parseServerAddress(chosen ?? defaultServer() ?? '');
   currentServer = server ?? '';
   return server;

@@ -7,6 +7,8 @@ export const sync = {
     'This idea was already submitted, without your latest changes. Copy what you need, then discard this draft.',
   storageFull:
     'This device has no room to save your work. Keep the app open until it is sent.',
+  storageUnreadable:
+    'Work saved on this device could not be read. Restart the app to try again.',
   refused: 'Something you wrote was not sent. {{reason}}',
   commentParked: 'Your comment was not sent',
   open: 'Open',
