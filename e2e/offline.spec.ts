@@ -159,8 +159,10 @@ test('a refused comment waits with its reason until Retry', async ({
   await expect(page.getByText('No comments yet')).toBeVisible();
   await setOffline(page, true);
   await writeComment(page, 'Too late');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await ana.api.post(`/ideas/${idea.id}/archive`, {});
   await setOffline(page, false);
+  await page.getByRole('alert').getByRole('button', { name: 'Open' }).click();
   await expect(page.getByText('Needs attention')).toBeVisible();
 
   await ana.api.post(`/ideas/${idea.id}/restore`);

@@ -264,11 +264,11 @@ describe('the device', () => {
 
   test('that cannot be read still opens the app, and loses nothing', async () => {
     const id = typeDraft(await startApp({ as: ana }), { title: 'Ladder st' });
-    const multiGet = jest.mocked(AsyncStorage.multiGet);
-    const read = multiGet.getMockImplementation()!;
-    multiGet.mockRejectedValue(new Error('disk I/O error'));
+    const getAllKeys = jest.mocked(AsyncStorage.getAllKeys);
+    const read = getAllKeys.getMockImplementation()!;
+    getAllKeys.mockRejectedValue(new Error('disk I/O error'));
     const blind = await startApp().finally(() =>
-      multiGet.mockImplementation(read),
+      getAllKeys.mockImplementation(read),
     );
     expect(blind.getState().session.status).toBe('signedIn');
     typeDraft(blind, { title: 'Another' });

@@ -9,6 +9,7 @@ import { createStore, type AppStore } from '../../src/store';
 import { network } from './network';
 import { site } from './server';
 
+const killed: AppStore[] = [];
 let running: { store: AppStore; life: AbortController } | undefined;
 
 /** Waits, outside React, until `check` stops throwing and returns anything but false. */
@@ -28,6 +29,7 @@ export async function until(check: () => unknown, ms = 20_000) {
 export async function killApp() {
   running?.life.abort();
   running?.store.dispatch(baseApi.util.resetApiState());
+  if (running) killed.push(running.store);
   running = undefined;
   jest.mocked(NetInfo.addEventListener).mockClear();
   // The mock's writes take a few turns of the microtask queue.
@@ -36,6 +38,9 @@ export async function killApp() {
 
 export async function resetPhone() {
   await killApp();
+  // A hook that outlived its store has started the cache's timers again.
+  for (const store of killed.splice(0))
+    store.dispatch(baseApi.util.resetApiState());
   network.reset();
   await AsyncStorage.clear();
   await deleteSecret();

@@ -25,9 +25,9 @@ async function storedSession(
   const stored = await readToken();
   if (stored?.server !== server) return null;
   const { token, userId } = stored;
-  // The profile is missing only if an earlier release stored it in another shape.
+  // The profile is missing if it is unreadable, or an earlier release stored another shape.
   const user =
-    (await loadProfile(stored.server, userId)) ??
+    (await loadProfile(stored.server, userId).catch(() => undefined)) ??
     (await client.get<Me>(`${stored.server}/me`, { token })).data;
   return { server: stored.server, token, user };
 }
