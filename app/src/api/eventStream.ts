@@ -13,7 +13,10 @@ export async function readEventStream(
   signal: AbortSignal,
 ): Promise<void> {
   const connection = new AbortController();
-  const hangUp = () => connection.abort();
+  const hangUp = () => {
+    clearTimeout(silence);
+    connection.abort();
+  };
   signal.addEventListener('abort', hangUp);
   let silence = setTimeout(hangUp, SILENCE_MS);
 
@@ -45,7 +48,6 @@ export async function readEventStream(
   } catch {
     // However a stream ends, the caller opens another.
   } finally {
-    clearTimeout(silence);
     signal.removeEventListener('abort', hangUp);
     hangUp();
   }
