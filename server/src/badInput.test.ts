@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { apiClient, mediaForm } from '../../e2e/support/api.ts';
 import { ideaAt } from '../../e2e/support/ideas.ts';
@@ -17,15 +18,25 @@ const photo = await samplePhoto(32);
 const { paths } = await server.stranger.get('/openapi.json');
 
 const operations = Object.entries<object>(paths).flatMap(([path, methods]) =>
-  Object.entries(methods).map(([method, operation]) => ({
-    method: method.toUpperCase(),
-    path,
-    operation,
-  })),
+  Object.entries(methods).flatMap(([method, operation]) => {
+    // An idea's fields open step by step, so no one step lets them all through.
+    const editsIdea = JSON.stringify(operation.requestBody ?? {}).includes(
+      'expectedUpdatedAt',
+    );
+    const steps = editsIdea
+      ? (['verify', 'review'] as const)
+      : (['verify'] as const);
+    return steps.map((step) => ({
+      method: method.toUpperCase(),
+      path,
+      operation,
+      step,
+    }));
+  }),
 );
 
 /** An organization with one of everything, so that a request gets as far as the database. */
-async function furnishedOrganization() {
+async function furnishedOrganization(step: 'verify' | 'review') {
   const org = await server.newOrganization();
   async function add(name: string, role: 'admin' | 'member') {
     const person = await org.addPerson(name, { role });
@@ -36,9 +47,10 @@ async function furnishedOrganization() {
     await add('Ben', 'member'),
     await add('Caro', 'member'),
   ];
-  const idea = await ideaAt('verify', {
+  const idea = await ideaAt(step, {
     author: admin,
     collaborators: [partner],
+    verifiers: step === 'review' ? [peer, await add('Dev', 'member')] : [],
   });
   const create = async (path: string, body: unknown) =>
     (await admin.api.post(path, body)).id;
@@ -79,9 +91,18 @@ async function furnishedOrganization() {
       mentionId: peer.id,
       managerId: admin.id,
       assigneeId: partner.id,
-      email: peer.email,
-      adminEmail: `boss@new-${org.domain}`,
-      emailDomain: `new-${org.domain}`,
+      get email() {
+        return `${randomUUID()}@${org.domain}`;
+      },
+      get emails() {
+        return [this.email];
+      },
+      get adminEmail() {
+        return `${randomUUID()}@example.test`;
+      },
+      get emailDomain() {
+        return `${randomUUID()}.test`;
+      },
       currency: 'EUR',
       code: '123456',
       cursor: undefined,
@@ -94,9 +115,9 @@ const inUrl = (text: string) =>
   text.isWellFormed() ? encodeURIComponent(text) : 'a%ED%A0%80b';
 
 test.each(operations)(
-  'no bad input to $method $path gives a 500',
-  async ({ method, path, operation }) => {
-    const { admin, peer, ids, known } = await furnishedOrganization();
+  'no bad input to $method $path at $step gives a 500',
+  async ({ method, path, operation, step }) => {
+    const { admin, peer, ids, known } = await furnishedOrganization(step);
     const goodPath = path.replaceAll(
       /([\w-]+)\/\{[^}]+\}/g,
       (_, word) => `${word}/${ids[word] ?? peer.id}`,
@@ -167,7 +188,16 @@ test.each(operations)(
     }
     if (schema) {
       for (const [what, spoil] of spoilers({ id: undefined, ...good })) {
-        await attempt(what, goodPath, toJson(spoil(goodValue(schema, known))));
+        // Other optional fields are left out, so that none of them is refused first.
+        const fields = Object.entries(goodValue(schema, known)).filter(
+          ([name]) =>
+            schema.required?.includes(name) || what.startsWith(`body.${name}`),
+        );
+        await attempt(
+          what,
+          goodPath,
+          toJson(spoil(Object.fromEntries(fields))),
+        );
       }
     }
     if (/media$|avatar$/.test(path) && method !== 'GET') {
