@@ -22,7 +22,9 @@ create index on organization_domains ("orgId");
 create table users (
   "orgId" uuid not null references organizations,
   id uuid not null,
-  email text not null unique,
+  email text not null,
+  -- Another organization has since claimed the address's domain.
+  "addressReleased" boolean not null default false check (not ("addressReleased" and active)),
   "displayName" text not null,
   -- The name without case or accents, for searching and sorting.
   "searchName" text collate "C" not null,
@@ -36,6 +38,7 @@ create table users (
   primary key ("orgId", id)
 );
 
+create unique index on users (email) where not "addressReleased";
 create index on users ("orgId", "searchName", id);
 create index on users ("orgId", id) where role <> 'member';
 

@@ -1,6 +1,6 @@
 import { unmetRule } from '../../platform/http/errors.ts';
 import type { Services } from '../../platform/services.ts';
-import { domainOf } from '../people/addresses.ts';
+import { domainOf, holdsAddress } from '../people/addresses.ts';
 
 interface Home {
   orgId: string;
@@ -18,6 +18,7 @@ export async function findHome(
       .selectFrom('users')
       .select(['orgId', 'id as userId'])
       .where('email', '=', email)
+      .where(holdsAddress)
       .executeTakeFirst()) ??
     (await system
       .selectFrom('organization_domains')

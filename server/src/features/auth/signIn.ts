@@ -9,7 +9,7 @@ import type { Services } from '../../platform/services.ts';
 import { refreshVotingScope } from '../ideas/votingScope.ts';
 import { lockOrganization } from '../organizations/queries.ts';
 import { addPeople } from '../people/addPerson.ts';
-import { nameFromAddress } from '../people/addresses.ts';
+import { holdsAddress, nameFromAddress } from '../people/addresses.ts';
 import { getMe } from '../people/queries.ts';
 import { requireHome } from './admission.ts';
 import { createSession, deactivated } from './sessions.ts';
@@ -41,6 +41,7 @@ export async function signInByAddress(
       .select(['id', 'firstSignedInAt'])
       .where('orgId', '=', tx.orgId)
       .where('email', '=', email)
+      .where(holdsAddress)
       .executeTakeFirstOrThrow();
     if (firstSignedInAt) return startSession(tx, id);
 

@@ -6,6 +6,7 @@ import type { Services } from '../../platform/services.ts';
 import { addPeople } from '../people/addPerson.ts';
 import { nameFromAddress } from '../people/addresses.ts';
 import { queueInvitations } from '../people/invitationMail.ts';
+import { releaseAddresses } from '../people/releaseAddresses.ts';
 import { getOrganization } from './queries.ts';
 
 async function claimDomains(
@@ -58,6 +59,7 @@ export async function createOrganization(
     if (!created) return getOrganization(tx);
 
     await claimDomains(tx, emailDomains);
+    await releaseAddresses(tx, emailDomains);
     await tx.db
       .insertInto('teams')
       .values({

@@ -99,6 +99,37 @@ describe('setting up an organization', () => {
     expect(await isKnown('second.test')).toBe(false);
   });
 
+  test('frees the addresses on its domain that another organization holds but does not use', async () => {
+    const host = await (
+      await server.newOrganization()
+    ).addPerson('Olga', { role: 'admin' });
+    await host.post('/admin/people', {
+      emails: 'kim@beta.test',
+      role: 'admin',
+    });
+    await host.post('/admin/people', { emails: 'lu@beta.test, mo@beta.test' });
+    const lu = await signInByCode(server, 'lu@beta.test');
+    const mo = await signInByCode(server, 'mo@beta.test');
+    await host.patch(`/admin/people/${lu.user.id}`, { active: false });
+    const gamma = await setUp('gamma.test', { adminEmail: 'jo@beta.test' });
+
+    const beta = await setUp('beta.test', { adminEmail: 'kim@beta.test' });
+    const homeOf = async (name: string) =>
+      (await signInByCode(server, `${name}@beta.test`)).user.orgId;
+    expect(await homeOf('kim')).toBe(beta.body.id);
+    expect(await homeOf('lu')).toBe(beta.body.id);
+    expect(await homeOf('mo')).toBe(mo.user.orgId);
+    expect(await homeOf('jo')).toBe(gamma.body.id);
+    expect(
+      await host.request('PATCH', `/admin/people/${lu.user.id}`, {
+        active: true,
+      }),
+    ).toMatchObject({ status: 422, body: { code: 'address_released' } });
+    expect(
+      (await host.post('/admin/people', { emails: 'kim@beta.test' })).items,
+    ).toMatchObject([{ outcome: 'other_organization' }]);
+  });
+
   test('sent twice with one id, happens once', async () => {
     const id = randomUUID();
     const first = await setUp('twice.test', { id });

@@ -1,6 +1,7 @@
 import { foldText, type Role } from '@frontline/core';
 import type { Write } from '../../platform/scope.ts';
 import { resolveTeams } from '../teams/queries.ts';
+import { holdsAddress } from './addresses.ts';
 
 interface Identity {
   email: string;
@@ -37,7 +38,9 @@ export async function addPeople(
         createdAt: now.toISOString(),
       })),
     )
-    .onConflict((taken) => taken.column('email').doNothing())
+    .onConflict((taken) =>
+      taken.column('email').where(holdsAddress).doNothing(),
+    )
     .returning(['id', 'email', 'displayName'])
     .execute();
   if (added.length === 0) return [];

@@ -56,12 +56,12 @@ test('takes no name where several cells could be one', () => {
 
 test('reports what it cannot read by line, and repairs nothing', () => {
   const entries = readAddressList(
-    'Name\n\nana@acme\njosé@acme.test\nbo@@acme.test\nbo at acme.test',
+    'Name\n\nana@acme\njo..se@acme.test\nbo@@acme.test\nbo at acme.test',
   );
   expect(entries.map(({ line, text, kind }) => [line, text, kind])).toEqual([
     [1, 'Name', 'no_address'],
     [3, 'ana@acme', 'invalid'],
-    [4, 'josé@acme.test', 'invalid'],
+    [4, 'jo..se@acme.test', 'invalid'],
     [5, 'bo@@acme.test', 'invalid'],
     [6, 'bo at acme.test', 'no_address'],
   ]);

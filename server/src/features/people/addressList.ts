@@ -22,7 +22,7 @@ const TOKEN = /"[^"]*"|\([^()]*\)|[\t,;|]|[^\s,;|<>"()[\]]+/g;
 const ROW = /(?:(?<![^\n\t,;|])"[^"@]*"(?=[\n\t,;|])|[^\n])*\n/g;
 const SEPARATOR = /^[\t,;|]$/;
 // In "ana. lima@acme.test" the first word is no name, and the rest is someone else's address.
-const START_OF_ADDRESS = /^([a-z][\w.+-]*|[A-Z][\w-]+\.)$/;
+const START_OF_ADDRESS = /^(\p{Ll}[\p{L}\w.+-]*|\p{Lu}[\p{L}\w-]+\.)$/u;
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 
 const EMAIL_HEADING =

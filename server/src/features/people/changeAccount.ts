@@ -9,6 +9,7 @@ import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { refreshVotingScope } from '../ideas/votingScope.ts';
 import { lockOrganization } from '../organizations/queries.ts';
 import { resolveTeams } from '../teams/queries.ts';
+import { holdsAddress } from './addresses.ts';
 import { getAccount } from './queries.ts';
 
 function nameOf({ displayName, email }: Account): string {
@@ -31,6 +32,24 @@ async function requireAnotherAdmin(
       unmetRule(
         'last_admin',
         'This is the last active admin. Make someone else an admin first.',
+      ),
+    );
+}
+
+async function requireAddress(
+  { db, orgId }: CallerWrite,
+  userId: string,
+): Promise<void> {
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('id', '=', userId)
+    .where(holdsAddress)
+    .executeTakeFirstOrThrow(() =>
+      unmetRule(
+        'address_released',
+        'This address now belongs to another organization. Invite them with a different one.',
       ),
     );
 }
@@ -82,6 +101,7 @@ function updateAccount(
       !(role === 'admin' && active)
     )
       await requireAnotherAdmin(tx, userId);
+    if (active && !before.active) await requireAddress(tx, userId);
 
     await tx.db
       .updateTable('users')

@@ -5,7 +5,7 @@ import { transact, type CallerScope } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { lockOrganization } from '../organizations/queries.ts';
 import { addPeople, type AddedPerson } from './addPerson.ts';
-import { domainOf, nameFromAddress } from './addresses.ts';
+import { domainOf, holdsAddress, nameFromAddress } from './addresses.ts';
 import { readAddressList, type ListEntry } from './addressList.ts';
 import { queueInvitations } from './invitationMail.ts';
 
@@ -87,6 +87,7 @@ export async function invitePeople(
       .select(['id', 'email', 'displayName', 'active'])
       .where('orgId', '=', tx.orgId)
       .where('email', '=', sql<string>`any(${addresses})`)
+      .where(holdsAddress)
       .execute();
     const accounts = new Map(rows.map((row) => [row.email, row]));
     const invited = new Set(added.map(({ email }) => email));

@@ -206,6 +206,14 @@ test('a vote opens to everyone and closes again as teammates arrive and leave', 
   }
 });
 
+test('a newcomer is named after their address', async () => {
+  const { admin, at } = await setUp();
+  const { items } = await admin.post('/admin/people', {
+    emails: at('émile.müller-roth+l2'),
+  });
+  expect(items[0].person.displayName).toBe('Émile Müller-Roth');
+});
+
 test('notification settings change one at a time', async () => {
   const { admin } = await setUp();
   await admin.patch('/me', { notificationSettings: { nudged: false } });

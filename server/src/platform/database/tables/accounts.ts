@@ -18,6 +18,7 @@ export interface AccountTables {
     orgId: string;
     id: string;
     email: string;
+    addressReleased: Generated<boolean>;
     displayName: string;
     /** `foldText(displayName)` */
     searchName: string;
