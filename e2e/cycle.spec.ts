@@ -276,10 +276,10 @@ test('the Comments tab marks what is new until it is opened', async ({
     text: 'Line 2 has it too.',
   });
 
-  await page.getByRole('tab', { name: 'Comments 1, new' }).click();
+  await page.getByRole('tab', { name: 'Comments (1), new' }).click();
   await expect(page.getByText('Line 2 has it too.')).toBeVisible();
   await page.getByRole('tab', { name: 'Steps' }).click();
   await expect(
-    page.getByRole('tab', { name: 'Comments 1', exact: true }),
+    page.getByRole('tab', { name: 'Comments (1)', exact: true }),
   ).toBeVisible();
 });

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { button } from './support/cycle.ts';
 import { expect, ideaAt, mediaForm, test } from './support/index.ts';
 import {
-  button,
   CAMERA,
   chooseSource,
   download,

@@ -8,10 +8,10 @@ import {
   sampleHeic,
   sampleVideo,
 } from '../server/test/sampleMedia.ts';
+import { button } from './support/cycle.ts';
 import { expect, ideaAt, test } from './support/index.ts';
 import {
   attachFiles,
-  button,
   download,
   mediaOn,
   pickFiles,

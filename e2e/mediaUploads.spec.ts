@@ -1,7 +1,7 @@
+import { button } from './support/cycle.ts';
 import { expect, ideaAt, test } from './support/index.ts';
 import {
   attachFiles,
-  button,
   keptFileCount,
   mediaOn,
   plainPhoto,

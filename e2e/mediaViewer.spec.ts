@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { button } from './support/cycle.ts';
 import {
   expect,
   ideaAt,
@@ -6,7 +7,7 @@ import {
   test,
   type Account,
 } from './support/index.ts';
-import { button, mediaOn, plainPhoto } from './support/media.ts';
+import { mediaOn, plainPhoto } from './support/media.ts';
 
 async function addPhoto({ api }: Account, ideaId: string, step: string) {
   const form = mediaForm((await plainPhoto()).buffer, { step });

@@ -1,5 +1,6 @@
+import { button } from '../support/cycle.ts';
 import { expect, test } from '../support/index.ts';
-import { button, chooseSource } from '../support/media.ts';
+import { chooseSource } from '../support/media.ts';
 
 test('Check 11: with the camera denied, the app explains, offers Settings and saves without media', async ({
   org,

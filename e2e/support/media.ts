@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
+import { button } from './cycle.ts';
 import type { Account } from './organization.ts';
 
 export interface TestFile {
@@ -9,9 +10,6 @@ export interface TestFile {
 }
 
 export const CAMERA = { permissions: ['camera', 'microphone'] };
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 export async function plainPhoto(
   background = 'white',

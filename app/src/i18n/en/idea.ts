@@ -6,7 +6,7 @@ export const idea = {
     team: 'Team',
     history: 'History',
   },
-  commentsTab: 'Comments {{count, number}}',
+  commentsTab: 'Comments ({{count, number}})',
   byline: '{{team}} · {{name}}',
   earnedSoFar_one: '{{count, number}} point earned',
   earnedSoFar_other: '{{count, number}} points earned',
@@ -44,7 +44,7 @@ export const idea = {
     'Saving a new trial or result clears the confirmation. Your peers then vote again.',
   clearsVotes_other:
     'Saving a new trial or result clears the confirmations. Your peers then vote again.',
-  nothingYet: 'Nothing written here.',
+  leftEmpty: 'Nothing was added at this step.',
   example: 'For example: {{example}}',
   planTrial: 'Already know what you will try?',
   planTrialHint: 'Add it now, or at the next step.',
@@ -98,26 +98,35 @@ export const idea = {
       purpose:
         'Describe the problem so that a colleague on another shift would recognize it.',
       example: 'We walk to the far rack for tape about 30 times a shift.',
+      awaited: 'The problem is still to be described.',
     },
     experiment: {
       purpose:
         'Try the change on a small scale. Say what you did, when, and what happened.',
       example:
         'We hung a tape holder at bench 2 for a week. Nobody walked to the rack.',
+      awaited:
+        'The change is being tried on a small scale. The trial shows here once it is written down.',
     },
     verify: {
       purpose: 'Show what changed. Two peers then confirm that it is real.',
       example: 'Packing a box took 4 minutes. Now it takes 3.',
+      awaited:
+        'The trial is over. Its result shows here once it is measured, and two peers then check it.',
     },
     expand: {
       purpose:
         'List where else this change would help, so that others can try it.',
       example: 'Every packing bench has the same walk, and so does Returns.',
+      awaited:
+        'Peers have confirmed that it works. Next comes the list of other places where it would help.',
     },
     review: {
       purpose: 'Look back: what did you learn, and what was it worth?',
       example:
         'Ask the night shift first. They knew the best spot for the holder.',
+      awaited:
+        'The last step. The lessons, and what the change was worth, show here once they are written down.',
     },
   },
   today: 'Today',

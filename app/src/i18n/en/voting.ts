@@ -45,6 +45,8 @@ export const voting = {
   sentBack: '{{name}} sent this back',
   oldResult:
     'This is still the result of the attempt that was sent back. Update it with what you found this time.',
+  newTrial:
+    'Change the trial and try again. A new trial needs a new result; the old one stays under Earlier attempts.',
   noReason: 'No reason was given. Ask in the comments.',
   attempts: 'Earlier attempts',
   attempt: 'Attempt {{number}}',

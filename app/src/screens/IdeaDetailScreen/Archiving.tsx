@@ -7,32 +7,24 @@ import {
 } from '../../api/ideas';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import { TextField } from '../../components/TextField';
-import { useOnline } from '../../hooks/useOnline';
+import { RequestSheet } from '../../components/RequestSheet';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSavedText } from '../../hooks/useSavedFields';
 
 type Props = { idea: Idea };
 
 export function ArchiveButton({ idea }: Props): ReactElement {
   const { t } = useTranslation();
-  const online = useOnline();
-  const [archive, { isLoading, error }] = useArchiveIdeaMutation();
+  const offlineReason = useOfflineReason();
+  const [archive] = useArchiveIdeaMutation();
   const [asking, setAsking] = useState(false);
-  const [reason, setReason] = useSavedText(`archive:${idea.id}`);
-  const [reasonError, setReasonError] = useState<string>();
+  const [typed, keep] = useSavedText(`archive:${idea.id}`);
+  const optional = !idea.can.archiveNeedsReason;
 
-  const confirm = async () => {
-    const body = archiveBodySchema.safeParse({ reason });
-    if (!body.success) return setReasonError(body.error.issues[0]?.message);
-    if (idea.can.archiveNeedsReason && !body.data.reason)
-      return setReasonError(t('idea.archiveReasonNeeded'));
-    const { data } = await archive({
-      ideaId: idea.id,
-      reason: body.data.reason ?? null,
-    });
-    if (data) setReason('');
+  const confirm = async (reason: string) => {
+    await archive({ ideaId: idea.id, reason: reason || null }).unwrap();
+    keep('');
   };
 
   return (
@@ -43,30 +35,27 @@ export function ArchiveButton({ idea }: Props): ReactElement {
         label={t('idea.archive')}
         onPress={() => setAsking(true)}
       />
-      <ConfirmSheet
-        visible={asking}
-        title={t('idea.archiveTitle')}
-        message={t('idea.archiveMessage')}
-        confirmLabel={t('idea.archiveConfirm')}
-        busy={isLoading}
-        error={error}
-        disabledReason={!online && t('common.needsConnection')}
-        onConfirm={confirm}
-        onClose={() => setAsking(false)}
-      >
-        <TextField
-          multiline
-          minLines={2}
-          label={t('idea.archiveReason')}
-          optional={!idea.can.archiveNeedsReason}
-          value={reason}
-          error={reasonError}
-          onChangeText={(text) => {
-            setReason(text);
-            setReasonError(undefined);
+      {asking && (
+        <RequestSheet
+          title={t('idea.archiveTitle')}
+          message={t('idea.archiveMessage')}
+          confirmLabel={t('idea.archiveConfirm')}
+          disabledReason={offlineReason}
+          field={{
+            label: t('idea.archiveReason'),
+            initial: typed,
+            rule: archiveBodySchema.shape.reason.refine(
+              (reason) => optional || Boolean(reason),
+              t('idea.archiveReasonNeeded'),
+            ),
+            optional,
+            multiline: true,
+            onChangeText: keep,
           }}
+          onSubmit={confirm}
+          onClose={() => setAsking(false)}
         />
-      </ConfirmSheet>
+      )}
     </>
   );
 }
@@ -91,7 +80,7 @@ export function ArchivedNotice({
 
 export function RestoreButton({ idea }: Props): ReactElement {
   const { t } = useTranslation();
-  const online = useOnline();
+  const offlineReason = useOfflineReason();
   const [restore, { isLoading, error }] = useRestoreIdeaMutation();
   return (
     <>
@@ -100,7 +89,7 @@ export function RestoreButton({ idea }: Props): ReactElement {
         icon="rotate-ccw"
         label={t('idea.restore')}
         busy={isLoading}
-        disabledReason={!online && t('common.needsConnection')}
+        disabledReason={offlineReason}
         onPress={() => void restore({ ideaId: idea.id })}
       />
     </>

@@ -10,15 +10,17 @@ import type { ScreenProps } from '../../constants/routes';
 import { toApiError } from '../../helpers/apiError';
 import { useDraft } from '../../hooks/useDraft';
 import { useOnline } from '../../hooks/useOnline';
+import { useWayToFeed } from '../../hooks/useWayToFeed';
 import { IdeaPage } from './IdeaPage';
 import { UnsubmittedIdea } from './UnsubmittedIdea';
 
 type Props = ScreenProps<'IdeaDetail'>;
 
-function ServerIdea({ route, navigation }: Props): ReactElement {
+function ServerIdea({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const { id, focus } = route.params;
   const online = useOnline();
+  const toFeed = useWayToFeed();
   const { data: idea, error, isFetching, refetch } = useGetIdeaQuery(id);
   const [opened, setOpened] = useState<Idea>();
   const [hasAsked, setHasAsked] = useState(false);
@@ -37,10 +39,7 @@ function ServerIdea({ route, navigation }: Props): ReactElement {
           icon="search"
           title={t('idea.missing')}
           hint={t('idea.missingHint')}
-          action={{
-            label: t('idea.toFeed'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
-          }}
+          action={toFeed}
         />
       </Screen>
     );

@@ -8,6 +8,9 @@ import { StepPill } from '../../components/StepPill';
 import { Text } from '../../components/Text';
 import { styles } from './styles';
 
+/** A longer title would fill a small phone's screen at the size of a page's. */
+const LONG_TITLE = 60;
+
 type Props = { idea: Idea };
 
 export function IdeaHeading({ idea }: Props): ReactElement {
@@ -16,7 +19,10 @@ export function IdeaHeading({ idea }: Props): ReactElement {
   const isOver = idea.step === 'done' || idea.step === 'archived';
   return (
     <View style={styles.tight}>
-      <Text variant="page" selectable>
+      <Text
+        variant={idea.title.length > LONG_TITLE ? 'heading' : 'page'}
+        selectable
+      >
         {idea.title}
       </Text>
       <View style={styles.row}>

@@ -8,13 +8,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
+import type { IconName } from '../../components/Icon';
+import { IconBadge } from '../../components/IconBadge';
 import { Pill } from '../../components/Pill';
 import { StepPill } from '../../components/StepPill';
 import { Text } from '../../components/Text';
 import { formatRelativeTime } from '../../helpers/format';
 import { describeEvent } from '../../helpers/inboxNotice';
-import { colors, radii, spacing, tones, type Tone } from '../../theme';
+import { colors, radii, spacing, type Tone } from '../../theme';
 
 const LOOKS: Record<InboxKind, [IconName, Tone]> = {
   added: ['user-plus', 'action'],
@@ -41,7 +42,6 @@ export function EntryCard({ entry, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { kind, actor, detail, points, read } = entry;
   const [icon, tone] = LOOKS[kind];
-  const { text, tint } = tones[read ? 'neutral' : tone];
   const reached =
     kind === 'step_advanced'
       ? STEPS.find((step) => step === detail)
@@ -50,9 +50,7 @@ export function EntryCard({ entry, onPress }: Props): ReactElement {
 
   return (
     <Card onPress={onPress} style={[styles.card, !read && styles.unread]}>
-      <View style={[styles.icon, { backgroundColor: tint }]}>
-        <Icon name={icon} color={text} />
-      </View>
+      <IconBadge icon={icon} tone={read ? 'neutral' : tone} />
       <View style={styles.words}>
         <Text variant={read ? 'body' : 'strong'}>
           {describeEvent({ kind, actorName: actor?.displayName ?? null })}
@@ -104,13 +102,6 @@ export function EntryCard({ entry, onPress }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   unread: { borderColor: colors.action },
-  icon: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-  },
   words: { flex: 1, gap: 2 },
   facts: {
     flexDirection: 'row',

@@ -17,6 +17,7 @@ import type { ScreenProps } from '../../constants/routes';
 import { openNotice } from '../../helpers/inboxNotice';
 import { useOnline } from '../../hooks/useOnline';
 import { usePagedList } from '../../hooks/usePagedList';
+import { useWayToFeed } from '../../hooks/useWayToFeed';
 import { EntryCard } from './EntryCard';
 import { styles } from './styles';
 
@@ -25,6 +26,7 @@ export function InboxScreen({
 }: ScreenProps<'Inbox'>): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
+  const toFeed = useWayToFeed();
   const query = useGetInboxInfiniteQuery();
   const list = usePagedList(query);
   const [markRead] = useMarkReadMutation();
@@ -76,10 +78,7 @@ export function InboxScreen({
             icon="inbox"
             title={t('inbox.empty')}
             hint={t('inbox.emptyHint')}
-            action={{
-              label: t('inbox.toFeed'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
-            }}
+            action={toFeed}
           />
         }
       />

@@ -1,11 +1,8 @@
 import { profileChangeBodySchema } from '@frontline/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useChangeProfileMutation } from '../../api/profile';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { FormTextField } from '../../components/FormTextField';
+import { RequestSheet } from '../../components/RequestSheet';
 import { useMe } from '../../hooks/useMe';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 
@@ -15,35 +12,23 @@ export function NameSheet({ onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { displayName } = useMe();
   const offlineReason = useOfflineReason();
-  const [changeProfile, { isLoading, error }] = useChangeProfileMutation();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(profileChangeBodySchema),
-    defaultValues: { displayName },
-  });
-  const save = handleSubmit(async (change) => {
-    if ((await changeProfile(change)).data) onClose();
-  });
+  const [changeProfile] = useChangeProfileMutation();
 
   return (
-    <ConfirmSheet
-      visible
+    <RequestSheet
       title={t('profile.changeName')}
       confirmLabel={t('common.save')}
-      busy={isLoading}
       disabledReason={offlineReason}
-      error={error}
-      onConfirm={save}
+      field={{
+        label: t('profile.name'),
+        initial: displayName,
+        rule: profileChangeBodySchema.shape.displayName,
+        autoFocus: true,
+        autoCapitalize: 'words',
+        autoComplete: 'name',
+      }}
+      onSubmit={(name) => changeProfile({ displayName: name }).unwrap()}
       onClose={onClose}
-    >
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('profile.name')}
-        autoFocus
-        autoCapitalize="words"
-        autoComplete="name"
-        onSubmitEditing={() => save()}
-      />
-    </ConfirmSheet>
+    />
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useChangeProfileMutation } from '../../api/profile';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { RequestSheet } from '../../components/RequestSheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useMe } from '../../hooks/useMe';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
@@ -15,22 +15,15 @@ export function NotificationsSheet({ onClose }: Props): ReactElement {
   const { notificationSettings: saved } = useMe();
   const offlineReason = useOfflineReason();
   const [changes, setChanges] = useState<NotificationSettings>({});
-  const [changeProfile, { isLoading, error }] = useChangeProfileMutation();
-  const save = async () => {
-    if ((await changeProfile({ notificationSettings: changes })).data)
-      onClose();
-  };
+  const [changeProfile] = useChangeProfileMutation();
 
   return (
-    <ConfirmSheet
-      visible
+    <RequestSheet
       title={t('profile.notifications')}
       message={t('profile.mailLead')}
       confirmLabel={t('common.save')}
-      busy={isLoading}
       disabledReason={offlineReason}
-      error={error}
-      onConfirm={save}
+      onSubmit={() => changeProfile({ notificationSettings: changes }).unwrap()}
       onClose={onClose}
     >
       <View>
@@ -45,6 +38,6 @@ export function NotificationsSheet({ onClose }: Props): ReactElement {
           />
         ))}
       </View>
-    </ConfirmSheet>
+    </RequestSheet>
   );
 }

@@ -3,16 +3,16 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetFeedInfiniteQuery, useGetIdeaQuery } from '../../api/feed';
 import { usePrefetch } from '../../api/ideas';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
+import { ShowMore } from '../../components/ShowMore';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import type { ScreenProps } from '../../constants/routes';
 import { usePagedList } from '../../hooks/usePagedList';
+import { useWayToFeed } from '../../hooks/useWayToFeed';
 import { VerifierCard } from './VerifierCard';
 import { VoteActions } from './VoteActions';
 
@@ -35,13 +35,11 @@ function Ballot({ card, header, children }: BallotProps): ReactElement {
   );
 }
 
-export function VerificationQueueScreen({
-  navigation,
-}: ScreenProps<'VerificationQueue'>): ReactElement {
+export function VerificationQueueScreen(): ReactElement {
   const { t } = useTranslation();
-  const { items, error, onRefresh, onLoadMore, loadingMore } = usePagedList(
-    useGetFeedInfiniteQuery('verify'),
-  );
+  const toFeed = useWayToFeed();
+  const queue = usePagedList(useGetFeedInfiniteQuery('verify'));
+  const { items, error, onRefresh, onLoadMore } = queue;
   const prefetch = usePrefetch('getIdea');
   const [chosenId, setChosenId] = useState<string>();
   const current = items?.find(({ id }) => id === chosenId) ?? items?.[0];
@@ -69,10 +67,7 @@ export function VerificationQueueScreen({
             icon="check-circle"
             title={t('queue.empty')}
             hint={t('queue.emptyHint')}
-            action={{
-              label: t('idea.toFeed'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
-            }}
+            action={toFeed}
           />
         )}
       </Screen>
@@ -90,7 +85,7 @@ export function VerificationQueueScreen({
         </Text>
       }
     >
-      {(others.length > 0 || onLoadMore) && (
+      {others.length > 0 && (
         <Panel title={t('queue.upNext')}>
           {others.map(({ id, title, teamName }) => (
             <ListRow
@@ -100,17 +95,9 @@ export function VerificationQueueScreen({
               onPress={() => setChosenId(id)}
             />
           ))}
-          {onLoadMore && (
-            <Button
-              variant="quiet"
-              label={t('common.showMore')}
-              busy={loadingMore}
-              onPress={onLoadMore}
-            />
-          )}
         </Panel>
       )}
-      <ErrorNotice error={error} onRetry={onRefresh} />
+      <ShowMore list={queue} />
     </Ballot>
   );
 }

@@ -15,7 +15,7 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { newId } from '../../helpers/newId';
 import { showToast } from '../../helpers/toast';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSavedText } from '../../hooks/useSavedFields';
 import { CommonReasons } from './CommonReasons';
 
@@ -28,7 +28,7 @@ const evidenceOf = (idea: Idea) =>
 /** Confirm and Reject. The second tap is in a sheet, so that a double tap cannot vote on the next idea unread. */
 export function VoteActions({ idea }: Props): ReactElement {
   const { t } = useTranslation();
-  const online = useOnline();
+  const offlineReason = useOfflineReason();
   const [castVote, { isLoading, error, reset }] = useVoteMutation();
   const [comment, setComment] = useSavedText(`vote:${idea.id}`);
   const [commentError, setCommentError] = useState<string>();
@@ -75,7 +75,7 @@ export function VoteActions({ idea }: Props): ReactElement {
   };
 
   function note(): string {
-    if (!online) return t('common.needsConnection');
+    if (offlineReason) return offlineReason;
     if (!idea.can.confirm) return t('voting.noResultYet');
     return pointsForVote > 0
       ? t('voting.pays', { count: pointsForVote })
@@ -96,13 +96,13 @@ export function VoteActions({ idea }: Props): ReactElement {
           variant="secondary"
           icon="x"
           label={t('voting.reject')}
-          disabled={!online}
+          disabled={Boolean(offlineReason)}
           onPress={() => ask('reject')}
         />
         <Button
           icon="check"
           label={t('voting.confirm')}
-          disabled={!online || !idea.can.confirm}
+          disabled={Boolean(offlineReason) || !idea.can.confirm}
           onPress={() => ask('confirm')}
         />
       </ButtonRow>
@@ -115,7 +115,7 @@ export function VoteActions({ idea }: Props): ReactElement {
           confirmLabel={t(`voting.${asking}Action`)}
           busy={isLoading}
           error={error}
-          disabledReason={!online && t('common.needsConnection')}
+          disabledReason={offlineReason}
           onConfirm={() => void send(asking)}
           onClose={() => setAsking(null)}
         >

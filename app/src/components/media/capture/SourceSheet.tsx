@@ -2,14 +2,12 @@ import { MEDIA_LIMITS } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { MODAL_FADE_MS } from '../../../constants/timing';
 import type { MediaKind } from '../../../helpers/media/localMedia';
 import { ListRow } from '../../ListRow';
 import { Sheet } from '../../Sheet';
 
 export type Source = MediaKind | 'library';
-
-/** iOS presents nothing while a modal is still fading out. */
-const IOS_FADE_MS = 450;
 
 type Props = {
   visible: boolean;
@@ -27,7 +25,9 @@ export function SourceSheet({
   const { t } = useTranslation();
   const choose = (source: Source) => () => {
     onClose();
-    if (Platform.OS === 'ios') setTimeout(() => onChoose(source), IOS_FADE_MS);
+    // iOS presents nothing while a modal is still fading out.
+    if (Platform.OS === 'ios')
+      setTimeout(() => onChoose(source), MODAL_FADE_MS);
     else onChoose(source);
   };
   return (

@@ -4,22 +4,11 @@ import {
   textSchema,
   type Media,
 } from '@frontline/core';
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  useEffect,
-  useState,
-  type ComponentProps,
-  type ReactElement,
-} from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 import { colors } from '../../../theme';
-import { ConfirmSheet } from '../../ConfirmSheet';
-import { FormTextField } from '../../FormTextField';
 import { IconButton } from '../../IconButton';
-
-const FADE_MS = 450;
+import { RequestSheet } from '../../RequestSheet';
 
 /** Both changes reject with the server's refusal. */
 export type MediaEdits = {
@@ -27,55 +16,6 @@ export type MediaEdits = {
   setCaption: (item: Media, caption: string) => Promise<unknown>;
   remove: (item: Media, reason: string | undefined) => Promise<unknown>;
 };
-
-type SheetProps = Pick<
-  ComponentProps<typeof ConfirmSheet>,
-  'title' | 'message' | 'confirmLabel' | 'danger' | 'disabledReason' | 'onClose'
-> & {
-  field?: {
-    label: string;
-    hint?: string;
-    initial: string;
-    rule: z.ZodType<string | null, string | null>;
-  };
-  onSubmit: (text: string) => Promise<unknown>;
-};
-
-/** A question with at most one field. It stays open, with the text, if the server refuses. */
-function EditSheet({ field, onSubmit, ...sheet }: SheetProps): ReactElement {
-  const [error, setError] = useState<unknown>();
-  const { control, handleSubmit, setFocus, formState } = useForm({
-    resolver: zodResolver(z.object({ text: field?.rule ?? z.string() })),
-    defaultValues: { text: field?.initial ?? '' },
-  });
-  // In a browser the viewer holds on to the focus until the sheet has faded in.
-  useEffect(() => {
-    const timer = setTimeout(() => setFocus('text'), FADE_MS);
-    return () => clearTimeout(timer);
-  }, [setFocus]);
-  const submit = handleSubmit(({ text }) =>
-    onSubmit(text ?? '').then(sheet.onClose, setError),
-  );
-  return (
-    <ConfirmSheet
-      visible
-      {...sheet}
-      busy={formState.isSubmitting}
-      error={error}
-      onConfirm={submit}
-    >
-      {field && (
-        <FormTextField
-          control={control}
-          name="text"
-          label={field.label}
-          hint={field.hint}
-          onSubmitEditing={() => submit()}
-        />
-      )}
-    </ConfirmSheet>
-  );
-}
 
 type Props = { item: Media; edits: MediaEdits };
 
@@ -108,7 +48,7 @@ export function MediaActions({ item, edits }: Props): ReactElement {
         />
       )}
       {open === 'caption' && (
-        <EditSheet
+        <RequestSheet
           {...shared}
           title={t('media.viewer.editCaption')}
           confirmLabel={t('common.save')}
@@ -116,12 +56,13 @@ export function MediaActions({ item, edits }: Props): ReactElement {
             label: t('media.caption'),
             initial: item.caption ?? '',
             rule: captionBodySchema.shape.caption,
+            autoFocus: true,
           }}
           onSubmit={(caption) => edits.setCaption(item, caption)}
         />
       )}
       {open === 'remove' && (
-        <EditSheet
+        <RequestSheet
           {...shared}
           danger
           title={t(`media.viewer.removeTitle.${item.kind}`)}
@@ -134,6 +75,7 @@ export function MediaActions({ item, edits }: Props): ReactElement {
                   hint: t('media.viewer.reasonHint'),
                   initial: '',
                   rule: textSchema('The reason', 1, TEXT_LIMITS.reason),
+                  autoFocus: true,
                 }
               : undefined
           }

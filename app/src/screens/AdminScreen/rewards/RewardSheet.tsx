@@ -11,11 +11,11 @@ import {
 import { ChoiceChips } from '../../../components/ChoiceChips';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { FormTextField } from '../../../components/FormTextField';
+import { changedFields } from '../../../helpers/changedFields';
 import { amountText } from '../../../helpers/format';
 import { newId } from '../../../helpers/newId';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useSavedFields } from '../../../hooks/useSavedFields';
-import { changedFields } from '../changedFields';
 import { typedNumber } from '../typedNumber';
 
 const formSchema = rewardSchema

@@ -1,11 +1,8 @@
 import { settleBodySchema, type Order, type SettleBody } from '@frontline/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSettleOrderMutation } from '../../../api/admin';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { FormTextField } from '../../../components/FormTextField';
+import { RequestSheet } from '../../../components/RequestSheet';
 import { showToast } from '../../../helpers/toast';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useSavedText } from '../../../hooks/useSavedFields';
@@ -20,22 +17,17 @@ export function SettleSheet({ order, status, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const offlineReason = useOfflineReason();
   // By outcome too: a gift card's code must not turn up in a refusal.
-  const [note, keepNote] = useSavedText(`order:${order.id}:${status}`);
-  const [settle, { isLoading, error }] = useSettleOrderMutation();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(settleBodySchema),
-    defaultValues: { status, note },
-  });
-  const confirm = handleSubmit(async (body) => {
-    if ((await settle({ ...body, id: order.id })).error) return;
-    keepNote('');
-    onClose();
+  const [typed, keep] = useSavedText(`order:${order.id}:${status}`);
+  const [settle] = useSettleOrderMutation();
+
+  const confirm = async (note: string) => {
+    await settle({ id: order.id, status, note: note || null }).unwrap();
+    keep('');
     showToast(t(`admin.orders.settled.${status}`));
-  });
+  };
 
   return (
-    <ConfirmSheet
-      visible
+    <RequestSheet
       danger={status === 'refused'}
       title={t(`admin.orders.titles.${status}`, { reward: order.rewardName })}
       message={t(`admin.orders.messages.${status}`, {
@@ -43,23 +35,19 @@ export function SettleSheet({ order, status, onClose }: Props): ReactElement {
         points: t('common.points', { count: order.cost }),
       })}
       confirmLabel={t(`admin.orders.actions.${status}`)}
-      busy={isLoading}
       disabledReason={offlineReason}
-      error={error}
-      onConfirm={confirm}
+      field={{
+        label: t('admin.orders.note'),
+        hint: t(`admin.orders.noteHints.${status}`),
+        initial: typed,
+        rule: settleBodySchema.shape.note,
+        optional: true,
+        multiline: true,
+        autoCorrect: false,
+        onChangeText: keep,
+      }}
+      onSubmit={confirm}
       onClose={onClose}
-    >
-      <FormTextField
-        control={control}
-        name="note"
-        label={t('admin.orders.note')}
-        hint={t(`admin.orders.noteHints.${status}`)}
-        optional
-        multiline
-        minLines={2}
-        autoCorrect={false}
-        onChangeText={keepNote}
-      />
-    </ConfirmSheet>
+    />
   );
 }

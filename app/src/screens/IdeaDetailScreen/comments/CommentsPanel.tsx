@@ -1,18 +1,19 @@
 import type { Comment, Idea } from '@frontline/core';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useGetCommentsInfiniteQuery } from '../../../api/comments';
-import { Button } from '../../../components/Button';
-import { ErrorNotice } from '../../../components/ErrorNotice';
-import { Panel } from '../../../components/Panel';
+import { ShowMore } from '../../../components/ShowMore';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useMe } from '../../../hooks/useMe';
 import { useOnline } from '../../../hooks/useOnline';
 import { useOutboxComments } from '../../../hooks/useOutboxComments';
 import { usePagedList } from '../../../hooks/usePagedList';
+import { colors } from '../../../theme';
 import { CommentItem } from './CommentItem';
 import { Composer, type ComposerRef } from './Composer';
+import { styles } from './styles';
 import { UnsentItem } from './UnsentItem';
 
 type Props = {
@@ -27,13 +28,8 @@ export function CommentsPanel({ idea, lastSeenAt }: Props): ReactElement {
   const me = useMe();
   const online = useOnline();
   const composer = useRef<ComposerRef>(null);
-  const {
-    items: comments,
-    error,
-    onRefresh,
-    onLoadMore,
-    loadingMore,
-  } = usePagedList(useGetCommentsInfiniteQuery(idea.id));
+  const thread = usePagedList(useGetCommentsInfiniteQuery(idea.id));
+  const { items: comments, error } = thread;
   const outbox = useOutboxComments(idea.id, comments);
   const isEmpty =
     (comments?.length ?? idea.commentCount) + outbox.unsent.length === 0;
@@ -43,7 +39,7 @@ export function CommentsPanel({ idea, lastSeenAt }: Props): ReactElement {
     authorId !== me.id;
 
   return (
-    <Panel>
+    <View style={styles.thread}>
       {idea.can.comment && (
         <Composer
           ref={composer}
@@ -72,22 +68,17 @@ export function CommentsPanel({ idea, lastSeenAt }: Props): ReactElement {
         />
       ))}
       {isEmpty ? (
-        <Text variant="meta">
+        <Text centered color={colors.textMuted} style={styles.empty}>
           {t(idea.can.comment ? 'comments.empty' : 'comments.emptyClosed')}
         </Text>
       ) : (
         !comments && !error && <Skeleton count={1} />
       )}
-      <ErrorNotice error={error} onRetry={onRefresh} />
-      {onLoadMore && (
-        <Button
-          variant="secondary"
-          label={t('comments.earlier')}
-          busy={loadingMore}
-          disabled={!online}
-          onPress={onLoadMore}
-        />
-      )}
-    </Panel>
+      <ShowMore
+        list={thread}
+        label={t('comments.earlier')}
+        disabled={!online}
+      />
+    </View>
   );
 }

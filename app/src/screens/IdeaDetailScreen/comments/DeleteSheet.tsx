@@ -2,7 +2,8 @@ import type { Comment } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteCommentMutation } from '../../../api/comments';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { RequestSheet } from '../../../components/RequestSheet';
+import { useOfflineReason } from '../../../hooks/useOfflineReason';
 
 type Props = { comment: Comment; onClose: () => void };
 
@@ -11,23 +12,17 @@ export function DeleteSheet({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [deleteComment, { isLoading, error }] = useDeleteCommentMutation();
-
-  async function confirm() {
-    const result = await deleteComment({ id, ideaId });
-    if (!result.error) onClose();
-  }
+  const offlineReason = useOfflineReason();
+  const [deleteComment] = useDeleteCommentMutation();
 
   return (
-    <ConfirmSheet
-      visible
+    <RequestSheet
       danger
       title={t('comments.deleteTitle')}
       message={t('comments.deleteHint')}
       confirmLabel={t('common.delete')}
-      busy={isLoading}
-      error={error}
-      onConfirm={confirm}
+      disabledReason={offlineReason}
+      onSubmit={() => deleteComment({ id, ideaId }).unwrap()}
       onClose={onClose}
     />
   );

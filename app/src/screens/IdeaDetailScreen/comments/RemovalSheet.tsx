@@ -1,11 +1,9 @@
 import { commentRemovalBodySchema, type Comment } from '@frontline/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRemoveCommentMutation } from '../../../api/comments';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { FormTextField } from '../../../components/FormTextField';
+import { RequestSheet } from '../../../components/RequestSheet';
+import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useSavedText } from '../../../hooks/useSavedFields';
 
 type Props = { comment: Comment; onClose: () => void };
@@ -15,39 +13,31 @@ export function RemovalSheet({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [removeComment, { isLoading, error }] = useRemoveCommentMutation();
+  const offlineReason = useOfflineReason();
+  const [removeComment] = useRemoveCommentMutation();
   const [typed, keep] = useSavedText(`removal:${id}`);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(commentRemovalBodySchema),
-    defaultValues: { reason: typed },
-  });
-  const confirm = handleSubmit(async ({ reason }) => {
-    const result = await removeComment({ id, ideaId, reason });
-    if (result.error) return;
+
+  const remove = async (reason: string) => {
+    await removeComment({ id, ideaId, reason }).unwrap();
     keep('');
-    onClose();
-  });
+  };
 
   return (
-    <ConfirmSheet
-      visible
+    <RequestSheet
       danger
       title={t('comments.removeTitle')}
       confirmLabel={t('common.remove')}
-      busy={isLoading}
-      error={error}
-      onConfirm={confirm}
+      disabledReason={offlineReason}
+      field={{
+        label: t('comments.reason'),
+        hint: t('comments.removeHint'),
+        initial: typed,
+        rule: commentRemovalBodySchema.shape.reason,
+        multiline: true,
+        onChangeText: keep,
+      }}
+      onSubmit={remove}
       onClose={onClose}
-    >
-      <FormTextField
-        control={control}
-        name="reason"
-        label={t('comments.reason')}
-        hint={t('comments.removeHint')}
-        multiline
-        minLines={2}
-        onChangeText={keep}
-      />
-    </ConfirmSheet>
+    />
   );
 }

@@ -50,6 +50,15 @@ function isOutOfSight(idea: Idea, field: FormField): boolean {
   return idea.step === 'experiment' && FIELDS_OF_STEP.verify.includes(field);
 }
 
+/** A new trial clears a rejected result. That is no colleague's version, so there is nothing to choose. */
+function isClearedResult(idea: Idea, field: FormField): boolean {
+  return (
+    FIELDS_OF_STEP.verify.includes(field) &&
+    idea.verifyResult === null &&
+    idea.attempts[0]?.outcome === 'rejected'
+  );
+}
+
 /** Lays the edits over the server's idea. */
 export function editState(idea: Idea, edits: Edits): EditState {
   const saved = toFormValues(idea);
@@ -69,7 +78,10 @@ export function editState(idea: Idea, edits: Edits): EditState {
   return {
     values,
     unsaved,
-    conflicts: unsaved.filter((name) => !same(edits[name]?.base, saved[name])),
+    conflicts: unsaved.filter(
+      (name) =>
+        !same(edits[name]?.base, saved[name]) && !isClearedResult(idea, name),
+    ),
     heldBack: differing.filter((name) => !unsaved.includes(name)),
     stranded: differing.filter((name) => isLocked(idea, name)),
     changes,

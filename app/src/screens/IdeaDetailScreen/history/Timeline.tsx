@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGetTimelineInfiniteQuery } from '../../../api/ideas';
-import { Button } from '../../../components/Button';
-import { ErrorNotice } from '../../../components/ErrorNotice';
-import { Icon, type IconName } from '../../../components/Icon';
+import type { IconName } from '../../../components/Icon';
+import { IconBadge } from '../../../components/IconBadge';
 import { Panel } from '../../../components/Panel';
+import { ShowMore } from '../../../components/ShowMore';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { formatDateTime } from '../../../helpers/format';
 import { usePagedList } from '../../../hooks/usePagedList';
-import { colors, radii, spacing, tones, type Tone } from '../../../theme';
+import { colors, spacing, type Tone } from '../../../theme';
 
 const looks: Record<TimelineEntry['kind'], [IconName, Tone]> = {
   submitted: ['send', 'info'],
@@ -49,9 +49,7 @@ function Entry({
   return (
     <View role="listitem" style={styles.entry}>
       <View style={styles.rail}>
-        <View style={[styles.dot, { backgroundColor: tones[tone].tint }]}>
-          <Icon name={icon} size={16} color={tones[tone].text} />
-        </View>
+        <IconBadge icon={icon} tone={tone} size={32} />
         {!isLast && <View style={styles.line} />}
       </View>
       <View style={styles.words}>
@@ -84,9 +82,8 @@ type Props = { ideaId: string };
 
 export function Timeline({ ideaId }: Props): ReactElement {
   const { t } = useTranslation();
-  const { items, error, onRefresh, onLoadMore, loadingMore } = usePagedList(
-    useGetTimelineInfiniteQuery(ideaId),
-  );
+  const list = usePagedList(useGetTimelineInfiniteQuery(ideaId));
+  const { items, error } = list;
   return (
     <Panel testID="timeline" title={t('timeline.title')}>
       {!items && !error && <Skeleton count={1} />}
@@ -99,15 +96,7 @@ export function Timeline({ ideaId }: Props): ReactElement {
           />
         ))}
       </View>
-      <ErrorNotice error={error} onRetry={onRefresh} />
-      {onLoadMore && (
-        <Button
-          variant="secondary"
-          label={t('common.showMore')}
-          busy={loadingMore}
-          onPress={onLoadMore}
-        />
-      )}
+      <ShowMore list={list} />
     </Panel>
   );
 }
@@ -115,13 +104,6 @@ export function Timeline({ ideaId }: Props): ReactElement {
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', gap: spacing.md },
   rail: { alignItems: 'center' },
-  dot: {
-    width: 32,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-  },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
   words: { flex: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg },
 });

@@ -31,6 +31,8 @@ type Props = {
   canAdd: boolean;
   /** Takes the files that are pasted, or dropped elsewhere on the page. */
   isMain: boolean;
+  /** The idea has left this step, so adding to it is offered quietly. */
+  isPassed?: boolean;
   startWithCamera?: boolean;
 };
 
@@ -40,6 +42,7 @@ export function MediaSection({
   media,
   canAdd,
   isMain,
+  isPassed = false,
   startWithCamera = false,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
@@ -90,8 +93,8 @@ export function MediaSection({
       {(isDraft || count > 0) && (
         <View style={styles.heading}>
           <Text
-            variant={isMain ? 'strong' : 'label'}
-            color={isMain ? undefined : colors.textMuted}
+            variant={isDraft ? 'strong' : 'label'}
+            color={isDraft ? undefined : colors.textMuted}
           >
             {t('media.title')}
           </Text>
@@ -130,7 +133,8 @@ export function MediaSection({
       )}
       {room > 0 && (
         <Button
-          variant="secondary"
+          variant={isPassed ? 'quiet' : 'secondary'}
+          style={isPassed && styles.quietAdd}
           icon="camera"
           label={t('media.add')}
           accessibilityLabel={
@@ -155,6 +159,11 @@ export function MediaSection({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
+  quietAdd: {
+    alignSelf: 'flex-start',
+    marginLeft: -spacing.sm,
+    marginVertical: -spacing.sm,
+  },
   heading: {
     flexDirection: 'row',
     alignItems: 'baseline',

@@ -12,6 +12,7 @@ export function StepMedia({ idea, step }: Props): ReactElement {
       media={idea.media}
       canAdd={attachTo.includes(step)}
       isMain={attachTo.at(-1) === step}
+      isPassed={idea.step !== step}
     />
   );
 }

@@ -10,7 +10,7 @@ import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Text } from '../../../components/Text';
 import { useMe } from '../../../hooks/useMe';
-import { useOnline } from '../../../hooks/useOnline';
+import { useOfflineReason } from '../../../hooks/useOfflineReason';
 
 type Props = { idea: Idea };
 
@@ -18,7 +18,7 @@ type Props = { idea: Idea };
 export function AskToJoin({ idea }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { id: userId } = useMe();
-  const online = useOnline();
+  const offlineReason = useOfflineReason();
   const [ask, asking] = useAskToJoinMutation();
   const [withdraw, withdrawing] = useDropJoinRequestMutation();
 
@@ -41,13 +41,17 @@ export function AskToJoin({ idea }: Props): ReactElement | null {
   if (!idea.can.askToJoin) return null;
   return (
     <>
-      {idea.helpWanted && <Text>{t('people.wantsHelp')}</Text>}
+      {idea.helpWanted && (
+        <Text variant="meta" centered>
+          {t('people.wantsHelp')}
+        </Text>
+      )}
       <Button
         variant="secondary"
         icon="user-plus"
         label={t('people.askToJoin')}
         busy={asking.isLoading}
-        disabledReason={!online && t('common.needsConnection')}
+        disabledReason={offlineReason}
         onPress={() => ask(idea.id)}
       />
       <ErrorNotice error={asking.error} />

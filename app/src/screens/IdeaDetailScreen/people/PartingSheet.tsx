@@ -2,8 +2,9 @@ import type { Person } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemoveCollaboratorMutation } from '../../../api/collaborators';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { RequestSheet } from '../../../components/RequestSheet';
 import { useMe } from '../../../hooks/useMe';
+import { useOfflineReason } from '../../../hooks/useOfflineReason';
 
 type Props = { ideaId: string; person: Person; onClose: () => void };
 
@@ -11,16 +12,11 @@ type Props = { ideaId: string; person: Person; onClose: () => void };
 export function PartingSheet({ ideaId, person, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const isMe = useMe().id === person.id;
-  const [remove, { isLoading, error }] = useRemoveCollaboratorMutation();
-
-  async function confirm() {
-    const result = await remove({ ideaId, userId: person.id });
-    if (!result.error) onClose();
-  }
+  const offlineReason = useOfflineReason();
+  const [remove] = useRemoveCollaboratorMutation();
 
   return (
-    <ConfirmSheet
-      visible
+    <RequestSheet
       danger
       title={
         isMe
@@ -29,9 +25,8 @@ export function PartingSheet({ ideaId, person, onClose }: Props): ReactElement {
       }
       message={t(isMe ? 'people.leaveHint' : 'people.removeHint')}
       confirmLabel={t(isMe ? 'people.leave' : 'common.remove')}
-      busy={isLoading}
-      error={error}
-      onConfirm={confirm}
+      disabledReason={offlineReason}
+      onSubmit={() => remove({ ideaId, userId: person.id }).unwrap()}
       onClose={onClose}
     />
   );

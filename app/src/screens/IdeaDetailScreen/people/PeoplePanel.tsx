@@ -36,7 +36,8 @@ export function PeoplePanel({ idea }: Props): ReactElement {
         )
       );
     return (
-      can.removePeople && (
+      can.removePeople &&
+      person.id !== idea.authorId && (
         <IconButton
           icon="user-minus"
           color={colors.textMuted}

@@ -9,6 +9,7 @@ import { formatMoney, formatNumber } from '../../../helpers/format';
 import { describeRating, RATED_FIELDS } from '../../../helpers/ratings';
 import { useMe } from '../../../hooks/useMe';
 import { useTeamChoices } from '../../../hooks/useTeamChoices';
+import { colors } from '../../../theme';
 import { FIELDS_OF_STEP, type FormField } from '../editing/formValues';
 
 type Props = { idea: Idea; step: CycleStep };
@@ -37,7 +38,14 @@ export function StepContent({ idea, step }: Props): ReactElement {
   const isEmpty = FIELDS_OF_STEP[step].every((name) =>
     name === 'places' ? idea.places.length === 0 : idea[name] === null,
   );
-  if (isEmpty) return <Text variant="meta">{t('idea.nothingYet')}</Text>;
+  if (isEmpty) {
+    const isAwaited = step === idea.step;
+    return (
+      <Text color={colors.textMuted}>
+        {t(isAwaited ? `idea.guide.${step}.awaited` : 'idea.leftEmpty')}
+      </Text>
+    );
+  }
 
   switch (step) {
     case 'relate':

@@ -8,6 +8,8 @@ import { ChoiceChips } from '../../../components/ChoiceChips';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { DateField } from '../../../components/DateField';
 import { FormTextField } from '../../../components/FormTextField';
+import { RequestSheet } from '../../../components/RequestSheet';
+import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useTaskForm } from './useTaskForm';
 
 const NOBODY = 'nobody';
@@ -22,7 +24,8 @@ export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
     task,
     onClose,
   );
-  const [deleteTask, deleting] = useDeleteTaskMutation();
+  const offlineReason = useOfflineReason();
+  const [deleteTask] = useDeleteTaskMutation();
   const [isAsking, setIsAsking] = useState(false);
   const assignees = [
     ...idea.people
@@ -38,20 +41,14 @@ export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
   };
 
   if (task && isAsking) {
-    const confirm = async () => {
-      const result = await deleteTask({ id: task.id, ideaId: idea.id });
-      if (!result.error) close();
-    };
     return (
-      <ConfirmSheet
-        visible
+      <RequestSheet
         danger
         title={t('tasks.deleteTitle')}
         message={task.text}
         confirmLabel={t('common.delete')}
-        busy={deleting.isLoading}
-        error={deleting.error}
-        onConfirm={confirm}
+        disabledReason={offlineReason}
+        onSubmit={() => deleteTask({ id: task.id, ideaId: idea.id }).unwrap()}
         onClose={close}
       />
     );
@@ -63,6 +60,7 @@ export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
       title={t(task ? 'tasks.editTitle' : 'tasks.newTitle')}
       confirmLabel={t('common.save')}
       busy={isSaving}
+      disabledReason={offlineReason}
       error={error}
       onConfirm={save}
       onClose={close}

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useAddTaskMutation, useChangeTaskMutation } from '../../../api/tasks';
+import { changedFields } from '../../../helpers/changedFields';
 import { newId } from '../../../helpers/newId';
 import { useSavedFields } from '../../../hooks/useSavedFields';
 
@@ -13,18 +14,6 @@ type TaskForm = {
   isSaving: boolean;
   error: unknown;
 };
-
-/** Sends only what differs, so that two people can change different parts of one task. */
-function changesTo(
-  task: Task,
-  { text, assigneeId, dueDate }: TaskFields,
-): Partial<TaskFields> {
-  return {
-    ...(text !== task.text && { text }),
-    ...(assigneeId !== task.assigneeId && { assigneeId }),
-    ...(dueDate !== task.dueDate && { dueDate }),
-  };
-}
 
 export function useTaskForm(
   ideaId: string,
@@ -45,8 +34,9 @@ export function useTaskForm(
   });
 
   const save = handleSubmit(async (fields) => {
+    // Only what differs is sent, so that two people can change different parts of one task.
     const result = await (task
-      ? change({ id, ideaId, change: changesTo(task, fields) })
+      ? change({ id, ideaId, change: changedFields(task, fields) })
       : add({ id, ideaId, ...fields }));
     if (result.error) return;
     keep(undefined);
