@@ -154,3 +154,18 @@ test('a long thread opens at its newest, an admin removes a comment, and typed t
   await page.reload();
   await expect(field(page)).toHaveValue('Half a thought');
 });
+
+test('someone who types an idea that exists asks to join it instead', async ({
+  org,
+  open,
+}) => {
+  const ana = await org.add('Ana Ruiz');
+  const ben = await org.add('Ben Okafor');
+  const idea = await ideaAt('relate', { author: ana });
+  const page = await open(ben, '/app/new');
+  await page.getByLabel('Title').fill('A shadow board for our tools');
+  await page.getByRole('button', { name: 'Ask to join' }).click();
+  await expect
+    .poll(async () => (await ana.api.get(`/ideas/${idea.id}`)).joinRequests)
+    .toMatchObject([{ id: ben.id }]);
+});

@@ -170,3 +170,24 @@ for (const [locale, reading] of [
     expect((await onServer(idea)).savingsEstimate).toBe(1234.5);
   });
 }
+
+test('a result that was being typed when a reject came is sent after the new trial', async ({
+  org,
+  open,
+}) => {
+  const ana = await org.add('Ana Ruiz');
+  const ben = await org.add('Ben Okafor');
+  const idea = await ideaAt('verify', { author: ana });
+  const page = await open(ana, ideaPath(idea));
+  await button(page, 'Edit Verify').click();
+  await field(page, 'Result').fill('Down to 9 minutes.');
+  await ben.api.post(`/ideas/${idea.id}/votes`, { vote: 'reject' });
+  await field(page, 'Trial').fill('Ran it for a month.');
+  await advanceTo(page, 'Verify');
+
+  await expect(field(page, 'Result')).toHaveValue('Down to 9 minutes.');
+  await button(page, 'Send to peers').click();
+  await expect
+    .poll(async () => (await ana.api.get(`/ideas/${idea.id}`)).verifyResult)
+    .toBe('Down to 9 minutes.');
+});

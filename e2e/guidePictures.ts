@@ -41,7 +41,7 @@ try {
   };
 
   await page.goto('/app/');
-  await button(page, 'Sign in as member').click();
+  await button(page, /^Sign in as member/).click();
   await page.getByTestId('feed-card').first().waitFor();
   await take('feed');
 

@@ -119,3 +119,36 @@ test('the Feed is where it was left, after an idea and after another tab', async
   await page.goBack();
   await expect(card).toBeInViewport();
 });
+
+test('in a wide window the side rail stays beside every screen', async ({
+  org,
+  open,
+}) => {
+  const idea = await ideaAt('relate', { author: org.admin });
+  const page = await open(org.admin, `/app/ideas/${idea.id}`, {
+    viewport: { width: 1280, height: 800 },
+  });
+  const rail = (name: string) => page.getByRole('navigation').getByLabel(name);
+  await expect(rail('Feed')).toHaveAttribute('aria-current', 'page');
+
+  await rail('Admin').click();
+  await expect(rail('Admin')).toHaveAttribute('aria-current', 'page');
+  await page.getByRole('button', { name: /^Teams/ }).click();
+  await expect(page).toHaveURL(/\/app\/admin\/teams$/);
+  await rail('Admin').click();
+  await expect(page).toHaveURL(/\/app\/admin$/);
+
+  await rail('Score & rewards').click();
+  await expect(page).toHaveURL(/\/app\/score$/);
+  await page.reload();
+  await expect(rail('Score & rewards')).toHaveAttribute('aria-current', 'page');
+  await rail('Feed').click();
+  await page.getByTestId('feed-card').click();
+  await rail('Feed').click();
+  await expect(page).toHaveURL(/\/app\/feed$/);
+  await rail('Profile').click();
+  await expect(page).toHaveURL(/\/app\/profile$/);
+  await page.goBack();
+  await expect(page.getByTestId('feed-card')).toBeVisible();
+  await expect(rail('Feed')).toHaveAttribute('aria-current', 'page');
+});

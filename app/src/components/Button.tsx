@@ -5,7 +5,15 @@ import {
   View,
   type ViewProps,
 } from 'react-native';
-import { colors, opacities, radii, shadow, sizes, spacing } from '../theme';
+import {
+  colors,
+  opacities,
+  radii,
+  shadow,
+  sizes,
+  spacing,
+  tones,
+} from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -47,8 +55,11 @@ export function Button({
   style,
   testID,
 }: Props): ReactElement {
-  const color = labelColors[variant];
   const unavailable = disabled || Boolean(disabledReason);
+  // Grey words stay readable where faded ones would not. On the indigo page, grey would vanish.
+  const isOnDark = variant === 'signIn' || variant === 'onDark';
+  const isGreyed = unavailable && !isOnDark;
+  const color = isGreyed ? colors.placeholder : labelColors[variant];
   return (
     <View style={[styles.frame, style]}>
       <Touchable
@@ -61,7 +72,8 @@ export function Button({
         style={[
           styles.button,
           styles[variant],
-          unavailable && styles.unavailable,
+          isGreyed && variant !== 'quiet' && styles.greyed,
+          unavailable && isOnDark && styles.faded,
         ]}
       >
         {busy ? (
@@ -125,5 +137,9 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: colors.onDarkMuted,
   },
-  unavailable: { opacity: opacities.disabled },
+  greyed: {
+    borderColor: colors.transparent,
+    backgroundColor: tones.neutral.tint,
+  },
+  faded: { opacity: opacities.disabled },
 });

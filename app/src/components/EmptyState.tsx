@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, tones } from '../theme';
+import { colors, spacing } from '../theme';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 
 type Props = {
@@ -15,11 +16,7 @@ type Props = {
 export function EmptyState({ title, hint, icon, action }: Props): ReactElement {
   return (
     <View style={styles.empty}>
-      {icon && (
-        <View style={styles.icon}>
-          <Icon name={icon} size={32} color={colors.action} />
-        </View>
-      )}
+      {icon && <IconBadge icon={icon} size={72} />}
       <Text variant="heading" aria-level={2} centered>
         {title}
       </Text>
@@ -36,19 +33,10 @@ export function EmptyState({ title, hint, icon, action }: Props): ReactElement {
 const styles = StyleSheet.create({
   empty: {
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
-  icon: {
-    width: 72,
-    height: 72,
-    marginBottom: spacing.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: tones.action.tint,
-  },
   hint: { maxWidth: 360 },
-  action: { minWidth: 180, marginTop: spacing.md },
+  action: { minWidth: 180, marginTop: spacing.sm },
 });

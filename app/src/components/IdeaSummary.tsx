@@ -8,6 +8,7 @@ import { serverUrl } from '../helpers/serverAddress';
 import { colors, radii, spacing } from '../theme';
 import { AvatarRow } from './AvatarRow';
 import { Icon } from './Icon';
+import { IdeaMarks } from './IdeaMarks';
 import { Pill } from './Pill';
 import { StepPill } from './StepPill';
 import { Text } from './Text';
@@ -46,19 +47,14 @@ export function IdeaSummary({ idea }: Props): ReactElement {
               label={t('feed.needsVote')}
             />
           )}
-          {idea.helpWanted && (
-            <Pill tone="action" icon="user-plus" label={t('feed.helpWanted')} />
-          )}
-          {idea.stalled && <Pill icon="clock" label={t('feed.stalled')} />}
+          <IdeaMarks idea={idea} />
         </View>
       )}
       <View style={styles.marks}>
-        <View>
-          <StepPill step={idea.step} />
-        </View>
+        <StepPill step={idea.step} />
         {idea.unread && (
           <View style={styles.unread}>
-            <Text variant="caption" color={colors.onDark}>
+            <Text variant="label" color={colors.onDark}>
               {t('feed.unread')}
             </Text>
           </View>
@@ -99,8 +95,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   unread: {
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
     borderRadius: radii.round,
     backgroundColor: colors.accent,
   },

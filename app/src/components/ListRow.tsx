@@ -1,13 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, tones, type Tone } from '../theme';
+import { colors, spacing, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 type Props = {
   title: string;
   subtitle?: string;
+  /** Cuts the subtitle short, where it only reminds. */
+  subtitleLines?: number;
   icon?: IconName;
   tone?: Tone;
   /** In place of the icon, such as an avatar. */
@@ -21,8 +24,9 @@ type Props = {
 export function ListRow({
   title,
   subtitle,
+  subtitleLines,
   icon,
-  tone = 'action',
+  tone,
   leading,
   trailing,
   onPress,
@@ -31,11 +35,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {icon && (
-        <View style={[styles.icon, { backgroundColor: tones[tone].tint }]}>
-          <Icon name={icon} color={tones[tone].text} />
-        </View>
-      )}
+      {icon && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.words}>
         <Text
           variant="strong"
@@ -43,7 +43,11 @@ export function ListRow({
         >
           {title}
         </Text>
-        {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="meta" numberOfLines={subtitleLines}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {trailing === undefined
         ? onPress && <Icon name="chevron-right" />
@@ -66,13 +70,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.sm,
-  },
-  icon: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
   },
   words: { flex: 1 },
 });

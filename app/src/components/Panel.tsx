@@ -28,7 +28,7 @@ export function Panel({
           >
             {title}
           </Text>
-          {action}
+          {action ? <View style={styles.action}>{action}</View> : null}
         </View>
       ) : null}
       {children}
@@ -49,6 +49,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    rowGap: spacing.md,
   },
   title: { flexShrink: 1 },
+  // A button is taller than the title, and must not push the content down.
+  action: { marginVertical: -spacing.md, marginRight: -spacing.sm },
 });

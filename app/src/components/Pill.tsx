@@ -26,7 +26,6 @@ export function Pill({ label, tone = 'neutral', icon }: Props): ReactElement {
 const styles = StyleSheet.create({
   pill: {
     maxWidth: '100%',
-    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -11,9 +11,10 @@ import {
   SafeAreaView,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { colors, readableColumn, spacing } from '../theme';
+import { colors, readableColumn, sizes, spacing } from '../theme';
 import { AboveKeyboard, FormScroll } from './keyboard';
 import type { ScrollRef } from './keyboard.types';
+import { useIsWide } from './useIsWide';
 
 type Props = {
   /** False when the content scrolls by itself, as a `PagedList` does. */
@@ -33,7 +34,8 @@ export function Screen({
 }: Props): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
   // Inside a tab, the tab bar already covers the home bar.
-  const tabBarHeight = use(BottomTabBarHeightContext);
+  const tabBar = use(BottomTabBarHeightContext);
+  const tabBarHeight = useIsWide() ? 0 : tabBar;
   const homeBar = useSafeAreaInsets().bottom;
   const clearOfHomeBar = { paddingBottom: tabBarHeight ? 0 : homeBar };
   return (
@@ -41,7 +43,7 @@ export function Screen({
       {scroll ? (
         <FormScroll
           ref={scrollRef}
-          clearance={(footer ? footerHeight : 0) + spacing.xl}
+          clearance={footer ? footerHeight + sizes.touch : sizes.belowField}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >

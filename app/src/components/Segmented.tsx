@@ -40,14 +40,16 @@ export function Segmented<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && styles.selected]}
           >
-            <Text
-              variant="label"
-              centered
-              color={selected ? colors.onDark : colors.text}
-            >
-              {option.label}
-            </Text>
-            {dotted && <View style={styles.dot} />}
+            <View style={styles.label}>
+              <Text
+                variant="label"
+                centered
+                color={selected ? colors.onDark : colors.text}
+              >
+                {option.label}
+              </Text>
+              {dotted && <View style={styles.dot} />}
+            </View>
           </Touchable>
         );
       })}
@@ -70,10 +72,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.card,
   },
+  label: { maxWidth: '100%', alignSelf: 'center' },
   dot: {
     position: 'absolute',
-    top: 6,
-    right: 6,
+    top: -4,
+    right: -7,
     width: 8,
     height: 8,
     borderRadius: radii.round,

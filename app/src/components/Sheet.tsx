@@ -1,19 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, sizes, spacing } from '../theme';
+import { colors, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
-import { BesideKeyboard } from './keyboard';
+import { BesideKeyboard, ShrinkingScroll } from './keyboard';
 import { Rise } from './Rise';
 import { Text } from './Text';
+import { useIsWide } from './useIsWide';
 
 type Props = {
   visible: boolean;
@@ -34,7 +28,7 @@ export function Sheet({
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const wide = useWindowDimensions().width >= sizes.wide;
+  const wide = useIsWide();
   if (!visible) return null;
 
   return (
@@ -71,12 +65,12 @@ export function Sheet({
               onPress={onClose}
             />
           </View>
-          <ScrollView
+          <ShrinkingScroll
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </ShrinkingScroll>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Rise>
         <Pressable
@@ -116,7 +110,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   footer: {
     gap: spacing.md,

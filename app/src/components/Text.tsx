@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { colors, typography } from '../theme';
 
+/** The largest headings grow less than the text below them, as the phones' own do. */
+const LARGE_HEADING_GROWTH = 1.6;
+
 type Props = TextProps & {
   variant?: keyof typeof typography;
   /** A value from the theme, in place of the variant's own. */
@@ -16,11 +19,12 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const isHeading =
-    variant === 'welcome' || variant === 'page' || variant === 'heading';
+  const isLarge = variant === 'welcome' || variant === 'page';
+  const isHeading = isLarge || variant === 'heading';
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
+      maxFontSizeMultiplier={isLarge ? LARGE_HEADING_GROWTH : undefined}
       style={[
         styles[variant],
         color !== undefined && { color },

@@ -3,7 +3,11 @@ import { ScrollView } from 'react-native';
 import type { FormScrollProps } from './keyboard.types';
 
 // A browser makes room for its own keyboard.
-export { View as AboveKeyboard, View as BesideKeyboard } from 'react-native';
+export {
+  ScrollView as ShrinkingScroll,
+  View as AboveKeyboard,
+  View as BesideKeyboard,
+} from 'react-native';
 
 export function FormScroll({
   clearance: _,

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { idea } from '../i18n/en/idea';
+import type { en } from '../i18n/en';
 
 export const RATED_FIELDS = ['moraleImpact', 'customerImpact'] as const;
 export type RatedField = (typeof RATED_FIELDS)[number];
@@ -7,7 +7,7 @@ export type RatedField = (typeof RATED_FIELDS)[number];
 /** The words for the ratings 1 to 5. */
 export function anchorsOf(
   field: RatedField,
-): (typeof idea.anchors)[RatedField] {
+): (typeof en.idea.anchors)[RatedField] {
   return t(`idea.anchors.${field}`, { returnObjects: true });
 }
 

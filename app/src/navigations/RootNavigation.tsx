@@ -9,6 +9,7 @@ import { InboxScreen } from '../screens/InboxScreen/InboxScreen';
 import { NewIdeaScreen } from '../screens/NewIdeaScreen/NewIdeaScreen';
 import { SearchScreen } from '../screens/SearchScreen/SearchScreen';
 import { VerificationQueueScreen } from '../screens/VerificationQueueScreen/VerificationQueueScreen';
+import { BesideRail } from './BesideRail';
 import { containerOptions } from './containerOptions';
 import { linking } from './linking';
 import { PushNotices } from './PushNotices';
@@ -25,42 +26,27 @@ export function RootNavigation(): ReactElement {
   const { t } = useTranslation();
   return (
     <NavigationContainer linking={linking} {...containerOptions}>
-      <Stack.Navigator screenOptions={stackOptions} screenLayout={screenLayout}>
-        <Stack.Screen
-          name="Tabs"
-          component={TabNavigation}
-          options={{ headerShown: false }}
-        />
-        <Stack.Screen
-          name="NewIdea"
-          component={NewIdeaScreen}
-          options={{ title: t('titles.NewIdea') }}
-        />
-        <Stack.Screen
-          name="IdeaDetail"
-          component={IdeaDetailScreen}
-          options={{ title: t('titles.IdeaDetail') }}
-        />
-        <Stack.Screen
-          name="Story"
-          component={StoryScreen}
-          options={{ title: t('titles.Story') }}
-        />
+      <Stack.Navigator
+        layout={({ state, children }) => (
+          <BesideRail state={state}>{children}</BesideRail>
+        )}
+        screenLayout={screenLayout}
+        screenOptions={({ route: { name } }) =>
+          name === 'Tabs'
+            ? { ...stackOptions, headerShown: false }
+            : { ...stackOptions, title: t(`titles.${name}`) }
+        }
+      >
+        <Stack.Screen name="Tabs" component={TabNavigation} />
+        <Stack.Screen name="NewIdea" component={NewIdeaScreen} />
+        <Stack.Screen name="IdeaDetail" component={IdeaDetailScreen} />
+        <Stack.Screen name="Story" component={StoryScreen} />
         <Stack.Screen
           name="VerificationQueue"
           component={VerificationQueueScreen}
-          options={{ title: t('titles.VerificationQueue') }}
         />
-        <Stack.Screen
-          name="Inbox"
-          component={InboxScreen}
-          options={{ title: t('titles.Inbox') }}
-        />
-        <Stack.Screen
-          name="Search"
-          component={SearchScreen}
-          options={{ title: t('titles.Search') }}
-        />
+        <Stack.Screen name="Inbox" component={InboxScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
       </Stack.Navigator>
       <PushNotices channel={streamPushChannel} />
     </NavigationContainer>

@@ -1,28 +1,22 @@
-import { canSeeImpact } from '@frontline/core';
 import {
   BottomTabBar,
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import { lazy, type ReactElement } from 'react';
+import { lazy, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../components/Icon';
+import { Icon } from '../components/Icon';
+import { useIsWide } from '../components/useIsWide';
 import type { TabParams } from '../constants/routes';
 import { useMe } from '../hooks/useMe';
 import { FeedActions } from '../screens/FeedScreen/FeedActions';
 import { FeedScreen } from '../screens/FeedScreen/FeedScreen';
 import { ScoreScreen } from '../screens/ScoreScreen/ScoreScreen';
-import {
-  colors,
-  fontFamily,
-  sizes,
-  spacing,
-  tones,
-  typography,
-} from '../theme';
+import { colors, fontFamily, typography } from '../theme';
 import { ScreenHeader, screenLayout } from './screenOptions';
+import { tabIcons, tabsOf } from './tabs';
 
 const ImpactScreen = lazy(async () => ({
   default: (await import('../screens/ImpactScreen/ImpactScreen')).ImpactScreen,
@@ -38,19 +32,34 @@ const ProfileScreen = lazy(async () => ({
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const BAR_HEIGHT = 60;
-const labelFont = fontFamily ? { fontFamily } : {};
 
-const icons: Record<keyof TabParams, IconName> = {
-  Feed: 'home',
-  Score: 'award',
-  Impact: 'trending-up',
-  Admin: 'settings',
-  Profile: 'user',
+const screens: Record<
+  keyof TabParams,
+  { component: ComponentType; options?: BottomTabNavigationOptions }
+> = {
+  Feed: {
+    component: FeedScreen,
+    options: { headerRight: () => <FeedActions /> },
+  },
+  // Its label is the longest, and must fit whole beside four others on the smallest phone.
+  Score: {
+    component: ScoreScreen,
+    options: { tabBarItemStyle: { minWidth: 108 } },
+  },
+  Impact: { component: ImpactScreen },
+  Admin: { component: AdminNavigation, options: { headerShown: false } },
+  Profile: { component: ProfileScreen },
 };
 
 const tabOptions: BottomTabNavigationOptions = {
   tabBarActiveTintColor: colors.black,
   tabBarInactiveTintColor: colors.placeholder,
+  tabBarLabelPosition: 'below-icon',
+  tabBarAllowFontScaling: false,
+  tabBarLabelStyle: {
+    ...typography.caption,
+    ...(fontFamily && { fontFamily }),
+  },
   header: ({ options }) => (
     <ScreenHeader
       title={options.title ?? ''}
@@ -59,70 +68,36 @@ const tabOptions: BottomTabNavigationOptions = {
   ),
 };
 
-const sideRail: BottomTabNavigationOptions = {
-  tabBarPosition: 'left',
-  tabBarVariant: 'material',
-  tabBarLabelPosition: 'beside-icon',
-  tabBarActiveBackgroundColor: tones.action.tint,
-  tabBarLabelStyle: { ...typography.strong, ...labelFont },
-  tabBarStyle: { minWidth: 220, paddingTop: spacing.md },
-};
-
-const bottomBar = (homeBar: number): BottomTabNavigationOptions => ({
-  tabBarLabelPosition: 'below-icon',
-  tabBarLabelStyle: { ...typography.caption, ...labelFont },
-  tabBarStyle: { height: BAR_HEIGHT + homeBar },
-});
-
 export function TabNavigation(): ReactElement {
   const { t } = useTranslation();
   const { role } = useMe();
-  const wide = useWindowDimensions().width >= sizes.wide;
+  const wide = useIsWide();
   const { bottom } = useSafeAreaInsets();
 
   return (
     <Tabs.Navigator
       backBehavior="history"
-      tabBar={(props) => (
-        <View
-          role="navigation"
-          style={{ flexDirection: wide ? 'row' : 'column' }}
-        >
-          <BottomTabBar {...props} />
-        </View>
-      )}
+      tabBar={(props) =>
+        !wide && (
+          <View role="navigation">
+            <BottomTabBar {...props} />
+          </View>
+        )
+      }
       screenLayout={screenLayout}
       screenOptions={({ route: { name } }) => ({
         ...tabOptions,
-        ...(wide ? sideRail : bottomBar(bottom)),
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
         title: t(`titles.${name}`),
         tabBarAccessibilityLabel: t(`titles.${name}`),
         tabBarIcon: ({ color }) => (
-          <Icon name={icons[name]} size={26} color={color} />
+          <Icon name={tabIcons[name]} size={26} color={color} />
         ),
       })}
     >
-      <Tabs.Screen
-        name="Feed"
-        component={FeedScreen}
-        options={{ headerRight: () => <FeedActions /> }}
-      />
-      <Tabs.Screen
-        name="Score"
-        component={ScoreScreen}
-        options={{ tabBarLabel: wide ? undefined : t('titles.scoreTab') }}
-      />
-      {canSeeImpact(role) && (
-        <Tabs.Screen name="Impact" component={ImpactScreen} />
-      )}
-      {role === 'admin' && (
-        <Tabs.Screen
-          name="Admin"
-          component={AdminNavigation}
-          options={{ headerShown: false }}
-        />
-      )}
-      <Tabs.Screen name="Profile" component={ProfileScreen} />
+      {tabsOf(role).map((name) => (
+        <Tabs.Screen key={name} name={name} {...screens[name]} />
+      ))}
     </Tabs.Navigator>
   );
 }

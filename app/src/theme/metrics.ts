@@ -13,10 +13,12 @@ export const sizes = {
   /** The smallest side of anything that is pressed. */
   touch: 48,
   floating: 56,
+  /** Kept clear of the keyboard below a focused field, for its message and its button. */
+  belowField: 120,
   /** The widest that content grows. */
   readable: 720,
   /** The window width from which the tabs become a side rail. */
-  wide: 900,
+  wide: 960,
 } as const;
 
 export const opacities = { pressed: 0.65, disabled: 0.45 } as const;

@@ -23,14 +23,12 @@ export function AdminScreen({
   const { t } = useTranslation();
   const pending = useGetOrdersInfiniteQuery('pending').data?.pages[0];
   const waiting = pending?.items.length ? (
-    <View>
-      <Pill
-        tone="accent"
-        label={t('admin.waiting', {
-          number: `${pending.items.length}${pending.nextCursor ? '+' : ''}`,
-        })}
-      />
-    </View>
+    <Pill
+      tone="accent"
+      label={t('admin.waiting', {
+        number: `${pending.items.length}${pending.nextCursor ? '+' : ''}`,
+      })}
+    />
   ) : undefined;
 
   return (

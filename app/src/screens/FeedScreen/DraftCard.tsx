@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { DiscardDraftSheet } from '../../components/DiscardDraftSheet';
+import { DiscardSheet } from '../../components/DiscardSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Pill } from '../../components/Pill';
 import { StepPill } from '../../components/StepPill';
@@ -58,7 +58,8 @@ export const DraftCard = memo(function DraftCard({ id }: Props): ReactElement {
                 onPress={() => setDiscarding(true)}
               />
             </ButtonRow>
-            <DiscardDraftSheet
+            <DiscardSheet
+              what="draft"
               visible={discarding}
               onDiscard={draft.discard}
               onClose={() => setDiscarding(false)}

@@ -38,6 +38,7 @@ export function YourTurn(): ReactElement | null {
         icon="check-square"
         tone="warning"
         title={text}
+        subtitleLines={1}
         subtitle={
           dueDate
             ? t('feed.taskDue', { date: formatDay(dueDate), idea: ideaTitle })
@@ -54,6 +55,7 @@ export function YourTurn(): ReactElement | null {
         icon="chevrons-right"
         title={t('feed.ready')}
         subtitle={title}
+        subtitleLines={1}
         onPress={() => navigation.navigate('IdeaDetail', { id })}
       />
     )),
@@ -75,7 +77,6 @@ export function YourTurn(): ReactElement | null {
                 : t('feed.showAll', { count: hidden })
             }
             onPress={() => setExpanded(!expanded)}
-            style={styles.toggle}
           />
         )
       }
@@ -87,5 +88,4 @@ export function YourTurn(): ReactElement | null {
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.xs, paddingBottom: spacing.sm },
-  toggle: { marginVertical: -spacing.md, marginRight: -spacing.sm },
 });

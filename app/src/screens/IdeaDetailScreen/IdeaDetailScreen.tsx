@@ -5,7 +5,7 @@ import { useGetIdeaQuery } from '../../api/feed';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
+import { Unloaded } from '../../components/Unloaded';
 import type { ScreenProps } from '../../constants/routes';
 import { toApiError } from '../../helpers/apiError';
 import { useDraft } from '../../hooks/useDraft';
@@ -31,7 +31,7 @@ function ServerIdea({ route }: Props): ReactElement {
   if (hasAsked && idea && !opened) setOpened(idea);
 
   const failure = error && !isFetching ? toApiError(error) : undefined;
-  const notice = <ErrorNotice error={failure} onRetry={refetch} />;
+
   if (failure?.status === 404 || failure?.status === 400) {
     return (
       <Screen>
@@ -44,7 +44,7 @@ function ServerIdea({ route }: Props): ReactElement {
       </Screen>
     );
   }
-  if (!idea) return <Screen>{failure ? notice : <Skeleton />}</Screen>;
+  if (!idea) return <Unloaded query={{ error: failure, refetch }} />;
   if (idea.step === 'draft') return <UnsubmittedIdea id={id} texts={idea} />;
   return (
     <IdeaPage
@@ -52,7 +52,7 @@ function ServerIdea({ route }: Props): ReactElement {
       opened={opened}
       focus={focus}
       refetch={refetch}
-      notice={online && notice}
+      notice={online && <ErrorNotice error={failure} onRetry={refetch} />}
     />
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AvatarRow } from '../../components/AvatarRow';
-import { Pill } from '../../components/Pill';
+import { IdeaMarks } from '../../components/IdeaMarks';
 import { StepPill } from '../../components/StepPill';
 import { Text } from '../../components/Text';
 import { styles } from './styles';
@@ -31,20 +31,11 @@ export function IdeaHeading({ idea }: Props): ReactElement {
           {idea.teamName}
           {earned > 0 && ` · ${t('idea.earnedSoFar', { count: earned })}`}
         </Text>
-        {isOver && (
-          <View>
-            <StepPill step={idea.step} />
-          </View>
-        )}
+        {isOver && <StepPill step={idea.step} />}
       </View>
       {!isOver && (idea.stalled || idea.helpWanted) && (
         <View style={styles.wrap}>
-          {idea.stalled && (
-            <Pill tone="warning" icon="clock" label={t('idea.stalled')} />
-          )}
-          {idea.helpWanted && (
-            <Pill tone="accent" icon="life-buoy" label={t('idea.helpWanted')} />
-          )}
+          <IdeaMarks idea={idea} />
         </View>
       )}
     </View>

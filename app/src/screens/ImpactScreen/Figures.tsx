@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { FigureLine } from '../../components/FigureLine';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { formatMoney, formatNumber, formatPercent } from '../../helpers/format';
@@ -28,12 +29,10 @@ export function Figures({ dashboard, onOpen }: Props): ReactElement {
     [t('impact.customer'), rating(dashboard.averageCustomer)],
   ];
   const line = (label: string, amount: number) => (
-    <View style={styles.line}>
-      <Text style={styles.grow}>{label}</Text>
-      <Text variant="strong">
-        {formatMoney(roundToCents(amount), currency)}
-      </Text>
-    </View>
+    <FigureLine
+      label={label}
+      figure={formatMoney(roundToCents(amount), currency)}
+    />
   );
 
   return (

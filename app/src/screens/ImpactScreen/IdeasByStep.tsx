@@ -22,7 +22,11 @@ export function IdeasByStep({ counts, onOpen }: Props): ReactElement | null {
   return (
     <Panel
       title={t('impact.byStep')}
-      action={<Text variant="meta">{t('impact.byStepHint')}</Text>}
+      action={
+        <Text variant="meta" style={styles.hint}>
+          {t('impact.byStepHint')}
+        </Text>
+      }
     >
       <View>
         {SHOWN_STEPS.map((step) => (

@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
   },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, flexBasis: 104, gap: 0, padding: spacing.md },
+  hint: { paddingVertical: spacing.md, paddingRight: spacing.sm },
   stepName: { minWidth: 96 },
   stepCount: { minWidth: 28, textAlign: 'right' },
   bar: { height: 12, borderRadius: radii.round },

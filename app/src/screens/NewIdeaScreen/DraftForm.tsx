@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { DiscardDraftSheet } from '../../components/DiscardDraftSheet';
+import { DiscardSheet } from '../../components/DiscardSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
@@ -136,7 +136,8 @@ export function DraftForm({ id, startWithCamera }: Props): ReactElement {
           onPress={() => setDiscarding(true)}
         />
       )}
-      <DiscardDraftSheet
+      <DiscardSheet
+        what="draft"
         visible={discarding}
         onDiscard={discard}
         onClose={() => setDiscarding(false)}

@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
+import { Unloaded } from '../../components/Unloaded';
 import type { ScreenProps } from '../../constants/routes';
 import { newId } from '../../helpers/newId';
 import { useOpenDraft } from '../../hooks/useOpenDraft';
@@ -14,9 +12,5 @@ export function NewIdeaScreen({ route }: ScreenProps<'NewIdea'>): ReactElement {
   const { isReady, error, retry } = useOpenDraft(draftId);
 
   if (isReady) return <DraftForm id={id} startWithCamera={camera} />;
-  return (
-    <Screen>
-      {error ? <ErrorNotice error={error} onRetry={retry} /> : <Skeleton />}
-    </Screen>
-  );
+  return <Unloaded query={{ error, refetch: retry }} />;
 }

@@ -1,17 +1,15 @@
 import type { Redemption } from '@frontline/core';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useGetMyOrdersInfiniteQuery } from '../../api/rewards';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { OrderHeading } from '../../components/OrderHeading';
 import { PagedList } from '../../components/PagedList';
 import { Panel } from '../../components/Panel';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
-import { formatRelativeTime } from '../../helpers/format';
 import { usePagedList } from '../../hooks/usePagedList';
-import { styles } from './styles';
 import { useUnansweredOrder } from './useUnansweredOrder';
 
 const statusTones = {
@@ -29,19 +27,12 @@ function OrderCard({ order }: { order: Redemption }): ReactElement {
 
   return (
     <Card>
-      <View style={styles.heading}>
-        <View style={styles.words}>
-          <Text variant="title">{order.rewardName}</Text>
-          <Text variant="meta">
-            {t('common.points', { count: order.cost })} ·{' '}
-            {formatRelativeTime(order.createdAt)}
-          </Text>
-        </View>
+      <OrderHeading order={order}>
         <Pill
           label={t(`score.statuses.${order.status}`)}
           tone={statusTones[order.status]}
         />
-      </View>
+      </OrderHeading>
       <Text>{t(`score.statusHints.${order.status}`)}</Text>
       {/* A note can hold a gift card's code, which has to be copied. */}
       {order.note ? (

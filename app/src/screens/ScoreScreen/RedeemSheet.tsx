@@ -1,17 +1,15 @@
 import type { Reward } from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useRedeemMutation } from '../../api/rewards';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { FigureLine } from '../../components/FigureLine';
 import { Panel } from '../../components/Panel';
-import { Text } from '../../components/Text';
 import { isTemporary, toApiError } from '../../helpers/apiError';
 import { errorMessage } from '../../helpers/errorMessage';
 import { newId } from '../../helpers/newId';
 import { showToast } from '../../helpers/toast';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
-import { styles } from './styles';
 import { useUnansweredOrder } from './useUnansweredOrder';
 
 type Props = {
@@ -51,10 +49,7 @@ export function RedeemSheet({
     }
   };
   const line = (label: string, count: number) => (
-    <View style={styles.heading}>
-      <Text style={styles.words}>{label}</Text>
-      <Text variant="strong">{t('common.points', { count })}</Text>
-    </View>
+    <FigureLine label={label} figure={t('common.points', { count })} />
   );
 
   return (

@@ -12,15 +12,12 @@ import { Touchable } from '../../components/Touchable';
 import { canChooseServer } from '../../helpers/links';
 import { useOnline } from '../../hooks/useOnline';
 import { useSession } from '../../hooks/useSession';
-import { colors } from '../../theme';
+import { colors, sizes } from '../../theme';
 import { DemoSignIn } from './DemoSignIn';
 import { PasskeySignIn } from './PasskeySignIn';
 import { ServerSheet } from './ServerSheet';
 import { SignInForm } from './SignInForm';
 import { styles } from './styles';
-
-// Keeps "Send me a code" in view below the focused field.
-const BUTTON_CLEARANCE = 120;
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +29,7 @@ export function WelcomeScreen(): ReactElement {
     <SafeAreaView role="main" style={styles.page}>
       {server && !online ? <OfflineBanner /> : null}
       <FormScroll
-        clearance={BUTTON_CLEARANCE}
+        clearance={sizes.belowField}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

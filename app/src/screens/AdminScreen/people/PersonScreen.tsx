@@ -10,10 +10,10 @@ import {
 import { Checkbox } from '../../../components/Checkbox';
 import { Field } from '../../../components/Field';
 import { Screen } from '../../../components/Screen';
+import { Unloaded } from '../../../components/Unloaded';
 import type { AdminScreenProps } from '../../../constants/routes';
 import { showToast } from '../../../helpers/toast';
 import { SubmitFooter } from '../SubmitFooter';
-import { Unloaded } from '../Unloaded';
 import { AccountRow } from './AccountRow';
 import { ActivationButton } from './ActivationButton';
 import { RoleChips } from './RoleChips';

@@ -1,17 +1,16 @@
 import type { Reward } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useChangeRewardMutation } from '../../../api/admin';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
+import { CardHeading } from '../../../components/CardHeading';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { errorMessage } from '../../../helpers/errorMessage';
 import { showToast } from '../../../helpers/toast';
 import { useOnline } from '../../../hooks/useOnline';
-import { styles } from '../styles';
 
 type Props = { reward: Reward; onEdit: () => void };
 
@@ -35,13 +34,9 @@ export function CatalogCard({ reward, onEdit }: Props): ReactElement {
 
   return (
     <Card>
-      <View style={styles.heading}>
-        <View style={styles.words}>
-          <Text variant="title">{name}</Text>
-          <Text variant="meta">{facts.join(' · ')}</Text>
-        </View>
+      <CardHeading title={name} facts={facts}>
         {!active && <Pill label={t('admin.rewards.retired')} />}
-      </View>
+      </CardHeading>
       {description ? <Text>{description}</Text> : null}
       <ButtonRow>
         <Button

@@ -1,17 +1,17 @@
 import type { Order, SettleBody } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
+import { FigureLine } from '../../../components/FigureLine';
 import { ListRow } from '../../../components/ListRow';
+import { OrderHeading } from '../../../components/OrderHeading';
 import { Panel } from '../../../components/Panel';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
-import { formatNumber, formatRelativeTime } from '../../../helpers/format';
-import { styles } from '../styles';
+import { formatNumber } from '../../../helpers/format';
 
 const SOURCES = ['verifiedIdeas', 'unverifiedIdeas', 'votes'] as const;
 
@@ -22,14 +22,7 @@ export function OrderCard({ order, onSettle }: Props): ReactElement {
   const { person, earned } = order;
   return (
     <Card>
-      <View style={styles.heading}>
-        <View style={styles.words}>
-          <Text variant="title">{order.rewardName}</Text>
-          <Text variant="meta">
-            {t('common.points', { count: order.cost })} ·{' '}
-            {formatRelativeTime(order.createdAt)}
-          </Text>
-        </View>
+      <OrderHeading order={order}>
         {!person.active && (
           <Pill
             tone="danger"
@@ -37,7 +30,7 @@ export function OrderCard({ order, onSettle }: Props): ReactElement {
             label={t('admin.people.deactivated')}
           />
         )}
-      </View>
+      </OrderHeading>
       <ListRow
         leading={<Avatar person={person} />}
         title={person.displayName}
@@ -46,12 +39,11 @@ export function OrderCard({ order, onSettle }: Props): ReactElement {
       <Panel>
         <Text variant="label">{t('admin.orders.earned')}</Text>
         {SOURCES.map((source) => (
-          <View key={source} accessible style={styles.heading}>
-            <Text variant="meta" style={styles.words}>
-              {t(`admin.orders.sources.${source}`)}
-            </Text>
-            <Text variant="label">{formatNumber(earned[source])}</Text>
-          </View>
+          <FigureLine
+            key={source}
+            label={t(`admin.orders.sources.${source}`)}
+            figure={formatNumber(earned[source])}
+          />
         ))}
       </Panel>
       {order.note ? <Text selectable>{order.note}</Text> : null}

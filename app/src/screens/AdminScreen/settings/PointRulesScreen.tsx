@@ -11,10 +11,10 @@ import {
 import { FormTextField } from '../../../components/FormTextField';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
+import { Unloaded } from '../../../components/Unloaded';
 import { showToast } from '../../../helpers/toast';
 import { SubmitFooter } from '../SubmitFooter';
 import { typedNumber } from '../typedNumber';
-import { Unloaded } from '../Unloaded';
 
 const ruleNames = pointRulesSchema.keyof();
 const formSchema = z.record(ruleNames, typedNumber).pipe(pointRulesSchema);

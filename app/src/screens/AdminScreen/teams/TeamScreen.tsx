@@ -4,8 +4,8 @@ import { useGetTeamSummariesQuery } from '../../../api/people';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
+import { Unloaded } from '../../../components/Unloaded';
 import type { AdminScreenProps } from '../../../constants/routes';
-import { Unloaded } from '../Unloaded';
 import { Candidates } from './Candidates';
 import { Members } from './Members';
 

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { DiscardSheet } from '../../../components/DiscardSheet';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { formatRelativeTime } from '../../../helpers/format';
@@ -61,7 +61,9 @@ export function UnsentItem({
       ) : (
         <Text selectable>{text}</Text>
       )}
-      <Pill label={t(`comments.status.${status}`)} {...LOOKS[status]} />
+      <View style={styles.actions}>
+        <Pill label={t(`comments.status.${status}`)} {...LOOKS[status]} />
+      </View>
       {refusal ? (
         <Text role="alert" variant="meta" color={colors.danger}>
           {refusal}
@@ -89,13 +91,10 @@ export function UnsentItem({
           />
         </View>
       )}
-      <ConfirmSheet
+      <DiscardSheet
+        what="comment"
         visible={mode === 'discarding'}
-        danger
-        title={t('comments.discardTitle')}
-        message={t('comments.discardHint')}
-        confirmLabel={t('common.discard')}
-        onConfirm={() => onDiscard(id)}
+        onDiscard={() => onDiscard(id)}
         onClose={close}
       />
     </CommentFrame>

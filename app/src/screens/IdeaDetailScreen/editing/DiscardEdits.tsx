@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { DiscardSheet } from '../../../components/DiscardSheet';
 
 type Props = { onDiscard: () => void };
 
@@ -15,16 +15,10 @@ export function DiscardEdits({ onDiscard }: Props): ReactElement {
         label={t('idea.discardEdits')}
         onPress={() => setAsking(true)}
       />
-      <ConfirmSheet
-        danger
+      <DiscardSheet
+        what="edits"
         visible={asking}
-        title={t('idea.discardEditsTitle')}
-        message={t('idea.discardEditsMessage')}
-        confirmLabel={t('common.discard')}
-        onConfirm={() => {
-          setAsking(false);
-          onDiscard();
-        }}
+        onDiscard={onDiscard}
         onClose={() => setAsking(false)}
       />
     </>

@@ -43,7 +43,7 @@ function Entry({
   const [icon, tone] = looks[kind];
   const labels: Record<string, string> = {
     ...t('idea.fields', { returnObjects: true }),
-    helpWanted: t('idea.helpWanted'),
+    helpWanted: t('people.helpWanted'),
   };
   const fields = entry.fields.map((name) => labels[name]).join(', ');
   return (

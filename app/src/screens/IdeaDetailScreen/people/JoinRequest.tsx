@@ -1,14 +1,15 @@
 import type { Person } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDropJoinRequestMutation } from '../../../api/collaborators';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { Card } from '../../../components/Card';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { ListRow } from '../../../components/ListRow';
 import { useOnline } from '../../../hooks/useOnline';
+import { colors, spacing } from '../../../theme';
 
 type Props = { ideaId: string; applicant: Person; onAccept: () => void };
 
@@ -22,7 +23,7 @@ export function JoinRequest({
   const [decline, { isLoading, error }] = useDropJoinRequestMutation();
   const name = applicant.displayName;
   return (
-    <Card>
+    <View style={styles.request}>
       <ListRow
         leading={<Avatar person={applicant} size={40} />}
         title={name}
@@ -45,6 +46,15 @@ export function JoinRequest({
         />
       </ButtonRow>
       <ErrorNotice error={error} />
-    </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  request: {
+    gap: spacing.xs,
+    paddingBottom: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+});

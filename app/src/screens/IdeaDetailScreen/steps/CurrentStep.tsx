@@ -41,7 +41,11 @@ export function CurrentStep({ idea, step, editor }: Props): ReactElement {
           <Text variant="heading" aria-level={2} style={styles.grow}>
             {t(`steps.${step}`)}
           </Text>
-          {isWritten && <StartEditing step={step} editing={editing} />}
+          {isWritten && editing.canStart && (
+            <View style={styles.besideHeading}>
+              <StartEditing step={step} editing={editing} />
+            </View>
+          )}
         </View>
         {idea.can.advance && <Text>{t(`idea.guide.${step}.purpose`)}</Text>}
         {showsForm && (

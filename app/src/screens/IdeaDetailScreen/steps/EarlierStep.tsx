@@ -19,7 +19,9 @@ export function EarlierStep({ idea, step, editor }: Props): ReactElement {
     <Panel
       testID={`step-${step}`}
       title={t(`steps.${step}`)}
-      action={<StartEditing step={step} editing={editing} />}
+      action={
+        editing.canStart && <StartEditing step={step} editing={editing} />
+      }
     >
       {editing.isEditing ? (
         <>

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { DiscardEdits } from '../editing/DiscardEdits';
-import { styles } from '../styles';
 import type { StepEditing } from './useStepEditing';
 
 type Props = { step: CycleStep; editing: StepEditing };
 
-export function StartEditing({ step, editing }: Props): ReactElement | null {
+export function StartEditing({ step, editing }: Props): ReactElement {
   const { t } = useTranslation();
-  if (!editing.canEdit || editing.isEditing) return null;
+
   return (
     <Button
       variant="quiet"
@@ -18,7 +17,6 @@ export function StartEditing({ step, editing }: Props): ReactElement | null {
       label={t('common.edit')}
       accessibilityLabel={t('idea.editStep', { step: t(`steps.${step}`) })}
       onPress={editing.start}
-      style={styles.besideHeading}
     />
   );
 }

@@ -2,7 +2,6 @@ import type { Idea, LinkedIdea } from '@frontline/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { Panel } from '../../../components/Panel';
@@ -27,11 +26,7 @@ export function LinkedIdeaRow({
     <ListRow
       title={title}
       subtitle={linked.title}
-      trailing={
-        <View>
-          <StepPill step={linked.step} />
-        </View>
-      }
+      trailing={<StepPill step={linked.step} />}
       onPress={() => navigation.push('IdeaDetail', { id: linked.id })}
     />
   );

@@ -40,7 +40,7 @@ function Candidates({ idea }: Props): ReactElement {
             ) : (
               <Button
                 variant="quiet"
-                icon="bell"
+
                 label={t('voting.nudge')}
                 accessibilityLabel={t('voting.nudgeName', {
                   name: person.displayName,

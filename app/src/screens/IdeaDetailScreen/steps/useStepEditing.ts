@@ -8,6 +8,7 @@ export type StepEditing = {
   canEdit: boolean;
   /** Edit was pressed since the last save, or the step has unsaved text. */
   isEditing: boolean;
+  canStart: boolean;
   hasUnsaved: boolean;
   start: () => void;
   /** Closes the form and drops its edits. */
@@ -29,6 +30,7 @@ export function useStepEditing(
   return {
     canEdit,
     hasUnsaved,
+    canStart: canEdit && openedAt !== editor.saveCount,
     isEditing: canEdit && openedAt === editor.saveCount,
     start: () => setOpenedAt(editor.saveCount),
     stop: () => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
+import { ErrorNotice } from './ErrorNotice';
+import { Screen } from './Screen';
+import { Skeleton } from './Skeleton';
 
 type Props = { query: { error?: unknown; refetch: () => unknown } };
 

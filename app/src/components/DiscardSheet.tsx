@@ -2,9 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
-type Props = { visible: boolean; onDiscard: () => void; onClose: () => void };
+type Props = {
+  what: 'draft' | 'edits' | 'comment';
+  visible: boolean;
+  onDiscard: () => void;
+  onClose: () => void;
+};
 
-export function DiscardDraftSheet({
+/** Asks before something that was typed on this device is thrown away. */
+export function DiscardSheet({
+  what,
   onDiscard,
   ...sheet
 }: Props): ReactElement {
@@ -13,8 +20,8 @@ export function DiscardDraftSheet({
     <ConfirmSheet
       {...sheet}
       danger
-      title={t('newIdea.discardTitle')}
-      message={t('newIdea.discardMessage')}
+      title={t(`discard.${what}.title`)}
+      message={t(`discard.${what}.message`)}
       confirmLabel={t('common.discard')}
       onConfirm={() => {
         sheet.onClose();

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+import { sizes } from '../theme';
+
+/** Whether the window has room for a side rail and for centred dialogs. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= sizes.wide;
+}
