@@ -45,6 +45,21 @@ export class AccountCache {
     return entry.version >= voidedAt ? (entry.value as Value) : undefined;
   }
 
+  /** Not for use inside a transaction, whose own changes it would miss or publish early. */
+  async remember<Value>(
+    orgId: string,
+    name: string,
+    load: () => Value | Promise<Value>,
+  ): Promise<Value> {
+    const key = `${name} ${orgId}`;
+    const known = this.get<Value>(key);
+    if (known) return known;
+    const keep = this.beginLoad();
+    const value = await load();
+    keep(key, orgId, value);
+    return value;
+  }
+
   /** Call before reading the database, so that a change during the read voids what it found. */
   beginLoad(): (key: string, orgId: string, value: unknown) => void {
     const version = this.#version;

@@ -1,8 +1,7 @@
 import { isStalled, peopleOn, type IdeaCard } from '@frontline/core';
 import { sql, type RawBuilder } from 'kysely';
-import { prepare } from '../../platform/database/prepare.ts';
 import type { CallerScope } from '../../platform/scope.ts';
-import { lookUpPeople, type Directory } from '../people/directory.ts';
+import type { Directory } from '../people/directory.ts';
 import type { IdeaRow } from './queries.ts';
 
 export interface Viewer {
@@ -15,7 +14,12 @@ export function viewerOf({ orgId, caller }: CallerScope): Viewer {
   return { orgId, userId: caller.id, teamIds: caller.teamIds };
 }
 
-/** Whether the row of `ideas` is in this person's verification queue. */
+// Each of these is about the row of `ideas` in the query that it is put in.
+
+export function visibleTo(viewer: Viewer): RawBuilder<boolean> {
+  return sql`(step <> 'draft' or "authorId" = ${viewer.userId})`;
+}
+
 export function needsVoteOf(
   viewer: Omit<Viewer, 'orgId'>,
 ): RawBuilder<boolean> {
@@ -23,7 +27,17 @@ export function needsVoteOf(
     and ${viewer.userId} <> all("authorId" || "collaboratorIds" || "paidUserIds" || "confirmerIds"))`;
 }
 
-const STORED = [
+export function lastSeenBy(viewer: Viewer): RawBuilder<string | null> {
+  return sql`(select "seenAt" from idea_reads where "orgId" = ideas."orgId" and "ideaId" = ideas.id and "userId" = ${viewer.userId})`;
+}
+
+export function unreadBy(viewer: Viewer): RawBuilder<boolean> {
+  return sql`("lastActorId" <> ${viewer.userId} and "lastActivityAt" > coalesce(${lastSeenBy(viewer)}, '-infinity'))`;
+}
+
+export const TEAM_NAME: RawBuilder<string> = sql`(select name from teams where "orgId" = ideas."orgId" and id = ideas."teamId")`;
+
+export const CARD_COLUMNS = [
   'id',
   'title',
   'step',
@@ -38,32 +52,17 @@ const STORED = [
   'lastActivityAt',
 ] as const;
 
-export type CardRow = Pick<IdeaRow, (typeof STORED)[number]> &
-  Pick<IdeaCard, 'teamName' | 'unread' | 'needsMyVote'>;
+export type CardRow = Pick<IdeaRow, (typeof CARD_COLUMNS)[number]> & {
+  teamName: string;
+};
 
-export function lastSeenBy(viewer: Viewer): RawBuilder<string | null> {
-  return sql`(select "seenAt" from idea_reads where "orgId" = ideas."orgId" and "ideaId" = ideas.id and "userId" = ${viewer.userId})`;
-}
-
-/** What a card shows beyond the stored columns of `ideas`. */
-export function derivedCardColumns(viewer: Viewer): RawBuilder<unknown> {
-  return sql`
-    (select name from teams where "orgId" = ideas."orgId" and id = ideas."teamId") as "teamName",
-    "lastActorId" <> ${viewer.userId} and "lastActivityAt" > coalesce(${lastSeenBy(viewer)}, '-infinity') as unread,
-    ${needsVoteOf(viewer)} as "needsMyVote"`;
-}
-
-export function cardColumns(viewer: Viewer): RawBuilder<unknown> {
-  return sql`${sql.join(STORED.map((column) => sql.ref(`ideas.${column}`)))}, ${derivedCardColumns(viewer)}`;
-}
-
-export function visibleTo(viewer: Viewer): RawBuilder<boolean> {
-  return sql`(step <> 'draft' or "authorId" = ${viewer.userId})`;
-}
+/** What differs from one viewer to the next. */
+export type Marks = Pick<IdeaCard, 'unread' | 'needsMyVote'>;
 
 export function toCard(
   { caller, now, services }: CallerScope,
   row: CardRow,
+  marks: Marks,
   directory: Directory,
 ): IdeaCard {
   return {
@@ -80,35 +79,9 @@ export function toCard(
     commentCount: row.commentCount,
     helpWanted: row.helpWanted,
     stalled: isStalled(row, caller.stallDays, now),
-    unread: row.unread,
-    needsMyVote: row.needsMyVote,
+    unread: marks.unread,
+    needsMyVote: marks.needsMyVote,
     updatedAt: row.updatedAt,
     lastActivityAt: row.lastActivityAt,
   };
-}
-
-export async function toCards(
-  scope: CallerScope,
-  rows: CardRow[],
-): Promise<IdeaCard[]> {
-  const directory = await lookUpPeople(scope, rows.flatMap(peopleOn));
-  return rows.map((row) => toCard(scope, row, directory));
-}
-
-const selectByIds = prepare(
-  (_db, params: Viewer & { ids: string[] }) => sql<CardRow>`
-    select ${cardColumns(params)} from ideas
-    where "orgId" = ${params.orgId} and id = any(${params.ids}) and ${visibleTo(params)}
-    order by array_position(${params.ids}, id)`,
-);
-
-/** In the order given, leaving out those that the caller may not see. */
-export async function findCards(
-  scope: CallerScope,
-  ids: string[],
-): Promise<IdeaCard[]> {
-  return toCards(
-    scope,
-    await selectByIds(scope.db, { ...viewerOf(scope), ids }),
-  );
 }

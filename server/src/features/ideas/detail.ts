@@ -21,7 +21,10 @@ import { lookUpPeople } from '../people/directory.ts';
 import { getPointRules } from '../points/pointRules.ts';
 import { listEarnings } from '../points/queries.ts';
 import {
-  derivedCardColumns,
+  needsVoteOf,
+  TEAM_NAME,
+  unreadBy,
+  type Marks,
   lastSeenBy,
   toCard,
   viewerOf,
@@ -37,6 +40,7 @@ const MAX_LINKS_SHOWN = 50;
 
 type DetailRow = IdeaRow &
   CardRow &
+  Marks &
   Pick<Idea, 'lastSeenAt' | 'copies'> & {
     askerIds: string[];
     sources: LinkedIdea[];
@@ -52,7 +56,8 @@ function linkedIdeas(condition: RawBuilder<unknown>): RawBuilder<unknown> {
 
 const selectDetail = prepare(
   (_db, params: Viewer & { id: string }) => sql<DetailRow>`
-    select ideas.*, ${derivedCardColumns(params)}, ${lastSeenBy(params)} as "lastSeenAt",
+    select ideas.*, ${TEAM_NAME} as "teamName", ${unreadBy(params)} as unread, ${needsVoteOf(params)} as "needsMyVote",
+      ${lastSeenBy(params)} as "lastSeenAt",
       array(select "userId" from join_requests where "orgId" = ideas."orgId" and "ideaId" = ideas.id order by "createdAt") as "askerIds",
       ${linkedIdeas(sql`linked.id = ideas."sourceIdeaId"`)} as sources,
       ${linkedIdeas(sql`linked."sourceIdeaId" = ideas.id`)} as copies
@@ -94,7 +99,7 @@ export async function getIdea(scope: CallerScope, id: string): Promise<Idea> {
       directory.isActive(userId) &&
       (seesAskers || userId === caller.id),
   );
-  const card = toCard(scope, idea, directory);
+  const card = toCard(scope, idea, idea, directory);
   return {
     ...card,
     ...(Object.fromEntries(

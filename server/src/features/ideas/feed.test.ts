@@ -84,3 +84,25 @@ test('an idea that stands still is marked, and whoever can move it is reminded o
   await edit(ana, own.id, { proposal: 'Moving again' });
   expect(await remindersAfter(8)).toEqual([1, 0]);
 });
+
+test('teammates who share a Feed each get their own marks, and every change at once', async () => {
+  const org = await server.newOrganization();
+  const { ana, bo } = await addCrew(org);
+  const admin = await org.addPerson('Admin', { role: 'admin' });
+  const { id } = await ideaAt('verify', ana);
+  const cardOf = async (person) => (await person.get('/ideas')).items[0];
+  expect([await cardOf(ana), await cardOf(bo)]).toMatchObject([
+    { unread: false, needsMyVote: false },
+    { unread: true, needsMyVote: true },
+  ]);
+
+  await edit(ana, id, { title: 'Renamed' });
+  expect((await cardOf(bo)).title).toBe('Renamed');
+  await ana.patch('/me', { displayName: 'Ana Ruiz' });
+  expect((await cardOf(bo)).people[0].displayName).toBe('Ana Ruiz');
+  await admin.patch(`/admin/teams/${org.generalTeamId}`, { name: 'Everyone' });
+  expect(await cardOf(bo)).toEqual({
+    ...(await bo.get(`/ideas/${id}/card`)),
+    teamName: 'Everyone',
+  });
+});

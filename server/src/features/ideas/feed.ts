@@ -9,15 +9,8 @@ import {
 } from '../../platform/database/paging.ts';
 import { prepare } from '../../platform/database/prepare.ts';
 import type { CallerScope } from '../../platform/scope.ts';
-import {
-  cardColumns,
-  needsVoteOf,
-  toCards,
-  viewerOf,
-  visibleTo,
-  type CardRow,
-  type Viewer,
-} from './cards.ts';
+import { prepareCardList, type Shelf } from './cardLists.ts';
+import { needsVoteOf, viewerOf, visibleTo, type Viewer } from './cards.ts';
 
 type FeedParams = Viewer & TimeKey;
 type Rows = RawBuilder<unknown>;
@@ -26,7 +19,7 @@ const MAX_VOTES_COUNTED = 100;
 
 function newest(params: FeedParams, condition: Rows, limit: number): Rows {
   return sql`(
-    select * from ideas
+    select *, xmin from ideas
     where "orgId" = ${params.orgId} and ${condition} and ("lastActivityAt", id) < (${params.time}, ${params.id})
     order by "lastActivityAt" desc, id desc limit ${sql.lit(limit)})`;
 }
@@ -67,12 +60,11 @@ const CANDIDATES: Record<
     union all ${newest(params, sql`"openToOrganization" and ${needsVoteOf(params)}`, limit)})`,
 };
 
-function prepareFeed(
-  filter: FeedFilter,
-): (db: CallerScope['db'], params: FeedParams) => Promise<CardRow[]> {
-  return prepare(
-    (_db, params: FeedParams) => sql<CardRow>`
-      select ${cardColumns(params)} from ${CANDIDATES[filter](params, PAGE_SIZE + 1)} ideas
+function prepareFeed(filter: FeedFilter) {
+  return prepareCardList<TimeKey>(
+    (
+      params,
+    ) => sql`select * from ${CANDIDATES[filter](params, PAGE_SIZE + 1)} ideas
       order by "lastActivityAt" desc, id desc limit ${sql.lit(PAGE_SIZE + 1)}`,
   );
 }
@@ -83,20 +75,29 @@ const FEEDS = {
   verify: prepareFeed('verify'),
 };
 
+/** Kept with the names that its cards show, so that a change to one empties it. */
+function shelfOfTeams({
+  orgId,
+  caller,
+  services,
+}: CallerScope): Promise<Shelf> {
+  return services.accountCache.remember(
+    orgId,
+    `feed of ${caller.teamIds.join()}`,
+    () => ({ cards: new Map() }),
+  );
+}
+
 export async function listFeed(
   scope: CallerScope,
   filter: FeedFilter,
   cursor?: string,
 ): Promise<Page<IdeaCard>> {
-  const rows = await FEEDS[filter](scope.db, {
-    ...viewerOf(scope),
-    ...readTimeCursor(cursor),
-  });
-  const { items, nextCursor } = toPage(rows, ({ lastActivityAt, id }) => [
-    lastActivityAt,
-    id,
-  ]);
-  return { items: await toCards(scope, items), nextCursor };
+  // Everyone in a team opens the app on the same page.
+  const shelf =
+    filter === 'all' && !cursor ? await shelfOfTeams(scope) : undefined;
+  const cards = await FEEDS[filter](scope, readTimeCursor(cursor), shelf);
+  return toPage(cards, ({ lastActivityAt, id }) => [lastActivityAt, id]);
 }
 
 const selectVotesOwed = prepare(

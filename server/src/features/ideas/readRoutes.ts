@@ -12,7 +12,7 @@ import {
 } from '@frontline/core';
 import { OK, type Api } from '../../platform/http/api.ts';
 import { notFound } from '../../platform/http/errors.ts';
-import { findCards } from './cards.ts';
+import { findCards } from './cardLists.ts';
 import { getIdea } from './detail.ts';
 import { listFeed } from './feed.ts';
 import { markSeen } from './markSeen.ts';

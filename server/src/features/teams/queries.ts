@@ -1,4 +1,4 @@
-import type { Team, TeamSummary } from '@frontline/core';
+import type { Page, Team, TeamSummary } from '@frontline/core';
 import { sql } from 'kysely';
 import { notFound } from '../../platform/http/errors.ts';
 import type { Scope } from '../../platform/scope.ts';
@@ -23,26 +23,22 @@ function selectTeams({ db, orgId }: Scope) {
     .orderBy(sql`lower(name)`);
 }
 
-/** Not for use inside a transaction, whose own changes it would miss or publish early. */
-async function remembered<Value>(
-  { services: { accountCache }, orgId }: Scope,
+/** Frozen, so that the reply is serialised once too. */
+function remembered<Item>(
+  { services, orgId }: Scope,
   name: string,
-  load: () => Promise<Value>,
-): Promise<Value> {
-  const key = `${name} ${orgId}`;
-  const known = accountCache.get<Value>(key);
-  if (known) return known;
-  const remember = accountCache.beginLoad();
-  const value = await load();
-  remember(key, orgId, value);
-  return value;
+  load: () => Promise<Item[]>,
+): Promise<Page<Item>> {
+  return services.accountCache.remember(orgId, name, async () =>
+    Object.freeze({ items: await load(), nextCursor: null }),
+  );
 }
 
-export function listTeams(scope: Scope): Promise<Team[]> {
+export function listTeams(scope: Scope): Promise<Page<Team>> {
   return remembered(scope, 'teams', () => selectTeams(scope).execute());
 }
 
-export function listTeamSummaries(scope: Scope): Promise<TeamSummary[]> {
+export function listTeamSummaries(scope: Scope): Promise<Page<TeamSummary>> {
   return remembered(scope, 'team summaries', () =>
     selectTeams(scope)
       .select([

@@ -27,7 +27,7 @@ export function teamsRoutes(app: Api): void {
         response: { 200: pageSchema(teamSchema) },
       },
     },
-    async ({ scope }) => ({ items: await listTeams(scope), nextCursor: null }),
+    ({ scope }) => listTeams(scope),
   );
 
   app.get(
@@ -38,10 +38,7 @@ export function teamsRoutes(app: Api): void {
         response: { 200: pageSchema(teamSummarySchema) },
       },
     },
-    async ({ scope }) => ({
-      items: await listTeamSummaries(scope),
-      nextCursor: null,
-    }),
+    ({ scope }) => listTeamSummaries(scope),
   );
 
   app.post(

@@ -6,6 +6,15 @@ import type { Api } from './api.ts';
 import { replyWithError } from './errorReplies.ts';
 import { invalidInput, notFound } from './errors.ts';
 
+const frozenReplies = new WeakMap<object, string>();
+
+/** A frozen reply is one that is kept and sent again. */
+function serialise(data: object): string {
+  const text = frozenReplies.get(data) ?? JSON.stringify(data);
+  if (Object.isFrozen(data)) frozenReplies.set(data, text);
+  return text;
+}
+
 /** Holds requests to the schemas of `core`, and publishes those as the OpenAPI document. */
 export async function applyContract(app: Api): Promise<void> {
   // Clients label even a POST that has nothing to say, some as JSON and some as a form.
@@ -44,7 +53,7 @@ export async function applyContract(app: Api): Promise<void> {
   );
 
   // Parsing each reply again would halve the Feed's speed. The tests hold every reply to its schema.
-  app.setSerializerCompiler(() => (data) => JSON.stringify(data));
+  app.setSerializerCompiler(() => serialise);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {
     throw notFound('This address');

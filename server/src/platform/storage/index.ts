@@ -3,7 +3,7 @@ import type { Config } from '../config.ts';
 import { diskStorage } from './disk.ts';
 import type { Storage } from './storage.ts';
 
-export type { ByteRange, Storage, StoredFile } from './storage.ts';
+export type { ByteRange, Storage } from './storage.ts';
 
 /** The configured S3-compatible store, or else the data folder's `media`. */
 export function openStorage(config: Pick<Config, 'dataDir' | 's3'>): Storage {

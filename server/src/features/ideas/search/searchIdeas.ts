@@ -15,7 +15,8 @@ import {
   toPage,
 } from '../../../platform/database/paging.ts';
 import type { CallerScope } from '../../../platform/scope.ts';
-import { findCards, needsVoteOf } from '../cards.ts';
+import { findCards } from '../cardLists.ts';
+import { needsVoteOf } from '../cards.ts';
 import { resolveTeams } from '../../teams/queries.ts';
 import { readTerms, toQuery } from './terms.ts';
 import { IN_TITLE } from './words.ts';
@@ -28,26 +29,46 @@ interface Hit {
   listedAt: string;
 }
 
+interface Hunt {
+  filters: Condition[];
+  match: Condition | undefined;
+  limit: number;
+  rank?: Condition;
+}
+
+const LATEST_TRIED = 800;
 const cursorSchema = z.tuple([z.int().min(0).max(1), timeKeySchema]);
-const SIMILAR_CANDIDATES = 100;
+const SIMILAR_CANDIDATES = 30;
 const SIMILAR_SHOWN = 3;
 
 /**
- * Runs as the owner, since row-level security would keep the text index from being used.
- * It yields only ids, and their cards are read behind the fence.
+ * The newest ideas that pass the filters and match. The planner cannot tell a rare word from a common
+ * one, so this decides: a common word fills the page from the latest ideas, and a rare one is cheap
+ * in the text index. It runs as the owner, since row-level security would keep that index from being
+ * used. It yields only ids, and their cards are read behind the fence.
  */
 async function findHits(
   { orgId, services }: CallerScope,
-  conditions: Condition[],
-  limit: number,
-  rank?: Condition,
+  { filters, match, limit, rank }: Hunt,
 ): Promise<Hit[]> {
+  const ours = sql`select * from idea_index listed where "orgId" = ${orgId}`;
+  const passes = sql.join(filters, sql` and `);
+  const newest = sql`"listedAt" desc, "ideaId" desc`;
+  const hits = match
+    ? sql`
+      with latest as (
+        select * from (${ours} and ${passes} order by ${newest} limit ${sql.lit(LATEST_TRIED)}) tried
+        where ${match} order by ${newest} limit ${limit}
+      )
+      select * from latest where (select count(*) from latest) = ${limit}
+      union all (
+        select * from (${ours} and ${match} offset 0) listed
+        where (select count(*) from latest) < ${limit} and ${passes} order by ${newest} limit ${limit}
+      )`
+    : sql`${ours} and ${passes} order by ${newest} limit ${limit}`;
   const { rows } = await sql<Hit>`${sql.raw(PLAN_AFRESH)}
-    select "ideaId", "listedAt" from (
-      select * from idea_index listed where "orgId" = ${orgId} and ${sql.join(conditions, sql` and `)}
-      order by "listedAt" desc, "ideaId" desc limit ${limit}
-    ) hits
-    order by ${rank ? sql`${rank} desc,` : sql``} "listedAt" desc, "ideaId" desc`.execute(
+    select "ideaId", "listedAt" from (${hits}) hits
+    order by ${rank ? sql`${rank} desc,` : sql``} ${newest}`.execute(
     services.database.system,
   );
   return rows;
@@ -82,8 +103,8 @@ function filtersOf(
 async function tiersOf(
   scope: CallerScope,
   typed: string | undefined,
-): Promise<Condition[]> {
-  if (!typed) return [sql`true`];
+): Promise<Hunt['match'][]> {
+  if (!typed) return [undefined];
   const terms = await readTerms(scope, typed);
   if (terms.length === 0) return [];
   const telling = terms.some(({ isCommon }) => !isCommon)
@@ -105,19 +126,15 @@ export async function searchIdeas(
   if (search.teamId) await resolveTeams(scope, [search.teamId]);
   const filters = filtersOf(scope, search);
   const hits: (Hit & { tier: number })[] = [];
-  for (const [tier, matches] of (await tiersOf(scope, search.q)).entries()) {
+  for (const [tier, match] of (await tiersOf(scope, search.q)).entries()) {
     if (tier < firstTier || hits.length > PAGE_SIZE) continue;
     const [time, id] = tier === firstTier ? key : BEYOND_ALL;
-    const conditions = [
-      ...filters,
-      matches,
-      sql`("listedAt", "ideaId") < (${time}, ${id})`,
-    ];
-    hits.push(
-      ...(await findHits(scope, conditions, PAGE_SIZE + 1 - hits.length)).map(
-        (hit) => ({ ...hit, tier }),
-      ),
-    );
+    const found = await findHits(scope, {
+      filters: [...filters, sql`("listedAt", "ideaId") < (${time}, ${id})`],
+      match,
+      limit: PAGE_SIZE + 1 - hits.length,
+    });
+    hits.push(...found.map((hit) => ({ ...hit, tier })));
   }
   const { items, nextCursor } = toPage(hits, ({ tier, listedAt, ideaId }) => [
     tier,
@@ -149,17 +166,15 @@ export async function findSimilarIdeas(
       ? query
       : `${query} & (${anywhere.toSpliced(index, 1).join(' | ')})`,
   );
-  const hits = await findHits(
-    scope,
-    [sql`step <> 'archived' and document @@ ${pairs.join(' | ')}::tsquery`],
-    SIMILAR_CANDIDATES,
-    sql.join(
-      [...inTitle, ...anywhere].map(
-        (query) => sql`(document @@ ${query}::tsquery)::int`,
-      ),
-      sql` + `,
-    ),
+  const shared = [...inTitle, ...anywhere].map(
+    (query) => sql`(document @@ ${query}::tsquery)::int`,
   );
+  const hits = await findHits(scope, {
+    filters: [sql`step <> 'archived'`],
+    match: sql`document @@ ${pairs.join(' | ')}::tsquery`,
+    limit: SIMILAR_CANDIDATES,
+    rank: sql.join(shared, sql` + `),
+  });
   return {
     items: await findCards(
       scope,
