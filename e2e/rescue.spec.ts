@@ -25,7 +25,7 @@ test('an admin tidies, restores and hands on an idea whose people have all left'
   }
 
   const page = await open(admin, ideaPath(idea));
-  const sheet = page.getByRole('dialog').last();
+  const sheet = page.getByRole('dialog', { name: /^Remove|^Share/ });
   await button(page, 'Photo 1 of 1').click();
   await button(page, 'Remove').click();
   await field(page, 'Reason').fill('It shows a customer’s drawing.');

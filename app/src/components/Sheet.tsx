@@ -7,6 +7,7 @@ import { IconButton } from './IconButton';
 import { BesideKeyboard, ShrinkingScroll } from './keyboard';
 import { Rise } from './Rise';
 import { Text } from './Text';
+import { useInertDialogs } from './useInertDialogs';
 import { useIsWide } from './useIsWide';
 
 type Props = {
@@ -29,6 +30,7 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  useInertDialogs(visible);
   if (!visible) return null;
 
   return (

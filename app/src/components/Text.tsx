@@ -23,7 +23,7 @@ export function Text({
   const isHeading = isLarge || variant === 'heading';
   return (
     <NativeText
-      role={isHeading ? 'heading' : undefined}
+      {...(isHeading && !rest.role && { role: 'heading', 'aria-level': 1 })}
       maxFontSizeMultiplier={isLarge ? LARGE_HEADING_GROWTH : undefined}
       style={[
         styles[variant],
