@@ -1,6 +1,9 @@
 import { LRUCache } from 'lru-cache';
 import type { Events } from './events/index.ts';
 
+// A limit of time covers an instance that dies between its commit and its event.
+const USUAL_LIFE_MS = 600_000;
+
 interface Entry {
   orgId: string;
   version: number;
@@ -13,10 +16,9 @@ interface Entry {
  * served while such events could go unheard.
  */
 export class AccountCache {
-  // The time limit covers an instance that dies between its commit and its event.
   readonly #entries = new LRUCache<string, Entry>({
     max: 100_000,
-    ttl: 60_000,
+    ttl: USUAL_LIFE_MS,
   });
   readonly #voidedAt = new Map<string, number>();
   readonly #events: Events;
@@ -61,9 +63,11 @@ export class AccountCache {
   }
 
   /** Call before reading the database, so that a change during the read voids what it found. */
-  beginLoad(): (key: string, orgId: string, value: unknown) => void {
+  beginLoad(
+    ttl = USUAL_LIFE_MS,
+  ): (key: string, orgId: string, value: unknown) => void {
     const version = this.#version;
     return (key, orgId, value) =>
-      this.#entries.set(key, { orgId, version, value });
+      this.#entries.set(key, { orgId, version, value }, { ttl });
   }
 }

@@ -28,30 +28,24 @@ interface Draft {
 }
 
 /**
- * The busiest write, so one statement does all of it: it locks the idea, stores the comment, lifts
- * the idea in the Feed and tells its people. It returns no row, and changes nothing, if the id is
- * taken or the author may not comment there.
+ * The busiest write, so one statement does all of it: it lifts the idea in the Feed, stores the
+ * comment and tells the idea's people. It returns no row where the author may not comment, and fails
+ * whole if the id is taken.
  */
 const insertComment = prepare(
   (_db, params: Draft & { orgId: string; now: string }) => sql<
     IdeaHead & { toldIds: string[] }
   >`
     with idea as (
-      select "orgId", id, title, step, "teamId", "authorId", "collaboratorIds",
-        greatest(${params.now}::timestamptz, "lastActivityAt" + interval '1 millisecond') as "lastActivityAt"
-      from ideas
+      update ideas set "commentCount" = "commentCount" + 1, "lastActorId" = ${params.authorId},
+        "lastActivityAt" = greatest(${params.now}::timestamptz, "lastActivityAt" + interval '1 millisecond')
       where "orgId" = ${params.orgId} and id = ${params.ideaId}
         and step <> 'archived' and (step <> 'draft' or "authorId" = ${params.authorId})
-      for no key update
+      returning "orgId", id, title, step, "teamId", "authorId", "collaboratorIds", "lastActivityAt"
     ), comment as (
       insert into comments ("orgId", id, "ideaId", "authorId", text, "mentionIds", "createdAt")
       select "orgId", ${params.id}, id, ${params.authorId}, ${params.text}, ${params.mentionIds}, "lastActivityAt" from idea
-      on conflict do nothing
       returning id, "authorId", "mentionIds", "createdAt"
-    ), lifted as (
-      update ideas
-      set "commentCount" = "commentCount" + 1, "lastActivityAt" = comment."createdAt", "lastActorId" = comment."authorId"
-      from comment where ideas."orgId" = ${params.orgId} and ideas.id = ${params.ideaId}
     ), notice as (
       select "orgId", idea.id as "ideaId", title, 'commented' as kind, ${sql.lit(weightOf('commented'))} as weight,
         comment."authorId" as "actorId", comment.id as "commentId", null as detail, 0 as points, "createdAt" as time,
@@ -138,9 +132,14 @@ export async function postComment(
     text,
     mentionIds: [...new Set(mentionIds)],
   };
-  const stored =
+  const storing =
     mentionIds.length > 0
-      ? await transact(scope, (tx) => store(tx, draft))
-      : await store(withoutTransaction(scope), draft);
+      ? transact(scope, (tx) => store(tx, draft))
+      : store(withoutTransaction(scope), draft);
+  const stored = await storing.catch((error: unknown) => {
+    if ((error as { constraint?: string }).constraint !== 'comments_pkey')
+      throw error;
+    return undefined;
+  });
   return presentComment(scope, stored ?? (await findEarlier(scope, draft)));
 }
