@@ -17,7 +17,7 @@ export function whyNotRedeemable(
   if (missing > 0) {
     unmet.push({
       code: 'too_few_points',
-      message: `You need ${missing} more ${missing === 1 ? 'point' : 'points'}`,
+      message: `You need ${missing.toLocaleString('en')} more ${missing === 1 ? 'point' : 'points'}`,
     });
   }
   return unmet;

@@ -17,6 +17,7 @@ import { testConfig } from '../../../test/config.ts';
 import { onPostgres } from '../../../test/server.ts';
 import { openServices } from '../../services.ts';
 import { openDatabase } from './index.ts';
+import { analyseGrownTables, vacuum } from './upkeep.ts';
 
 describe.runIf(!onPostgres)('the embedded database', () => {
   let config;
@@ -48,6 +49,31 @@ describe.runIf(!onPostgres)('the embedded database', () => {
       .execute();
     await reopened.close();
     expect(rows).toHaveLength(3);
+  });
+
+  test('is analysed as it grows, and gets its space back', async () => {
+    const database = await openDatabase(config);
+    const { system } = database;
+    const size = async () =>
+      (
+        await sql<{
+          bytes: number;
+        }>`select pg_relation_size('server_secrets') as bytes`.execute(system)
+      ).rows[0].bytes;
+    await sql`insert into server_secrets select n, 'filler' from generate_series(1, 9000) n`.execute(
+      system,
+    );
+    expect(await analyseGrownTables(system)).toEqual(['server_secrets']);
+    expect(await analyseGrownTables(system)).toEqual([]);
+
+    const grown = await size();
+    await system
+      .deleteFrom('server_secrets')
+      .where('value', '=', 'filler')
+      .execute();
+    await vacuum(system);
+    expect(await size()).toBeLessThan(grown / 10);
+    await database.close();
   });
 
   test('refuses a second server on the same folder', async () => {
