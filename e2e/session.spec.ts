@@ -1,10 +1,5 @@
 import { expect, ideaAt, test } from './support/index.ts';
-import {
-  commentsPath,
-  thread,
-  untilStored,
-  writeComment,
-} from './support/offline.ts';
+import { commentsPath, thread, untilStored } from './support/offline.ts';
 
 test('a 401 leads to Welcome, and signing in again sends what was queued', async ({
   org,
@@ -19,7 +14,9 @@ test('a 401 leads to Welcome, and signing in again sends what was queued', async
     (route) => ana.api.post('/auth/signout').then(() => route.continue()),
     { times: 1 },
   );
-  await writeComment(page, 'Not lost');
+  // Welcome may replace the screen before its field has emptied.
+  await page.getByRole('textbox', { name: 'Write a comment' }).fill('Not lost');
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
 
   await expect(page.getByText('You were signed out')).toBeVisible();
   await expect

@@ -24,7 +24,7 @@ function countsIn(report) {
   const { stats, ...jest } = JSON.parse(readFileSync(report, 'utf8'));
   return stats
     ? {
-        passed: stats.expected,
+        passed: stats.expected + stats.flaky,
         failed: stats.unexpected,
         skipped: stats.skipped,
       }

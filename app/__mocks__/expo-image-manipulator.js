@@ -9,12 +9,10 @@ function manipulate(source, { maxWidth, maxHeight } = {}) {
   const sharp = require('sharp');
   let image =
     typeof source === 'string'
-      ? sharp(new File(source).path)
-          .autoOrient()
-          .resize(maxWidth, maxHeight, {
-            fit: 'inside',
-            withoutEnlargement: true,
-          })
+      ? sharp(new File(source).path).autoOrient().resize(maxWidth, maxHeight, {
+          fit: 'inside',
+          withoutEnlargement: true,
+        })
       : sharp(Buffer.from(source.data), { raw: source.raw });
 
   return {

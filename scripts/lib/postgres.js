@@ -25,10 +25,10 @@ function unprivilegedUser() {
 
 /**
  * Starts a throwaway PostgreSQL server on a free loopback port.
- * @param {{ durable?: boolean }} [options] `durable: false` skips fsync, for speed
+ * @param {{ durable?: boolean, settings?: string[] }} [options] `durable: false` skips fsync, for speed; `settings` are lines of postgresql.conf
  * @returns {Promise<Postgres>}
  */
-export async function startPostgres({ durable = true } = {}) {
+export async function startPostgres({ durable = true, settings = [] } = {}) {
   const programs = await needPostgres();
   const port = await availablePort();
   const folder = await mkdtemp(join(tmpdir(), 'frontline-postgres-'));
@@ -62,6 +62,7 @@ export async function startPostgres({ durable = true } = {}) {
       `unix_socket_directories = ''`,
       `max_connections = 300`,
       `fsync = ${durable}`,
+      ...settings,
     ].join('\n'),
   );
   await start();

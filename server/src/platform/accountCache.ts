@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import type { Events } from './events/index.ts';
 
-// A limit of time covers an instance that dies between its commit and its event.
-const USUAL_LIFE_MS = 600_000;
+// Covers a change made to the database by hand, and keeps signed links fresh.
+const LIFE_MS = 600_000;
 
 interface Entry {
   orgId: string;
@@ -18,7 +18,7 @@ interface Entry {
 export class AccountCache {
   readonly #entries = new LRUCache<string, Entry>({
     max: 100_000,
-    ttl: USUAL_LIFE_MS,
+    ttl: LIFE_MS,
   });
   readonly #voidedAt = new Map<string, number>();
   readonly #events: Events;
@@ -63,11 +63,9 @@ export class AccountCache {
   }
 
   /** Call before reading the database, so that a change during the read voids what it found. */
-  beginLoad(
-    ttl = USUAL_LIFE_MS,
-  ): (key: string, orgId: string, value: unknown) => void {
+  beginLoad(): (key: string, orgId: string, value: unknown) => void {
     const version = this.#version;
     return (key, orgId, value) =>
-      this.#entries.set(key, { orgId, version, value }, { ttl });
+      this.#entries.set(key, { orgId, version, value });
   }
 }

@@ -44,6 +44,8 @@ export function scopeOf(services: Services, orgId: string): Scope {
 
 const DEADLOCK = '40P01';
 
+const changesAccess = ({ event }: Envelope): boolean => event.type === 'me';
+
 /**
  * Runs `work` in one transaction and releases its side effects only if that commits.
  * Inside, use only the scope that `work` is given: the embedded database has one connection.
@@ -67,21 +69,23 @@ async function attempt<Outer extends Scope, Result>(
 ): Promise<Result> {
   const envelopes: Envelope[] = [];
   const effects: (() => void)[] = [];
-  const result = await scope.db.transaction().execute((db) =>
-    work({
+  const result = await scope.db.transaction().execute(async (db) => {
+    const outcome = await work({
       ...scope,
       db,
       publish: (event, userIds) =>
         void envelopes.push({ orgId: scope.orgId, userIds, event }),
       afterCommit: (effect) => void effects.push(effect),
-    }),
-  );
+    });
+    for (const envelope of envelopes.filter(changesAccess))
+      await scope.services.events.pledge(db, envelope);
+    return outcome;
+  });
   const told = envelopes.map((envelope) =>
     scope.services.events.publish(envelope),
   );
   for (const effect of effects) effect();
   // Every instance must know of a change to someone's access before the reply says it is made.
-  if (envelopes.some(({ event }) => event.type === 'me'))
-    await Promise.all(told);
+  if (envelopes.some(changesAccess)) await Promise.all(told);
   return result;
 }

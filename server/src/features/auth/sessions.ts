@@ -7,8 +7,6 @@ import type { Caller, Scope } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
 
 const SESSION_DAYS = 90;
-/** The longest that a session is trusted from memory, should the event that ends it be lost. */
-const RECHECK_MS = 60_000;
 
 export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
@@ -88,7 +86,7 @@ export async function findCaller(
 ): Promise<Caller> {
   let session = accountCache.get<StoredSession>(tokenHash);
   if (!session) {
-    const remember = accountCache.beginLoad(RECHECK_MS);
+    const remember = accountCache.beginLoad();
     [session] = await selectSession(database.system, { tokenHash });
     if (session) remember(tokenHash, session.orgId, session);
   }

@@ -35,7 +35,7 @@ const USER_COLUMNS = [
 /** General comes last, so that a person's first team is the one to preselect. */
 const teamsOfUser = sql<Me['teams']>`(
   select coalesce(json_agg(json_build_object('id', teams.id, 'name', teams.name) order by "isGeneral", lower(name)), '[]')
-  from team_members join teams on teams."orgId" = team_members."orgId" and teams.id = "teamId"
+  from team_members, lateral (select * from teams where "orgId" = team_members."orgId" and id = "teamId" limit 1) teams
   where team_members."orgId" = users."orgId" and "userId" = users.id)`.as(
   'teams',
 );

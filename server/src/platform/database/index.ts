@@ -36,7 +36,7 @@ export async function openDatabase(config: DatabaseConfig): Promise<Database> {
     connectionTimeoutMillis: 10_000,
     ...(embedded?.poolConfig ?? {
       connectionString: config.databaseUrl,
-      max: 20,
+      max: 10,
       pipeline: true,
       keepAlive: true,
     }),

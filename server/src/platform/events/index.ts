@@ -66,6 +66,15 @@ export class Events {
     await sent;
   }
 
+  /** For the rare event that other instances must never miss. Publish it after the commit as well. */
+  async pledge(transaction: Db, envelope: Envelope): Promise<void> {
+    const userIds = envelope.userIds?.slice(0, MAX_AUDIENCE);
+    await this.#relay?.sendWithin(
+      transaction,
+      JSON.stringify({ ...envelope, userIds }),
+    );
+  }
+
   async close(): Promise<void> {
     await this.#relay?.close();
   }

@@ -5,7 +5,7 @@ import type { Db } from '../database/index.ts';
 
 const CHANNEL = 'frontline_events';
 const MAX_PAYLOAD_BYTES = 7900;
-const GATHER_MS = 5;
+const GATHER_MS = 20;
 const RECONNECT_MS = 1000;
 const HEARTBEAT_MS = 10_000;
 
@@ -85,6 +85,13 @@ export class Relay {
       setTimeout(resolve, GATHER_MS),
     ).then(() => this.#flush());
     return this.#batch;
+  }
+
+  /** Goes out with the commit of `transaction`, so that no crash can come between the two. */
+  async sendWithin(transaction: Db, message: string): Promise<void> {
+    await sql`select pg_notify(${CHANNEL}, ${`${this.#sender}\n${message}`})`.execute(
+      transaction,
+    );
   }
 
   async close(): Promise<void> {
