@@ -48,6 +48,8 @@ export async function buildApp(services: Services): Promise<Api> {
     loggerInstance: log,
     // An address may be a signed link, which no log should hold.
     logController: new LogController({ disableRequestLogging: true }),
+    // Only failures are logged, so a logger for each request would be made for nothing.
+    childLoggerFactory: (logger) => logger,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     frameworkErrors: replyWithError,
     // Setting up queues, or the demo's sample plant, takes what it takes.

@@ -12,12 +12,30 @@ import {
   viewerOf,
   visibleTo,
   type CardRow,
+  type Marks,
   type Viewer,
 } from './cards.ts';
 
 /** The cards that a list last held, by version. Colleagues who read the same list share it. */
 export interface Shelf {
-  cards: Map<string, IdeaCard>;
+  cards: Map<string, ShelvedCard>;
+}
+
+interface ShelvedCard {
+  card: IdeaCard;
+  /** The card under each mix of marks that someone has needed. Frozen, so that each is serialised once. */
+  marked: IdeaCard[];
+}
+
+function withMarks(
+  { card, marked }: ShelvedCard,
+  marks: Marks & { stalled: boolean },
+): IdeaCard {
+  const mix =
+    Number(marks.unread) +
+    2 * Number(marks.needsMyVote) +
+    4 * Number(marks.stalled);
+  return (marked[mix] ??= Object.freeze({ ...card, ...marks }));
 }
 
 /** The row is left out where the shelf has that version. */
@@ -66,27 +84,22 @@ export function prepareCardList<Params extends object>(
     const listed = result?.listed ?? [];
     const rows = listed.flatMap(([, , , row]) => row ?? []);
     const directory = await lookUpPeople(scope, rows.flatMap(peopleOn));
-    const cards = listed.map(
-      ([version, unread, needsMyVote, row]): [string, IdeaCard] => {
-        if (row)
-          return [
-            version,
-            toCard(scope, row, { unread, needsMyVote }, directory),
-          ];
-        const card = shelved.get(version) as IdeaCard;
-        return [
-          version,
-          {
-            ...card,
-            unread,
-            needsMyVote,
-            stalled: isStalled(card, scope.caller.stallDays, scope.now),
-          },
-        ];
-      },
-    );
-    if (rows.length > 0) shelf.cards = new Map(cards);
-    return cards.map(([, card]) => card);
+    const current = new Map<string, ShelvedCard>();
+    const cards = listed.map(([version, unread, needsMyVote, row]) => {
+      const entry = row
+        ? {
+            card: toCard(scope, row, { unread, needsMyVote }, directory),
+            marked: [],
+          }
+        : (shelved.get(version) as ShelvedCard);
+      if (rows.length > 0) current.set(version, entry);
+      const stalled = isStalled(entry.card, scope.caller.stallDays, scope.now);
+      return row
+        ? entry.card
+        : withMarks(entry, { unread, needsMyVote, stalled });
+    });
+    if (rows.length > 0) shelf.cards = current;
+    return cards;
   };
 }
 

@@ -5,15 +5,7 @@ import type * as z from 'zod';
 import type { Api } from './api.ts';
 import { replyWithError } from './errorReplies.ts';
 import { invalidInput, notFound } from './errors.ts';
-
-const frozenReplies = new WeakMap<object, string>();
-
-/** A frozen reply is one that is kept and sent again. */
-function serialise(data: object): string {
-  const text = frozenReplies.get(data) ?? JSON.stringify(data);
-  if (Object.isFrozen(data)) frozenReplies.set(data, text);
-  return text;
-}
+import { serialise } from './serialise.ts';
 
 /** Holds requests to the schemas of `core`, and publishes those as the OpenAPI document. */
 export async function applyContract(app: Api): Promise<void> {

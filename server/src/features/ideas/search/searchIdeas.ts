@@ -38,7 +38,7 @@ interface Hunt {
 
 const LATEST_TRIED = 800;
 const cursorSchema = z.tuple([z.int().min(0).max(1), timeKeySchema]);
-const SIMILAR_CANDIDATES = 30;
+const SIMILAR_CANDIDATES = 12;
 const SIMILAR_SHOWN = 3;
 
 /**
