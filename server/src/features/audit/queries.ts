@@ -6,7 +6,7 @@ import {
   toPage,
 } from '../../platform/database/paging.ts';
 import type { Scope } from '../../platform/scope.ts';
-import { lookUpPeople } from '../people/directory.ts';
+import { lookUpPeople } from '../directory/people.ts';
 
 export async function listAdminActions(
   scope: Scope,

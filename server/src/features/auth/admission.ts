@@ -1,6 +1,6 @@
 import { unmetRule } from '../../platform/http/errors.ts';
 import type { Services } from '../../platform/services.ts';
-import { domainOf, holdsAddress } from '../people/addresses.ts';
+import { domainOf, holdsAddress } from '../directory/addresses.ts';
 
 interface Home {
   orgId: string;

@@ -5,7 +5,7 @@ import type { Access, Api } from '../../platform/http/api.ts';
 import { forbidden } from '../../platform/http/errors.ts';
 import { scopeOf } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
-import { findCaller, hashToken, signInRequired } from './sessions.ts';
+import { findCaller, hashToken, signInRequired } from '../sessions/sessions.ts';
 
 function defaultAccess(url: string): Access {
   if (url.startsWith('/operator/')) return 'operator';

@@ -6,13 +6,13 @@ import {
   type Write,
 } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
-import { refreshVotingScope } from '../ideas/votingScope.ts';
-import { lockOrganization } from '../organizations/queries.ts';
-import { addPeople } from '../people/addPerson.ts';
-import { holdsAddress, nameFromAddress } from '../people/addresses.ts';
-import { getMe } from '../people/queries.ts';
+import { refreshVotingScope } from '../idea/votingScope.ts';
+import { lockOrganization } from '../directory/organizations.ts';
+import { addPeople } from '../accounts/people/addPerson.ts';
+import { holdsAddress, nameFromAddress } from '../directory/addresses.ts';
+import { getMe } from '../directory/accounts.ts';
 import { requireHome } from './admission.ts';
-import { createSession, deactivated } from './sessions.ts';
+import { createSession, deactivated } from '../sessions/sessions.ts';
 
 /** For someone who has proved who they are. */
 export async function startSession(

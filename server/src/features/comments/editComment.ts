@@ -1,9 +1,9 @@
 import type { Comment, CommentEditBody } from '@frontline/core';
 import { forbidden } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
-import { announce } from '../ideas/activity.ts';
-import { refuseIfArchived } from '../ideas/queries.ts';
-import { refuseStrangers } from '../people/refuseStrangers.ts';
+import { announce } from '../idea/activity.ts';
+import { refuseIfArchived } from '../idea/queries.ts';
+import { refuseStrangers } from '../directory/refuseStrangers.ts';
 import { notifyMentioned } from './mentions.ts';
 import { lockComment, presentComment, refuseIfRemoved } from './queries.ts';
 

@@ -5,9 +5,9 @@ import {
   type CallerWrite,
 } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
-import { announce } from '../ideas/activity.ts';
-import { refuseIfArchived } from '../ideas/queries.ts';
-import { lookUpPeople } from '../people/directory.ts';
+import { announce } from '../idea/activity.ts';
+import { refuseIfArchived } from '../idea/queries.ts';
+import { lookUpPeople } from '../directory/people.ts';
 import { lockComment, refuseIfRemoved } from './queries.ts';
 
 async function erase(

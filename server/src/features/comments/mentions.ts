@@ -1,5 +1,5 @@
 import type { CallerWrite } from '../../platform/scope.ts';
-import type { IdeaHead } from '../ideas/queries.ts';
+import type { IdeaHead } from '../idea/queries.ts';
 import { notify } from '../inbox/notify.ts';
 
 export async function notifyMentioned(

@@ -8,14 +8,14 @@ import {
   type CallerScope,
   type CallerWrite,
 } from '../../platform/scope.ts';
-import { announce } from '../ideas/activity.ts';
+import { announce } from '../idea/activity.ts';
 import {
   findIdeaHead,
   refuseIfArchived,
   type IdeaHead,
-} from '../ideas/queries.ts';
+} from '../idea/queries.ts';
 import { FILE_NOTICE, weightOf } from '../inbox/notify.ts';
-import { refuseStrangers } from '../people/refuseStrangers.ts';
+import { refuseStrangers } from '../directory/refuseStrangers.ts';
 import { notifyMentioned } from './mentions.ts';
 import { findComment, presentComment, type CommentRow } from './queries.ts';
 

@@ -9,8 +9,8 @@ import {
 import { prepare } from '../../platform/database/prepare.ts';
 import { notFound, unmetRule } from '../../platform/http/errors.ts';
 import type { CallerScope, CallerWrite, Scope } from '../../platform/scope.ts';
-import { findIdeaHead, lockIdeaHead, type IdeaHead } from '../ideas/queries.ts';
-import { lookUpPeople, type Directory } from '../people/directory.ts';
+import { findIdeaHead, lockIdeaHead, type IdeaHead } from '../idea/queries.ts';
+import { lookUpPeople, type Directory } from '../directory/people.ts';
 
 export interface CommentRow extends Omit<
   Comment,

@@ -1,7 +1,7 @@
 import type { ReactionBody } from '@frontline/core';
 import { transact, type CallerScope } from '../../platform/scope.ts';
-import { announce } from '../ideas/activity.ts';
-import { refuseIfArchived } from '../ideas/queries.ts';
+import { announce } from '../idea/activity.ts';
+import { refuseIfArchived } from '../idea/queries.ts';
 import { lockComment, refuseIfRemoved } from './queries.ts';
 
 /** A reaction is a nod: it notifies nobody and leaves the Feed's order alone. */

@@ -8,7 +8,7 @@ import {
 import { sql } from 'kysely';
 import { prepare } from '../../platform/database/prepare.ts';
 import type { Scope } from '../../platform/scope.ts';
-import { resolveTeams } from '../teams/queries.ts';
+import { resolveTeams } from '../directory/teams.ts';
 import { ALL_TEAMS, IMPACT_SUMS } from './tallies.ts';
 
 const SPANS_IN_PERIOD = { 30: 6, 90: 9, 365: 12 } as const;

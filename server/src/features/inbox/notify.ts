@@ -7,7 +7,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import { prepare } from '../../platform/database/prepare.ts';
 import type { Write } from '../../platform/scope.ts';
-import { lookUpPeople } from '../people/directory.ts';
+import { lookUpPeople } from '../directory/people.ts';
 import { enqueueMail } from './mailNotice.ts';
 
 export interface Notification {

@@ -8,7 +8,7 @@ import {
 import { prepare } from '../../platform/database/prepare.ts';
 import { notFound } from '../../platform/http/errors.ts';
 import type { CallerScope, CallerWrite } from '../../platform/scope.ts';
-import { lookUpPeople } from '../people/directory.ts';
+import { lookUpPeople } from '../directory/people.ts';
 
 interface Reader {
   orgId: string;

@@ -4,7 +4,7 @@ import { listen, PATIENTLY } from '../../../test/events.ts';
 import { addCrew, ideaAt } from '../../../test/ideas.ts';
 import { onPostgres, startTestServer } from '../../../test/server.ts';
 import { buildApp } from '../../app.ts';
-import { createSession } from '../auth/sessions.ts';
+import { createSession } from '../sessions/sessions.ts';
 import { MAX_STREAMS_PER_PERSON } from './audience.ts';
 
 const server = await startTestServer();

@@ -16,14 +16,14 @@ import {
   unmetRule,
 } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
-import { activityTime, recordActivity } from '../ideas/activity.ts';
+import { activityTime, recordActivity } from '../idea/activity.ts';
 import {
   findIdeaHead,
   lockIdeaHead,
   refuseIfArchived,
   type IdeaHead,
-} from '../ideas/queries.ts';
-import { addToTimeline } from '../ideas/timeline.ts';
+} from '../idea/queries.ts';
+import { addToTimeline } from '../idea/timeline.ts';
 import { storageFailure, withNewFiles, type Keep } from './files.ts';
 import { identify } from './identify.ts';
 import { preparePhoto } from './photo/preparePhoto.ts';

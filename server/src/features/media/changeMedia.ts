@@ -6,13 +6,13 @@ import {
 } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
-import { announce, recordActivity } from '../ideas/activity.ts';
+import { announce, recordActivity } from '../idea/activity.ts';
 import {
   lockIdeaHead,
   refuseIfArchived,
   type IdeaHead,
-} from '../ideas/queries.ts';
-import { addToTimeline } from '../ideas/timeline.ts';
+} from '../idea/queries.ts';
+import { addToTimeline } from '../idea/timeline.ts';
 import { discardFiles } from './files.ts';
 import { findCover, findMedia, KEY_COLUMNS } from './queries.ts';
 

@@ -4,8 +4,8 @@ import { prepare } from '../../platform/database/prepare.ts';
 import type { Tables } from '../../platform/database/tables/index.ts';
 import { notFound } from '../../platform/http/errors.ts';
 import type { CallerScope, Scope, Write } from '../../platform/scope.ts';
-import type { IdeaColumns } from '../ideas/activity.ts';
-import type { IdeaHead } from '../ideas/queries.ts';
+import type { IdeaColumns } from '../idea/activity.ts';
+import type { IdeaHead } from '../idea/queries.ts';
 import { discardFiles } from './files.ts';
 import { findFfmpeg } from './video/ffmpeg.ts';
 

@@ -12,9 +12,9 @@ import {
 } from '@frontline/core';
 import * as z from 'zod';
 import { OK, type Api } from '../../platform/http/api.ts';
-import { findIdeaHead } from '../ideas/queries.ts';
+import { findIdeaHead } from '../idea/queries.ts';
 import { attachMedia } from './attachMedia.ts';
-import { replaceAvatar, setAvatar } from './avatar.ts';
+import { replaceAvatar, setAvatar } from '../accounts/people/avatar.ts';
 import { captionMedia, removeMedia } from './changeMedia.ts';
 import { receiveUpload } from './receiveUpload.ts';
 import { clearScratch } from './scratch.ts';

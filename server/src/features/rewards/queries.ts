@@ -15,7 +15,7 @@ import {
 } from '../../platform/database/paging.ts';
 import { notFound } from '../../platform/http/errors.ts';
 import type { CallerScope, Scope, Write } from '../../platform/scope.ts';
-import { lookUpPeople } from '../people/directory.ts';
+import { lookUpPeople } from '../directory/people.ts';
 import { sumEarnedBySource } from '../points/queries.ts';
 
 const CATALOG_PAGE_SIZE = 50;

@@ -3,7 +3,7 @@ import { conflict, forbidden, notFound } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { notify } from '../inbox/notify.ts';
-import { lookUpPeople } from '../people/directory.ts';
+import { lookUpPeople } from '../directory/people.ts';
 import { refundOrder } from '../points/ledger.ts';
 import { mayFulfilFor, moveStock, REDEMPTION_COLUMNS } from './queries.ts';
 

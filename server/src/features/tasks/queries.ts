@@ -2,10 +2,10 @@ import type { DueTask, Page, Task } from '@frontline/core';
 import { sql } from 'kysely';
 import { prepare } from '../../platform/database/prepare.ts';
 import type { CallerScope, Scope, Write } from '../../platform/scope.ts';
-import { announce } from '../ideas/activity.ts';
-import type { IdeaHead } from '../ideas/queries.ts';
-import { findIdeaHead } from '../ideas/queries.ts';
-import { lookUpPeople, type Directory } from '../people/directory.ts';
+import { announce } from '../idea/activity.ts';
+import type { IdeaHead } from '../idea/queries.ts';
+import { findIdeaHead } from '../idea/queries.ts';
+import { lookUpPeople, type Directory } from '../directory/people.ts';
 
 const DUE_TASKS_SHOWN = 5;
 

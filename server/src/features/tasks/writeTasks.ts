@@ -17,15 +17,15 @@ import {
   type CallerScope,
   type CallerWrite,
 } from '../../platform/scope.ts';
-import { activityTime, announce, recordActivity } from '../ideas/activity.ts';
+import { activityTime, announce, recordActivity } from '../idea/activity.ts';
 import {
   lockIdeaHead,
   refuseIfArchived,
   type IdeaHead,
-} from '../ideas/queries.ts';
+} from '../idea/queries.ts';
 import { notify } from '../inbox/notify.ts';
-import { lookUpPeople } from '../people/directory.ts';
-import { refuseStrangers } from '../people/refuseStrangers.ts';
+import { lookUpPeople } from '../directory/people.ts';
+import { refuseStrangers } from '../directory/refuseStrangers.ts';
 import {
   findTask,
   presentTask,

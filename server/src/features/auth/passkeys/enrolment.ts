@@ -10,7 +10,7 @@ import {
 } from '@simplewebauthn/server/helpers';
 import { conflict, notFound } from '../../../platform/http/errors.ts';
 import type { CallerScope } from '../../../platform/scope.ts';
-import { getAccount } from '../../people/queries.ts';
+import { getAccount } from '../../directory/accounts.ts';
 import {
   CEREMONY_MS,
   completeCeremony,

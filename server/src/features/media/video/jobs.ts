@@ -11,7 +11,7 @@ import {
   type Write,
 } from '../../../platform/scope.ts';
 import type { Services } from '../../../platform/services.ts';
-import { announce } from '../../ideas/activity.ts';
+import { announce } from '../../idea/activity.ts';
 import { withNewFiles, type Keep } from '../files.ts';
 import { makePreviews } from '../photo/previews.ts';
 import { findCover, findMediaRow, type MediaRow } from '../queries.ts';

@@ -1,0 +1,45 @@
+import type { Avatar } from '@frontline/core';
+import { transact, type CallerScope } from '../../../platform/scope.ts';
+import { discardFiles, withNewFiles } from '../../media/files.ts';
+import { identify } from '../../media/identify.ts';
+import { prepareAvatar } from '../../media/photo/preparePhoto.ts';
+import type { Upload } from '../../media/receiveUpload.ts';
+import { refusals, refused } from '../../media/refusals.ts';
+
+export async function setAvatar(
+  scope: CallerScope,
+  upload: Upload,
+): Promise<Avatar> {
+  if ((await identify(upload)) !== 'photo') throw refused(refusals.notAPhoto());
+  const picture = await prepareAvatar(upload.path);
+  return withNewFiles(scope, async (keep) =>
+    replaceAvatar(scope, await keep(picture, 'jpg')),
+  );
+}
+
+/** Points the caller's profile at a stored file, or at none, and deletes the one before. */
+export async function replaceAvatar(
+  scope: CallerScope,
+  avatarKey: string | null,
+): Promise<Avatar> {
+  const { orgId, caller, services } = scope;
+  const before = await transact(scope, async (tx) => {
+    const user = await tx.db
+      .selectFrom('users')
+      .select('avatarKey')
+      .where('orgId', '=', orgId)
+      .where('id', '=', caller.id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    await tx.db
+      .updateTable('users')
+      .set({ avatarKey })
+      .where('orgId', '=', orgId)
+      .where('id', '=', caller.id)
+      .execute();
+    tx.publish({ type: 'me' }, [caller.id]);
+    return user.avatarKey;
+  });
+  await discardFiles(services, [before]);
+  return { avatarUrl: avatarKey && services.links.urlFor(avatarKey) };
+}

@@ -1,0 +1,158 @@
+import type { Account, AccountChangeBody } from '@frontline/core';
+import { unmetRule } from '../../../platform/http/errors.ts';
+import {
+  transact,
+  type CallerScope,
+  type CallerWrite,
+} from '../../../platform/scope.ts';
+import { recordAdminAction } from '../../audit/recordAdminAction.ts';
+import { refreshVotingScope } from '../../idea/votingScope.ts';
+import { lockOrganization } from '../../directory/organizations.ts';
+import { resolveTeams } from '../../directory/teams.ts';
+import { holdsAddress } from '../../directory/addresses.ts';
+import { getAccount } from '../../directory/accounts.ts';
+
+function nameOf({ displayName, email }: Account): string {
+  return `${displayName} (${email})`;
+}
+
+async function requireAnotherAdmin(
+  { db, orgId }: CallerWrite,
+  userId: string,
+): Promise<void> {
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('role', '=', 'admin')
+    .where('active', '=', true)
+    .where('id', '<>', userId)
+    .limit(1)
+    .executeTakeFirstOrThrow(() =>
+      unmetRule(
+        'last_admin',
+        'This is the last active admin. Make someone else an admin first.',
+      ),
+    );
+}
+
+async function requireAddress(
+  { db, orgId }: CallerWrite,
+  userId: string,
+): Promise<void> {
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('id', '=', userId)
+    .where(holdsAddress)
+    .executeTakeFirstOrThrow(() =>
+      unmetRule(
+        'address_released',
+        'This address now belongs to another organization. Invite them with a different one.',
+      ),
+    );
+}
+
+async function setTeams(
+  tx: CallerWrite,
+  account: Account,
+  teamIds: string[],
+): Promise<void> {
+  const { db, orgId } = tx;
+  const teams = await resolveTeams(tx, teamIds);
+  if (
+    teams.length === account.teamIds.length &&
+    teams.every(({ id }) => account.teamIds.includes(id))
+  )
+    return;
+  await db
+    .deleteFrom('team_members')
+    .where('orgId', '=', orgId)
+    .where('userId', '=', account.id)
+    .execute();
+  await db
+    .insertInto('team_members')
+    .values(teams.map(({ id }) => ({ orgId, teamId: id, userId: account.id })))
+    .execute();
+  await recordAdminAction(
+    tx,
+    `Set the teams of ${nameOf(account)} to ${teams.map(({ name }) => name).join(', ')}`,
+  );
+}
+
+/** `decide` sees the account as it is once no other admin can change it. */
+function updateAccount(
+  scope: CallerScope,
+  userId: string,
+  decide: (account: Account) => AccountChangeBody,
+): Promise<Account> {
+  return transact(scope, async (tx) => {
+    await lockOrganization(tx);
+    const before = await getAccount(tx, userId);
+    const {
+      role = before.role,
+      active = before.active,
+      teamIds,
+    } = decide(before);
+    if (
+      before.role === 'admin' &&
+      before.active &&
+      !(role === 'admin' && active)
+    )
+      await requireAnotherAdmin(tx, userId);
+    if (active && !before.active) await requireAddress(tx, userId);
+
+    await tx.db
+      .updateTable('users')
+      .set({ role, active })
+      .where('orgId', '=', tx.orgId)
+      .where('id', '=', userId)
+      .execute();
+    if (role !== before.role)
+      await recordAdminAction(
+        tx,
+        `Changed the role of ${nameOf(before)} from ${before.role} to ${role}`,
+      );
+    if (active !== before.active)
+      await recordAdminAction(
+        tx,
+        `${active ? 'Reactivated' : 'Deactivated'} ${nameOf(before)}`,
+      );
+    // Sessions outlast deactivation only to be told of it. A lost phone must not come back to life.
+    if (active && !before.active)
+      await tx.db
+        .deleteFrom('sessions')
+        .where('orgId', '=', tx.orgId)
+        .where('userId', '=', userId)
+        .execute();
+    if (teamIds) await setTeams(tx, before, teamIds);
+
+    const after = await getAccount(tx, userId);
+    await refreshVotingScope(tx, [...before.teamIds, ...after.teamIds]);
+    tx.publish({ type: 'me' }, [userId]);
+    return after;
+  });
+}
+
+export function changeAccount(
+  scope: CallerScope,
+  userId: string,
+  change: AccountChangeBody,
+): Promise<Account> {
+  return updateAccount(scope, userId, () => change);
+}
+
+/** Adds to or removes from one team, and leaves the person's other teams alone. */
+export async function setMembership(
+  scope: CallerScope,
+  { teamId, userId }: { teamId: string; userId: string },
+  isMember: boolean,
+): Promise<Account> {
+  await resolveTeams(scope, [teamId]);
+  return updateAccount(scope, userId, ({ teamIds }) => ({
+    teamIds: isMember
+      ? [...teamIds, teamId]
+      : teamIds.filter((id) => id !== teamId),
+  }));
+}

@@ -1,0 +1,71 @@
+import type { Job } from '../../../platform/jobs.ts';
+import { scopeOf, type Write } from '../../../platform/scope.ts';
+import type { Services } from '../../../platform/services.ts';
+import { getOrganization } from '../../directory/organizations.ts';
+
+interface Invitation {
+  orgId: string;
+  userId: string;
+  /** Null for an organization's first admin. */
+  inviterName: string | null;
+}
+
+// Keeps trying for about two days.
+const INVITATION_JOB: Job<Invitation> = {
+  name: 'invitation-mail',
+  options: {
+    retryLimit: 50,
+    retryDelay: 10,
+    retryBackoff: true,
+    retryDelayMax: 3600,
+  },
+};
+
+export async function queueInvitations(
+  tx: Write,
+  people: { id: string }[],
+  inviterName: string | null,
+): Promise<void> {
+  const { jobs } = tx.services;
+  for (const { id } of people)
+    await jobs.enqueue(tx.db, INVITATION_JOB, {
+      orgId: tx.orgId,
+      userId: id,
+      inviterName,
+    });
+  tx.afterCommit(() => jobs.wake(INVITATION_JOB));
+}
+
+async function sendInvitation(
+  services: Services,
+  { orgId, userId, inviterName }: Invitation,
+): Promise<void> {
+  const scope = scopeOf(services, orgId);
+  const person = await scope.db
+    .selectFrom('users')
+    .select('email')
+    .where('orgId', '=', orgId)
+    .where('id', '=', userId)
+    .where('active', '=', true)
+    .where('firstSignedInAt', 'is', null)
+    .executeTakeFirst();
+  if (!person) return;
+  const { name } = await getOrganization(scope);
+  await services.mailer.send({
+    to: person.email,
+    subject: 'You are invited to Frontline Ideas',
+    text: [
+      inviterName
+        ? `${inviterName} has invited you to Frontline Ideas at ${name}.`
+        : `Frontline Ideas is set up for ${name}, and you are its admin.`,
+      'It is where you and your colleagues suggest small improvements, try them out and earn points.',
+      `Sign in with ${person.email} here:\n${services.config.publicUrl}/app`,
+    ].join('\n\n'),
+  });
+}
+
+export function startInvitationMail(services: Services): Promise<void> {
+  return services.jobs.work(INVITATION_JOB, (invitation) =>
+    sendInvitation(services, invitation),
+  );
+}

@@ -1,0 +1,68 @@
+import { foldText, type NewTeamBody, type Team } from '@frontline/core';
+import { conflict, notFound } from '../../../platform/http/errors.ts';
+import { transact, type CallerScope } from '../../../platform/scope.ts';
+import { recordAdminAction } from '../../audit/recordAdminAction.ts';
+import { lockOrganization } from '../../directory/organizations.ts';
+import { findTeam } from '../../directory/teams.ts';
+
+async function requireFreeName(
+  { db, orgId }: CallerScope,
+  id: string,
+  name: string,
+): Promise<void> {
+  const others = await db
+    .selectFrom('teams')
+    .select('name')
+    .where('orgId', '=', orgId)
+    .where('id', '<>', id)
+    .execute();
+  const folded = foldText(name);
+  const namesake = others.find((team) => foldText(team.name) === folded);
+  if (namesake)
+    throw conflict(
+      'name_taken',
+      `There is already a team called ${namesake.name}`,
+    );
+}
+
+export function createTeam(
+  scope: CallerScope,
+  { id = crypto.randomUUID(), name }: NewTeamBody,
+): Promise<Team> {
+  return transact(scope, async (tx) => {
+    await lockOrganization(tx);
+    const repeated = await findTeam(tx, id);
+    if (repeated) return repeated;
+    await requireFreeName(tx, id, name);
+
+    const team = { orgId: tx.orgId, id, name };
+    await tx.db.insertInto('teams').values(team).execute();
+    await recordAdminAction(tx, `Created the team ${name}`);
+    tx.publish({ type: 'me' });
+    return { ...team, managerIds: [] };
+  });
+}
+
+export function renameTeam(
+  scope: CallerScope,
+  id: string,
+  name: string,
+): Promise<Team> {
+  return transact(scope, async (tx) => {
+    await lockOrganization(tx);
+    const team = await findTeam(tx, id);
+    if (!team) throw notFound('This team');
+    if (team.name === name) return team;
+    await requireFreeName(tx, id, name);
+
+    await tx.db
+      .updateTable('teams')
+      .set({ name })
+      .where('orgId', '=', tx.orgId)
+      .where('id', '=', id)
+      .execute();
+    await recordAdminAction(tx, `Renamed the team ${team.name} to ${name}`);
+    tx.publish({ type: 'me' });
+    return { ...team, name };
+  });
+}

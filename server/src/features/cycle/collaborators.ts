@@ -1,0 +1,171 @@
+import {
+  isCycleStep,
+  isOnIdea,
+  MAX_PEOPLE_ON_IDEA,
+  peopleOn,
+} from '@frontline/core';
+import {
+  forbidden,
+  notFound,
+  unmetRule,
+  type HttpError,
+} from '../../platform/http/errors.ts';
+import {
+  transact,
+  type CallerScope,
+  type CallerWrite,
+} from '../../platform/scope.ts';
+import { recordAdminAction } from '../audit/recordAdminAction.ts';
+import { unassignTasks } from '../tasks/queries.ts';
+import { announce } from '../idea/activity.ts';
+import { abilitiesOf, requireOnIdea } from '../idea/authorise.ts';
+import { lockIdea, refuseIfArchived, type IdeaRow } from '../idea/queries.ts';
+import { revised, saveIdea } from './saveIdea.ts';
+import { tell } from '../idea/tell.ts';
+import { addToTimeline } from '../idea/timeline.ts';
+
+async function findColleague(
+  { db, orgId }: CallerWrite,
+  userId: string,
+): Promise<{ displayName: string; active: boolean }> {
+  return db
+    .selectFrom('users')
+    .select(['displayName', 'active'])
+    .where('orgId', '=', orgId)
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => notFound('This person'));
+}
+
+async function lockOpenIdea(tx: CallerWrite, id: string): Promise<IdeaRow> {
+  const idea = await lockIdea(tx, id);
+  refuseIfArchived(idea);
+  if (!isCycleStep(idea.step) && idea.step !== 'draft')
+    throw unmetRule('done', 'This idea is done, so its people cannot change');
+  return idea;
+}
+
+function full(): HttpError {
+  return unmetRule(
+    'full',
+    `An idea can have at most ${MAX_PEOPLE_ON_IDEA} people`,
+  );
+}
+
+async function dropJoinRequest(
+  { db, orgId }: CallerWrite,
+  ideaId: string,
+  userId: string,
+): Promise<void> {
+  await db
+    .deleteFrom('join_requests')
+    .where('orgId', '=', orgId)
+    .where('ideaId', '=', ideaId)
+    .where('userId', '=', userId)
+    .execute();
+}
+
+/** Also accepts that person's request to join. Adding someone twice changes nothing. */
+export function addCollaborator(
+  scope: CallerScope,
+  id: string,
+  userId: string,
+): Promise<void> {
+  return transact(scope, async (tx) => {
+    const idea = await lockOpenIdea(tx, id);
+    const colleague = await findColleague(tx, userId);
+    if (!(await abilitiesOf(tx, idea)).invite) {
+      requireOnIdea(tx, idea, 'add people');
+      if (!isOnIdea(userId, idea)) throw full();
+    }
+    if (isOnIdea(userId, idea)) return;
+    if (!colleague.active)
+      throw unmetRule('deactivated', `${colleague.displayName} is deactivated`);
+    await dropJoinRequest(tx, id, userId);
+    await saveIdea(
+      tx,
+      idea,
+      revised(tx, idea, { collaboratorIds: [...idea.collaboratorIds, userId] }),
+    );
+    await addToTimeline(tx, idea, { kind: 'joined', subjectId: userId });
+    await tell(tx, idea, 'added', [userId]);
+    if (!isOnIdea(tx.caller.id, idea))
+      await recordAdminAction(
+        tx,
+        `Added ${colleague.displayName} to the idea "${idea.title}"`,
+      );
+  });
+}
+
+/** A collaborator leaves, or the author removes one. Points already paid stay. */
+export function removeCollaborator(
+  scope: CallerScope,
+  id: string,
+  userId: string,
+): Promise<void> {
+  return transact(scope, async (tx) => {
+    const idea = await lockOpenIdea(tx, id);
+    await findColleague(tx, userId);
+    const isLeaving = userId === tx.caller.id;
+    if (!isLeaving && !(await abilitiesOf(tx, idea)).removePeople)
+      throw forbidden('Only the author can remove a collaborator');
+    if (userId === idea.authorId)
+      throw unmetRule(
+        'author',
+        'The author cannot leave. Archive the idea instead.',
+      );
+    if (!isOnIdea(userId, idea)) return;
+    await saveIdea(
+      tx,
+      idea,
+      revised(tx, idea, {
+        collaboratorIds: idea.collaboratorIds.filter(
+          (other) => other !== userId,
+        ),
+      }),
+    );
+    await unassignTasks(tx, idea, userId);
+    await addToTimeline(
+      tx,
+      idea,
+      isLeaving ? { kind: 'left' } : { kind: 'removed', subjectId: userId },
+    );
+  });
+}
+
+export function askToJoin(scope: CallerScope, id: string): Promise<void> {
+  return transact(scope, async (tx) => {
+    const idea = await lockOpenIdea(tx, id);
+    if (isOnIdea(tx.caller.id, idea)) return;
+    if (!(await abilitiesOf(tx, idea)).askToJoin) throw full();
+    const isNew = await tx.db
+      .insertInto('join_requests')
+      .values({
+        orgId: tx.orgId,
+        ideaId: id,
+        userId: tx.caller.id,
+        createdAt: tx.now.toISOString(),
+      })
+      .onConflict((clash) => clash.doNothing())
+      .returning('userId')
+      .executeTakeFirst();
+    if (!isNew) return;
+    announce(tx, idea, 'idea');
+    await tell(tx, idea, 'join_requested', peopleOn(idea));
+  });
+}
+
+/** Withdraws one's own request to join, or declines another's. */
+export function endJoinRequest(
+  scope: CallerScope,
+  id: string,
+  userId: string,
+): Promise<void> {
+  return transact(scope, async (tx) => {
+    const idea = await lockIdea(tx, id);
+    await findColleague(tx, userId);
+    if (userId !== tx.caller.id && !(await abilitiesOf(tx, idea)).invite)
+      requireOnIdea(tx, idea, 'decline a request to join');
+    await dropJoinRequest(tx, id, userId);
+    announce(tx, idea, 'idea');
+  });
+}

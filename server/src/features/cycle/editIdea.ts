@@ -1,0 +1,36 @@
+import type { IdeaChangeBody, IdeaField } from '@frontline/core';
+import { conflict } from '../../platform/http/errors.ts';
+import { transact, type CallerScope } from '../../platform/scope.ts';
+import { applyEdits } from './applyEdits.ts';
+import { requireOnIdea } from '../idea/authorise.ts';
+import { changedSince } from './effectiveEdits.ts';
+import { lockIdea, refuseIfArchived } from '../idea/queries.ts';
+import { saveIdea } from './saveIdea.ts';
+
+/** Saves the fields sent, unless one of those same fields has changed since the writer saw it. */
+export function editIdea(
+  scope: CallerScope,
+  id: string,
+  { expectedUpdatedAt, ...edits }: IdeaChangeBody,
+): Promise<void> {
+  return transact(scope, async (tx) => {
+    const idea = await lockIdea(tx, id);
+    requireOnIdea(tx, idea, 'edit this idea');
+    refuseIfArchived(idea);
+    const clashes = changedSince(
+      idea,
+      expectedUpdatedAt,
+      Object.keys(edits) as IdeaField[],
+    );
+    if (clashes.length > 0) {
+      const message = 'This was changed while you were editing it';
+      throw conflict(
+        'edit_conflict',
+        message,
+        clashes.map((code) => ({ code, message })),
+      );
+    }
+    const edited = await applyEdits(tx, idea, edits);
+    if (edited !== idea) await saveIdea(tx, idea, edited);
+  });
+}

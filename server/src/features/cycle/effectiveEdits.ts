@@ -1,0 +1,75 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  describeMeasurement,
+  type IdeaField,
+  type IdeaFields,
+} from '@frontline/core';
+import type { IdeaRow } from '../idea/queries.ts';
+
+export type Edits = Partial<IdeaFields>;
+
+/** Within a measurement or a place, a null and an absent part mean the same. */
+const withoutNulls = (value: unknown): unknown =>
+  JSON.parse(JSON.stringify([value], (_, part: unknown) => part ?? undefined));
+
+function onlyChanges(idea: IdeaRow, edits: Edits): Edits {
+  return Object.fromEntries(
+    Object.entries(edits).filter(
+      ([field, value]) =>
+        !isDeepStrictEqual(
+          withoutNulls(idea[field as IdeaField]),
+          withoutNulls(value),
+        ),
+    ),
+  );
+}
+
+/** After a reject, a new trial needs a new result. The rejected one stays with its attempt. */
+function withoutRejectedResult(idea: IdeaRow, edits: Edits): Edits {
+  const { verifyResult = '', measurement = '' } = idea.fieldChangedAt;
+  const isRejected =
+    idea.step === 'experiment' &&
+    idea.round > 1 &&
+    verifyResult < idea.stepChangedAt &&
+    measurement < idea.stepChangedAt;
+  const changes = onlyChanges(idea, edits);
+  const isNewTrial = 'experimentText' in changes || 'experimentDate' in changes;
+  return isRejected && isNewTrial
+    ? { verifyResult: null, measurement: null, ...edits }
+    : edits;
+}
+
+/** The result's sentence follows the measurement, unless someone has written their own. */
+function withResultSentence(idea: IdeaRow, edits: Edits): Edits {
+  const { measurement, verifyResult } = { ...idea, ...edits };
+  const isOurs =
+    verifyResult === null ||
+    (idea.measurement !== null &&
+      verifyResult === describeMeasurement(idea.measurement));
+  return isOurs
+    ? {
+        ...edits,
+        verifyResult: measurement && describeMeasurement(measurement),
+      }
+    : edits;
+}
+
+/** What sending these fields would change, with what follows from them. */
+export function effectiveEdits(idea: IdeaRow, sent: Edits): Edits {
+  return onlyChanges(
+    idea,
+    withResultSentence(idea, withoutRejectedResult(idea, sent)),
+  );
+}
+
+/** Those of `fields` that have changed since the version that someone saw. */
+export function changedSince(
+  idea: IdeaRow,
+  seenAt: string,
+  fields: readonly IdeaField[],
+): IdeaField[] {
+  return fields.filter(
+    (field) =>
+      Date.parse(idea.fieldChangedAt[field] ?? '') > Date.parse(seenAt),
+  );
+}

@@ -1,0 +1,44 @@
+import {
+  abilitiesOn,
+  isOnIdea,
+  peopleOn,
+  type Abilities,
+} from '@frontline/core';
+import { forbidden } from '../../platform/http/errors.ts';
+import type { CallerScope } from '../../platform/scope.ts';
+import { lookUpPeople } from '../directory/people.ts';
+import type { IdeaRow } from './queries.ts';
+
+export function requireOnIdea(
+  { caller }: CallerScope,
+  idea: IdeaRow,
+  action: string,
+): void {
+  if (!isOnIdea(caller.id, idea))
+    throw forbidden(`Only the author and collaborators can ${action}`);
+}
+
+/** The idea's people who can still sign in, author first. */
+export async function activePeopleOn(
+  scope: CallerScope,
+  idea: IdeaRow,
+): Promise<string[]> {
+  const directory = await lookUpPeople(scope, peopleOn(idea));
+  return peopleOn(idea).filter((id) => directory.isActive(id));
+}
+
+/** For writes other than a vote, which has to look at the team. */
+export async function abilitiesOf(
+  scope: CallerScope,
+  idea: IdeaRow,
+): Promise<Abilities> {
+  const { isActive } = await lookUpPeople(scope, [
+    ...peopleOn(idea),
+    idea.archivedBy,
+  ]);
+  return abilitiesOn(scope.caller, idea, {
+    isActive,
+    openToOrganization: false,
+    hasAskedToJoin: false,
+  });
+}

@@ -1,0 +1,52 @@
+import { sql } from 'kysely';
+import type { Scope } from '../../platform/scope.ts';
+import type { IdeaRow } from '../idea/queries.ts';
+import { IN_TITLE, wordsOf } from './words.ts';
+
+const SEARCHED = [
+  'title',
+  'relateText',
+  'proposal',
+  'experimentText',
+  'verifyResult',
+  'expandText',
+  'reviewText',
+] as const;
+
+export type Indexed = Pick<
+  IdeaRow,
+  | (typeof SEARCHED)[number]
+  | 'id'
+  | 'teamId'
+  | 'step'
+  | 'submittedAt'
+  | 'completedAt'
+>;
+
+/** Makes submitted ideas findable as they now are. */
+export async function indexIdeas(
+  { db, orgId }: Scope,
+  ideas: Indexed[],
+): Promise<void> {
+  const entries = ideas.map((idea) => ({
+    id: idea.id,
+    teamId: idea.teamId,
+    step: idea.step,
+    listedAt: idea.completedAt ?? idea.submittedAt,
+    words: wordsOf(SEARCHED.map((field) => idea[field]).join(' ')),
+    titleWords: wordsOf(idea.title).map((word) => IN_TITLE + word),
+  }));
+  await sql`
+    with entries as (
+      select * from jsonb_to_recordset(${JSON.stringify(entries)})
+        as entry(id uuid, "teamId" uuid, step text, "listedAt" timestamptz, words text[], "titleWords" text[])
+    ), vocabulary as (
+      insert into search_words select distinct ${orgId}::uuid, unnest(words) from entries order by 2 on conflict do nothing
+    )
+    insert into idea_index
+    select ${orgId}::uuid, id, "teamId", step, "listedAt", array_to_tsvector(words || "titleWords") from entries
+    on conflict ("orgId", "ideaId") do update
+      set ("teamId", step, "listedAt", document) = (excluded."teamId", excluded.step, excluded."listedAt", excluded.document)`.execute(
+    db,
+  );
+}

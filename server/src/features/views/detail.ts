@@ -1,0 +1,146 @@
+import {
+  abilitiesOn,
+  ideaFieldsSchema,
+  isCycleStep,
+  isOnIdea,
+  payoutsForLeaving,
+  peopleOn,
+  totalShares,
+  unmetRules,
+  type Idea,
+  type IdeaField,
+  type IdeaFields,
+  type LinkedIdea,
+} from '@frontline/core';
+import { sql, type RawBuilder } from 'kysely';
+import { prepare } from '../../platform/database/prepare.ts';
+import { notFound } from '../../platform/http/errors.ts';
+import type { CallerScope } from '../../platform/scope.ts';
+import { listMedia } from '../media/queries.ts';
+import { lookUpPeople } from '../directory/people.ts';
+import { getPointRules } from '../points/pointRules.ts';
+import { listEarnings } from '../points/queries.ts';
+import {
+  needsVoteOf,
+  TEAM_NAME,
+  unreadBy,
+  type Marks,
+  lastSeenBy,
+  toCard,
+  viewerOf,
+  visibleTo,
+  type CardRow,
+  type Viewer,
+} from './cards.ts';
+import type { IdeaRow } from '../idea/queries.ts';
+import { describeVerification } from './verificationView.ts';
+
+const FIELDS = Object.keys(ideaFieldsSchema.shape) as IdeaField[];
+const MAX_LINKS_SHOWN = 50;
+
+type DetailRow = IdeaRow &
+  CardRow &
+  Marks &
+  Pick<Idea, 'lastSeenAt' | 'copies'> & {
+    askerIds: string[];
+    sources: LinkedIdea[];
+  };
+
+function linkedIdeas(condition: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`(select coalesce(json_agg(found), '[]') from (
+    select linked.id, title, step, "teamId", teams.name as "teamName"
+    from ideas linked join teams on teams."orgId" = linked."orgId" and teams.id = linked."teamId"
+    where linked."orgId" = ideas."orgId" and step <> 'draft' and ${condition}
+    order by "createdAt" limit ${sql.lit(MAX_LINKS_SHOWN)}) found)`;
+}
+
+const selectDetail = prepare(
+  (_db, params: Viewer & { id: string }) => sql<DetailRow>`
+    select ideas.*, ${TEAM_NAME} as "teamName", ${unreadBy(params)} as unread, ${needsVoteOf(params)} as "needsMyVote",
+      ${lastSeenBy(params)} as "lastSeenAt",
+      array(select "userId" from join_requests where "orgId" = ideas."orgId" and "ideaId" = ideas.id order by "createdAt") as "askerIds",
+      ${linkedIdeas(sql`linked.id = ideas."sourceIdeaId"`)} as sources,
+      ${linkedIdeas(sql`linked."sourceIdeaId" = ideas.id`)} as copies
+    from ideas where "orgId" = ${params.orgId} and id = ${params.id} and ${visibleTo(params)}`,
+);
+
+/** Everything that Idea detail shows, with what the caller may do, so that the app works nothing out again. */
+export async function getIdea(scope: CallerScope, id: string): Promise<Idea> {
+  const { caller } = scope;
+  const [[idea], pointRules] = await Promise.all([
+    selectDetail(scope.db, { ...viewerOf(scope), id }),
+    getPointRules(scope),
+  ]);
+  if (!idea) throw notFound('This idea');
+  const [media, earnings, { voting, attempts }] = await Promise.all([
+    listMedia(scope, idea),
+    idea.paidSteps.length > 0 ? listEarnings(scope, id) : [],
+    describeVerification(scope, idea, pointRules),
+  ]);
+  const directory = await lookUpPeople(scope, [
+    ...peopleOn(idea),
+    ...idea.askerIds,
+    idea.archivedBy,
+    ...earnings.map(({ userId }) => userId),
+  ]);
+  const activeIds = peopleOn(idea).filter((userId) =>
+    directory.isActive(userId),
+  );
+  const can = abilitiesOn(caller, idea, {
+    openToOrganization: voting.openToOrganization,
+    isActive: directory.isActive,
+    hasAskedToJoin: idea.askerIds.includes(caller.id),
+  });
+  const { step, archivedBy, archivedStep } = idea;
+  const seesAskers = can.invite || isOnIdea(caller.id, idea);
+  const askerIds = idea.askerIds.filter(
+    (userId) =>
+      isCycleStep(step) &&
+      directory.isActive(userId) &&
+      (seesAskers || userId === caller.id),
+  );
+  const card = toCard(scope, idea, idea, directory);
+  return {
+    ...card,
+    ...(Object.fromEntries(
+      FIELDS.map((field) => [field, idea[field]]),
+    ) as IdeaFields),
+    orgId: idea.orgId,
+    createdAt: idea.createdAt,
+    stepChangedAt: idea.stepChangedAt,
+    completedAt: idea.completedAt,
+    lastSeenAt: idea.lastSeenAt,
+    people: card.people.map((person) => ({
+      ...person,
+      active: directory.isActive(person.id),
+    })),
+    joinRequests: askerIds.map((userId) => directory.person(userId)),
+    media,
+    can,
+    unmet: isCycleStep(step) ? unmetRules(step, idea, voting.confirmCount) : [],
+    round: idea.round,
+    voting,
+    attempts,
+    pointRules,
+    paidSteps: idea.paidSteps,
+    nextPayout: isCycleStep(step)
+      ? totalShares(
+          payoutsForLeaving(step, idea.paidSteps, activeIds, pointRules),
+        )
+      : [],
+    earnings: earnings.map(({ userId, ...earning }) => ({
+      ...earning,
+      person: directory.person(userId),
+    })),
+    archived:
+      archivedBy && archivedStep
+        ? {
+            by: directory.person(archivedBy),
+            step: archivedStep,
+            reason: idea.archivedReason,
+          }
+        : null,
+    source: idea.sources[0] ?? null,
+    copies: idea.copies,
+  };
+}

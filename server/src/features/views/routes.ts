@@ -1,0 +1,117 @@
+import {
+  ideaCardSchema,
+  ideaSchema,
+  ideasQuerySchema,
+  idParamsSchema,
+  okSchema,
+  pageQuerySchema,
+  pageSchema,
+  similarQuerySchema,
+  timelineEntrySchema,
+  yourTurnSchema,
+} from '@frontline/core';
+import { OK, type Api } from '../../platform/http/api.ts';
+import { notFound } from '../../platform/http/errors.ts';
+import { findCards } from './cardLists.ts';
+import { getIdea } from './detail.ts';
+import { listFeed } from './feed.ts';
+import { markSeen } from '../cycle/markSeen.ts';
+import { findSimilarIdeas, searchIdeas } from './searchIdeas.ts';
+import { listTimeline } from '../idea/timeline.ts';
+import { getYourTurn } from './yourTurn.ts';
+
+const params = idParamsSchema;
+const cards = { 200: pageSchema(ideaCardSchema) };
+
+export function readRoutes(app: Api): void {
+  app.get(
+    '/ideas',
+    {
+      schema: {
+        summary: 'The Feed, or a search',
+        querystring: ideasQuerySchema,
+        response: cards,
+      },
+    },
+    ({ scope, query }) =>
+      query.q || query.step || query.teamId || query.doneWithinDays
+        ? searchIdeas(scope, query)
+        : listFeed(scope, query.filter, query.cursor),
+  );
+
+  app.get(
+    '/ideas/similar',
+    {
+      schema: {
+        summary: 'Ideas like the one being typed',
+        querystring: similarQuerySchema,
+        response: cards,
+      },
+    },
+    ({ scope, query }) => findSimilarIdeas(scope, query.q),
+  );
+
+  app.get(
+    '/your-turn',
+    {
+      schema: {
+        summary: 'What waits for me',
+        response: { 200: yourTurnSchema },
+      },
+    },
+    ({ scope }) => getYourTurn(scope),
+  );
+
+  app.get(
+    '/ideas/:id',
+    {
+      schema: {
+        summary: 'An idea, and what I may do with it',
+        params,
+        response: { 200: ideaSchema },
+      },
+    },
+    ({ scope, params: { id } }) => getIdea(scope, id),
+  );
+
+  app.get(
+    '/ideas/:id/card',
+    {
+      schema: {
+        summary: 'An idea as the Feed shows it',
+        params,
+        response: { 200: ideaCardSchema },
+      },
+    },
+    async ({ scope, params: { id } }) => {
+      const [card] = await findCards(scope, [id]);
+      if (!card) throw notFound('This idea');
+      return card;
+    },
+  );
+
+  app.get(
+    '/ideas/:id/timeline',
+    {
+      schema: {
+        summary: 'All that happened to an idea',
+        params,
+        querystring: pageQuerySchema,
+        response: { 200: pageSchema(timelineEntrySchema) },
+      },
+    },
+    ({ scope, params: { id }, query }) => listTimeline(scope, id, query.cursor),
+  );
+
+  app.post(
+    '/ideas/:id/seen',
+    {
+      schema: {
+        summary: 'Say that I have looked at an idea',
+        params,
+        response: { 200: okSchema },
+      },
+    },
+    ({ scope, params: { id } }) => markSeen(scope, id).then(() => OK),
+  );
+}
