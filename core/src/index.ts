@@ -20,6 +20,7 @@ export * from './contract/timeline.ts';
 export * from './contract/votes.ts';
 export * from './rules/amount.ts';
 export * from './rules/cycle.ts';
+export * from './rules/feed.ts';
 export * from './rules/impact.ts';
 export * from './rules/measurement.ts';
 export * from './rules/media.ts';

@@ -42,6 +42,22 @@ export function canSeeImpact(role: Role): boolean {
   return role !== 'member';
 }
 
+export function canAdminister(role: Role): boolean {
+  return role === 'admin';
+}
+
+export function hasRoom(idea: People): boolean {
+  return peopleOn(idea).length < MAX_PEOPLE_ON_IDEA;
+}
+
+/** Whether the idea takes a request to join from this person. A card holds all that this needs. */
+export function mayAskToJoin(
+  userId: string,
+  idea: People & { step: Step },
+): boolean {
+  return isCycleStep(idea.step) && !isOnIdea(userId, idea) && hasRoom(idea);
+}
+
 /** The current step and those before it. A draft's pictures belong to Relate. */
 export function stepsOpenToMedia(step: Step): CycleStep[] {
   if (step === 'archived') return [];
@@ -86,11 +102,10 @@ export function abilitiesOn(
   circumstances: Circumstances,
 ): Abilities {
   const isAuthor = actor.id === idea.authorId;
-  const isAdmin = actor.role === 'admin';
+  const isAdmin = canAdminister(actor.role);
   const isOn = isOnIdea(actor.id, idea);
   const isOpen = idea.step !== 'archived';
   const isUnderway = isCycleStep(idea.step);
-  const hasRoom = peopleOn(idea).length < MAX_PEOPLE_ON_IDEA;
   const isRescuer =
     isAdmin && !peopleOn(idea).some((id) => circumstances.isActive(id));
   const { archivedBy } = idea;
@@ -107,11 +122,13 @@ export function abilitiesOn(
     comment: isOpen,
     attachTo: isOn ? stepsOpenToMedia(idea.step) : [],
     invite:
-      (isOn || isRescuer) && hasRoom && (isUnderway || idea.step === 'draft'),
+      (isOn || isRescuer) &&
+      hasRoom(idea) &&
+      (isUnderway || idea.step === 'draft'),
     removePeople:
       (isAuthor || isRescuer) && (isUnderway || idea.step === 'draft'),
     leave: isOn && !isAuthor && isUnderway,
-    askToJoin: !isOn && isUnderway && hasRoom && !circumstances.hasAskedToJoin,
+    askToJoin: mayAskToJoin(actor.id, idea) && !circumstances.hasAskedToJoin,
     nudge: isOn && idea.step === 'verify' && idea.verifyResult !== null,
     copy: isOpen && hasPassed(idea.step, 'verify'),
     archive: (isAuthor || isAdmin) && isOpen && idea.step !== 'draft',
