@@ -81,6 +81,8 @@ export type LinkedIdea = z.infer<typeof linkedIdeaSchema>;
 /** GET /ideas/{id}, and the reply of every write to an idea except a vote. */
 export const ideaSchema = ideaCardSchema.extend({
   ...ideaFieldsSchema.shape,
+  /** `verifyResult` is the measurement's sentence, and follows it until someone writes their own. */
+  resultIsGenerated: z.boolean(),
   orgId: idSchema,
   createdAt: timeSchema,
   stepChangedAt: timeSchema,

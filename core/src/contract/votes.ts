@@ -53,6 +53,7 @@ export const attemptSchema = ideaFieldsSchema
     measurement: true,
   })
   .extend({
+    resultIsGenerated: z.boolean(),
     round: z.int(),
     outcome: z.enum(['rejected', 'changed']),
     endedAt: timeSchema,

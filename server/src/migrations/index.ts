@@ -5,6 +5,9 @@ import { points } from './004-points.ts';
 import { collaboration } from './005-collaboration.ts';
 import { media } from './006-media.ts';
 import { findings } from './007-findings.ts';
+import { adminLog } from './008-admin-log.ts';
+import { generatedResults } from './009-generated-results.ts';
+import { derivedData } from './010-derived-data.ts';
 
 /** The SQL of each migration, by name. A released one never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -15,4 +18,7 @@ export const MIGRATIONS: Record<string, string> = {
   '005-collaboration': collaboration,
   '006-media': media,
   '007-findings': findings,
+  '008-admin-log': adminLog,
+  '009-generated-results': generatedResults,
+  '010-derived-data': derivedData,
 };

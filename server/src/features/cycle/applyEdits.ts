@@ -45,7 +45,7 @@ export async function applyEdits(
   idea: IdeaRow,
   sent: Edits,
 ): Promise<IdeaRow> {
-  const edits = effectiveEdits(idea, sent);
+  const { edits, resultIsGenerated } = effectiveEdits(idea, sent);
   const fields = Object.keys(edits) as IdeaField[];
   if (fields.length === 0) return idea;
 
@@ -56,7 +56,7 @@ export async function applyEdits(
   if (namedTeams.length > 0) await resolveTeams(tx, namedTeams);
   refuseUnmet(refusedEdits(idea.step, edits));
 
-  const edited = revised(tx, idea, edits);
+  const edited = revised(tx, idea, { ...edits, resultIsGenerated });
   edited.fieldChangedAt = {
     ...idea.fieldChangedAt,
     ...Object.fromEntries(fields.map((field) => [field, edited.updatedAt])),

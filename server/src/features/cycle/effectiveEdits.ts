@@ -39,27 +39,28 @@ function withoutRejectedResult(idea: IdeaRow, edits: Edits): Edits {
     : edits;
 }
 
-/** The result's sentence follows the measurement, unless someone has written their own. */
-function withResultSentence(idea: IdeaRow, edits: Edits): Edits {
+/**
+ * What sending these fields would change, with what follows from them. The result is the
+ * measurement's sentence unless someone has written their own.
+ */
+export function effectiveEdits(
+  idea: IdeaRow,
+  sent: Edits,
+): { edits: Edits; resultIsGenerated: boolean } {
+  const edits = withoutRejectedResult(idea, sent);
   const { measurement, verifyResult } = { ...idea, ...edits };
-  const isOurs =
+  const followsMeasurement =
     verifyResult === null ||
-    (idea.measurement !== null &&
-      verifyResult === describeMeasurement(idea.measurement));
-  return isOurs
-    ? {
-        ...edits,
-        verifyResult: measurement && describeMeasurement(measurement),
-      }
-    : edits;
-}
-
-/** What sending these fields would change, with what follows from them. */
-export function effectiveEdits(idea: IdeaRow, sent: Edits): Edits {
-  return onlyChanges(
-    idea,
-    withResultSentence(idea, withoutRejectedResult(idea, sent)),
-  );
+    (idea.resultIsGenerated && verifyResult === idea.verifyResult);
+  return {
+    edits: onlyChanges(idea, {
+      ...edits,
+      verifyResult: followsMeasurement
+        ? measurement && describeMeasurement(measurement)
+        : verifyResult,
+    }),
+    resultIsGenerated: followsMeasurement && measurement !== null,
+  };
 }
 
 /** Those of `fields` that have changed since the version that someone saw. */

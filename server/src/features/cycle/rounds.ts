@@ -14,6 +14,7 @@ export async function closeRound(
     experimentText,
     experimentDate,
     verifyResult,
+    resultIsGenerated,
     measurement,
   } = idea;
   await tx.db
@@ -26,6 +27,7 @@ export async function closeRound(
       experimentText,
       experimentDate,
       verifyResult,
+      resultIsGenerated,
       measurement: measurement && JSON.stringify(measurement),
       endedAt: tx.now.toISOString(),
     })

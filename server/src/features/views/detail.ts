@@ -105,6 +105,7 @@ export async function getIdea(scope: CallerScope, id: string): Promise<Idea> {
     ...(Object.fromEntries(
       FIELDS.map((field) => [field, idea[field]]),
     ) as IdeaFields),
+    resultIsGenerated: idea.resultIsGenerated,
     orgId: idea.orgId,
     createdAt: idea.createdAt,
     stepChangedAt: idea.stepChangedAt,

@@ -36,6 +36,7 @@ export async function describeVerification(
             'experimentText',
             'experimentDate',
             'verifyResult',
+            'resultIsGenerated',
             'measurement',
             'endedAt',
           ])

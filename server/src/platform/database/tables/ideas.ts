@@ -25,6 +25,7 @@ interface IdeasTable extends Omit<
   step: Step;
   helpWanted: Generated<boolean>;
   measurement: Json<Measurement | null>;
+  resultIsGenerated: Generated<boolean>;
   places: Json<Place[]>;
   /** When each field last changed, so that edits to different fields do not conflict. */
   fieldChangedAt: Json<Partial<Record<IdeaField, string>>>;
