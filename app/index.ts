@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
-import { keepClientOffline } from './src/helpers/serviceWorker';
+import { keepClientOffline } from './src/helpers/device/serviceWorker';
 
 registerRootComponent(App);
 keepClientOffline();

@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import * as nativePasskeys from 'react-native-passkeys';
 import { createAuthenticator } from '../../server/test/authenticator.ts';
 import { newId } from '../src/helpers/newId';
-import { passkeyDevice } from '../src/helpers/passkeys';
+import { passkeyDevice } from '../src/helpers/device/passkeys';
 import { useDraft } from '../src/hooks/useDraft';
 import { ProfileScreen } from '../src/screens/ProfileScreen/ProfileScreen';
 import { PasskeySignIn } from '../src/screens/WelcomeScreen/PasskeySignIn';

@@ -1,8 +1,8 @@
 import type { Notice } from '@frontline/core';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { ideaAt } from '../../e2e/support/ideas.ts';
-import { streamPushChannel } from '../src/effects/streamPush';
-import { createLocalPushChannel } from '../src/helpers/push';
+import { streamPushChannel } from '../src/effects/live/streamPush';
+import { createLocalPushChannel } from '../src/helpers/device/push';
 import { PushNotices } from '../src/navigations/PushNotices';
 import { FeedScreen } from '../src/screens/FeedScreen/FeedScreen';
 import { until } from './support/app';

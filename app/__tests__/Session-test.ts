@@ -6,8 +6,11 @@ import { authApi } from '../src/api/auth';
 import { request } from '../src/api/client';
 import { feedApi } from '../src/api/feed';
 import { newId } from '../src/helpers/newId';
-import { parseServerAddress, serverUrl } from '../src/helpers/serverAddress';
-import { readToken } from '../src/helpers/token';
+import {
+  parseServerAddress,
+  serverUrl,
+} from '../src/helpers/device/serverAddress';
+import { readToken } from '../src/helpers/device/token';
 import { serverChosen, signOutAsked } from '../src/reducers/session.reducer';
 import { goOffline, signInAs, startApp, until } from './support/app';
 import { network } from './support/network';

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Splash } from './components/Splash';
-import { forgetLink } from './helpers/links';
+import { forgetLink } from './helpers/device/links';
 import { useSession } from './hooks/useSession';
 import { RootNavigation } from './navigations/RootNavigation';
 import { SignInNavigation } from './navigations/SignInNavigation';

@@ -6,22 +6,22 @@ import {
   type Store,
 } from '@reduxjs/toolkit';
 import { baseApi } from './api/baseApi';
-import { watchConnection } from './effects/connection';
+import { watchConnection } from './effects/session/connection';
 import {
   createEffectContext,
   type AppDispatch,
   type RootState,
   type SessionEffect,
 } from './effects/effect';
-import { finishInterruptedPick } from './effects/interruptedPick';
-import { followLiveEvents } from './effects/live';
-import { runOutbox } from './effects/outbox';
-import { keepProfile } from './effects/profile';
-import { keepReadCache } from './effects/readCache';
-import { keepSavedFields } from './effects/savedFields';
-import { followServerDrafts } from './effects/serverDrafts';
-import { manageSessions } from './effects/session';
-import { runUploads } from './effects/uploads';
+import { finishInterruptedPick } from './effects/uploads/interruptedPick';
+import { followLiveEvents } from './effects/live/followLiveEvents';
+import { runOutbox } from './effects/outbox/runOutbox';
+import { keepProfile } from './effects/session/profile';
+import { keepReadCache } from './effects/storage/readCache';
+import { keepSavedFields } from './effects/storage/savedFields';
+import { followServerDrafts } from './effects/outbox/serverDrafts';
+import { manageSessions } from './effects/session/manageSessions';
+import { runUploads } from './effects/uploads/runUploads';
 import { reducers } from './reducers';
 import { sessionEnded } from './reducers/session.reducer';
 

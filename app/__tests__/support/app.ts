@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import type { Account } from '../../../e2e/support/organization.ts';
 import { baseApi } from '../../src/api/baseApi';
 import { deleteSecret } from '../../src/helpers/secret';
-import { saveServerAddress } from '../../src/helpers/serverAddress';
+import { saveServerAddress } from '../../src/helpers/device/serverAddress';
 import { signedIn } from '../../src/reducers/session.reducer';
 import { createStore, type AppStore } from '../../src/store';
 import { network } from './network';

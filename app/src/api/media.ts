@@ -2,7 +2,7 @@ import type { Media } from '@frontline/core';
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { t } from 'i18next';
 import { toApiError, type ApiError } from '../helpers/apiError';
-import { appendFile } from '../helpers/media/files';
+import { appendFile } from '../helpers/device/media/files';
 import { baseApi, type ApiState } from './baseApi';
 import { request } from './client';
 import { feedApi } from './feed';

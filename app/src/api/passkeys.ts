@@ -8,7 +8,7 @@ import type {
 import type {
   CreationOptions,
   RequestOptions,
-} from '../helpers/passkeys.types';
+} from '../helpers/device/passkeys.types';
 import { startSession } from './auth';
 import { baseApi } from './baseApi';
 

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { serverUrl } from '../helpers/serverAddress';
+import { serverUrl } from '../helpers/device/serverAddress';
 import { radii, tones } from '../theme';
 
 export type AvatarPerson = { displayName: string; avatarUrl?: string | null };

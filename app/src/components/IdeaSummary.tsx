@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatRelativeTime } from '../helpers/format';
-import { serverUrl } from '../helpers/serverAddress';
+import { serverUrl } from '../helpers/device/serverAddress';
 import { colors, radii, spacing } from '../theme';
 import { AvatarRow } from './AvatarRow';
 import { Icon } from './Icon';

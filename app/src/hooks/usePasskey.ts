@@ -7,7 +7,7 @@ import {
   useVerifyPasskeyMutation,
 } from '../api/passkeys';
 import { errorMessage } from '../helpers/errorMessage';
-import { passkeyDevice } from '../helpers/passkeys';
+import { passkeyDevice } from '../helpers/device/passkeys';
 import { showToast } from '../helpers/toast';
 import { useSession } from './useSession';
 

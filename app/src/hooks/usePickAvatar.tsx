@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { baseApi } from '../api/baseApi';
 import { sendFile } from '../api/media';
 import { useCapture } from '../components/media/capture/useCapture';
-import { releaseFile } from '../helpers/media/files';
+import { releaseFile } from '../helpers/device/media/files';
 import type { LocalMedia } from '../helpers/media/localMedia';
 import { useAppDispatch } from './useStore';
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootNavigation } from '../constants/routes';
 import { describeNotice, openNotice } from '../helpers/inboxNotice';
-import type { PushChannel } from '../helpers/push';
+import type { PushChannel } from '../helpers/device/push';
 import { showToast } from '../helpers/toast';
 
 type Props = { channel: PushChannel };

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootParams } from '../constants/routes';
-import { streamPushChannel } from '../effects/streamPush';
+import { streamPushChannel } from '../effects/live/streamPush';
 import { IdeaDetailScreen } from '../screens/IdeaDetailScreen/IdeaDetailScreen';
 import { InboxScreen } from '../screens/InboxScreen/InboxScreen';
 import { NewIdeaScreen } from '../screens/NewIdeaScreen/NewIdeaScreen';

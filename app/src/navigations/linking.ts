@@ -1,6 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import type { RootParams, SignInParams } from '../constants/routes';
-import { basePath, currentLink, linkPrefixes } from '../helpers/links';
+import { basePath, currentLink, linkPrefixes } from '../helpers/device/links';
 
 const flag = (value: string) => value === 'true';
 

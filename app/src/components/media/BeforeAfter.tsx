@@ -4,7 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { afterPhoto, beforePhoto } from '../../helpers/media/pairing';
-import { serverUrl } from '../../helpers/serverAddress';
+import { serverUrl } from '../../helpers/device/serverAddress';
 import { colors, radii, shadow, sizes, spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { Segmented } from '../Segmented';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatClock } from '../../helpers/media/clock';
 import type { MediaKind } from '../../helpers/media/localMedia';
-import { serverUrl } from '../../helpers/serverAddress';
+import { serverUrl } from '../../helpers/device/serverAddress';
 import { colors, radii, spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';

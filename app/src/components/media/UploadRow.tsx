@@ -2,7 +2,7 @@ import type { CycleStep } from '@frontline/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { findKeptFile } from '../../helpers/media/files';
+import { findKeptFile } from '../../helpers/device/media/files';
 import type { MediaKind } from '../../helpers/media/localMedia';
 import {
   describeUpload,

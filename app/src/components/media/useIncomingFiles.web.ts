@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { describeFiles } from '../../helpers/media/browserFiles';
+import { describeFiles } from '../../helpers/device/media/browserFiles';
 import type { DropZone, IncomingOptions } from './useIncomingFiles';
 
 const zones = new Set<HTMLElement>();

@@ -9,7 +9,7 @@ import {
 import { measurementChart } from '../../helpers/measurementChart';
 import { afterPhoto, beforePhoto } from '../../helpers/media/pairing';
 import { RATED_FIELDS } from '../../helpers/ratings';
-import { serverUrl } from '../../helpers/serverAddress';
+import { serverUrl } from '../../helpers/device/serverAddress';
 import { markup, type Markup } from './markup';
 import { LINE_HEIGHT, SHEET, sheetStyle } from './sheetStyle';
 

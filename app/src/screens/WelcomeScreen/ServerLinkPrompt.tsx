@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Text } from '../../components/Text';
-import { onServerLink } from '../../helpers/links';
+import { onServerLink } from '../../helpers/device/links';
 import { useSession } from '../../hooks/useSession';
 
 /** Anyone can print a QR code, so the server that it names is used only once the person agrees. */

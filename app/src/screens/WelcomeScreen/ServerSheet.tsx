@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { TextField } from '../../components/TextField';
-import { parseServerAddress } from '../../helpers/serverAddress';
+import { parseServerAddress } from '../../helpers/device/serverAddress';
 import { useSession } from '../../hooks/useSession';
 
 type Props = { onClose: () => void };

@@ -9,7 +9,7 @@ import { Mark } from '../../components/Mark';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { canChooseServer } from '../../helpers/links';
+import { canChooseServer } from '../../helpers/device/links';
 import { useOnline } from '../../hooks/useOnline';
 import { useSession } from '../../hooks/useSession';
 import { colors, sizes } from '../../theme';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openAppSettings } from '../../../helpers/media/sources';
+import { openAppSettings } from '../../../helpers/device/media/sources';
 import { Banner } from '../../Banner';
 import { Button } from '../../Button';
 import { Sheet } from '../../Sheet';

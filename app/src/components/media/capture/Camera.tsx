@@ -9,8 +9,8 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LocalMedia, MediaKind } from '../../../helpers/media/localMedia';
-import { prepareMedia } from '../../../helpers/media/prepare';
-import { serverUrl } from '../../../helpers/serverAddress';
+import { prepareMedia } from '../../../helpers/device/media/prepare';
+import { serverUrl } from '../../../helpers/device/serverAddress';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { ErrorNotice } from '../../ErrorNotice';
 import { IconButton } from '../../IconButton';

@@ -1,9 +1,9 @@
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { burnMarks } from '../../../helpers/media/burnMarks';
+import { burnMarks } from '../../../helpers/device/media/burnMarks';
 import type { Point, Tool } from '../../../helpers/media/marks';
-import { prepareMedia } from '../../../helpers/media/prepare';
+import { prepareMedia } from '../../../helpers/device/media/prepare';
 import { colors, inks, radii, spacing } from '../../../theme';
 import { Button } from '../../Button';
 import { ErrorNotice } from '../../ErrorNotice';

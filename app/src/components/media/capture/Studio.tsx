@@ -6,7 +6,7 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { releaseFile } from '../../../helpers/media/files';
+import { releaseFile } from '../../../helpers/device/media/files';
 import type {
   CaptionedMedia,
   LocalMedia,

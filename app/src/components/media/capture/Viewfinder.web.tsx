@@ -12,8 +12,8 @@ import {
   openStream,
   startRecording,
   type Recording,
-} from '../../../helpers/media/browserCamera';
-import { paintJpeg } from '../../../helpers/media/canvas';
+} from '../../../helpers/device/media/browserCamera';
+import { paintJpeg } from '../../../helpers/device/media/canvas';
 import type { ViewfinderProps } from './Viewfinder.types';
 
 const isDenial = (error: unknown) =>

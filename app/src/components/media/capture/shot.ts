@@ -1,4 +1,4 @@
-import { releaseFile } from '../../../helpers/media/files';
+import { releaseFile } from '../../../helpers/device/media/files';
 import type { LocalMedia } from '../../../helpers/media/localMedia';
 import type { Mark } from '../../../helpers/media/marks';
 

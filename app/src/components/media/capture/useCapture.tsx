@@ -6,8 +6,11 @@ import type {
   CaptionedMedia,
   PickedFile,
 } from '../../../helpers/media/localMedia';
-import { prepareBatch } from '../../../helpers/media/prepare';
-import { askForCamera, pickFromLibrary } from '../../../helpers/media/sources';
+import { prepareBatch } from '../../../helpers/device/media/prepare';
+import {
+  askForCamera,
+  pickFromLibrary,
+} from '../../../helpers/device/media/sources';
 import { colors, spacing } from '../../../theme';
 import { Text } from '../../Text';
 import { FullScreen } from '../FullScreen';

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { serverUrl } from '../../../helpers/serverAddress';
+import { serverUrl } from '../../../helpers/device/serverAddress';
 import { Button } from '../../Button';
 import { Player } from '../Player';
 import { StageNote } from '../Stage';

@@ -15,8 +15,11 @@ import { Gallery } from '../../../components/media/Gallery';
 import { UploadRow } from '../../../components/media/UploadRow';
 import { useIncomingFiles } from '../../../components/media/useIncomingFiles';
 import { Text } from '../../../components/Text';
-import { pickingFor } from '../../../effects/interruptedPick';
-import { queueUpload, type UploadTarget } from '../../../effects/queueUpload';
+import { pickingFor } from '../../../effects/uploads/interruptedPick';
+import {
+  queueUpload,
+  type UploadTarget,
+} from '../../../effects/uploads/queueUpload';
 import { beforePhoto } from '../../../helpers/media/pairing';
 import { useOnline } from '../../../hooks/useOnline';
 import { useAppDispatch } from '../../../hooks/useStore';

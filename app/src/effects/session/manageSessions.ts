@@ -1,0 +1,118 @@
+import type { Me } from '@frontline/core';
+import { baseApi } from '../../api/baseApi';
+import { client } from '../../api/client';
+import { onStoredElsewhere } from '../../helpers/device/appEvents';
+import { clearCache, makingRoom } from '../../helpers/device/records';
+import { SECRET_KEY } from '../../helpers/secret';
+import {
+  loadServerAddress,
+  saveServerAddress,
+} from '../../helpers/device/serverAddress';
+import { clearToken, readToken, saveToken } from '../../helpers/device/token';
+import {
+  serverChosen,
+  serverFound,
+  sessionEnded,
+  sessionOpened,
+  sessionReady,
+  signedIn,
+  signOutAsked,
+  type OpenSession,
+} from '../../reducers/session.reducer';
+import type { EffectContext, SessionEffect } from '../effect';
+import { forgetProfile, loadProfile, saveProfile } from './profile';
+
+async function storedSession(
+  server: string | null,
+): Promise<OpenSession | null> {
+  const stored = await readToken();
+  if (stored?.server !== server) return null;
+  const { token, userId } = stored;
+  // The profile is missing if it is unreadable, or an earlier release stored another shape.
+  const user =
+    (await loadProfile(stored.server, userId).catch(() => undefined)) ??
+    (await client.get<Me>(`${stored.server}/me`, { token })).data;
+  return { server: stored.server, token, user };
+}
+
+/** Restores, opens and ends sessions, and runs `effects` for the length of each. */
+export function manageSessions(
+  { dispatch, getState, signal, run, onAction }: EffectContext,
+  contextUntil: (signal: AbortSignal) => EffectContext,
+  effects: SessionEffect[],
+): void {
+  let open: { session: OpenSession; life: AbortController } | null = null;
+
+  function start(session: OpenSession) {
+    const life = new AbortController();
+    open = { session, life };
+    dispatch(sessionOpened(session));
+    const context = { ...contextUntil(life.signal), session };
+    context.run(async () => {
+      for (const effect of effects) await effect(context);
+      context.dispatch(sessionReady());
+    });
+  }
+
+  /** Follows the device: at the start, and when another browser tab signs in or out. */
+  async function restore() {
+    const server = await loadServerAddress();
+    // A keychain that cannot be read is as good as an empty one.
+    const session = await storedSession(server).catch(() => null);
+    dispatch(serverFound(server));
+    if (open && open.session.token === session?.token) return;
+    if (open || !session) dispatch(sessionEnded({ notice: null }));
+    if (session) start(session);
+  }
+
+  function signOut() {
+    if (!open) return;
+    const { server, token } = open.session;
+    dispatch(sessionEnded({ notice: null }));
+    // Offline, the server is not told. The token is gone from the device all the same.
+    client.post(`${server}/auth/signout`, {}, { token }).catch(() => undefined);
+  }
+
+  onAction(sessionEnded.match, () => {
+    if (!open) return;
+    const { session, life } = open;
+    open = null;
+    life.abort();
+    dispatch(baseApi.util.resetApiState());
+    run(() =>
+      Promise.all([
+        clearToken(session.token),
+        clearCache(),
+        forgetProfile(session),
+      ]),
+    );
+  });
+
+  onAction(signedIn.match, ({ payload: { token, user } }) => {
+    const { server } = getState().session;
+    if (server === null || open) return;
+    const session = { server, token, user };
+    run(async () => {
+      try {
+        await saveProfile(session, user);
+        await makingRoom(() => saveToken({ server, token, userId: user.id }));
+      } finally {
+        if (!open) start(session);
+      }
+    });
+  });
+
+  onAction(signOutAsked.match, signOut);
+
+  onAction(serverChosen.match, ({ payload: server }) => {
+    if (server === getState().session.server) return;
+    signOut();
+    run(() => saveServerAddress(server).then(restore));
+  });
+
+  onStoredElsewhere((key) => {
+    if (key === SECRET_KEY) run(restore);
+  }, signal);
+  signal.addEventListener('abort', () => open?.life.abort());
+  run(restore);
+}

@@ -1,0 +1,158 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import type { BaseQueryFn, QueryDefinition } from '@reduxjs/toolkit/query';
+import * as z from 'zod';
+import { version } from '../../../../package.json';
+import { baseApi, type EndpointOptions } from '../../api/baseApi';
+import { toApiError } from '../../helpers/apiError';
+import { coalesce } from '../../helpers/coalesce';
+import { deviceRecords } from '../../helpers/device/records';
+import type { SessionContext } from '../effect';
+
+const MOST_PER_ENDPOINT = 20;
+/** In characters of JSON. Android gives AsyncStorage 6 MB, and a browser about 5. */
+const MOST_IN_ALL = 1_000_000;
+const SAVING = { gatherMs: 100, restMs: 1000 };
+
+const savedReply = z.object({
+  /** Another release's replies may have another shape, so they are not shown. */
+  version: z.string(),
+  endpointName: z.string(),
+  json: z.string(),
+  savedAt: z.number(),
+});
+type SavedReply = z.infer<typeof savedReply>;
+
+const replies = deviceRecords('cache', savedReply);
+
+type QueryAction = UnknownAction & {
+  payload: unknown;
+  meta: {
+    arg: { endpointName: string; originalArgs: unknown; queryCacheKey: string };
+    baseQueryMeta?: EndpointOptions;
+  };
+};
+
+const isQuery =
+  (stage: 'pending' | 'fulfilled' | 'rejected') =>
+  (action: UnknownAction): action is QueryAction =>
+    action.type === `api/executeQuery/${stage}`;
+
+/** The API as this file sees it: endpoints are known by name only. */
+const anyEndpoint = baseApi.injectEndpoints<
+  Record<string, QueryDefinition<unknown, BaseQueryFn, never, unknown>>
+>({ endpoints: () => ({}) });
+
+const pagedData = z.object({
+  pages: z.array(z.unknown()),
+  pageParams: z.array(z.unknown()),
+});
+
+function firstPageOf(data: unknown): unknown {
+  const paged = pagedData.safeParse(data).data;
+  if (!paged) return data;
+  return {
+    pages: paged.pages.slice(0, 1),
+    pageParams: paged.pageParams.slice(0, 1),
+  };
+}
+
+/** The keys of the replies that no longer fit, the least recently used going first. */
+function overflowOf(saved: Map<string, SavedReply>): string[] {
+  const counts = new Map<string, number>();
+  let size = 0;
+  return [...saved]
+    .sort(([, a], [, b]) => b.savedAt - a.savedAt)
+    .filter(([, reply]) => {
+      const count = (counts.get(reply.endpointName) ?? 0) + 1;
+      const fits =
+        reply.version === version &&
+        count <= MOST_PER_ENDPOINT &&
+        size + reply.json.length <= MOST_IN_ALL;
+      if (!fits) return true;
+      counts.set(reply.endpointName, count);
+      size += reply.json.length;
+      return false;
+    })
+    .map(([key]) => key);
+}
+
+/**
+ * Keeps the replies of endpoints marked `keepOffline`. A query that starts with nothing to show
+ * gets its saved reply at once, and keeps it if the request then fails.
+ */
+export async function keepReadCache(context: SessionContext): Promise<void> {
+  const { session, dispatch, getState, onAction, onChange, run, signal } =
+    context;
+  const loaded = await replies.load(session).catch(() => ({}));
+  const saved = new Map<string, SavedReply>(Object.entries(loaded));
+  /** The data last seen under each key that is kept. */
+  const followed = new Map<string, unknown>();
+  let savedAt = 0;
+  const entryOf = (key: string) => getState().api.queries[key];
+
+  function store(key: string, reply: SavedReply | undefined) {
+    if (reply) saved.set(key, reply);
+    else saved.delete(key);
+    // A full device goes without a cache.
+    replies.write(session, key, reply).catch(() => undefined);
+  }
+
+  function forget(key: string) {
+    followed.delete(key);
+    store(key, undefined);
+  }
+
+  function save(keys: string[]) {
+    for (const key of keys) {
+      const data = followed.get(key);
+      if (data === undefined) continue;
+      const endpointName = key.slice(0, key.indexOf('('));
+      const json = JSON.stringify(firstPageOf(data));
+      savedAt = Math.max(Date.now(), savedAt + 1);
+      store(key, { version, endpointName, json, savedAt });
+      if (!entryOf(key)) followed.delete(key);
+    }
+    overflowOf(saved).forEach(forget);
+  }
+  const saveSoon = coalesce(save, SAVING, signal);
+
+  function follow(key: string, data: unknown) {
+    followed.set(key, data);
+    run(() => saveSoon(key));
+  }
+
+  overflowOf(saved).forEach(forget);
+
+  onAction(isQuery('pending'), ({ meta: { arg } }) => {
+    const reply = saved.get(arg.queryCacheKey);
+    if (!reply || entryOf(arg.queryCacheKey)?.data !== undefined) return;
+    const { endpointName, originalArgs } = arg;
+    dispatch(
+      anyEndpoint.util.upsertQueryEntries(
+        [{ endpointName, arg: originalArgs, value: JSON.parse(reply.json) }],
+        { keepRequestState: true },
+      ),
+    );
+  });
+
+  onAction(isQuery('fulfilled'), ({ meta: { arg, baseQueryMeta } }) => {
+    const key = arg.queryCacheKey;
+    if (baseQueryMeta?.keepOffline) follow(key, entryOf(key)?.data);
+  });
+
+  onAction(isQuery('rejected'), ({ payload, meta: { arg } }) => {
+    const isGone = [403, 404].includes(toApiError(payload).status);
+    if (isGone && saved.has(arg.queryCacheKey)) forget(arg.queryCacheKey);
+  });
+
+  // Live events and the replies to writes change an entry without a request.
+  onChange(
+    (state) => state.api.queries,
+    (queries) => {
+      for (const [key, before] of followed) {
+        const data = queries[key]?.data;
+        if (data !== undefined && data !== before) follow(key, data);
+      }
+    },
+  );
+}

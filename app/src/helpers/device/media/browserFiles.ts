@@ -1,0 +1,38 @@
+import { uriOfBlob } from './blobs';
+import type { PickedFile } from '../../media/localMedia';
+
+const VIDEO_NAME = /\.(mp4|m4v|mov|webm|mkv|3gp|3g2)$/i;
+const METADATA_WAIT_MS = 5000;
+
+/** Null if the file does not say, or this browser cannot read it. The server measures it too. */
+function durationOf(uri: string): Promise<number | null> {
+  return new Promise((resolve) => {
+    const video = document.createElement('video');
+    const timer = setTimeout(finish, METADATA_WAIT_MS);
+    function finish() {
+      clearTimeout(timer);
+      resolve(Number.isFinite(video.duration) ? video.duration : null);
+      video.removeAttribute('src');
+      video.load();
+    }
+    video.preload = 'metadata';
+    video.onloadedmetadata = finish;
+    video.onerror = finish;
+    video.src = uri;
+  });
+}
+
+async function describe(file: File): Promise<PickedFile> {
+  const { name, type: mimeType } = file;
+  const uri = uriOfBlob(file);
+  if (!mimeType.startsWith('video/') && !VIDEO_NAME.test(name)) {
+    return { kind: 'photo', uri, mimeType, name };
+  }
+  const durationSeconds = await durationOf(uri);
+  return { kind: 'video', uri, mimeType, name, durationSeconds };
+}
+
+/** Reads what a file input, a drop or a paste holds. */
+export function describeFiles(files: FileList | null): Promise<PickedFile[]> {
+  return Promise.all(Array.from(files ?? [], describe));
+}

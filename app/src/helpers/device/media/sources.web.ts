@@ -1,0 +1,62 @@
+import { describeFiles } from './browserFiles';
+import type {
+  MediaKind,
+  PickedFile,
+  PickOptions,
+} from '../../media/localMedia';
+
+// Windows knows no type for HEIC, and would hide these files.
+const PHOTOS = 'image/*,.heic,.heif';
+
+export const openAppSettings = null;
+
+/** Must be called while a press is being handled, or the browser opens nothing. */
+function chooseFiles(
+  attributes: Record<string, string>,
+): Promise<PickedFile[]> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.hidden = true;
+    for (const [name, value] of Object.entries(attributes)) {
+      input.setAttribute(name, value);
+    }
+    const finish = () => {
+      resolve(describeFiles(input.files));
+      input.remove();
+    };
+    input.addEventListener('change', finish);
+    input.addEventListener('cancel', finish);
+    // Safari reports no change on an input outside the page.
+    document.body.append(input);
+    input.click();
+  });
+}
+
+/** On plain HTTP a page gets no camera, but a file input can still open the phone's own. */
+export async function askForCamera(
+  kind: MediaKind,
+): Promise<'inApp' | PickedFile[]> {
+  const isOffered =
+    navigator.mediaDevices !== undefined &&
+    (kind === 'photo' || typeof MediaRecorder !== 'undefined');
+  if (isOffered) return 'inApp';
+  return chooseFiles({
+    accept: kind === 'photo' ? 'image/*' : 'video/*',
+    capture: 'environment',
+  });
+}
+
+export function pickFromLibrary({
+  limit,
+  photosOnly,
+}: PickOptions): Promise<PickedFile[]> {
+  return chooseFiles({
+    accept: photosOnly ? PHOTOS : `${PHOTOS},video/*`,
+    ...(limit > 1 && { multiple: '' }),
+  });
+}
+
+export async function interruptedPick(): Promise<PickedFile[]> {
+  return [];
+}
