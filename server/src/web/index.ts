@@ -6,7 +6,7 @@ import { addSecurityHeaders } from './securityHeaders.ts';
 
 /** What facing the web takes. Call it before adding routes, so that it covers them. */
 export async function serveWeb(app: Api, config: Config): Promise<void> {
-  addSecurityHeaders(app, config.publicUrl);
+  await addSecurityHeaders(app, config.publicUrl);
   await addRateLimits(app);
   await serveClient(app, config.webDir);
 }

@@ -1,15 +1,13 @@
-import { IncomingMessage, ServerResponse } from 'node:http';
-import { Socket } from 'node:net';
-import helmet from 'helmet';
+import helmet from '@fastify/helmet';
 import type { Api } from '../platform/http/api.ts';
 
-type Headers = ReturnType<ServerResponse['getHeaders']>;
-
-/** Helmet's headers never vary, so it runs once, on a reply that is never sent. */
-function helmetHeaders(isHttps: boolean): Headers {
-  const request = new IncomingMessage(new Socket());
-  const response = new ServerResponse(request);
-  helmet({
+/** Puts the security headers on every reply. A route may still replace one. */
+export async function addSecurityHeaders(
+  app: Api,
+  publicUrl: string,
+): Promise<void> {
+  const isHttps = publicUrl.startsWith('https:');
+  await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -39,15 +37,5 @@ function helmetHeaders(isHttps: boolean): Headers {
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
     xDnsPrefetchControl: false,
-  })(request, response, () => {});
-  return { ...response.getHeaders() };
-}
-
-/** Puts the security headers on every reply. A route may still replace one. */
-export function addSecurityHeaders(app: Api, publicUrl: string): void {
-  const headers = helmetHeaders(publicUrl.startsWith('https:'));
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(headers);
-    done();
   });
 }
