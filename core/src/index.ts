@@ -29,3 +29,6 @@ export * from './rules/points.ts';
 export * from './rules/redemption.ts';
 export * from './rules/text.ts';
 export * from './rules/verification.ts';
+export { phraseOfIssue } from './words/issues.ts';
+export * from './words/phrase.ts';
+export * from './words/shared.ts';

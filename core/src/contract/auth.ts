@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { says } from '../words/issues.ts';
 import { emailSchema } from './common.ts';
 import { meSchema, roleSchema } from './people.ts';
 
@@ -14,7 +15,7 @@ export const verifyCodeBodySchema = emailBodySchema.extend({
   code: z
     .string()
     .overwrite((code) => code.replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, 'The code has six digits'),
+    .regex(/^\d{6}$/, says('input.codeMalformed')),
 });
 export type VerifyCodeBody = z.infer<typeof verifyCodeBodySchema>;
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { TEXT_LIMITS } from '../rules/text.ts';
+import { says } from '../words/issues.ts';
 import { idSchema, pageQuerySchema, textSchema, timeSchema } from './common.ts';
 import { personSchema } from './person.ts';
 
@@ -33,10 +34,10 @@ export const commentsQuerySchema = pageQuerySchema.extend({
 /** POST /ideas/{id}/comments */
 export const newCommentBodySchema = z.object({
   id: idSchema.optional(),
-  text: textSchema('A comment', 1, TEXT_LIMITS.comment),
+  text: textSchema('comment', 1, TEXT_LIMITS.comment),
   mentionIds: z
     .array(idSchema)
-    .max(MAX_MENTIONS, `Mention at most ${MAX_MENTIONS} people`)
+    .max(MAX_MENTIONS, says('input.tooManyMentions', { limit: MAX_MENTIONS }))
     .optional(),
 });
 export type NewCommentBody = z.infer<typeof newCommentBodySchema>;
@@ -47,7 +48,7 @@ export type CommentEditBody = z.infer<typeof commentEditBodySchema>;
 
 /** POST /admin/comments/{id}/removal leaves the reason in the comment's place. DELETE /comments/{id} is its author's, and leaves nothing. */
 export const commentRemovalBodySchema = z.object({
-  reason: textSchema('The reason', 1, TEXT_LIMITS.reason),
+  reason: textSchema('reason', 1, TEXT_LIMITS.reason),
 });
 
 /** PUT /comments/{id}/reaction. It states the outcome, so that sending it twice is harmless. */

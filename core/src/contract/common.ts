@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { cleanText, textLength } from '../rules/text.ts';
+import type { FieldName } from '../words/en/input.ts';
+import { says } from '../words/issues.ts';
 
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
@@ -10,36 +12,37 @@ const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
 /** Text that a person typed, trimmed and counted by the one rule. */
 export function textSchema(
-  label: string,
+  name: FieldName | 'The reason',
   min: number,
   max: number,
 ): z.ZodString {
+  // The app's form for removing media names its field by the English label.
+  const field = name === 'The reason' ? 'reason' : name;
+  const required = says('input.required', { field });
   return z
-    .string({ error: `${label} is required` })
+    .string(required)
     .overwrite(cleanText)
     .refine(
       (text) => !UNSTORABLE.test(text),
-      `${label} has a character that cannot be stored`,
+      says('input.unstorable', { field }),
     )
     .refine(
       (text) => textLength(text) >= min,
-      min === 1
-        ? `${label} is required`
-        : `${label} needs at least ${min} characters`,
+      min === 1 ? required : says('input.tooShort', { field, limit: min }),
     )
     .refine(
       (text) => textLength(text) <= max,
-      `${label} can have at most ${max.toLocaleString('en')} characters`,
+      says('input.tooLong', { field, limit: max }),
     )
     .meta({ minLength: min, maxLength: max });
 }
 
 /** Text that may be left out. Empty text is null. */
 export function optionalTextSchema(
-  label: string,
+  field: FieldName,
   max: number,
 ): z.ZodNullable<z.ZodString> {
-  return textSchema(label, 0, max)
+  return textSchema(field, 0, max)
     .nullable()
     .overwrite((text) => text || null);
 }
@@ -49,24 +52,24 @@ const EMAIL =
   /^[\w'&+\u00C0-\u024F-]+(\.[\w'&+\u00C0-\u024F-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
 
 export const emailSchema = z
-  .string({ error: 'Enter your work e-mail address' })
+  .string(says('input.emailMissing'))
   .trim()
   .toLowerCase()
   .normalize()
-  .max(254, 'This address is too long')
-  .regex(EMAIL, 'Enter an address like name@company.com');
+  .max(254, says('input.emailTooLong'))
+  .regex(EMAIL, says('input.emailMalformed'));
 
 export const calendarDateSchema = z.iso
-  .date('Give the date as year-month-day, like 2026-03-01')
-  .refine((date) => date >= '1900', 'Give a date after 1900');
+  .date(says('input.dateMalformed'))
+  .refine((date) => date >= '1900', says('input.dateTooEarly'));
 
 /** Money or hours, to two decimals. */
-export function amountSchema(label: string, max: number): z.ZodNumber {
+export function amountSchema(field: FieldName, max: number): z.ZodNumber {
   return z
-    .number({ error: `${label} must be a number` })
-    .min(0, `${label} cannot be negative`)
-    .max(max, `${label} can be at most ${max.toLocaleString('en')}`)
-    .multipleOf(0.01, `${label} can have at most two decimals`);
+    .number(says('input.notNumber', { field }))
+    .min(0, says('input.negative', { field }))
+    .max(max, says('input.tooLarge', { field, limit: max }))
+    .multipleOf(0.01, says('input.tooPrecise', { field }));
 }
 
 export const pageQuerySchema = z.object({

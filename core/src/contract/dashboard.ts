@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { STEPS } from '../rules/cycle.ts';
+import { says } from '../words/issues.ts';
 import { idSchema, timeSchema } from './common.ts';
 
 export const DASHBOARD_PERIODS = [30, 90, 365] as const;
@@ -9,7 +10,7 @@ export const dashboardQuerySchema = z.object({
   teamId: z.union([idSchema, z.literal('')]).optional(),
   days: z.coerce
     .number<number>()
-    .pipe(z.literal(DASHBOARD_PERIODS, 'The period is 30, 90 or 365 days'))
+    .pipe(z.literal(DASHBOARD_PERIODS, says('input.unknownPeriod')))
     .default(30),
 });
 export type DashboardQuery = z.infer<typeof dashboardQuerySchema>;

@@ -130,7 +130,7 @@ export type Idea = z.infer<typeof ideaSchema>;
 export const newIdeaBodySchema = z.object({
   id: idSchema.optional(),
   title: ideaFieldsSchema.shape.title,
-  relateText: textSchema('The problem', 1, TEXT_LIMITS.step),
+  relateText: textSchema('problem', 1, TEXT_LIMITS.step),
   proposal: ideaFieldsSchema.shape.proposal.optional(),
   teamId: idSchema.optional(),
   /** The verified idea that this one tries in another team. */
@@ -155,7 +155,7 @@ export type AdvancedIdea = z.infer<typeof advancedIdeaSchema>;
 
 /** POST /ideas/{id}/archive; POST /ideas/{id}/restore undoes it. */
 export const archiveBodySchema = z.object({
-  reason: optionalTextSchema('The reason', TEXT_LIMITS.reason).optional(),
+  reason: optionalTextSchema('reason', TEXT_LIMITS.reason).optional(),
 });
 
 /**
@@ -174,7 +174,7 @@ export type FeedFilter = z.infer<typeof feedFilterSchema>;
  */
 export const ideasQuerySchema = pageQuerySchema.extend({
   filter: feedFilterSchema.default('all'),
-  q: textSchema('The search', 0, 200).optional(),
+  q: textSchema('search', 0, 200).optional(),
   step: stepSchema.optional(),
   teamId: idSchema.optional(),
   /** Ideas done within this many days: those behind the dashboard's figures. */
@@ -184,7 +184,7 @@ export type IdeasQuery = z.input<typeof ideasQuerySchema>;
 
 /** GET /ideas/similar lists a few cards that share words with `q`. */
 export const similarQuerySchema = z.object({
-  q: textSchema('The text', 0, 500),
+  q: textSchema('text', 0, 500),
 });
 
 /** GET /your-turn */

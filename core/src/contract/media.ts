@@ -29,7 +29,7 @@ export type Media = z.infer<typeof mediaSchema>;
 
 /** PATCH /ideas/{id}/media/{mediaId} */
 export const captionBodySchema = z.object({
-  caption: optionalTextSchema('The caption', 200),
+  caption: optionalTextSchema('caption', 200),
 });
 
 /** POST /ideas/{id}/media takes these multipart fields and a `file`, in any order. */
@@ -47,5 +47,5 @@ export type Avatar = z.infer<typeof avatarSchema>;
 
 /** DELETE /ideas/{id}/media/{mediaId} */
 export const removeMediaBodySchema = z.object({
-  reason: optionalTextSchema('The reason', TEXT_LIMITS.reason).optional(),
+  reason: optionalTextSchema('reason', TEXT_LIMITS.reason).optional(),
 });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { says } from '../words/issues.ts';
 import {
   amountSchema,
   emailSchema,
@@ -19,13 +20,13 @@ export const organizationSchema = z.object({
 });
 export type Organization = z.infer<typeof organizationSchema>;
 
-const nameSchema = textSchema('The name', 1, 120);
-const hourlyCostSchema = amountSchema('The hourly cost', 100_000);
+const nameSchema = textSchema('name', 1, 120);
+const hourlyCostSchema = amountSchema('hourlyCost', 100_000);
 const currencySchema = z
-  .string({ error: 'The currency is required' })
+  .string(says('input.currencyMissing'))
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/, 'Give the currency as three letters, like EUR or USD');
+  .regex(/^[A-Z]{3}$/, says('input.currencyMalformed'));
 
 const domainSchema = z
   .string()
@@ -33,17 +34,17 @@ const domainSchema = z
   .toLowerCase()
   .overwrite((domain) => domain.replace(/^@/, ''))
   .regex(z.regexes.domain, {
-    error: ({ input }) => `"${String(input)}" is not a domain like company.com`,
+    error: (issue) =>
+      says('input.domainMalformed', { typed: String(issue.input) }).error(
+        issue,
+      ),
   });
 
 /** POST /operator/organizations */
 export const newOrganizationBodySchema = z.object({
   id: idSchema.optional(),
   name: nameSchema,
-  emailDomains: z
-    .array(domainSchema)
-    .min(1, 'Give at least one e-mail domain')
-    .max(100),
+  emailDomains: z.array(domainSchema).min(1, says('input.noDomains')).max(100),
   currency: currencySchema,
   hourlyCost: hourlyCostSchema,
   adminEmail: emailSchema,
@@ -54,9 +55,9 @@ export const organizationSettingsSchema = z.object({
   currency: currencySchema,
   hourlyCost: hourlyCostSchema,
   stallDays: z
-    .int('Days are a whole number')
-    .min(1, 'Give at least 1 day')
-    .max(365, 'Give at most 365 days'),
+    .int(says('input.daysNotWhole'))
+    .min(1, says('input.tooFewDays'))
+    .max(365, says('input.tooManyDays')),
 });
 
 /** PATCH /admin/organization */
@@ -70,8 +71,8 @@ export type OrganizationChangeBody = z.infer<
 export const accessRequestBodySchema = z.object({
   id: idSchema.optional(),
   email: emailSchema,
-  orgName: textSchema('The organization', 1, 120),
-  contact: textSchema('The contact', 1, 200),
+  orgName: textSchema('organization', 1, 120),
+  contact: textSchema('contact', 1, 200),
 });
 export type AccessRequestBody = z.infer<typeof accessRequestBodySchema>;
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { TEXT_LIMITS } from '../rules/text.ts';
+import { says } from '../words/issues.ts';
 import { idSchema, pageQuerySchema, textSchema } from './common.ts';
 import { notificationSettingsSchema } from './inbox.ts';
 import { organizationSchema } from './organizations.ts';
@@ -29,14 +30,14 @@ export type Me = z.infer<typeof meSchema>;
 /** PATCH /me. Notification settings that are left out stay as they are. */
 export const profileChangeBodySchema = z
   .object({
-    displayName: textSchema('Your name', 1, TEXT_LIMITS.name),
+    displayName: textSchema('ownName', 1, TEXT_LIMITS.name),
     notificationSettings: notificationSettingsSchema,
   })
   .partial();
 export type ProfileChangeBody = z.infer<typeof profileChangeBodySchema>;
 
 export const peopleQuerySchema = pageQuerySchema.extend({
-  q: textSchema('The search', 0, 254).optional(),
+  q: textSchema('search', 0, 254).optional(),
 });
 export type PeopleQuery = z.infer<typeof peopleQuerySchema>;
 
@@ -66,9 +67,7 @@ export type AccountChangeBody = z.infer<typeof accountChangeBodySchema>;
 
 /** POST /admin/people. `emails` is pasted text, or its lines. */
 export const inviteBodySchema = z.object({
-  emails: z.union([z.string(), z.array(z.string())], {
-    error: 'Enter at least one e-mail address',
-  }),
+  emails: z.union([z.string(), z.array(z.string())], says('input.noEmails')),
   role: roleSchema.optional(),
   teamIds: teamIdsSchema.optional(),
 });

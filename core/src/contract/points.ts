@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { CYCLE_STEPS } from '../rules/cycle.ts';
+import { says } from '../words/issues.ts';
 import { idSchema, pageSchema, timeSchema } from './common.ts';
 
 const ruleAmountSchema = z
-  .int('Points are whole numbers')
-  .min(0, 'Points cannot be negative')
-  .max(10_000, 'A rule can pay at most 10,000 points');
+  .int(says('input.pointsNotWhole'))
+  .min(0, says('input.pointsNegative'))
+  .max(10_000, says('input.tooManyPoints'));
 
 /** GET and PUT /admin/point-rules */
 export const pointRulesSchema = z.object({

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { TEXT_LIMITS } from '../rules/text.ts';
+import { says } from '../words/issues.ts';
 import {
   idSchema,
   optionalTextSchema,
@@ -10,18 +11,18 @@ import {
 import { personSchema } from './person.ts';
 
 const rewardFieldsSchema = z.object({
-  name: textSchema('The name', 1, TEXT_LIMITS.name),
-  description: textSchema('The description', 0, TEXT_LIMITS.comment),
+  name: textSchema('name', 1, TEXT_LIMITS.name),
+  description: textSchema('description', 0, TEXT_LIMITS.comment),
   cost: z
-    .int('The cost is a whole number of points')
-    .min(1, 'A reward costs at least 1 point')
-    .max(1_000_000, 'A reward costs at most 1,000,000 points'),
+    .int(says('input.costNotWhole'))
+    .min(1, says('input.costTooLow'))
+    .max(1_000_000, says('input.costTooHigh')),
   kind: z.enum(['gift_card', 'benefit']),
   /** Null is unlimited. */
   stock: z
-    .int('Stock is a whole number')
-    .min(0, 'Stock cannot be negative')
-    .max(1_000_000, 'Stock can be at most 1,000,000')
+    .int(says('input.stockNotWhole'))
+    .min(0, says('input.stockNegative'))
+    .max(1_000_000, says('input.stockTooHigh'))
     .nullable(),
   active: z.boolean(),
 });
@@ -88,6 +89,6 @@ export type Order = z.infer<typeof orderSchema>;
 /** PATCH /admin/redemptions/{id} */
 export const settleBodySchema = z.object({
   status: redemptionStatusSchema.exclude(['pending']),
-  note: optionalTextSchema('The note', TEXT_LIMITS.comment).optional(),
+  note: optionalTextSchema('note', TEXT_LIMITS.comment).optional(),
 });
 export type SettleBody = z.infer<typeof settleBodySchema>;

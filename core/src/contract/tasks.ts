@@ -23,7 +23,7 @@ export const taskSchema = z.object({
 export type Task = z.infer<typeof taskSchema>;
 
 export const taskFieldsSchema = z.object({
-  text: textSchema('A task', 1, 200),
+  text: textSchema('task', 1, 200),
   assigneeId: idSchema.nullable(),
   dueDate: calendarDateSchema.nullable(),
 });

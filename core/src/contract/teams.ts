@@ -22,7 +22,7 @@ export type TeamSummary = z.infer<typeof teamSummarySchema>;
 
 /** PATCH /admin/teams/{id} */
 export const teamNameBodySchema = z.object({
-  name: textSchema('The name', 1, TEXT_LIMITS.name),
+  name: textSchema('name', 1, TEXT_LIMITS.name),
 });
 export type TeamNameBody = z.infer<typeof teamNameBodySchema>;
 

@@ -10,7 +10,7 @@ const voteSchema = z.enum(['confirm', 'reject']);
 export const voteBodySchema = z.object({
   id: idSchema.optional(),
   vote: voteSchema,
-  comment: optionalTextSchema('The comment', TEXT_LIMITS.comment).optional(),
+  comment: optionalTextSchema('voteComment', TEXT_LIMITS.comment).optional(),
   round: z.int().min(1).optional(),
   expectedUpdatedAt: timeSchema.optional(),
 });

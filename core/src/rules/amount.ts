@@ -1,3 +1,6 @@
+import { phrase, word } from '../words/phrase.ts';
+import { sharedEnglish, type SharedCatalog } from '../words/shared.ts';
+
 export type ParsedAmount =
   { ok: true; value: number | null } | { ok: false; message: string };
 
@@ -12,6 +15,7 @@ const LOCAL_DIGITS = /[٠-٩۰-۹०-९০-৯]/g;
 export function parseAmount(
   typed: string,
   decimalSeparator: string,
+  words: SharedCatalog = sharedEnglish,
 ): ParsedAmount {
   const compact = typed
     .normalize('NFKC')
@@ -39,7 +43,13 @@ export function parseAmount(
   if (!wholeIsValid || !/^\d*$/.test(fraction) || !/\d/.test(compact)) {
     return {
       ok: false,
-      message: `"${typed.trim()}" is not a number. Write it like 1234${decimalSeparator}50`,
+      message: word(
+        words,
+        phrase('input.amountMalformed', {
+          typed: typed.trim(),
+          decimalSeparator,
+        }),
+      ),
     };
   }
   return {

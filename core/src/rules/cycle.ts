@@ -1,5 +1,11 @@
 import type { Unmet } from '../contract/common.ts';
 import type { IdeaField, IdeaFields } from '../contract/ideaFields.ts';
+import { codeOf, phrase, toUnmet } from '../words/phrase.ts';
+import {
+  sharedEnglish,
+  type RulePhrase,
+  type SharedCatalog,
+} from '../words/shared.ts';
 import { CONFIRMS_NEEDED } from './verification.ts';
 
 export const CYCLE_STEPS = [
@@ -28,20 +34,20 @@ export function hasPassed(current: Step, step: CycleStep): boolean {
 
 const REQUIRED_FIELDS: Record<
   CycleStep,
-  { field: IdeaField; message: string }[]
+  Partial<Record<IdeaField, RulePhrase>>
 > = {
-  relate: [{ field: 'relateText', message: 'Describe the problem' }],
-  experiment: [
-    { field: 'experimentText', message: 'Describe the trial' },
-    { field: 'experimentDate', message: 'Give the date of the trial' },
-  ],
-  verify: [{ field: 'verifyResult', message: 'Record the result' }],
-  expand: [],
-  review: [
-    { field: 'reviewText', message: 'Write down what you learned' },
-    { field: 'moraleImpact', message: 'Rate the effect on morale' },
-    { field: 'customerImpact', message: 'Rate the effect on customers' },
-  ],
+  relate: { relateText: phrase('relateText.missing') },
+  experiment: {
+    experimentText: phrase('experimentText.missing'),
+    experimentDate: phrase('experimentDate.missing'),
+  },
+  verify: { verifyResult: phrase('verifyResult.missing') },
+  expand: {},
+  review: {
+    reviewText: phrase('reviewText.missing'),
+    moraleImpact: phrase('moraleImpact.missing'),
+    customerImpact: phrase('customerImpact.missing'),
+  },
 };
 
 /** `code` is the field's name, or `confirmations`. */
@@ -54,37 +60,45 @@ const isFilled = (value: unknown): boolean =>
     ? value.trim() !== ''
     : value !== null && value !== undefined;
 
+function rulesForLeaving(
+  step: CycleStep,
+  fields: Partial<IdeaFields>,
+  confirmCount: number,
+): { rule: RulePhrase; met: boolean }[] {
+  const rules = Object.entries(REQUIRED_FIELDS[step]).map(([field, rule]) => ({
+    rule,
+    met: isFilled(fields[field as IdeaField]),
+  }));
+  if (step === 'verify') {
+    rules.unshift({
+      rule: phrase('confirmations.missing', { count: CONFIRMS_NEEDED }),
+      met: confirmCount >= CONFIRMS_NEEDED,
+    });
+  }
+  return rules;
+}
+
 /** Everything that leaving `step` takes, met or not. */
 export function checklist(
   step: CycleStep,
   fields: Partial<IdeaFields>,
   confirmCount: number,
+  words: SharedCatalog = sharedEnglish,
 ): Requirement[] {
-  const requirements: Requirement[] = REQUIRED_FIELDS[step].map(
-    ({ field, message }) => ({
-      code: field,
-      message,
-      met: isFilled(fields[field]),
-    }),
-  );
-  if (step === 'verify') {
-    requirements.unshift({
-      code: 'confirmations',
-      message: `${CONFIRMS_NEEDED} confirmations are needed`,
-      met: confirmCount >= CONFIRMS_NEEDED,
-    });
-  }
-  return requirements;
+  return rulesForLeaving(step, fields, confirmCount).map(({ rule, met }) => ({
+    ...toUnmet(words, rule),
+    met,
+  }));
 }
 
 export function unmetRules(
   step: CycleStep,
   fields: Partial<IdeaFields>,
   confirmCount: number,
-): Unmet[] {
-  return checklist(step, fields, confirmCount)
+): RulePhrase[] {
+  return rulesForLeaving(step, fields, confirmCount)
     .filter(({ met }) => !met)
-    .map(({ code, message }) => ({ code, message }));
+    .map(({ rule }) => rule);
 }
 
 /** What verifiers judge. Changing it voids their confirms, and it is fixed once Verify is passed. */
@@ -99,32 +113,25 @@ export const EVIDENCE_FIELDS: readonly IdeaField[] = [
 export function refusedEdits(
   step: Step,
   changes: Partial<IdeaFields>,
-): Unmet[] {
+): RulePhrase[] {
   const changed = Object.keys(changes) as IdeaField[];
-  const refusals: Unmet[] = [];
+  const refusals: RulePhrase[] = [];
   if (
     hasPassed(step, 'verify') &&
     changed.some((field) => EVIDENCE_FIELDS.includes(field))
   ) {
-    refusals.push({
-      code: 'evidence_locked',
-      message:
-        'Peers confirmed the trial and its result, so they cannot change',
-    });
+    refusals.push(phrase('evidence_locked'));
   }
   // Another team means other verifiers, so moving an idea would be a way to choose them.
   if (changed.includes('teamId') && hasPassed(step, 'relate')) {
-    refusals.push({
-      code: 'team_locked',
-      message: 'The team cannot change after Relate',
-    });
+    refusals.push(phrase('team_locked'));
   }
   for (const passed of CYCLE_STEPS.filter((earlier) =>
     hasPassed(step, earlier),
   )) {
     refusals.push(
       ...unmetRules(passed, changes, CONFIRMS_NEEDED).filter(
-        ({ code }) => code in changes,
+        (rule) => codeOf(rule) in changes,
       ),
     );
   }

@@ -1,4 +1,6 @@
 import type { Measurement } from '../contract/ideaFields.ts';
+import { phrase, word } from '../words/phrase.ts';
+import { sharedEnglish, type SharedCatalog } from '../words/shared.ts';
 import { roundToCents } from './amount.ts';
 
 /** The change in percent of `before`, or null where `before` is 0. */
@@ -11,14 +13,14 @@ export function percentChange({
     : Math.round(((after - before) / Math.abs(before)) * 1000) / 10;
 }
 
-export function describeMeasurement(measurement: Measurement): string {
-  const { what, before, after, unit } = measurement;
-  const withUnit = `${after} ${unit}`.trim();
-  if (before === after) return `${what} stayed at ${withUnit}.`;
+export function describeMeasurement(
+  measurement: Measurement,
+  words: SharedCatalog = sharedEnglish,
+): string {
   const percent = percentChange(measurement);
-  const change =
-    percent === null ? '' : ` (${percent > 0 ? '+' : ''}${percent}%)`;
-  return `${what} ${after > before ? 'rose' : 'fell'} from ${before} to ${withUnit}${change}.`;
+  return measurement.before === measurement.after
+    ? word(words, phrase('measurement.unchanged', measurement))
+    : word(words, phrase('measurement.changed', { ...measurement, percent }));
 }
 
 /** A year has 250 working days and 50 working weeks. */

@@ -1,4 +1,10 @@
 import type { Media } from '../contract/media.ts';
+import { phrase, word } from '../words/phrase.ts';
+import {
+  sharedEnglish,
+  type RulePhrase,
+  type SharedCatalog,
+} from '../words/shared.ts';
 import type { Step } from './cycle.ts';
 import { isOnIdea, type Actor } from './permissions.ts';
 
@@ -21,28 +27,47 @@ export interface MediaFacts {
 }
 
 /** Names the limit that a file is past, with the file's own figure. Unknown figures pass. */
-export function whyMediaIsRefused({
+export function exceededMediaLimit({
   kind,
   sizeBytes,
   durationSeconds,
   pixels = 0,
-}: MediaFacts): string | null {
+}: MediaFacts): RulePhrase | null {
   const maxBytes =
     kind === 'photo' ? MEDIA_LIMITS.photoBytes : MEDIA_LIMITS.videoBytes;
   if (sizeBytes != null && sizeBytes > maxBytes) {
     // Rounded up, so that a file just past the limit never reads as the limit itself.
     const size = Math.ceil((sizeBytes / MB) * 10) / 10;
-    return `A ${kind} can be at most ${maxBytes / MB} MB. This one is ${size} MB.`;
+    return phrase('media_limit.megabytes', {
+      kind,
+      max: maxBytes / MB,
+      actual: size,
+    });
   }
   const seconds = Math.round(durationSeconds ?? 0);
   if (seconds > MEDIA_LIMITS.videoSeconds) {
-    return `A video can be at most ${MEDIA_LIMITS.videoSeconds} s long. This one is ${seconds} s.`;
+    return phrase('media_limit.seconds', {
+      max: MEDIA_LIMITS.videoSeconds,
+      actual: seconds,
+    });
   }
   if (pixels > MEDIA_LIMITS.pixels) {
     const megapixels = Math.ceil(pixels / 100_000) / 10;
-    return `A ${kind} can have at most ${MEDIA_LIMITS.pixels / 1e6} megapixels. This one has ${megapixels}.`;
+    return phrase('media_limit.megapixels', {
+      kind,
+      max: MEDIA_LIMITS.pixels / 1e6,
+      actual: megapixels,
+    });
   }
   return null;
+}
+
+export function whyMediaIsRefused(
+  facts: MediaFacts,
+  words: SharedCatalog = sharedEnglish,
+): string | null {
+  const limit = exceededMediaLimit(facts);
+  return limit && word(words, limit);
 }
 
 /** `isConfirmed`: it was there when a confirm that still stands was given. */

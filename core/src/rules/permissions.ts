@@ -1,6 +1,7 @@
-import type { Unmet } from '../contract/common.ts';
 import type { Abilities } from '../contract/ideas.ts';
 import type { Role } from '../contract/people.ts';
+import { phrase } from '../words/phrase.ts';
+import type { RulePhrase } from '../words/shared.ts';
 import {
   CYCLE_STEPS,
   hasPassed,
@@ -72,19 +73,12 @@ export function whyNotVerifier(
   actor: Actor,
   idea: IdeaStanding,
   openToOrganization: boolean,
-): Unmet | null {
+): RulePhrase | null {
   if (barredFromVoting(idea).includes(actor.id)) {
-    return {
-      code: 'own_idea',
-      message:
-        'You cannot vote on an idea that you are on or have earned points from',
-    };
+    return phrase('own_idea');
   }
   if (!openToOrganization && !actor.teamIds.includes(idea.teamId)) {
-    return {
-      code: 'other_team',
-      message: 'Voting on this idea is open to its own team',
-    };
+    return phrase('other_team');
   }
   return null;
 }

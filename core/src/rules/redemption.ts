@@ -1,24 +1,27 @@
 import type { Unmet } from '../contract/common.ts';
 import type { Reward } from '../contract/rewards.ts';
+import { phrase, toUnmet } from '../words/phrase.ts';
+import {
+  sharedEnglish,
+  type RulePhrase,
+  type SharedCatalog,
+} from '../words/shared.ts';
+
+type Offer = Pick<Reward, 'cost' | 'stock' | 'active'>;
+
+export function unmetOrderRules(reward: Offer, balance: number): RulePhrase[] {
+  const unmet: RulePhrase[] = [];
+  if (!reward.active) unmet.push(phrase('retired.reward'));
+  if (reward.stock === 0) unmet.push(phrase('out_of_stock'));
+  const missing = reward.cost - balance;
+  if (missing > 0) unmet.push(phrase('too_few_points', { missing }));
+  return unmet;
+}
 
 export function whyNotRedeemable(
-  reward: Pick<Reward, 'cost' | 'stock' | 'active'>,
+  reward: Offer,
   balance: number,
+  words: SharedCatalog = sharedEnglish,
 ): Unmet[] {
-  const unmet: Unmet[] = [];
-  if (!reward.active)
-    unmet.push({
-      code: 'retired',
-      message: 'This reward is no longer offered',
-    });
-  if (reward.stock === 0)
-    unmet.push({ code: 'out_of_stock', message: 'Out of stock' });
-  const missing = reward.cost - balance;
-  if (missing > 0) {
-    unmet.push({
-      code: 'too_few_points',
-      message: `You need ${missing.toLocaleString('en')} more ${missing === 1 ? 'point' : 'points'}`,
-    });
-  }
-  return unmet;
+  return unmetOrderRules(reward, balance).map((rule) => toUnmet(words, rule));
 }

@@ -1,9 +1,10 @@
 import rateLimit from '@fastify/rate-limit';
 import type { Api } from '../platform/http/api.ts';
+import { refusal } from '../platform/http/errors.ts';
 
 /**
- * Requests a minute, for each route and IP address. Only what a stranger can
- * call is counted, and generously: a whole shift signs in from one address.
+ * Requests a minute, for each route and IP address. Only routes that need no
+ * session are counted, and generously: a whole shift signs in from one address.
  * Guessing at codes is stopped elsewhere, by limits on each mail address.
  */
 const PER_MINUTE: [prefix: string, max: number][] = [
@@ -21,12 +22,7 @@ export async function addRateLimits(app: Api): Promise<void> {
   await app.register(rateLimit, {
     global: false,
     timeWindow: '1 minute',
-    errorResponseBuilder: (_request, { after }) =>
-      Object.assign(
-        new Error(
-          `Too many requests from this network. Try again in ${after}.`,
-        ),
-        { statusCode: 429 },
-      ),
+    errorResponseBuilder: (_request, { ttl }) =>
+      refusal('too_many_requests.network', { seconds: Math.ceil(ttl / 1000) }),
   });
 }

@@ -1,4 +1,5 @@
-import type { AdminAction, Page } from '@frontline/core';
+import { word, type AdminAction, type Page } from '@frontline/core';
+import type { Catalog } from '@frontline/core/catalog';
 import * as z from 'zod';
 import {
   PAGE_SIZE,
@@ -11,10 +12,19 @@ import { lookUpPeople } from '../directory/people.ts';
 export async function listAdminActions(
   scope: Scope,
   cursor: string | undefined,
+  words: Catalog,
 ): Promise<Page<AdminAction>> {
   const rows = await scope.db
     .selectFrom('admin_actions')
-    .select(['position', 'id', 'actorId', 'summary', 'createdAt'])
+    .select([
+      'position',
+      'id',
+      'actorId',
+      'code',
+      'details',
+      'summary',
+      'createdAt',
+    ])
     .where('orgId', '=', scope.orgId)
     .where(
       'position',
@@ -30,10 +40,12 @@ export async function listAdminActions(
     items.map((row) => row.actorId),
   );
   return {
-    items: items.map(({ id, actorId, summary, createdAt }) => ({
+    items: items.map(({ id, actorId, code, details, summary, createdAt }) => ({
       id,
       actor: people.person(actorId),
-      summary,
+      summary: code
+        ? word(words, { key: code, values: details ?? undefined })
+        : (summary ?? ''),
       createdAt,
     })),
     nextCursor,

@@ -1,9 +1,12 @@
+import type { ValuesOf } from '@frontline/core';
+import type { AdminLogKey } from '@frontline/core/catalog';
 import type { CallerWrite } from '../../platform/scope.ts';
 
-/** `summary` is a sentence without its subject or full stop: "Retired the reward Cinema ticket". */
-export async function recordAdminAction(
+/** Stores a key and its values, which are worded when the log is read. */
+export async function recordAdminAction<Key extends AdminLogKey>(
   { db, orgId, caller, now }: CallerWrite,
-  summary: string,
+  code: Key,
+  ...[values]: ValuesOf<Key>
 ): Promise<void> {
   await db
     .insertInto('admin_actions')
@@ -11,7 +14,8 @@ export async function recordAdminAction(
       orgId,
       id: crypto.randomUUID(),
       actorId: caller.id,
-      summary,
+      code,
+      details: JSON.stringify(values),
       createdAt: now.toISOString(),
     })
     .execute();

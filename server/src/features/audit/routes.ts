@@ -4,6 +4,7 @@ import {
   pageSchema,
 } from '@frontline/core';
 import type { Api } from '../../platform/http/api.ts';
+import { wordsFor } from '../../platform/http/language.ts';
 import { listAdminActions } from './queries.ts';
 
 export function auditRoutes(app: Api): void {
@@ -16,6 +17,7 @@ export function auditRoutes(app: Api): void {
         response: { 200: pageSchema(adminActionSchema) },
       },
     },
-    ({ scope, query }) => listAdminActions(scope, query.cursor),
+    (request) =>
+      listAdminActions(request.scope, request.query.cursor, wordsFor(request)),
   );
 }

@@ -1,8 +1,9 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
-import { CODE_LENGTH, DAY_MS } from '@frontline/core';
+import { CODE_LENGTH, DAY_MS, phrase, word } from '@frontline/core';
+import { english } from '@frontline/core/catalog';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/index.ts';
-import { HttpError, unmetRule } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import type { Services } from '../../platform/services.ts';
 
 const MINUTE_MS = 60_000;
@@ -27,7 +28,7 @@ function refuseOverLimit(
   moments: number[],
   limits: Limit[],
   now: number,
-  reason: string,
+  key: 'too_many_requests.codesSent' | 'too_many_requests.wrongCodes',
 ): void {
   const freeAt = Math.max(
     ...limits.map(
@@ -36,15 +37,7 @@ function refuseOverLimit(
   );
   if (freeAt <= now) return;
   const minutes = Math.ceil((freeAt - now) / MINUTE_MS);
-  const wait =
-    minutes > 90
-      ? `${Math.ceil(minutes / 60)} hours`
-      : `${minutes} minute${minutes === 1 ? '' : 's'}`;
-  throw new HttpError(
-    429,
-    'too_many_requests',
-    `${reason} Try again in ${wait}.`,
-  );
+  throw refusal(key, { minutes });
 }
 
 function refuseAfterFailures(failedAt: number[], now: number): void {
@@ -52,7 +45,7 @@ function refuseAfterFailures(failedAt: number[], now: number): void {
     failedAt,
     FAILURE_LIMITS,
     now,
-    'Too many wrong codes were entered for this address.',
+    'too_many_requests.wrongCodes',
   );
 }
 
@@ -99,12 +92,7 @@ export class SignInCodes {
         .returning(['sentAt', 'failedAt'])
         .executeTakeFirstOrThrow();
       refuseAfterFailures(failedAt, now);
-      refuseOverLimit(
-        sentAt,
-        MAIL_LIMITS,
-        now,
-        'Several codes were sent to this address already.',
-      );
+      refuseOverLimit(sentAt, MAIL_LIMITS, now, 'too_many_requests.codesSent');
       await updateRecord(db, email)
         .set({ sentAt: withMoment(sentAt, now) })
         .execute();
@@ -117,8 +105,11 @@ export class SignInCodes {
     try {
       await mailer.send({
         to: email,
-        subject: `${code} is your Frontline Ideas code`,
-        text: `Enter ${code} to sign in to Frontline Ideas. It works once, for ${CODE_MINUTES} minutes.\n\nIf you did not ask for it, you can ignore this mail. Give the code to nobody.`,
+        subject: word(english, phrase('mail.code.subject', { code })),
+        text: word(
+          english,
+          phrase('mail.code.text', { code, minutes: CODE_MINUTES }),
+        ),
       });
     } catch (error) {
       log.error({ err: error }, 'A sign-in code could not be mailed');
@@ -126,11 +117,7 @@ export class SignInCodes {
       await updateRecord(database.system, email)
         .set({ sentAt: sql`"sentAt" - (-1)` })
         .execute();
-      throw new HttpError(
-        503,
-        'mail_unavailable',
-        'The code could not be mailed. Check the address, or try again in a moment.',
-      );
+      throw refusal('mail_unavailable');
     }
     await updateRecord(database.system, email)
       .set({
@@ -146,7 +133,7 @@ export class SignInCodes {
     const { database, clock } = this.#services;
     const now = clock.now();
     // A wrong try is thrown only after its count has committed.
-    const refusal = await database.system.transaction().execute(async (db) => {
+    const failure = await database.system.transaction().execute(async (db) => {
       const record = await db
         .selectFrom('sign_in_codes')
         .selectAll()
@@ -158,10 +145,7 @@ export class SignInCodes {
         (record.codeExpiresAt ?? '') <= now.toISOString() ||
         record.wrongTries >= TRIES_PER_CODE
       )
-        return unmetRule(
-          'code_expired',
-          'This code no longer works. Ask for a new one.',
-        );
+        return refusal('code_expired');
       refuseAfterFailures(record.failedAt, now.getTime());
 
       if (
@@ -183,13 +167,12 @@ export class SignInCodes {
           updatedAt: now.toISOString(),
         })
         .execute();
-      return unmetRule(
-        'wrong_code',
+      return refusal(
         wrongTries < TRIES_PER_CODE
-          ? 'That code is not right. Use the one in the newest mail.'
-          : 'That code is not right, and that was the last try. Ask for a new one.',
+          ? 'wrong_code.tryAgain'
+          : 'wrong_code.lastTry',
       );
     });
-    if (refusal) throw refusal;
+    if (failure) throw failure;
   }
 }

@@ -2,7 +2,7 @@ import { timingSafeEqual } from 'node:crypto';
 import { canSeeImpact } from '@frontline/core';
 import type { FastifyRequest } from 'fastify';
 import type { Access, Api } from '../../platform/http/api.ts';
-import { forbidden } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import { scopeOf } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
 import { findCaller, hashToken, signInRequired } from '../sessions/sessions.ts';
@@ -12,7 +12,7 @@ function defaultAccess(url: string): Access {
   return url.startsWith('/admin/') ? 'admin' : 'member';
 }
 
-async function admit(
+async function authenticate(
   services: Services,
   access: Access,
   request: FastifyRequest,
@@ -30,9 +30,9 @@ async function admit(
   }
   const caller = await findCaller(services, tokenHash);
   if (access === 'admin' && caller.role !== 'admin')
-    throw forbidden('Only an admin can do this');
+    throw refusal('forbidden.adminsOnly');
   if (access === 'manager' && !canSeeImpact(caller.role))
-    throw forbidden('Only managers and admins can see this');
+    throw refusal('forbidden.managersOnly');
   request.scope = { ...scopeOf(services, caller.orgId), caller };
 }
 
@@ -46,7 +46,7 @@ export function guardRoutes(app: Api): void {
       app.routeTable.push({ method, url: route.url, access });
     if (access === 'public') return;
     route.onRequest = [
-      (request: FastifyRequest) => admit(app.services, access, request),
+      (request: FastifyRequest) => authenticate(app.services, access, request),
       ...[route.onRequest ?? []].flat(),
     ];
   });

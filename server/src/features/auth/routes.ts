@@ -7,7 +7,10 @@ import {
 } from '@frontline/core';
 import { OK, type Api } from '../../platform/http/api.ts';
 import { loadSecret } from '../../platform/secrets.ts';
-import { findHome, requireHome } from './admission.ts';
+import {
+  findOrganizationByEmail,
+  requireOrganizationByEmail,
+} from './organizationByEmail.ts';
 import { removeExpiredCredentials } from './cleanUp.ts';
 import { SignInCodes } from './codes.ts';
 import { passkeyRoutes } from './passkeys/routes.ts';
@@ -36,7 +39,8 @@ export async function authRoutes(app: Api): Promise<void> {
       },
     },
     async ({ body }) => ({
-      organizationFound: (await findHome(services, body.email)) !== undefined,
+      organizationFound:
+        (await findOrganizationByEmail(services, body.email)) !== undefined,
     }),
   );
 
@@ -51,7 +55,7 @@ export async function authRoutes(app: Api): Promise<void> {
       },
     },
     async ({ body }) => {
-      await requireHome(services, body.email);
+      await requireOrganizationByEmail(services, body.email);
       await codes.send(body.email);
       return OK;
     },

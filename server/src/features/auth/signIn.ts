@@ -11,7 +11,7 @@ import { lockOrganization } from '../directory/organizations.ts';
 import { addPeople } from '../accounts/people/addPerson.ts';
 import { holdsAddress, nameFromAddress } from '../directory/addresses.ts';
 import { getMe } from '../directory/accounts.ts';
-import { requireHome } from './admission.ts';
+import { requireOrganizationByEmail } from './organizationByEmail.ts';
 import { createSession, deactivated } from '../sessions/sessions.ts';
 
 /** For someone who has proved who they are. */
@@ -29,9 +29,9 @@ export async function signInByAddress(
   services: Services,
   email: string,
 ): Promise<Session> {
-  const home = await requireHome(services, email);
-  return transact(scopeOf(services, home.orgId), async (tx) => {
-    if (!home.userId)
+  const match = await requireOrganizationByEmail(services, email);
+  return transact(scopeOf(services, match.orgId), async (tx) => {
+    if (!match.userId)
       await addPeople(tx, [{ email, displayName: nameFromAddress(email) }], {
         role: 'member',
         teamIds: [],

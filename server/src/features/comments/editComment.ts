@@ -1,9 +1,9 @@
 import type { Comment, CommentEditBody } from '@frontline/core';
-import { forbidden } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
 import { announce } from '../idea/activity.ts';
 import { refuseIfArchived } from '../idea/queries.ts';
-import { refuseStrangers } from '../directory/refuseStrangers.ts';
+import { requirePeople } from '../directory/requirePeople.ts';
 import { notifyMentioned } from './mentions.ts';
 import { lockComment, presentComment, refuseIfRemoved } from './queries.ts';
 
@@ -16,14 +16,14 @@ export function editComment(
   return transact(scope, async (tx) => {
     const { idea, comment } = await lockComment(tx, id);
     if (comment.authorId !== tx.caller.id)
-      throw forbidden('Only its author can edit a comment');
+      throw refusal('forbidden.editComment');
     refuseIfArchived(idea);
     refuseIfRemoved(comment);
     const mentionIds = [...new Set(body.mentionIds ?? comment.mentionIds)];
     const addedIds = mentionIds.filter(
       (userId) => !comment.mentionIds.includes(userId),
     );
-    await refuseStrangers(tx, addedIds);
+    await requirePeople(tx, addedIds);
 
     const { text } = body;
     const editedAt =

@@ -1,4 +1,4 @@
-import { forbidden } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import {
   transact,
   type CallerScope,
@@ -33,7 +33,7 @@ export function deleteComment(scope: CallerScope, id: string): Promise<void> {
   return transact(scope, async (tx) => {
     const { idea, comment } = await lockComment(tx, id);
     if (comment.authorId !== tx.caller.id)
-      throw forbidden('Only its author can delete a comment');
+      throw refusal('forbidden.deleteComment');
     refuseIfArchived(idea);
     refuseIfRemoved(comment);
     await erase(tx, id, { deleted: true });
@@ -59,10 +59,11 @@ export function removeComment(
     await erase(tx, id, { removedReason: reason });
     const people = await lookUpPeople(tx, [comment.authorId]);
     const { displayName } = people.person(comment.authorId);
-    await recordAdminAction(
-      tx,
-      `Removed a comment by ${displayName} on “${idea.title}”: ${reason}`,
-    );
+    await recordAdminAction(tx, 'log.commentRemoved', {
+      author: displayName,
+      title: idea.title,
+      reason,
+    });
     announce(tx, idea, 'comments');
   });
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Comment, NewCommentBody } from '@frontline/core';
 import { sql } from 'kysely';
 import { prepare } from '../../platform/database/prepare.ts';
-import { conflict } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import {
   transact,
   type CallerScope,
@@ -15,11 +15,11 @@ import {
   type IdeaHead,
 } from '../idea/queries.ts';
 import { FILE_NOTICE, weightOf } from '../inbox/notify.ts';
-import { refuseStrangers } from '../directory/refuseStrangers.ts';
+import { requirePeople } from '../directory/requirePeople.ts';
 import { notifyMentioned } from './mentions.ts';
 import { findComment, presentComment, type CommentRow } from './queries.ts';
 
-interface Draft {
+interface NewComment {
   id: string;
   ideaId: string;
   authorId: string;
@@ -33,7 +33,7 @@ interface Draft {
  * whole if the id is taken.
  */
 const insertComment = prepare(
-  (_db, params: Draft & { orgId: string; now: string }) => sql<
+  (_db, params: NewComment & { orgId: string; now: string }) => sql<
     IdeaHead & { toldIds: string[] }
   >`
     with idea as (
@@ -59,11 +59,11 @@ const insertComment = prepare(
 
 async function store(
   tx: CallerWrite,
-  draft: Draft,
+  comment: NewComment,
 ): Promise<CommentRow | undefined> {
-  await refuseStrangers(tx, draft.mentionIds);
+  await requirePeople(tx, comment.mentionIds);
   const [idea] = await insertComment(tx.db, {
-    ...draft,
+    ...comment,
     orgId: tx.orgId,
     now: tx.now.toISOString(),
   });
@@ -81,9 +81,9 @@ async function store(
       idea.toldIds,
     );
   }
-  await notifyMentioned(tx, idea, draft.id, draft.mentionIds);
+  await notifyMentioned(tx, idea, comment.id, comment.mentionIds);
   return {
-    ...draft,
+    ...comment,
     reactions: null,
     removedReason: null,
     createdAt: idea.lastActivityAt,
@@ -105,19 +105,18 @@ function withoutTransaction(scope: CallerScope): CallerWrite {
 /** Why nothing was stored: a replay, which gets its first result even on an idea archived since, or a refusal. */
 async function findEarlier(
   scope: CallerScope,
-  draft: Draft,
+  comment: NewComment,
 ): Promise<CommentRow> {
-  const idea = await findIdeaHead(scope, draft.ideaId);
-  const earlier = await findComment(scope, draft.id);
+  const idea = await findIdeaHead(scope, comment.ideaId);
+  const earlier = await findComment(scope, comment.id);
   if (
-    earlier?.comment.authorId === draft.authorId &&
-    earlier.comment.ideaId === draft.ideaId
+    earlier?.comment.authorId === comment.authorId &&
+    earlier.comment.ideaId === comment.ideaId
   )
     return earlier.comment;
-  if (earlier)
-    throw conflict('id_taken', 'Another comment already has this id');
+  if (earlier) throw refusal('id_taken.comment');
   refuseIfArchived(idea);
-  throw conflict('idea_updated', 'This idea was updated, reload');
+  throw refusal('idea_updated');
 }
 
 export async function postComment(
@@ -125,7 +124,7 @@ export async function postComment(
   ideaId: string,
   { id = randomUUID(), text, mentionIds = [] }: NewCommentBody,
 ): Promise<Comment> {
-  const draft = {
+  const comment = {
     id,
     ideaId,
     authorId: scope.caller.id,
@@ -134,12 +133,12 @@ export async function postComment(
   };
   const storing =
     mentionIds.length > 0
-      ? transact(scope, (tx) => store(tx, draft))
-      : store(withoutTransaction(scope), draft);
+      ? transact(scope, (tx) => store(tx, comment))
+      : store(withoutTransaction(scope), comment);
   const stored = await storing.catch((error: unknown) => {
     if ((error as { constraint?: string }).constraint !== 'comments_pkey')
       throw error;
     return undefined;
   });
-  return presentComment(scope, stored ?? (await findEarlier(scope, draft)));
+  return presentComment(scope, stored ?? (await findEarlier(scope, comment)));
 }

@@ -7,7 +7,7 @@ import {
   toPage,
 } from '../../platform/database/paging.ts';
 import { prepare } from '../../platform/database/prepare.ts';
-import { notFound, unmetRule } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope, CallerWrite, Scope } from '../../platform/scope.ts';
 import { findIdeaHead, lockIdeaHead, type IdeaHead } from '../idea/queries.ts';
 import { lookUpPeople, type Directory } from '../directory/people.ts';
@@ -130,14 +130,13 @@ export async function lockComment(
   id: string,
 ): Promise<{ idea: IdeaHead; comment: CommentRow }> {
   const unlocked = await findComment(tx, id);
-  if (!unlocked) throw notFound('This comment');
+  if (!unlocked) throw refusal('not_found.comment');
   const idea = await lockIdeaHead(tx, unlocked.comment.ideaId);
   const found = await findComment(tx, id);
-  if (!found || found.deleted) throw notFound('This comment');
+  if (!found || found.deleted) throw refusal('not_found.comment');
   return { idea, comment: found.comment };
 }
 
 export function refuseIfRemoved(comment: CommentRow): void {
-  if (comment.removedReason !== null)
-    throw unmetRule('comment_removed', 'An admin has removed this comment');
+  if (comment.removedReason !== null) throw refusal('comment_removed');
 }

@@ -9,11 +9,7 @@ import {
   type IdeaChangeBody,
   type Share,
 } from '@frontline/core';
-import {
-  conflict,
-  refuseUnmet,
-  unmetRule,
-} from '../../platform/http/errors.ts';
+import { refusal, refuseUnmet } from '../../platform/http/errors.ts';
 import {
   transact,
   type CallerScope,
@@ -56,17 +52,14 @@ export function advanceIdea(
 ): Promise<Share[]> {
   return transact(scope, async (tx) => {
     const before = await lockIdea(tx, id);
-    requireOnIdea(tx, before, 'advance this idea');
+    requireOnIdea(tx, before, 'advance');
     if (Date.parse(expectedUpdatedAt) !== Date.parse(before.updatedAt)) {
-      throw conflict('idea_updated', 'This idea was updated, reload');
+      throw refusal('idea_updated');
     }
     refuseIfArchived(before);
     const { step } = before;
     if (!isCycleStep(step))
-      throw unmetRule(
-        step,
-        step === 'done' ? 'This idea is done' : 'Submit this draft first',
-      );
+      throw refusal(step === 'done' ? 'done.advance' : 'draft.advance');
     const edited = await applyEdits(tx, before, edits);
     refuseUnmet(unmetRules(step, edited, countConfirms(edited)));
 

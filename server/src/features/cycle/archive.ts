@@ -1,4 +1,4 @@
-import { forbidden, unmetRule } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { abilitiesOf } from '../idea/authorise.ts';
@@ -15,18 +15,15 @@ export function archiveIdea(
   return transact(scope, async (tx) => {
     const idea = await lockIdea(tx, id);
     refuseIfArchived(idea);
-    if (idea.step === 'draft')
-      throw unmetRule('draft', 'A draft is discarded, not archived');
+    if (idea.step === 'draft') throw refusal('draft.archive');
     const can = await abilitiesOf(tx, idea);
-    if (!can.archive)
-      throw forbidden('Only the author or an admin can archive this idea');
+    if (!can.archive) throw refusal('forbidden.archive');
     if (can.archiveNeedsReason) {
-      if (!reason)
-        throw unmetRule('reason', 'Say why you are archiving this idea');
-      await recordAdminAction(
-        tx,
-        `Archived the idea "${idea.title}": ${reason}`,
-      );
+      if (!reason) throw refusal('reason.archive');
+      await recordAdminAction(tx, 'log.ideaArchived', {
+        title: idea.title,
+        reason,
+      });
     }
     await saveIdea(
       tx,
@@ -47,12 +44,11 @@ export function restoreIdea(scope: CallerScope, id: string): Promise<void> {
   return transact(scope, async (tx) => {
     const idea = await lockIdea(tx, id);
     const step = idea.archivedStep;
-    if (!step) throw unmetRule('not_archived', 'This idea is not archived');
+    if (!step) throw refusal('not_archived');
     const can = await abilitiesOf(tx, idea);
-    if (!can.restore)
-      throw forbidden('Only the person who archived this idea can restore it');
+    if (!can.restore) throw refusal('forbidden.restore');
     if (can.archiveNeedsReason)
-      await recordAdminAction(tx, `Restored the idea "${idea.title}"`);
+      await recordAdminAction(tx, 'log.ideaRestored', { title: idea.title });
     const restored = revised(tx, idea, {
       step,
       archivedBy: null,

@@ -7,7 +7,7 @@ import {
   type Verification,
   type VoteBody,
 } from '@frontline/core';
-import { conflict, forbidden, unmetRule } from '../../platform/http/errors.ts';
+import { HttpError, refusal } from '../../platform/http/errors.ts';
 import {
   transact,
   type CallerScope,
@@ -25,7 +25,7 @@ import { addToTimeline } from '../idea/timeline.ts';
 import { listVotes, toVerification, type VoteRow } from '../idea/votes.ts';
 import { listActiveTeammates } from '../idea/votingScope.ts';
 
-async function refuseUnfitVote(
+async function checkVote(
   tx: CallerWrite,
   idea: IdeaRow,
   { vote, round = idea.round, expectedUpdatedAt = idea.updatedAt }: VoteBody,
@@ -34,20 +34,18 @@ async function refuseUnfitVote(
     idea,
     await listActiveTeammates(tx, idea.teamId),
   );
-  const barrier = whyNotVerifier(tx.caller, idea, open);
-  if (barrier) throw forbidden(barrier.message, barrier.code);
+  const reason = whyNotVerifier(tx.caller, idea, open);
+  if (reason) throw new HttpError(reason);
   if (
     round !== idea.round ||
     changedSince(idea, expectedUpdatedAt, EVIDENCE_FIELDS).length > 0
   )
-    throw conflict('idea_updated', 'This idea was updated, reload');
+    throw refusal('idea_updated');
   refuseIfArchived(idea);
-  if (idea.step !== 'verify')
-    throw unmetRule('not_at_verify', 'This idea is not waiting for votes');
-  if (idea.confirmerIds.includes(tx.caller.id))
-    throw conflict('already_voted', 'You have already voted on this result');
+  if (idea.step !== 'verify') throw refusal('not_at_verify');
+  if (idea.confirmerIds.includes(tx.caller.id)) throw refusal('already_voted');
   if (vote === 'confirm' && idea.verifyResult === null)
-    throw unmetRule('verifyResult', 'There is no result to confirm yet');
+    throw refusal('verifyResult.nothingToConfirm');
 }
 
 async function recordVote(
@@ -62,7 +60,7 @@ async function recordVote(
   );
   const replayed = myVotes.find(({ id }) => id === body.id);
   if (replayed) return replayed;
-  await refuseUnfitVote(tx, idea, body);
+  await checkVote(tx, idea, body);
 
   const { id = crypto.randomUUID(), vote, comment = null } = body;
   const amount = pointsForVote(myVotes.length, await getPointRules(tx));
@@ -81,9 +79,7 @@ async function recordVote(
     })
     .onConflict((clash) => clash.columns(['orgId', 'id']).doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow(() =>
-      conflict('id_taken', 'Another vote has this id'),
-    );
+    .executeTakeFirstOrThrow(() => refusal('id_taken.vote'));
   await payForVote(tx, {
     ideaId,
     userId: caller.id,

@@ -4,12 +4,7 @@ import {
   MAX_PEOPLE_ON_IDEA,
   peopleOn,
 } from '@frontline/core';
-import {
-  forbidden,
-  notFound,
-  unmetRule,
-  type HttpError,
-} from '../../platform/http/errors.ts';
+import { refusal, type HttpError } from '../../platform/http/errors.ts';
 import {
   transact,
   type CallerScope,
@@ -33,22 +28,19 @@ async function findColleague(
     .select(['displayName', 'active'])
     .where('orgId', '=', orgId)
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => notFound('This person'));
+    .executeTakeFirstOrThrow(() => refusal('not_found.person'));
 }
 
 async function lockOpenIdea(tx: CallerWrite, id: string): Promise<IdeaRow> {
   const idea = await lockIdea(tx, id);
   refuseIfArchived(idea);
   if (!isCycleStep(idea.step) && idea.step !== 'draft')
-    throw unmetRule('done', 'This idea is done, so its people cannot change');
+    throw refusal('done.changePeople');
   return idea;
 }
 
 function full(): HttpError {
-  return unmetRule(
-    'full',
-    `An idea can have at most ${MAX_PEOPLE_ON_IDEA} people`,
-  );
+  return refusal('full.idea', { limit: MAX_PEOPLE_ON_IDEA });
 }
 
 async function dropJoinRequest(
@@ -74,12 +66,12 @@ export function addCollaborator(
     const idea = await lockOpenIdea(tx, id);
     const colleague = await findColleague(tx, userId);
     if (!(await abilitiesOf(tx, idea)).invite) {
-      requireOnIdea(tx, idea, 'add people');
+      requireOnIdea(tx, idea, 'addPeople');
       if (!isOnIdea(userId, idea)) throw full();
     }
     if (isOnIdea(userId, idea)) return;
     if (!colleague.active)
-      throw unmetRule('deactivated', `${colleague.displayName} is deactivated`);
+      throw refusal('deactivated.colleague', { name: colleague.displayName });
     await dropJoinRequest(tx, id, userId);
     await saveIdea(
       tx,
@@ -89,10 +81,10 @@ export function addCollaborator(
     await addToTimeline(tx, idea, { kind: 'joined', subjectId: userId });
     await tell(tx, idea, 'added', [userId]);
     if (!isOnIdea(tx.caller.id, idea))
-      await recordAdminAction(
-        tx,
-        `Added ${colleague.displayName} to the idea "${idea.title}"`,
-      );
+      await recordAdminAction(tx, 'log.collaboratorAdded', {
+        name: colleague.displayName,
+        title: idea.title,
+      });
   });
 }
 
@@ -107,12 +99,8 @@ export function removeCollaborator(
     await findColleague(tx, userId);
     const isLeaving = userId === tx.caller.id;
     if (!isLeaving && !(await abilitiesOf(tx, idea)).removePeople)
-      throw forbidden('Only the author can remove a collaborator');
-    if (userId === idea.authorId)
-      throw unmetRule(
-        'author',
-        'The author cannot leave. Archive the idea instead.',
-      );
+      throw refusal('forbidden.removeCollaborator');
+    if (userId === idea.authorId) throw refusal('author.leave');
     if (!isOnIdea(userId, idea)) return;
     await saveIdea(
       tx,
@@ -164,7 +152,7 @@ export function endJoinRequest(
     const idea = await lockIdea(tx, id);
     await findColleague(tx, userId);
     if (userId !== tx.caller.id && !(await abilitiesOf(tx, idea)).invite)
-      requireOnIdea(tx, idea, 'decline a request to join');
+      requireOnIdea(tx, idea, 'declineRequest');
     await dropJoinRequest(tx, id, userId);
     announce(tx, idea, 'idea');
   });

@@ -1,11 +1,5 @@
 import { peopleOn, unmetRules, type NewIdeaBody } from '@frontline/core';
-import {
-  conflict,
-  forbidden,
-  notFound,
-  refuseUnmet,
-  unmetRule,
-} from '../../platform/http/errors.ts';
+import { refusal, refuseUnmet } from '../../platform/http/errors.ts';
 import {
   transact,
   type CallerScope,
@@ -36,8 +30,7 @@ async function isReplay(
     .where('orgId', '=', orgId)
     .where('id', '=', id)
     .executeTakeFirst();
-  if (earlier && earlier.authorId !== caller.id)
-    throw conflict('id_taken', 'Another idea has this id');
+  if (earlier && earlier.authorId !== caller.id) throw refusal('id_taken.idea');
   return earlier !== undefined;
 }
 
@@ -50,15 +43,12 @@ export function createDraft(
     if (await isReplay(tx, id)) return id;
     const { db, orgId, caller } = tx;
     const [team] = await resolveTeams(tx, teamId ? [teamId] : caller.teamIds);
-    if (!team) throw notFound('This team');
+    if (!team) throw refusal('not_found.team');
     if (
       fields.sourceIdeaId &&
       !(await abilitiesOf(tx, await findIdea(tx, fields.sourceIdeaId))).copy
     ) {
-      throw unmetRule(
-        'not_verified',
-        'An idea can be tried in another team once peers have verified it',
-      );
+      throw refusal('not_verified');
     }
     const now = tx.now.toISOString();
     const draft = await db
@@ -107,8 +97,7 @@ async function creditSource(
 export function submitDraft(scope: CallerScope, id: string): Promise<void> {
   return transact(scope, async (tx) => {
     const draft = await lockIdea(tx, id);
-    if (draft.authorId !== tx.caller.id)
-      throw forbidden('Only the author can submit an idea');
+    if (draft.authorId !== tx.caller.id) throw refusal('forbidden.submit');
     if (draft.step !== 'draft') return;
     refuseUnmet(unmetRules('relate', draft, 0));
     const idea = revised(tx, draft, {
@@ -125,11 +114,7 @@ export function submitDraft(scope: CallerScope, id: string): Promise<void> {
 export function discardDraft(scope: CallerScope, id: string): Promise<void> {
   return transact(scope, async (tx) => {
     const draft = await lockIdeaHead(tx, id);
-    if (draft.step !== 'draft')
-      throw unmetRule(
-        'submitted',
-        'Only a draft can be discarded. Archive this idea instead.',
-      );
+    if (draft.step !== 'draft') throw refusal('submitted.discard');
     await deleteFilesOfIdea(tx, id);
     await tx.db
       .deleteFrom('ideas')

@@ -1,5 +1,5 @@
-import type { IdeaChangeBody, IdeaField } from '@frontline/core';
-import { conflict } from '../../platform/http/errors.ts';
+import { phrase, type IdeaChangeBody, type IdeaField } from '@frontline/core';
+import { HttpError } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
 import { applyEdits } from './applyEdits.ts';
 import { requireOnIdea } from '../idea/authorise.ts';
@@ -15,7 +15,7 @@ export function editIdea(
 ): Promise<void> {
   return transact(scope, async (tx) => {
     const idea = await lockIdea(tx, id);
-    requireOnIdea(tx, idea, 'edit this idea');
+    requireOnIdea(tx, idea, 'edit');
     refuseIfArchived(idea);
     const clashes = changedSince(
       idea,
@@ -23,11 +23,10 @@ export function editIdea(
       Object.keys(edits) as IdeaField[],
     );
     if (clashes.length > 0) {
-      const message = 'This was changed while you were editing it';
-      throw conflict(
-        'edit_conflict',
-        message,
-        clashes.map((code) => ({ code, message })),
+      const conflict = phrase('edit_conflict');
+      throw new HttpError(
+        conflict,
+        clashes.map((code) => ({ code, phrase: conflict })),
       );
     }
     const edited = await applyEdits(tx, idea, edits);

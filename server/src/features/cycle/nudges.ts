@@ -1,5 +1,5 @@
 import { DAY_MS } from '@frontline/core';
-import { notFound, unmetRule } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import {
   transact,
   type CallerScope,
@@ -35,13 +35,12 @@ export function nudgeVerifier(
 ): Promise<void> {
   return transact(scope, async (tx) => {
     const idea = await lockIdea(tx, id);
-    requireOnIdea(tx, idea, 'nudge a verifier');
-    if (!idea.awaitingVotes)
-      throw unmetRule('not_at_verify', 'This idea is not waiting for votes');
+    requireOnIdea(tx, idea, 'nudge');
+    if (!idea.awaitingVotes) throw refusal('not_at_verify');
     if (!(await findVerifiers(tx, idea)).candidateIds.includes(userId))
-      throw notFound('This verifier');
+      throw refusal('not_found.verifier');
     if ((await listNudgedIds(tx, id)).includes(userId))
-      throw unmetRule('nudged', 'This person has been nudged in the last day');
+      throw refusal('nudged.recently');
     await addToTimeline(tx, idea, { kind: 'nudged', subjectId: userId });
     await tell(tx, idea, 'nudged', [userId]);
     announce(tx, idea, 'idea');

@@ -12,7 +12,9 @@ import {
   voteBodySchema,
   type Idea,
 } from '@frontline/core';
+import type { FastifyRequest } from 'fastify';
 import { OK, type Api } from '../../platform/http/api.ts';
+import { wordsFor } from '../../platform/http/language.ts';
 import type { CallerScope } from '../../platform/scope.ts';
 import { advanceIdea } from './advanceIdea.ts';
 import { archiveIdea, restoreIdea } from './archive.ts';
@@ -38,12 +40,13 @@ const onPerson = {
 
 /** Runs a write on the idea in the address, and replies with the idea as it then is. */
 async function afterWrite<Args extends unknown[]>(
-  { scope, params }: { scope: CallerScope; params: { id: string } },
+  request: FastifyRequest<{ Params: { id: string } }>,
   write: (scope: CallerScope, id: string, ...args: Args) => Promise<void>,
   ...args: Args
 ): Promise<Idea> {
+  const { scope, params } = request;
   await write(scope, params.id, ...args);
-  return getIdea(scope, params.id);
+  return getIdea(scope, params.id, wordsFor(request));
 }
 
 function cycleRoutes(app: Api): void {
@@ -56,10 +59,12 @@ function cycleRoutes(app: Api): void {
         response: { 201: ideaSchema },
       },
     },
-    async ({ scope, body }, reply) =>
-      reply
+    async (request, reply) => {
+      const id = await createDraft(request.scope, request.body);
+      return reply
         .code(201)
-        .send(await getIdea(scope, await createDraft(scope, body))),
+        .send(await getIdea(request.scope, id, wordsFor(request)));
+    },
   );
 
   app.delete(
@@ -102,9 +107,13 @@ function cycleRoutes(app: Api): void {
         response: { 200: advancedIdeaSchema },
       },
     },
-    async ({ scope, params, body }) => {
+    async (request) => {
+      const { scope, params, body } = request;
       const awarded = await advanceIdea(scope, params.id, body);
-      return { ...(await getIdea(scope, params.id)), awarded };
+      return {
+        ...(await getIdea(scope, params.id, wordsFor(request))),
+        awarded,
+      };
     },
   );
 

@@ -16,7 +16,7 @@ import {
   toPage,
 } from '../../platform/database/paging.ts';
 import { prepare } from '../../platform/database/prepare.ts';
-import { notFound } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope, Scope } from '../../platform/scope.ts';
 import { getOrganization } from './organizations.ts';
 import { resolveTeams } from './teams.ts';
@@ -82,7 +82,7 @@ const selectMe = prepare((db, params: { orgId: string; userId: string }) =>
 
 export async function getMe(scope: Scope, userId: string): Promise<Me> {
   const [row] = await selectMe(scope.db, { orgId: scope.orgId, userId });
-  if (!row) throw notFound('This person');
+  if (!row) throw refusal('not_found.person');
   return {
     ...present(scope, row),
     teams: row.teams,
@@ -99,7 +99,7 @@ export async function getAccount(
     .select([...USER_COLUMNS, hasSignedIn, teamsOfUser])
     .where('orgId', '=', scope.orgId)
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => notFound('This person'));
+    .executeTakeFirstOrThrow(() => refusal('not_found.person'));
   return present(scope, row);
 }
 

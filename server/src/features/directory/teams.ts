@@ -1,6 +1,6 @@
 import type { Page, Team, TeamSummary } from '@frontline/core';
 import { sql } from 'kysely';
-import { notFound } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import type { Scope } from '../../platform/scope.ts';
 
 const activeMembers = sql`from team_members join users on users."orgId" = team_members."orgId" and users.id = "userId"
@@ -69,6 +69,6 @@ export async function resolveTeams(
     )
     .orderBy('name')
     .execute();
-  if (teams.length < new Set(ids).size) throw notFound('This team');
+  if (teams.length < new Set(ids).size) throw refusal('not_found.team');
   return teams;
 }

@@ -3,8 +3,9 @@ import {
   isOnIdea,
   peopleOn,
   type Abilities,
+  type ValuesOf,
 } from '@frontline/core';
-import { forbidden } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
 import type { IdeaRow } from './queries.ts';
@@ -12,10 +13,10 @@ import type { IdeaRow } from './queries.ts';
 export function requireOnIdea(
   { caller }: CallerScope,
   idea: IdeaRow,
-  action: string,
+  action: ValuesOf<'forbidden.notOnIdea'>[0]['action'],
 ): void {
   if (!isOnIdea(caller.id, idea))
-    throw forbidden(`Only the author and collaborators can ${action}`);
+    throw refusal('forbidden.notOnIdea', { action });
 }
 
 /** The idea's people who can still sign in, author first. */

@@ -2,7 +2,7 @@ import { canSee } from '@frontline/core';
 import type { Selectable } from 'kysely';
 import { prepare } from '../../platform/database/prepare.ts';
 import type { Tables } from '../../platform/database/tables/index.ts';
-import { notFound, unmetRule } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope, CallerWrite } from '../../platform/scope.ts';
 
 export type IdeaRow = Selectable<Tables['ideas']>;
@@ -40,7 +40,7 @@ function visible<Row extends IdeaHead>(
     id: string,
   ): Promise<Row> => {
     const [idea] = await select(db, { orgId, id });
-    if (!idea || !canSee(caller.id, idea)) throw notFound('This idea');
+    if (!idea || !canSee(caller.id, idea)) throw refusal('not_found.idea');
     return idea;
   };
 }
@@ -67,6 +67,5 @@ export const lockIdea: Lock<IdeaRow> = visible(
 );
 
 export function refuseIfArchived(idea: IdeaHead): void {
-  if (idea.step === 'archived')
-    throw unmetRule('archived', 'This idea is archived, so it cannot change');
+  if (idea.step === 'archived') throw refusal('archived.idea');
 }

@@ -6,7 +6,7 @@ import {
   toPage,
 } from '../../platform/database/paging.ts';
 import { prepare } from '../../platform/database/prepare.ts';
-import { notFound } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope, CallerWrite } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
 
@@ -118,7 +118,7 @@ export async function markEntryRead(
   const { numUpdatedRows } = await markingRead(tx)
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) throw notFound('This entry');
+  if (numUpdatedRows === 0n) throw refusal('not_found.entry');
   tellOwnDevices(tx);
 }
 

@@ -9,12 +9,7 @@ import {
 } from '@frontline/core';
 import type { Insertable } from 'kysely';
 import type { Tables } from '../../platform/database/tables/index.ts';
-import {
-  conflict,
-  forbidden,
-  HttpError,
-  unmetRule,
-} from '../../platform/http/errors.ts';
+import { HttpError, refusal } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
 import { activityTime, recordActivity } from '../idea/activity.ts';
 import {
@@ -29,7 +24,6 @@ import { identify } from './identify.ts';
 import { preparePhoto } from './photo/preparePhoto.ts';
 import { findCover, findMedia, listMedia } from './queries.ts';
 import type { Upload } from './receiveUpload.ts';
-import { refusals, refused } from './refusals.ts';
 import { findFfmpeg } from './video/ffmpeg.ts';
 import { queueVideoJobs } from './video/jobs.ts';
 import { prepareVideo } from './video/prepareVideo.ts';
@@ -50,8 +44,8 @@ export async function attachMedia(
   { id = crypto.randomUUID(), step: named, caption }: UploadFields,
 ): Promise<Media> {
   const step = named === 'draft' ? 'relate' : named;
-  // Asked twice: now to spare the work, and again under the lock, where the answer holds.
-  const earlier = await admit(
+  // Checked before the file is processed, to fail early, and again under the lock.
+  const earlier = await checkUpload(
     scope,
     await findIdeaHead(scope, ideaId),
     id,
@@ -70,8 +64,8 @@ export async function attachMedia(
 
     const { media, isNew } = await transact({ ...scope, now }, async (tx) => {
       const idea = await lockIdeaHead(tx, ideaId);
-      const twin = await admit(tx, idea, id, step);
-      if (twin) return { media: twin, isNew: false };
+      const duplicate = await checkUpload(tx, idea, id, step);
+      if (duplicate) return { media: duplicate, isNew: false };
 
       const row = await tx.db
         .insertInto('media')
@@ -99,11 +93,11 @@ export async function attachMedia(
 }
 
 function idTaken(): HttpError {
-  return conflict('id_taken', 'This id belongs to another upload');
+  return refusal('id_taken.upload');
 }
 
 /** Refuses what may not be attached. Gives the first result for an upload that is sent again. */
-async function admit(
+async function checkUpload(
   scope: CallerScope,
   idea: IdeaHead,
   id: string,
@@ -114,20 +108,17 @@ async function admit(
   if (earlier?.uploadedBy === scope.caller.id) return earlier;
 
   if (!isOnIdea(scope.caller.id, idea)) {
-    throw forbidden('Only the people on this idea can add photos and videos');
+    throw refusal('forbidden.addMedia');
   }
   refuseIfArchived(idea);
   if (!stepsOpenToMedia(idea.step).includes(step)) {
-    throw unmetRule(
-      'step_not_reached',
-      'This idea has not reached that step yet',
-    );
+    throw refusal('step_not_reached');
   }
   if (
     attached.filter((media) => media.step === step).length >=
     MEDIA_LIMITS.perStep
   ) {
-    throw refused(refusals.stepIsFull());
+    throw refusal('step_full', { limit: MEDIA_LIMITS.perStep });
   }
   return undefined;
 }

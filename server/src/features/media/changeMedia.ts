@@ -1,9 +1,5 @@
 import { isOnIdea, type Media } from '@frontline/core';
-import {
-  forbidden,
-  unmetRule,
-  type HttpError,
-} from '../../platform/http/errors.ts';
+import { refusal, type HttpError } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { announce, recordActivity } from '../idea/activity.ts';
@@ -31,7 +27,7 @@ export function captionMedia(
     const idea = await lockIdeaHead(tx, id);
     const media = await findMedia(tx, idea, mediaId);
     refuseIfArchived(idea);
-    if (media.removable !== 'yes') throw notTheirs(tx, idea);
+    if (media.removable !== 'yes') throw whyNotEditable(tx, idea);
 
     await tx.db
       .updateTable('media')
@@ -55,15 +51,15 @@ export async function removeMedia(
     const { removable, step, kind } = await findMedia(tx, idea, mediaId);
     if (removable === 'no') {
       refuseIfArchived(idea);
-      throw notTheirs(tx, idea);
+      throw whyNotEditable(tx, idea);
     }
     if (removable === 'with_reason') {
-      if (!reason)
-        throw unmetRule('reason_required', 'Give a reason for removing this');
-      await recordAdminAction(
-        tx,
-        `Removed a ${kind} from the idea "${idea.title}": ${reason}`,
-      );
+      if (!reason) throw refusal('reason_required');
+      await recordAdminAction(tx, 'log.mediaRemoved', {
+        kind,
+        title: idea.title,
+        reason,
+      });
     }
 
     const removed = await tx.db
@@ -83,13 +79,8 @@ export async function removeMedia(
   await discardFiles(scope.services, keys);
 }
 
-function notTheirs({ caller }: CallerScope, idea: IdeaHead): HttpError {
+function whyNotEditable({ caller }: CallerScope, idea: IdeaHead): HttpError {
   return isOnIdea(caller.id, idea)
-    ? forbidden(
-        'Verifiers have confirmed this, so it stays as it is. An admin can remove it.',
-        'media_confirmed',
-      )
-    : forbidden(
-        'Only the people on this idea can change its photos and videos',
-      );
+    ? refusal('media_confirmed')
+    : refusal('forbidden.changeMedia');
 }

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { HttpError } from '../../platform/http/errors.ts';
+import { HttpError, refusal } from '../../platform/http/errors.ts';
 import type { Scope } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
 
@@ -12,12 +12,14 @@ export type Keep = (
 /** A 503, which the app retries, for a store that is down or a disk that is full. */
 export function storageFailure(cause: unknown): HttpError {
   const isFull = /ENOSPC|EDQUOT|No space left/.test(String(cause));
-  const message = isFull
-    ? 'The server has no room for photos and videos just now. Try again later.'
-    : 'The server cannot reach its photos and videos just now. Try again shortly.';
-  return Object.assign(new HttpError(503, 'storage_unavailable', message), {
-    cause,
-  });
+  return Object.assign(
+    refusal(
+      isFull ? 'storage_unavailable.full' : 'storage_unavailable.unreachable',
+    ),
+    {
+      cause,
+    },
+  );
 }
 
 /** Deletes files that nothing refers to any more. One that cannot be deleted now is left to the sweep. */

@@ -1,9 +1,9 @@
 import { createReadStream } from 'node:fs';
 import { text } from 'node:stream/consumers';
 import { fileTypeFromFile } from 'file-type';
-import type { Media } from '@frontline/core';
+import { exceededMediaLimit, type Media } from '@frontline/core';
+import { HttpError, refusal } from '../../platform/http/errors.ts';
 import type { Upload } from './receiveUpload.ts';
-import { refusals, refused } from './refusals.ts';
 
 const PHOTOS = ['jpg', 'heic', 'png', 'apng', 'webp', 'avif', 'gif'];
 const VIDEOS = ['mp4', 'm4v', 'mov', '3gp', '3g2', 'webm', 'mkv'];
@@ -13,10 +13,10 @@ export async function identify({
   path,
   sizeBytes,
 }: Upload): Promise<Media['kind']> {
-  if (sizeBytes === 0) throw refused(refusals.empty());
+  if (sizeBytes === 0) throw refusal('empty_file');
   const kind = await kindOf(path);
-  const tooLarge = refusals.pastLimit({ kind, sizeBytes });
-  if (tooLarge) throw refused(tooLarge);
+  const tooLarge = exceededMediaLimit({ kind, sizeBytes });
+  if (tooLarge) throw new HttpError(tooLarge);
   return kind;
 }
 
@@ -25,9 +25,9 @@ async function kindOf(path: string): Promise<Media['kind']> {
   const type = (await fileTypeFromFile(path).catch(() => undefined))?.ext;
   if (type && PHOTOS.includes(type)) return 'photo';
   if (type && VIDEOS.includes(type)) return 'video';
-  throw refused(
-    refusals.unsupported((await markupName(path)) ?? type?.toUpperCase()),
-  );
+  throw refusal('unsupported_media.format', {
+    format: (await markupName(path)) ?? type?.toUpperCase(),
+  });
 }
 
 /** Markup has no signature. It is refused either way; this only finds the word for it. */

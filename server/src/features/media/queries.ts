@@ -2,7 +2,7 @@ import { mediaRemovability, type Media } from '@frontline/core';
 import { sql, type Selectable } from 'kysely';
 import { prepare } from '../../platform/database/prepare.ts';
 import type { Tables } from '../../platform/database/tables/index.ts';
-import { notFound } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope, Scope, Write } from '../../platform/scope.ts';
 import type { IdeaColumns } from '../idea/activity.ts';
 import type { IdeaHead } from '../idea/queries.ts';
@@ -63,7 +63,7 @@ export async function findMedia(
   id: string,
 ): Promise<Media> {
   const media = (await listMedia(scope, idea)).find((item) => item.id === id);
-  if (!media) throw notFound('This photo or video');
+  if (!media) throw refusal('not_found.media');
   return media;
 }
 

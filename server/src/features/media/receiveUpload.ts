@@ -1,10 +1,10 @@
 import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { MEDIA_LIMITS } from '@frontline/core';
+import { MEDIA_LIMITS, phrase, phraseOfIssue } from '@frontline/core';
 import type { FastifyRequest } from 'fastify';
 import type * as z from 'zod';
-import { invalidInput } from '../../platform/http/errors.ts';
+import { HttpError, refusal } from '../../platform/http/errors.ts';
 import { storageFailure } from './files.ts';
 import { withScratch } from './scratch.ts';
 
@@ -23,8 +23,7 @@ export function receiveUpload<Fields, Result>(
   schema: z.ZodType<Fields>,
   use: (upload: Upload, fields: Fields) => Promise<Result>,
 ): Promise<Result> {
-  if (!request.isMultipart())
-    throw invalidInput('Send the file as multipart/form-data');
+  if (!request.isMultipart()) throw refusal('invalid_input.notMultipart');
 
   return withScratch(request.server.services.config, async (folder) => {
     const path = join(folder, 'upload');
@@ -38,22 +37,21 @@ export function receiveUpload<Fields, Result>(
           !request.raw.destroyed;
         throw isDiskFault
           ? storageFailure(error)
-          : invalidInput(
-              'The upload was broken off, or is not a form with one file',
-            );
+          : refusal('invalid_input.brokenUpload');
       },
     );
-    if (sizeBytes === undefined)
-      throw invalidInput('The form has no field named file');
+    if (sizeBytes === undefined) throw refusal('invalid_input.noFile');
 
     const parsed = schema.safeParse(fields);
     if (parsed.success) return use({ path, sizeBytes }, parsed.data);
-    const faults = parsed.error.issues.map(({ path: [name], message }) => ({
-      code: String(name),
-      message,
+    const faults = parsed.error.issues.map((issue) => ({
+      code: String(issue.path[0]),
+      phrase:
+        phraseOfIssue(issue) ??
+        phrase('invalid_input.request', { detail: issue.message }),
     }));
-    throw invalidInput(
-      faults.map(({ code, message }) => `${code}: ${message}`).join('. '),
+    throw new HttpError(
+      phrase('invalid_input.uploadFields', { faults }),
       faults,
     );
   });

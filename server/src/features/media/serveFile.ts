@@ -1,7 +1,7 @@
 import { extname } from 'node:path';
 import type { FastifyReply } from 'fastify';
 import type { LinkProof } from '../../platform/fileLinks.ts';
-import { forbidden, HttpError, notFound } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import type { ByteRange } from '../../platform/storage/index.ts';
 import { storageFailure } from './files.ts';
 
@@ -23,11 +23,7 @@ export async function serveFile(
 ): Promise<FastifyReply> {
   const { links, storage } = reply.server.services;
   const seconds = links.secondsLeft(key, proof);
-  if (seconds === 0)
-    throw forbidden(
-      'This link has expired or is not complete. Reload the idea.',
-      'link_expired',
-    );
+  if (seconds === 0) throw refusal('link_expired');
 
   const asked = /^bytes=(?=\d|-\d)(\d*)-(\d*)$/i.exec(
     reply.request.headers.range ?? '',
@@ -46,7 +42,7 @@ export async function serveFile(
       : { start: Math.max(0, size - Number(last)), end: size - 1 };
     if (range.start > range.end) {
       void reply.header('content-range', `bytes */${size}`);
-      throw new HttpError(416, 'bad_range', `This file has ${size} bytes`);
+      throw refusal('bad_range', { size });
     }
   }
 
@@ -73,6 +69,6 @@ async function found<Value>(
   const value = await lookUp.catch((error: unknown) => {
     throw storageFailure(error);
   });
-  if (value === undefined) throw notFound('This file');
+  if (value === undefined) throw refusal('not_found.file');
   return value;
 }

@@ -43,10 +43,11 @@ export function setPointRules(
           .doUpdateSet((eb) => ({ amount: eb.ref('excluded.amount') })),
       )
       .execute();
-    await recordAdminAction(
-      tx,
-      `Set the points to ${rules.step_advanced} a step, ${rules.verified_peer} a vote and ${rules.completed} for finishing`,
-    );
+    await recordAdminAction(tx, 'log.pointRulesSet', {
+      step: rules.step_advanced,
+      vote: rules.verified_peer,
+      finish: rules.completed,
+    });
     return rules;
   });
 }

@@ -3,8 +3,8 @@ import { transact, type CallerScope } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { lockReward } from './queries.ts';
 
-function describe({ name, cost, stock }: Reward): string {
-  return `"${name}" (${cost} points, ${stock === null ? 'unlimited' : `${stock} in stock`})`;
+function termsOf({ name, cost, stock }: Reward) {
+  return { name, cost, stock };
 }
 
 export function createReward(
@@ -19,7 +19,7 @@ export function createReward(
       .returningAll()
       .executeTakeFirst();
     if (!reward) return lockReward(tx, id);
-    await recordAdminAction(tx, `Added the reward ${describe(reward)}`);
+    await recordAdminAction(tx, 'log.rewardAdded', termsOf(reward));
     tx.publish({ type: 'rewards' });
     return reward;
   });
@@ -41,13 +41,13 @@ export function changeReward(
       .where('id', '=', id)
       .execute();
     const reward = { ...before, ...changes };
-    const verb =
+    const action =
       reward.active === before.active
-        ? 'Edited'
+        ? 'log.rewardEdited'
         : reward.active
-          ? 'Brought back'
-          : 'Retired';
-    await recordAdminAction(tx, `${verb} the reward ${describe(reward)}`);
+          ? 'log.rewardBroughtBack'
+          : 'log.rewardRetired';
+    await recordAdminAction(tx, action, termsOf(reward));
     tx.publish({ type: 'rewards' });
     return reward;
   });

@@ -13,7 +13,7 @@ import {
   readTimeCursor,
   toPage,
 } from '../../platform/database/paging.ts';
-import { notFound } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope, Scope, Write } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
 import { sumEarnedBySource } from '../points/queries.ts';
@@ -57,7 +57,7 @@ export function lockReward({ db, orgId }: Write, id: string): Promise<Reward> {
     .where('orgId', '=', orgId)
     .where('id', '=', id)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => notFound('This reward'));
+    .executeTakeFirstOrThrow(() => refusal('not_found.reward'));
 }
 
 /** Unlimited stock is null, and stays so. */

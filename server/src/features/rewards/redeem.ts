@@ -1,9 +1,9 @@
 import {
-  whyNotRedeemable,
+  unmetOrderRules,
   type RedeemBody,
   type Redemption,
 } from '@frontline/core';
-import { conflict, refuseUnmet } from '../../platform/http/errors.ts';
+import { refusal, refuseUnmet } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
 import { chargeForOrder } from '../points/ledger.ts';
 import { lockBalance } from '../points/queries.ts';
@@ -27,12 +27,9 @@ export function redeem(
       .executeTakeFirst();
     if (earlier?.userId === caller.id) return earlier;
     if (expectedCost !== undefined && expectedCost !== reward.cost) {
-      throw conflict(
-        'cost_changed',
-        `This reward now costs ${reward.cost} points`,
-      );
+      throw refusal('cost_changed', { cost: reward.cost });
     }
-    refuseUnmet(whyNotRedeemable(reward, balance));
+    refuseUnmet(unmetOrderRules(reward, balance));
 
     const order = await db
       .insertInto('redemptions')
@@ -48,9 +45,7 @@ export function redeem(
       })
       .onConflict((clash) => clash.doNothing())
       .returning(REDEMPTION_COLUMNS)
-      .executeTakeFirstOrThrow(() =>
-        conflict('id_taken', 'Another order has this id'),
-      );
+      .executeTakeFirstOrThrow(() => refusal('id_taken.order'));
     await moveStock(tx, rewardId, -1);
     await chargeForOrder(tx, order);
     tx.publish({ type: 'rewards' });

@@ -1,5 +1,5 @@
 import type { Redemption, SettleBody } from '@frontline/core';
-import { conflict, forbidden, notFound } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { notify } from '../inbox/notify.ts';
@@ -21,14 +21,11 @@ export function settleOrder(
       .where('orgId', '=', orgId)
       .where('id', '=', id)
       .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => notFound('This order'));
+      .executeTakeFirstOrThrow(() => refusal('not_found.order'));
     if (order.status !== 'pending')
-      throw conflict(
-        'already_settled',
-        `This order has already been ${order.status}`,
-      );
+      throw refusal('already_settled', { status: order.status });
     if (status === 'fulfilled' && !(await mayFulfilFor(tx, order.userId)))
-      throw forbidden('Another admin has to fulfil your own order');
+      throw refusal('forbidden.fulfilOwnOrder');
 
     const outcome = { status, note, settledAt: tx.now.toISOString() };
     await db
@@ -44,7 +41,8 @@ export function settleOrder(
     const buyer = (await lookUpPeople(tx, [order.userId])).person(order.userId);
     await recordAdminAction(
       tx,
-      `${status === 'refused' ? 'Refused' : 'Fulfilled'} the order of "${order.rewardName}" for ${buyer.displayName}`,
+      status === 'refused' ? 'log.orderRefused' : 'log.orderFulfilled',
+      { reward: order.rewardName, buyer: buyer.displayName },
     );
     await notify(tx, {
       kind: `order_${status}`,

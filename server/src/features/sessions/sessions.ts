@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@frontline/core';
 import { sql } from 'kysely';
 import { prepare } from '../../platform/database/prepare.ts';
-import { forbidden, HttpError } from '../../platform/http/errors.ts';
+import { refusal, type HttpError } from '../../platform/http/errors.ts';
 import type { Caller, Scope } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
 
@@ -69,14 +69,11 @@ const selectSession = prepare((db, params: { tokenHash: string }) =>
 );
 
 export function signInRequired(): HttpError {
-  return new HttpError(401, 'unauthenticated', 'Sign in to continue');
+  return refusal('unauthenticated');
 }
 
 export function deactivated(): HttpError {
-  return forbidden(
-    'Your account is deactivated. Ask your admin.',
-    'deactivated',
-  );
+  return refusal('deactivated.caller');
 }
 
 /** Whose session this is. Throws 401 for none, and 403 for a deactivated person's. */

@@ -6,12 +6,7 @@ import {
   type Task,
   type TaskChangeBody,
 } from '@frontline/core';
-import {
-  conflict,
-  forbidden,
-  notFound,
-  unmetRule,
-} from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import {
   transact,
   type CallerScope,
@@ -25,7 +20,7 @@ import {
 } from '../idea/queries.ts';
 import { notify } from '../inbox/notify.ts';
 import { lookUpPeople } from '../directory/people.ts';
-import { refuseStrangers } from '../directory/refuseStrangers.ts';
+import { requirePeople } from '../directory/requirePeople.ts';
 import {
   findTask,
   presentTask,
@@ -34,8 +29,7 @@ import {
 } from './queries.ts';
 
 function authorise({ caller }: CallerWrite, idea: IdeaHead): void {
-  if (!isOnIdea(caller.id, idea))
-    throw forbidden('Only the people on an idea can change its tasks');
+  if (!isOnIdea(caller.id, idea)) throw refusal('forbidden.changeTasks');
   refuseIfArchived(idea);
 }
 
@@ -44,10 +38,10 @@ async function lockTask(
   id: string,
 ): Promise<{ idea: IdeaHead; task: TaskRow }> {
   const unlocked = await findTask(tx, id);
-  if (!unlocked) throw notFound('This task');
+  if (!unlocked) throw refusal('not_found.task');
   const idea = await lockIdeaHead(tx, unlocked.ideaId);
   const task = await findTask(tx, id);
-  if (!task) throw notFound('This task');
+  if (!task) throw refusal('not_found.task');
   authorise(tx, idea);
   return { idea, task };
 }
@@ -59,13 +53,10 @@ async function assign(
   { assigneeId, text, done }: Pick<TaskRow, 'assigneeId' | 'text' | 'done'>,
 ): Promise<void> {
   if (assigneeId === null) return;
-  await refuseStrangers(tx, [assigneeId]);
+  await requirePeople(tx, [assigneeId]);
   const people = await lookUpPeople(tx, [assigneeId]);
   if (!people.isActive(assigneeId) || !isOnIdea(assigneeId, idea))
-    throw unmetRule(
-      'assignee_not_on_idea',
-      'A task can only go to an active person on this idea',
-    );
+    throw refusal('assignee_not_on_idea');
   if (done || idea.step === 'draft') return;
   await notify(tx, {
     kind: 'task_assigned',
@@ -95,10 +86,7 @@ export function addTask(
     if (earlier) return presentTask(tx, earlier);
     authorise(tx, idea);
     if (tasks.length >= MAX_TASKS_ON_IDEA)
-      throw unmetRule(
-        'too_many_tasks',
-        `An idea holds at most ${MAX_TASKS_ON_IDEA} tasks. Delete a finished one first.`,
-      );
+      throw refusal('too_many_tasks', { limit: MAX_TASKS_ON_IDEA });
 
     const task = {
       id,
@@ -115,8 +103,7 @@ export function addTask(
       .values({ ...task, orgId })
       .onConflict((clash) => clash.doNothing())
       .executeTakeFirstOrThrow();
-    if (!numInsertedOrUpdatedRows)
-      throw conflict('id_taken', 'Another task already has this id');
+    if (!numInsertedOrUpdatedRows) throw refusal('id_taken.task');
     await recordActivity(tx, idea, 'tasks');
     return presentTask(tx, task);
   });

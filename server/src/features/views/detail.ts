@@ -6,15 +6,17 @@ import {
   payoutsForLeaving,
   peopleOn,
   totalShares,
+  toUnmet,
   unmetRules,
   type Idea,
   type IdeaField,
   type IdeaFields,
   type LinkedIdea,
 } from '@frontline/core';
+import type { Catalog } from '@frontline/core/catalog';
 import { sql, type RawBuilder } from 'kysely';
 import { prepare } from '../../platform/database/prepare.ts';
-import { notFound } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope } from '../../platform/scope.ts';
 import { listMedia } from '../media/queries.ts';
 import { lookUpPeople } from '../directory/people.ts';
@@ -65,13 +67,17 @@ const selectDetail = prepare(
 );
 
 /** Everything that Idea detail shows, with what the caller may do, so that the app works nothing out again. */
-export async function getIdea(scope: CallerScope, id: string): Promise<Idea> {
+export async function getIdea(
+  scope: CallerScope,
+  id: string,
+  words: Catalog,
+): Promise<Idea> {
   const { caller } = scope;
   const [[idea], pointRules] = await Promise.all([
     selectDetail(scope.db, { ...viewerOf(scope), id }),
     getPointRules(scope),
   ]);
-  if (!idea) throw notFound('This idea');
+  if (!idea) throw refusal('not_found.idea');
   const [media, earnings, { voting, attempts }] = await Promise.all([
     listMedia(scope, idea),
     idea.paidSteps.length > 0 ? listEarnings(scope, id) : [],
@@ -118,7 +124,11 @@ export async function getIdea(scope: CallerScope, id: string): Promise<Idea> {
     joinRequests: askerIds.map((userId) => directory.person(userId)),
     media,
     can,
-    unmet: isCycleStep(step) ? unmetRules(step, idea, voting.confirmCount) : [],
+    unmet: isCycleStep(step)
+      ? unmetRules(step, idea, voting.confirmCount).map((rule) =>
+          toUnmet(words, rule),
+        )
+      : [],
     round: idea.round,
     voting,
     attempts,

@@ -11,7 +11,8 @@ import {
   yourTurnSchema,
 } from '@frontline/core';
 import { OK, type Api } from '../../platform/http/api.ts';
-import { notFound } from '../../platform/http/errors.ts';
+import { wordsFor } from '../../platform/http/language.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import { findCards } from './cardLists.ts';
 import { getIdea } from './detail.ts';
 import { listFeed } from './feed.ts';
@@ -71,7 +72,7 @@ export function readRoutes(app: Api): void {
         response: { 200: ideaSchema },
       },
     },
-    ({ scope, params: { id } }) => getIdea(scope, id),
+    (request) => getIdea(request.scope, request.params.id, wordsFor(request)),
   );
 
   app.get(
@@ -85,7 +86,7 @@ export function readRoutes(app: Api): void {
     },
     async ({ scope, params: { id } }) => {
       const [card] = await findCards(scope, [id]);
-      if (!card) throw notFound('This idea');
+      if (!card) throw refusal('not_found.idea');
       return card;
     },
   );

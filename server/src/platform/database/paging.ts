@@ -1,6 +1,6 @@
 import { idSchema, timeSchema, type Page } from '@frontline/core';
 import * as z from 'zod';
-import { invalidInput } from '../http/errors.ts';
+import { refusal } from '../http/errors.ts';
 
 export const PAGE_SIZE = 20;
 
@@ -15,7 +15,7 @@ export function readCursor<Key>(
       JSON.parse(Buffer.from(cursor, 'base64url').toString()),
     );
   } catch {
-    throw invalidInput('This cursor is not one that a list gave');
+    throw refusal('invalid_input.cursor');
   }
 }
 

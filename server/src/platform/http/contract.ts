@@ -1,15 +1,35 @@
 import swagger from '@fastify/swagger';
-import { errorSchema } from '@frontline/core';
+import { errorSchema, phrase, phraseOfIssue } from '@frontline/core';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type * as z from 'zod';
 import type { Api } from './api.ts';
 import { replyWithError } from './errorReplies.ts';
-import { invalidInput, notFound } from './errors.ts';
+import { HttpError, refusal } from './errors.ts';
 import { serialise } from './serialise.ts';
+
+const MAX_FAULTS = 20;
+
+function invalidInput({ issues }: z.ZodError): HttpError {
+  const faults = issues.slice(0, MAX_FAULTS).map((issue) => {
+    const path = issue.path.join('.');
+    return {
+      code: path,
+      phrase:
+        phraseOfIssue(issue) ??
+        phrase('invalid_input.field', { path, detail: issue.message }),
+    };
+  });
+  return new HttpError(
+    phrase('invalid_input.fields', {
+      faults: faults.map((fault) => fault.phrase),
+    }),
+    faults,
+  );
+}
 
 /** Holds requests to the schemas of `core`, and publishes those as the OpenAPI document. */
 export async function applyContract(app: Api): Promise<void> {
-  // Clients label even a POST that has nothing to say, some as JSON and some as a form.
+  // Clients send a content type even with an empty POST: some JSON, some a form.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser(
     ['application/json', 'application/x-www-form-urlencoded'],
@@ -25,22 +45,9 @@ export async function applyContract(app: Api): Promise<void> {
       (data: unknown) => {
         const result = schema.safeParse(data ?? {});
         if (result.success) return { value: result.data };
-        if (httpPart === 'params') return { error: notFound('This address') };
-        const fields = result.error.issues
-          .slice(0, 20)
-          .map(({ path, message }) => ({
-            code: path.join('.'),
-            // zod's own messages do not name their field.
-            message: /^(Invalid|Too )/.test(message)
-              ? `${path.join('.') || 'The request'}: ${message}`
-              : message,
-          }));
-        return {
-          error: invalidInput(
-            fields.map(({ message }) => message).join('. '),
-            fields,
-          ),
-        };
+        if (httpPart === 'params')
+          return { error: refusal('not_found.address') };
+        return { error: invalidInput(result.error) };
       },
   );
 
@@ -48,7 +55,7 @@ export async function applyContract(app: Api): Promise<void> {
   app.setSerializerCompiler(() => serialise);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {
-    throw notFound('This address');
+    throw refusal('not_found.address');
   });
 
   await app.register(swagger, {

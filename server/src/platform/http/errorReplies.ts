@@ -1,6 +1,7 @@
-import type { ErrorReply } from '@frontline/core';
+import { word, type ErrorReply } from '@frontline/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { HttpError, unavailable } from './errors.ts';
+import { HttpError, refusal, unavailable } from './errors.ts';
+import { wordsFor } from './language.ts';
 
 // PostgreSQL's classes for a lost connection, a deadlock, a full disk and a shutdown; then Node's own.
 const OUTAGE_CODE =
@@ -12,20 +13,16 @@ const OUTAGE_MESSAGE =
 function toHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
   const { statusCode = 500, code = '' } = error;
-  if (statusCode === 413)
-    return new HttpError(413, 'too_large', 'This request is too large');
-  if (statusCode === 429)
-    return new HttpError(429, 'too_many_requests', error.message);
+  if (statusCode === 413) return refusal('too_large');
   if (statusCode < 500)
-    return new HttpError(statusCode, 'invalid_input', error.message);
+    return Object.assign(
+      refusal('invalid_input.request', { detail: error.message }),
+      { statusCode },
+    );
   if (OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(error.message)) {
     return unavailable();
   }
-  return new HttpError(
-    500,
-    'server_error',
-    'Something went wrong on the server. Try again.',
-  );
+  return refusal('server_error');
 }
 
 export function replyWithError(
@@ -33,13 +30,19 @@ export function replyWithError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, code, message, unmet } = toHttpError(error);
+  const { statusCode, code, phrase, faults } = toHttpError(error);
   if (statusCode >= 500)
     request.log.error(
       { err: error, route: request.routeOptions.url },
       'A request failed',
     );
-  void reply
-    .code(statusCode)
-    .send({ code, message, unmet } satisfies ErrorReply);
+  const words = wordsFor(request);
+  void reply.code(statusCode).send({
+    code,
+    message: word(words, phrase),
+    unmet: faults?.map((fault) => ({
+      code: fault.code,
+      message: word(words, fault.phrase),
+    })),
+  } satisfies ErrorReply);
 }

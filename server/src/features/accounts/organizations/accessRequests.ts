@@ -10,7 +10,7 @@ import {
   readTimeCursor,
   toPage,
 } from '../../../platform/database/paging.ts';
-import { conflict, HttpError } from '../../../platform/http/errors.ts';
+import { refusal } from '../../../platform/http/errors.ts';
 import type { Services } from '../../../platform/services.ts';
 
 const REQUESTS_A_DAY = 5;
@@ -39,20 +39,14 @@ export function requestAccess(
     );
     if (repeated) return repeated;
     if (earlier.length >= REQUESTS_A_DAY)
-      throw new HttpError(
-        429,
-        'too_many_requests',
-        'Your earlier requests have arrived. You can send another tomorrow.',
-      );
+      throw refusal('too_many_requests.accessRequests');
 
     return db
       .insertInto('access_requests')
       .values({ ...request, id, createdAt: now.toISOString() })
       .onConflict((taken) => taken.doNothing())
       .returningAll()
-      .executeTakeFirstOrThrow(() =>
-        conflict('id_taken', 'Another request has this id'),
-      );
+      .executeTakeFirstOrThrow(() => refusal('id_taken.accessRequest'));
   });
 }
 

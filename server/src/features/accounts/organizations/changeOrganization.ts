@@ -6,11 +6,7 @@ import {
   lockOrganization,
 } from '../../directory/organizations.ts';
 
-const SETTINGS = [
-  ['currency', 'the currency'],
-  ['hourlyCost', 'the hourly cost'],
-  ['stallDays', 'the days until an idea stands still'],
-] as const;
+const SETTINGS = ['currency', 'hourlyCost', 'stallDays'] as const;
 
 export function changeOrganization(
   scope: CallerScope,
@@ -20,7 +16,9 @@ export function changeOrganization(
     await lockOrganization(tx);
     const before = await getOrganization(tx);
     const after = { ...before, ...change };
-    const changed = SETTINGS.filter(([key]) => after[key] !== before[key]);
+    const changed = SETTINGS.filter(
+      (setting) => after[setting] !== before[setting],
+    );
     if (changed.length === 0) return before;
 
     await tx.db
@@ -28,11 +26,12 @@ export function changeOrganization(
       .set(change)
       .where('id', '=', tx.orgId)
       .execute();
-    for (const [key, label] of changed)
-      await recordAdminAction(
-        tx,
-        `Changed ${label} from ${before[key]} to ${after[key]}`,
-      );
+    for (const setting of changed)
+      await recordAdminAction(tx, 'log.settingChanged', {
+        setting,
+        from: before[setting],
+        to: after[setting],
+      });
     tx.publish({ type: 'me' });
     return after;
   });

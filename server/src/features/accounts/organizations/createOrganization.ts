@@ -1,6 +1,10 @@
-import type { NewOrganizationBody, Organization } from '@frontline/core';
+import {
+  phrase,
+  type NewOrganizationBody,
+  type Organization,
+} from '@frontline/core';
 import publicMailDomains from 'email-providers/all.json' with { type: 'json' };
-import { conflict, refuseUnmet } from '../../../platform/http/errors.ts';
+import { refusal, refuseUnmet } from '../../../platform/http/errors.ts';
 import { scopeOf, transact, type Write } from '../../../platform/scope.ts';
 import type { Services } from '../../../platform/services.ts';
 import { addPeople } from '../people/addPerson.ts';
@@ -22,11 +26,7 @@ async function claimDomains(
   const taken = domains.find(
     (domain) => !claimed.some((row) => row.domain === domain),
   );
-  if (taken)
-    throw conflict(
-      'domain_taken',
-      `${taken} already belongs to an organization`,
-    );
+  if (taken) throw refusal('domain_taken', { domain: taken });
 }
 
 /** Creates an organization with its General team, and invites its first admin. */
@@ -42,10 +42,7 @@ export async function createOrganization(
   refuseUnmet(
     emailDomains
       .filter((domain) => publicMailDomains.includes(domain))
-      .map((domain) => ({
-        code: 'public_domain',
-        message: `Anyone can get an address at ${domain}. Give the organization's own domain, and invite other addresses one by one.`,
-      })),
+      .map((domain) => phrase('public_domain', { domain })),
   );
   // The tenant role may not create organizations.
   const scope = { ...scopeOf(services, id), db: services.database.system };
@@ -75,10 +72,7 @@ export async function createOrganization(
       { role: 'admin', teamIds: [] },
     );
     if (admins.length === 0)
-      throw conflict(
-        'address_taken',
-        `${adminEmail} already has an account in another organization`,
-      );
+      throw refusal('address_taken', { email: adminEmail });
     await queueInvitations(tx, admins, null);
     return getOrganization(tx);
   });

@@ -32,7 +32,7 @@ const NAME_HEADINGS = [
   [/^((full|display|employee) ?)?name$/],
 ];
 
-const nameSchema = textSchema('The name', 1, TEXT_LIMITS.name).regex(
+const nameSchema = textSchema('name', 1, TEXT_LIMITS.name).regex(
   /^[\p{L}\p{M} .'’-]+$/u,
 );
 

@@ -1,16 +1,17 @@
 import type { Avatar } from '@frontline/core';
+import { refusal } from '../../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../../platform/scope.ts';
 import { discardFiles, withNewFiles } from '../../media/files.ts';
 import { identify } from '../../media/identify.ts';
 import { prepareAvatar } from '../../media/photo/preparePhoto.ts';
 import type { Upload } from '../../media/receiveUpload.ts';
-import { refusals, refused } from '../../media/refusals.ts';
 
 export async function setAvatar(
   scope: CallerScope,
   upload: Upload,
 ): Promise<Avatar> {
-  if ((await identify(upload)) !== 'photo') throw refused(refusals.notAPhoto());
+  if ((await identify(upload)) !== 'photo')
+    throw refusal('unsupported_media.avatar');
   const picture = await prepareAvatar(upload.path);
   return withNewFiles(scope, async (keep) =>
     replaceAvatar(scope, await keep(picture, 'jpg')),

@@ -1,5 +1,5 @@
 import type { Account, AccountChangeBody } from '@frontline/core';
-import { unmetRule } from '../../../platform/http/errors.ts';
+import { refusal } from '../../../platform/http/errors.ts';
 import {
   transact,
   type CallerScope,
@@ -12,8 +12,8 @@ import { resolveTeams } from '../../directory/teams.ts';
 import { holdsAddress } from '../../directory/addresses.ts';
 import { getAccount } from '../../directory/accounts.ts';
 
-function nameOf({ displayName, email }: Account): string {
-  return `${displayName} (${email})`;
+function nameAndEmail({ displayName, email }: Account) {
+  return { name: displayName, email };
 }
 
 async function requireAnotherAdmin(
@@ -28,12 +28,7 @@ async function requireAnotherAdmin(
     .where('active', '=', true)
     .where('id', '<>', userId)
     .limit(1)
-    .executeTakeFirstOrThrow(() =>
-      unmetRule(
-        'last_admin',
-        'This is the last active admin. Make someone else an admin first.',
-      ),
-    );
+    .executeTakeFirstOrThrow(() => refusal('last_admin'));
 }
 
 async function requireAddress(
@@ -46,12 +41,7 @@ async function requireAddress(
     .where('orgId', '=', orgId)
     .where('id', '=', userId)
     .where(holdsAddress)
-    .executeTakeFirstOrThrow(() =>
-      unmetRule(
-        'address_released',
-        'This address now belongs to another organization. Invite them with a different one.',
-      ),
-    );
+    .executeTakeFirstOrThrow(() => refusal('address_released'));
 }
 
 async function setTeams(
@@ -75,10 +65,10 @@ async function setTeams(
     .insertInto('team_members')
     .values(teams.map(({ id }) => ({ orgId, teamId: id, userId: account.id })))
     .execute();
-  await recordAdminAction(
-    tx,
-    `Set the teams of ${nameOf(account)} to ${teams.map(({ name }) => name).join(', ')}`,
-  );
+  await recordAdminAction(tx, 'log.teamsSet', {
+    ...nameAndEmail(account),
+    teams: teams.map(({ name }) => name),
+  });
 }
 
 /** `decide` sees the account as it is once no other admin can change it. */
@@ -110,16 +100,19 @@ function updateAccount(
       .where('id', '=', userId)
       .execute();
     if (role !== before.role)
-      await recordAdminAction(
-        tx,
-        `Changed the role of ${nameOf(before)} from ${before.role} to ${role}`,
-      );
+      await recordAdminAction(tx, 'log.roleChanged', {
+        ...nameAndEmail(before),
+        from: before.role,
+        to: role,
+      });
     if (active !== before.active)
       await recordAdminAction(
         tx,
-        `${active ? 'Reactivated' : 'Deactivated'} ${nameOf(before)}`,
+        active ? 'log.reactivated' : 'log.deactivated',
+        nameAndEmail(before),
       );
-    // Sessions outlast deactivation only to be told of it. A lost phone must not come back to life.
+    // Deactivation keeps the session rows, so that the next request gets 403 with the reason instead
+    // of 401. Delete them on reactivation, or a lost phone would be signed in again.
     if (active && !before.active)
       await tx.db
         .deleteFrom('sessions')

@@ -1,3 +1,5 @@
+import { phrase, word } from '@frontline/core';
+import { english } from '@frontline/core/catalog';
 import type { Job } from '../../../platform/jobs.ts';
 import { scopeOf, type Write } from '../../../platform/scope.ts';
 import type { Services } from '../../../platform/services.ts';
@@ -53,14 +55,16 @@ async function sendInvitation(
   const { name } = await getOrganization(scope);
   await services.mailer.send({
     to: person.email,
-    subject: 'You are invited to Frontline Ideas',
-    text: [
-      inviterName
-        ? `${inviterName} has invited you to Frontline Ideas at ${name}.`
-        : `Frontline Ideas is set up for ${name}, and you are its admin.`,
-      'It is where you and your colleagues suggest small improvements, try them out and earn points.',
-      `Sign in with ${person.email} here:\n${services.config.publicUrl}/app`,
-    ].join('\n\n'),
+    subject: word(english, phrase('mail.invitation.subject')),
+    text: word(
+      english,
+      phrase('mail.invitation.text', {
+        inviterName,
+        orgName: name,
+        email: person.email,
+        url: `${services.config.publicUrl}/app`,
+      }),
+    ),
   });
 }
 

@@ -1,7 +1,11 @@
 import type { InviteBody, InviteResult, Role } from '@frontline/core';
 import { sql } from 'kysely';
-import { unmetRule } from '../../../platform/http/errors.ts';
-import { transact, type CallerScope } from '../../../platform/scope.ts';
+import { refusal } from '../../../platform/http/errors.ts';
+import {
+  transact,
+  type CallerScope,
+  type CallerWrite,
+} from '../../../platform/scope.ts';
 import { recordAdminAction } from '../../audit/recordAdminAction.ts';
 import { lockOrganization } from '../../directory/organizations.ts';
 import { addPeople, type AddedPerson } from './addPerson.ts';
@@ -19,31 +23,35 @@ const MAX_QUOTED_LENGTH = 300;
 
 function readEntries(emails: InviteBody['emails']): ListEntry[] {
   const pasted = [emails].flat().join('\n');
-  // Reading is not worth its time for what is plainly too long.
+  // Skip parsing a list that is plainly too long.
   const entries =
     pasted.split('@').length > 5 * MAX_ENTRIES
       ? undefined
       : readAddressList(pasted);
   if (!entries || entries.length > MAX_ENTRIES)
-    throw unmetRule(
-      'too_many_addresses',
-      'Paste at most 1,000 lines or addresses at a time',
-    );
+    throw refusal('too_many_addresses', { limit: MAX_ENTRIES });
   if (entries.some(({ kind }) => kind === 'address')) return entries;
   const wrong = entries.find(({ kind }) => kind === 'invalid');
-  throw unmetRule(
-    'no_address',
-    wrong
-      ? `Line ${wrong.line}: "${wrong.text.slice(0, MAX_QUOTED_LENGTH)}" is not an address like name@company.com`
-      : 'Enter at least one address like name@company.com',
-  );
+  throw wrong
+    ? refusal('no_address.malformed', {
+        line: wrong.line,
+        text: wrong.text.slice(0, MAX_QUOTED_LENGTH),
+      })
+    : refusal('no_address.empty');
 }
 
 /** A long list is cut short, unless it makes admins. */
-function describeInvitations(people: AddedPerson[], role: Role): string {
+function logInvitations(
+  tx: CallerWrite,
+  people: AddedPerson[],
+  role: Role,
+): Promise<void> {
   const named = role === 'admin' ? people : people.slice(0, MAX_NAMED);
-  const others = people.length - named.length;
-  return `Invited ${named.map(({ email }) => email).join(', ')}${others > 0 ? ` and ${others} more` : ''} as ${role}`;
+  return recordAdminAction(tx, 'log.peopleInvited', {
+    emails: named.map(({ email }) => email),
+    others: people.length - named.length,
+    role,
+  });
 }
 
 /** Whoever has an address there joins that organization, and no other may take them first. */
@@ -83,8 +91,7 @@ export async function invitePeople(
     await lockOrganization(tx);
     const added = await addPeople(tx, newcomers, { role, teamIds });
     await queueInvitations(tx, added, tx.caller.displayName);
-    if (added.length > 0)
-      await recordAdminAction(tx, describeInvitations(added, role));
+    if (added.length > 0) await logInvitations(tx, added, role);
 
     const rows = await tx.db
       .selectFrom('users')

@@ -1,5 +1,5 @@
 import { foldText, type NewTeamBody, type Team } from '@frontline/core';
-import { conflict, notFound } from '../../../platform/http/errors.ts';
+import { refusal } from '../../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../../platform/scope.ts';
 import { recordAdminAction } from '../../audit/recordAdminAction.ts';
 import { lockOrganization } from '../../directory/organizations.ts';
@@ -18,11 +18,7 @@ async function requireFreeName(
     .execute();
   const folded = foldText(name);
   const namesake = others.find((team) => foldText(team.name) === folded);
-  if (namesake)
-    throw conflict(
-      'name_taken',
-      `There is already a team called ${namesake.name}`,
-    );
+  if (namesake) throw refusal('name_taken', { name: namesake.name });
 }
 
 export function createTeam(
@@ -37,7 +33,7 @@ export function createTeam(
 
     const team = { orgId: tx.orgId, id, name };
     await tx.db.insertInto('teams').values(team).execute();
-    await recordAdminAction(tx, `Created the team ${name}`);
+    await recordAdminAction(tx, 'log.teamCreated', { name });
     tx.publish({ type: 'me' });
     return { ...team, managerIds: [] };
   });
@@ -51,7 +47,7 @@ export function renameTeam(
   return transact(scope, async (tx) => {
     await lockOrganization(tx);
     const team = await findTeam(tx, id);
-    if (!team) throw notFound('This team');
+    if (!team) throw refusal('not_found.team');
     if (team.name === name) return team;
     await requireFreeName(tx, id, name);
 
@@ -61,7 +57,10 @@ export function renameTeam(
       .where('orgId', '=', tx.orgId)
       .where('id', '=', id)
       .execute();
-    await recordAdminAction(tx, `Renamed the team ${team.name} to ${name}`);
+    await recordAdminAction(tx, 'log.teamRenamed', {
+      from: team.name,
+      to: name,
+    });
     tx.publish({ type: 'me' });
     return { ...team, name };
   });

@@ -1,7 +1,7 @@
 import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
 import * as z from 'zod';
 import type { Config } from '../../../platform/config.ts';
-import { unmetRule } from '../../../platform/http/errors.ts';
+import { refusal } from '../../../platform/http/errors.ts';
 import type { Services } from '../../../platform/services.ts';
 
 export const CEREMONY_MS = 5 * 60_000;
@@ -51,10 +51,7 @@ async function orRefuse<Result>(
     return await check();
   } catch (error) {
     log.debug({ err: error }, 'A passkey was refused');
-    throw unmetRule(
-      'passkey_refused',
-      'The passkey could not be checked. Try again, or use a code.',
-    );
+    throw refusal('passkey_refused');
   }
 }
 
@@ -74,12 +71,7 @@ export async function completeCeremony<Result>(
     .where('userId', 'is not distinct from', userId)
     .where('expiresAt', '>', clock.now().toISOString())
     .returning('challenge')
-    .executeTakeFirstOrThrow(() =>
-      unmetRule(
-        'passkey_expired',
-        'That took too long. Try the passkey again.',
-      ),
-    );
+    .executeTakeFirstOrThrow(() => refusal('passkey_expired'));
   return orRefuse(services, () =>
     verify({
       expectedChallenge: challenge,

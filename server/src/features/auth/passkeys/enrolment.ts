@@ -8,7 +8,7 @@ import {
   decodeAttestationObject,
   isoBase64URL,
 } from '@simplewebauthn/server/helpers';
-import { conflict, notFound } from '../../../platform/http/errors.ts';
+import { refusal } from '../../../platform/http/errors.ts';
 import type { CallerScope } from '../../../platform/scope.ts';
 import { getAccount } from '../../directory/accounts.ts';
 import {
@@ -105,9 +105,7 @@ export async function addPasskey(
     })
     .onConflict((known) => known.doNothing())
     .returning(PASSKEY_COLUMNS)
-    .executeTakeFirstOrThrow(() =>
-      conflict('passkey_exists', 'This passkey is already in use'),
-    );
+    .executeTakeFirstOrThrow(() => refusal('passkey_exists'));
 }
 
 export async function removePasskey(
@@ -120,5 +118,5 @@ export async function removePasskey(
     .where('userId', '=', caller.id)
     .where('id', '=', id)
     .returning('id')
-    .executeTakeFirstOrThrow(() => notFound('This passkey'));
+    .executeTakeFirstOrThrow(() => refusal('not_found.passkey'));
 }

@@ -5,7 +5,7 @@ import {
   type PublicKeyCredentialRequestOptionsJSON,
 } from '@simplewebauthn/server';
 import { isoBase64URL } from '@simplewebauthn/server/helpers';
-import { unmetRule } from '../../../platform/http/errors.ts';
+import { refusal } from '../../../platform/http/errors.ts';
 import { scopeOf, transact } from '../../../platform/scope.ts';
 import type { Services } from '../../../platform/services.ts';
 import { startSession } from '../signIn.ts';
@@ -37,12 +37,7 @@ export async function signInByPasskey(
     .selectFrom('passkeys')
     .select(['orgId', 'userId', 'publicKey', 'counter'])
     .where('credentialId', '=', answer.id)
-    .executeTakeFirstOrThrow(() =>
-      unmetRule(
-        'passkey_unknown',
-        'This passkey is not known here. Sign in with a code, then add one in Profile.',
-      ),
-    );
+    .executeTakeFirstOrThrow(() => refusal('passkey_unknown'));
 
   const newCounter = await completeCeremony(
     services,

@@ -1,6 +1,7 @@
 import sharp, { type Metadata, type Sharp } from 'sharp';
+import { exceededMediaLimit } from '@frontline/core';
+import { HttpError, refusal } from '../../../platform/http/errors.ts';
 import { inTurn } from '../decoding.ts';
-import { refusals, refused } from '../refusals.ts';
 import { openHeif } from './openHeif.ts';
 import { makePreviews, type Previews } from './previews.ts';
 
@@ -78,7 +79,7 @@ function decode<Result>(
         error.name !== 'AbortError'
       )
         throw error;
-      throw refused(refusals.damaged('photo'));
+      throw refusal('damaged_media', { kind: 'photo' });
     }
   });
 }
@@ -95,6 +96,6 @@ async function openStill(
 }
 
 function requireWithinCap(pixels: number): void {
-  const refusal = refusals.pastLimit({ kind: 'photo', pixels });
-  if (refusal) throw refused(refusal);
+  const tooLarge = exceededMediaLimit({ kind: 'photo', pixels });
+  if (tooLarge) throw new HttpError(tooLarge);
 }

@@ -1,5 +1,6 @@
+import { phrase } from '@frontline/core';
+import { HttpError, refusal } from '../../../platform/http/errors.ts';
 import { inTurn, inWorker, wasRunaway } from '../decoding.ts';
-import { refusals, refused } from '../refusals.ts';
 import { blamesFile, type Ffmpeg } from './ffmpeg.ts';
 import type { Playability, Remuxed, VideoFacts } from './remux.ts';
 
@@ -26,26 +27,28 @@ export function prepareVideo(
   return inTurn(async () => {
     const result = await inWorker('remux', { source, target }).catch(
       (error: unknown): Remuxed => {
-        if (wasRunaway(error)) return { refusal: refusals.damaged('video') };
+        if (wasRunaway(error))
+          return { refusal: phrase('damaged_media', { kind: 'video' }) };
         throw error;
       },
     );
-    if ('refusal' in result) throw refused(result.refusal);
+    if ('refusal' in result) throw new HttpError(result.refusal);
     if ('extension' in result)
       return { ...result.facts, path: target, extension: result.extension };
 
     const { unknownCodec } = result;
     const isOld = Object.hasOwn(OLD_CODECS, unknownCodec);
     if (!isOld || !ffmpeg) {
-      throw refused(
-        refusals.unknownCodec(
+      throw refusal('unsupported_media.codec', {
+        codec:
           (isOld && OLD_CODECS[unknownCodec]) ||
-            JSON.stringify(unknownCodec.slice(0, 24)),
-        ),
-      );
+          JSON.stringify(unknownCodec.slice(0, 24)),
+      });
     }
     await ffmpeg.repack({ source, target }).catch((error: Error) => {
-      throw blamesFile(error) ? refused(refusals.damaged('video')) : error;
+      throw blamesFile(error)
+        ? refusal('damaged_media', { kind: 'video' })
+        : error;
     });
     return {
       ...result.facts,

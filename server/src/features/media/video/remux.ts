@@ -18,8 +18,8 @@ import {
   type InputVideoTrack,
   type OutputFormat,
 } from 'mediabunny';
-import type { Unmet } from '@frontline/core';
-import { refusals } from '../refusals.ts';
+import { exceededMediaLimit, phrase, type Phrase } from '@frontline/core';
+import type { RefusalKey } from '@frontline/core/catalog';
 import { readPlayPlan } from './editList.ts';
 import { VIDEO_EDGE } from './ffmpeg.ts';
 
@@ -38,11 +38,12 @@ export interface Playability {
 }
 
 export type Remuxed =
-  | { refusal: Unmet }
+  | { refusal: Phrase<RefusalKey> }
   /** Nothing was written, because of the named codec. */
   | { facts: VideoFacts; unknownCodec: string }
   | { facts: VideoFacts & Playability; extension: string };
 
+const DAMAGED = phrase('damaged_media', { kind: 'video' });
 const BUFFER_BYTES = 2 ** 20;
 
 /**
@@ -58,7 +59,7 @@ export async function remux(task: {
   } catch (error) {
     // A failed system call is the machine's fault. Anything else is the file's.
     if (error instanceof Error && 'syscall' in error) throw error;
-    return { refusal: refusals.damaged('video') };
+    return { refusal: DAMAGED };
   }
 }
 
@@ -88,13 +89,13 @@ async function playability(
 async function copyTracks(source: string, target: string): Promise<Remuxed> {
   using input = openVideo(source);
   const { picture, sound } = await mainTracks(input);
-  if (!picture) return { refusal: refusals.noPicture() };
+  if (!picture) return { refusal: phrase('unsupported_media.noPicture') };
   const tracks = sound ? [picture, sound] : [picture];
 
   const isMatroska = [WEBM, MATROSKA].includes(await input.getFormat());
   const plan = isMatroska ? undefined : await readPlayPlan(source);
-  if (plan?.isCutShort) return { refusal: refusals.damaged('video') };
-  if (plan?.isSpliced) return { refusal: refusals.spliced() };
+  if (plan?.isCutShort) return { refusal: DAMAGED };
+  if (plan?.isSpliced) return { refusal: phrase('unsupported_media.spliced') };
 
   const start = Math.max(0, await input.getFirstTimestamp(tracks));
   const end = Math.min(
@@ -107,9 +108,9 @@ async function copyTracks(source: string, target: string): Promise<Remuxed> {
     durationSeconds: Math.round((end - start) * 1000) / 1000,
   };
   if (!(facts.durationSeconds > 0 && facts.width > 0 && facts.height > 0)) {
-    return { refusal: refusals.damaged('video') };
+    return { refusal: DAMAGED };
   }
-  const refusal = refusals.pastLimit({
+  const refusal = exceededMediaLimit({
     kind: 'video',
     durationSeconds: facts.durationSeconds,
     pixels: facts.width * facts.height,

@@ -1,4 +1,5 @@
 import type { NotificationSettings, Role } from '@frontline/core';
+import type { AdminLogKey } from '@frontline/core/catalog';
 import type { ColumnType, Generated } from 'kysely';
 
 /** Milliseconds since 1970, written as JSON. */
@@ -68,7 +69,11 @@ export interface AccountTables {
     position: Generated<number>;
     id: string;
     actorId: string;
-    summary: string;
+    /** Null where the entry has a `summary` instead. */
+    code: AdminLogKey | null;
+    details: ColumnType<object | null, string | undefined, never>;
+    /** The English sentence of an entry that was written without a code. */
+    summary: string | null;
     createdAt: string;
   };
   sign_in_codes: {

@@ -1,18 +1,18 @@
-import { unmetRule } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import type { Services } from '../../platform/services.ts';
 import { domainOf, holdsAddress } from '../directory/addresses.ts';
 
-interface Home {
+interface EmailMatch {
   orgId: string;
   /** Missing for someone who will join by their domain. */
   userId?: string;
 }
 
 /** The organization in which an address has an account, or else the one that owns its domain. */
-export async function findHome(
+export async function findOrganizationByEmail(
   { database: { system } }: Services,
   email: string,
-): Promise<Home | undefined> {
+): Promise<EmailMatch | undefined> {
   return (
     (await system
       .selectFrom('users')
@@ -29,18 +29,13 @@ export async function findHome(
 }
 
 /** Refuses an address that could not sign in even with the right code. */
-export async function requireHome(
+export async function requireOrganizationByEmail(
   services: Services,
   email: string,
-): Promise<Home> {
-  const home = await findHome(services, email);
-  if (!home)
-    throw unmetRule('no_organization', 'Your organization is not set up yet');
+): Promise<EmailMatch> {
+  const match = await findOrganizationByEmail(services, email);
+  if (!match) throw refusal('no_organization');
   // Otherwise one mailbox could be an idea's author and both of its verifiers.
-  if (!home.userId && email.includes('+'))
-    throw unmetRule(
-      'invitation_needed',
-      'An address with a + needs an invitation. Use your plain address, or ask your admin.',
-    );
-  return home;
+  if (!match.userId && email.includes('+')) throw refusal('invitation_needed');
+  return match;
 }

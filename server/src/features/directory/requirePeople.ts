@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { notFound } from '../../platform/http/errors.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import type { Scope } from '../../platform/scope.ts';
 
 /** Gives 404 unless each of these distinct ids is someone in the organization, active or not. */
-export async function refuseStrangers(
+export async function requirePeople(
   { db, orgId }: Scope,
   userIds: string[],
 ): Promise<void> {
@@ -14,5 +14,5 @@ export async function refuseStrangers(
     .where('orgId', '=', orgId)
     .where('id', '=', sql<string>`any(${userIds})`)
     .execute();
-  if (found.length < userIds.length) throw notFound('This person');
+  if (found.length < userIds.length) throw refusal('not_found.person');
 }

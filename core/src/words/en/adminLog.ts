@@ -1,0 +1,99 @@
+import type { Role } from '../../contract/people.ts';
+
+interface Account {
+  name: string;
+  email: string;
+}
+interface Reward {
+  name: string;
+  cost: number;
+  stock: number | null;
+}
+interface Order {
+  reward: string;
+  buyer: string;
+}
+interface Change<Value> {
+  from: Value;
+  to: Value;
+}
+
+const account = ({ name, email }: Account): string => `${name} (${email})`;
+
+const reward = ({ name, cost, stock }: Reward): string =>
+  `"${name}" (${cost} points, ${stock === null ? 'unlimited' : `${stock} in stock`})`;
+
+const SETTINGS = {
+  currency: 'the currency',
+  hourlyCost: 'the hourly cost',
+  stallDays: 'the days until an idea stands still',
+};
+
+/**
+ * Sentences without their subject or full stop. These keys and their values are stored, so a
+ * released key stays, and goes on accepting the values that it was released with.
+ */
+export const adminLog = {
+  'log.settingChanged': ({
+    setting,
+    from,
+    to,
+  }: Change<string | number> & { setting: keyof typeof SETTINGS }) =>
+    `Changed ${SETTINGS[setting]} from ${from} to ${to}`,
+  'log.pointRulesSet': (points: {
+    step: number;
+    vote: number;
+    finish: number;
+  }) =>
+    `Set the points to ${points.step} a step, ${points.vote} a vote and ${points.finish} for finishing`,
+
+  'log.peopleInvited': ({
+    emails,
+    others,
+    role,
+  }: {
+    emails: string[];
+    others: number;
+    role: Role;
+  }) =>
+    `Invited ${emails.join(', ')}${others > 0 ? ` and ${others} more` : ''} as ${role}`,
+  'log.roleChanged': (values: Account & Change<Role>) =>
+    `Changed the role of ${account(values)} from ${values.from} to ${values.to}`,
+  'log.teamsSet': (values: Account & { teams: string[] }) =>
+    `Set the teams of ${account(values)} to ${values.teams.join(', ')}`,
+  'log.deactivated': (values: Account) => `Deactivated ${account(values)}`,
+  'log.reactivated': (values: Account) => `Reactivated ${account(values)}`,
+  'log.teamCreated': ({ name }: { name: string }) => `Created the team ${name}`,
+  'log.teamRenamed': ({ from, to }: Change<string>) =>
+    `Renamed the team ${from} to ${to}`,
+
+  'log.ideaArchived': ({ title, reason }: { title: string; reason: string }) =>
+    `Archived the idea "${title}": ${reason}`,
+  'log.ideaRestored': ({ title }: { title: string }) =>
+    `Restored the idea "${title}"`,
+  'log.collaboratorAdded': ({ name, title }: { name: string; title: string }) =>
+    `Added ${name} to the idea "${title}"`,
+  'log.commentRemoved': (values: {
+    author: string;
+    title: string;
+    reason: string;
+  }) =>
+    `Removed a comment by ${values.author} on “${values.title}”: ${values.reason}`,
+  'log.mediaRemoved': (values: {
+    kind: 'photo' | 'video';
+    title: string;
+    reason: string;
+  }) =>
+    `Removed a ${values.kind} from the idea "${values.title}": ${values.reason}`,
+
+  'log.rewardAdded': (values: Reward) => `Added the reward ${reward(values)}`,
+  'log.rewardEdited': (values: Reward) => `Edited the reward ${reward(values)}`,
+  'log.rewardRetired': (values: Reward) =>
+    `Retired the reward ${reward(values)}`,
+  'log.rewardBroughtBack': (values: Reward) =>
+    `Brought back the reward ${reward(values)}`,
+  'log.orderFulfilled': (order: Order) =>
+    `Fulfilled the order of "${order.reward}" for ${order.buyer}`,
+  'log.orderRefused': (order: Order) =>
+    `Refused the order of "${order.reward}" for ${order.buyer}`,
+};

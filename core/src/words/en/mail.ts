@@ -1,0 +1,62 @@
+import type { MailedKind } from '../../contract/inbox.ts';
+
+const HEADLINES: Record<MailedKind, (who: string, title: string) => string> = {
+  added: (who, title) => `${who} added you to ${title}`,
+  join_requested: (who, title) => `${who} asks to join ${title}`,
+  mentioned: (who, title) => `${who} mentioned you on ${title}`,
+  task_assigned: (who, title) => `${who} gave you a task on ${title}`,
+  vote_wanted: (_, title) => `Your vote is wanted on ${title}`,
+  nudged: (who, title) => `${who} asks you to verify ${title}`,
+  rejected: (who, title) => `${who} sent ${title} back to Experiment`,
+  stalled: (_, title) => `${title} has not moved for a while`,
+  order_fulfilled: (_, title) => `Your order of ${title} is fulfilled`,
+  order_refused: (_, title) =>
+    `Your order of ${title} was refused, and its points are back`,
+};
+
+export const mail = {
+  'mail.code.subject': ({ code }: { code: string }) =>
+    `${code} is your Frontline Ideas code`,
+  'mail.code.text': ({ code, minutes }: { code: string; minutes: number }) =>
+    `Enter ${code} to sign in to Frontline Ideas. It works once, for ${minutes} minutes.\n\nIf you did not ask for it, you can ignore this mail. Give the code to nobody.`,
+
+  'mail.invitation.subject': 'You are invited to Frontline Ideas',
+  'mail.invitation.text': (values: {
+    /** Null for an organization's first admin. */
+    inviterName: string | null;
+    orgName: string;
+    email: string;
+    url: string;
+  }) =>
+    [
+      values.inviterName
+        ? `${values.inviterName} has invited you to Frontline Ideas at ${values.orgName}.`
+        : `Frontline Ideas is set up for ${values.orgName}, and you are its admin.`,
+      'It is where you and your colleagues suggest small improvements, try them out and earn points.',
+      `Sign in with ${values.email} here:\n${values.url}`,
+    ].join('\n\n'),
+
+  'mail.notice.subject': (values: {
+    kind: MailedKind;
+    actorName: string | null;
+    title: string;
+  }) =>
+    HEADLINES[values.kind](
+      values.actorName ?? 'A colleague',
+      `“${values.title}”`,
+    ),
+  'mail.notice.text': (values: {
+    subject: string;
+    quote: string | undefined;
+    url: string;
+    settingsUrl: string;
+  }) =>
+    [
+      `${values.subject}.`,
+      values.quote,
+      `Open it in Frontline Ideas:\n${values.url}`,
+      `Choose which mail you get:\n${values.settingsUrl}`,
+    ]
+      .filter(Boolean)
+      .join('\n\n'),
+};

@@ -1,0 +1,200 @@
+import type { InnerPhrase, WordInner } from '../entry.ts';
+import { grouped, plural } from './format.ts';
+
+const IDEA_ACTIONS = {
+  edit: 'edit this idea',
+  advance: 'advance this idea',
+  addPeople: 'add people',
+  declineRequest: 'decline a request to join',
+  nudge: 'nudge a verifier',
+};
+
+const ACCEPTED_MEDIA =
+  'Send a JPEG, HEIC, PNG, WebP, AVIF or GIF photo, or an MP4, MOV or WebM video.';
+
+const count = (number: number, noun: string): string =>
+  `${number} ${plural(number, noun)}`;
+
+const wait = (minutes: number): string =>
+  minutes > 90
+    ? count(Math.ceil(minutes / 60), 'hour')
+    : count(minutes, 'minute');
+
+/** Why the server refuses a request. A key, up to its first dot, is the `code` that the API gives. */
+export const refusals = {
+  // Any request
+  server_error: 'Something went wrong on the server. Try again.',
+  'unavailable.data':
+    'The server cannot reach or write its data just now. Try again shortly.',
+  too_large: 'This request is too large',
+  'too_many_requests.network': ({ seconds }: { seconds: number }) =>
+    `Too many requests from this network. Try again in ${seconds < 60 ? count(seconds, 'second') : wait(Math.round(seconds / 60))}.`,
+  'invalid_input.cursor': 'This cursor is not one that a list gave',
+  'invalid_input.fields': (
+    { faults }: { faults: InnerPhrase[] },
+    word: WordInner,
+  ) => faults.map(word).join('. '),
+  // `detail` is zod's or Fastify's own English. Only a faulty program meets it, so another language may leave it out.
+  'invalid_input.request': ({ detail }: { detail: string }) => detail,
+  'invalid_input.field': ({
+    path,
+    detail,
+  }: {
+    path: string;
+    detail: string;
+  }) =>
+    /^(Invalid|Too )/.test(detail)
+      ? `${path || 'The request'}: ${detail}`
+      : detail,
+
+  'not_found.address': 'This address was not found',
+  'not_found.team': 'This team was not found',
+  'not_found.passkey': 'This passkey was not found',
+  'not_found.comment': 'This comment was not found',
+  'not_found.person': 'This person was not found',
+  'not_found.verifier': 'This verifier was not found',
+  'not_found.idea': 'This idea was not found',
+  'not_found.entry': 'This entry was not found',
+  'not_found.media': 'This photo or video was not found',
+  'not_found.file': 'This file was not found',
+  'not_found.reward': 'This reward was not found',
+  'not_found.order': 'This order was not found',
+  'not_found.task': 'This task was not found',
+
+  // Signing in
+  unauthenticated: 'Sign in to continue',
+  'deactivated.caller': 'Your account is deactivated. Ask your admin.',
+  no_organization: 'Your organization is not set up yet',
+  invitation_needed:
+    'An address with a + needs an invitation. Use your plain address, or ask your admin.',
+  mail_unavailable:
+    'The code could not be mailed. Check the address, or try again in a moment.',
+  code_expired: 'This code no longer works. Ask for a new one.',
+  'forbidden.adminsOnly': 'Only an admin can do this',
+  'forbidden.managersOnly': 'Only managers and admins can see this',
+  passkey_refused:
+    'The passkey could not be checked. Try again, or use a code.',
+  passkey_expired: 'That took too long. Try the passkey again.',
+  passkey_exists: 'This passkey is already in use',
+  passkey_unknown:
+    'This passkey is not known here. Sign in with a code, then add one in Profile.',
+  'wrong_code.tryAgain':
+    'That code is not right. Use the one in the newest mail.',
+  'wrong_code.lastTry':
+    'That code is not right, and that was the last try. Ask for a new one.',
+  'too_many_requests.codesSent': ({ minutes }: { minutes: number }) =>
+    `Several codes were sent to this address already. Try again in ${wait(minutes)}.`,
+  'too_many_requests.wrongCodes': ({ minutes }: { minutes: number }) =>
+    `Too many wrong codes were entered for this address. Try again in ${wait(minutes)}.`,
+
+  // Organizations, people and teams
+  'too_many_requests.accessRequests':
+    'Your earlier requests have arrived. You can send another tomorrow.',
+  'id_taken.accessRequest': 'Another request has this id',
+  last_admin:
+    'This is the last active admin. Make someone else an admin first.',
+  address_released:
+    'This address now belongs to another organization. Invite them with a different one.',
+  domain_taken: ({ domain }: { domain: string }) =>
+    `${domain} already belongs to an organization`,
+  public_domain: ({ domain }: { domain: string }) =>
+    `Anyone can get an address at ${domain}. Give the organization's own domain, and invite other addresses one by one.`,
+  address_taken: ({ email }: { email: string }) =>
+    `${email} already has an account in another organization`,
+  too_many_addresses: ({ limit }: { limit: number }) =>
+    `Paste at most ${grouped(limit)} lines or addresses at a time`,
+  'no_address.empty': 'Enter at least one address like name@company.com',
+  'no_address.malformed': ({ line, text }: { line: number; text: string }) =>
+    `Line ${line}: "${text}" is not an address like name@company.com`,
+  name_taken: ({ name }: { name: string }) =>
+    `There is already a team called ${name}`,
+
+  // Ideas
+  'forbidden.notOnIdea': ({ action }: { action: keyof typeof IDEA_ACTIONS }) =>
+    `Only the author and collaborators can ${IDEA_ACTIONS[action]}`,
+  'archived.idea': 'This idea is archived, so it cannot change',
+  'draft.archive': 'A draft is discarded, not archived',
+  'forbidden.archive': 'Only the author or an admin can archive this idea',
+  'reason.archive': 'Say why you are archiving this idea',
+  not_archived: 'This idea is not archived',
+  'forbidden.restore': 'Only the person who archived this idea can restore it',
+  not_at_verify: 'This idea is not waiting for votes',
+  already_voted: 'You have already voted on this result',
+  'verifyResult.nothingToConfirm': 'There is no result to confirm yet',
+  'id_taken.vote': 'Another vote has this id',
+  'done.changePeople': 'This idea is done, so its people cannot change',
+  'forbidden.removeCollaborator': 'Only the author can remove a collaborator',
+  'author.leave': 'The author cannot leave. Archive the idea instead.',
+  'id_taken.idea': 'Another idea has this id',
+  not_verified:
+    'An idea can be tried in another team once peers have verified it',
+  'forbidden.submit': 'Only the author can submit an idea',
+  'submitted.discard':
+    'Only a draft can be discarded. Archive this idea instead.',
+  'nudged.recently': 'This person has been nudged in the last day',
+  edit_conflict: 'This was changed while you were editing it',
+  'draft.advance': 'Submit this draft first',
+  'done.advance': 'This idea is done',
+  'full.idea': ({ limit }: { limit: number }) =>
+    `An idea can have at most ${limit} people`,
+  'deactivated.colleague': ({ name }: { name: string }) =>
+    `${name} is deactivated`,
+
+  // Comments and tasks
+  'forbidden.editComment': 'Only its author can edit a comment',
+  'forbidden.deleteComment': 'Only its author can delete a comment',
+  'id_taken.comment': 'Another comment already has this id',
+  idea_updated: 'This idea was updated, reload',
+  comment_removed: 'An admin has removed this comment',
+  'forbidden.changeTasks': 'Only the people on an idea can change its tasks',
+  assignee_not_on_idea: 'A task can only go to an active person on this idea',
+  'id_taken.task': 'Another task already has this id',
+  too_many_tasks: ({ limit }: { limit: number }) =>
+    `An idea holds at most ${limit} tasks. Delete a finished one first.`,
+
+  // Photos and videos
+  'id_taken.upload': 'This id belongs to another upload',
+  'forbidden.addMedia':
+    'Only the people on this idea can add photos and videos',
+  step_not_reached: 'This idea has not reached that step yet',
+  reason_required: 'Give a reason for removing this',
+  media_confirmed:
+    'Verifiers have confirmed this, so it stays as it is. An admin can remove it.',
+  'forbidden.changeMedia':
+    'Only the people on this idea can change its photos and videos',
+  'invalid_input.notMultipart': 'Send the file as multipart/form-data',
+  'invalid_input.brokenUpload':
+    'The upload was broken off, or is not a form with one file',
+  'invalid_input.noFile': 'The form has no field named file',
+  link_expired: 'This link has expired or is not complete. Reload the idea.',
+  'invalid_input.uploadFields': (
+    { faults }: { faults: { code: string; phrase: InnerPhrase }[] },
+    word: WordInner,
+  ) => faults.map(({ code, phrase }) => `${code}: ${word(phrase)}`).join('. '),
+  step_full: ({ limit }: { limit: number }) =>
+    `A step can have at most ${limit} photos and videos. Remove one first.`,
+  empty_file: 'This file is empty.',
+  'unsupported_media.format': ({ format }: { format: string | undefined }) =>
+    `${format ? `${format} files cannot be attached` : 'This file is not a photo or a video'}. ${ACCEPTED_MEDIA}`,
+  'unsupported_media.codec': ({ codec }: { codec: string }) =>
+    `This server cannot convert a video made with ${codec}. Send one in H.264 (MP4).`,
+  'unsupported_media.avatar': 'A profile photo cannot be a video.',
+  'unsupported_media.noPicture': `This file has no picture. ${ACCEPTED_MEDIA}`,
+  'unsupported_media.spliced':
+    'This video has cuts or speed changes that only some players show. Export it as a new video and send that.',
+  damaged_media: ({ kind }: { kind: 'photo' | 'video' }) =>
+    `This ${kind} is damaged or incomplete, and cannot be read.`,
+  bad_range: ({ size }: { size: number }) => `This file has ${size} bytes`,
+  'storage_unavailable.full':
+    'The server has no room for photos and videos just now. Try again later.',
+  'storage_unavailable.unreachable':
+    'The server cannot reach its photos and videos just now. Try again shortly.',
+
+  // Rewards
+  'id_taken.order': 'Another order has this id',
+  'forbidden.fulfilOwnOrder': 'Another admin has to fulfil your own order',
+  cost_changed: ({ cost }: { cost: number }) =>
+    `This reward now costs ${cost} points`,
+  already_settled: ({ status }: { status: 'fulfilled' | 'refused' }) =>
+    `This order has already been ${status}`,
+};
