@@ -1,3 +1,4 @@
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
 import { toApiError, type ApiError } from '../helpers/apiError';
@@ -31,7 +32,6 @@ export const tagTypes = [
   'Comments',
   'Tasks',
   'Timeline',
-
   'YourTurn',
   'Inbox',
   'Points',
@@ -58,3 +58,10 @@ export const baseApi = createApi({
 export type ApiState = DeviceState & {
   api: ReturnType<typeof baseApi.reducer>;
 };
+
+export type ApiThunk<Reply> = ThunkAction<
+  Promise<Reply>,
+  ApiState,
+  unknown,
+  UnknownAction
+>;

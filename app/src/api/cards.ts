@@ -1,25 +1,9 @@
-import type { FeedFilter, IdeaCard, Me, Page } from '@frontline/core';
-import {
-  createNextState,
-  type ThunkAction,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import { isInFeed, type IdeaCard, type Page } from '@frontline/core';
+import { createNextState } from '@reduxjs/toolkit';
 import { toApiError } from '../helpers/apiError';
-import type { ApiState } from './baseApi';
+import type { ApiState, ApiThunk } from './baseApi';
 import { request } from './client';
 import { feedApi } from './feed';
-
-/** The server's filters, for deciding where a changed card goes without fetching the lists. */
-function belongsIn(filter: FeedFilter, card: IdeaCard, me: Me): boolean {
-  switch (filter) {
-    case 'all':
-      return me.teamIds.includes(card.teamId) && card.step !== 'archived';
-    case 'mine':
-      return card.authorId === me.id || card.collaboratorIds.includes(me.id);
-    case 'verify':
-      return card.needsMyVote;
-  }
-}
 
 function removeCard(pages: Page<IdeaCard>[], id: string): void {
   for (const page of pages) {
@@ -66,9 +50,7 @@ export function selectIsListed(state: ApiState, id: string): boolean {
 }
 
 /** Fetches one idea's card and puts it into, or takes it out of, every list that is loaded. */
-export function refreshCard(
-  id: string,
-): ThunkAction<Promise<void>, ApiState, unknown, UnknownAction> {
+export function refreshCard(id: string): ApiThunk<void> {
   const { util } = feedApi;
   return async (dispatch, getState) => {
     let card: IdeaCard | undefined;
@@ -97,7 +79,7 @@ export function refreshCard(
       if (!data) continue;
       const value = createNextState(data, ({ pages }) => {
         removeCard(pages, id);
-        if (card && belongsIn(filter, card, me)) insertCard(pages, card);
+        if (card && isInFeed(filter, card, me)) insertCard(pages, card);
       });
       // `updateQueryData` would clone the cards that move, and so re-render them all.
       dispatch(

@@ -4,16 +4,32 @@ import type {
   Page,
   ReactionBody,
 } from '@frontline/core';
-import { baseApi } from './baseApi';
+import { baseApi, type ApiThunk } from './baseApi';
+import { request } from './client';
 import { byCursor, type Cursor } from './paging';
 
 type Target = { id: string; ideaId: string };
 
-const thread = (_reply: unknown, _error: unknown, { ideaId }: Target) => [
-  { type: 'Comments' as const, id: ideaId },
-];
+const commentsOfIdea = (
+  _reply: unknown,
+  _error: unknown,
+  { ideaId }: Target,
+) => [{ type: 'Comments' as const, id: ideaId }];
 
-/** New comments are not sent from here: they go through the outbox. */
+/** Only the outbox sends a new comment, so this has no hook. */
+export function postComment({
+  id,
+  ideaId,
+  text,
+  mentionIds,
+}: Target & CommentEditBody): ApiThunk<Comment> {
+  return request({
+    method: 'POST',
+    url: `/ideas/${ideaId}/comments`,
+    data: { id, text, mentionIds },
+  });
+}
+
 export const {
   useGetCommentsInfiniteQuery,
   useEditCommentMutation,
@@ -37,11 +53,11 @@ export const {
         url: `/comments/${id}`,
         data: { text, mentionIds },
       }),
-      invalidatesTags: thread,
+      invalidatesTags: commentsOfIdea,
     }),
     deleteComment: build.mutation<unknown, Target>({
       query: ({ id }) => ({ method: 'DELETE', url: `/comments/${id}` }),
-      invalidatesTags: thread,
+      invalidatesTags: commentsOfIdea,
     }),
     removeComment: build.mutation<unknown, Target & { reason: string }>({
       query: ({ id, reason }) => ({
@@ -49,7 +65,7 @@ export const {
         url: `/admin/comments/${id}/removal`,
         data: { reason },
       }),
-      invalidatesTags: thread,
+      invalidatesTags: commentsOfIdea,
     }),
     react: build.mutation<unknown, Target & ReactionBody>({
       query: ({ id, emoji, mine }) => ({
@@ -57,7 +73,7 @@ export const {
         url: `/comments/${id}/reaction`,
         data: { emoji, mine },
       }),
-      invalidatesTags: thread,
+      invalidatesTags: commentsOfIdea,
     }),
   }),
 });

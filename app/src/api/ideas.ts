@@ -7,8 +7,7 @@ import type {
   Verification,
   VoteBody,
 } from '@frontline/core';
-import type { Dispatch, UnknownAction } from '@reduxjs/toolkit';
-
+import { createAction, type Dispatch } from '@reduxjs/toolkit';
 import { refreshCard } from './cards';
 import { feedApi } from './feed';
 import { byCursor, type Cursor } from './paging';
@@ -26,8 +25,11 @@ const post =
 const timelineOf = (ideaId: string) =>
   ({ type: 'Timeline', id: ideaId }) as const;
 
+/** The server's reply to a write made on this device, as opposed to a fetch or a live update. */
+export const ideaWritten = createAction<Idea>('ideas/written');
+
 /** A write answers with the idea, which then needs no second request. */
-async function showReply(
+async function cacheReply(
   _request: unknown,
   {
     dispatch,
@@ -37,6 +39,7 @@ async function showReply(
   // Whoever made the request shows its failure.
   const reply = await queryFulfilled.catch(() => null);
   if (!reply) return;
+  dispatch(ideaWritten(reply.data));
   dispatch(
     feedApi.util.upsertQueryEntries([
       { endpointName: 'getIdea', arg: reply.data.id, value: reply.data },
@@ -45,7 +48,7 @@ async function showReply(
 }
 
 export const ideaWrite = {
-  onQueryStarted: showReply,
+  onQueryStarted: cacheReply,
   invalidatesTags: (_idea: unknown, _error: unknown, { ideaId }: OnIdea) => [
     timelineOf(ideaId),
   ],
@@ -115,7 +118,6 @@ export const {
       query: post('seen'),
       async onQueryStarted({ ideaId }, { dispatch, queryFulfilled }) {
         if (!(await queryFulfilled.catch(() => null))) return;
-
         await dispatch(refreshCard(ideaId));
       },
     }),
@@ -130,11 +132,3 @@ export const {
     }),
   }),
 });
-
-/** The idea that the server sent back, if this action ends a write made on this device. */
-export function ideaWrittenBy(action: UnknownAction): Idea | undefined {
-  if (action.type !== `${feedApi.reducerPath}/executeMutation/fulfilled`)
-    return undefined;
-  const reply = action.payload as Partial<Idea> | undefined;
-  return reply?.can ? (reply as Idea) : undefined;
-}

@@ -1,89 +1,39 @@
 import type { Media } from '@frontline/core';
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
-import { t } from 'i18next';
-import { toApiError, type ApiError } from '../helpers/apiError';
-import { appendFile } from '../helpers/device/media/files';
-import { baseApi, type ApiState } from './baseApi';
+import { baseApi, type ApiThunk } from './baseApi';
 import { request } from './client';
 import { feedApi } from './feed';
+import { sendFile, type FileTransfer } from './sendFile';
 
-type Thunk<Result> = ThunkAction<Result, ApiState, unknown, UnknownAction>;
 type MediaKey = Pick<Media, 'id' | 'ideaId'>;
 
-const STALL_SECONDS = 15;
-/** After the last byte nothing moves while the network drains and the server reads the file. */
-const REPLY_SECONDS = 60;
-
-type FileRequest = {
-  method: 'POST' | 'PUT';
-  url: string;
-  fields?: Record<string, string>;
-  file: { uri: string; mimeType: string };
-  /** Aborting it breaks the upload off. */
-  control?: AbortController;
-  onProgress?: (share: number) => void;
-};
-
-function stalled(seconds: number): ApiError {
-  const message = t('media.upload.stalled', { seconds });
-  return { status: 0, code: 'timeout', message, unmet: [] };
+function mediaPath({ id, ideaId }: MediaKey): string {
+  return `/ideas/${ideaId}/media/${id}`;
 }
 
-/** Sends a file as multipart. It may take any time, as long as it keeps moving. */
-export function sendFile<Reply>({
-  fields = {},
-  file,
-  control = new AbortController(),
-  onProgress,
-  ...target
-}: FileRequest): Thunk<Promise<Reply>> {
-  return async (dispatch) => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    let timeout: ApiError | undefined;
-    let sentBytes = 0;
-    let isOver = false;
+export function uploadMedia(
+  {
+    id,
+    ideaId,
+    step,
+    caption,
+  }: MediaKey & Pick<Media, 'step'> & { caption: string },
+  transfer: FileTransfer,
+): ApiThunk<Media> {
+  return sendFile({
+    ...transfer,
+    method: 'POST',
+    url: `/ideas/${ideaId}/media`,
+    fields: { id, step, ...(caption && { caption }) },
+  });
+}
 
-    function allow(seconds: number) {
-      clearTimeout(timer);
-      timer = setTimeout(() => {
-        timeout = stalled(seconds);
-        control.abort();
-      }, seconds * 1000);
-    }
-
-    // The fields go first, so that the server can refuse before it has read the file.
-    const data = new FormData();
-    for (const [name, text] of Object.entries(fields)) data.append(name, text);
-    appendFile(data, file.uri, file.mimeType);
-
-    allow(STALL_SECONDS);
-    try {
-      return await dispatch(
-        request<Reply>({
-          ...target,
-          data,
-          headers: { 'Content-Type': 'multipart/form-data' },
-          timeout: 0,
-          signal: control.signal,
-          onUploadProgress({ loaded, progress = 0 }) {
-            if (isOver || control.signal.aborted || loaded <= sentBytes) return;
-            sentBytes = loaded;
-            allow(progress < 1 ? STALL_SECONDS : REPLY_SECONDS);
-            onProgress?.(progress);
-          },
-        }),
-      );
-    } catch (error) {
-      throw timeout ?? toApiError(error);
-    } finally {
-      isOver = true;
-      clearTimeout(timer);
-    }
-  };
+/** Deletes a file that arrived after its upload was cancelled. */
+export function withdrawMedia(key: MediaKey): ApiThunk<unknown> {
+  return request({ method: 'DELETE', url: mediaPath(key), data: {} });
 }
 
 /** Shows a file that has just arrived in its idea, without fetching the idea again. */
-export function cacheMedia(media: Media): Thunk<Promise<void>> {
+export function cacheMedia(media: Media): ApiThunk<void> {
   const { util } = feedApi;
   return async (dispatch) => {
     // A reply that is on its way may be older than this, and would overwrite it.
@@ -95,10 +45,6 @@ export function cacheMedia(media: Media): Thunk<Promise<void>> {
       }),
     );
   };
-}
-
-export function mediaPath({ id, ideaId }: MediaKey): string {
-  return `/ideas/${ideaId}/media/${id}`;
 }
 
 const refreshIdea = (

@@ -1,5 +1,13 @@
 import type { Me, ProfileChangeBody } from '@frontline/core';
-import { baseApi } from './baseApi';
+import { baseApi, type ApiThunk } from './baseApi';
+import { sendFile, type FileTransfer } from './sendFile';
+
+export function uploadAvatar(file: FileTransfer['file']): ApiThunk<void> {
+  return async (dispatch) => {
+    await dispatch(sendFile({ method: 'PUT', url: '/me/avatar', file }));
+    dispatch(baseApi.util.invalidateTags(['Me']));
+  };
+}
 
 export const { useChangeProfileMutation, useRemoveAvatarMutation } =
   baseApi.injectEndpoints({

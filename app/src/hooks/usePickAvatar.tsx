@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { baseApi } from '../api/baseApi';
-import { sendFile } from '../api/media';
+import { uploadAvatar } from '../api/profile';
 import { useCapture } from '../components/media/capture/useCapture';
 import { releaseFile } from '../helpers/device/media/files';
 import type { LocalMedia } from '../helpers/media/localMedia';
@@ -22,11 +21,8 @@ export function usePickAvatar(): AvatarPicker {
 
   async function upload(file: LocalMedia) {
     setUploading(true);
-    await dispatch(
-      sendFile({ method: 'PUT', url: '/me/avatar', file }),
-    ).finally(() => setUploading(false));
+    await dispatch(uploadAvatar(file)).finally(() => setUploading(false));
     releaseFile(file.uri);
-    dispatch(baseApi.util.invalidateTags(['Me']));
   }
 
   const { chooseSource, refusal, notes, overlay } = useCapture();

@@ -1,4 +1,4 @@
-import { canSeeImpact, type Role } from '@frontline/core';
+import { canAdminister, canSeeImpact, type Role } from '@frontline/core';
 import type { IconName } from '../components/Icon';
 import type { TabParams } from '../constants/routes';
 
@@ -18,7 +18,7 @@ export function tabsOf(role: Role): TabName[] {
     Feed: true,
     Score: true,
     Impact: canSeeImpact(role),
-    Admin: role === 'admin',
+    Admin: canAdminister(role),
     Profile: true,
   };
   return (Object.keys(isShown) as TabName[]).filter((name) => isShown[name]);

@@ -2,7 +2,13 @@ import { newIdeaBodySchema, type Idea } from '@frontline/core';
 import { t } from 'i18next';
 import { shallowEqual } from 'react-redux';
 import { baseApi } from '../../api/baseApi';
-import { request } from '../../api/client';
+import { postComment } from '../../api/comments';
+import {
+  createDraft,
+  deleteDraft,
+  submitDraft,
+  updateDraft,
+} from '../../api/drafts';
 import { feedApi } from '../../api/feed';
 import { toApiError, type ApiError } from '../../helpers/apiError';
 import { fieldsOf, isComplete, toIdeaInput } from '../../reducers/draftRules';
@@ -18,7 +24,7 @@ import type { SessionContext } from '../effect';
 const { draftArrived, draftClosed, itemSent } = outboxActions;
 
 /** The server trims and normalizes text, so compare what it would store. */
-function holds(idea: Idea, fields: DraftFields): boolean {
+function hasFields(idea: Idea, fields: DraftFields): boolean {
   const stored = (draft: DraftFields) =>
     newIdeaBodySchema.safeParse(toIdeaInput({ ...draft, sourceIdeaId: null }))
       .data;
@@ -33,7 +39,7 @@ function alreadySubmitted(): ApiError {
   return { status: 422, code: 'already_submitted', message, unmet: [] };
 }
 
-async function updateDraft(
+async function overwriteDraft(
   { dispatch }: SessionContext,
   idea: Idea,
   fields: DraftFields,
@@ -43,9 +49,7 @@ async function updateDraft(
     expectedUpdatedAt: idea.updatedAt,
   };
   try {
-    return await dispatch(
-      request<Idea>({ method: 'PATCH', url: `/ideas/${idea.id}`, data }),
-    );
+    return await dispatch(updateDraft(idea.id, data));
   } catch (error) {
     // Another tab of the same person wrote in between. The next try starts from its version.
     throw toApiError(error).status === 409 ? toApiError(undefined) : error;
@@ -59,8 +63,6 @@ async function updateDraft(
 async function sendDraft(context: SessionContext, item: OutboxItem) {
   const { dispatch, getState } = context;
   const id = item.ideaId;
-  const post = (url: string, data: object) =>
-    dispatch(request<Idea>({ method: 'POST', url, data }));
   const draft = getState().outbox.drafts[id];
   if (!draft || (item.kind === 'save' && !isComplete(draft.fields))) {
     dispatch(itemSent(item));
@@ -70,10 +72,11 @@ async function sendDraft(context: SessionContext, item: OutboxItem) {
   const hasChanged = () =>
     !shallowEqual(getState().outbox.drafts[id]?.fields, fields);
 
-  let idea = await post('/ideas', { id, ...toIdeaInput(fields) });
-  if (!holds(idea, fields)) {
+  let idea = await dispatch(createDraft({ id, ...toIdeaInput(fields) }));
+  if (!hasFields(idea, fields)) {
     if (hasChanged()) return;
-    if (idea.step === 'draft') idea = await updateDraft(context, idea, fields);
+    if (idea.step === 'draft')
+      idea = await overwriteDraft(context, idea, fields);
     // Colleagues may be working on it by now, and an old draft must not overwrite them.
     else if (hasUnsentChanges(draft)) throw alreadySubmitted();
   }
@@ -81,7 +84,7 @@ async function sendDraft(context: SessionContext, item: OutboxItem) {
 
   const isStillAsked = item.id in getState().outbox.items && !hasChanged();
   if (idea.step === 'draft' && item.kind === 'submit' && isStillAsked) {
-    idea = await post(`/ideas/${id}/submit`, {});
+    idea = await dispatch(submitDraft(id));
   }
 
   if (idea.step === 'draft') {
@@ -99,7 +102,7 @@ async function sendDraft(context: SessionContext, item: OutboxItem) {
 
 async function sendDiscard({ dispatch }: SessionContext, item: OutboxItem) {
   try {
-    await dispatch(request({ method: 'DELETE', url: `/ideas/${item.ideaId}` }));
+    await dispatch(deleteDraft(item.ideaId));
   } catch (error) {
     // It never arrived, is gone already, or was submitted elsewhere: no draft is left to remove.
     if (![403, 404, 409, 422].includes(toApiError(error).status)) throw error;
@@ -109,13 +112,11 @@ async function sendDiscard({ dispatch }: SessionContext, item: OutboxItem) {
 }
 
 async function sendComment({ dispatch }: SessionContext, item: CommentItem) {
-  const { id, ideaId, text, mentionIds } = item;
-  const url = `/ideas/${ideaId}/comments`;
-  await dispatch(
-    request({ method: 'POST', url, data: { id, text, mentionIds } }),
-  );
+  await dispatch(postComment(item));
   dispatch(itemSent(item));
-  dispatch(baseApi.util.invalidateTags([{ type: 'Comments', id: ideaId }]));
+  dispatch(
+    baseApi.util.invalidateTags([{ type: 'Comments', id: item.ideaId }]),
+  );
 }
 
 /** Delivers one item and takes it off the queue, or rejects with an `ApiError`. */

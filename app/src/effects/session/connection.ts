@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { client } from '../../api/client';
+import { checkHealth } from '../../api/health';
 import { onWake } from '../../helpers/device/appEvents';
 import {
   connectionChecked,
@@ -8,7 +8,6 @@ import {
 import type { EffectContext } from '../effect';
 
 const RECHECK_MS = 4000;
-const CHECK_TIMEOUT_MS = 8000;
 
 /**
  * Online means that our own `/health` answers. NetInfo only says when to ask: on Android its
@@ -27,12 +26,7 @@ export function watchConnection(context: EffectContext): void {
     clearTimeout(recheck);
     running += 1;
     run(async () => {
-      const online = await client
-        .get(`${server}/health`, { signal, timeout: CHECK_TIMEOUT_MS })
-        .then(
-          () => true,
-          () => false,
-        );
+      const online = await checkHealth(server, signal);
       running -= 1;
       if (thisCheck !== latestCheck) return;
       dispatch(connectionChecked(online));

@@ -1,6 +1,5 @@
-import type { Me } from '@frontline/core';
 import { baseApi } from '../../api/baseApi';
-import { client } from '../../api/client';
+import { fetchProfile, revokeToken } from '../../api/session';
 import { onStoredElsewhere } from '../../helpers/device/appEvents';
 import { clearCache, makingRoom } from '../../helpers/device/records';
 import { SECRET_KEY } from '../../helpers/secret';
@@ -31,7 +30,7 @@ async function storedSession(
   // The profile is missing if it is unreadable, or an earlier release stored another shape.
   const user =
     (await loadProfile(stored.server, userId).catch(() => undefined)) ??
-    (await client.get<Me>(`${stored.server}/me`, { token })).data;
+    (await fetchProfile(stored));
   return { server: stored.server, token, user };
 }
 
@@ -67,10 +66,10 @@ export function manageSessions(
 
   function signOut() {
     if (!open) return;
-    const { server, token } = open.session;
+    const { session } = open;
     dispatch(sessionEnded({ notice: null }));
     // Offline, the server is not told. The token is gone from the device all the same.
-    client.post(`${server}/auth/signout`, {}, { token }).catch(() => undefined);
+    revokeToken(session).catch(() => undefined);
   }
 
   onAction(sessionEnded.match, () => {

@@ -1,4 +1,9 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import {
+  isFulfilled,
+  isPending,
+  isRejected,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import type { BaseQueryFn, QueryDefinition } from '@reduxjs/toolkit/query';
 import * as z from 'zod';
 import { version } from '../../../../package.json';
@@ -22,6 +27,8 @@ const savedReply = z.object({
 });
 type SavedReply = z.infer<typeof savedReply>;
 
+type LatestReply = { endpointName: string; data: unknown };
+
 const replies = deviceRecords('cache', savedReply);
 
 type QueryAction = UnknownAction & {
@@ -32,10 +39,12 @@ type QueryAction = UnknownAction & {
   };
 };
 
-const isQuery =
-  (stage: 'pending' | 'fulfilled' | 'rejected') =>
+/** Narrows one of RTK's matchers to queries: only their thunks' arguments have a cache key. */
+const queryThat =
+  (matches: (action: UnknownAction) => boolean) =>
   (action: UnknownAction): action is QueryAction =>
-    action.type === `api/executeQuery/${stage}`;
+    matches(action) &&
+    (action as QueryAction).meta.arg?.queryCacheKey !== undefined;
 
 /** The API as this file sees it: endpoints are known by name only. */
 const anyEndpoint = baseApi.injectEndpoints<
@@ -85,8 +94,8 @@ export async function keepReadCache(context: SessionContext): Promise<void> {
     context;
   const loaded = await replies.load(session).catch(() => ({}));
   const saved = new Map<string, SavedReply>(Object.entries(loaded));
-  /** The data last seen under each key that is kept. */
-  const followed = new Map<string, unknown>();
+  /** By cache key, for the queries that are kept offline. */
+  const followed = new Map<string, LatestReply>();
   let savedAt = 0;
   const entryOf = (key: string) => getState().api.queries[key];
 
@@ -104,9 +113,9 @@ export async function keepReadCache(context: SessionContext): Promise<void> {
 
   function save(keys: string[]) {
     for (const key of keys) {
-      const data = followed.get(key);
-      if (data === undefined) continue;
-      const endpointName = key.slice(0, key.indexOf('('));
+      const latest = followed.get(key);
+      if (latest?.data === undefined) continue;
+      const { endpointName, data } = latest;
       const json = JSON.stringify(firstPageOf(data));
       savedAt = Math.max(Date.now(), savedAt + 1);
       store(key, { version, endpointName, json, savedAt });
@@ -116,14 +125,14 @@ export async function keepReadCache(context: SessionContext): Promise<void> {
   }
   const saveSoon = coalesce(save, SAVING, signal);
 
-  function follow(key: string, data: unknown) {
-    followed.set(key, data);
+  function follow(key: string, latest: LatestReply) {
+    followed.set(key, latest);
     run(() => saveSoon(key));
   }
 
   overflowOf(saved).forEach(forget);
 
-  onAction(isQuery('pending'), ({ meta: { arg } }) => {
+  onAction(queryThat(isPending), ({ meta: { arg } }) => {
     const reply = saved.get(arg.queryCacheKey);
     if (!reply || entryOf(arg.queryCacheKey)?.data !== undefined) return;
     const { endpointName, originalArgs } = arg;
@@ -135,12 +144,13 @@ export async function keepReadCache(context: SessionContext): Promise<void> {
     );
   });
 
-  onAction(isQuery('fulfilled'), ({ meta: { arg, baseQueryMeta } }) => {
-    const key = arg.queryCacheKey;
-    if (baseQueryMeta?.keepOffline) follow(key, entryOf(key)?.data);
+  onAction(queryThat(isFulfilled), ({ meta: { arg, baseQueryMeta } }) => {
+    const { queryCacheKey: key, endpointName } = arg;
+    if (baseQueryMeta?.keepOffline)
+      follow(key, { endpointName, data: entryOf(key)?.data });
   });
 
-  onAction(isQuery('rejected'), ({ payload, meta: { arg } }) => {
+  onAction(queryThat(isRejected), ({ payload, meta: { arg } }) => {
     const isGone = [403, 404].includes(toApiError(payload).status);
     if (isGone && saved.has(arg.queryCacheKey)) forget(arg.queryCacheKey);
   });
@@ -151,7 +161,8 @@ export async function keepReadCache(context: SessionContext): Promise<void> {
     (queries) => {
       for (const [key, before] of followed) {
         const data = queries[key]?.data;
-        if (data !== undefined && data !== before) follow(key, data);
+        if (data !== undefined && data !== before.data)
+          follow(key, { ...before, data });
       }
     },
   );

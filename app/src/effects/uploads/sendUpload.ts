@@ -1,7 +1,5 @@
-import type { Media } from '@frontline/core';
 import { t } from 'i18next';
-import { request } from '../../api/client';
-import { cacheMedia, mediaPath, sendFile } from '../../api/media';
+import { cacheMedia, uploadMedia, withdrawMedia } from '../../api/media';
 import { findKeptFile } from '../../helpers/device/media/files';
 import { uploadActions, type Upload } from '../../reducers/uploads.reducer';
 import type { SessionContext } from '../effect';
@@ -23,7 +21,7 @@ export function sendUpload(
   { dispatch }: SessionContext,
   upload: Upload,
 ): Transfer {
-  const { id, ideaId, step, caption, mimeType } = upload;
+  const { id, mimeType } = upload;
   const control = new AbortController();
   let hasLeft = false;
   let isWithdrawn = false;
@@ -36,10 +34,7 @@ export function sendUpload(
       return;
     }
     const media = await dispatch(
-      sendFile<Media>({
-        method: 'POST',
-        url: `/ideas/${ideaId}/media`,
-        fields: { id, step, ...(caption && { caption }) },
+      uploadMedia(upload, {
         file: { uri, mimeType },
         control,
         onProgress(share) {
@@ -50,9 +45,7 @@ export function sendUpload(
     );
     if (!isWithdrawn) await dispatch(cacheMedia(media));
     if (isWithdrawn) {
-      await dispatch(
-        request({ method: 'DELETE', url: mediaPath(media), data: {} }),
-      );
+      await dispatch(withdrawMedia(media));
     } else {
       dispatch(uploadArrived(id));
     }

@@ -1,4 +1,4 @@
-import { isCycleStep, isOnIdea, type IdeaCard } from '@frontline/core';
+import { mayAskToJoin, type IdeaCard } from '@frontline/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,6 @@ export const SimilarIdea = memo(function SimilarIdea({
   const navigation = useNavigation<RootNavigation>();
   const me = useMe();
   const [askToJoin, { isLoading, isSuccess, error }] = useAskToJoinMutation();
-  const canJoin = isCycleStep(idea.step) && !isOnIdea(me.id, idea);
 
   return (
     <View>
@@ -32,7 +31,7 @@ export const SimilarIdea = memo(function SimilarIdea({
         onPress={() => navigation.navigate('IdeaDetail', { id: idea.id })}
       />
       <ErrorNotice error={error} />
-      {canJoin && (
+      {mayAskToJoin(me.id, idea) && (
         <Button
           variant="secondary"
           icon={isSuccess ? 'check' : 'user-plus'}

@@ -1,6 +1,7 @@
 import type { Idea, Measurement } from '@frontline/core';
 import { t } from 'i18next';
 import { create as createQrCode } from 'qrcode';
+import { ideaPageUrl } from '../../api/pages';
 import {
   formatCalendarDate,
   formatMoney,
@@ -155,7 +156,7 @@ export function storyMarkup(idea: Idea, currency: string): string {
           ${verifiers.length > 0 && markup`<p class="clamp">${t('story.verifiedBy', { names: names(verifiers) })}</p>`}
         </section>
         <p class="scan">${t('story.scan')}</p>
-        ${qrCode(serverUrl(`/app/ideas/${idea.id}`))}
+        ${qrCode(ideaPageUrl(idea.id))}
       </footer>
     </article>`.source;
 }

@@ -1,7 +1,7 @@
 import {
-  describeMeasurement,
   ideaFieldsSchema,
   type CycleStep,
+  type Idea,
   type IdeaField,
   type IdeaFields,
   type Measurement,
@@ -53,11 +53,8 @@ export const BLANK_MEASUREMENT: TypedMeasurement = {
   unitCost: '',
 };
 
-export function toFormValues(idea: IdeaFields): FormValues {
-  const { measurement, verifyResult } = idea;
-  // A sentence that came from the numbers has to follow them, so it is not offered as typed text.
-  const isWrittenForUs =
-    measurement !== null && verifyResult === describeMeasurement(measurement);
+export function toFormValues(idea: Idea): FormValues {
+  const { measurement } = idea;
   return {
     title: idea.title,
     teamId: idea.teamId,
@@ -65,7 +62,8 @@ export function toFormValues(idea: IdeaFields): FormValues {
     proposal: idea.proposal ?? '',
     experimentText: idea.experimentText ?? '',
     experimentDate: idea.experimentDate ?? '',
-    verifyResult: isWrittenForUs ? '' : (verifyResult ?? ''),
+    // A generated sentence is left out of the form, so that it goes on following the numbers.
+    verifyResult: idea.resultIsGenerated ? '' : (idea.verifyResult ?? ''),
     measurement: measurement && {
       what: measurement.what,
       before: amountText(measurement.before),

@@ -2,10 +2,10 @@ import type { Idea } from '@frontline/core';
 import {
   addListener,
   removeListener,
-  type UnknownAction,
+  type PayloadAction,
 } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
-import { ideaWrittenBy } from '../../../api/ideas';
+import { ideaWritten } from '../../../api/ideas';
 import { useAppDispatch } from '../../../hooks/useStore';
 
 export type Refetch = () => Promise<{ data?: Idea; error?: unknown }>;
@@ -32,8 +32,10 @@ export function useSeenVersion(
 
   useEffect(() => {
     const ownWrites = {
-      predicate: (action: UnknownAction) => ideaWrittenBy(action)?.id === id,
-      effect: (action: UnknownAction) => setAccepted(ideaWrittenBy(action)),
+      actionCreator: ideaWritten,
+      effect: ({ payload }: PayloadAction<Idea>) => {
+        if (payload.id === id) setAccepted(payload);
+      },
     };
     dispatch(addListener(ownWrites));
     return () => void dispatch(removeListener(ownWrites));

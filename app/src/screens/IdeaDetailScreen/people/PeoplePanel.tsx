@@ -1,4 +1,9 @@
-import { MAX_PEOPLE_ON_IDEA, type Idea, type Person } from '@frontline/core';
+import {
+  hasRoom,
+  MAX_PEOPLE_ON_IDEA,
+  type Idea,
+  type Person,
+} from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -92,7 +97,7 @@ export function PeoplePanel({ idea }: Props): ReactElement {
           />
         ))}
       </View>
-      {can.edit && idea.people.length >= MAX_PEOPLE_ON_IDEA && (
+      {can.edit && !hasRoom(idea) && (
         <Text variant="meta">
           {t('people.full', { count: MAX_PEOPLE_ON_IDEA })}
         </Text>
