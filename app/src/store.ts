@@ -43,7 +43,7 @@ const sessionEffects: SessionEffect[] = [
 
 const combined = combineReducers({ ...reducers, api: baseApi.reducer });
 
-/** Nothing of one person's stays in memory for the next. */
+/** Clears a person's state when their session ends, so that the next person cannot see it. */
 const rootReducer: Reducer<RootState> = (state, action) => {
   if (!state || !sessionEnded.match(action)) return combined(state, action);
   const { session, connection, api } = state;
@@ -62,9 +62,9 @@ export function createStore(signal = new AbortController().signal): AppStore {
         .concat(baseApi.middleware),
   });
 
-  const contextUntil = (end: AbortSignal) =>
+  const createContext = (end: AbortSignal) =>
     createEffectContext(store, listeners, end);
-  manageSessions(contextUntil(signal), contextUntil, sessionEffects);
-  watchConnection(contextUntil(signal));
+  manageSessions(createContext(signal), createContext, sessionEffects);
+  watchConnection(createContext(signal));
   return store;
 }

@@ -10,7 +10,7 @@ import { network } from './network';
 import { site } from './server';
 
 const killed: AppStore[] = [];
-let running: { store: AppStore; life: AbortController } | undefined;
+let running: { store: AppStore; controller: AbortController } | undefined;
 
 /** Waits, outside React, until `check` stops throwing and returns anything but false. */
 export async function until(check: () => unknown, ms = 20_000) {
@@ -27,7 +27,7 @@ export async function until(check: () => unknown, ms = 20_000) {
 
 /** Ends the app without warning. What it wrote to the device stays. */
 export async function killApp() {
-  running?.life.abort();
+  running?.controller.abort();
   running?.store.dispatch(baseApi.util.resetApiState());
   if (running) killed.push(running.store);
   running = undefined;
@@ -62,9 +62,9 @@ export async function signInAs(store: AppStore, { token, api }: Account) {
 export async function startApp({ as }: { as?: Account } = {}) {
   await killApp();
   await saveServerAddress(site.url);
-  const life = new AbortController();
-  const store = createStore(life.signal);
-  running = { store, life };
+  const controller = new AbortController();
+  const store = createStore(controller.signal);
+  running = { store, controller };
   await until(() => store.getState().session.status !== 'loading');
   if (as && store.getState().session.status === 'signedOut') {
     await signInAs(store, as);

@@ -64,7 +64,7 @@ export const {
     getPointRules: build.query<PointRules, void>({
       query: () => '/admin/point-rules',
       providesTags: ['PointRules'],
-      // No live event tells of another admin's change.
+      // Another admin's change sends no live event, so fetch on every visit.
       keepUnusedDataFor: 0,
     }),
     setPointRules: build.mutation<PointRules, PointRules>({

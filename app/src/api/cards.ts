@@ -63,7 +63,7 @@ export function refreshCard(id: string): ApiThunk<void> {
       }
     }
 
-    // A list that is on its way may be older than this card, and would overwrite it.
+    // Wait for running list requests: an older reply would overwrite this card.
     const { token } = getState().session;
     const filters = util.selectCachedArgsForQuery(getState(), 'getFeed');
     await Promise.all(

@@ -9,7 +9,7 @@ import {
 import { t } from 'i18next';
 import { toApiError, type ApiError } from '../helpers/apiError';
 import type { DeviceState } from '../reducers';
-import { connectionDoubted } from '../reducers/connection.reducer';
+import { connectionCheckRequested } from '../reducers/connection.reducer';
 import { sessionEnded } from '../reducers/session.reducer';
 
 declare module 'axios' {
@@ -20,24 +20,24 @@ declare module 'axios' {
 
 const TIMEOUT_MS = 15_000;
 
-function unanswered(code: 'unreachable' | 'timeout'): ApiError {
+function noReplyError(code: 'unreachable' | 'timeout'): ApiError {
   return { status: 0, code, message: t(`sync.${code}`), unmet: [] };
 }
 
-function explain(error: unknown): ApiError {
+function fromAxiosError(error: unknown): ApiError {
   if (!isAxiosError(error) || error.code === 'ERR_CANCELED') {
     return toApiError(undefined);
   }
   if (!error.response?.status) {
-    return unanswered(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+    return noReplyError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
   }
   const { status, data } = error.response;
   const refusal = errorSchema.safeParse(data).data;
   return { ...toApiError(undefined), ...refusal, status };
 }
 
-/** A guest Wi-Fi's login page answers 200 to anything, which must not pass for "saved". */
-function isStrangersPage({ headers }: AxiosResponse): boolean {
+/** A guest Wi-Fi's login page answers 200 to anything, which must not count as success. */
+function isCaptivePortalPage({ headers }: AxiosResponse): boolean {
   return String(headers['content-type']).startsWith('text/html');
 }
 
@@ -56,10 +56,10 @@ client.interceptors.request.use((config) => {
 
 client.interceptors.response.use(
   (response) =>
-    isStrangersPage(response)
-      ? Promise.reject(unanswered('unreachable'))
+    isCaptivePortalPage(response)
+      ? Promise.reject(noReplyError('unreachable'))
       : response,
-  (error: unknown) => Promise.reject(explain(error)),
+  (error: unknown) => Promise.reject(fromAxiosError(error)),
 );
 
 /** Sends a request as whoever is signed in: `await dispatch(request({ url }))`. */
@@ -68,17 +68,17 @@ export function request<Reply>(
 ): ThunkAction<Promise<Reply>, DeviceState, unknown, UnknownAction> {
   return async (dispatch, getState) => {
     const { server, token } = getState().session;
-    if (server === null) throw unanswered('unreachable');
+    if (server === null) throw noReplyError('unreachable');
 
     const outcome = await client<Reply>({ ...config, baseURL: server, token })
       .then(({ data }) => ({ data }))
       .catch((error: unknown) => ({ error: toApiError(error) }));
 
-    // The phone has changed hands since, and this reply is not the new person's.
+    // The session changed during the request, so the reply must not reach the next person.
     if (getState().session.token !== token) throw toApiError(undefined);
 
     if ('data' in outcome) {
-      if (!getState().connection.online) dispatch(connectionDoubted());
+      if (!getState().connection.online) dispatch(connectionCheckRequested());
       return outcome.data;
     }
 
@@ -88,7 +88,7 @@ export function request<Reply>(
     } else if (token !== null && status === 403 && code === 'deactivated') {
       dispatch(sessionEnded({ notice: message }));
     } else if (status === 0 || status >= 502) {
-      dispatch(connectionDoubted());
+      dispatch(connectionCheckRequested());
     }
     throw outcome.error;
   };

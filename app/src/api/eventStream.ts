@@ -4,7 +4,7 @@ import { fetch } from 'expo/fetch';
 import type { OpenSession } from '../reducers/session.reducer';
 
 /** The server sends a heartbeat well within this. A dead Wi-Fi link gives no other sign. */
-const SILENCE_MS = 60_000;
+const IDLE_TIMEOUT_MS = 60_000;
 
 /** Reads GET /events until it ends, fails, falls silent or `signal` aborts. Never rejects. */
 export async function readEventStream(
@@ -13,12 +13,12 @@ export async function readEventStream(
   signal: AbortSignal,
 ): Promise<void> {
   const connection = new AbortController();
-  const hangUp = () => {
-    clearTimeout(silence);
+  const disconnect = () => {
+    clearTimeout(idleTimer);
     connection.abort();
   };
-  signal.addEventListener('abort', hangUp);
-  let silence = setTimeout(hangUp, SILENCE_MS);
+  signal.addEventListener('abort', disconnect);
+  let idleTimer = setTimeout(disconnect, IDLE_TIMEOUT_MS);
 
   try {
     // A phone's own fetch cannot stream, and EventSource cannot send a header.
@@ -41,14 +41,14 @@ export async function readEventStream(
       !chunk.done;
       chunk = await reader.read()
     ) {
-      clearTimeout(silence);
-      silence = setTimeout(hangUp, SILENCE_MS);
+      clearTimeout(idleTimer);
+      idleTimer = setTimeout(disconnect, IDLE_TIMEOUT_MS);
       parser.feed(decoder.decode(chunk.value, { stream: true }));
     }
   } catch {
     // However a stream ends, the caller opens another.
   } finally {
-    signal.removeEventListener('abort', hangUp);
-    hangUp();
+    signal.removeEventListener('abort', disconnect);
+    disconnect();
   }
 }

@@ -17,7 +17,7 @@ export const feedApi = baseApi.injectEndpoints({
         params: { filter, cursor },
       }),
       providesTags: ['Feed'],
-      // It compares by position, and would copy every card that a live event has shifted.
+      // Structural sharing compares by position, and would copy every card that a live event has shifted.
       structuralSharing: false,
       extraOptions: { keepOffline: true },
     }),

@@ -94,7 +94,7 @@ export const {
     }),
     vote: build.mutation<Verification, OnIdea<Required<VoteBody>>>({
       query: post('votes'),
-      // After a refusal too: it means that the idea has moved on.
+      // Also after a refusal, which means that the cached idea is out of date.
       invalidatesTags: (_vote, _error, { ideaId }) => [
         { type: 'Idea', id: ideaId },
         timelineOf(ideaId),

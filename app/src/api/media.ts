@@ -36,7 +36,7 @@ export function withdrawMedia(key: MediaKey): ApiThunk<unknown> {
 export function cacheMedia(media: Media): ApiThunk<void> {
   const { util } = feedApi;
   return async (dispatch) => {
-    // A reply that is on its way may be older than this, and would overwrite it.
+    // Wait for a running request: its older reply would overwrite this.
     await dispatch(util.getRunningQueryThunk('getIdea', media.ideaId));
     dispatch(
       util.updateQueryData('getIdea', media.ideaId, (idea) => {

@@ -14,8 +14,8 @@ import { byCursor, type Cursor } from './paging';
 
 type Membership = { teamId: string; userId: string; isMember: boolean };
 
-// No live event tells of another admin's changes, so each visit asks again.
-const fresh = { keepUnusedDataFor: 0 };
+// Another admin's change sends no live event, so fetch on every visit.
+const uncached = { keepUnusedDataFor: 0 };
 const invalidatesTags = ['People', 'Teams'] as const;
 
 /** People and teams as an admin sees them. */
@@ -31,7 +31,7 @@ export const {
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getAccounts: build.infiniteQuery<Page<Account>, AccountsQuery, Cursor>({
-      ...fresh,
+      ...uncached,
       infiniteQueryOptions: byCursor,
       query: ({ queryArg, pageParam: cursor }) => ({
         url: '/admin/people',
@@ -40,7 +40,7 @@ export const {
       providesTags: ['People'],
     }),
     getAccount: build.query<Account, string>({
-      ...fresh,
+      ...uncached,
       query: (id) => `/admin/people/${encodeURIComponent(id)}`,
       providesTags: ['People'],
     }),
@@ -58,7 +58,7 @@ export const {
       invalidatesTags: [...invalidatesTags, 'Me'],
     }),
     getTeamSummaries: build.query<TeamSummary[], void>({
-      ...fresh,
+      ...uncached,
       query: () => '/admin/teams',
       transformResponse: (page: Page<TeamSummary>) => page.items,
       providesTags: ['Teams'],

@@ -38,7 +38,7 @@ export const {
     }),
     redeem: build.mutation<Redemption, Required<RedeemBody>>({
       query: (data) => ({ method: 'POST', url: '/redemptions', data }),
-      // After a refusal too: it means that the cost, the stock or the balance has moved.
+      // Also after a refusal, which means that the cached cost, stock or balance is out of date.
       invalidatesTags: ['Points', 'Rewards', 'Redemptions', 'Me'],
     }),
   }),

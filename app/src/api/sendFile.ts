@@ -10,7 +10,7 @@ const REPLY_SECONDS = 60;
 
 export type FileTransfer = {
   file: { uri: string; mimeType: string };
-  /** Aborting it breaks the upload off. */
+  /** Aborting it cancels the upload. */
   control?: AbortController;
   onProgress?: (share: number) => void;
 };
@@ -26,7 +26,7 @@ function stalled(seconds: number): ApiError {
   return { status: 0, code: 'timeout', message, unmet: [] };
 }
 
-/** Sends a file as multipart. It may take any time, as long as it keeps moving. */
+/** Sends a file as multipart. It times out only when no bytes move. */
 export function sendFile<Reply>({
   fields = {},
   file,
@@ -40,7 +40,7 @@ export function sendFile<Reply>({
     let sentBytes = 0;
     let isOver = false;
 
-    function allow(seconds: number) {
+    function abortAfter(seconds: number) {
       clearTimeout(timer);
       timer = setTimeout(() => {
         timeout = stalled(seconds);
@@ -53,7 +53,7 @@ export function sendFile<Reply>({
     for (const [name, text] of Object.entries(fields)) data.append(name, text);
     appendFile(data, file.uri, file.mimeType);
 
-    allow(STALL_SECONDS);
+    abortAfter(STALL_SECONDS);
     try {
       return await dispatch(
         request<Reply>({
@@ -65,7 +65,7 @@ export function sendFile<Reply>({
           onUploadProgress({ loaded, progress = 0 }) {
             if (isOver || control.signal.aborted || loaded <= sentBytes) return;
             sentBytes = loaded;
-            allow(progress < 1 ? STALL_SECONDS : REPLY_SECONDS);
+            abortAfter(progress < 1 ? STALL_SECONDS : REPLY_SECONDS);
             onProgress?.(progress);
           },
         }),

@@ -9,7 +9,7 @@ import { Text } from './Text';
 
 type Props = { measurement: Measurement };
 
-/** Before and after as two bars. Their colour passes no judgement, since less is not always better. */
+/** Before and after as two bars. Their colour is neutral, since less is not always better. */
 export function MeasuredResult({ measurement }: Props): ReactElement {
   const { t } = useTranslation();
   const { change, bars } = measurementChart(measurement);

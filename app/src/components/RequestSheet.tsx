@@ -26,7 +26,7 @@ type Props = Omit<
   onSubmit: (text: string) => Promise<unknown>;
 };
 
-/** A question for the server, with at most one field. A yes closes it; a refusal leaves it open with its text. */
+/** Confirms a request, with at most one field. Success closes it; a refusal leaves it open with its text. */
 export function RequestSheet({
   field,
   onSubmit,

@@ -9,18 +9,18 @@ type Props = { style: ViewProps['style']; children: ReactNode };
 /** Slides its content up into place when it first shows. */
 export function Rise({ style, children }: Props): ReactElement {
   const [translateY] = useState(() => new Animated.Value(DISTANCE));
-  const still = useReducedMotion();
+  const reducedMotion = useReducedMotion();
 
   useEffect(() => {
     const rise = Animated.timing(translateY, {
       toValue: 0,
-      duration: still ? 0 : 200,
+      duration: reducedMotion ? 0 : 200,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: Platform.OS !== 'web',
     });
     rise.start();
     return () => rise.stop();
-  }, [translateY, still]);
+  }, [translateY, reducedMotion]);
 
   return (
     <Animated.View style={[style, { transform: [{ translateY }] }]}>

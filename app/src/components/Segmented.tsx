@@ -8,8 +8,8 @@ import { Touchable } from './Touchable';
 
 type Props<Value> = {
   label: string;
-  /** `hasNews` puts a dot on a view that is not the open one. */
-  options: readonly (Choice<Value> & { hasNews?: boolean })[];
+  /** `hasUnread` puts a dot on a view that is not the open one. */
+  options: readonly (Choice<Value> & { hasUnread?: boolean })[];
   value: Value;
   onChange: (value: Value) => void;
 };
@@ -26,7 +26,7 @@ export function Segmented<Value extends string | number>({
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const selected = option.value === value;
-        const dotted = option.hasNews && !selected;
+        const dotted = option.hasUnread && !selected;
         return (
           <Touchable
             key={option.value}

@@ -11,10 +11,10 @@ type Props = { count?: number };
 export function Skeleton({ count = 3 }: Props): ReactElement {
   const { t } = useTranslation();
   const [opacity] = useState(() => new Animated.Value(1));
-  const still = useReducedMotion();
+  const reducedMotion = useReducedMotion();
 
   useEffect(() => {
-    if (still) return;
+    if (reducedMotion) return;
     const fade = (toValue: number) =>
       Animated.timing(opacity, {
         toValue,
@@ -24,7 +24,7 @@ export function Skeleton({ count = 3 }: Props): ReactElement {
     const pulse = Animated.loop(Animated.sequence([fade(0.45), fade(1)]));
     pulse.start();
     return () => pulse.stop();
-  }, [opacity, still]);
+  }, [opacity, reducedMotion]);
 
   return (
     <Animated.View

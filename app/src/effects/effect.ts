@@ -15,7 +15,7 @@ export type EffectContext = {
   dispatch: AppDispatch;
   getState: () => RootState;
   signal: AbortSignal;
-  /** Starts asynchronous work, which ends quietly if the effect is stopped meanwhile. */
+  /** Starts asynchronous work, and logs its failure unless the effect was stopped meanwhile. */
   run(work: () => Promise<unknown>): void;
   /** Calls back after each matching action. */
   onAction<Action extends UnknownAction>(

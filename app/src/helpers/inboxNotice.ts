@@ -2,7 +2,7 @@ import { placeOfNotice, type Notice } from '@frontline/core';
 import { t } from 'i18next';
 import type { RootNavigation } from '../constants/routes';
 
-/** What happened, without saying where. */
+/** The event's sentence, without the idea's title. */
 export function describeEvent({
   kind,
   actorName,

@@ -6,7 +6,7 @@ export type ToastAction = { label: string; onPress: () => void };
 
 const TIME_TO_ACT_MS = 8000;
 
-/** A passing notice. What needs an answer belongs in an `ErrorNotice`. */
+/** A message that disappears by itself. An error that the person must act on belongs in an `ErrorNotice`. */
 export function showToast(
   message: string,
   kind: ToastKind = 'success',

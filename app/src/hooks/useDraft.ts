@@ -48,11 +48,11 @@ function selectOutcome(state: RootState, id: string): SubmitOutcome | null {
   if (state.outbox.closedDrafts[id] === 'submitted') return 'submitted';
   const item = selectDraftItem(state, id);
   if (item?.refusal) return 'attention';
-  const isOnItsWay =
+  const isSending =
     item?.kind === 'submit' &&
     state.connection.online &&
-    !state.outbox.isStalled;
-  return isOnItsWay ? null : 'waiting';
+    !state.outbox.isBackingOff;
+  return isSending ? null : 'waiting';
 }
 
 /** One draft on this device. A new one needs only an id from `newId`. */

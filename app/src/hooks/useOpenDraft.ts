@@ -16,13 +16,13 @@ type OpenDraft = {
 /** Fetches an existing draft before it is edited, in case another device has changed it. */
 export function useOpenDraft(id: string | undefined): OpenDraft {
   const online = useOnline();
-  const isHere = useAppSelector(
+  const isOnDevice = useAppSelector(
     (state) => id !== undefined && id in state.outbox.drafts,
   );
-  const isAhead = useAppSelector(
+  const hasUnsentWork = useAppSelector(
     (state) => id !== undefined && selectHasUnsentWork(state, id),
   );
-  const [isReady, setReady] = useState(id === undefined || isAhead);
+  const [isReady, setReady] = useState(id === undefined || hasUnsentWork);
   const [openedAt] = useState(Date.now);
   const {
     error,
@@ -34,7 +34,7 @@ export function useOpenDraft(id: string | undefined): OpenDraft {
   });
 
   const isAnswered = !isFetching && startedTimeStamp >= openedAt;
-  if (!isReady && isHere && (isAnswered || !online)) setReady(true);
+  if (!isReady && isOnDevice && (isAnswered || !online)) setReady(true);
 
   const hasFailed = !isReady && isAnswered && error !== undefined;
   return {

@@ -33,10 +33,10 @@ export function usePagedList<Item extends { id: string }>(
     [currentData],
   );
   // The Offline banner already says why a list that shows is not fresh.
-  const isExplained = !useOnline() && items !== undefined;
+  const hidesError = !useOnline() && items !== undefined;
   return {
     items,
-    error: error && !isFetching && !isExplained ? toApiError(error) : undefined,
+    error: error && !isFetching && !hidesError ? toApiError(error) : undefined,
     onRefresh: query.refetch,
     onLoadMore: query.hasNextPage ? query.fetchNextPage : undefined,
     loadingMore: query.isFetchingNextPage,

@@ -11,7 +11,7 @@ import { passkeyDevice } from '../helpers/device/passkeys';
 import { showToast } from '../helpers/toast';
 import { useSession } from './useSession';
 
-type Ceremony = {
+type PasskeyFlow = {
   isAvailable: boolean;
   isBusy: boolean;
   error: string | undefined;
@@ -24,7 +24,7 @@ function explainDeviceError(error: Error): never {
   throw new Error(t(isKnown ? 'passkeys.alreadyHere' : 'passkeys.failed'));
 }
 
-function useCeremony(steps: () => Promise<void>): Ceremony {
+function usePasskeyFlow(steps: () => Promise<void>): PasskeyFlow {
   const { server } = useSession();
   const [isBusy, setBusy] = useState(false);
   const [error, setError] = useState<string>();
@@ -42,10 +42,10 @@ function useCeremony(steps: () => Promise<void>): Ceremony {
   };
 }
 
-export function usePasskeySignIn(): Ceremony {
+export function usePasskeySignIn(): PasskeyFlow {
   const [begin] = useBeginPasskeySignInMutation();
   const [verify] = useVerifyPasskeyMutation();
-  return useCeremony(async () => {
+  return usePasskeyFlow(async () => {
     const answer = await passkeyDevice
       .get(await begin().unwrap())
       .catch(explainDeviceError);
@@ -55,10 +55,10 @@ export function usePasskeySignIn(): Ceremony {
   });
 }
 
-export function usePasskeyEnrolment(): Ceremony {
+export function usePasskeyEnrolment(): PasskeyFlow {
   const [begin] = useBeginEnrolmentMutation();
   const [add] = useAddPasskeyMutation();
-  return useCeremony(async () => {
+  return usePasskeyFlow(async () => {
     const made = await passkeyDevice
       .create(await begin().unwrap())
       .catch(explainDeviceError);

@@ -4,8 +4,10 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
-/** Something went unanswered. Whether that means offline is for the next health check to say. */
-export const connectionDoubted = createAction('connection/doubted');
+/** A request's outcome suggests that `online` is wrong. Only a health check changes it. */
+export const connectionCheckRequested = createAction(
+  'connection/checkRequested',
+);
 
 export const connectionSlice = createSlice({
   name: 'connection',

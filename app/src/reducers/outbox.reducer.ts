@@ -20,7 +20,7 @@ const initialState: OutboxState = {
   sentComments: [],
   closedDrafts: {},
   closedFields: {},
-  isStalled: false,
+  isBackingOff: false,
 };
 
 /** Later than every queued item, even if the clock was set back. */
@@ -99,7 +99,7 @@ export const outboxSlice = createSlice({
       const fields = { ...draft.fields, ...changes };
       if (shallowEqual(fields, draft.fields)) return;
       draft.fields = fields;
-      // Half a sentence must not be published by an earlier press of Submit.
+      // Withdraw a queued submit, or it would publish this unfinished edit.
       delete state.items[`submit:${id}`];
       const save = state.items[`save:${id}`];
       if (save) save.refusal = null;
@@ -118,13 +118,13 @@ export const outboxSlice = createSlice({
       // Even a draft that was never acknowledged may have arrived.
       queueForDraft(state, 'discard', payload);
     },
-    draftArrived(state, { payload }: PayloadAction<DraftOnServer>) {
+    draftSaved(state, { payload }: PayloadAction<DraftOnServer>) {
       const { id, ...sent } = payload;
       const draft = state.drafts[id];
       if (draft) draft.sent = sent;
     },
     /** The server's copy, written on another device, becomes this device's. */
-    draftAdopted(
+    draftReplacedFromServer(
       state,
       { payload }: PayloadAction<DraftOnServer & { createdAt: string }>,
     ) {
@@ -183,8 +183,8 @@ export const outboxSlice = createSlice({
         if (item.ideaId === ideaId) item.refusal = null;
       }
     },
-    stallChanged(state, { payload }: PayloadAction<boolean>) {
-      state.isStalled = payload;
+    backoffChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isBackingOff = payload;
     },
   },
 });

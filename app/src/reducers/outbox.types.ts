@@ -51,7 +51,7 @@ export type OutboxState = {
   /** What those drafts held, in case a form that is still open goes on with one. */
   closedFields: Record<string, DraftFields>;
   /** The last try failed and the next one is some time away. */
-  isStalled: boolean;
+  isBackingOff: boolean;
 };
 
 export const blankFields: DraftFields = {

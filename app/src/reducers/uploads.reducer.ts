@@ -22,7 +22,7 @@ type UploadsState = {
   items: Record<string, Upload>;
   /** From 0 to 1, for the files that are on their way. */
   progress: Record<string, number>;
-  /** Why the last try broke off. A restart or a new connection forgets it. */
+  /** Why the last try failed. A restart or a new connection clears it. */
   faults: Record<string, string>;
 };
 
@@ -47,7 +47,7 @@ export const uploadsSlice = createSlice({
     uploadProgressed(state, { payload }: About<{ share: number }>) {
       if (state.items[payload.id]) state.progress[payload.id] = payload.share;
     },
-    uploadBrokeOff(state, { payload }: About<{ message: string }>) {
+    uploadFailed(state, { payload }: About<{ message: string }>) {
       delete state.progress[payload.id];
       if (state.items[payload.id]) state.faults[payload.id] = payload.message;
     },
@@ -64,7 +64,7 @@ export const uploadsSlice = createSlice({
     uploadsResumed(state) {
       state.faults = {};
     },
-    uploadArrived: (state, { payload: id }: PayloadAction<string>) =>
+    uploadSucceeded: (state, { payload: id }: PayloadAction<string>) =>
       forget(state, id),
     uploadCancelled: (state, { payload: id }: PayloadAction<string>) =>
       forget(state, id),

@@ -52,12 +52,12 @@ export function BeforeAfter({ media }: Props): ReactElement | null {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const [share, setShare] = useState(HALF);
-  const grabbed = useRef({ share, x: 0 });
+  const dragStart = useRef({ share, x: 0 });
   const drag = useDrag({
-    onStart: ({ x }) => (grabbed.current = { share, x }),
+    onStart: ({ x }) => (dragStart.current = { share, x }),
     onMove: ({ x }) =>
       setShare(
-        clampShare(grabbed.current.share + (x - grabbed.current.x) / width),
+        clampShare(dragStart.current.share + (x - dragStart.current.x) / width),
       ),
   });
   const before = beforePhoto(media);

@@ -25,7 +25,7 @@ const TICK_MS = 200;
 
 type Props = {
   uri: string;
-  /** A browser's recording does not state its own. */
+  /** Given because a browser's recording does not state its duration. */
   durationSeconds: number | null;
   whenUnplayable: string;
   autoPlay?: boolean;

@@ -24,8 +24,8 @@ export function useIncomingFiles({
 
   useEffect(() => {
     if (!enabled || !(zone instanceof HTMLElement)) return;
-    const life = new AbortController();
-    const { signal } = life;
+    const controller = new AbortController();
+    const { signal } = controller;
 
     function isMine({ target }: Event): boolean {
       if (document.querySelector('[aria-modal="true"]')) return false;
@@ -68,7 +68,7 @@ export function useIncomingFiles({
     window.addEventListener('paste', paste, { signal });
     return () => {
       zones.delete(zone);
-      life.abort();
+      controller.abort();
     };
   }, [enabled, takesRest, zone]);
 

@@ -2,15 +2,15 @@ import type { LiveEvent } from '@frontline/core';
 import { AppState } from 'react-native';
 import { readEventStream } from '../../api/eventStream';
 import { backoffMs, wait } from '../../helpers/wait';
-import { connectionDoubted } from '../../reducers/connection.reducer';
+import { connectionCheckRequested } from '../../reducers/connection.reducer';
 import type { SessionContext } from '../effect';
-import { refresherFor } from './refresh';
+import { createLiveEventHandler } from './refresh';
 
 /**
  * How long a hidden app keeps its stream. Over HTTP/1.1 a browser gives a site six connections, so
  * six tabs that each kept one would block every request.
  */
-const LINGER_MS = 10_000;
+const BACKGROUND_GRACE_MS = 10_000;
 
 async function stayConnected(
   { session, dispatch }: SessionContext,
@@ -30,7 +30,7 @@ async function stayConnected(
     );
     if (signal.aborted) return;
     failures = wasOpen ? 0 : failures + 1;
-    dispatch(connectionDoubted());
+    dispatch(connectionCheckRequested());
     // Asking for the profile shows whether the session has ended. Where the server answers but
     // a proxy blocks the stream, each failed try refreshes the screens instead.
     onEvent({ type: failures > 1 ? 'resync' : 'me' });
@@ -38,15 +38,15 @@ async function stayConnected(
   }
 }
 
-/** Holds one stream of the server's events open while the app shows and the server is in reach. */
+/** Holds one stream of the server's events open while the app is visible and online. */
 export function followLiveEvents(context: SessionContext): void {
   const { getState, onChange, run, signal } = context;
-  const refresh = refresherFor(context);
+  const refresh = createLiveEventHandler(context);
   let stream: AbortController | undefined;
-  let leaving: ReturnType<typeof setTimeout> | undefined;
+  let updateTimer: ReturnType<typeof setTimeout> | undefined;
 
   function update() {
-    clearTimeout(leaving);
+    clearTimeout(updateTimer);
     const isWanted =
       !signal.aborted &&
       getState().connection.online &&
@@ -62,8 +62,11 @@ export function followLiveEvents(context: SessionContext): void {
   }
 
   const appState = AppState.addEventListener('change', (state) => {
-    clearTimeout(leaving);
-    leaving = setTimeout(update, state === 'background' ? LINGER_MS : 0);
+    clearTimeout(updateTimer);
+    updateTimer = setTimeout(
+      update,
+      state === 'background' ? BACKGROUND_GRACE_MS : 0,
+    );
   });
   onChange((state) => state.connection.online, update);
   signal.addEventListener('abort', () => {

@@ -3,20 +3,20 @@ import { baseApi, tagTypes } from '../../api/baseApi';
 import { refreshCard, selectIsListed } from '../../api/cards';
 import { feedApi } from '../../api/feed';
 import { toApiError } from '../../helpers/apiError';
-import { coalesce } from '../../helpers/coalesce';
+import { createBatcher } from '../../helpers/createBatcher';
 import type { SessionContext } from '../effect';
 import { pushFromStream } from './streamPush';
 
 type Tag = (typeof tagTypes)[number];
 type IdeaEvent = Extract<LiveEvent, { type: 'idea' }>;
 
-const PROMPTLY = { gatherMs: 50, restMs: 300 };
-/** For what sums up many ideas: a busy plant changes it all the time. */
-const CALMLY = { gatherMs: 300, restMs: 3000 };
+const FAST_PACE = { delayMs: 50, intervalMs: 300 };
+/** For the dashboard and Your turn, which nearly every event in a busy plant changes. */
+const SUMMARY_PACE = { delayMs: 300, intervalMs: 3000 };
 /** For the ideas of other teams, which seldom concern this person. */
-const RARELY = { gatherMs: 2000, restMs: 30_000 };
+const OTHER_TEAMS_PACE = { delayMs: 2000, intervalMs: 30_000 };
 /** Beyond this many changed ideas at once, fetching the lists again is less work. */
-const MOST_CARDS = 10;
+const MAX_CARDS = 10;
 
 const TAGS_OF_IDEA: Record<IdeaEvent['change'], Tag[]> = {
   idea: ['Idea', 'Timeline', 'Tasks'],
@@ -36,8 +36,8 @@ const TAGS_OF_EVENT: Record<
   me: ['Me', 'Teams', 'Organization'],
 };
 
-/** Gives the function that turns each live event into the least fetching that covers it. */
-export function refresherFor(
+/** Makes the handler of live events, which refetches only what each event changed. */
+export function createLiveEventHandler(
   context: SessionContext,
 ): (event: LiveEvent) => void {
   const { dispatch, getState, onChange, run, signal } = context;
@@ -52,7 +52,7 @@ export function refresherFor(
   }
 
   function refreshCards(ids: string[]) {
-    return ids.length > MOST_CARDS
+    return ids.length > MAX_CARDS
       ? invalidate(['Feed'])
       : Promise.all(ids.map((id) => dispatch(refreshCard(id))));
   }
@@ -66,22 +66,28 @@ export function refresherFor(
     }
   }
 
-  const tags = coalesce(invalidate, PROMPTLY, signal);
-  const summaries = coalesce(invalidate, CALMLY, signal);
-  const afar = coalesce(invalidate, RARELY, signal);
-  const cards = coalesce(refreshCards, PROMPTLY, signal);
-  const drafts = coalesce(refreshDrafts, CALMLY, signal);
+  const queueTags = createBatcher(invalidate, FAST_PACE, signal);
+  const queueSummaryTags = createBatcher(invalidate, SUMMARY_PACE, signal);
+  const queueOtherTeamsTags = createBatcher(
+    invalidate,
+    OTHER_TEAMS_PACE,
+    signal,
+  );
+  const queueCards = createBatcher(refreshCards, FAST_PACE, signal);
+  const queueDrafts = createBatcher(refreshDrafts, SUMMARY_PACE, signal);
 
   onChange(
     (state) => state.session.user?.teamIds.join(),
-    () => run(() => tags('Feed', 'YourTurn')),
+    () => run(() => queueTags('Feed', 'YourTurn')),
   );
 
-  /** Every change in the organization is announced to everyone, and most call for no request. */
+  /** Everyone gets every idea's events, so fetch only for ideas that this person may be looking at. */
   function refreshIdea({ ideaId, teamId, change }: IdeaEvent) {
-    run(() => tags(...TAGS_OF_IDEA[change].map((tag) => `${tag} ${ideaId}`)));
+    run(() =>
+      queueTags(...TAGS_OF_IDEA[change].map((tag) => `${tag} ${ideaId}`)),
+    );
     const state = getState();
-    const isNear =
+    const concernsMe =
       state.session.user?.teamIds.includes(teamId) ||
       selectIsListed(state, ideaId);
     // A small team's vote is open to everyone, so any idea may enter a queue that is showing.
@@ -90,14 +96,16 @@ export function refresherFor(
       feedApi.util
         .selectCachedArgsForQuery(state, 'getFeed')
         .includes('verify');
-    if (isNear || mayNeedVote) run(() => cards(ideaId));
+    if (concernsMe || mayNeedVote) run(() => queueCards(ideaId));
 
     if (change === 'idea' || change === 'deleted') {
-      run(() => summaries('Dashboard'));
-      run(() => drafts(ideaId));
+      run(() => queueSummaryTags('Dashboard'));
+      run(() => queueDrafts(ideaId));
     }
     if (change === 'idea' || change === 'tasks') {
-      run(() => (isNear ? summaries : afar)('YourTurn'));
+      run(() =>
+        (concernsMe ? queueSummaryTags : queueOtherTeamsTags)('YourTurn'),
+      );
     }
   }
 
@@ -105,7 +113,7 @@ export function refresherFor(
    * The stream's first event comes while the first screen is loading. A request that then times out
    * should show its error, and not start another wait.
    */
-  async function catchUpOnStart() {
+  async function resyncOnStart() {
     const { util } = baseApi;
     const running = dispatch(util.getRunningQueriesThunk());
     const results = await Promise.all(running);
@@ -114,29 +122,29 @@ export function refresherFor(
         (_, index) => toApiError(results[index]?.error).code === 'timeout',
       )
       .map(({ queryCacheKey }) => queryCacheKey);
-    const isSpared = (type: Tag) =>
+    const hasTimedOut = (type: Tag) =>
       util
         .selectInvalidatedBy(getState(), [type])
         .some(({ queryCacheKey }) => timedOut.includes(queryCacheKey));
-    await tags(...tagTypes.filter((type) => !isSpared(type)));
+    await queueTags(...tagTypes.filter((type) => !hasTimedOut(type)));
   }
 
-  let hasStarted = false;
-  function catchUp() {
-    run(hasStarted ? () => tags(...tagTypes) : catchUpOnStart);
-    hasStarted = true;
-    run(() => drafts(...Object.keys(getState().outbox.drafts)));
+  let hasResynced = false;
+  function resync() {
+    run(hasResynced ? () => queueTags(...tagTypes) : resyncOnStart);
+    hasResynced = true;
+    run(() => queueDrafts(...Object.keys(getState().outbox.drafts)));
   }
 
   return (event) => {
     if (event.type === 'idea') return refreshIdea(event);
-    if (event.type === 'resync') return catchUp();
+    if (event.type === 'resync') return resync();
     // A newer server may send events that this release has not heard of.
-    run(() => tags(...(TAGS_OF_EVENT[event.type] ?? [])));
+    run(() => queueTags(...(TAGS_OF_EVENT[event.type] ?? [])));
 
     if (event.type === 'inbox' && event.notice) {
       const { ideaId } = event.notice;
-      if (ideaId) run(() => cards(ideaId));
+      if (ideaId) run(() => queueCards(ideaId));
       pushFromStream(event.notice);
     }
   };

@@ -15,12 +15,12 @@ import type { SessionContext } from '../effect';
 import { mirrorToDevice } from '../storage/mirrorToDevice';
 import { sendItem } from './sendItem';
 
-const { draftStored, itemStored, itemRefused, saveQueued, stallChanged } =
+const { draftStored, itemStored, itemRefused, saveQueued, backoffChanged } =
   outboxActions;
 
 /** A draft is on the device with each keystroke, and goes to the server when typing pauses. */
 const TYPING_PAUSE_MS = 1500;
-/** The browser tab that wrote something sends it. Others step in only if it has not. */
+/** The browser tab that wrote something sends it. Other tabs wait this long before they do. */
 const OTHER_TAB_MS = 5000;
 
 function queueChangedDrafts({
@@ -74,11 +74,11 @@ function sendInOrder(context: SessionContext) {
       } catch (thrown) {
         const error = toApiError(thrown);
         if (isTemporary(error)) {
-          dispatch(stallChanged(true));
-          wakeIn(backoffMs(failures++));
+          dispatch(backoffChanged(true));
+          startSendingIn(backoffMs(failures++));
           break;
         }
-        // After a 401 the session is over, so this throws and the item waits for its author.
+        // After a 401 the session is over, so `dispatch` throws and the item stays queued for its author.
         dispatch(itemRefused({ id: item.id, refusal: error.message }));
         showToast(t('sync.refused', { reason: error.message }), 'error');
       }
@@ -86,17 +86,17 @@ function sendInOrder(context: SessionContext) {
     isSending = false;
   }
 
-  function wakeIn(ms: number) {
+  function startSendingIn(ms: number) {
     clearTimeout(retry);
-    if (!signal.aborted) retry = setTimeout(wake, ms);
+    if (!signal.aborted) retry = setTimeout(startSending, ms);
   }
 
-  function wake() {
+  function startSending() {
     if (isSending) return;
     isSending = true;
     clearTimeout(retry);
     run(async () => {
-      dispatch(stallChanged(false));
+      dispatch(backoffChanged(false));
       await sendAll();
     });
   }
@@ -104,13 +104,13 @@ function sendInOrder(context: SessionContext) {
   onChange(
     (state) => state.outbox.items,
     (_, action) => {
-      if (itemStored.match(action)) wakeIn(OTHER_TAB_MS);
-      else wake();
+      if (itemStored.match(action)) startSendingIn(OTHER_TAB_MS);
+      else startSending();
     },
   );
-  onChange((state) => state.connection.online, wake);
+  onChange((state) => state.connection.online, startSending);
   signal.addEventListener('abort', () => clearTimeout(retry));
-  wake();
+  startSending();
 }
 
 export async function runOutbox(context: SessionContext): Promise<void> {

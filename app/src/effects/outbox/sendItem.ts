@@ -21,7 +21,7 @@ import type {
 } from '../../reducers/outbox.types';
 import type { SessionContext } from '../effect';
 
-const { draftArrived, draftClosed, itemSent } = outboxActions;
+const { draftSaved, draftClosed, itemSent } = outboxActions;
 
 /** The server trims and normalizes text, so compare what it would store. */
 function hasFields(idea: Idea, fields: DraftFields): boolean {
@@ -80,7 +80,7 @@ async function sendDraft(context: SessionContext, item: OutboxItem) {
     // Colleagues may be working on it by now, and an old draft must not overwrite them.
     else if (hasUnsentChanges(draft)) throw alreadySubmitted();
   }
-  dispatch(draftArrived({ id, fields, updatedAt: idea.updatedAt }));
+  dispatch(draftSaved({ id, fields, updatedAt: idea.updatedAt }));
 
   const isStillAsked = item.id in getState().outbox.items && !hasChanged();
   if (idea.step === 'draft' && item.kind === 'submit' && isStillAsked) {

@@ -4,9 +4,9 @@ import { outboxActions } from '../../reducers/outbox.reducer';
 import { selectHasUnsentWork } from '../../reducers/outbox.selectors';
 import type { SessionContext } from '../effect';
 
-const { draftAdopted, draftClosed } = outboxActions;
+const { draftReplacedFromServer, draftClosed } = outboxActions;
 
-/** Follows what the same person did to a draft on another device, unless this one has news. */
+/** Applies a draft's changes from another device, unless this device has unsent changes to it. */
 export function followServerDrafts({
   dispatch,
   getState,
@@ -22,7 +22,12 @@ export function followServerDrafts({
       if (draft) dispatch(draftClosed({ id, how: 'submitted' }));
     } else if (updatedAt > (draft?.sent?.updatedAt ?? '')) {
       dispatch(
-        draftAdopted({ id, createdAt, updatedAt, fields: fieldsOf(idea) }),
+        draftReplacedFromServer({
+          id,
+          createdAt,
+          updatedAt,
+          fields: fieldsOf(idea),
+        }),
       );
     }
   });

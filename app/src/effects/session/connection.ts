@@ -1,9 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import { checkHealth } from '../../api/health';
-import { onWake } from '../../helpers/device/appEvents';
+import { onForegroundOrNetworkChange } from '../../helpers/device/appEvents';
 import {
   connectionChecked,
-  connectionDoubted,
+  connectionCheckRequested,
 } from '../../reducers/connection.reducer';
 import type { EffectContext } from '../effect';
 
@@ -37,9 +37,9 @@ export function watchConnection(context: EffectContext): void {
   // Left alone, NetInfo would probe an address of Google's.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const stopNetInfo = NetInfo.addEventListener(check);
-  onWake(check, signal);
+  onForegroundOrNetworkChange(check, signal);
   onChange((state) => state.session.server, check);
-  onAction(connectionDoubted.match, () => {
+  onAction(connectionCheckRequested.match, () => {
     if (running === 0) check();
   });
   signal.addEventListener('abort', () => {

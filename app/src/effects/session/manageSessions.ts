@@ -1,7 +1,10 @@
 import { baseApi } from '../../api/baseApi';
 import { fetchProfile, revokeToken } from '../../api/session';
 import { onStoredElsewhere } from '../../helpers/device/appEvents';
-import { clearCache, makingRoom } from '../../helpers/device/records';
+import {
+  clearCache,
+  retryAfterClearingCache,
+} from '../../helpers/device/records';
 import { SECRET_KEY } from '../../helpers/secret';
 import {
   loadServerAddress,
@@ -37,26 +40,26 @@ async function storedSession(
 /** Restores, opens and ends sessions, and runs `effects` for the length of each. */
 export function manageSessions(
   { dispatch, getState, signal, run, onAction }: EffectContext,
-  contextUntil: (signal: AbortSignal) => EffectContext,
+  createContext: (signal: AbortSignal) => EffectContext,
   effects: SessionEffect[],
 ): void {
-  let open: { session: OpenSession; life: AbortController } | null = null;
+  let open: { session: OpenSession; controller: AbortController } | null = null;
 
   function start(session: OpenSession) {
-    const life = new AbortController();
-    open = { session, life };
+    const controller = new AbortController();
+    open = { session, controller };
     dispatch(sessionOpened(session));
-    const context = { ...contextUntil(life.signal), session };
+    const context = { ...createContext(controller.signal), session };
     context.run(async () => {
       for (const effect of effects) await effect(context);
       context.dispatch(sessionReady());
     });
   }
 
-  /** Follows the device: at the start, and when another browser tab signs in or out. */
+  /** Reads the stored session: at the start, and when another browser tab signs in or out. */
   async function restore() {
     const server = await loadServerAddress();
-    // A keychain that cannot be read is as good as an empty one.
+    // An unreadable keychain counts as signed out.
     const session = await storedSession(server).catch(() => null);
     dispatch(serverFound(server));
     if (open && open.session.token === session?.token) return;
@@ -74,9 +77,9 @@ export function manageSessions(
 
   onAction(sessionEnded.match, () => {
     if (!open) return;
-    const { session, life } = open;
+    const { session, controller } = open;
     open = null;
-    life.abort();
+    controller.abort();
     dispatch(baseApi.util.resetApiState());
     run(() =>
       Promise.all([
@@ -94,7 +97,9 @@ export function manageSessions(
     run(async () => {
       try {
         await saveProfile(session, user);
-        await makingRoom(() => saveToken({ server, token, userId: user.id }));
+        await retryAfterClearingCache(() =>
+          saveToken({ server, token, userId: user.id }),
+        );
       } finally {
         if (!open) start(session);
       }
@@ -112,6 +117,6 @@ export function manageSessions(
   onStoredElsewhere((key) => {
     if (key === SECRET_KEY) run(restore);
   }, signal);
-  signal.addEventListener('abort', () => open?.life.abort());
+  signal.addEventListener('abort', () => open?.controller.abort());
   run(restore);
 }

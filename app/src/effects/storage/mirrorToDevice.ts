@@ -48,7 +48,7 @@ export async function mirrorToDevice<Value>(
   }
 
   records.watch(session, receive, signal);
-  // What cannot be read stays where it is, and the app still opens.
+  // If storage cannot be read, open the app anyway and leave the records untouched.
   const loaded = await records
     .load(session)
     .catch((): Record<string, Value> => {

@@ -9,14 +9,14 @@ import * as z from 'zod';
 import { version } from '../../../../package.json';
 import { baseApi, type EndpointOptions } from '../../api/baseApi';
 import { toApiError } from '../../helpers/apiError';
-import { coalesce } from '../../helpers/coalesce';
+import { createBatcher } from '../../helpers/createBatcher';
 import { deviceRecords } from '../../helpers/device/records';
 import type { SessionContext } from '../effect';
 
-const MOST_PER_ENDPOINT = 20;
+const MAX_PER_ENDPOINT = 20;
 /** In characters of JSON. Android gives AsyncStorage 6 MB, and a browser about 5. */
-const MOST_IN_ALL = 1_000_000;
-const SAVING = { gatherMs: 100, restMs: 1000 };
+const MAX_TOTAL_LENGTH = 1_000_000;
+const SAVE_PACE = { delayMs: 100, intervalMs: 1000 };
 
 const savedReply = z.object({
   /** Another release's replies may have another shape, so they are not shown. */
@@ -46,7 +46,7 @@ const queryThat =
     matches(action) &&
     (action as QueryAction).meta.arg?.queryCacheKey !== undefined;
 
-/** The API as this file sees it: endpoints are known by name only. */
+/** The API without its endpoints' types, since a saved reply names its endpoint by a string. */
 const anyEndpoint = baseApi.injectEndpoints<
   Record<string, QueryDefinition<unknown, BaseQueryFn, never, unknown>>
 >({ endpoints: () => ({}) });
@@ -66,7 +66,7 @@ function firstPageOf(data: unknown): unknown {
 }
 
 /** The keys of the replies that no longer fit, the least recently used going first. */
-function overflowOf(saved: Map<string, SavedReply>): string[] {
+function keysToEvict(saved: Map<string, SavedReply>): string[] {
   const counts = new Map<string, number>();
   let size = 0;
   return [...saved]
@@ -75,8 +75,8 @@ function overflowOf(saved: Map<string, SavedReply>): string[] {
       const count = (counts.get(reply.endpointName) ?? 0) + 1;
       const fits =
         reply.version === version &&
-        count <= MOST_PER_ENDPOINT &&
-        size + reply.json.length <= MOST_IN_ALL;
+        count <= MAX_PER_ENDPOINT &&
+        size + reply.json.length <= MAX_TOTAL_LENGTH;
       if (!fits) return true;
       counts.set(reply.endpointName, count);
       size += reply.json.length;
@@ -95,42 +95,42 @@ export async function keepReadCache(context: SessionContext): Promise<void> {
   const loaded = await replies.load(session).catch(() => ({}));
   const saved = new Map<string, SavedReply>(Object.entries(loaded));
   /** By cache key, for the queries that are kept offline. */
-  const followed = new Map<string, LatestReply>();
+  const latestReplies = new Map<string, LatestReply>();
   let savedAt = 0;
   const entryOf = (key: string) => getState().api.queries[key];
 
   function store(key: string, reply: SavedReply | undefined) {
     if (reply) saved.set(key, reply);
     else saved.delete(key);
-    // A full device goes without a cache.
+    // The cache is optional, so a write that fails on a full device is ignored.
     replies.write(session, key, reply).catch(() => undefined);
   }
 
   function forget(key: string) {
-    followed.delete(key);
+    latestReplies.delete(key);
     store(key, undefined);
   }
 
   function save(keys: string[]) {
     for (const key of keys) {
-      const latest = followed.get(key);
+      const latest = latestReplies.get(key);
       if (latest?.data === undefined) continue;
       const { endpointName, data } = latest;
       const json = JSON.stringify(firstPageOf(data));
       savedAt = Math.max(Date.now(), savedAt + 1);
       store(key, { version, endpointName, json, savedAt });
-      if (!entryOf(key)) followed.delete(key);
+      if (!entryOf(key)) latestReplies.delete(key);
     }
-    overflowOf(saved).forEach(forget);
+    keysToEvict(saved).forEach(forget);
   }
-  const saveSoon = coalesce(save, SAVING, signal);
+  const saveSoon = createBatcher(save, SAVE_PACE, signal);
 
-  function follow(key: string, latest: LatestReply) {
-    followed.set(key, latest);
+  function track(key: string, latest: LatestReply) {
+    latestReplies.set(key, latest);
     run(() => saveSoon(key));
   }
 
-  overflowOf(saved).forEach(forget);
+  keysToEvict(saved).forEach(forget);
 
   onAction(queryThat(isPending), ({ meta: { arg } }) => {
     const reply = saved.get(arg.queryCacheKey);
@@ -147,7 +147,7 @@ export async function keepReadCache(context: SessionContext): Promise<void> {
   onAction(queryThat(isFulfilled), ({ meta: { arg, baseQueryMeta } }) => {
     const { queryCacheKey: key, endpointName } = arg;
     if (baseQueryMeta?.keepOffline)
-      follow(key, { endpointName, data: entryOf(key)?.data });
+      track(key, { endpointName, data: entryOf(key)?.data });
   });
 
   onAction(queryThat(isRejected), ({ payload, meta: { arg } }) => {
@@ -159,10 +159,10 @@ export async function keepReadCache(context: SessionContext): Promise<void> {
   onChange(
     (state) => state.api.queries,
     (queries) => {
-      for (const [key, before] of followed) {
+      for (const [key, before] of latestReplies) {
         const data = queries[key]?.data;
         if (data !== undefined && data !== before.data)
-          follow(key, { ...before, data });
+          track(key, { ...before, data });
       }
     },
   );

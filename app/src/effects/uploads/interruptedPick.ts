@@ -9,7 +9,7 @@ import { fieldsSaved } from '../../reducers/savedFields.reducer';
 import type { SessionContext } from '../effect';
 import { queueUpload, type UploadTarget } from './queueUpload';
 
-const NOTE = 'pickingFor';
+const PICK_TARGET_ID = 'pickingFor';
 
 const storedTarget = z.object({
   ideaId: z.string(),
@@ -20,7 +20,7 @@ const storedTarget = z.object({
 /** Notes on the device where the files go while the library is open. Null when it has closed. */
 export function pickingFor(target: UploadTarget | null): UnknownAction {
   const value = target ? { target: JSON.stringify(target) } : undefined;
-  return fieldsSaved({ id: NOTE, value });
+  return fieldsSaved({ id: PICK_TARGET_ID, value });
 }
 
 /** Android may end the app behind its picker. What was chosen is attached at the next start. */
@@ -29,7 +29,7 @@ export function finishInterruptedPick({
   getState,
   run,
 }: SessionContext): void {
-  const note = getState().savedFields[NOTE]?.target ?? null;
+  const note = getState().savedFields[PICK_TARGET_ID]?.target ?? null;
   const target = parseJson(storedTarget, note);
   if (!target) return;
   dispatch(pickingFor(null));

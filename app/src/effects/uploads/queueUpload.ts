@@ -60,7 +60,7 @@ export function queueUpload(
     }
     releaseFile(uri);
 
-    // If the phone changed hands meanwhile, the stored upload waits for its owner.
+    // If the session changed meanwhile, the upload stays stored until its owner signs in again.
     if (getState().session.user?.id === user.id) {
       dispatch(uploadActions.uploadStored({ id, value: upload }));
     }

@@ -14,8 +14,8 @@ import { uploadRecords } from './queueUpload';
 import { sendUpload, type Transfer } from './sendUpload';
 
 const {
-  uploadArrived,
-  uploadBrokeOff,
+  uploadSucceeded,
+  uploadFailed,
   uploadCancelled,
   uploadRefused,
   uploadRetried,
@@ -24,12 +24,12 @@ const {
 } = uploadActions;
 
 /** Each try starts from the first byte, so after these it waits for Retry or a new connection. */
-const MOST_TRIES = 6;
+const MAX_TRIES = 6;
 /** Skips the shortest pauses of the backoff, in which nobody could read why it failed. */
-const FIRST_PAUSE = 2;
+const SKIPPED_BACKOFF_STEPS = 2;
 
 /** Sends the files of one kind, one at a time: several at once would all stall on poor Wi-Fi. */
-function sendInTurn(context: SessionContext, kind: MediaKind): void {
+function sendOneByOne(context: SessionContext, kind: MediaKind): void {
   const { dispatch, getState, onAction, onChange, run, signal } = context;
   const failures = new Map<string, number>();
   let transfer: Transfer | undefined;
@@ -42,12 +42,12 @@ function sendInTurn(context: SessionContext, kind: MediaKind): void {
       dispatch(uploadRefused({ id, message: error.message }));
       return;
     }
-    dispatch(uploadBrokeOff({ id, message: error.message }));
+    dispatch(uploadFailed({ id, message: error.message }));
     const count = (failures.get(id) ?? 0) + 1;
     failures.set(id, count);
-    if (count >= MOST_TRIES) return;
+    if (count >= MAX_TRIES) return;
     run(async () => {
-      await wait(backoffMs(FIRST_PAUSE + count), signal);
+      await wait(backoffMs(SKIPPED_BACKOFF_STEPS + count), signal);
       const isLatest = failures.get(id) === count;
       if (isLatest && id in getState().uploads.faults) {
         dispatch(uploadRetried(id));
@@ -67,7 +67,7 @@ function sendInTurn(context: SessionContext, kind: MediaKind): void {
     isSending = false;
   }
 
-  function wake() {
+  function startSending() {
     if (isSending) return;
     isSending = true;
     run(sendAll);
@@ -81,8 +81,8 @@ function sendInTurn(context: SessionContext, kind: MediaKind): void {
     if (transfer?.id === id && !value) transfer.stop();
   });
   signal.addEventListener('abort', () => transfer?.stop());
-  onChange((state) => selectNextUpload(state, kind), wake);
-  wake();
+  onChange((state) => selectNextUpload(state, kind), startSending);
+  startSending();
 }
 
 /** The queue of photos and videos. It is apart from the outbox, so that text never waits for it. */
@@ -94,7 +94,7 @@ export async function runUploads(context: SessionContext): Promise<void> {
     stored: uploadStored,
   });
 
-  onAction(isAnyOf(uploadArrived, uploadCancelled), ({ payload: id }) =>
+  onAction(isAnyOf(uploadSucceeded, uploadCancelled), ({ payload: id }) =>
     run(() => removeKeptFile(id)),
   );
   onChange(
@@ -110,7 +110,7 @@ export async function runUploads(context: SessionContext): Promise<void> {
     (online) => online && dispatch(uploadsResumed()),
   );
 
-  // A photo does not wait behind a video either.
-  sendInTurn(context, 'photo');
-  sendInTurn(context, 'video');
+  // One queue for each kind, so that a photo does not wait behind a video.
+  sendOneByOne(context, 'photo');
+  sendOneByOne(context, 'video');
 }

@@ -4,15 +4,15 @@ import { findKeptFile } from '../../helpers/device/media/files';
 import { uploadActions, type Upload } from '../../reducers/uploads.reducer';
 import type { SessionContext } from '../effect';
 
-const { uploadArrived, uploadBrokeOff, uploadProgressed } = uploadActions;
+const { uploadSucceeded, uploadFailed, uploadProgressed } = uploadActions;
 
 export type Transfer = {
   id: string;
   /** Rejects with an `ApiError`. */
   finished: Promise<void>;
-  /** Breaks it off, and leaves the server with whatever it has. */
+  /** Aborts the request. If the server already has the file, it keeps it. */
   stop: () => void;
-  /** Sees to it that the server ends up without the file. */
+  /** Cancels the upload, and deletes the file from the server if it arrives anyway. */
   withdraw: () => void;
 };
 
@@ -23,14 +23,14 @@ export function sendUpload(
 ): Transfer {
   const { id, mimeType } = upload;
   const control = new AbortController();
-  let hasLeft = false;
+  let isFullySent = false;
   let isWithdrawn = false;
 
   async function send() {
     dispatch(uploadProgressed({ id, share: 0 }));
     const uri = await findKeptFile(id);
     if (uri === null) {
-      dispatch(uploadBrokeOff({ id, message: t('media.upload.gone') }));
+      dispatch(uploadFailed({ id, message: t('media.upload.gone') }));
       return;
     }
     const media = await dispatch(
@@ -38,7 +38,7 @@ export function sendUpload(
         file: { uri, mimeType },
         control,
         onProgress(share) {
-          hasLeft = share >= 1;
+          isFullySent = share >= 1;
           dispatch(uploadProgressed({ id, share }));
         },
       }),
@@ -47,7 +47,7 @@ export function sendUpload(
     if (isWithdrawn) {
       await dispatch(withdrawMedia(media));
     } else {
-      dispatch(uploadArrived(id));
+      dispatch(uploadSucceeded(id));
     }
   }
 
@@ -57,8 +57,8 @@ export function sendUpload(
     stop: () => control.abort(),
     withdraw() {
       isWithdrawn = true;
-      // With the last byte gone, hanging up would not keep the server from storing it.
-      if (!hasLeft) control.abort();
+      // Once the last byte is sent, aborting would not stop the server from storing it.
+      if (!isFullySent) control.abort();
     },
   };
 }

@@ -1,7 +1,10 @@
 import { AppState } from 'react-native';
 
-/** Calls back when the connection is worth another look: the app came to the front. */
-export function onWake(listener: () => void, signal: AbortSignal): void {
+/** Calls back when the app comes to the front. On a phone, NetInfo reports network changes. */
+export function onForegroundOrNetworkChange(
+  listener: () => void,
+  signal: AbortSignal,
+): void {
   const subscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') listener();
   });

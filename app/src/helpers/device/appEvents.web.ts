@@ -1,4 +1,7 @@
-export function onWake(listener: () => void, signal: AbortSignal): void {
+export function onForegroundOrNetworkChange(
+  listener: () => void,
+  signal: AbortSignal,
+): void {
   // In Chromium, NetInfo listens to `navigator.connection` alone and can miss these two.
   window.addEventListener('online', listener, { signal });
   window.addEventListener('offline', listener, { signal });

@@ -23,11 +23,11 @@ export type DeviceRecords<Value> = {
 const FORMAT = 1;
 const CACHE_PREFIX = 'frontline:cache:';
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+let lastOperation: Promise<unknown> = Promise.resolve();
 
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = lastTurn.then(work);
-  lastTurn = result.catch(() => undefined);
+function runInOrder<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = lastOperation.then(work);
+  lastOperation = result.catch(() => undefined);
   return result;
 }
 
@@ -43,11 +43,13 @@ async function removeCache(): Promise<void> {
 
 /** Removes every record of the kind `cache`, whoever it belongs to. */
 export function clearCache(): Promise<void> {
-  return inTurn(removeCache);
+  return runInOrder(removeCache);
 }
 
-/** The cache can be fetched again, so it makes way when the device is full. */
-export async function makingRoom(write: () => Promise<void>): Promise<void> {
+/** The cache can be fetched again, so it is the first thing to delete when storage is full. */
+export async function retryAfterClearingCache(
+  write: () => Promise<void>,
+): Promise<void> {
   try {
     await write();
   } catch {
@@ -66,7 +68,7 @@ export function deviceRecords<Value>(
 
   return {
     load: (owner) =>
-      inTurn(async () => {
+      runInOrder(async () => {
         const prefix = prefixOf(owner);
         const pairs = await AsyncStorage.multiGet(await keysUnder(prefix));
         const records: Record<string, Value> = {};
@@ -78,12 +80,14 @@ export function deviceRecords<Value>(
       }),
 
     write: (owner, id, value) =>
-      inTurn(() => {
+      runInOrder(() => {
         const key = prefixOf(owner) + id;
         if (value === undefined) return AsyncStorage.removeItem(key);
         const put = () =>
           AsyncStorage.setItem(key, JSON.stringify({ format: FORMAT, value }));
-        return key.startsWith(CACHE_PREFIX) ? put() : makingRoom(put);
+        return key.startsWith(CACHE_PREFIX)
+          ? put()
+          : retryAfterClearingCache(put);
       }),
 
     watch(owner, listener, signal) {

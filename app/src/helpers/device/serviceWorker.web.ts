@@ -47,7 +47,7 @@ export function keepClientOffline(): void {
     });
   }
 
-  // The first worker only adopts the page. A later one has replaced the page's scripts.
+  // Reload only when a worker replaces another, since then the page's scripts are out of date.
   let hasWorker = workers.controller !== null;
   workers.addEventListener('controllerchange', () => {
     if (hasWorker) location.reload();

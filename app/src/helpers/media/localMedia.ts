@@ -14,7 +14,7 @@ export type PickedFile = {
   durationSeconds?: number | null;
 };
 
-/** A file that is within the limits and ready to travel. */
+/** A file that is within the limits and ready to upload. */
 export type LocalMedia = Omit<PickedFile, 'name' | 'durationSeconds'> & {
   durationSeconds: number | null;
 };

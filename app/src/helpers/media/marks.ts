@@ -11,18 +11,18 @@ export const LINE_WIDTH = 11;
 export const OUTLINE_WIDTH = 17;
 
 /** A shorter drag is a tap, which places a mark of the usual size. */
-const TAP_REACH = 20;
-const USUAL_SIZE = 110;
+const MAX_TAP_DISTANCE = 20;
+const DEFAULT_SIZE = 110;
 const ARROW_HEAD = 55;
 const ARROW_SPREAD = Math.PI / 6;
 
 const at = ({ x, y }: Point) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 const isTap = (from: Point, to: Point) =>
-  Math.hypot(to.x - from.x, to.y - from.y) < TAP_REACH;
+  Math.hypot(to.x - from.x, to.y - from.y) < MAX_TAP_DISTANCE;
 
 function arrow(from: Point, tip: Point): string {
   const inward = (value: number) =>
-    value + (value > 2 * USUAL_SIZE ? -USUAL_SIZE : USUAL_SIZE);
+    value + (value > 2 * DEFAULT_SIZE ? -DEFAULT_SIZE : DEFAULT_SIZE);
   const tail = isTap(from, tip) ? { x: inward(tip.x), y: inward(tip.y) } : from;
   const back = Math.atan2(tail.y - tip.y, tail.x - tip.x);
   const barb = (turn: number) =>
@@ -37,7 +37,9 @@ function arrow(from: Point, tip: Point): string {
 function circle(from: Point, to: Point): string {
   const x = (from.x + to.x) / 2;
   const y = (from.y + to.y) / 2;
-  const radius = isTap(from, to) ? USUAL_SIZE : Math.hypot(to.x - x, to.y - y);
+  const radius = isTap(from, to)
+    ? DEFAULT_SIZE
+    : Math.hypot(to.x - x, to.y - y);
   const [left, right] = [at({ x: x - radius, y }), at({ x: x + radius, y })];
   const half = `A${at({ x: radius, y: radius })} 0 1 0 `;
   return `M${left}${half}${right}${half}${left}`;

@@ -5,12 +5,12 @@ import { useGetIdeaQuery } from '../../api/feed';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Screen } from '../../components/Screen';
-import { Unloaded } from '../../components/Unloaded';
+import { LoadingOrError } from '../../components/LoadingOrError';
 import type { ScreenProps } from '../../constants/routes';
 import { toApiError } from '../../helpers/apiError';
 import { useDraft } from '../../hooks/useDraft';
 import { useOnline } from '../../hooks/useOnline';
-import { useWayToFeed } from '../../hooks/useWayToFeed';
+import { useBackToFeedAction } from '../../hooks/useBackToFeedAction';
 import { IdeaPage } from './IdeaPage';
 import { UnsubmittedIdea } from './UnsubmittedIdea';
 
@@ -20,7 +20,7 @@ function ServerIdea({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const { id, focus } = route.params;
   const online = useOnline();
-  const toFeed = useWayToFeed();
+  const toFeed = useBackToFeedAction();
   const { data: idea, error, isFetching, refetch } = useGetIdeaQuery(id);
   const [opened, setOpened] = useState<Idea>();
   const [hasAsked, setHasAsked] = useState(false);
@@ -44,7 +44,7 @@ function ServerIdea({ route }: Props): ReactElement {
       </Screen>
     );
   }
-  if (!idea) return <Unloaded query={{ error: failure, refetch }} />;
+  if (!idea) return <LoadingOrError query={{ error: failure, refetch }} />;
   if (idea.step === 'draft') return <UnsubmittedIdea id={id} texts={idea} />;
   return (
     <IdeaPage

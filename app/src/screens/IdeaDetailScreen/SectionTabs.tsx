@@ -66,12 +66,12 @@ export function SectionTabs({
           ? {
               value,
               label: t('idea.commentsTab', { count: idea.commentCount }),
-              hasNews: hasNew,
+              hasUnread: hasNew,
             }
           : {
               value,
               label: t(`idea.tabs.${value}`),
-              hasNews:
+              hasUnread:
                 value === 'team' &&
                 idea.can.invite &&
                 idea.joinRequests.length > 0,

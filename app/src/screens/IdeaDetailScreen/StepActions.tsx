@@ -30,7 +30,7 @@ export function StepActions({ idea, editor }: Props): ReactElement {
     : null;
   const hasNewEvidence = idea.step === 'verify' && changesEvidence(editor);
   const isWaiting = idea.step === 'verify' && confirmCount < CONFIRMS_NEEDED;
-  const savingLeads = hasNewEvidence || !next;
+  const isSavePrimary = hasNewEvidence || !next;
 
   function note(): string | null {
     if (!online)
@@ -66,12 +66,12 @@ export function StepActions({ idea, editor }: Props): ReactElement {
       <View style={styles.columns}>
         {hasUnsaved && (
           <Button
-            variant={savingLeads ? 'primary' : 'secondary'}
+            variant={isSavePrimary ? 'primary' : 'secondary'}
             label={t(hasNewEvidence ? 'idea.sendToPeers' : 'common.save')}
             busy={busy === 'save'}
             disabled={!online || busy === 'advance'}
             onPress={editor.save}
-            style={savingLeads && styles.grow}
+            style={isSavePrimary && styles.grow}
           />
         )}
         {next && (

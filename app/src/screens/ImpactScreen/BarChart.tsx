@@ -9,7 +9,7 @@ const PLOT_BOTTOM = HEIGHT - 24;
 const LETTER_WIDTH = 7.5;
 const DATE_WIDTH = 60;
 
-const lettering = {
+const labelStyle = {
   fill: colors.textMuted,
   fontSize: typography.caption.fontSize,
   fontFamily,
@@ -63,7 +63,7 @@ export function BarChart({ bars, format, description }: Props): ReactElement {
                   stroke={tick === 0 ? colors.outline : colors.border}
                 />
                 <Text
-                  {...lettering}
+                  {...labelStyle}
                   x={left - spacing.sm}
                   y={y + 4}
                   textAnchor="end"
@@ -96,7 +96,7 @@ export function BarChart({ bars, format, description }: Props): ReactElement {
                       y2={PLOT_BOTTOM + 6}
                       stroke={colors.outline}
                     />
-                    <Text {...lettering} x={x} y={HEIGHT - 4}>
+                    <Text {...labelStyle} x={x} y={HEIGHT - 4}>
                       {label}
                     </Text>
                   </>

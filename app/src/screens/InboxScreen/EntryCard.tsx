@@ -17,7 +17,7 @@ import { formatRelativeTime } from '../../helpers/format';
 import { describeEvent } from '../../helpers/inboxNotice';
 import { colors, radii, spacing, type Tone } from '../../theme';
 
-const LOOKS: Record<InboxKind, [IconName, Tone]> = {
+const APPEARANCE: Record<InboxKind, [IconName, Tone]> = {
   added: ['user-plus', 'action'],
   join_requested: ['user-plus', 'accent'],
   mentioned: ['at-sign', 'action'],
@@ -41,7 +41,7 @@ type Props = { entry: InboxEntry; onPress: () => void };
 export function EntryCard({ entry, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { kind, actor, detail, points, read } = entry;
-  const [icon, tone] = LOOKS[kind];
+  const [icon, tone] = APPEARANCE[kind];
   const reached =
     kind === 'step_advanced'
       ? STEPS.find((step) => step === detail)
@@ -80,8 +80,8 @@ export function EntryCard({ entry, onPress }: Props): ReactElement {
           {others.map((other) => (
             <Pill
               key={other}
-              icon={LOOKS[other][0]}
-              tone={needsAction(other) ? LOOKS[other][1] : 'neutral'}
+              icon={APPEARANCE[other][0]}
+              tone={needsAction(other) ? APPEARANCE[other][1] : 'neutral'}
               label={t(`inbox.folded.${other}`)}
             />
           ))}

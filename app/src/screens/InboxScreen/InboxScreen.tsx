@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../constants/routes';
 import { openNotice } from '../../helpers/inboxNotice';
 import { useOnline } from '../../hooks/useOnline';
 import { usePagedList } from '../../hooks/usePagedList';
-import { useWayToFeed } from '../../hooks/useWayToFeed';
+import { useBackToFeedAction } from '../../hooks/useBackToFeedAction';
 import { EntryCard } from './EntryCard';
 import { styles } from './styles';
 
@@ -26,7 +26,7 @@ export function InboxScreen({
 }: ScreenProps<'Inbox'>): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const toFeed = useWayToFeed();
+  const toFeed = useBackToFeedAction();
   const query = useGetInboxInfiniteQuery();
   const list = usePagedList(query);
   const [markRead] = useMarkReadMutation();

@@ -54,7 +54,7 @@ export function DraftForm({ id, startWithCamera }: Props): ReactElement {
 
   const submit = handleSubmit(async () => {
     const outcome = await draft.submit();
-    // The person may have moved on while the server took its time.
+    // The person may have left this screen during the request.
     if (!navigation.isFocused()) return;
     if (outcome === 'submitted') navigation.replace('IdeaDetail', { id });
     if (outcome === 'waiting') {

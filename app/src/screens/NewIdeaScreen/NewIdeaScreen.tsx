@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Unloaded } from '../../components/Unloaded';
+import { LoadingOrError } from '../../components/LoadingOrError';
 import type { ScreenProps } from '../../constants/routes';
 import { newId } from '../../helpers/newId';
 import { useOpenDraft } from '../../hooks/useOpenDraft';
@@ -12,5 +12,5 @@ export function NewIdeaScreen({ route }: ScreenProps<'NewIdea'>): ReactElement {
   const { isReady, error, retry } = useOpenDraft(draftId);
 
   if (isReady) return <DraftForm id={id} startWithCamera={camera} />;
-  return <Unloaded query={{ error, refetch: retry }} />;
+  return <LoadingOrError query={{ error, refetch: retry }} />;
 }

@@ -14,7 +14,7 @@ const PAUSE_MS = 600;
 
 type Props = { text: string };
 
-/** A help, never a hurdle: without a match or a connection, nothing shows. */
+/** Shows nothing without a match or a connection, so that it never holds up a new idea. */
 export function SimilarIdeas({ text }: Props): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();

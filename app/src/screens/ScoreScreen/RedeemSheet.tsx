@@ -42,7 +42,7 @@ export function RedeemSheet({
     });
     if (order || !isTemporary(toApiError(failure))) setUnanswered('');
     if (order) onOrdered();
-    // The question was about the old cost. The catalog behind it now shows the new one.
+    // The sheet shows the old cost, and the catalog behind it now shows the new one.
     if (toApiError(failure).code === 'cost_changed') {
       showToast(errorMessage(failure), 'error');
       onClose();

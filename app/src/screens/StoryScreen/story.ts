@@ -15,14 +15,14 @@ import { markup, type Markup } from './markup';
 import { LINE_HEIGHT, SHEET, sheetStyle } from './sheetStyle';
 
 /** The height that is left for the passages' text, and what each extra takes from it. */
-const ROOM = { text: 445, pictures: 166, chart: 50 };
+const HEIGHTS = { text: 445, pictures: 166, chart: 50 };
 const TYPE_SIZES = [20, 18, 16, 14, 13];
 /** A generous width of a letter, as a share of the type size. */
 const LETTER_WIDTH = 0.56;
 const QR_MARGIN = 4;
 
 /** The largest type that the texts fit in. Where none does, the longest ones lose lines. */
-function typeset(
+function fitText(
   texts: string[],
   room: number,
 ): { size: number; lines: number[] } {
@@ -116,11 +116,11 @@ export function storyMarkup(idea: Idea, currency: string): string {
     name,
     text: (idea[name] ?? '').replace(/\n\s*\n/g, '\n'),
   }));
-  const { size, lines } = typeset(
+  const { size, lines } = fitText(
     passages.map(({ text }) => text),
-    ROOM.text -
-      (pictures.length > 0 ? ROOM.pictures : 0) -
-      (idea.measurement ? ROOM.chart : 0),
+    HEIGHTS.text -
+      (pictures.length > 0 ? HEIGHTS.pictures : 0) -
+      (idea.measurement ? HEIGHTS.chart : 0),
   );
   const names = (people: { displayName: string }[]) =>
     people.map(({ displayName }) => displayName).join(', ');

@@ -12,13 +12,13 @@ import { ShowMore } from '../../components/ShowMore';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { usePagedList } from '../../hooks/usePagedList';
-import { useWayToFeed } from '../../hooks/useWayToFeed';
+import { useBackToFeedAction } from '../../hooks/useBackToFeedAction';
 import { VerifierCard } from './VerifierCard';
 import { VoteActions } from './VoteActions';
 
-type BallotProps = { card: IdeaCard; header: ReactNode; children: ReactNode };
+type VotePageProps = { card: IdeaCard; header: ReactNode; children: ReactNode };
 
-function Ballot({ card, header, children }: BallotProps): ReactElement {
+function VotePage({ card, header, children }: VotePageProps): ReactElement {
   const { data: idea, error, refetch } = useGetIdeaQuery(card.id);
   return (
     <Screen footer={idea?.can.reject && <VoteActions idea={idea} />}>
@@ -37,7 +37,7 @@ function Ballot({ card, header, children }: BallotProps): ReactElement {
 
 export function VerificationQueueScreen(): ReactElement {
   const { t } = useTranslation();
-  const toFeed = useWayToFeed();
+  const toFeed = useBackToFeedAction();
   const queue = usePagedList(useGetFeedInfiniteQuery('verify'));
   const { items, error, onRefresh, onLoadMore } = queue;
   const prefetch = usePrefetch('getIdea');
@@ -51,13 +51,13 @@ export function VerificationQueueScreen(): ReactElement {
   useEffect(() => {
     if (nextId) prefetch(nextId);
   }, [nextId, prefetch]);
-  const isPageUsedUp = items?.length === 0 && onLoadMore !== undefined;
+  const needsNextPage = items?.length === 0 && onLoadMore !== undefined;
   useEffect(() => {
-    if (isPageUsedUp) onLoadMore?.();
-  }, [isPageUsedUp, onLoadMore]);
+    if (needsNextPage) onLoadMore?.();
+  }, [needsNextPage, onLoadMore]);
 
   if (!current) {
-    const isEmpty = items !== undefined && !isPageUsedUp;
+    const isEmpty = items !== undefined && !needsNextPage;
     return (
       <Screen>
         <ErrorNotice error={error} onRetry={onRefresh} />
@@ -76,7 +76,7 @@ export function VerificationQueueScreen(): ReactElement {
 
   const count = others.length + 1;
   return (
-    <Ballot
+    <VotePage
       key={current.id}
       card={current}
       header={
@@ -98,6 +98,6 @@ export function VerificationQueueScreen(): ReactElement {
         </Panel>
       )}
       <ShowMore list={queue} />
-    </Ballot>
+    </VotePage>
   );
 }

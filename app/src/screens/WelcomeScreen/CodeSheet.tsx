@@ -25,7 +25,7 @@ export function CodeSheet({ email, onClose }: Props): ReactElement {
   const verify = async (digits: string) => {
     resending.reset();
     const { error } = await verifyCode({ email, code: digits });
-    // A wrong code makes room for the next try. One that never arrived is kept for Retry.
+    // Clear a wrong code. After a failed request, keep it for Retry.
     if (error && !isTemporary(toApiError(error))) setCode('');
   };
   const type = (digits: string) => {

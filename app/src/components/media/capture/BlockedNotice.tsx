@@ -6,11 +6,11 @@ import { Button } from '../../Button';
 import { Sheet } from '../../Sheet';
 import { Text } from '../../Text';
 
-/** A permission that was denied, or a camera that is not to be had. */
-export type Obstacle = 'camera' | 'library' | 'noCamera';
+/** A permission that was denied, or a camera that is unavailable. */
+export type BlockedReason = 'camera' | 'library' | 'noCamera';
 
 type Props = {
-  obstacle: Obstacle;
+  obstacle: BlockedReason;
   onTryCamera: () => void;
   onUseLibrary: () => void;
 };
@@ -27,7 +27,7 @@ export function BlockedNotice({
       ? { label: t('media.sources.library'), onPress: onUseLibrary }
       : {
           label: t('media.blocked.settings'),
-          // No page may open the browser's settings, so it shows the way there.
+          // No page may open the browser's settings, so it says where they are.
           onPress: openAppSettings ?? (() => setShowsSteps(true)),
         };
   return (

@@ -19,14 +19,18 @@ import { BottomBar, PillButton, TopBar } from '../Stage';
 import { Countdown } from './Countdown';
 import { Shutter } from './Shutter';
 import { Viewfinder } from './Viewfinder';
-import type { Lens, LensAbilities, ViewfinderProps } from './Viewfinder.types';
+import type {
+  CameraControls,
+  CameraAbilities,
+  ViewfinderProps,
+} from './Viewfinder.types';
 
 const MODES = ['photo', 'video'] as const;
 
 type Props = Pick<ViewfinderProps, 'mode' | 'facing' | 'onBlocked'> & {
   /** Is given what the system's Back should do. */
   back: Ref<() => void>;
-  ghostUri?: string;
+  beforePhotoUri?: string;
   /** Without it the camera takes photos only. */
   onModeChange?: (mode: MediaKind) => void;
   onFlip: () => void;
@@ -38,7 +42,7 @@ export function Camera({
   mode,
   facing,
   back,
-  ghostUri,
+  beforePhotoUri,
   onModeChange,
   onFlip,
   onShot,
@@ -46,18 +50,18 @@ export function Camera({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const lens = useRef<Lens>(null);
+  const lens = useRef<CameraControls>(null);
   const setup = `${mode} ${facing}`;
-  const [abilities, setAbilities] = useState<LensAbilities>();
+  const [abilities, setAbilities] = useState<CameraAbilities>();
   const [torch, setTorch] = useState(false);
-  const [showsGhost, setShowsGhost] = useState(true);
+  const [showsBeforePhoto, setShowsBeforePhoto] = useState(true);
   const [activity, setActivity] = useState<'idle' | 'recording' | 'saving'>(
     'idle',
   );
   const [error, setError] = useState<string>();
   const isRecording = activity === 'recording';
   const isIdle = activity === 'idle';
-  const hasGhost = ghostUri !== undefined && mode === 'photo';
+  const hasBeforePhoto = beforePhotoUri !== undefined && mode === 'photo';
 
   function restart(change: () => void) {
     setAbilities(undefined);
@@ -89,13 +93,13 @@ export function Camera({
   return (
     <>
       <TopBar onClose={leave}>
-        {hasGhost && (
+        {hasBeforePhoto && (
           <PillButton
             role="switch"
             icon="layers"
             label={t('media.camera.ghost')}
-            selected={showsGhost}
-            onPress={() => setShowsGhost(!showsGhost)}
+            selected={showsBeforePhoto}
+            onPress={() => setShowsBeforePhoto(!showsBeforePhoto)}
           />
         )}
         {abilities?.hasTorch && (
@@ -116,10 +120,10 @@ export function Camera({
           torch={torch && abilities?.hasTorch === true}
           onReady={setAbilities}
         />
-        {hasGhost && showsGhost && (
+        {hasBeforePhoto && showsBeforePhoto && (
           <View testID="ghost" style={styles.ghost}>
             <Image
-              source={serverUrl(ghostUri)}
+              source={serverUrl(beforePhotoUri)}
               contentFit="contain"
               accessibilityLabel=""
               style={styles.stage}

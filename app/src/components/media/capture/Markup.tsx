@@ -18,7 +18,7 @@ const TOOLS = [
   { tool: 'circle', icon: 'circle' },
   { tool: 'pen', icon: 'edit-3' },
 ] as const;
-const INKS = ['magenta', 'yellow', 'cyan'] as const;
+const MARK_COLORS = ['magenta', 'yellow', 'cyan'] as const;
 
 type Props = {
   shot: Shot;
@@ -113,7 +113,7 @@ export function Markup({
             aria-label={t('media.markup.ink')}
             style={styles.row}
           >
-            {INKS.map((ink) => (
+            {MARK_COLORS.map((ink) => (
               <Touchable
                 key={ink}
                 role="radio"

@@ -13,7 +13,7 @@ import type {
   MediaKind,
 } from '../../../helpers/media/localMedia';
 import { ConfirmSheet } from '../../ConfirmSheet';
-import type { Obstacle } from './BlockedNotice';
+import type { BlockedReason } from './BlockedNotice';
 import { Camera } from './Camera';
 import { Markup } from './Markup';
 import { Review } from './Review';
@@ -27,11 +27,11 @@ type Props = {
   /** Is given what the system's Back should do. */
   back: Ref<() => void>;
   isAvatar: boolean;
-  ghostUri?: string;
+  beforePhotoUri?: string;
   /** About files that were picked with these and turned down. */
   notice?: string;
   onUse: (media: CaptionedMedia) => Promise<void>;
-  onBlocked: (obstacle: Obstacle) => void;
+  onBlocked: (obstacle: BlockedReason) => void;
   onClose: () => void;
 };
 
@@ -40,7 +40,7 @@ export function Studio({
   start,
   back,
   isAvatar,
-  ghostUri,
+  beforePhotoUri,
   notice,
   onUse,
   onBlocked,
@@ -108,7 +108,7 @@ export function Studio({
   if (!first) {
     return (
       <Camera
-        {...{ mode, facing, ghostUri, onBlocked, onClose }}
+        {...{ mode, facing, beforePhotoUri, onBlocked, onClose }}
         back={cameraBack}
         onModeChange={isAvatar ? undefined : setMode}
         onFlip={() => setFacing(facing === 'back' ? 'front' : 'back')}

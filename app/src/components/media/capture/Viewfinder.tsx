@@ -58,7 +58,7 @@ export function Viewfinder({
   }));
 
   if (hasSound === undefined) return null;
-  // In the shape of the picture, so that the preview crops nothing and the ghost lines up.
+  // In the shape of the picture, so that the preview crops nothing and the "before" photo lines up.
   const wide = isVideo ? 16 / 9 : 4 / 3;
   return (
     <Fitted aspectRatio={screen.width > screen.height ? wide : 1 / wide}>

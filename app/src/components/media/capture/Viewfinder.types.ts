@@ -3,14 +3,14 @@ import type { MediaKind, PickedFile } from '../../../helpers/media/localMedia';
 
 export type Facing = 'back' | 'front';
 
-export type Lens = {
+export type CameraControls = {
   takePhoto: () => Promise<PickedFile>;
   /** Resolves after `stop`, or by itself at the longest that a video may be. */
   record: () => Promise<PickedFile>;
   stop: () => void;
 };
 
-export type LensAbilities = {
+export type CameraAbilities = {
   hasTorch: boolean;
   canFlip: boolean;
   hasSound: boolean;
@@ -18,10 +18,10 @@ export type LensAbilities = {
 
 /** A viewfinder keeps its `mode` and `facing`: to change them, give it a new key. */
 export type ViewfinderProps = {
-  ref: Ref<Lens>;
+  ref: Ref<CameraControls>;
   mode: MediaKind;
   facing: Facing;
   torch: boolean;
-  onReady: (abilities: LensAbilities) => void;
+  onReady: (abilities: CameraAbilities) => void;
   onBlocked: (obstacle: 'camera' | 'noCamera') => void;
 };

@@ -60,7 +60,7 @@ export function Viewfinder({
 
   useEffect(() => {
     if (!hasTorch) return;
-    // A torch that does not light is plain to see, and no reason to stop.
+    // Ignore a torch that fails: the person can see that, and the camera still works.
     track?.applyConstraints({ advanced: [{ torch }] }).catch(() => undefined);
   }, [track, hasTorch, torch]);
 

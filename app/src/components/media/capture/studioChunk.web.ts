@@ -4,7 +4,7 @@ const load = async () => (await import('./Studio')).Studio;
 
 export const Studio = onDemand(load);
 
-/** For where a photo may be taken, since the connection may be gone by then. */
+/** Loads the camera's code early, since the connection may be gone when it is needed. */
 export function preloadStudio(): void {
   load().catch(() => undefined);
 }

@@ -14,7 +14,7 @@ import {
 import { colors, spacing } from '../../../theme';
 import { Text } from '../../Text';
 import { FullScreen } from '../FullScreen';
-import { BlockedNotice, type Obstacle } from './BlockedNotice';
+import { BlockedNotice, type BlockedReason } from './BlockedNotice';
 import { SourceSheet, type Source } from './SourceSheet';
 import type { StudioStart } from './Studio';
 import { Studio } from './studioChunk';
@@ -25,7 +25,7 @@ export type CaptureRequest = {
   /** How many more files fit. */
   room: number;
   /** The "before" photo, to line the camera up with. */
-  ghostUri?: string;
+  beforePhotoUri?: string;
   /** Takes over the file. If it rejects, the message shows and the person can try again. */
   onUse: (media: CaptionedMedia) => Promise<void>;
   /** The app is behind the system's library, or is back. */
@@ -37,7 +37,7 @@ type Progress = {
   request: CaptureRequest;
   isChoosing?: boolean;
   isPreparing?: boolean;
-  obstacle?: Obstacle;
+  obstacle?: BlockedReason;
   /** Why some of its files were turned down. */
   refusal?: string;
   studio?: StudioStart;
@@ -154,7 +154,7 @@ export function useCapture(): Capture {
         start={studio}
         back={back}
         isAvatar={isAvatar}
-        ghostUri={request.ghostUri}
+        beforePhotoUri={request.beforePhotoUri}
         notice={refusal}
         onUse={request.onUse}
         onBlocked={(reason) => setProgress({ request, obstacle: reason })}

@@ -48,7 +48,7 @@ export function Zoomable({
   const wasPinched = useSharedValue(false);
 
   /** Keeps the picture's edges outside the frame, or the picture in its middle. */
-  function confined(left: number, top: number, zoom: number) {
+  function clampOffset(left: number, top: number, zoom: number) {
     'worklet';
     const { width, height } = space.get();
     const shown = Math.min(width, height * aspectRatio) * zoom;
@@ -64,7 +64,7 @@ export function Zoomable({
     const zoom = clamp(scale.get() * factor, 1, MAX_SCALE);
     const change = zoom / scale.get();
     const [fromCentreX, fromCentreY] = [atX - width / 2, atY - height / 2];
-    const to = confined(
+    const to = clampOffset(
       fromCentreX - (fromCentreX - x.get()) * change,
       fromCentreY - (fromCentreY - y.get()) * change,
       zoom,
@@ -97,7 +97,7 @@ export function Zoomable({
     },
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
-      const to = confined(x.get() + changeX, y.get() + changeY, scale.get());
+      const to = clampOffset(x.get() + changeX, y.get() + changeY, scale.get());
       const isSwipe = scale.get() === 1 && !wasPinched.get();
       x.set(isSwipe ? x.get() + changeX : to.x);
       y.set(to.y);

@@ -1,4 +1,4 @@
-// In the browser a file's `uri` is an object URL, and this is the way back to its bytes.
+// In the browser a file's `uri` is an object URL, and this maps it back to its Blob.
 const blobs = new Map<string, Blob>();
 
 export function uriOfBlob(blob: Blob): string {

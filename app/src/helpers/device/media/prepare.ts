@@ -19,7 +19,7 @@ const SMALLER: PhotoFormat[] = [
 ];
 
 /** A JPEG would lose a GIF's movement, and blur the text of a screenshot. */
-function isBestUntouched({ uri, mimeType }: PickedFile): boolean {
+function shouldKeepOriginal({ uri, mimeType }: PickedFile): boolean {
   return (
     mimeType === 'image/gif' ||
     (mimeType === 'image/png' && sizeOf(uri) <= SMALL_ENOUGH_BYTES)
@@ -44,7 +44,7 @@ async function shrink(file: PickedFile): Promise<PickedFile> {
   }
 }
 
-/** Only what is plainly something else: the server judges the rest by its content. */
+/** True only for a MIME type that is certainly not media. The server checks the content of the rest. */
 function isOtherType({ mimeType }: PickedFile): boolean {
   return !/^(image\/(?!svg)|video\/|application\/octet-stream$|$)/.test(
     mimeType,
@@ -63,7 +63,7 @@ export async function prepareMedia(picked: PickedFile): Promise<Prepared> {
   if (isOtherType(picked)) return refuse(picked, t('media.notMedia'));
   if (sizeOf(picked.uri) === 0) return refuse(picked, t('media.emptyFile'));
 
-  const isShrunk = picked.kind === 'photo' && !isBestUntouched(picked);
+  const isShrunk = picked.kind === 'photo' && !shouldKeepOriginal(picked);
   const file = isShrunk ? await shrink(picked) : picked;
   const { kind, uri, mimeType, durationSeconds = null } = file;
   const pastLimit = whyMediaIsRefused({

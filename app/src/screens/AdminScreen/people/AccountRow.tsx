@@ -9,15 +9,15 @@ type Props = { account: Account; trailing?: ReactNode; onPress?: () => void };
 export function AccountRow({ account, ...row }: Props): ReactElement {
   const { t } = useTranslation();
   const { role, active, hasSignedIn } = account;
-  const standing: string[] = [t(`roles.${role}`)];
-  if (!active) standing.push(t('admin.people.deactivated'));
-  else if (!hasSignedIn) standing.push(t('admin.people.invited'));
+  const details: string[] = [t(`roles.${role}`)];
+  if (!active) details.push(t('admin.people.deactivated'));
+  else if (!hasSignedIn) details.push(t('admin.people.invited'));
   return (
     <ListRow
       {...row}
       leading={<Avatar person={account} />}
       title={account.displayName}
-      subtitle={`${account.email}\n${standing.join(' · ')}`}
+      subtitle={`${account.email}\n${details.join(' · ')}`}
     />
   );
 }

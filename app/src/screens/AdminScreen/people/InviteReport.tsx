@@ -31,7 +31,7 @@ export function InviteReport({
   onDone,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const having = (outcome: InviteResult['outcome']) =>
+  const withOutcome = (outcome: InviteResult['outcome']) =>
     results.filter((result) => result.outcome === outcome);
 
   return (
@@ -41,7 +41,7 @@ export function InviteReport({
           <Button
             variant="secondary"
             label={t(
-              having('invalid').length > 0
+              withOutcome('invalid').length > 0
                 ? 'admin.invite.correct'
                 : 'admin.invite.again',
             )}
@@ -52,11 +52,11 @@ export function InviteReport({
       }
     >
       <Text variant="heading" aria-level={2}>
-        {t('admin.invite.result', { count: having('invited').length })}
+        {t('admin.invite.result', { count: withOutcome('invited').length })}
       </Text>
       <View>
         {OUTCOMES.flatMap(({ outcome, ...look }) =>
-          having(outcome).map(({ line, text, person }, index) => (
+          withOutcome(outcome).map(({ line, text, person }, index) => (
             <ListRow
               {...look}
               key={`${outcome} ${index}`}

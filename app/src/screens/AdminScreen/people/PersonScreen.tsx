@@ -10,7 +10,7 @@ import {
 import { Checkbox } from '../../../components/Checkbox';
 import { Field } from '../../../components/Field';
 import { Screen } from '../../../components/Screen';
-import { Unloaded } from '../../../components/Unloaded';
+import { LoadingOrError } from '../../../components/LoadingOrError';
 import type { AdminScreenProps } from '../../../constants/routes';
 import { showToast } from '../../../helpers/toast';
 import { SubmitFooter } from '../SubmitFooter';
@@ -28,8 +28,8 @@ export function PersonScreen({
   const [changes, setChanges] = useState<AccountChangeBody>({});
   const [changeAccount, request] = useChangeAccountMutation();
   const account = accountQuery.currentData;
-  if (!account) return <Unloaded query={accountQuery} />;
-  if (!teamsQuery.data) return <Unloaded query={teamsQuery} />;
+  if (!account) return <LoadingOrError query={accountQuery} />;
+  if (!teamsQuery.data) return <LoadingOrError query={teamsQuery} />;
 
   const { role = account.role, teamIds = account.teamIds } = changes;
   const setTeam = (teamId: string, isMember: boolean) =>

@@ -16,7 +16,7 @@ type Props = {
 export function SettleSheet({ order, status, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const offlineReason = useOfflineReason();
-  // By outcome too: a gift card's code must not turn up in a refusal.
+  // Saved per outcome, so that a gift card's code does not appear in the note of a refusal.
   const [typed, keep] = useSavedText(`order:${order.id}:${status}`);
   const [settle] = useSettleOrderMutation();
 

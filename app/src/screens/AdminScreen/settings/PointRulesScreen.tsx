@@ -11,7 +11,7 @@ import {
 import { FormTextField } from '../../../components/FormTextField';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { Unloaded } from '../../../components/Unloaded';
+import { LoadingOrError } from '../../../components/LoadingOrError';
 import { showToast } from '../../../helpers/toast';
 import { SubmitFooter } from '../SubmitFooter';
 import { typedNumber } from '../typedNumber';
@@ -64,6 +64,6 @@ export function PointRulesScreen(): ReactElement {
   return query.data ? (
     <PointRulesForm rules={query.data} />
   ) : (
-    <Unloaded query={query} />
+    <LoadingOrError query={query} />
   );
 }

@@ -4,7 +4,7 @@ import { useGetTeamSummariesQuery } from '../../../api/people';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
-import { Unloaded } from '../../../components/Unloaded';
+import { LoadingOrError } from '../../../components/LoadingOrError';
 import type { AdminScreenProps } from '../../../constants/routes';
 import { Candidates } from './Candidates';
 import { Members } from './Members';
@@ -15,7 +15,7 @@ export function TeamScreen({
   const { t } = useTranslation();
   const teams = useGetTeamSummariesQuery();
   const [isAdding, setAdding] = useState(false);
-  if (!teams.data) return <Unloaded query={teams} />;
+  if (!teams.data) return <LoadingOrError query={teams} />;
   const team = teams.data.find(({ id }) => id === route.params.id);
   if (!team)
     return <EmptyState icon="users" title={t('admin.teams.missing')} />;

@@ -18,7 +18,7 @@ import { UnsentItem } from './UnsentItem';
 
 type Props = {
   idea: Idea;
-  /** As it was when the screen opened, since looking at the idea moves it. */
+  /** The value from when the screen opened, since opening the idea updates it. */
   lastSeenAt: string | null | undefined;
 };
 

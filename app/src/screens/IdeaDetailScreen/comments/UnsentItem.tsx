@@ -14,7 +14,7 @@ import { CommentFrame } from './CommentFrame';
 import { Composer } from './Composer';
 import { styles } from './styles';
 
-const LOOKS = {
+const APPEARANCE = {
   waiting: { icon: 'clock', tone: 'warning' },
   sent: { icon: 'check', tone: 'success' },
   attention: { icon: 'alert-circle', tone: 'danger' },
@@ -62,7 +62,7 @@ export function UnsentItem({
         <Text selectable>{text}</Text>
       )}
       <View style={styles.actions}>
-        <Pill label={t(`comments.status.${status}`)} {...LOOKS[status]} />
+        <Pill label={t(`comments.status.${status}`)} {...APPEARANCE[status]} />
       </View>
       {refusal ? (
         <Text role="alert" variant="meta" color={colors.danger}>

@@ -26,7 +26,7 @@ export type EditState = {
   /** Those among them that someone else has changed since the typing began. */
   conflicts: FormField[];
   /** Fields that differ from the server's but may no longer be changed. */
-  stranded: FormField[];
+  locked: FormField[];
   /** Every differing field that a save leaves on the device. */
   heldBack: FormField[];
   changes: Partial<IdeaFields>;
@@ -45,12 +45,12 @@ export function isLocked(idea: Idea, field: FormField): boolean {
   );
 }
 
-/** A result that was being typed when a reject came has no form until Verify, and waits for it. */
-function isOutOfSight(idea: Idea, field: FormField): boolean {
+/** After a reject, a half-typed result is kept unsaved until the idea is at Verify again. */
+function hasNoFormYet(idea: Idea, field: FormField): boolean {
   return idea.step === 'experiment' && FIELDS_OF_STEP.verify.includes(field);
 }
 
-/** A new trial clears a rejected result. That is no colleague's version, so there is nothing to choose. */
+/** A new trial clears a rejected result. No colleague wrote that change, so it is not a conflict. */
 function isClearedResult(idea: Idea, field: FormField): boolean {
   return (
     FIELDS_OF_STEP.verify.includes(field) &&
@@ -70,7 +70,7 @@ export function editState(idea: Idea, edits: Edits): EditState {
     (name) => !same(readFields([name], values), readFields([name], saved)),
   );
   const unsaved = differing.filter(
-    (name) => !isLocked(idea, name) && !isOutOfSight(idea, name),
+    (name) => !isLocked(idea, name) && !hasNoFormYet(idea, name),
   );
   const { fields: changes, errors } = readFields(unsaved, values);
   if ('measurement' in changes && values.verifyResult.trim() === '')
@@ -83,7 +83,7 @@ export function editState(idea: Idea, edits: Edits): EditState {
         !same(edits[name]?.base, saved[name]) && !isClearedResult(idea, name),
     ),
     heldBack: differing.filter((name) => !unsaved.includes(name)),
-    stranded: differing.filter((name) => isLocked(idea, name)),
+    locked: differing.filter((name) => isLocked(idea, name)),
     changes,
     errors,
   };
@@ -111,7 +111,7 @@ export function withTyped(
   return { ...edits, [name]: { typed, base: earlier ? earlier.base : saved } };
 }
 
-/** Drops what the server took. Whatever was typed while it travelled builds on the reply. */
+/** Drops the saved edits. Text typed during the request stays, with the reply as its base. */
 export function afterSaving(edits: Edits, sent: Edits, reply: Idea): Edits {
   const saved = toFormValues(reply);
   const remaining = without(edits, namesIn(sent));

@@ -18,7 +18,7 @@ export function useEdits(
   return [
     useMemo(() => decode(saved), [saved]),
     (update) => {
-      // Not from this render: a reply can arrive many keystrokes after its request.
+      // Read from the store, not from this render: a reply can arrive many keystrokes after its request.
       const edits = update(decode(store.getState().savedFields[id]));
       save(
         Object.keys(edits).length > 0

@@ -61,7 +61,7 @@ type Options = {
 const messagesOf = ({ message, unmet }: ApiError) =>
   unmet.length > 0 ? unmet.map((rule) => rule.message).join('\n') : message;
 
-/** Typing, saving and advancing. Only the server's yes, or the person's own choice, drops an edit. */
+/** Typing, saving and advancing. An edit is dropped only once it is saved or the person discards it. */
 export function useIdeaEditor({
   idea,
   opened,
@@ -76,14 +76,14 @@ export function useIdeaEditor({
   const [failure, setFailure] = useState<{
     error: ApiError;
     action: Action;
-    moment: string;
+    ideaVersion: string;
   } | null>(null);
   const [showsErrors, setShowsErrors] = useState(false);
   const [isChoosing, setIsChoosing] = useState(false);
   const [saveCount, setSaveCount] = useState(0);
   const state = editState(idea, edits);
   // A rule that was unmet may be met by a vote or a colleague's edit.
-  const moment = `${idea.updatedAt} ${idea.voting.confirmCount}`;
+  const ideaVersion = `${idea.updatedAt} ${idea.voting.confirmCount}`;
 
   async function send(action: Action, sending: Edits) {
     const { changes, errors, conflicts, heldBack, unsaved } = editState(
@@ -101,7 +101,7 @@ export function useIdeaEditor({
 
     setBusy(action);
     const request = { ideaId: idea.id, ...changes };
-    const settle = (reply: Idea) => {
+    const applyReply = (reply: Idea) => {
       updateEdits((latest) =>
         afterSaving(latest, without(sending, heldBack), reply),
       );
@@ -113,7 +113,7 @@ export function useIdeaEditor({
           ...request,
           expectedUpdatedAt: seen.updatedAt,
         }).unwrap();
-        settle(reply);
+        applyReply(reply);
         onAdvanced(reply);
         // The next step's button is in the same place, and a gloved double tap must not reach it.
         await new Promise((resume) => setTimeout(resume, DOUBLE_TAP_MS));
@@ -123,7 +123,7 @@ export function useIdeaEditor({
           ...request,
           expectedUpdatedAt: idea.updatedAt,
         }).unwrap();
-        settle(reply);
+        applyReply(reply);
         showToast(
           t(
             reply.step === 'verify' && 'verifyResult' in changes
@@ -138,13 +138,14 @@ export function useIdeaEditor({
         error.code === 'edit_conflict' ? (await refetch()).data : undefined;
       if (latest && editState(latest, sending).conflicts.length > 0)
         setIsChoosing(true);
-      else setFailure({ error, action, moment });
+      else setFailure({ error, action, ideaVersion });
     }
     setBusy(null);
   }
 
   const error =
-    failure && (failure.error.status !== 422 || failure.moment === moment)
+    failure &&
+    (failure.error.status !== 422 || failure.ideaVersion === ideaVersion)
       ? failure.error
       : null;
   const isOutdated = error?.code === 'idea_updated';

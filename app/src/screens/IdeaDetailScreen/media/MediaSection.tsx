@@ -34,7 +34,7 @@ type Props = {
   canAdd: boolean;
   /** Takes the files that are pasted, or dropped elsewhere on the page. */
   isMain: boolean;
-  /** The idea has left this step, so adding to it is offered quietly. */
+  /** The idea has left this step, so the Add button is less prominent. */
   isPassed?: boolean;
   startWithCamera?: boolean;
 };
@@ -70,7 +70,7 @@ export function MediaSection({
   const request: CaptureRequest = {
     purpose: step,
     room,
-    ghostUri: step === 'relate' ? undefined : beforePhoto(media)?.url,
+    beforePhotoUri: step === 'relate' ? undefined : beforePhoto(media)?.url,
     onUse: (file) => dispatch(queueUpload(target, file)),
     onPicking: (isPicking) => dispatch(pickingFor(isPicking ? target : null)),
   };

@@ -14,7 +14,7 @@ import { useOfflineReason } from '../../../hooks/useOfflineReason';
 
 type Props = { idea: Idea };
 
-/** An outsider's way in: the button, then the request while it waits. */
+/** For someone not on the idea: the Ask to join button, or their pending request. */
 export function AskToJoin({ idea }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { id: userId } = useMe();

@@ -20,7 +20,7 @@ import { AskToJoin } from './AskToJoin';
 import { HelpWanted } from './HelpWanted';
 import { InviteSheet } from './InviteSheet';
 import { JoinRequest } from './JoinRequest';
-import { PartingSheet } from './PartingSheet';
+import { RemovePersonSheet } from './RemovePersonSheet';
 
 type Props = { idea: Idea };
 
@@ -29,15 +29,18 @@ export function PeoplePanel({ idea }: Props): ReactElement {
   const me = useMe();
   const online = useOnline();
   const [inviting, setInviting] = useState<{ applicant?: Person }>();
-  const [parting, setParting] = useState<Person>();
+  const [removing, setRemoving] = useState<Person>();
   const { can } = idea;
 
-  function exitFor(person: Person) {
-    const exit = { disabled: !online, onPress: () => setParting(person) };
+  function removeButtonFor(person: Person) {
+    const buttonProps = {
+      disabled: !online,
+      onPress: () => setRemoving(person),
+    };
     if (person.id === me.id)
       return (
         can.leave && (
-          <Button variant="quiet" label={t('people.leave')} {...exit} />
+          <Button variant="quiet" label={t('people.leave')} {...buttonProps} />
         )
       );
     return (
@@ -47,7 +50,7 @@ export function PeoplePanel({ idea }: Props): ReactElement {
           icon="user-minus"
           color={colors.textMuted}
           label={t('people.remove', { name: person.displayName })}
-          {...exit}
+          {...buttonProps}
         />
       )
     );
@@ -93,7 +96,7 @@ export function PeoplePanel({ idea }: Props): ReactElement {
                 : person.displayName
             }
             subtitle={roleOf(person)}
-            trailing={exitFor(person)}
+            trailing={removeButtonFor(person)}
           />
         ))}
       </View>
@@ -111,11 +114,11 @@ export function PeoplePanel({ idea }: Props): ReactElement {
           onClose={() => setInviting(undefined)}
         />
       )}
-      {parting && (
-        <PartingSheet
+      {removing && (
+        <RemovePersonSheet
           ideaId={idea.id}
-          person={parting}
-          onClose={() => setParting(undefined)}
+          person={removing}
+          onClose={() => setRemoving(undefined)}
         />
       )}
     </Panel>

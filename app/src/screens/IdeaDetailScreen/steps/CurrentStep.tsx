@@ -28,7 +28,7 @@ export function CurrentStep({ idea, step, editor }: Props): ReactElement {
     latest.verifyResult !== null &&
     latest.verifyResult === idea.verifyResult &&
     idea.voting.confirmCount === 0;
-  // The problem came with the idea, and a result is with the peers, so both are there to be read.
+  // The problem, and a result that peers are voting on, show as text until Edit is pressed.
   const isWritten =
     step === 'relate' ||
     (step === 'verify' && idea.verifyResult !== null && !isSentBack);

@@ -5,7 +5,7 @@ import { Field } from '../../../components/Field';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import {
-  anchorsOf,
+  ratingLabels,
   describeRating,
   type RatedField,
 } from '../../../helpers/ratings';
@@ -17,7 +17,7 @@ type Props = EditorProps & { name: RatedField };
 export function RatingField({ editor, name }: Props): ReactElement {
   const { t } = useTranslation();
   const label = t(`idea.fields.${name}`);
-  const anchors = anchorsOf(name);
+  const anchors = ratingLabels(name);
   const chosen = Number(editor.values[name]);
   return (
     <Field

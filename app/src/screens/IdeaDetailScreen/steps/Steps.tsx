@@ -11,7 +11,7 @@ import { BeforeAfter } from '../../../components/media/BeforeAfter';
 import { Panel } from '../../../components/Panel';
 import { formatRelativeTime } from '../../../helpers/format';
 import { ArchiveButton } from '../Archiving';
-import { StrandedText } from '../editing/StrandedText';
+import { LockedEdits } from '../editing/LockedEdits';
 import { CaptureHost } from '../media/CaptureHost';
 import { Attempts, RejectNotice } from './Attempts';
 import { CurrentStep } from './CurrentStep';
@@ -21,7 +21,7 @@ import { LinkedIdeaRow, Spread } from './Spread';
 
 type Props = EditorProps & { idea: Idea };
 
-/** The step at hand first, then the story so far. */
+/** The current step first, then the earlier ones. */
 export function Steps({ idea, editor }: Props): ReactElement {
   const { t } = useTranslation();
   const reached = idea.archived?.step ?? idea.step;
@@ -30,7 +30,7 @@ export function Steps({ idea, editor }: Props): ReactElement {
   );
   return (
     <CaptureHost>
-      {editor.stranded.length > 0 && <StrandedText editor={editor} />}
+      {editor.locked.length > 0 && <LockedEdits editor={editor} />}
       {idea.step === 'experiment' && <RejectNotice attempts={idea.attempts} />}
       {idea.stalled && idea.can.advance && (
         <Banner

@@ -34,7 +34,7 @@ export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
     { value: NOBODY, label: t('tasks.nobody') },
   ];
 
-  // A new task's text waits for the next try. An abandoned edit would hide a colleague's later one.
+  // Keep a new task's text. Drop an abandoned edit, which would hide a colleague's later change.
   const close = () => {
     if (task) keepText('');
     onClose();

@@ -6,7 +6,9 @@ import { Skeleton } from './Skeleton';
 type Props = { query: { error?: unknown; refetch: () => unknown } };
 
 /** Stands in for a screen until its data has arrived. */
-export function Unloaded({ query: { error, refetch } }: Props): ReactElement {
+export function LoadingOrError({
+  query: { error, refetch },
+}: Props): ReactElement {
   return (
     <Screen>
       {error ? <ErrorNotice error={error} onRetry={refetch} /> : <Skeleton />}

@@ -9,8 +9,8 @@ import type { IdeaEditor } from './useIdeaEditor';
 
 type Props = { editor: IdeaEditor };
 
-/** What was typed into fields that have since been locked. It stays until its writer lets it go. */
-export function StrandedText({ editor }: Props): ReactElement {
+/** What was typed into fields that have since been locked. It shows until the person discards it. */
+export function LockedEdits({ editor }: Props): ReactElement {
   const { t } = useTranslation();
   const teams = useTeamChoices();
   return (
@@ -20,14 +20,14 @@ export function StrandedText({ editor }: Props): ReactElement {
       title={t('conflict.strandedTitle')}
       message={t('conflict.strandedMessage')}
     >
-      {editor.stranded.map((name) => (
+      {editor.locked.map((name) => (
         <LabelledText
           key={name}
           label={t(`idea.fields.${name}`)}
           text={describeValue(name, editor.values, teams)}
         />
       ))}
-      <DiscardEdits onDiscard={() => editor.discard(editor.stranded)} />
+      <DiscardEdits onDiscard={() => editor.discard(editor.locked)} />
     </Banner>
   );
 }

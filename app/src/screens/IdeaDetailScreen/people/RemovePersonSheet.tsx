@@ -9,7 +9,11 @@ import { useOfflineReason } from '../../../hooks/useOfflineReason';
 type Props = { ideaId: string; person: Person; onClose: () => void };
 
 /** Asks before someone leaves an idea or is removed from it. */
-export function PartingSheet({ ideaId, person, onClose }: Props): ReactElement {
+export function RemovePersonSheet({
+  ideaId,
+  person,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const isMe = useMe().id === person.id;
   const offlineReason = useOfflineReason();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { RootNavigation } from '../constants/routes';
 
 /** The action of a screen that has nothing to show. */
-export function useWayToFeed(): { label: string; onPress: () => void } {
+export function useBackToFeedAction(): { label: string; onPress: () => void } {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   return {

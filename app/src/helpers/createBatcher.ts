@@ -1,16 +1,16 @@
 import { wait } from './wait';
 
 type Pace = {
-  /** How long the first of a burst waits for the others. */
-  gatherMs: number;
+  /** How long to collect keys before the first batch. */
+  delayMs: number;
   /** The least time between the end of one batch and the next. */
-  restMs: number;
+  intervalMs: number;
 };
 
 /** Gathers keys and hands them over in batches, one batch at a time, each key once. */
-export function coalesce<Key>(
+export function createBatcher<Key>(
   handle: (keys: Key[]) => unknown,
-  { gatherMs, restMs }: Pace,
+  { delayMs, intervalMs }: Pace,
   signal: AbortSignal,
 ): (...keys: Key[]) => Promise<void> {
   const waiting = new Set<Key>();
@@ -21,12 +21,12 @@ export function coalesce<Key>(
     if (isBusy) return;
     isBusy = true;
     try {
-      await wait(gatherMs, signal);
+      await wait(delayMs, signal);
       while (waiting.size > 0 && !signal.aborted) {
         const batch = [...waiting];
         waiting.clear();
         await handle(batch);
-        await wait(restMs, signal);
+        await wait(intervalMs, signal);
       }
     } finally {
       isBusy = false;
