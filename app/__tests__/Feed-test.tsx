@@ -8,6 +8,7 @@ import { ideaAt } from '../../e2e/support/ideas.ts';
 import * as summary from '../src/components/IdeaSummary';
 import { Root } from '../src/Root';
 import { FeedScreen } from '../src/screens/FeedScreen/FeedScreen';
+import { untilLive } from './support/app';
 import { network } from './support/network';
 import { renderScreen, renderWithStore } from './support/render';
 import { newOrganization } from './support/server';
@@ -57,9 +58,10 @@ test('a live event renders only the card that it concerns', async () => {
     fields: { title: 'Drip tray' },
   });
   const rendered = jest.spyOn(summary, 'IdeaSummary');
-  await renderScreen(FeedScreen, { as: ana });
+  const { store } = await renderScreen(FeedScreen, { as: ana });
   await screen.findByText('Floor tape');
-  // Connecting refreshes the whole list, so the first event only shows that this is over.
+  await untilLive(store);
+  // Once a first event shows, the list that was fetched on connecting has rendered too.
   await ben.api.post(`/ideas/${top.id}/comments`, { text: 'Parts ordered.' });
   await screen.findByLabelText('1 comment');
 

@@ -8,7 +8,9 @@ import {
 } from '@testing-library/react-native';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import type { Account } from '../../e2e/support/organization.ts';
+import { DOUBLE_TAP_MS } from '../src/constants/timing';
 import { newId } from '../src/helpers/newId';
+import * as waiting from '../src/helpers/wait';
 import { useDraft } from '../src/hooks/useDraft';
 import { IdeaDetailScreen } from '../src/screens/IdeaDetailScreen/IdeaDetailScreen';
 import { startApp } from './support/app';
@@ -36,14 +38,35 @@ async function openIdeaAt(step: 'relate' | 'experiment' | 'verify') {
   return { org, ana, id, onServer: () => ana.api.get(`/ideas/${id}`) };
 }
 
+/** Keeps the pause after an advance going, however slow the machine, until the result is called. */
+function holdDoubleTapPause() {
+  const { wait } = waiting;
+  let end!: () => void;
+  const held = new Promise<void>((resolve) => (end = resolve));
+  const spy = jest
+    .spyOn(waiting, 'wait')
+    .mockImplementation((ms, signal) =>
+      ms === DOUBLE_TAP_MS ? held : wait(ms, signal),
+    );
+  return () => {
+    spy.mockRestore();
+    end();
+  };
+}
+
 test('advancing carries the typed fields and shows the points, and a double tap moves one step', async () => {
+  const endPause = holdDoubleTapPause();
   const { onServer } = await openIdeaAt('relate');
   await type('Trial', '  A week at station 4. ');
   await userEvent.press(await button('Today'));
   await userEvent.press(await button('Advance to Experiment'));
 
-  expect(await button('Advance to Verify')).toBeDisabled();
   await screen.findByText('+10 points for you');
+  expect(await button('Advance to Verify')).toBeDisabled();
+  endPause();
+  await waitFor(async () =>
+    expect(await button('Advance to Verify')).toBeEnabled(),
+  );
   expect(screen.getByLabelText('Step 2 of 5: Experiment')).toBeOnTheScreen();
   expect(await onServer()).toMatchObject({
     step: 'experiment',

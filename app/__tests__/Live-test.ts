@@ -1,4 +1,5 @@
 import type { FeedFilter } from '@frontline/core';
+import { waitFor } from '@testing-library/react-native';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import type { Account } from '../../e2e/support/organization.ts';
 import { feedApi } from '../src/api/feed';
@@ -44,7 +45,7 @@ async function watchFeed() {
 }
 
 const matchesServer = (store: AppStore) =>
-  until(async () => {
+  waitFor(async () => {
     for (const filter of FILTERS) {
       const { items } = await ana.api.get(`/ideas?filter=${filter}`);
       const brief = ({ id, step, commentCount }: any) => ({
@@ -64,7 +65,7 @@ test('a comment moves its card to the top, and no other card changes', async () 
   const [untouched] = cardsOf(store, 'all');
 
   await ben.api.post(`/ideas/${older.id}/comments`, { text: 'News' });
-  await until(() =>
+  await waitFor(() =>
     expect(cardsOf(store, 'all')[0]).toMatchObject({
       id: older.id,
       commentCount: 1,

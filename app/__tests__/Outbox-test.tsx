@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, waitFor } from '@testing-library/react-native';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import type { Account } from '../../e2e/support/organization.ts';
+import { useGetFeedInfiniteQuery } from '../src/api/feed';
 import { newId } from '../src/helpers/newId';
 import { useDraft } from '../src/hooks/useDraft';
 import { useFeed } from '../src/hooks/useFeed';
@@ -137,7 +138,7 @@ describe('a draft', () => {
     await ana.api.post(`/ideas/${id}/submit`);
     network.goOnline();
 
-    await until(() =>
+    await waitFor(() =>
       expect(queueOf(store)[0]?.refusal).toMatch(/already submitted/),
     );
     expect((await ana.api.get(`/ideas/${id}`)).title).toBe(BIN.title);
@@ -147,17 +148,17 @@ describe('a draft', () => {
   });
 
   test('being typed does not re-render the Feed', async () => {
+    // Offline from the start, so that no refresh of the list can be under way.
+    network.goOffline();
     const store = await startApp({ as: ana });
     await goOffline(store);
     const id = typeDraft(store, { title: 'M' });
-    const useCounted = jest.fn(() => useFeed('all'));
+    const useCounted = jest.fn(() => ({
+      ...useFeed('all'),
+      hasFailed: useGetFeedInfiniteQuery('all').isError,
+    }));
     const feed = await hookIn(store, useCounted);
-    await waitFor(() =>
-      expect(store.getState().api.queries['getFeed("all")']?.status).toBe(
-        'rejected',
-      ),
-    );
-    await act(() => new Promise((resolve) => setTimeout(resolve, 300)));
+    await waitFor(() => expect(feed.current.hasFailed).toBe(true));
 
     useCounted.mockClear();
     for (const title of ['Mo', 'Mov', 'Move'])
@@ -183,14 +184,16 @@ describe('a comment', () => {
     );
     comment(store, open.id, 'Elsewhere');
 
-    await until(async () =>
+    await waitFor(async () =>
       expect(await commentsOn(open.id, ana)).toEqual(['Elsewhere']),
     );
-    expect(comments.current.unsent.map(({ status }) => status)).toEqual([
-      'attention',
-      'attention',
-      'attention',
-    ]);
+    await waitFor(() =>
+      expect(comments.current.unsent.map(({ status }) => status)).toEqual([
+        'attention',
+        'attention',
+        'attention',
+      ]),
+    );
     expect(comments.current.unsent[2]?.refusal).toMatch(/archived/i);
 
     await ana.api.post(`/ideas/${closed.id}/restore`);
@@ -302,7 +305,7 @@ describe('the device', () => {
     await AsyncStorage.setItem(newer, '{"format":2,"value":{}}');
 
     const store = await startApp({ as: ana });
-    await until(() =>
+    await waitFor(() =>
       expect(queueOf(store)).toMatchObject([
         { id: ids.PARKED, refusal: 'This idea is archived' },
       ]),

@@ -2,17 +2,16 @@ import * as fc from 'fast-check';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import type { Account } from '../../e2e/support/organization.ts';
 import { outboxActions } from '../src/reducers/outbox.reducer';
+import {
+  selectNextItem,
+  selectUnsentCount,
+} from '../src/reducers/outbox.selectors';
 import { sessionEnded } from '../src/reducers/session.reducer';
+import type { AppStore } from '../src/store';
 import { killApp, resetPhone, signInAs, startApp, until } from './support/app';
 import { lostConnection, network } from './support/network';
 import { newOrganization } from './support/server';
-import {
-  allSent,
-  comment,
-  queueOf,
-  submitDraft,
-  typeDraft,
-} from './support/work';
+import { comment, queueOf, submitDraft, typeDraft } from './support/work';
 
 jest.mock('../src/helpers/wait', () => ({
   ...jest.requireActual('../src/helpers/wait'),
@@ -48,7 +47,8 @@ const step = fc.record({
     'restart',
     'hand over',
   ),
-  pauseMs: fc.constantFrom(0, 0, 5, 40),
+  /** How many writes the outbox may start before the next step. */
+  writes: fc.constantFrom(0, 1, 1, 3),
 });
 const scenario = fc.record({
   steps: fc.array(step, { minLength: 15, maxLength: 30 }),
@@ -57,6 +57,11 @@ const scenario = fc.record({
 
 const refusal = (status: number) =>
   Response.json({ code: 'fault', message: 'A fault' }, { status });
+
+function isOutboxIdle(store: AppStore) {
+  const state = store.getState();
+  return !state.connection.online || selectNextItem(state) === undefined;
+}
 
 test('whatever goes wrong, each item arrives once, in order, as its author', async () => {
   const org = await newOrganization();
@@ -75,9 +80,11 @@ test('whatever goes wrong, each item arrives once, in order, as its author', asy
       [];
 
     const coming = [...faults];
+    let writesStarted = 0;
     const inFlight: Promise<unknown>[] = [];
     network.intercept(async (request, send) => {
       if (request.method === 'GET') return send();
+      writesStarted += 1;
       const next = coming.shift() ?? 'none';
       struck.add(next);
       if (next === 'lost request') throw lostConnection();
@@ -116,7 +123,7 @@ test('whatever goes wrong, each item arrives once, in order, as its author', asy
       await signInIfAsked();
     }
 
-    for (const [index, { act, pauseMs }] of steps.entries()) {
+    for (const [index, { act, writes }] of steps.entries()) {
       await signInIfAsked();
       const text = `${holder.name} wrote ${index}`;
       const open = drafts.findLast(
@@ -148,17 +155,21 @@ test('whatever goes wrong, each item arrives once, in order, as its author', asy
       else if (act === 'online') network.goOnline();
       else if (act === 'restart') store = await startApp();
       else if (act === 'hand over') await handOver();
-      await new Promise((resolve) => setTimeout(resolve, pauseMs));
+      const enough = writesStarted + writes;
+      await until(() => writesStarted >= enough || isOutboxIdle(store));
     }
 
     network.goOnline();
     for (let turn = 0; turn < people.length; turn++) {
       await handOver();
+      // A 401 empties the state too, so only a signed-in store shows that all was sent.
       await until(async () => {
         await signInIfAsked();
-        expect(queueOf(store)).toEqual([]);
+        return (
+          queueOf(store).length === 0 &&
+          selectUnsentCount(store.getState()) === 0
+        );
       });
-      await allSent(store);
     }
     await killApp();
     await Promise.allSettled(inFlight);

@@ -5,7 +5,7 @@ import { streamPushChannel } from '../src/effects/live/streamPush';
 import { createLocalPushChannel } from '../src/helpers/device/push';
 import { PushNotices } from '../src/navigations/PushNotices';
 import { FeedScreen } from '../src/screens/FeedScreen/FeedScreen';
-import { until } from './support/app';
+import { untilLive } from './support/app';
 import { renderScreen } from './support/render';
 import { newOrganization } from './support/server';
 
@@ -33,14 +33,18 @@ test("the stream's channel carries what a colleague does", async () => {
   const org = await newOrganization();
   const [ana, ben] = [await org.add('Ana Lima'), await org.add('Ben Okoro')];
   const idea = await ideaAt('relate', { author: ana });
-  await renderScreen(() => <PushNotices channel={streamPushChannel} />, {
-    as: ana,
-  });
-  // Notices are not replayed, and the stream opens in its own time.
-  await until(async () => {
-    await ben.api.post(`/ideas/${idea.id}/comments`, { text: 'Good one' });
-    screen.getByText(new RegExp(`Ben Okoro.*${idea.title}`));
-  });
+  const { store } = await renderScreen(
+    () => <PushNotices channel={streamPushChannel} />,
+    {
+      as: ana,
+    },
+  );
+  // Notices are not replayed, so the stream has to be open first.
+  await untilLive(store);
+  await ben.api.post(`/ideas/${idea.id}/comments`, { text: 'Good one' });
+  expect(
+    await screen.findByText(new RegExp(`Ben Okoro.*${idea.title}`)),
+  ).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { waitFor } from '@testing-library/react-native';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import type { Account } from '../../e2e/support/organization.ts';
 import { authApi } from '../src/api/auth';
@@ -12,7 +13,7 @@ import {
 } from '../src/helpers/device/serverAddress';
 import { readToken } from '../src/helpers/device/token';
 import { serverChosen, signOutAsked } from '../src/reducers/session.reducer';
-import { goOffline, signInAs, startApp, until } from './support/app';
+import { goOffline, killApp, signInAs, startApp, until } from './support/app';
 import { network } from './support/network';
 import { newOrganization, site } from './support/server';
 import { typeDraft } from './support/work';
@@ -68,13 +69,32 @@ describe('with a person', () => {
     store = await startApp();
     store.dispatch(getFeed.initiate('all'));
     store.dispatch(getIdea.initiate(id));
-    await until(() => {
+    await waitFor(() => {
       const state = store.getState();
       expect(getFeed.select('all')(state).data?.pages[0]?.items).toMatchObject([
         { title },
       ]);
       expect(getIdea.select(id)(state).data).toMatchObject({ relateText });
     });
+  });
+
+  test('a reply saved by another release, which may lack newer fields, is dropped unseen', async () => {
+    const { id, relateText } = await ideaAt('relate', { author: ana });
+    let store = await startApp({ as: ana });
+    await store.dispatch(getIdea.initiate(id));
+    await untilStored(relateText);
+    await killApp();
+    const key = (await AsyncStorage.getAllKeys()).find((name) =>
+      name.includes(id),
+    )!;
+    const record = JSON.parse((await AsyncStorage.getItem(key))!);
+    record.value.version = '0.9.0';
+    await AsyncStorage.setItem(key, JSON.stringify(record));
+
+    network.goOffline();
+    store = await startApp();
+    expect((await store.dispatch(getIdea.initiate(id))).data).toBeUndefined();
+    await until(async () => (await AsyncStorage.getItem(key)) === null);
   });
 
   test('the cache keeps the twenty ideas opened last', async () => {
@@ -86,7 +106,7 @@ describe('with a person', () => {
     const ids = Array.from({ length: 25 }, newId);
     for (const id of ids) await store.dispatch(getIdea.initiate(id));
     await untilStored(ids[24]!);
-    await until(async () => {
+    await waitFor(async () => {
       const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
         key.includes('getIdea'),
       );

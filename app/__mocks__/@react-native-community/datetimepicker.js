@@ -1,7 +1,8 @@
+const { createElement } = require('react');
 const { View } = require('react-native');
 
 module.exports = {
   __esModule: true,
-  default: View,
+  default: (props) => createElement(View, { testID: 'date-picker', ...props }),
   DateTimePickerAndroid: { open: jest.fn() },
 };

@@ -12,16 +12,15 @@ import { site } from './server';
 const killed: AppStore[] = [];
 let running: { store: AppStore; controller: AbortController } | undefined;
 
-/** Waits, outside React, until `check` stops throwing and returns anything but false. */
-export async function until(check: () => unknown, ms = 20_000) {
-  for (const giveUp = Date.now() + ms; ;) {
-    try {
-      if ((await check()) !== false) return;
-      throw new Error('The condition is still false');
-    } catch (error) {
-      if (Date.now() > giveUp) throw error;
-    }
-    await new Promise((resolve) => setTimeout(resolve, 10));
+const TIMEOUT_MS = 20_000;
+const POLL_MS = 10;
+
+/** Waits until `condition` is `true`. To wait for an `expect`, use Testing Library's `waitFor`. */
+export async function until(condition: () => boolean | Promise<boolean>) {
+  const deadline = Date.now() + TIMEOUT_MS;
+  while ((await condition()) !== true) {
+    if (Date.now() > deadline) throw new Error(`Never true: ${condition}`);
+    await new Promise((resolve) => setTimeout(resolve, POLL_MS));
   }
 }
 
@@ -76,4 +75,16 @@ export async function startApp({ as }: { as?: Account } = {}) {
 export async function goOffline(store: AppStore) {
   network.goOffline();
   await until(() => !store.getState().connection.online);
+}
+
+/**
+ * Waits until the event stream is open and the refresh that it starts with is over. That refresh is
+ * the second request for the profile.
+ */
+export function untilLive(store: AppStore) {
+  return until(
+    () =>
+      network.requests.filter((line) => line === 'GET /me').length >= 2 &&
+      store.dispatch(baseApi.util.getRunningQueriesThunk()).length === 0,
+  );
 }

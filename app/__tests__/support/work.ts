@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { newId } from '../../src/helpers/newId';
 import { outboxActions } from '../../src/reducers/outbox.reducer';
 import {
@@ -6,7 +7,6 @@ import {
 } from '../../src/reducers/outbox.selectors';
 import type { DraftFields } from '../../src/reducers/outbox.types';
 import type { AppStore } from '../../src/store';
-import { until } from './app';
 
 export function comment(store: AppStore, ideaId: string, text: string) {
   const id = newId();
@@ -38,7 +38,7 @@ export function submitDraft(store: AppStore, id: string) {
 export const queueOf = (store: AppStore) => selectQueue(store.getState());
 
 export const allSent = (store: AppStore) =>
-  until(() => {
+  waitFor(() => {
     expect(queueOf(store)).toEqual([]);
     expect(selectUnsentCount(store.getState())).toBe(0);
   });

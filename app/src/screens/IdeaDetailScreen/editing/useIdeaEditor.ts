@@ -6,12 +6,14 @@ import {
   useAdvanceIdeaMutation,
   useEditIdeaMutation,
 } from '../../../api/ideas';
+import { DOUBLE_TAP_MS } from '../../../constants/timing';
 import {
   isTemporary,
   toApiError,
   type ApiError,
 } from '../../../helpers/apiError';
 import { showToast } from '../../../helpers/toast';
+import { wait } from '../../../helpers/wait';
 import {
   afterSaving,
   editState,
@@ -25,8 +27,6 @@ import {
 import type { FormErrors, FormField, FormValues } from './formValues';
 import { useEdits } from './useEdits';
 import { useSeenVersion, type Refetch } from './useSeenVersion';
-
-const DOUBLE_TAP_MS = 500;
 
 type Action = 'save' | 'advance';
 
@@ -116,7 +116,7 @@ export function useIdeaEditor({
         applyReply(reply);
         onAdvanced(reply);
         // The next step's button is in the same place, and a gloved double tap must not reach it.
-        await new Promise((resume) => setTimeout(resume, DOUBLE_TAP_MS));
+        await wait(DOUBLE_TAP_MS);
       } else {
         // No field has changed between the start of its edit and this version, or it would be a conflict.
         const reply = await editIdea({
