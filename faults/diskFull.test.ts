@@ -9,7 +9,6 @@ import {
   writeSync,
 } from 'node:fs';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { ideaAt } from '../e2e/support/ideas.ts';
 import { createOrganization } from '../e2e/support/organization.ts';
@@ -64,7 +63,7 @@ test.runIf(canMount)(
     ) {
       saved++;
     }
-    await sleep(5000);
+    await workload.failures(100);
     release();
 
     expect(reply).toMatchObject({
@@ -100,15 +99,12 @@ test.runIf(canMount)(
     let reply;
     while ((reply = await newDraft()).status < 300) saved++;
     expect(reply.status).toBe(503);
-    await sleep(5000);
+    const health = async () => (await author.api.send('GET', '/health')).status;
+    expect(await health()).toBe(503);
     rmSync(ballast);
 
-    await expect
-      .poll(async () => (await newDraft()).status, {
-        timeout: 60_000,
-        interval: 500,
-      })
-      .toBe(201);
+    await expect.poll(health, { timeout: 60_000 }).toBe(200);
+    expect((await newDraft()).status).toBe(201);
     expect(await everyItem(author, '/ideas')).toHaveLength(saved + 1);
     console.log(`No room for the log: ${saved} writes acknowledged, none lost`);
   },

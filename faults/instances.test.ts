@@ -61,6 +61,7 @@ test('live events, jobs and sign-in limits span the instances', async () => {
     .body!.pipeThrough(new TextDecoderStream())
     .pipeTo(new WritableStream({ write: (text) => void (heard += text) }))
     .catch(() => {});
+  await expect.poll(() => heard, PATIENTLY).toContain('resync');
   await apiClient(site.second.url, ben.token).post(
     `/ideas/${idea.id}/comments`,
     { text: 'Good one.' },
@@ -99,7 +100,8 @@ test('live events, jobs and sign-in limits span the instances', async () => {
     );
   expect(await statuses()).toEqual([200, 200]);
   await org.admin.api.patch(`/admin/people/${ben.id}`, { active: false });
-  await expect.poll(statuses, { timeout: 2000 }).toEqual([403, 403]);
+  // The cache keeps a session for ten minutes, so only the event can do this in time.
+  await expect.poll(statuses, PATIENTLY).toEqual([403, 403]);
 });
 
 test('one of two instances can be killed at any time', async () => {

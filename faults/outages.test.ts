@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { apiClient, mediaForm } from '../e2e/support/api.ts';
 import { ideaAt } from '../e2e/support/ideas.ts';
@@ -25,7 +24,7 @@ test('the server rides out crashes of PostgreSQL', async () => {
     expect((await apiClient(server.url).send('GET', '/health')).status).toBe(
       503,
     );
-    await sleep(2000);
+    await workload.failures(60);
     await postgres.start();
   }
 
@@ -78,7 +77,8 @@ test('while the mail server is down sign-in says so, and other mail waits', asyn
     body: { message: expect.stringMatching(/mail/i) },
   });
   await org.admin.api.post('/admin/people', { emails: [invited] });
-  await sleep(3000);
+  // The invitation has to meet the outage: a failed job is logged with its name.
+  await expect.poll(server.output, PATIENTLY).toContain('"job":');
   await smtp.start();
 
   await org.add('Ana');

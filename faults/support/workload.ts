@@ -48,7 +48,7 @@ export async function startWorkload(site: Site) {
   const reward = await org.admin.api.post('/admin/rewards', REWARD);
   const photo = await samplePhoto();
 
-  const tally = { acknowledged: 0, repeated: 0 };
+  const tally = { acknowledged: 0, repeated: 0, failedAttempts: 0 };
   /** Each distinct server error that was seen, as "status code: message". */
   const errors = new Set<string>();
   const ideas: { id: string; commentId: string; mediaId: string }[] = [];
@@ -80,6 +80,7 @@ export async function startWorkload(site: Site) {
       if (reply)
         errors.add(`${reply.status} ${reply.body.code}: ${reply.body.message}`);
       if (attempt === 1) tally.repeated++;
+      tally.failedAttempts++;
       await sleep(100);
     }
     throw new Error(
@@ -174,16 +175,19 @@ export async function startWorkload(site: Site) {
       await expectBalance(verifier, count * EARNED.verifier);
   }
 
+  async function untilMore(kind: keyof typeof tally, count: number) {
+    const target = tally[kind] + count;
+    while (tally[kind] < target) await Promise.race([writers, sleep(5)]);
+  }
+
   return {
     org,
     author,
     errors,
     /** Waits for this many more acknowledged writes. */
-    async progress(writes: number) {
-      const target = tally.acknowledged + writes;
-      while (tally.acknowledged < target)
-        await Promise.race([writers, sleep(5)]);
-    },
+    progress: (writes: number) => untilMore('acknowledged', writes),
+    /** Waits for this many more attempts that the server fails. */
+    failures: (attempts: number) => untilMore('failedAttempts', attempts),
     /** Lets the ideas in hand reach done, checks that nothing is lost or doubled, and prints the figures. */
     async finish(title: string) {
       finishing = true;
