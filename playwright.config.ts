@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/lib/programs.js';
+import { findChromium, findHeadlessShell } from './scripts/lib/programs.js';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -7,8 +7,8 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A busy CI machine can upset a test's timing. One that passes only on its retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
+  // A test that passes only sometimes has found a race, in itself or in the product.
+  retries: 0,
   workers: 1,
   timeout: 120_000,
   expect: { timeout: 15_000 },
@@ -21,7 +21,7 @@ export default defineConfig({
     // It would copy the whole client into every test's browser. Its own tests allow it.
     serviceWorkers: 'block',
     launchOptions: {
-      executablePath: findChromium(),
+      executablePath: findHeadlessShell() ?? findChromium(),
       args: ['--disable-quic', '--use-fake-device-for-media-stream'],
     },
   },

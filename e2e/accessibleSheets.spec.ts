@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/axe.ts';
 import { button, edit, field, ideaPath } from './support/cycle.ts';
 import { expect, ideaAt, mediaForm, test } from './support/index.ts';
-import { CAMERA } from './support/media.ts';
+import { CAMERA, NO_CAMERA } from './support/media.ts';
 import { setOffline, writeComment, writeDraft } from './support/offline.ts';
 import { addReward, earnPoints } from './support/rewards.ts';
 import { samplePhoto } from './support/samplePhoto.ts';
@@ -119,7 +119,7 @@ test('axe finds nothing in the camera, the markup and the viewer', async ({
   await checkSheet(page, path, 'Photo 1 of 1', 'Edit caption');
   await checkSheet(page, path, 'Photo 1 of 1', 'Remove');
 
-  const withoutCamera = await open(org.admin, path);
+  const withoutCamera = await open(org.admin, path, NO_CAMERA);
   await checkAfter(withoutCamera, add, /^Take a photo/);
   await expect(button(withoutCamera, 'Open Settings')).toBeVisible();
   await checkAfter(withoutCamera, 'Open Settings');

@@ -66,10 +66,12 @@ test('three people take an idea from a draft to done', async ({
   await expect(page.getByText('suggests $6,250 a year')).toBeVisible();
   await button(page, 'Use this figure').click();
   await field(page, 'Hours invested').fill('3');
-  await advanceTo(page, 'Done');
-
-  await expect(page.getByText('+40 points for you')).toBeVisible();
-  await expect(page.getByTestId('confetti')).toBeAttached();
+  // Both are soon gone, so the watch starts before the press.
+  await Promise.all([
+    expect(page.getByText('+40 points for you')).toBeVisible(),
+    expect(page.getByTestId('confetti')).toBeAttached(),
+    advanceTo(page, 'Done'),
+  ]);
   expect(await balances(ana, ben, caro)).toEqual([80, 5, 5]);
   expect(
     await ana.api.get(`/ideas/${page.url().split('/').at(-1)}`),
@@ -261,7 +263,8 @@ test('reaching done throws no confetti at someone who asked for reduced motion',
   const page = await open(ana, ideaPath(idea), { reducedMotion: 'reduce' });
   await advanceTo(page, 'Done');
   await expect(page.getByText('+40 points for you')).toBeVisible();
-  await expect(page.getByTestId('confetti')).toHaveCount(0);
+  // Counted once: an assertion that waits would pass when the confetti had fallen.
+  expect(await page.getByTestId('confetti').count()).toBe(0);
 });
 
 test('the Comments tab marks what is new until it is opened', async ({

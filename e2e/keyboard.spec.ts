@@ -2,6 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 import { balances, button, expectStep, field } from './support/cycle.ts';
 import { expect, ideaAt, test } from './support/index.ts';
 
+/** Enough to go round any screen twice. */
+const MOST_TAB_PRESSES = 100;
+
 /** A control has the browser's ring; a text field has one on the box around it. */
 function showsFocus(element: Element) {
   const { outlineStyle, outlineWidth } = getComputedStyle(element);
@@ -13,15 +16,11 @@ function showsFocus(element: Element) {
 
 async function tabTo(control: Locator) {
   await expect(control).toBeEnabled();
-  await expect
-    .poll(
-      async () => {
-        await control.page().keyboard.press('Tab');
-        return control.evaluate((element) => element.matches(':focus'));
-      },
-      { intervals: [20], timeout: 30_000 },
-    )
-    .toBe(true);
+  for (let presses = 0; presses < MOST_TAB_PRESSES; presses++) {
+    await control.page().keyboard.press('Tab');
+    if (await control.evaluate((element) => element.matches(':focus'))) break;
+  }
+  await expect(control).toBeFocused();
   await expect(control).toBeInViewport();
   await expect.poll(() => control.evaluate(showsFocus)).toBe(true);
 }

@@ -88,7 +88,11 @@ test('the author captions and removes a photo, and a colleague can do neither', 
   const page = await open(ana, `/app/ideas/${idea.id}`);
   await button(page, 'Photo 1 of 1').click();
   await button(page, 'Edit caption').click();
-  await page.getByRole('textbox', { name: 'Caption' }).click();
+  // A sheet is a dialog once it has faded in. Until then the viewer under it takes the focus back.
+  await page
+    .getByRole('dialog', { name: 'Edit caption' })
+    .getByRole('textbox', { name: 'Caption' })
+    .click();
   await page.keyboard.type('Loose guard');
   await page.keyboard.press('Enter');
 
@@ -113,7 +117,10 @@ test('an admin removes a photo only with a reason', async ({ org, open }) => {
   await button(page, 'Remove').click();
   await button(page, 'Remove').last().click();
   await expect(page.getByRole('alert')).toContainText(/reason/i);
-  await page.getByLabel('Reason').fill('Shows a customer’s drawing');
+  await page
+    .getByRole('dialog', { name: 'Remove this photo?' })
+    .getByLabel('Reason')
+    .fill('Shows a customer’s drawing');
   await button(page, 'Remove').last().click();
   await mediaOn(ana, idea.id, 0);
 });
@@ -134,7 +141,7 @@ test('a verifier compares before and after by dragging, by key and by button', a
   await page.mouse.down();
   await page.mouse.move(100, (await slider.boundingBox())!.y, { steps: 4 });
   await page.mouse.up();
-  expect(await share()).toBeLessThan(30);
+  await expect.poll(share).toBeLessThan(30);
   await page.getByRole('tab', { name: 'Before' }).click();
   await expect.poll(share).toBe(100);
   await slider.press('ArrowLeft');

@@ -113,6 +113,7 @@ test("one person's queued comment is neither shown nor sent for the next", async
   await page.goto(commentsPath(idea));
   await writeComment(page, 'Mine');
   await expect.poll(() => thread(idea, org.admin)).toEqual(['Ben: Mine']);
+  await expect(page.getByRole('article').getByText('Mine')).toBeVisible();
   await expect(page.getByText('For my eyes')).toHaveCount(0);
 
   await signOut();

@@ -88,6 +88,7 @@ test('A passkey is added, signs in, and stops working once removed', async ({
   await expect(page.getByRole('heading', { name: 'Ana Lima' })).toBeVisible();
 
   await button(page, /Passkeys/).click();
+  await expect(page.getByText(/Last used/)).toBeVisible();
   await button(page, /Remove the passkey/).click();
   await expect(page.getByText(/Last used/)).toBeHidden();
   await signInAgain();

@@ -28,7 +28,7 @@ test('an admin tidies, restores and hands on an idea whose people have all left'
   const sheet = page.getByRole('dialog', { name: /^Remove|^Share/ });
   await button(page, 'Photo 1 of 1').click();
   await button(page, 'Remove').click();
-  await field(page, 'Reason').fill('It shows a customer’s drawing.');
+  await field(sheet, 'Reason').fill('It shows a customer’s drawing.');
   await button(sheet, 'Remove').click();
   await mediaOn(admin, idea.id, 0);
 

@@ -39,15 +39,17 @@ test('deactivation signs every tab out, with the reason', async ({
   const other = await page.context().newPage();
   await other.goto('/app/score');
   await expect(page.getByText('No ideas yet')).toBeVisible();
+  await expect(other.getByTestId('balance')).toBeVisible();
 
   await org.admin.api.patch(`/admin/people/${ana.id}`, { active: false });
   for (const tab of [page, other]) {
     await expect(tab.getByLabel('Work e-mail')).toBeVisible();
   }
-  const notices = [page, other].map((tab) =>
-    tab.getByText(/deactivated/i).count(),
-  );
-  expect(await Promise.all(notices)).toContain(1);
+  const notices = () =>
+    Promise.all(
+      [page, other].map((tab) => tab.getByText(/deactivated/i).count()),
+    );
+  await expect.poll(notices).toContain(1);
 });
 
 test('a request that hangs gives up after 15 seconds, with Retry', async ({

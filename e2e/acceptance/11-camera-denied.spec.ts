@@ -1,14 +1,13 @@
 import { button } from '../support/cycle.ts';
 import { expect, test } from '../support/index.ts';
-import { chooseSource } from '../support/media.ts';
+import { chooseSource, NO_CAMERA } from '../support/media.ts';
 
 test('Check 11: with the camera denied, the app explains, offers Settings and saves without media', async ({
   org,
   open,
 }) => {
   const ana = await org.add('Ana Ruiz');
-  // Chromium denies whatever is left out of a list of granted permissions.
-  const page = await open(ana, '/app/', { permissions: ['geolocation'] });
+  const page = await open(ana, '/app/', NO_CAMERA);
   await button(page, 'New idea').first().click();
   await page.getByLabel('Title').fill('Guard on the band saw');
   await page.getByLabel('Problem').fill('It rattles loose every shift.');

@@ -1,6 +1,17 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+/** Legacy mode runs in the page itself. The default opens another for each check, to cover frames, and the app has none. */
+async function violationsOn(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html}`),
+  );
+}
+
 export async function expectAccessible(page: Page) {
   await expect(
     page.getByRole('heading').or(page.getByRole('dialog')).first(),
@@ -11,14 +22,6 @@ export async function expectAccessible(page: Page) {
   // Polled, because a sheet that is still fading in has too little contrast.
   await expect
     .configure({ soft: true })
-    .poll(
-      async () => {
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        return violations.flatMap(({ id, nodes }) =>
-          nodes.map(({ html }) => `${id}: ${html}`),
-        );
-      },
-      { message: page.url(), timeout: 10_000 },
-    )
+    .poll(() => violationsOn(page), { message: page.url() })
     .toEqual([]);
 }

@@ -6,7 +6,7 @@ export const ideaPath = ({ id }: { id: string }) => `/app/ideas/${id}`;
 export const button = (page: Page | Locator, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
-export const field = (page: Page, label: string) =>
+export const field = (page: Page | Locator, label: string) =>
   page.getByLabel(label, { exact: true });
 
 export function expectStep(page: Page, step: string) {

@@ -1,11 +1,13 @@
 import {
   test as base,
   expect,
+  type Browser,
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
 import { SECRET_KEY } from '../../app/src/helpers/secret.web.ts';
+import { findChromium } from '../../scripts/lib/programs.js';
 import { apiClient, type Api } from './api.ts';
 import { folderMailbox } from './mailbox.ts';
 import { createOrganization, type Account, type Site } from './organization.ts';
@@ -21,7 +23,7 @@ interface Fixtures {
   site: Site & { operator: Api };
   /** An organization that only this test uses. */
   org: Awaited<ReturnType<typeof createOrganization>>;
-  /** Opens the app, signed in, in a browser of that person's own. */
+  /** Opens the app, signed in, in a browser of that person's own. Give `permissions` to use or to deny the camera. */
   open(
     person: Account,
     path?: string,
@@ -31,7 +33,27 @@ interface Fixtures {
   watchForFaults(context: BrowserContext): void;
 }
 
-export const test = base.extend<Fixtures>({
+interface WorkerFixtures {
+  /** Starts when first asked for. The headless shell, which is quicker, has no camera and asks for no permission. */
+  fullBrowser(): Promise<Browser>;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  fullBrowser: [
+    async ({ playwright, launchOptions }, use) => {
+      let launching: Promise<Browser> | undefined;
+      await use(
+        () =>
+          (launching ??= playwright.chromium.launch({
+            ...launchOptions,
+            executablePath: findChromium(),
+          })),
+      );
+      await (await launching)?.close();
+    },
+    { scope: 'worker' },
+  ],
+
   baseURL: ({ site }, use) => use(site.url),
 
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
@@ -63,11 +85,12 @@ export const test = base.extend<Fixtures>({
     await use(context);
   },
 
-  async open({ browser, site, watchForFaults }, use) {
+  async open({ browser, fullBrowser, site, watchForFaults }, use) {
     const contexts: BrowserContext[] = [];
     await use(async ({ id, token }, path = '/app/', options) => {
       const value = JSON.stringify({ server: site.url, userId: id, token });
-      const context = await browser.newContext({
+      const chosen = options?.permissions ? await fullBrowser() : browser;
+      const context = await chosen.newContext({
         ...options,
         storageState: {
           cookies: [],

@@ -45,9 +45,7 @@ export function folderMailbox(dataDir: string): Mailbox {
   return mailbox(() => {
     for (const name of existsSync(folder) ? readdirSync(folder).sort() : []) {
       if (!name.endsWith('.eml') || read.has(name)) continue;
-      const mail = readFileSync(join(folder, name), 'utf8');
-      // A file that is still being written has no blank line after its headers yet.
-      if (/\r?\n\r?\n/.test(mail)) read.set(name, mail);
+      read.set(name, readFileSync(join(folder, name), 'utf8'));
     }
     return read.values();
   });

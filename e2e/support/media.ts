@@ -10,6 +10,8 @@ export interface TestFile {
 }
 
 export const CAMERA = { permissions: ['camera', 'microphone'] };
+/** Chromium denies whatever is left out of a list of granted permissions. */
+export const NO_CAMERA = { permissions: ['geolocation'] };
 
 export async function plainPhoto(
   background = 'white',

@@ -19,7 +19,7 @@ export function spawnFrontline(
   args: string[],
   { env, cwd, command = FRONTLINE }: Launch = {},
 ) {
-  const { PATH, TMPDIR, FFMPEG_PATH } = process.env;
+  const { PATH, TMPDIR, FFMPEG_PATH, NODE_COMPILE_CACHE } = process.env;
   const child = spawn(command[0]!, [...command.slice(1), ...args], {
     cwd,
     env: {
@@ -27,6 +27,7 @@ export function spawnFrontline(
       PATH,
       TMPDIR,
       FFMPEG_PATH,
+      NODE_COMPILE_CACHE,
       FRONTLINE_OPERATOR_TOKEN: OPERATOR_TOKEN,
       ...env,
     },
