@@ -6,6 +6,7 @@ import {
   rmSync,
   writeFileSync,
 } from 'node:fs';
+import { constants, setPriority } from 'node:os';
 import { join } from 'node:path';
 import { TOOLS } from './lib/paths.js';
 import { SetupError } from './lib/run.js';
@@ -24,8 +25,8 @@ function countsIn(report) {
   const { stats, ...jest } = JSON.parse(readFileSync(report, 'utf8'));
   return stats
     ? {
-        passed: stats.expected + stats.flaky,
-        failed: stats.unexpected,
+        passed: stats.expected,
+        failed: stats.unexpected + stats.flaky,
         skipped: stats.skipped,
       }
     : {
@@ -101,6 +102,10 @@ async function workThroughStages() {
     running.delete(next[0]);
   }
 }
+
+// The server runs ffmpeg at the lowest priority, where busy cores would starve the video tests.
+// With everything else there too, it gets its share.
+setPriority(constants.priority.PRIORITY_LOW);
 
 mkdirSync(REPORTS, { recursive: true });
 console.log(`Running ${waiting.map(([name]) => name).join(', ')}`);

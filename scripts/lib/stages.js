@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { embeddedTests } from './embeddedTests.js';
 import { ROOT, TOOLS } from './paths.js';
 import { startPostgres } from './postgres.js';
 import {
@@ -18,9 +19,16 @@ import { APP, EXPO_SETTINGS, needWebClient } from './webClient.js';
  * @property {boolean} [slow] runs only when it is named
  */
 
-/** Two stages run at once, and share the cores. */
-export const STAGES_AT_ONCE = 2;
-const workers = Math.min(4, Math.ceil(availableParallelism() / STAGES_AT_ONCE));
+const cores = availableParallelism();
+
+/** More work is started than there are cores, since tests spend much of their time waiting. */
+export const STAGES_AT_ONCE = cores >= 4 ? 3 : 2;
+const workers = Math.min(4, Math.ceil(cores / 2));
+/** The browser tests start last, after the build, and take longest. */
+const browserWorkers = Math.min(6, cores);
+
+/** The tests start Node hundreds of times. With this, it compiles each file once. */
+const NODE_COMPILE_CACHE = join(TOOLS, 'compile-cache');
 
 /**
  * @param {string} line a program of node_modules and its arguments
@@ -29,19 +37,23 @@ const workers = Math.min(4, Math.ceil(availableParallelism() / STAGES_AT_ONCE));
 function npx(line, { args = [], cwd = ROOT, env } = {}) {
   return capture(['npx', '--no', '--', ...line.split(' '), ...args], {
     cwd,
-    env: { ...process.env, ...EXPO_SETTINGS, ...env },
+    env: { ...process.env, ...EXPO_SETTINGS, NODE_COMPILE_CACHE, ...env },
   });
 }
 
 /**
  * @param {string} folder
  * @param {string} report
- * @param {Record<string, string>} [env]
+ * @param {{ files?: string[], env?: Record<string, string> }} [options]
  */
-function vitest(folder, report, env) {
+function vitest(folder, report, { files = [], env } = {}) {
   return npx(
     `vitest run --maxWorkers=${workers} --reporter=default --reporter=json`,
-    { args: [`--outputFile.json=${report}`], cwd: join(ROOT, folder), env },
+    {
+      args: [`--outputFile.json=${report}`, ...files],
+      cwd: join(ROOT, folder),
+      env,
+    },
   );
 }
 
@@ -50,13 +62,22 @@ export const STAGES = {
   browser: {
     needs: [needChromium, needFfmpeg, needWebClient],
     run: (report) =>
-      npx(`playwright test --workers=${workers} --reporter=list,json`, {
+      npx(`playwright test --workers=${browserWorkers} --reporter=list,json`, {
         env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
       }),
   },
   server: {
-    needs: [needFfmpeg, needSeaweed],
-    run: (report) => vitest('server', report, { TEST_DATABASE_URL: '' }),
+    needs: [needFfmpeg, needSeaweed, needPostgres],
+    async run(report) {
+      const postgres = await startPostgres({ durable: false });
+      try {
+        return await vitest('server', report, {
+          env: { TEST_DATABASE_URL: postgres.url },
+        });
+      } finally {
+        await postgres.close();
+      }
+    },
   },
   app: {
     needs: [needFfmpeg],
@@ -66,18 +87,13 @@ export const STAGES = {
         cwd: APP,
       }),
   },
-  postgres: {
-    needs: [needFfmpeg, needSeaweed, needPostgres],
-    async run(report) {
-      const postgres = await startPostgres({ durable: false });
-      try {
-        return await vitest('server', report, {
-          TEST_DATABASE_URL: postgres.url,
-        });
-      } finally {
-        await postgres.close();
-      }
-    },
+  embedded: {
+    needs: [needFfmpeg, needSeaweed],
+    run: (report) =>
+      vitest('server', report, {
+        files: embeddedTests(),
+        env: { TEST_DATABASE_URL: '' },
+      }),
   },
   bundles: {
     run: () =>

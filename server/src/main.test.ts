@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { apiClient, mediaForm } from '../../e2e/support/api.ts';
 import { ideaAt } from '../../e2e/support/ideas.ts';
@@ -13,6 +12,7 @@ import {
   OPERATOR_TOKEN,
   runFrontline,
 } from '../../e2e/support/serverProcess.ts';
+import { PATIENTLY } from '../test/events.ts';
 import { availablePort } from './cli/network.ts';
 
 const SLOW = { timeout: 180_000 };
@@ -80,7 +80,12 @@ test('a stop lets the request in flight finish', SLOW, async () => {
   await once(slow, 'continue');
 
   const exitCode = server.stop();
-  await sleep(1000);
+  const takesRequests = () =>
+    fetch(`${server.url}/health`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  await expect.poll(takesRequests, PATIENTLY).toBe(false);
   slow.end(
     JSON.stringify({
       title: 'Just in time',

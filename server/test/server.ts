@@ -1,9 +1,7 @@
 import { deepStrictEqual } from 'node:assert';
-import { randomUUID } from 'node:crypto';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import pg from 'pg';
 import { afterAll, inject } from 'vitest';
 import type * as z from 'zod';
 import { buildApp } from '../src/app.ts';
@@ -13,22 +11,13 @@ import { closeServices, openServices } from '../src/services.ts';
 import { createClient } from './client.ts';
 import { testConfig } from './config.ts';
 import { createTestOrganization } from './organization.ts';
-
-const adminUrl = process.env.TEST_DATABASE_URL;
+import { ADMIN_URL, newDatabase } from './postgres.ts';
 
 /** PGlite runs one transaction at a time, so only PostgreSQL can show a race. */
-export const onPostgres = Boolean(adminUrl);
+export const onPostgres = Boolean(ADMIN_URL);
 
 /** The address of a new PostgreSQL database, or none where the tests run embedded. */
-export async function emptyDatabase() {
-  if (!adminUrl) return undefined;
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const admin = new pg.Client(adminUrl);
-  await admin.connect();
-  await admin.query(`create database ${name}`);
-  await admin.end();
-  return Object.assign(new URL(adminUrl), { pathname: name }).href;
-}
+export const emptyDatabase = () => newDatabase();
 
 /** A reply with a field that its schema lacks, or of the wrong type, becomes a 500. */
 function holdRepliesToContract(app: Api) {
@@ -50,7 +39,8 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export async function startTestServer(overrides: Partial<Config> = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'frontline-test-'));
   await cp(inject('templateDir'), dataDir, { recursive: true });
-  const databaseUrl = overrides.databaseUrl ?? (await emptyDatabase());
+  const databaseUrl =
+    overrides.databaseUrl ?? (await newDatabase(inject('templateUrl')));
   let offsetMs = 0;
   const clock = {
     now: () => new Date(Date.now() + offsetMs),
