@@ -3,6 +3,8 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { floors } from './scripts/lint/floors.js';
+import { tableWriters } from './scripts/lint/tableWriters.js';
 
 const TESTS = [
   '**/*.test.ts',
@@ -13,88 +15,131 @@ const TESTS = [
   'faults/**',
 ];
 
-/** Folders and files of app/src, high to low. A layer imports only those after it. */
-const APP_LAYERS = [
-  ['Root'],
-  ['navigations'],
-  ['screens'],
-  ['hooks'],
-  ['store'],
-  ['effects'],
-  ['api'],
-  ['reducers'],
-  ['components'],
-  ['helpers'],
-  ['constants', 'theme', 'i18n'],
+/** High to low. A folder or file imports only from itself and from lower lines. */
+const FLOORS = {
+  'server/src': [
+    ['main'],
+    ['cli'],
+    ['server', 'backup'],
+    ['app', 'services'],
+    ['jobs', 'web'],
+    ...[
+      ['demo', 'rebuild'],
+      ['auth'],
+      ['accounts'],
+      ['views'],
+      ['cycle'],
+      ['comments', 'tasks', 'media', 'rewards', 'live'],
+      ['search'],
+      ['idea'],
+      ['dashboard', 'points', 'inbox', 'sessions'],
+      ['audit'],
+      ['directory'],
+    ].map((floor) => floor.map((name) => `features/${name}`)),
+    ['platform', 'migrations'],
+  ],
+  'app/src': [
+    ['Root'],
+    ['navigations'],
+    ['screens'],
+    ['hooks'],
+    ['store'],
+    ['effects'],
+    ['api'],
+    ['reducers'],
+    ['components'],
+    ['helpers'],
+    ['constants', 'theme', 'i18n'],
+  ],
+};
+
+/** The one feature that writes each table. */
+const TABLES = {
+  rebuild: ['derived_version'],
+  auth: ['sign_in_codes', 'passkeys', 'passkey_challenges'],
+  accounts: [
+    'organizations',
+    'organization_domains',
+    'access_requests',
+    'users',
+    'teams',
+    'team_members',
+  ],
+  cycle: ['votes', 'attempts', 'join_requests', 'idea_reads'],
+  comments: ['comments', 'comment_reactions'],
+  tasks: ['tasks'],
+  media: ['media'],
+  rewards: ['rewards', 'redemptions'],
+  search: ['idea_index', 'search_words'],
+  idea: ['ideas', 'idea_events'],
+  dashboard: ['step_counts', 'impact_days'],
+  points: ['point_entries', 'point_rules'],
+  inbox: ['inbox_entries'],
+  sessions: ['sessions'],
+  audit: ['admin_actions'],
+};
+
+const IN_EVERY_FEATURE = [
+  {
+    selector: `CallExpression[callee.property.name=/^(every|work)$/]:matches([callee.object.name='jobs'], [callee.object.property.name='jobs'])`,
+    message: 'Schedules and workers start in server/src/jobs.ts.',
+  },
+  {
+    selector: `CallExpression[callee.name='prepare'] > :function :matches(IfStatement, SwitchStatement, ConditionalExpression, LogicalExpression)`,
+    message:
+      'A prepared query is built once, from placeholders, so it cannot branch on their values.',
+  },
 ];
 
-function forbidImports(files, patterns, ignores = []) {
-  return {
-    files,
-    ignores: [...TESTS, ...ignores],
+const houseRules = [
+  { plugins: { house: { rules: { floors, 'table-writers': tableWriters } } } },
+  ...Object.entries(FLOORS).map(([root, floors]) => ({
+    files: [`${root}/**/*.{js,ts,tsx}`],
+    ignores: TESTS,
+    rules: { 'house/floors': ['error', { root, floors }] },
+  })),
+  {
+    files: ['server/src/features/**/*.ts'],
+    ignores: TESTS,
     rules: {
-      '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
+      'house/table-writers': ['error', TABLES],
+      'no-restricted-syntax': ['error', ...IN_EVERY_FEATURE],
     },
-  };
-}
-
-const appImportOrder = APP_LAYERS.slice(1).map((layer, index) => {
-  const higher = APP_LAYERS.slice(0, index + 1).flat();
-  return forbidImports(
-    layer.flatMap((name) => [`app/src/${name}/**`, `app/src/${name}.ts`]),
-    [
-      {
-        regex: `^(\\.\\./)+(${higher.join('|')})(/|$)`,
-        message: `In the app, imports run downwards: ${APP_LAYERS.flat().join(', ')}.`,
-      },
+  },
+  {
+    files: [
+      'server/src/features/{views,directory}/**/*.ts',
+      'server/src/features/**/queries.ts',
     ],
-  );
-});
-
-const serverOrder = (regex) => ({
-  regex,
-  message:
-    'On the server, imports run downwards: main, app, routes, writes, queries, platform, core.',
-});
-const COMMAND_LINE = serverOrder('^[./]+/(main\\.ts|cli/)');
-const COMPOSITION = serverOrder('^[./]+/(main\\.ts|cli/|(app|server)\\.ts)');
-const ROUTES = serverOrder('^\\..*[rR]outes\\.ts$');
-
-const serverImportOrder = [
-  forbidImports(
-    ['server/src/*.ts', 'server/src/{web,backup}/**'],
-    [COMMAND_LINE],
-    ['server/src/main.ts'],
-  ),
-  forbidImports(['server/src/features/**'], [COMPOSITION, ROUTES]),
-  forbidImports(['server/src/features/**/*{r,R}outes.ts'], [COMPOSITION]),
-  forbidImports(
-    ['server/src/features/**/queries.ts'],
-    [
-      COMPOSITION,
-      ROUTES,
-      // A write's file is named for what it does, verb first.
-      serverOrder(
-        '^\\..*/(add|advance|archive|cast|create|delete|edit|invite|redeem|remove|restore|submit|update)[A-Z]\\w*\\.ts$',
-      ),
-    ],
-  ),
-  forbidImports(
-    ['server/src/{platform,migrations}/**'],
-    [
-      COMPOSITION,
-      { ...serverOrder('^[./]+/(features|web)/'), allowTypeImports: true },
-    ],
-  ),
-  forbidImports(
-    ['core/src/**'],
-    [
-      {
-        regex: '^(?!\\.|zod$)|/(server|app)/',
-        message: 'core is pure: it imports only itself and zod.',
-      },
-    ],
-  ),
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...IN_EVERY_FEATURE,
+        {
+          selector: `Identifier[name=/^(transact|Write|CallerWrite)$/]`,
+          message: 'Queries only read.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['core/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(?!\\.|zod$)|/(server|app)/',
+              message: 'core is pure: it imports only itself and zod.',
+            },
+          ],
+        },
+      ],
+    },
+  },
 ];
 
 export default defineConfig(
@@ -152,6 +197,5 @@ export default defineConfig(
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
-  appImportOrder,
-  serverImportOrder,
+  houseRules,
 );

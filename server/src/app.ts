@@ -1,23 +1,27 @@
 import { okSchema } from '@frontline/core';
 import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { organizationsRoutes } from './features/accounts/organizations/routes.ts';
+import { avatarRoutes } from './features/accounts/people/avatarRoutes.ts';
+import { peopleRoutes } from './features/accounts/people/routes.ts';
+import { teamsRoutes } from './features/accounts/teams/routes.ts';
 import { auditRoutes } from './features/audit/routes.ts';
 import { guardRoutes } from './features/auth/guard.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { commentsRoutes } from './features/comments/routes.ts';
-import { demoRoutes } from './features/demo/routes.ts';
-import { ideasRoutes } from './features/cycle/routes.ts';
-import { pointsRoutes } from './features/points/routes.ts';
-import { rewardsRoutes } from './features/rewards/routes.ts';
+import { cycleRoutes } from './features/cycle/routes.ts';
 import { dashboardRoutes } from './features/dashboard/routes.ts';
+import { demoRoutes } from './features/demo/routes.ts';
 import { inboxRoutes } from './features/inbox/routes.ts';
 import { liveRoutes } from './features/live/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
-import { organizationsRoutes } from './features/accounts/organizations/routes.ts';
-import { peopleRoutes } from './features/accounts/people/routes.ts';
+import { pointsRoutes } from './features/points/routes.ts';
+import { rewardsRoutes } from './features/rewards/routes.ts';
 import { tasksRoutes } from './features/tasks/routes.ts';
-import { teamsRoutes } from './features/accounts/teams/routes.ts';
-import { OK, type Api } from './platform/http/api.ts';
+import { getIdea } from './features/views/detail.ts';
+import { viewsRoutes } from './features/views/routes.ts';
+import { startJobs } from './jobs.ts';
+import { type Api, OK } from './platform/http/api.ts';
 import { applyContract } from './platform/http/contract.ts';
 import { replyWithError } from './platform/http/errorReplies.ts';
 import { unavailable } from './platform/http/errors.ts';
@@ -28,9 +32,11 @@ const FEATURES: ((app: Api) => void | Promise<void>)[] = [
   authRoutes,
   organizationsRoutes,
   peopleRoutes,
+  avatarRoutes,
   teamsRoutes,
   auditRoutes,
-  ideasRoutes,
+  viewsRoutes,
+  (app) => cycleRoutes(app, getIdea),
   pointsRoutes,
   rewardsRoutes,
   dashboardRoutes,
@@ -83,5 +89,9 @@ export async function buildApp(services: Services): Promise<Api> {
   // Each in a context of its own, so that one feature's parsers and hooks stay with it.
   for (const routes of FEATURES)
     await app.register(async (context: Api) => routes(context));
+
+  const closing = new AbortController();
+  app.addHook('onClose', () => closing.abort());
+  await startJobs(services, closing.signal);
   return app;
 }

@@ -5,7 +5,6 @@ import { systemClock, type Clock } from './platform/clock.ts';
 import type { Config } from './platform/config.ts';
 import { openDatabase } from './platform/database/index.ts';
 import { migrate } from './platform/database/migrate.ts';
-import { analyseGrownTables, vacuum } from './platform/database/upkeep.ts';
 import { Events } from './platform/events/index.ts';
 import { FileLinks } from './platform/fileLinks.ts';
 import { Jobs } from './platform/jobs.ts';
@@ -33,16 +32,8 @@ export async function openServices(
     const jobs = new Jobs(database, log);
     await jobs.start();
     const events = new Events();
-    if (database.isEmbedded) {
-      await jobs.every('vacuum', '17 * * * *', () => vacuum(database.system));
-      await jobs.every(
-        'analyse',
-        '* * * * *',
-        async () => void (await analyseGrownTables(database.system)),
-      );
-    } else if (config.databaseUrl) {
+    if (config.databaseUrl && !database.isEmbedded)
       await events.joinInstances(config.databaseUrl, database.system, log);
-    }
     const accountCache = new AccountCache(events);
     return {
       config,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@frontline/core';
 import { createSession } from '../src/features/sessions/sessions.ts';
-import { refreshVotingScope } from '../src/features/idea/votingScope.ts';
+import { refreshVotingScope } from '../src/features/idea/flags.ts';
 import { addPerson } from '../src/features/accounts/people/addPerson.ts';
 import type { Api } from '../src/platform/http/api.ts';
 import { scopeOf, transact } from '../src/platform/scope.ts';

@@ -32,6 +32,11 @@ export function hasPassed(current: Step, step: CycleStep): boolean {
   return STEPS.indexOf(current) > STEPS.indexOf(step);
 }
 
+/** An idea counts as verified once it is past Verify, until it is archived. */
+export function isVerified(step: Step): boolean {
+  return step !== 'archived' && hasPassed(step, 'verify');
+}
+
 const REQUIRED_FIELDS: Record<
   CycleStep,
   Partial<Record<IdeaField, RulePhrase>>

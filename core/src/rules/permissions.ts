@@ -1,15 +1,23 @@
 import type { Abilities } from '../contract/ideas.ts';
 import type { Role } from '../contract/people.ts';
-import { phrase } from '../words/phrase.ts';
-import type { RulePhrase } from '../words/shared.ts';
+import type { VoteBody } from '../contract/votes.ts';
+import type { RefusalKey } from '../words/catalog.ts';
+import { phrase, type Phrase } from '../words/phrase.ts';
 import {
   CYCLE_STEPS,
   hasPassed,
   isCycleStep,
+  isVerified,
   type CycleStep,
   type Step,
 } from './cycle.ts';
-import { barredFromVoting, peopleOn, type Ballot } from './verification.ts';
+import {
+  barredFromVoting,
+  CONFIRMS_NEEDED,
+  countConfirms,
+  peopleOn,
+  type Ballot,
+} from './verification.ts';
 
 export const MAX_PEOPLE_ON_IDEA = 10;
 
@@ -32,11 +40,19 @@ export function isOnIdea(userId: string, idea: People): boolean {
   return peopleOn(idea).includes(userId);
 }
 
+/** Who alone sees the idea, or nothing where the whole organization does. */
+export function onlySeenBy(idea: {
+  step: Step;
+  authorId: string;
+}): string[] | undefined {
+  return idea.step === 'draft' ? [idea.authorId] : undefined;
+}
+
 export function canSee(
   userId: string,
   idea: { step: Step; authorId: string },
 ): boolean {
-  return idea.step !== 'draft' || idea.authorId === userId;
+  return onlySeenBy(idea)?.includes(userId) ?? true;
 }
 
 export function canSeeImpact(role: Role): boolean {
@@ -68,19 +84,52 @@ export function stepsOpenToMedia(step: Step): CycleStep[] {
   );
 }
 
-/** Why this person has no say on the idea, whatever its step. */
-export function whyNotVerifier(
+type VotedOn = Omit<IdeaStanding, 'archivedBy'>;
+
+interface IntendedVote {
+  vote: VoteBody['vote'];
+  openToOrganization: boolean;
+  /** The voter read a result that has changed since. */
+  isOutdated?: boolean;
+}
+
+/** The first reason why this person may not cast this vote now. */
+export function whyNotVote(
   actor: Actor,
-  idea: IdeaStanding,
-  openToOrganization: boolean,
-): RulePhrase | null {
-  if (barredFromVoting(idea).includes(actor.id)) {
-    return phrase('own_idea');
-  }
-  if (!openToOrganization && !actor.teamIds.includes(idea.teamId)) {
+  idea: VotedOn,
+  { vote, openToOrganization, isOutdated }: IntendedVote,
+): Phrase<RefusalKey> | null {
+  if (barredFromVoting(idea).includes(actor.id)) return phrase('own_idea');
+  if (!openToOrganization && !actor.teamIds.includes(idea.teamId))
     return phrase('other_team');
-  }
+  if (isOutdated) return phrase('idea_updated');
+  if (idea.step === 'archived') return phrase('archived.idea');
+  if (idea.step !== 'verify') return phrase('not_at_verify');
+  if (idea.confirmerIds.includes(actor.id)) return phrase('already_voted');
+  if (vote === 'confirm' && idea.verifyResult === null)
+    return phrase('verifyResult.nothingToConfirm');
   return null;
+}
+
+/** Whether the idea has a result that still lacks confirms. */
+export function awaitsVotes(idea: VotedOn): boolean {
+  return (
+    idea.step === 'verify' &&
+    idea.verifyResult !== null &&
+    countConfirms(idea) < CONFIRMS_NEEDED
+  );
+}
+
+/** Whether this person's verification queue lists the idea. */
+export function isInQueueOf(
+  actor: Actor,
+  idea: VotedOn,
+  openToOrganization: boolean,
+): boolean {
+  return (
+    awaitsVotes(idea) &&
+    whyNotVote(actor, idea, { vote: 'confirm', openToOrganization }) === null
+  );
 }
 
 export interface Circumstances {
@@ -100,31 +149,30 @@ export function abilitiesOn(
   const isOn = isOnIdea(actor.id, idea);
   const isOpen = idea.step !== 'archived';
   const isUnderway = isCycleStep(idea.step);
-  const isRescuer =
+  const isAdminOfOrphan =
     isAdmin && !peopleOn(idea).some((id) => circumstances.isActive(id));
   const { archivedBy } = idea;
-  const mayVote =
-    idea.step === 'verify' &&
-    !idea.confirmerIds.includes(actor.id) &&
-    whyNotVerifier(actor, idea, circumstances.openToOrganization) === null;
+  const { openToOrganization } = circumstances;
+  const mayVote = (vote: VoteBody['vote']): boolean =>
+    whyNotVote(actor, idea, { vote, openToOrganization }) === null;
   return {
     edit: isOn && isOpen,
     submit: isAuthor && idea.step === 'draft',
     advance: isOn && isUnderway,
-    confirm: mayVote && idea.verifyResult !== null,
-    reject: mayVote,
+    confirm: mayVote('confirm'),
+    reject: mayVote('reject'),
     comment: isOpen,
     attachTo: isOn ? stepsOpenToMedia(idea.step) : [],
     invite:
-      (isOn || isRescuer) &&
+      (isOn || isAdminOfOrphan) &&
       hasRoom(idea) &&
       (isUnderway || idea.step === 'draft'),
     removePeople:
-      (isAuthor || isRescuer) && (isUnderway || idea.step === 'draft'),
+      (isAuthor || isAdminOfOrphan) && (isUnderway || idea.step === 'draft'),
     leave: isOn && !isAuthor && isUnderway,
     askToJoin: mayAskToJoin(actor.id, idea) && !circumstances.hasAskedToJoin,
-    nudge: isOn && idea.step === 'verify' && idea.verifyResult !== null,
-    copy: isOpen && hasPassed(idea.step, 'verify'),
+    nudge: isOn && awaitsVotes(idea),
+    copy: isVerified(idea.step),
     archive: (isAuthor || isAdmin) && isOpen && idea.step !== 'draft',
     archiveNeedsReason: !isAuthor,
     restore:

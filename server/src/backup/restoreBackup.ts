@@ -30,8 +30,8 @@ export interface CheckedBackup {
   migrations: Record<string, string>;
 }
 
-/** A server fills this table merely by starting, so it is no sign of anyone's data. */
-const MADE_AT_START = 'server_secrets';
+/** A server fills these tables merely by starting, so they are no sign of anyone's data. */
+const MADE_AT_START = ['server_secrets', 'derived_version'];
 
 async function* entriesOf(
   path: string,
@@ -67,7 +67,7 @@ export async function checkBackup(
 async function refuseUnlessEmpty(db: Db): Promise<void> {
   for (const { name } of await listTables(db)) {
     const { rows } = await sql`select from ${sql.id(name)} limit 1`.execute(db);
-    if (rows.length > 0 && name !== MADE_AT_START) {
+    if (rows.length > 0 && !MADE_AT_START.includes(name)) {
       throw new Error(
         'This database already holds data. Restore into an empty folder or database; nothing was changed.',
       );
@@ -106,7 +106,10 @@ async function load(
   // The rows already hold what triggers did, such as balances, and they come in no useful order.
   await setTriggers('disable');
   for (const { drop } of foreignKeys) await sql.raw(drop).execute(db);
-  await sql`delete from ${sql.id(MADE_AT_START)}`.execute(db);
+  for (const { name } of tables) {
+    if (MADE_AT_START.includes(name))
+      await sql`delete from ${sql.id(name)}`.execute(db);
+  }
 
   for await (const { name, body } of entries) {
     const table = tables.find((candidate) =>

@@ -1,7 +1,7 @@
-/** Which version of the code made each organization's derived data. Without a row, it is made again at start. */
+/** The version of the code that made the derived data. While there is no row, it is made again at start. */
 export const derivedData = `
-create table derived_versions (
-  "orgId" uuid primary key references organizations,
+create table derived_version (
+  single boolean primary key default true check (single),
   version integer not null
 );
 `;

@@ -1,38 +1,52 @@
 import { LRUCache } from 'lru-cache';
-import type { Events } from './events/index.ts';
+import { isAccountEvent, type Events } from './events/index.ts';
 
-// Covers a change made to the database by hand, and keeps signed links fresh.
+// Covers a change made to the database by hand.
 const LIFE_MS = 600_000;
 
 interface Entry {
-  orgId: string;
+  /** Ids of people and organizations. A change to any of them voids the entry. */
+  dependsOn: string[];
   version: number;
   value: unknown;
 }
 
+type Store = (key: string, value: unknown, dependsOn: string[]) => void;
+
+/** For an entry to depend on, when a change to any of the organization's people would outdate it. */
+export function everyoneIn(orgId: string): string {
+  return `everyone in ${orgId}`;
+}
+
 /**
- * Remembers what nearly every request needs and seldom changes: sessions, names and faces.
- * Any `me` event, from any instance, voids its organization's entries, and nothing is
- * served while such events could go unheard.
+ * Remembers what nearly every request needs and seldom changes: sessions, names and teams. A change
+ * on any instance voids the entries that depend on it, and nothing is served while such a change
+ * could go unheard.
  */
 export class AccountCache {
   readonly #entries = new LRUCache<string, Entry>({
     max: 100_000,
     ttl: LIFE_MS,
   });
-  readonly #voidedAt = new Map<string, number>();
+  readonly #changedAt = new Map<string, number>();
   readonly #events: Events;
-  #allVoidedAt = 0;
+  #allChangedAt = 0;
   #version = 0;
 
   constructor(events: Events) {
     this.#events = events;
     events.subscribe({
-      onEvent: ({ orgId, event }) => {
-        if (event.type === 'me') this.#voidedAt.set(orgId, ++this.#version);
+      onEvent: ({ orgId, userIds = [], event }) => {
+        if (!isAccountEvent(event)) return;
+        const changed =
+          event.type === 'peopleChanged'
+            ? [...userIds, everyoneIn(orgId)]
+            : [orgId];
+        this.#version += 1;
+        for (const id of changed) this.#changedAt.set(id, this.#version);
       },
       onGap: () => {
-        this.#allVoidedAt = ++this.#version;
+        this.#allChangedAt = ++this.#version;
       },
     });
   }
@@ -40,32 +54,17 @@ export class AccountCache {
   get<Value>(key: string): Value | undefined {
     const entry = this.#entries.get(key);
     if (!entry || !this.#events.isHearing) return undefined;
-    const voidedAt = Math.max(
-      this.#allVoidedAt,
-      this.#voidedAt.get(entry.orgId) ?? 0,
-    );
-    return entry.version >= voidedAt ? (entry.value as Value) : undefined;
-  }
-
-  /** Not for use inside a transaction, whose own changes it would miss or publish early. */
-  async remember<Value>(
-    orgId: string,
-    name: string,
-    load: () => Value | Promise<Value>,
-  ): Promise<Value> {
-    const key = `${name} ${orgId}`;
-    const known = this.get<Value>(key);
-    if (known) return known;
-    const keep = this.beginLoad();
-    const value = await load();
-    keep(key, orgId, value);
-    return value;
+    const { version, dependsOn } = entry;
+    const isCurrent =
+      version >= this.#allChangedAt &&
+      dependsOn.every((id) => version >= (this.#changedAt.get(id) ?? 0));
+    return isCurrent ? (entry.value as Value) : undefined;
   }
 
   /** Call before reading the database, so that a change during the read voids what it found. */
-  beginLoad(): (key: string, orgId: string, value: unknown) => void {
+  beginLoad(): Store {
     const version = this.#version;
-    return (key, orgId, value) =>
-      this.#entries.set(key, { orgId, version, value });
+    return (key, value, dependsOn) =>
+      this.#entries.set(key, { dependsOn, version, value });
   }
 }

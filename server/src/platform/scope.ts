@@ -1,6 +1,10 @@
-import type { Actor, LiveEvent } from '@frontline/core';
+import type { Actor } from '@frontline/core';
 import type { Db } from './database/index.ts';
-import type { Envelope } from './events/index.ts';
+import {
+  isAccountEvent,
+  type Envelope,
+  type ServerEvent,
+} from './events/index.ts';
 import type { Services } from './services.ts';
 
 /** One organization's view of the world, for one request or job. */
@@ -25,7 +29,7 @@ export interface CallerScope extends Scope {
 
 interface Effects {
   /** Tells `userIds`, or the whole organization, once the write has committed. */
-  publish(event: LiveEvent, userIds?: string[]): void;
+  publish(event: ServerEvent, userIds?: string[]): void;
   afterCommit(effect: () => void): void;
 }
 
@@ -44,7 +48,7 @@ export function scopeOf(services: Services, orgId: string): Scope {
 
 const DEADLOCK = '40P01';
 
-const changesAccess = ({ event }: Envelope): boolean => event.type === 'me';
+const changesAccess = ({ event }: Envelope): boolean => isAccountEvent(event);
 
 /**
  * Runs `work` in one transaction and releases its side effects only if that commits.
@@ -78,7 +82,7 @@ async function attempt<Outer extends Scope, Result>(
       afterCommit: (effect) => void effects.push(effect),
     });
     for (const envelope of envelopes.filter(changesAccess))
-      await scope.services.events.pledge(db, envelope);
+      await scope.services.events.sendWithCommit(db, envelope);
     return outcome;
   });
   const told = envelopes.map((envelope) =>

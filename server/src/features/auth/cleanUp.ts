@@ -1,5 +1,6 @@
 import { DAY_MS } from '@frontline/core';
 import type { Services } from '../../platform/services.ts';
+import { removeExpiredSessions } from '../sessions/sessions.ts';
 
 /** Only frees space: whatever has expired is refused whether or not it is still stored. */
 export async function removeExpiredCredentials({
@@ -7,10 +8,7 @@ export async function removeExpiredCredentials({
   clock,
 }: Services): Promise<void> {
   const now = clock.now();
-  await system
-    .deleteFrom('sessions')
-    .where('expiresAt', '<', now.toISOString())
-    .execute();
+  await removeExpiredSessions(system, now);
   await system
     .deleteFrom('passkey_challenges')
     .where('expiresAt', '<', now.toISOString())

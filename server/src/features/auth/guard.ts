@@ -1,11 +1,12 @@
-import { timingSafeEqual } from 'node:crypto';
-import { canSeeImpact } from '@frontline/core';
+import { canAdminister, canSeeImpact } from '@frontline/core';
 import type { FastifyRequest } from 'fastify';
+import { timingSafeEqual } from 'node:crypto';
 import type { Access, Api } from '../../platform/http/api.ts';
 import { refusal } from '../../platform/http/errors.ts';
 import { scopeOf } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
-import { findCaller, hashToken, signInRequired } from '../sessions/sessions.ts';
+import { findCaller, signInRequired } from '../sessions/queries.ts';
+import { hashToken } from '../sessions/sessions.ts';
 
 function defaultAccess(url: string): Access {
   if (url.startsWith('/operator/')) return 'operator';
@@ -29,7 +30,7 @@ async function authenticate(
     return;
   }
   const caller = await findCaller(services, tokenHash);
-  if (access === 'admin' && caller.role !== 'admin')
+  if (access === 'admin' && !canAdminister(caller.role))
     throw refusal('forbidden.adminsOnly');
   if (access === 'manager' && !canSeeImpact(caller.role))
     throw refusal('forbidden.managersOnly');

@@ -5,25 +5,22 @@ import {
   sessionSchema,
   verifyCodeBodySchema,
 } from '@frontline/core';
-import { OK, type Api } from '../../platform/http/api.ts';
+import { type Api, OK } from '../../platform/http/api.ts';
 import { loadSecret } from '../../platform/secrets.ts';
+import { signOut } from '../sessions/sessions.ts';
+import { SignInCodes } from './codes.ts';
 import {
   findOrganizationByEmail,
   requireOrganizationByEmail,
 } from './organizationByEmail.ts';
-import { removeExpiredCredentials } from './cleanUp.ts';
-import { SignInCodes } from './codes.ts';
 import { passkeyRoutes } from './passkeys/routes.ts';
-import { signInByAddress, signOut } from './signIn.ts';
+import { signInByAddress } from './signIn.ts';
 
 export async function authRoutes(app: Api): Promise<void> {
   const { services } = app;
   const codes = new SignInCodes(
     services,
     await loadSecret(services.database.system, 'sign-in codes'),
-  );
-  await services.jobs.every('expired-credentials', '41 * * * *', () =>
-    removeExpiredCredentials(services),
   );
 
   passkeyRoutes(app);

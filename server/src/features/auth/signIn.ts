@@ -1,18 +1,13 @@
 import type { Session } from '@frontline/core';
-import {
-  scopeOf,
-  transact,
-  type CallerScope,
-  type Write,
-} from '../../platform/scope.ts';
+import { scopeOf, transact, type Write } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
-import { refreshVotingScope } from '../idea/votingScope.ts';
-import { lockOrganization } from '../directory/organizations.ts';
 import { addPeople } from '../accounts/people/addPerson.ts';
-import { holdsAddress, nameFromAddress } from '../directory/addresses.ts';
+import { recordFirstSignIn } from '../accounts/people/recordFirstSignIn.ts';
 import { getMe } from '../directory/accounts.ts';
+import { holdsAddress, nameFromAddress } from '../directory/addresses.ts';
+import { deactivated } from '../sessions/queries.ts';
+import { createSession } from '../sessions/sessions.ts';
 import { requireOrganizationByEmail } from './organizationByEmail.ts';
-import { createSession, deactivated } from '../sessions/sessions.ts';
 
 /** For someone who has proved who they are. */
 export async function startSession(
@@ -43,28 +38,7 @@ export async function signInByAddress(
       .where('email', '=', email)
       .where(holdsAddress)
       .executeTakeFirstOrThrow();
-    if (firstSignedInAt) return startSession(tx, id);
-
-    // Two teammates who arrive together must each count the other as a verifier.
-    await lockOrganization(tx);
-    const session = await startSession(tx, id);
-    await tx.db
-      .updateTable('users')
-      .set({ firstSignedInAt: tx.now.toISOString() })
-      .where('orgId', '=', tx.orgId)
-      .where('id', '=', id)
-      .execute();
-    await refreshVotingScope(tx, session.user.teamIds);
-    return session;
-  });
-}
-
-export function signOut(scope: CallerScope): Promise<void> {
-  return transact(scope, async (tx) => {
-    await tx.db
-      .deleteFrom('sessions')
-      .where('tokenHash', '=', tx.caller.tokenHash)
-      .execute();
-    tx.publish({ type: 'me' }, [tx.caller.id]);
+    if (!firstSignedInAt) await recordFirstSignIn(tx, id);
+    return startSession(tx, id);
   });
 }

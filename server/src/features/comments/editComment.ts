@@ -1,11 +1,12 @@
 import type { Comment, CommentEditBody } from '@frontline/core';
 import { refusal } from '../../platform/http/errors.ts';
-import { transact, type CallerScope } from '../../platform/scope.ts';
+import { type CallerScope, transact } from '../../platform/scope.ts';
+import { requirePeople } from '../directory/requirePeople.ts';
 import { announce } from '../idea/activity.ts';
 import { refuseIfArchived } from '../idea/queries.ts';
-import { requirePeople } from '../directory/requirePeople.ts';
-import { notifyMentioned } from './mentions.ts';
-import { lockComment, presentComment, refuseIfRemoved } from './queries.ts';
+import { tell } from '../idea/tell.ts';
+import { lockComment } from './lockComment.ts';
+import { presentComment, refuseIfRemoved } from './queries.ts';
 
 /** Only people whom the edit newly mentions are told. */
 export function editComment(
@@ -34,7 +35,7 @@ export function editComment(
       .where('orgId', '=', tx.orgId)
       .where('id', '=', id)
       .execute();
-    await notifyMentioned(tx, idea, id, addedIds);
+    await tell(tx, idea, 'mentioned', addedIds, { commentId: id });
     announce(tx, idea, 'comments');
     return presentComment(tx, { ...comment, text, mentionIds, editedAt });
   });

@@ -1,14 +1,17 @@
+import { sql } from 'kysely';
 import { refusal } from '../../platform/http/errors.ts';
 import {
-  transact,
   type CallerScope,
   type CallerWrite,
+  transact,
 } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
+import { lookUpPeople } from '../directory/people.ts';
 import { announce } from '../idea/activity.ts';
 import { refuseIfArchived } from '../idea/queries.ts';
-import { lookUpPeople } from '../directory/people.ts';
-import { lockComment, refuseIfRemoved } from './queries.ts';
+import { updateIdea } from '../idea/row.ts';
+import { lockComment } from './lockComment.ts';
+import { refuseIfRemoved } from './queries.ts';
 
 async function erase(
   { db, orgId }: CallerWrite,
@@ -37,12 +40,7 @@ export function deleteComment(scope: CallerScope, id: string): Promise<void> {
     refuseIfArchived(idea);
     refuseIfRemoved(comment);
     await erase(tx, id, { deleted: true });
-    await tx.db
-      .updateTable('ideas')
-      .set((row) => ({ commentCount: row('commentCount', '-', 1) }))
-      .where('orgId', '=', tx.orgId)
-      .where('id', '=', idea.id)
-      .execute();
+    await updateIdea(tx, idea.id, { commentCount: sql`"commentCount" - 1` });
     announce(tx, idea, 'comments');
   });
 }

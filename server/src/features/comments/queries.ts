@@ -1,4 +1,4 @@
-import { REACTIONS, type Comment, type Page } from '@frontline/core';
+import { type Comment, type Page, REACTIONS } from '@frontline/core';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/index.ts';
 import {
@@ -6,11 +6,11 @@ import {
   readTimeCursor,
   toPage,
 } from '../../platform/database/paging.ts';
-import { prepare } from '../../platform/database/prepare.ts';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
 import { refusal } from '../../platform/http/errors.ts';
-import type { CallerScope, CallerWrite, Scope } from '../../platform/scope.ts';
-import { findIdeaHead, lockIdeaHead, type IdeaHead } from '../idea/queries.ts';
-import { lookUpPeople, type Directory } from '../directory/people.ts';
+import type { CallerScope, Scope } from '../../platform/scope.ts';
+import { type Directory, lookUpPeople } from '../directory/people.ts';
+import { findIdeaHead } from '../idea/queries.ts';
 
 export interface CommentRow extends Omit<
   Comment,
@@ -25,7 +25,7 @@ interface Reader {
   userId: string;
 }
 
-function commentsFor(db: Db, { orgId, userId }: Reader) {
+function commentsFor(db: Db, { orgId, userId }: Params<Reader>) {
   return db
     .selectFrom('comments')
     .select([
@@ -75,7 +75,10 @@ export async function presentComment(
 function preparePage(direction: 'asc' | 'desc') {
   const beyond = sql.raw(direction === 'asc' ? '>' : '<');
   return prepare(
-    (db, params: Reader & { ideaId: string; time: string; id: string }) =>
+    (
+      db,
+      params: Params<Reader & { ideaId: string; time: string; id: string }>,
+    ) =>
       commentsFor(db, params)
         .where('ideaId', '=', params.ideaId)
         .where(
@@ -109,7 +112,7 @@ export async function listComments(
   return { items: items.map((row) => toComment(row, people)), nextCursor };
 }
 
-const selectComment = prepare((db, params: Reader & { id: string }) =>
+const selectComment = prepare((db, params: Params<Reader & { id: string }>) =>
   commentsFor(db, params).select('deleted').where('id', '=', params.id),
 );
 
@@ -122,19 +125,6 @@ export async function findComment(
   if (!row) return undefined;
   const { deleted, ...comment } = row;
   return { comment, deleted };
-}
-
-/** Locks the comment's idea, then reads the comment as it stands under that lock. */
-export async function lockComment(
-  tx: CallerWrite,
-  id: string,
-): Promise<{ idea: IdeaHead; comment: CommentRow }> {
-  const unlocked = await findComment(tx, id);
-  if (!unlocked) throw refusal('not_found.comment');
-  const idea = await lockIdeaHead(tx, unlocked.comment.ideaId);
-  const found = await findComment(tx, id);
-  if (!found || found.deleted) throw refusal('not_found.comment');
-  return { idea, comment: found.comment };
 }
 
 export function refuseIfRemoved(comment: CommentRow): void {

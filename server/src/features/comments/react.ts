@@ -1,8 +1,9 @@
 import type { ReactionBody } from '@frontline/core';
-import { transact, type CallerScope } from '../../platform/scope.ts';
+import { type CallerScope, transact } from '../../platform/scope.ts';
 import { announce } from '../idea/activity.ts';
 import { refuseIfArchived } from '../idea/queries.ts';
-import { lockComment, refuseIfRemoved } from './queries.ts';
+import { lockComment } from './lockComment.ts';
+import { refuseIfRemoved } from './queries.ts';
 
 /** A reaction is a nod: it notifies nobody and leaves the Feed's order alone. */
 export function react(

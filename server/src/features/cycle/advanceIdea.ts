@@ -1,28 +1,29 @@
 import {
   countConfirms,
+  type IdeaChangeBody,
   isCycleStep,
   payoutsForLeaving,
   peopleOn,
+  type Share,
   stepAfter,
   totalShares,
   unmetRules,
-  type IdeaChangeBody,
-  type Share,
 } from '@frontline/core';
 import { refusal, refuseUnmet } from '../../platform/http/errors.ts';
 import {
-  transact,
   type CallerScope,
   type CallerWrite,
+  transact,
 } from '../../platform/scope.ts';
+import { activePeopleOn, requireOnIdea } from '../idea/authorise.ts';
+import { lockIdea } from '../idea/lock.ts';
+import { type IdeaRow, refuseIfArchived } from '../idea/queries.ts';
+import { tell } from '../idea/tell.ts';
+import { addToTimeline } from '../idea/timeline.ts';
 import { payForStep } from '../points/ledger.ts';
 import { getPointRules } from '../points/pointRules.ts';
 import { applyEdits } from './applyEdits.ts';
-import { activePeopleOn, requireOnIdea } from '../idea/authorise.ts';
-import { lockIdea, refuseIfArchived, type IdeaRow } from '../idea/queries.ts';
 import { revised, saveIdea } from './saveIdea.ts';
-import { tell } from '../idea/tell.ts';
-import { addToTimeline } from '../idea/timeline.ts';
 
 async function tellPeople(
   tx: CallerWrite,

@@ -1,10 +1,11 @@
 import { refusal } from '../../platform/http/errors.ts';
-import { transact, type CallerScope } from '../../platform/scope.ts';
+import { type CallerScope, transact } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { abilitiesOf } from '../idea/authorise.ts';
-import { lockIdea, refuseIfArchived } from '../idea/queries.ts';
-import { revised, saveIdea } from './saveIdea.ts';
+import { lockIdea } from '../idea/lock.ts';
+import { refuseIfArchived } from '../idea/queries.ts';
 import { addToTimeline } from '../idea/timeline.ts';
+import { revised, saveIdea } from './saveIdea.ts';
 
 /** Makes the idea read-only. Points already paid stay. */
 export function archiveIdea(

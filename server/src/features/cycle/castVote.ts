@@ -3,49 +3,43 @@ import {
   isOpenToOrganization,
   peopleOn,
   pointsForVote,
-  whyNotVerifier,
   type Verification,
   type VoteBody,
+  whyNotVote,
 } from '@frontline/core';
 import { HttpError, refusal } from '../../platform/http/errors.ts';
 import {
-  transact,
   type CallerScope,
   type CallerWrite,
+  transact,
 } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
-import { payForVote } from '../points/ledger.ts';
-import { getPointRules } from '../points/pointRules.ts';
-import { changedSince } from './effectiveEdits.ts';
-import { lockIdea, refuseIfArchived, type IdeaRow } from '../idea/queries.ts';
-import { closeRound } from './rounds.ts';
-import { revised, saveIdea } from './saveIdea.ts';
+import { listActiveTeammates } from '../directory/teams.ts';
+import { lockIdea } from '../idea/lock.ts';
+import { type IdeaRow } from '../idea/queries.ts';
 import { tell } from '../idea/tell.ts';
 import { addToTimeline } from '../idea/timeline.ts';
 import { listVotes, toVerification, type VoteRow } from '../idea/votes.ts';
-import { listActiveTeammates } from '../idea/votingScope.ts';
+import { payForVote } from '../points/ledger.ts';
+import { getPointRules } from '../points/pointRules.ts';
+import { changedSince } from './effectiveEdits.ts';
+import { closeRound } from './rounds.ts';
+import { revised, saveIdea } from './saveIdea.ts';
 
 async function checkVote(
   tx: CallerWrite,
   idea: IdeaRow,
   { vote, round = idea.round, expectedUpdatedAt = idea.updatedAt }: VoteBody,
 ): Promise<void> {
-  const open = isOpenToOrganization(
-    idea,
-    await listActiveTeammates(tx, idea.teamId),
-  );
-  const reason = whyNotVerifier(tx.caller, idea, open);
+  const teammates = await listActiveTeammates(tx, idea.teamId);
+  const reason = whyNotVote(tx.caller, idea, {
+    vote,
+    openToOrganization: isOpenToOrganization(idea, teammates),
+    isOutdated:
+      round !== idea.round ||
+      changedSince(idea, expectedUpdatedAt, EVIDENCE_FIELDS).length > 0,
+  });
   if (reason) throw new HttpError(reason);
-  if (
-    round !== idea.round ||
-    changedSince(idea, expectedUpdatedAt, EVIDENCE_FIELDS).length > 0
-  )
-    throw refusal('idea_updated');
-  refuseIfArchived(idea);
-  if (idea.step !== 'verify') throw refusal('not_at_verify');
-  if (idea.confirmerIds.includes(tx.caller.id)) throw refusal('already_voted');
-  if (vote === 'confirm' && idea.verifyResult === null)
-    throw refusal('verifyResult.nothingToConfirm');
 }
 
 async function recordVote(

@@ -2,22 +2,24 @@ import {
   isCycleStep,
   isOnIdea,
   MAX_PEOPLE_ON_IDEA,
+  mayAskToJoin,
   peopleOn,
 } from '@frontline/core';
-import { refusal, type HttpError } from '../../platform/http/errors.ts';
+import { type HttpError, refusal } from '../../platform/http/errors.ts';
 import {
-  transact,
   type CallerScope,
   type CallerWrite,
+  transact,
 } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
-import { unassignTasks } from '../tasks/queries.ts';
 import { announce } from '../idea/activity.ts';
 import { abilitiesOf, requireOnIdea } from '../idea/authorise.ts';
-import { lockIdea, refuseIfArchived, type IdeaRow } from '../idea/queries.ts';
-import { revised, saveIdea } from './saveIdea.ts';
+import { lockIdea } from '../idea/lock.ts';
+import { type IdeaRow, refuseIfArchived } from '../idea/queries.ts';
 import { tell } from '../idea/tell.ts';
 import { addToTimeline } from '../idea/timeline.ts';
+import { unassignTasks } from '../tasks/writeTasks.ts';
+import { revised, saveIdea } from './saveIdea.ts';
 
 async function findColleague(
   { db, orgId }: CallerWrite,
@@ -124,7 +126,7 @@ export function askToJoin(scope: CallerScope, id: string): Promise<void> {
   return transact(scope, async (tx) => {
     const idea = await lockOpenIdea(tx, id);
     if (isOnIdea(tx.caller.id, idea)) return;
-    if (!(await abilitiesOf(tx, idea)).askToJoin) throw full();
+    if (!mayAskToJoin(tx.caller.id, idea)) throw full();
     const isNew = await tx.db
       .insertInto('join_requests')
       .values({

@@ -1,23 +1,20 @@
-import { peopleOn, unmetRules, type NewIdeaBody } from '@frontline/core';
+import { type NewIdeaBody, peopleOn, unmetRules } from '@frontline/core';
 import { refusal, refuseUnmet } from '../../platform/http/errors.ts';
 import {
-  transact,
   type CallerScope,
   type CallerWrite,
+  transact,
 } from '../../platform/scope.ts';
-import { deleteFilesOfIdea } from '../media/queries.ts';
+import { resolveTeams } from '../directory/teams.ts';
 import { announce, recordActivity } from '../idea/activity.ts';
 import { abilitiesOf } from '../idea/authorise.ts';
-import {
-  findIdea,
-  lockIdea,
-  lockIdeaHead,
-  type IdeaRow,
-} from '../idea/queries.ts';
-import { revised, saveIdea } from './saveIdea.ts';
-import { resolveTeams } from '../directory/teams.ts';
+import { lockIdea, lockIdeaHead } from '../idea/lock.ts';
+import { findIdea, type IdeaRow } from '../idea/queries.ts';
+import { deleteIdea, insertDraft } from '../idea/row.ts';
 import { tell } from '../idea/tell.ts';
 import { addToTimeline } from '../idea/timeline.ts';
+import { deleteFilesOfIdea } from '../media/changeMedia.ts';
+import { revised, saveIdea } from './saveIdea.ts';
 
 /** Whether the caller has already made the idea with this id. */
 async function isReplay(
@@ -41,8 +38,10 @@ export function createDraft(
 ): Promise<string> {
   return transact(scope, async (tx) => {
     if (await isReplay(tx, id)) return id;
-    const { db, orgId, caller } = tx;
-    const [team] = await resolveTeams(tx, teamId ? [teamId] : caller.teamIds);
+    const [team] = await resolveTeams(
+      tx,
+      teamId ? [teamId] : tx.caller.teamIds,
+    );
     if (!team) throw refusal('not_found.team');
     if (
       fields.sourceIdeaId &&
@@ -50,26 +49,8 @@ export function createDraft(
     ) {
       throw refusal('not_verified');
     }
-    const now = tx.now.toISOString();
-    const draft = await db
-      .insertInto('ideas')
-      .values({
-        ...fields,
-        orgId,
-        id,
-        teamId: team.id,
-        step: 'draft',
-        authorId: caller.id,
-        lastActorId: caller.id,
-        createdAt: now,
-        updatedAt: now,
-        stepChangedAt: now,
-        lastActivityAt: now,
-      })
-      // The same request, sent twice at once.
-      .onConflict((clash) => clash.doNothing())
-      .returningAll()
-      .executeTakeFirst();
+    const draft = await insertDraft(tx, { ...fields, id, teamId: team.id });
+    // Without one, the same request was sent twice at once.
     if (draft) announce(tx, draft, 'idea');
     return id;
   });
@@ -116,11 +97,7 @@ export function discardDraft(scope: CallerScope, id: string): Promise<void> {
     const draft = await lockIdeaHead(tx, id);
     if (draft.step !== 'draft') throw refusal('submitted.discard');
     await deleteFilesOfIdea(tx, id);
-    await tx.db
-      .deleteFrom('ideas')
-      .where('orgId', '=', tx.orgId)
-      .where('id', '=', id)
-      .execute();
+    await deleteIdea(tx, id);
     announce(tx, draft, 'deleted');
   });
 }

@@ -1,10 +1,11 @@
-import { phrase, type IdeaChangeBody, type IdeaField } from '@frontline/core';
+import { type IdeaChangeBody, type IdeaField, phrase } from '@frontline/core';
 import { HttpError } from '../../platform/http/errors.ts';
-import { transact, type CallerScope } from '../../platform/scope.ts';
-import { applyEdits } from './applyEdits.ts';
+import { type CallerScope, transact } from '../../platform/scope.ts';
 import { requireOnIdea } from '../idea/authorise.ts';
+import { lockIdea } from '../idea/lock.ts';
+import { refuseIfArchived } from '../idea/queries.ts';
+import { applyEdits } from './applyEdits.ts';
 import { changedSince } from './effectiveEdits.ts';
-import { lockIdea, refuseIfArchived } from '../idea/queries.ts';
 import { saveIdea } from './saveIdea.ts';
 
 /** Saves the fields sent, unless one of those same fields has changed since the writer saw it. */

@@ -1,6 +1,6 @@
-import { transact, type CallerScope } from '../../platform/scope.ts';
-import { markIdeaRead } from '../inbox/queries.ts';
+import { type CallerScope, transact } from '../../platform/scope.ts';
 import { findIdeaHead } from '../idea/queries.ts';
+import { markIdeaRead } from '../inbox/markRead.ts';
 
 /** Clears the idea's "new" mark, and its entries in the inbox, for the caller. */
 export function markSeen(scope: CallerScope, ideaId: string): Promise<void> {

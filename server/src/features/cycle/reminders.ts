@@ -1,24 +1,27 @@
-import { CYCLE_STEPS, peopleOn } from '@frontline/core';
+import { peopleOn } from '@frontline/core';
 import { sql } from 'kysely';
 import { scopeOf, transact, type Write } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
+import { stalledAt } from '../idea/conditions.ts';
+import { refreshVotingScope } from '../idea/flags.ts';
+import { lockIdeaForJob } from '../idea/lock.ts';
+import type { IdeaRow } from '../idea/queries.ts';
+import { updateIdea } from '../idea/row.ts';
 import { tell } from '../idea/tell.ts';
 import { findVerifiers } from '../idea/verifiers.ts';
-import { refreshVotingScope } from '../idea/votingScope.ts';
 
-const NOT_REMINDED = sql<boolean>`("remindedAt" is null or "remindedAt" < "updatedAt")`;
-
-async function remind(tx: Write, id: string, updatedAt: string): Promise<void> {
-  const idea = await tx.db
-    .updateTable('ideas')
-    .set({ remindedAt: tx.now.toISOString() })
-    .where('orgId', '=', tx.orgId)
-    .where('id', '=', id)
-    .where('updatedAt', '=', updatedAt)
-    .where(NOT_REMINDED)
-    .returningAll()
-    .executeTakeFirst();
-  if (!idea) return;
+/** Does nothing if the idea has moved, or another run has reminded of it, since it was listed. */
+async function remind(
+  tx: Write,
+  listed: Pick<IdeaRow, 'id' | 'updatedAt' | 'remindedAt'>,
+): Promise<void> {
+  const idea = await lockIdeaForJob(tx, listed.id);
+  if (
+    idea?.updatedAt !== listed.updatedAt ||
+    idea.remindedAt !== listed.remindedAt
+  )
+    return;
+  await updateIdea(tx, idea.id, { remindedAt: tx.now.toISOString() });
   await tell(
     tx,
     idea,
@@ -34,15 +37,12 @@ export async function remindOfStalledIdeas(services: Services): Promise<void> {
   const stalled = await services.database.system
     .selectFrom('ideas')
     .innerJoin('organizations', 'organizations.id', 'ideas.orgId')
-    .select(['orgId', 'ideas.id', 'updatedAt'])
-    .where('step', 'in', CYCLE_STEPS)
-    .where(
-      sql<boolean>`"updatedAt" + "stallDays" * interval '1 day' <= ${services.clock.now().toISOString()}`,
-    )
-    .where(NOT_REMINDED)
+    .select(['orgId', 'ideas.id', 'updatedAt', 'remindedAt'])
+    .where(stalledAt(services.clock.now(), sql.ref('stallDays')))
+    .where(sql<boolean>`("remindedAt" is null or "remindedAt" < "updatedAt")`)
     .execute();
-  for (const { orgId, id, updatedAt } of stalled)
-    await transact(scopeOf(services, orgId), (tx) => remind(tx, id, updatedAt));
+  for (const idea of stalled)
+    await transact(scopeOf(services, idea.orgId), (tx) => remind(tx, idea));
 }
 
 /** A team can change in the instant that one of its ideas reaches Verify, unseen by either write. */

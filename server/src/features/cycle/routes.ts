@@ -1,6 +1,7 @@
 import {
   advancedIdeaSchema,
   archiveBodySchema,
+  type Idea,
   ideaChangeBodySchema,
   ideaSchema,
   idParamsSchema,
@@ -10,10 +11,10 @@ import {
   userIdBodySchema,
   verificationSchema,
   voteBodySchema,
-  type Idea,
 } from '@frontline/core';
+import type { Catalog } from '@frontline/core/catalog';
 import type { FastifyRequest } from 'fastify';
-import { OK, type Api } from '../../platform/http/api.ts';
+import { type Api, OK } from '../../platform/http/api.ts';
 import { wordsFor } from '../../platform/http/language.ts';
 import type { CallerScope } from '../../platform/scope.ts';
 import { advanceIdea } from './advanceIdea.ts';
@@ -25,12 +26,10 @@ import {
   endJoinRequest,
   removeCollaborator,
 } from './collaborators.ts';
-import { getIdea } from '../views/detail.ts';
 import { createDraft, discardDraft, submitDraft } from './drafts.ts';
 import { editIdea } from './editIdea.ts';
+import { markSeen } from './markSeen.ts';
 import { nudgeVerifier } from './nudges.ts';
-import { readRoutes } from '../views/routes.ts';
-import { recheckQueues, remindOfStalledIdeas } from './reminders.ts';
 
 const onIdea = { params: idParamsSchema, response: { 200: ideaSchema } };
 const onPerson = {
@@ -38,18 +37,28 @@ const onPerson = {
   params: idParamsSchema.extend({ userId: idSchema }),
 };
 
-/** Runs a write on the idea in the address, and replies with the idea as it then is. */
-async function afterWrite<Args extends unknown[]>(
-  request: FastifyRequest<{ Params: { id: string } }>,
-  write: (scope: CallerScope, id: string, ...args: Args) => Promise<void>,
-  ...args: Args
-): Promise<Idea> {
-  const { scope, params } = request;
-  await write(scope, params.id, ...args);
-  return getIdea(scope, params.id, wordsFor(request));
+type ShowIdea = (
+  scope: CallerScope,
+  id: string,
+  words: Catalog,
+) => Promise<Idea>;
+
+/** Gives a function that runs a write on the idea in the address, and replies with the idea as it then is. */
+function replyingWith(showIdea: ShowIdea) {
+  return async <Args extends unknown[]>(
+    request: FastifyRequest<{ Params: { id: string } }>,
+    write: (scope: CallerScope, id: string, ...args: Args) => Promise<void>,
+    ...args: Args
+  ): Promise<Idea> => {
+    const { scope, params } = request;
+    await write(scope, params.id, ...args);
+    return showIdea(scope, params.id, wordsFor(request));
+  };
 }
 
-function cycleRoutes(app: Api): void {
+function stepRoutes(app: Api, showIdea: ShowIdea): void {
+  const afterWrite = replyingWith(showIdea);
+
   app.post(
     '/ideas',
     {
@@ -63,7 +72,7 @@ function cycleRoutes(app: Api): void {
       const id = await createDraft(request.scope, request.body);
       return reply
         .code(201)
-        .send(await getIdea(request.scope, id, wordsFor(request)));
+        .send(await showIdea(request.scope, id, wordsFor(request)));
     },
   );
 
@@ -111,7 +120,7 @@ function cycleRoutes(app: Api): void {
       const { scope, params, body } = request;
       const awarded = await advanceIdea(scope, params.id, body);
       return {
-        ...(await getIdea(scope, params.id, wordsFor(request))),
+        ...(await showIdea(scope, params.id, wordsFor(request))),
         awarded,
       };
     },
@@ -162,7 +171,9 @@ function cycleRoutes(app: Api): void {
   );
 }
 
-function collaboratorRoutes(app: Api): void {
+function collaboratorRoutes(app: Api, showIdea: ShowIdea): void {
+  const afterWrite = replyingWith(showIdea);
+
   app.post(
     '/ideas/:id/collaborators',
     {
@@ -201,12 +212,20 @@ function collaboratorRoutes(app: Api): void {
   );
 }
 
-export async function ideasRoutes(app: Api): Promise<void> {
-  readRoutes(app);
-  cycleRoutes(app);
-  collaboratorRoutes(app);
-  await app.services.jobs.every('waiting-ideas', '5 * * * *', async () => {
-    await recheckQueues(app.services);
-    await remindOfStalledIdeas(app.services);
-  });
+/** These reply with the idea's detail, which the floor above makes, so it is handed in. */
+export function cycleRoutes(app: Api, showIdea: ShowIdea): void {
+  stepRoutes(app, showIdea);
+  collaboratorRoutes(app, showIdea);
+
+  app.post(
+    '/ideas/:id/seen',
+    {
+      schema: {
+        summary: 'Say that I have looked at an idea',
+        params: idParamsSchema,
+        response: { 200: okSchema },
+      },
+    },
+    ({ scope, params: { id } }) => markSeen(scope, id).then(() => OK),
+  );
 }

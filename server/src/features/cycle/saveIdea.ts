@@ -1,44 +1,21 @@
+import { awaitsVotes, nextTimestamp } from '@frontline/core';
 import { isDeepStrictEqual } from 'node:util';
-import {
-  CONFIRMS_NEEDED,
-  countConfirms,
-  isCycleStep,
-  nextTimestamp,
-  unmetRules,
-} from '@frontline/core';
 import type { CallerWrite } from '../../platform/scope.ts';
 import { retally } from '../dashboard/tallies.ts';
-import {
-  announce,
-  recordActivity,
-  type IdeaColumns,
-} from '../idea/activity.ts';
+import { listActiveTeammates } from '../directory/teams.ts';
+import { announce, recordActivity } from '../idea/activity.ts';
+import { flagsOf } from '../idea/flags.ts';
 import { findIdeaHead, type IdeaRow } from '../idea/queries.ts';
-import { indexIdeas } from '../search/indexIdeas.ts';
+import type { IdeaColumns } from '../idea/row.ts';
 import { tell } from '../idea/tell.ts';
 import { findVerifiers } from '../idea/verifiers.ts';
+import { indexIdeas } from '../search/indexIdeas.ts';
 
 const JSON_COLUMNS: (keyof IdeaRow)[] = [
   'measurement',
   'places',
   'fieldChangedAt',
 ];
-
-/** What follows from the idea's other columns, stored so that lists need not work it out. */
-export function standingOf(
-  idea: IdeaRow,
-): Pick<IdeaRow, 'awaitingVotes' | 'readyToAdvance'> {
-  const confirmCount = countConfirms(idea);
-  return {
-    awaitingVotes:
-      idea.step === 'verify' &&
-      idea.verifyResult !== null &&
-      confirmCount < CONFIRMS_NEEDED,
-    readyToAdvance:
-      isCycleStep(idea.step) &&
-      unmetRules(idea.step, idea, confirmCount).length === 0,
-  };
-}
 
 function changedColumns(before: IdeaRow, after: IdeaRow): IdeaColumns {
   const names = (Object.keys(after) as (keyof IdeaRow)[]).filter(
@@ -75,30 +52,22 @@ export async function saveIdea(
   before: IdeaRow,
   changed: IdeaRow,
 ): Promise<void> {
-  const standing = standingOf(changed);
-  const verifiers = standing.awaitingVotes
-    ? await findVerifiers(tx, changed)
-    : undefined;
-  const idea = {
-    ...changed,
-    ...standing,
-    openToOrganization: verifiers?.openToOrganization ?? false,
-  };
+  const teammates = awaitsVotes(changed)
+    ? await listActiveTeammates(tx, changed.teamId)
+    : [];
+  const idea = { ...changed, ...flagsOf(changed, teammates) };
   await recordActivity(tx, idea, 'idea', changedColumns(before, idea));
-  if (idea.step !== 'draft' && idea.updatedAt !== before.updatedAt) {
-    await indexIdeas(tx, [idea]);
-    if (
-      idea.step !== before.step ||
-      idea.teamId !== before.teamId ||
-      idea.step === 'done'
-    )
-      await retally(tx, [before], [idea]);
-  }
+  if (idea.updatedAt !== before.updatedAt) await indexIdeas(tx, [idea]);
+  await retally(tx, before, idea);
   if (idea.sourceIdeaId && idea.step !== before.step) {
     // The original shows how far each copy has come.
     announce(tx, await findIdeaHead(tx, idea.sourceIdeaId), 'idea');
   }
-  if (verifiers && (!before.awaitingVotes || idea.round !== before.round)) {
-    await tell(tx, idea, 'vote_wanted', verifiers.candidateIds);
+  if (
+    idea.awaitingVotes &&
+    (!before.awaitingVotes || idea.round !== before.round)
+  ) {
+    const { candidateIds } = await findVerifiers(tx, idea);
+    await tell(tx, idea, 'vote_wanted', candidateIds);
   }
 }

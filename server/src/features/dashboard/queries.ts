@@ -1,12 +1,12 @@
 import {
+  type Dashboard,
+  type DashboardQuery,
   DAY_MS,
   returnOnInvestment,
   roundToCents,
-  type Dashboard,
-  type DashboardQuery,
 } from '@frontline/core';
 import { sql } from 'kysely';
-import { prepare } from '../../platform/database/prepare.ts';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
 import type { Scope } from '../../platform/scope.ts';
 import { resolveTeams } from '../directory/teams.ts';
 import { ALL_TEAMS, IMPACT_SUMS } from './tallies.ts';
@@ -32,7 +32,7 @@ interface Filter {
 const selectSpans = prepare(
   (
     _db,
-    params: Filter & { since: string; spanStarts: string[] },
+    params: Params<Filter & { since: string; spanStarts: string[] }>,
   ) => sql<SpanTotals>`
     select width_bucket(day, ${params.spanStarts}::date[]) - 1 as span, sum(count) as count, sum(savings) as savings,
       sum(hours) as hours, sum(morale) as morale, sum(customer) as customer, sum("missingFigures") as "missingFigures"
@@ -50,7 +50,7 @@ const selectSpans = prepare(
     group by 1`,
 );
 
-const selectStanding = prepare((db, params: Filter) =>
+const selectStanding = prepare((db, params: Params<Filter>) =>
   db
     .selectFrom('organizations')
     .select(['currency', 'hourlyCost'])

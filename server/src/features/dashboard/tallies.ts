@@ -1,19 +1,21 @@
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Tables } from '../../platform/database/tables/index.ts';
-import type { Scope } from '../../platform/scope.ts';
+import type { Write } from '../../platform/scope.ts';
 
 export const ALL_TEAMS = '00000000-0000-0000-0000-000000000000';
 
-export type Tallied = Pick<
-  Selectable<Tables['ideas']>,
-  | 'teamId'
-  | 'step'
-  | 'completedAt'
-  | 'savingsEstimate'
-  | 'hoursInvested'
-  | 'moraleImpact'
-  | 'customerImpact'
->;
+const TALLIED = [
+  'teamId',
+  'step',
+  'completedAt',
+  'savingsEstimate',
+  'hoursInvested',
+  'moraleImpact',
+  'customerImpact',
+] as const;
+type Tallied = Pick<Selectable<Tables['ideas']>, (typeof TALLIED)[number]>;
+
+const tallied = (idea: Tallied): string => JSON.stringify(idea, [...TALLIED]);
 
 /** What done ideas add up to, each row weighing `sign`. */
 export const IMPACT_SUMS: RawBuilder<unknown> = sql`
@@ -24,45 +26,16 @@ export const IMPACT_SUMS: RawBuilder<unknown> = sql`
   sum(sign * "customerImpact") as customer,
   sum(sign * ("savingsEstimate" is null or "hoursInvested" is null)::int) as "missingFigures"`;
 
-function weigh(idea: Tallied, sign: number): object {
-  const {
-    teamId,
-    step,
-    completedAt,
-    savingsEstimate,
-    hoursInvested,
-    moraleImpact,
-    customerImpact,
-  } = idea;
-  return {
-    sign,
-    teamId,
-    step,
-    completedAt,
-    savingsEstimate,
-    hoursInvested,
-    moraleImpact,
-    customerImpact,
-  };
-}
-
-/** Moves the dashboard's running totals from ideas as they were to ideas as they are. */
-export async function retally(
-  { db, orgId }: Scope,
-  before: Tallied[],
-  after: Tallied[],
+/** `changes` selects rows like those of `ideas`, each with a `sign` that adds it or takes it away. */
+async function addToTotals(
+  { db, orgId }: Write,
+  changes: RawBuilder<unknown>,
 ): Promise<void> {
-  const changes = JSON.stringify([
-    ...before.map((idea) => weigh(idea, -1)),
-    ...after.map((idea) => weigh(idea, 1)),
-  ]);
   // Sorted, so that all writers lock the totals in one order.
   await sql`
     with changes as (
       select change.*, total_for
-      from jsonb_to_recordset(${changes}) as change(sign int, "teamId" uuid, step text, "completedAt" timestamptz,
-        "savingsEstimate" numeric, "hoursInvested" numeric, "moraleImpact" int, "customerImpact" int),
-        unnest(array["teamId", ${ALL_TEAMS}::uuid]) total_for
+      from (${changes}) change, unnest(array["teamId", ${ALL_TEAMS}::uuid]) total_for
       where step <> 'draft'
     ), steps as (
       insert into step_counts as total
@@ -79,5 +52,33 @@ export async function retally(
       customer = total.customer + excluded.customer,
       "missingFigures" = total."missingFigures" + excluded."missingFigures"`.execute(
     db,
+  );
+}
+
+/** Moves the dashboard's running totals from an idea as it was to the idea as it is. */
+export async function retally(
+  tx: Write,
+  before: Tallied,
+  after: Tallied,
+): Promise<void> {
+  if (tallied(before) === tallied(after)) return;
+  const weighed = (idea: Tallied, sign: number) =>
+    sql`select *, ${sql.lit(sign)} as sign from jsonb_populate_record(null::ideas, ${tallied(idea)})`;
+  await addToTotals(
+    tx,
+    sql`${weighed(before, -1)} union all ${weighed(after, 1)}`,
+  );
+}
+
+/** Makes the organization's totals again from its ideas. */
+export async function recountTallies(tx: Write): Promise<void> {
+  const { db, orgId } = tx;
+  // A write that is under way waits here to add its own change, which the count does not see yet.
+  await sql`lock table step_counts, impact_days in exclusive mode`.execute(db);
+  await db.deleteFrom('step_counts').where('orgId', '=', orgId).execute();
+  await db.deleteFrom('impact_days').where('orgId', '=', orgId).execute();
+  await addToTotals(
+    tx,
+    sql`select *, 1 as sign from ideas where "orgId" = ${orgId}`,
   );
 }

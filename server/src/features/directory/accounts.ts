@@ -1,9 +1,9 @@
 import {
-  foldText,
-  idSchema,
   type Account,
   type AccountsQuery,
   type Colleague,
+  foldText,
+  idSchema,
   type Me,
   type Page,
   type PeopleQuery,
@@ -15,7 +15,7 @@ import {
   readCursor,
   toPage,
 } from '../../platform/database/paging.ts';
-import { prepare } from '../../platform/database/prepare.ts';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
 import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope, Scope } from '../../platform/scope.ts';
 import { getOrganization } from './organizations.ts';
@@ -72,12 +72,13 @@ function present<Row extends { avatarKey: string | null; teams: Me['teams'] }>(
   };
 }
 
-const selectMe = prepare((db, params: { orgId: string; userId: string }) =>
-  db
-    .selectFrom('users')
-    .select([...USER_COLUMNS, 'notificationSettings', teamsOfUser])
-    .where('orgId', '=', params.orgId)
-    .where('id', '=', params.userId),
+const selectMe = prepare(
+  (db, params: Params<{ orgId: string; userId: string }>) =>
+    db
+      .selectFrom('users')
+      .select([...USER_COLUMNS, 'notificationSettings', teamsOfUser])
+      .where('orgId', '=', params.orgId)
+      .where('id', '=', params.userId),
 );
 
 export async function getMe(scope: Scope, userId: string): Promise<Me> {
@@ -182,4 +183,19 @@ export async function listColleagues(
   if (amongTeammates && people.length <= PAGE_SIZE)
     people.push(...(await read(false)));
   return toPage(people, ({ isTeammate, id }) => [isTeammate, id]);
+}
+
+/** Whether the organization has an active admin besides this person. */
+export async function hasOtherAdmin(
+  { db, orgId }: Scope,
+  userId: string,
+): Promise<boolean> {
+  const other = await db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and({ orgId, role: 'admin', active: true }))
+    .where('id', '<>', userId)
+    .limit(1)
+    .executeTakeFirst();
+  return other !== undefined;
 }

@@ -1,6 +1,6 @@
 import type { Person } from '@frontline/core';
 import { sql } from 'kysely';
-import { prepare } from '../../platform/database/prepare.ts';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
 import type { Scope } from '../../platform/scope.ts';
 
 interface Entry {
@@ -15,12 +15,13 @@ export interface Directory {
   isActive: (id: string) => boolean;
 }
 
-const selectEntries = prepare((db, params: { orgId: string; ids: string[] }) =>
-  db
-    .selectFrom('users')
-    .select(['id', 'displayName', 'avatarKey', 'active'])
-    .where('orgId', '=', params.orgId)
-    .where('id', '=', sql<string>`any(${params.ids})`),
+const selectEntries = prepare(
+  (db, params: Params<{ orgId: string; ids: string[] }>) =>
+    db
+      .selectFrom('users')
+      .select(['id', 'displayName', 'avatarKey', 'active'])
+      .where('orgId', '=', params.orgId)
+      .where('id', '=', sql<string>`any(${params.ids})`),
 );
 
 /** Names and faces for `ids`, mostly from memory, so that no list has to join the users. */
@@ -41,7 +42,7 @@ export async function lookUpPeople(
     const remember = accountCache.beginLoad();
     for (const entry of await selectEntries(db, { orgId, ids: missing })) {
       entries.set(entry.id, entry);
-      remember(entry.id, orgId, { ...entry, orgId });
+      remember(entry.id, { ...entry, orgId }, [entry.id]);
     }
   }
   return {

@@ -1,5 +1,7 @@
-import type { Page, Team, TeamSummary } from '@frontline/core';
+import type { Page, Team, Teammate, TeamSummary } from '@frontline/core';
 import { sql } from 'kysely';
+import { everyoneIn } from '../../platform/accountCache.ts';
+import { prepare, type Params } from '../../platform/database/prepare.ts';
 import { refusal } from '../../platform/http/errors.ts';
 import type { Scope } from '../../platform/scope.ts';
 
@@ -23,15 +25,20 @@ function selectTeams({ db, orgId }: Scope) {
     .orderBy(sql`lower(name)`);
 }
 
-/** Frozen, so that the reply is serialised once too. */
-function remembered<Item>(
-  { services, orgId }: Scope,
+/** Teams name their managers and count their members, so a change to anyone outdates the list. */
+async function remembered<Item>(
+  { services: { accountCache }, orgId }: Scope,
   name: string,
   load: () => Promise<Item[]>,
 ): Promise<Page<Item>> {
-  return services.accountCache.remember(orgId, name, async () =>
-    Object.freeze({ items: await load(), nextCursor: null }),
-  );
+  const key = `${name} of ${orgId}`;
+  let items = accountCache.get<Item[]>(key);
+  if (!items) {
+    const remember = accountCache.beginLoad();
+    items = await load();
+    remember(key, items, [orgId, everyoneIn(orgId)]);
+  }
+  return { items, nextCursor: null };
 }
 
 export function listTeams(scope: Scope): Promise<Page<Team>> {
@@ -71,4 +78,30 @@ export async function resolveTeams(
     .execute();
   if (teams.length < new Set(ids).size) throw refusal('not_found.team');
   return teams;
+}
+
+const selectTeammates = prepare(
+  (db, params: Params<{ orgId: string; teamId: string }>) =>
+    db
+      .selectFrom('team_members')
+      .innerJoin('users', (join) =>
+        join
+          .onRef('users.orgId', '=', 'team_members.orgId')
+          .onRef('users.id', '=', 'team_members.userId'),
+      )
+      .select([
+        'id',
+        'role',
+        sql<boolean>`"firstSignedInAt" is not null`.as('hasSignedIn'),
+      ])
+      .where('team_members.orgId', '=', params.orgId)
+      .where('teamId', '=', params.teamId)
+      .where('active', '=', true),
+);
+
+export function listActiveTeammates(
+  { db, orgId }: Scope,
+  teamId: string,
+): Promise<Teammate[]> {
+  return selectTeammates(db, { orgId, teamId });
 }

@@ -1,18 +1,15 @@
-import { nextTimestamp, type LiveEvent } from '@frontline/core';
-import type { Updateable } from 'kysely';
-import type { Tables } from '../../platform/database/tables/index.ts';
+import { type LiveEvent, nextTimestamp, onlySeenBy } from '@frontline/core';
 import type { CallerWrite, Write } from '../../platform/scope.ts';
 import type { IdeaHead } from './queries.ts';
+import { type IdeaColumns, updateIdea } from './row.ts';
 
-export type IdeaColumns = Updateable<Tables['ideas']>;
 type Change = Extract<LiveEvent, { type: 'idea' }>['change'];
 
 /** Tells everyone who may see the idea that a part of it changed. */
 export function announce(tx: Write, idea: IdeaHead, change: Change): void {
-  const audience = idea.step === 'draft' ? [idea.authorId] : undefined;
   tx.publish(
     { type: 'idea', ideaId: idea.id, teamId: idea.teamId, change },
-    audience,
+    onlySeenBy(idea),
   );
 }
 
@@ -28,15 +25,10 @@ export async function recordActivity(
   change: Change,
   columns: IdeaColumns = {},
 ): Promise<void> {
-  await tx.db
-    .updateTable('ideas')
-    .set({
-      ...columns,
-      lastActivityAt: activityTime(tx, idea),
-      lastActorId: tx.caller.id,
-    })
-    .where('orgId', '=', tx.orgId)
-    .where('id', '=', idea.id)
-    .execute();
+  await updateIdea(tx, idea.id, {
+    ...columns,
+    lastActivityAt: activityTime(tx, idea),
+    lastActorId: tx.caller.id,
+  });
   announce(tx, idea, change);
 }

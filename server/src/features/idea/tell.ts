@@ -1,6 +1,6 @@
 import type { InboxKind } from '@frontline/core';
 import type { Caller, Write } from '../../platform/scope.ts';
-import { notify } from '../inbox/notify.ts';
+import { notify, type Notification } from '../inbox/notify.ts';
 import type { IdeaHead } from './queries.ts';
 
 /** Tells people what the caller, or with none the server, did to an idea. Nobody hears of a draft. */
@@ -9,7 +9,7 @@ export async function tell(
   idea: IdeaHead,
   kind: InboxKind,
   recipientIds: string[],
-  more: { detail?: string | null; points?: number } = {},
+  more: Pick<Notification, 'detail' | 'commentId' | 'points'> = {},
 ): Promise<void> {
   if (idea.step === 'draft') return;
   await notify(tx, {

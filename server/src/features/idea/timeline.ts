@@ -1,8 +1,14 @@
-import type { Page, Share, Step, TimelineEntry } from '@frontline/core';
+import {
+  DAY_MS,
+  type Page,
+  type Share,
+  type Step,
+  type TimelineEntry,
+} from '@frontline/core';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import { readCursor, toPage } from '../../platform/database/paging.ts';
-import type { CallerScope, CallerWrite } from '../../platform/scope.ts';
+import type { CallerScope, CallerWrite, Scope } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
 import { findIdeaHead, type IdeaHead } from './queries.ts';
 
@@ -98,4 +104,20 @@ export async function listTimeline(
       }),
     ),
   };
+}
+
+/** Who has been nudged about this idea in the last 24 hours. */
+export async function listNudgedIds(
+  { db, orgId, now }: Scope,
+  ideaId: string,
+): Promise<(string | null)[]> {
+  const nudges = await db
+    .selectFrom('idea_events')
+    .select('subjectId')
+    .where('orgId', '=', orgId)
+    .where('ideaId', '=', ideaId)
+    .where('kind', '=', 'nudged')
+    .where('createdAt', '>', new Date(now.getTime() - DAY_MS).toISOString())
+    .execute();
+  return nudges.map(({ subjectId }) => subjectId);
 }

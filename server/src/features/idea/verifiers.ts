@@ -1,12 +1,12 @@
 import {
+  type Ballot,
   barredFromVoting,
   isOpenToOrganization,
-  type Ballot,
 } from '@frontline/core';
 import { sql } from 'kysely';
-import { prepare } from '../../platform/database/prepare.ts';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
 import type { Scope } from '../../platform/scope.ts';
-import { listActiveTeammates } from './votingScope.ts';
+import { listActiveTeammates } from '../directory/teams.ts';
 
 /** From other teams, only this many are named and asked. Everyone still finds the idea in their queue. */
 const OUTSIDERS_ASKED = 20;
@@ -14,7 +14,10 @@ const MAX_ASKED = 50;
 
 // Starting from the idea's own id spreads the asking over the organization.
 const selectOutsiders = prepare(
-  (_db, params: { orgId: string; ideaId: string; except: string[] }) => {
+  (
+    _db,
+    params: Params<{ orgId: string; ideaId: string; except: string[] }>,
+  ) => {
     const from = (side: '>' | '<=') => sql`(
     select id from users
     where "orgId" = ${params.orgId} and id ${sql.raw(side)} ${params.ideaId} and active and id <> all(${params.except})

@@ -17,7 +17,7 @@ interface MailOrder {
 }
 
 /** From a few seconds apart to an hour apart, for about three days. */
-const MAIL_JOB: Job<MailOrder> = {
+export const MAIL_JOB: Job<MailOrder> = {
   name: 'mail-notice',
   options: {
     retryLimit: 80,
@@ -75,14 +75,15 @@ async function send(
   });
 }
 
-export async function workOnMail(services: Services): Promise<void> {
-  await services.jobs.work(MAIL_JOB, ({ orgId, notice, recipientIds }) => {
-    const scope = scopeOf(services, orgId);
-    const [first, second] = recipientIds;
-    if (first && !second) return send(scope, notice, first);
-    // A job each, so that one refused address neither holds up nor repeats the others' mail.
-    return transact(scope, async (tx) => {
-      for (const id of recipientIds) await enqueueMail(tx, notice, [id]);
-    });
+export function sendNoticeMail(
+  services: Services,
+  { orgId, notice, recipientIds }: MailOrder,
+): Promise<void> {
+  const scope = scopeOf(services, orgId);
+  const [first, second] = recipientIds;
+  if (first && !second) return send(scope, notice, first);
+  // A job each, so that one refused address neither holds up nor repeats the others' mail.
+  return transact(scope, async (tx) => {
+    for (const id of recipientIds) await enqueueMail(tx, notice, [id]);
   });
 }

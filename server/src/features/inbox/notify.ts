@@ -1,11 +1,11 @@
 import {
-  needsAction,
   type InboxKind,
+  needsAction,
   type Notice,
   type NotificationSettings,
 } from '@frontline/core';
-import { sql, type RawBuilder } from 'kysely';
-import { prepare } from '../../platform/database/prepare.ts';
+import { sql } from 'kysely';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
 import type { Write } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
 import { enqueueMail } from './mailNotice.ts';
@@ -25,7 +25,7 @@ export interface Notification {
 }
 
 /** Which notice leads an entry. Points have a place of their own, so they never hide their cause. */
-export function weightOf(kind: InboxKind): number {
+function weightOf(kind: InboxKind): number {
   if (needsAction(kind)) return 2;
   return kind === 'points_earned' ? 0 : 1;
 }
@@ -37,46 +37,37 @@ const HEADLINE = ['kind', 'weight', 'actorId', 'commentId', 'detail'].map(
     ),
 );
 
-/**
- * The statement that files a notice and returns who got it. It reads the one row of a relation
- * named `notice`. Writes on one idea hold its lock and other ideas have other entries, so two
- * of these never wait for each other.
- */
-export const FILE_NOTICE: RawBuilder<unknown> = sql`
-  insert into inbox_entries as entry
-    ("orgId", "userId", "ideaId", title, kind, weight, "actorId", "commentId", detail, kinds, points, "updatedAt")
-  select notice."orgId", recipient.id, "ideaId", title, kind, weight, "actorId", "commentId", detail, array[kind], points, time
-  from notice, lateral (
-    select id from users
-    where "orgId" = notice."orgId" and id = any(notice."recipientIds") and active and id is distinct from notice."actorId"
-    order by id
-  ) recipient
-  on conflict ("orgId", "userId", "ideaId") where not read do update set
-    ${sql.join(HEADLINE)},
-    title = excluded.title,
-    kinds = array_remove(entry.kinds, excluded.kind) || excluded.kind,
-    count = entry.count + 1,
-    points = entry.points + excluded.points,
-    "updatedAt" = excluded."updatedAt"
-  returning "userId"`;
-
-type Params = Required<Omit<Notification, 'commentId'>> & {
+type Filed = Required<Omit<Notification, 'commentId'>> & {
   orgId: string;
   commentId: string | null;
   weight: number;
   time: string;
 };
 
+// Writes on one idea hold its lock and other ideas have other entries, so two of these never wait for each other.
 const fileNotice = prepare(
-  (_db, params: Params) => sql<{ id: string; settings: NotificationSettings }>`
-    with notice as (
-      select ${params.orgId}::uuid as "orgId", ${params.recipientIds}::uuid[] as "recipientIds",
-        ${params.ideaId}::uuid as "ideaId", ${params.title}::text as title, ${params.kind}::text as kind,
-        ${params.weight}::smallint as weight, ${params.actorId}::uuid as "actorId", ${params.commentId}::uuid as "commentId",
-        ${params.detail}::text as detail, ${params.points}::integer as points, ${params.time}::timestamptz as time
-    ), told as (${FILE_NOTICE})
-    select id, "notificationSettings" as settings from users
-    where "orgId" = ${params.orgId} and id = any(array(select "userId" from told))`,
+  (_db, params: Params<Filed>) => sql<{
+    id: string;
+    settings: NotificationSettings;
+  }>`
+    with recipients as (
+      select id, "notificationSettings" as settings from users
+      where "orgId" = ${params.orgId} and id = any(${params.recipientIds}) and active and id is distinct from ${params.actorId}
+    ), filed as (
+      insert into inbox_entries as entry
+        ("orgId", "userId", "ideaId", title, kind, weight, "actorId", "commentId", detail, kinds, points, "updatedAt")
+      select ${params.orgId}, id, ${params.ideaId}, ${params.title}, ${params.kind}, ${params.weight}, ${params.actorId},
+        ${params.commentId}, ${params.detail}, array[${params.kind}], ${params.points}, ${params.time}
+      from recipients order by id
+      on conflict ("orgId", "userId", "ideaId") where not read do update set
+        ${sql.join(HEADLINE)},
+        title = excluded.title,
+        kinds = array_remove(entry.kinds, excluded.kind) || excluded.kind,
+        count = entry.count + 1,
+        points = entry.points + excluded.points,
+        "updatedAt" = excluded."updatedAt"
+    )
+    select id, settings from recipients`,
 );
 
 /** Tells people in their inbox, live, and by mail. The actor and deactivated people are left out. */

@@ -5,9 +5,8 @@ import {
   readTimeCursor,
   toPage,
 } from '../../platform/database/paging.ts';
-import { prepare } from '../../platform/database/prepare.ts';
-import { refusal } from '../../platform/http/errors.ts';
-import type { CallerScope, CallerWrite } from '../../platform/scope.ts';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
+import type { CallerScope } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
 
 interface Reader {
@@ -16,7 +15,7 @@ interface Reader {
 }
 
 const selectUnreadCount = prepare(
-  (_db, { orgId, userId }: Reader) => sql<{ count: number }>`
+  (_db, { orgId, userId }: Params<Reader>) => sql<{ count: number }>`
     select count(*) from (
       select from inbox_entries where "orgId" = ${orgId} and "userId" = ${userId} and not read limit 100
     ) unread`,
@@ -33,7 +32,7 @@ export async function countUnread({
 }
 
 const selectEntries = prepare(
-  (db, params: Reader & { time: string; id: string }) =>
+  (db, params: Params<Reader & { time: string; id: string }>) =>
     db
       .selectFrom('inbox_entries as entry')
       .select([
@@ -85,53 +84,4 @@ export async function listInbox(
     nextCursor,
     unreadCount,
   };
-}
-
-function markingRead({ db, orgId, caller }: CallerWrite) {
-  return db
-    .updateTable('inbox_entries')
-    .set({ read: true })
-    .where('orgId', '=', orgId)
-    .where('userId', '=', caller.id);
-}
-
-function tellOwnDevices(tx: CallerWrite): void {
-  tx.publish({ type: 'inbox' }, [tx.caller.id]);
-}
-
-/** Whoever has opened an idea has seen what the inbox had to say about it. */
-export async function markIdeaRead(
-  tx: CallerWrite,
-  ideaId: string,
-): Promise<void> {
-  const { numUpdatedRows } = await markingRead(tx)
-    .where('ideaId', '=', ideaId)
-    .where(sql<boolean>`not read`)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows > 0) tellOwnDevices(tx);
-}
-
-export async function markEntryRead(
-  tx: CallerWrite,
-  id: string,
-): Promise<void> {
-  const { numUpdatedRows } = await markingRead(tx)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) throw refusal('not_found.entry');
-  tellOwnDevices(tx);
-}
-
-export async function markAllRead(tx: CallerWrite): Promise<void> {
-  // A locked entry is getting news this moment. It stays unread, and waiting for it could deadlock.
-  const unread = tx.db
-    .selectFrom('inbox_entries')
-    .select('id')
-    .where('orgId', '=', tx.orgId)
-    .where('userId', '=', tx.caller.id)
-    .where(sql<boolean>`not read`)
-    .forUpdate()
-    .skipLocked();
-  await markingRead(tx).where('id', 'in', unread).execute();
-  tellOwnDevices(tx);
 }

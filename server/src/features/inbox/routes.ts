@@ -4,14 +4,12 @@ import {
   okSchema,
   pageQuerySchema,
 } from '@frontline/core';
-import { OK, type Api } from '../../platform/http/api.ts';
+import { type Api, OK } from '../../platform/http/api.ts';
 import { transact } from '../../platform/scope.ts';
-import { workOnMail } from './mailNotice.ts';
-import { listInbox, markAllRead, markEntryRead } from './queries.ts';
+import { markAllRead, markEntryRead } from './markRead.ts';
+import { listInbox } from './queries.ts';
 
-export async function inboxRoutes(app: Api): Promise<void> {
-  await workOnMail(app.services);
-
+export function inboxRoutes(app: Api): void {
   app.get(
     '/inbox',
     {

@@ -1,7 +1,7 @@
-import type { Envelope } from '../../platform/events/index.ts';
+import { type Envelope, isAccountEvent } from '../../platform/events/index.ts';
 import { scopeOf } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
-import { findValidSessions } from './queries.ts';
+import { findValidSessions } from '../sessions/queries.ts';
 import { frameOf, type Stream } from './stream.ts';
 
 /** On each instance. The oldest gives way, since it is most likely a phone that lost its Wi-Fi. */
@@ -42,8 +42,9 @@ export class Audience {
   }
 
   tell({ userIds, event }: Envelope): void {
-    if (event.type === 'me') void this.#verify(this.#streamsOf(userIds));
-    const frame = frameOf(event);
+    if (event.type === 'peopleChanged')
+      void this.#verify(this.#streamsOf(userIds));
+    const frame = frameOf(isAccountEvent(event) ? { type: 'me' } : event);
     if (!userIds) return this.#tellAll(frame);
     for (const stream of this.#streamsOf(userIds)) stream.write(frame);
   }

@@ -1,25 +1,25 @@
-import { stat } from 'node:fs/promises';
 import {
+  type CycleStep,
   isOnIdea,
+  type Media,
   MEDIA_LIMITS,
   stepsOpenToMedia,
-  type CycleStep,
-  type Media,
   type UploadFields,
 } from '@frontline/core';
 import type { Insertable } from 'kysely';
+import { stat } from 'node:fs/promises';
 import type { Tables } from '../../platform/database/tables/index.ts';
 import { HttpError, refusal } from '../../platform/http/errors.ts';
-import { transact, type CallerScope } from '../../platform/scope.ts';
+import { type CallerScope, transact } from '../../platform/scope.ts';
 import { activityTime, recordActivity } from '../idea/activity.ts';
+import { lockIdeaHead } from '../idea/lock.ts';
 import {
   findIdeaHead,
-  lockIdeaHead,
-  refuseIfArchived,
   type IdeaHead,
+  refuseIfArchived,
 } from '../idea/queries.ts';
 import { addToTimeline } from '../idea/timeline.ts';
-import { storageFailure, withNewFiles, type Keep } from './files.ts';
+import { type Keep, storageFailure, withNewFiles } from './files.ts';
 import { identify } from './identify.ts';
 import { preparePhoto } from './photo/preparePhoto.ts';
 import { findCover, findMedia, listMedia } from './queries.ts';

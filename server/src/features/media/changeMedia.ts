@@ -1,13 +1,14 @@
 import { isOnIdea, type Media } from '@frontline/core';
-import { refusal, type HttpError } from '../../platform/http/errors.ts';
-import { transact, type CallerScope } from '../../platform/scope.ts';
+import { type HttpError, refusal } from '../../platform/http/errors.ts';
+import {
+  type CallerScope,
+  transact,
+  type Write,
+} from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { announce, recordActivity } from '../idea/activity.ts';
-import {
-  lockIdeaHead,
-  refuseIfArchived,
-  type IdeaHead,
-} from '../idea/queries.ts';
+import { lockIdeaHead } from '../idea/lock.ts';
+import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
 import { addToTimeline } from '../idea/timeline.ts';
 import { discardFiles } from './files.ts';
 import { findCover, findMedia, KEY_COLUMNS } from './queries.ts';
@@ -83,4 +84,24 @@ function whyNotEditable({ caller }: CallerScope, idea: IdeaHead): HttpError {
   return isOnIdea(caller.id, idea)
     ? refusal('media_confirmed')
     : refusal('forbidden.changeMedia');
+}
+
+/** Call before deleting an idea. Its files go once that has committed. */
+export async function deleteFilesOfIdea(
+  tx: Write,
+  ideaId: string,
+): Promise<void> {
+  const rows = await tx.db
+    .selectFrom('media')
+    .select(KEY_COLUMNS)
+    .where('orgId', '=', tx.orgId)
+    .where('ideaId', '=', ideaId)
+    .execute();
+  tx.afterCommit(
+    () =>
+      void discardFiles(
+        tx.services,
+        rows.flatMap((row) => Object.values(row)),
+      ),
+  );
 }

@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { extname } from 'node:path';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { Piscina } from 'piscina';
 import type * as tasks from './mediaWorker.ts';
 
@@ -12,23 +13,9 @@ const DECODERS = Math.min(4, Math.ceil(availableParallelism() / 2));
 const TASK_TIMEOUT_MS = 120_000;
 
 let pool: Piscina | undefined;
-let decoding = 0;
-const waiting: (() => void)[] = [];
 
 /** Waits for a turn to decode. That bounds memory, and leaves threads for reading files. */
-export async function inTurn<Result>(
-  work: () => Promise<Result>,
-): Promise<Result> {
-  if (decoding < DECODERS) decoding += 1;
-  else await new Promise<void>((resolve) => waiting.push(resolve));
-  try {
-    return await work();
-  } finally {
-    const next = waiting.shift();
-    if (next) next();
-    else decoding -= 1;
-  }
-}
+export const inTurn: LimitFunction = pLimit(DECODERS);
 
 /** Runs a task on another thread. Threads start on demand and end when idle, which frees their memory. */
 export function inWorker<Name extends keyof Tasks>(

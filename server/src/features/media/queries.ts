@@ -1,33 +1,33 @@
-import { mediaRemovability, type Media } from '@frontline/core';
-import { sql, type Selectable } from 'kysely';
-import { prepare } from '../../platform/database/prepare.ts';
+import { type Media, mediaRemovability } from '@frontline/core';
+import { type Selectable, sql } from 'kysely';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
 import type { Tables } from '../../platform/database/tables/index.ts';
 import { refusal } from '../../platform/http/errors.ts';
-import type { CallerScope, Scope, Write } from '../../platform/scope.ts';
-import type { IdeaColumns } from '../idea/activity.ts';
+import type { CallerScope, Scope } from '../../platform/scope.ts';
 import type { IdeaHead } from '../idea/queries.ts';
-import { discardFiles } from './files.ts';
+import type { IdeaColumns } from '../idea/row.ts';
 import { findFfmpeg } from './video/ffmpeg.ts';
 
 export type MediaRow = Selectable<Tables['media']>;
 
 export const KEY_COLUMNS = ['fileKey', 'copyKey', 'thumbnailKey'] as const;
 
-const selectOfIdea = prepare((db, params: { orgId: string; ideaId: string }) =>
-  db
-    .selectFrom('media')
-    .selectAll()
-    .select(
-      sql<boolean>`exists (
+const selectOfIdea = prepare(
+  (db, params: Params<{ orgId: string; ideaId: string }>) =>
+    db
+      .selectFrom('media')
+      .selectAll()
+      .select(
+        sql<boolean>`exists (
         select from votes join ideas on ideas."orgId" = votes."orgId" and ideas.id = votes."ideaId"
         where votes."orgId" = media."orgId" and votes."ideaId" = media."ideaId" and votes.round = ideas.round
           and votes.vote = 'confirm' and votes."createdAt" >= media."createdAt")`.as(
-        'isConfirmed',
-      ),
-    )
-    .where('orgId', '=', params.orgId)
-    .where('ideaId', '=', params.ideaId)
-    .orderBy('createdAt'),
+          'isConfirmed',
+        ),
+      )
+      .where('orgId', '=', params.orgId)
+      .where('ideaId', '=', params.ideaId)
+      .orderBy('createdAt'),
 );
 
 /** An idea's photos and videos, oldest first. */
@@ -98,24 +98,4 @@ export async function findCover(
     coverKey: cover?.thumbnailKey ?? null,
     coverBlurhash: cover?.blurhash ?? null,
   };
-}
-
-/** Call before deleting an idea. Its files go once that has committed. */
-export async function deleteFilesOfIdea(
-  tx: Write,
-  ideaId: string,
-): Promise<void> {
-  const rows = await tx.db
-    .selectFrom('media')
-    .select(KEY_COLUMNS)
-    .where('orgId', '=', tx.orgId)
-    .where('ideaId', '=', ideaId)
-    .execute();
-  tx.afterCommit(
-    () =>
-      void discardFiles(
-        tx.services,
-        rows.flatMap((row) => Object.values(row)),
-      ),
-  );
 }

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { MEDIA_LIMITS, phrase, phraseOfIssue } from '@frontline/core';
 import type { FastifyRequest } from 'fastify';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { HttpError, refusal } from '../../platform/http/errors.ts';
 import { storageFailure } from './files.ts';
 import { withScratch } from './scratch.ts';
@@ -90,4 +90,18 @@ async function readParts(
   } finally {
     clearTimeout(silence);
   }
+}
+
+/** Describes a form for the OpenAPI document. It is checked only once it has streamed in. */
+export function describeForm(fields: z.ZodObject): {
+  consumes: string[];
+  body: z.ZodType;
+} {
+  const described = z.toJSONSchema(fields.extend({ file: z.file() }), {
+    io: 'input',
+  });
+  return {
+    consumes: ['multipart/form-data'],
+    body: z.unknown().meta({ ...described, $schema: undefined }),
+  };
 }

@@ -1,8 +1,6 @@
 import multipart from '@fastify/multipart';
 import {
-  avatarSchema,
   captionBodySchema,
-  DAY_MS,
   idParamsSchema,
   idSchema,
   mediaSchema,
@@ -11,34 +9,17 @@ import {
   uploadFieldsSchema,
 } from '@frontline/core';
 import * as z from 'zod';
-import { OK, type Api } from '../../platform/http/api.ts';
+import { type Api, OK } from '../../platform/http/api.ts';
 import { findIdeaHead } from '../idea/queries.ts';
 import { attachMedia } from './attachMedia.ts';
-import { replaceAvatar, setAvatar } from '../accounts/people/avatar.ts';
 import { captionMedia, removeMedia } from './changeMedia.ts';
-import { receiveUpload } from './receiveUpload.ts';
-import { clearScratch } from './scratch.ts';
+import { describeForm, receiveUpload } from './receiveUpload.ts';
 import { serveFile } from './serveFile.ts';
-import { sweepOrphans } from './sweep.ts';
-import { startVideoJobs } from './video/jobs.ts';
 
 const mediaParamsSchema = idParamsSchema.extend({ mediaId: idSchema });
-const noFieldsSchema = z.object({});
-
-/** Describes a form for the OpenAPI document. It is checked only once it has streamed in. */
-function form(fields: z.ZodObject): { consumes: string[]; body: z.ZodType } {
-  const described = z.toJSONSchema(fields.extend({ file: z.file() }), {
-    io: 'input',
-  });
-  return {
-    consumes: ['multipart/form-data'],
-    body: z.unknown().meta({ ...described, $schema: undefined }),
-  };
-}
 
 export async function mediaRoutes(app: Api): Promise<void> {
   await app.register(multipart);
-  await startBackgroundWork(app);
 
   app.post(
     '/ideas/:id/media',
@@ -46,7 +27,7 @@ export async function mediaRoutes(app: Api): Promise<void> {
       schema: {
         summary: 'Attach a photo or a video to a step',
         params: idParamsSchema,
-        ...form(uploadFieldsSchema),
+        ...describeForm(uploadFieldsSchema),
         response: { 201: mediaSchema },
       },
     },
@@ -92,32 +73,6 @@ export async function mediaRoutes(app: Api): Promise<void> {
     },
   );
 
-  app.put(
-    '/me/avatar',
-    {
-      schema: {
-        summary: 'Set my profile photo',
-        ...form(noFieldsSchema),
-        response: { 200: avatarSchema },
-      },
-    },
-    (request) =>
-      receiveUpload(request, noFieldsSchema, (upload) =>
-        setAvatar(request.scope, upload),
-      ),
-  );
-
-  app.delete(
-    '/me/avatar',
-    {
-      schema: {
-        summary: 'Remove my profile photo',
-        response: { 200: avatarSchema },
-      },
-    },
-    ({ scope }) => replaceAvatar(scope, null),
-  );
-
   app.get(
     '/files/:folder/:name',
     {
@@ -134,29 +89,5 @@ export async function mediaRoutes(app: Api): Promise<void> {
     },
     ({ params, query }, reply) =>
       serveFile(reply, `${params.folder}/${params.name}`, query),
-  );
-}
-
-async function startBackgroundWork(app: Api): Promise<void> {
-  const { services } = app;
-  const { config, database, jobs, log } = services;
-
-  // The embedded database locks the data folder. Otherwise another instance may be using it.
-  await clearScratch(config, database.isEmbedded ? -Infinity : DAY_MS);
-  // Not a job: each instance has a disk of its own.
-  const tidying = setInterval(() => {
-    clearScratch(config, DAY_MS).catch((error: unknown) =>
-      log.warn({ err: error }, 'Old uploads could not be cleared'),
-    );
-  }, DAY_MS).unref();
-  const closing = new AbortController();
-  app.addHook('onClose', () => {
-    clearInterval(tidying);
-    closing.abort();
-  });
-
-  await startVideoJobs(services, closing.signal);
-  await jobs.every('orphaned-files', '40 3 * * *', () =>
-    sweepOrphans(services),
   );
 }

@@ -1,7 +1,7 @@
 import type { CycleStep, Payout } from '@frontline/core';
 import type { Insertable } from 'kysely';
 import type { Tables } from '../../platform/database/tables/index.ts';
-import type { Write } from '../../platform/scope.ts';
+import type { CallerWrite, Write } from '../../platform/scope.ts';
 
 type Entry = Omit<
   Insertable<Tables['point_entries']>,
@@ -76,4 +76,20 @@ export function refundOrder(
   return append(tx, [
     { reason: 'refund', redemptionId: id, userId, amount: cost },
   ]);
+}
+
+/** Holds the caller's balance until the write ends. */
+export async function lockBalance({
+  db,
+  orgId,
+  caller,
+}: CallerWrite): Promise<number> {
+  const { pointBalance } = await db
+    .selectFrom('users')
+    .select('pointBalance')
+    .where('orgId', '=', orgId)
+    .where('id', '=', caller.id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  return pointBalance;
 }

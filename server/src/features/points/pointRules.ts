@@ -1,13 +1,13 @@
 import { DEFAULT_POINT_RULES, type PointRules } from '@frontline/core';
-import { prepare } from '../../platform/database/prepare.ts';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
 import {
-  transact,
   type CallerScope,
   type Scope,
+  transact,
 } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 
-const selectRules = prepare((db, params: { orgId: string }) =>
+const selectRules = prepare((db, params: Params<{ orgId: string }>) =>
   db
     .selectFrom('point_rules')
     .select(['reason', 'amount'])

@@ -1,30 +1,33 @@
-import type { Order, PointsPage } from '@frontline/core';
+import {
+  isVerified,
+  type Order,
+  type PointsPage,
+  STEPS,
+} from '@frontline/core';
 import { sql } from 'kysely';
 import {
   PAGE_SIZE,
   readTimeCursor,
-  toPage,
   type TimeKey,
+  toPage,
 } from '../../platform/database/paging.ts';
-import { prepare } from '../../platform/database/prepare.ts';
-import type { Db } from '../../platform/database/index.ts';
-import type { CallerScope, CallerWrite, Scope } from '../../platform/scope.ts';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
+import type { CallerScope, Scope } from '../../platform/scope.ts';
 
 interface Owner {
   orgId: string;
   userId: string;
 }
 
-const balanceOf = (db: Db, { orgId, userId }: Owner) =>
+const selectBalance = prepare((db, params: Params<Owner>) =>
   db
     .selectFrom('users')
     .select('pointBalance')
-    .where('orgId', '=', orgId)
-    .where('id', '=', userId);
+    .where('orgId', '=', params.orgId)
+    .where('id', '=', params.userId),
+);
 
-const selectBalance = prepare(balanceOf);
-
-const selectHistory = prepare((db, params: Owner & TimeKey) =>
+const selectHistory = prepare((db, params: Params<Owner & TimeKey>) =>
   db
     .selectFrom('point_entries as entry')
     .select([
@@ -72,20 +75,8 @@ export async function listPoints(
   };
 }
 
-/** Holds the caller's balance until the write ends. */
-export async function lockBalance({
-  db,
-  orgId,
-  caller,
-}: CallerWrite): Promise<number> {
-  const { pointBalance } = await balanceOf(db, { orgId, userId: caller.id })
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  return pointBalance;
-}
-
 const selectEarnings = prepare(
-  (db, params: { orgId: string; ideaId: string }) =>
+  (db, params: Params<{ orgId: string; ideaId: string }>) =>
     db
       .selectFrom('point_entries')
       .select([
@@ -108,7 +99,7 @@ export function listEarnings(
   return selectEarnings(db, { orgId, ideaId });
 }
 
-/** Where each person's points came from. An idea counts as verified once it is past Verify, until it is archived. */
+/** Where each person's points came from. */
 export async function sumEarnedBySource(
   { db, orgId }: Scope,
   userIds: string[],
@@ -121,7 +112,7 @@ export async function sumEarnedBySource(
     from (
       select "userId", sum(amount) as amount, case
         when reason = 'verified_peer' then 'vote'
-        when (select step from idea_index where "orgId" = ${orgId} and "ideaId" = entry."ideaId") in ('expand', 'review', 'done') then 'verified'
+        when (select step from idea_index where "orgId" = ${orgId} and "ideaId" = entry."ideaId") = any(${STEPS.filter(isVerified)}) then 'verified'
         else 'unverified' end as source
       from point_entries entry
       where "orgId" = ${orgId} and "userId" = any(${userIds}) and "ideaId" is not null

@@ -1,7 +1,7 @@
 import type { NewRewardBody, Reward, RewardChangeBody } from '@frontline/core';
-import { transact, type CallerScope } from '../../platform/scope.ts';
+import { type CallerScope, transact } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
-import { lockReward } from './queries.ts';
+import { lockReward } from './stock.ts';
 
 function termsOf({ name, cost, stock }: Reward) {
   return { name, cost, stock };

@@ -13,8 +13,8 @@ import {
   readTimeCursor,
   toPage,
 } from '../../platform/database/paging.ts';
-import { refusal } from '../../platform/http/errors.ts';
-import type { CallerScope, Scope, Write } from '../../platform/scope.ts';
+import type { CallerScope, Scope } from '../../platform/scope.ts';
+import { hasOtherAdmin } from '../directory/accounts.ts';
 import { lookUpPeople } from '../directory/people.ts';
 import { sumEarnedBySource } from '../points/queries.ts';
 
@@ -50,30 +50,6 @@ export async function listRewards(
   return toPage(rows, ({ cost, id }) => [cost, id], CATALOG_PAGE_SIZE);
 }
 
-export function lockReward({ db, orgId }: Write, id: string): Promise<Reward> {
-  return db
-    .selectFrom('rewards')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => refusal('not_found.reward'));
-}
-
-/** Unlimited stock is null, and stays so. */
-export async function moveStock(
-  tx: Write,
-  rewardId: string,
-  by: number,
-): Promise<void> {
-  await tx.db
-    .updateTable('rewards')
-    .set((eb) => ({ stock: eb('stock', '+', by) }))
-    .where('orgId', '=', tx.orgId)
-    .where('id', '=', rewardId)
-    .execute();
-}
-
 export async function listRedemptions(
   { db, orgId }: Scope,
   filter: Partial<Pick<Redemption, 'userId' | 'status'>>,
@@ -94,18 +70,10 @@ export async function listRedemptions(
 
 /** An admin fulfils their own order only where no other admin could. */
 export async function mayFulfilFor(
-  { db, orgId, caller }: CallerScope,
+  scope: CallerScope,
   buyerId: string,
 ): Promise<boolean> {
-  if (buyerId !== caller.id) return true;
-  const otherAdmin = await db
-    .selectFrom('users')
-    .select('id')
-    .where((eb) => eb.and({ orgId, role: 'admin', active: true }))
-    .where('id', '<>', caller.id)
-    .limit(1)
-    .executeTakeFirst();
-  return !otherAdmin;
+  return buyerId !== scope.caller.id || !(await hasOtherAdmin(scope, buyerId));
 }
 
 /** Adds what an admin weighs before a reward goes out. */

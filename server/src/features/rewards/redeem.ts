@@ -1,13 +1,13 @@
 import {
-  unmetOrderRules,
   type RedeemBody,
   type Redemption,
+  unmetOrderRules,
 } from '@frontline/core';
 import { refusal, refuseUnmet } from '../../platform/http/errors.ts';
-import { transact, type CallerScope } from '../../platform/scope.ts';
-import { chargeForOrder } from '../points/ledger.ts';
-import { lockBalance } from '../points/queries.ts';
-import { lockReward, moveStock, REDEMPTION_COLUMNS } from './queries.ts';
+import { type CallerScope, transact } from '../../platform/scope.ts';
+import { chargeForOrder, lockBalance } from '../points/ledger.ts';
+import { REDEMPTION_COLUMNS } from './queries.ts';
+import { lockReward, moveStock } from './stock.ts';
 
 /** Takes the points and one from the stock together. Sending the same id again orders nothing more. */
 export function redeem(

@@ -1,11 +1,12 @@
 import type { Redemption, SettleBody } from '@frontline/core';
 import { refusal } from '../../platform/http/errors.ts';
-import { transact, type CallerScope } from '../../platform/scope.ts';
+import { type CallerScope, transact } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
-import { notify } from '../inbox/notify.ts';
 import { lookUpPeople } from '../directory/people.ts';
+import { notify } from '../inbox/notify.ts';
 import { refundOrder } from '../points/ledger.ts';
-import { mayFulfilFor, moveStock, REDEMPTION_COLUMNS } from './queries.ts';
+import { mayFulfilFor, REDEMPTION_COLUMNS } from './queries.ts';
+import { moveStock } from './stock.ts';
 
 /** An order leaves pending once. A refusal returns what was paid, and the item to stock. */
 export function settleOrder(

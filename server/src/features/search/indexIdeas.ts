@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Scope } from '../../platform/scope.ts';
+import type { Write } from '../../platform/scope.ts';
 import type { IdeaRow } from '../idea/queries.ts';
 import { IN_TITLE, wordsOf } from './words.ts';
 
@@ -13,7 +13,7 @@ const SEARCHED = [
   'reviewText',
 ] as const;
 
-export type Indexed = Pick<
+type Indexed = Pick<
   IdeaRow,
   | (typeof SEARCHED)[number]
   | 'id'
@@ -23,19 +23,22 @@ export type Indexed = Pick<
   | 'completedAt'
 >;
 
-/** Makes submitted ideas findable as they now are. */
+/** Makes ideas findable as they now are. Drafts are left out. */
 export async function indexIdeas(
-  { db, orgId }: Scope,
+  { db, orgId }: Write,
   ideas: Indexed[],
 ): Promise<void> {
-  const entries = ideas.map((idea) => ({
-    id: idea.id,
-    teamId: idea.teamId,
-    step: idea.step,
-    listedAt: idea.completedAt ?? idea.submittedAt,
-    words: wordsOf(SEARCHED.map((field) => idea[field]).join(' ')),
-    titleWords: wordsOf(idea.title).map((word) => IN_TITLE + word),
-  }));
+  const entries = ideas
+    .filter(({ step }) => step !== 'draft')
+    .map((idea) => ({
+      id: idea.id,
+      teamId: idea.teamId,
+      step: idea.step,
+      listedAt: idea.completedAt ?? idea.submittedAt,
+      words: wordsOf(SEARCHED.map((field) => idea[field]).join(' ')),
+      titleWords: wordsOf(idea.title).map((word) => IN_TITLE + word),
+    }));
+  if (entries.length === 0) return;
   await sql`
     with entries as (
       select * from jsonb_to_recordset(${JSON.stringify(entries)})
@@ -49,4 +52,9 @@ export async function indexIdeas(
       set ("teamId", step, "listedAt", document) = (excluded."teamId", excluded.step, excluded."listedAt", excluded.document)`.execute(
     db,
   );
+}
+
+/** Forgets the words that typos are corrected against. Indexing every idea brings back those in use. */
+export async function clearVocabulary({ db, orgId }: Write): Promise<void> {
+  await db.deleteFrom('search_words').where('orgId', '=', orgId).execute();
 }

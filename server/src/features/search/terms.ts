@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { prepare } from '../../platform/database/prepare.ts';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
 import type { Scope } from '../../platform/scope.ts';
 import { wordsOf } from './words.ts';
 
@@ -38,7 +38,7 @@ function oneSlipFrom(word: string): string[] {
 }
 
 const selectKnown = prepare(
-  (_db, params: { orgId: string; words: string[] }) => sql<{
+  (_db, params: Params<{ orgId: string; words: string[] }>) => sql<{
     word: string;
     stem: string | null;
     isKnown: boolean;
@@ -52,7 +52,11 @@ const selectKnown = prepare(
 const selectCorrections = prepare(
   (
     _db,
-    { orgId, word, slips }: { orgId: string; word: string; slips: string[] },
+    {
+      orgId,
+      word,
+      slips,
+    }: Params<{ orgId: string; word: string; slips: string[] }>,
   ) => sql<{ word: string }>`
     with near as (select word from search_words where "orgId" = ${orgId} and word = any(${slips}))
     select word from near

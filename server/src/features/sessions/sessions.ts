@@ -1,10 +1,11 @@
-import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@frontline/core';
-import { sql } from 'kysely';
-import { prepare } from '../../platform/database/prepare.ts';
-import { refusal, type HttpError } from '../../platform/http/errors.ts';
-import type { Caller, Scope } from '../../platform/scope.ts';
-import type { Services } from '../../platform/services.ts';
+import { hash, randomBytes } from 'node:crypto';
+import type { Db } from '../../platform/database/index.ts';
+import {
+  type CallerScope,
+  transact,
+  type Write,
+} from '../../platform/scope.ts';
 
 const SESSION_DAYS = 90;
 
@@ -14,7 +15,7 @@ export function hashToken(token: string): string {
 
 /** Returns the token, of which only a hash is kept. */
 export async function createSession(
-  { db, orgId, now }: Scope,
+  { db, orgId, now }: Write,
   userId: string,
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
@@ -34,61 +35,31 @@ export async function createSession(
   return token;
 }
 
-interface StoredSession extends Caller {
-  active: boolean;
-  expiresAt: string;
+export function signOut(scope: CallerScope): Promise<void> {
+  return transact(scope, async (tx) => {
+    await tx.db
+      .deleteFrom('sessions')
+      .where('tokenHash', '=', tx.caller.tokenHash)
+      .execute();
+    tx.publish({ type: 'peopleChanged' }, [tx.caller.id]);
+  });
 }
 
-const selectSession = prepare((db, params: { tokenHash: string }) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', (join) =>
-      join
-        .onRef('users.orgId', '=', 'sessions.orgId')
-        .onRef('users.id', '=', 'sessions.userId'),
-    )
-    .innerJoin('organizations', 'organizations.id', 'sessions.orgId')
-    .select([
-      'users.id',
-      'users.orgId',
-      'role',
-      'displayName',
-      'active',
-      'stallDays',
-      'tokenHash',
-      'expiresAt',
-    ])
-    .select(
-      sql<
-        string[]
-      >`array(select "teamId" from team_members where "orgId" = users."orgId" and "userId" = users.id)`.as(
-        'teamIds',
-      ),
-    )
-    .where('tokenHash', '=', params.tokenHash),
-);
-
-export function signInRequired(): HttpError {
-  return refusal('unauthenticated');
+export async function endSessionsOf(tx: Write, userId: string): Promise<void> {
+  await tx.db
+    .deleteFrom('sessions')
+    .where('orgId', '=', tx.orgId)
+    .where('userId', '=', userId)
+    .execute();
+  tx.publish({ type: 'peopleChanged' }, [userId]);
 }
 
-export function deactivated(): HttpError {
-  return refusal('deactivated.caller');
-}
-
-/** Whose session this is. Throws 401 for none, and 403 for a deactivated person's. */
-export async function findCaller(
-  { accountCache, database, clock }: Services,
-  tokenHash: string,
-): Promise<Caller> {
-  let session = accountCache.get<StoredSession>(tokenHash);
-  if (!session) {
-    const remember = accountCache.beginLoad();
-    [session] = await selectSession(database.system, { tokenHash });
-    if (session) remember(tokenHash, session.orgId, session);
-  }
-  if (!session || Date.parse(session.expiresAt) <= clock.now().getTime())
-    throw signInRequired();
-  if (!session.active) throw deactivated();
-  return session;
+export async function removeExpiredSessions(
+  system: Db,
+  now: Date,
+): Promise<void> {
+  await system
+    .deleteFrom('sessions')
+    .where('expiresAt', '<', now.toISOString())
+    .execute();
 }

@@ -1,11 +1,9 @@
 import type { DueTask, Page, Task } from '@frontline/core';
 import { sql } from 'kysely';
-import { prepare } from '../../platform/database/prepare.ts';
-import type { CallerScope, Scope, Write } from '../../platform/scope.ts';
-import { announce } from '../idea/activity.ts';
-import type { IdeaHead } from '../idea/queries.ts';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
+import type { CallerScope, Scope } from '../../platform/scope.ts';
+import { type Directory, lookUpPeople } from '../directory/people.ts';
 import { findIdeaHead } from '../idea/queries.ts';
-import { lookUpPeople, type Directory } from '../directory/people.ts';
 
 const DUE_TASKS_SHOWN = 5;
 
@@ -32,13 +30,14 @@ export async function presentTask(scope: Scope, row: TaskRow): Promise<Task> {
   return toTask(row, await lookUpPeople(scope, [row.assigneeId]));
 }
 
-const selectTasks = prepare((db, params: { orgId: string; ideaId: string }) =>
-  db
-    .selectFrom('tasks')
-    .select(TASK_COLUMNS)
-    .where('orgId', '=', params.orgId)
-    .where('ideaId', '=', params.ideaId)
-    .orderBy('createdAt'),
+const selectTasks = prepare(
+  (db, params: Params<{ orgId: string; ideaId: string }>) =>
+    db
+      .selectFrom('tasks')
+      .select(TASK_COLUMNS)
+      .where('orgId', '=', params.orgId)
+      .where('ideaId', '=', params.ideaId)
+      .orderBy('createdAt'),
 );
 
 export async function listTasks(
@@ -67,7 +66,7 @@ export function findTask(
 }
 
 const selectDueTasks = prepare(
-  (db, params: { orgId: string; userId: string }) =>
+  (db, params: Params<{ orgId: string; userId: string }>) =>
     db
       .selectFrom('tasks')
       .innerJoin('ideas', (join) =>
@@ -91,21 +90,4 @@ export function listDueTasks({
   caller,
 }: CallerScope): Promise<DueTask[]> {
   return selectDueTasks(db, { orgId, userId: caller.id });
-}
-
-/** Frees the open tasks of someone who leaves the locked idea. What they finished stays theirs. */
-export async function unassignTasks(
-  tx: Write,
-  idea: IdeaHead,
-  userId: string,
-): Promise<void> {
-  const { numUpdatedRows } = await tx.db
-    .updateTable('tasks')
-    .set({ assigneeId: null })
-    .where('orgId', '=', tx.orgId)
-    .where('ideaId', '=', idea.id)
-    .where('assigneeId', '=', userId)
-    .where(sql<boolean>`not done`)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows > 0) announce(tx, idea, 'tasks');
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   isOnIdea,
   MAX_TASKS_ON_IDEA,
@@ -6,21 +5,21 @@ import {
   type Task,
   type TaskChangeBody,
 } from '@frontline/core';
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { refusal } from '../../platform/http/errors.ts';
 import {
-  transact,
   type CallerScope,
   type CallerWrite,
+  transact,
+  type Write,
 } from '../../platform/scope.ts';
-import { activityTime, announce, recordActivity } from '../idea/activity.ts';
-import {
-  lockIdeaHead,
-  refuseIfArchived,
-  type IdeaHead,
-} from '../idea/queries.ts';
-import { notify } from '../inbox/notify.ts';
 import { lookUpPeople } from '../directory/people.ts';
 import { requirePeople } from '../directory/requirePeople.ts';
+import { activityTime, announce, recordActivity } from '../idea/activity.ts';
+import { lockIdeaHead } from '../idea/lock.ts';
+import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
+import { tell } from '../idea/tell.ts';
 import {
   findTask,
   presentTask,
@@ -57,15 +56,8 @@ async function assign(
   const people = await lookUpPeople(tx, [assigneeId]);
   if (!people.isActive(assigneeId) || !isOnIdea(assigneeId, idea))
     throw refusal('assignee_not_on_idea');
-  if (done || idea.step === 'draft') return;
-  await notify(tx, {
-    kind: 'task_assigned',
-    recipientIds: [assigneeId],
-    actorId: tx.caller.id,
-    ideaId: idea.id,
-    title: idea.title,
-    detail: text,
-  });
+  if (!done)
+    await tell(tx, idea, 'task_assigned', [assigneeId], { detail: text });
 }
 
 export function addTask(
@@ -142,4 +134,21 @@ export function deleteTask(scope: CallerScope, id: string): Promise<void> {
       .execute();
     announce(tx, idea, 'tasks');
   });
+}
+
+/** Frees the open tasks of someone who leaves the locked idea. What they finished stays theirs. */
+export async function unassignTasks(
+  tx: Write,
+  idea: IdeaHead,
+  userId: string,
+): Promise<void> {
+  const { numUpdatedRows } = await tx.db
+    .updateTable('tasks')
+    .set({ assigneeId: null })
+    .where('orgId', '=', tx.orgId)
+    .where('ideaId', '=', idea.id)
+    .where('assigneeId', '=', userId)
+    .where(sql<boolean>`not done`)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) announce(tx, idea, 'tasks');
 }

@@ -3,39 +3,19 @@ import { sql, type RawBuilder } from 'kysely';
 import type { CallerScope } from '../../platform/scope.ts';
 import type { Directory } from '../directory/people.ts';
 import type { IdeaRow } from '../idea/queries.ts';
+import type { Params } from '../../platform/database/prepare.ts';
+import { inQueueOf, type Viewer } from '../idea/conditions.ts';
 
-export interface Viewer {
-  orgId: string;
-  userId: string;
-  teamIds: string[];
-}
-
-export function viewerOf({ orgId, caller }: CallerScope): Viewer {
-  return { orgId, userId: caller.id, teamIds: caller.teamIds };
-}
-
-// Each of these is about the row of `ideas` in the query that it is put in.
-
-export function visibleTo(viewer: Viewer): RawBuilder<boolean> {
-  return sql`(step <> 'draft' or "authorId" = ${viewer.userId})`;
-}
-
-export function needsVoteOf(
-  viewer: Omit<Viewer, 'orgId'>,
-): RawBuilder<boolean> {
-  return sql`("awaitingVotes" and ("openToOrganization" or ideas."teamId" = any(${viewer.teamIds}))
-    and ${viewer.userId} <> all("authorId" || "collaboratorIds" || "paidUserIds" || "confirmerIds"))`;
-}
-
-export function lastSeenBy(viewer: Viewer): RawBuilder<string | null> {
+export function lastSeenBy(viewer: Params<Viewer>): RawBuilder<string | null> {
   return sql`(select "seenAt" from idea_reads where "orgId" = ideas."orgId" and "ideaId" = ideas.id and "userId" = ${viewer.userId})`;
 }
 
-export function unreadBy(viewer: Viewer): RawBuilder<boolean> {
-  return sql`("lastActorId" <> ${viewer.userId} and "lastActivityAt" > coalesce(${lastSeenBy(viewer)}, '-infinity'))`;
+/** What a card needs beyond the row of `ideas` in the query that this is put in. */
+export function cardExtras(viewer: Params<Viewer>): RawBuilder<unknown> {
+  return sql`(select name from teams where "orgId" = ideas."orgId" and id = ideas."teamId") as "teamName",
+    "lastActorId" <> ${viewer.userId} and "lastActivityAt" > coalesce(${lastSeenBy(viewer)}, '-infinity') as unread,
+    ${inQueueOf(viewer)} as "needsMyVote"`;
 }
-
-export const TEAM_NAME: RawBuilder<string> = sql`(select name from teams where "orgId" = ideas."orgId" and id = ideas."teamId")`;
 
 export const CARD_COLUMNS = [
   'id',
@@ -52,17 +32,12 @@ export const CARD_COLUMNS = [
   'lastActivityAt',
 ] as const;
 
-export type CardRow = Pick<IdeaRow, (typeof CARD_COLUMNS)[number]> & {
-  teamName: string;
-};
-
-/** What differs from one viewer to the next. */
-export type Marks = Pick<IdeaCard, 'unread' | 'needsMyVote'>;
+export type CardRow = Pick<IdeaRow, (typeof CARD_COLUMNS)[number]> &
+  Pick<IdeaCard, 'teamName' | 'unread' | 'needsMyVote'>;
 
 export function toCard(
   { caller, now, services }: CallerScope,
   row: CardRow,
-  marks: Marks,
   directory: Directory,
 ): IdeaCard {
   return {
@@ -79,8 +54,8 @@ export function toCard(
     commentCount: row.commentCount,
     helpWanted: row.helpWanted,
     stalled: isStalled(row, caller.stallDays, now),
-    unread: marks.unread,
-    needsMyVote: marks.needsMyVote,
+    unread: row.unread,
+    needsMyVote: row.needsMyVote,
     updatedAt: row.updatedAt,
     lastActivityAt: row.lastActivityAt,
   };

@@ -1,40 +1,30 @@
 import {
   abilitiesOn,
+  type Idea,
+  type IdeaField,
+  type IdeaFields,
   ideaFieldsSchema,
   isCycleStep,
   isOnIdea,
+  type LinkedIdea,
   payoutsForLeaving,
   peopleOn,
   totalShares,
   toUnmet,
   unmetRules,
-  type Idea,
-  type IdeaField,
-  type IdeaFields,
-  type LinkedIdea,
 } from '@frontline/core';
 import type { Catalog } from '@frontline/core/catalog';
-import { sql, type RawBuilder } from 'kysely';
-import { prepare } from '../../platform/database/prepare.ts';
+import { type RawBuilder, sql } from 'kysely';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
 import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope } from '../../platform/scope.ts';
-import { listMedia } from '../media/queries.ts';
 import { lookUpPeople } from '../directory/people.ts';
+import { type Viewer, viewerOf, visibleTo } from '../idea/conditions.ts';
+import type { IdeaRow } from '../idea/queries.ts';
+import { listMedia } from '../media/queries.ts';
 import { getPointRules } from '../points/pointRules.ts';
 import { listEarnings } from '../points/queries.ts';
-import {
-  needsVoteOf,
-  TEAM_NAME,
-  unreadBy,
-  type Marks,
-  lastSeenBy,
-  toCard,
-  viewerOf,
-  visibleTo,
-  type CardRow,
-  type Viewer,
-} from './cards.ts';
-import type { IdeaRow } from '../idea/queries.ts';
+import { cardExtras, type CardRow, lastSeenBy, toCard } from './cards.ts';
 import { describeVerification } from './verificationView.ts';
 
 const FIELDS = Object.keys(ideaFieldsSchema.shape) as IdeaField[];
@@ -42,7 +32,6 @@ const MAX_LINKS_SHOWN = 50;
 
 type DetailRow = IdeaRow &
   CardRow &
-  Marks &
   Pick<Idea, 'lastSeenAt' | 'copies'> & {
     askerIds: string[];
     sources: LinkedIdea[];
@@ -57,9 +46,8 @@ function linkedIdeas(condition: RawBuilder<unknown>): RawBuilder<unknown> {
 }
 
 const selectDetail = prepare(
-  (_db, params: Viewer & { id: string }) => sql<DetailRow>`
-    select ideas.*, ${TEAM_NAME} as "teamName", ${unreadBy(params)} as unread, ${needsVoteOf(params)} as "needsMyVote",
-      ${lastSeenBy(params)} as "lastSeenAt",
+  (_db, params: Params<Viewer & { id: string }>) => sql<DetailRow>`
+    select ideas.*, ${cardExtras(params)}, ${lastSeenBy(params)} as "lastSeenAt",
       array(select "userId" from join_requests where "orgId" = ideas."orgId" and "ideaId" = ideas.id order by "createdAt") as "askerIds",
       ${linkedIdeas(sql`linked.id = ideas."sourceIdeaId"`)} as sources,
       ${linkedIdeas(sql`linked."sourceIdeaId" = ideas.id`)} as copies
@@ -105,7 +93,7 @@ export async function getIdea(
       directory.isActive(userId) &&
       (seesAskers || userId === caller.id),
   );
-  const card = toCard(scope, idea, idea, directory);
+  const card = toCard(scope, idea, directory);
   return {
     ...card,
     ...(Object.fromEntries(

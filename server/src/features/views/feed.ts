@@ -7,19 +7,19 @@ import {
   toPage,
   type TimeKey,
 } from '../../platform/database/paging.ts';
-import { prepare } from '../../platform/database/prepare.ts';
+import { prepare, type Params } from '../../platform/database/prepare.ts';
 import type { CallerScope } from '../../platform/scope.ts';
-import { prepareCardList, type Shelf } from './cardLists.ts';
-import { needsVoteOf, viewerOf, visibleTo, type Viewer } from './cards.ts';
+import { prepareCardList } from './cardLists.ts';
+import { IN_FEED, viewerOf, type Viewer } from '../idea/conditions.ts';
 
-type FeedParams = Viewer & TimeKey;
+type FeedParams = Params<Viewer & TimeKey>;
 type Rows = RawBuilder<unknown>;
 
 const MAX_VOTES_COUNTED = 100;
 
 function newest(params: FeedParams, condition: Rows, limit: number): Rows {
   return sql`(
-    select *, xmin from ideas
+    select * from ideas
     where "orgId" = ${params.orgId} and ${condition} and ("lastActivityAt", id) < (${params.time}, ${params.id})
     order by "lastActivityAt" desc, id desc limit ${sql.lit(limit)})`;
 }
@@ -38,26 +38,16 @@ function newestOfMyTeams(
   return sql`(select found.* from unnest(${params.teamIds}::uuid[]) team(id_of), lateral ${ofTeam} found)`;
 }
 
-/** Each holds at least the filter's newest `limit` ideas past the cursor. */
+/** Each finds the filter's newest `limit` ideas past the cursor, and maybe more, by the indexes that suit it. */
 const CANDIDATES: Record<
   FeedFilter,
   (params: FeedParams, limit: number) => Rows
 > = {
-  all: (params, limit) =>
-    newestOfMyTeams(
-      params,
-      sql`step <> 'archived' and ${visibleTo(params)}`,
-      limit,
-    ),
-  mine: (params, limit) =>
-    newest(
-      params,
-      sql`id = any(array(select "ideaId" from idea_people where "orgId" = ${params.orgId} and "userId" = ${params.userId})) and ${visibleTo(params)}`,
-      limit,
-    ),
+  all: (params, limit) => newestOfMyTeams(params, IN_FEED.all(params), limit),
+  mine: (params, limit) => newest(params, IN_FEED.mine(params), limit),
   verify: (params, limit) => sql`(
-    ${newestOfMyTeams(params, sql`not "openToOrganization" and ${needsVoteOf(params)}`, limit)}
-    union all ${newest(params, sql`"openToOrganization" and ${needsVoteOf(params)}`, limit)})`,
+    ${newestOfMyTeams(params, sql`not "openToOrganization" and ${IN_FEED.verify(params)}`, limit)}
+    union all ${newest(params, sql`"openToOrganization" and ${IN_FEED.verify(params)}`, limit)})`,
 };
 
 function prepareFeed(filter: FeedFilter) {
@@ -75,28 +65,12 @@ const FEEDS = {
   verify: prepareFeed('verify'),
 };
 
-/** Kept with the names that its cards show, so that a change to one empties it. */
-function shelfOfTeams({
-  orgId,
-  caller,
-  services,
-}: CallerScope): Promise<Shelf> {
-  return services.accountCache.remember(
-    orgId,
-    `feed of ${caller.teamIds.join()}`,
-    () => ({ cards: new Map() }),
-  );
-}
-
 export async function listFeed(
   scope: CallerScope,
   filter: FeedFilter,
   cursor?: string,
 ): Promise<Page<IdeaCard>> {
-  // Everyone in a team opens the app on the same page.
-  const shelf =
-    filter === 'all' && !cursor ? await shelfOfTeams(scope) : undefined;
-  const cards = await FEEDS[filter](scope, readTimeCursor(cursor), shelf);
+  const cards = await FEEDS[filter](scope, readTimeCursor(cursor));
   return toPage(cards, ({ lastActivityAt, id }) => [lastActivityAt, id]);
 }
 

@@ -3,28 +3,26 @@ import {
   ideaSchema,
   ideasQuerySchema,
   idParamsSchema,
-  okSchema,
   pageQuerySchema,
   pageSchema,
   similarQuerySchema,
   timelineEntrySchema,
   yourTurnSchema,
 } from '@frontline/core';
-import { OK, type Api } from '../../platform/http/api.ts';
-import { wordsFor } from '../../platform/http/language.ts';
+import { type Api } from '../../platform/http/api.ts';
 import { refusal } from '../../platform/http/errors.ts';
+import { wordsFor } from '../../platform/http/language.ts';
+import { listTimeline } from '../idea/timeline.ts';
 import { findCards } from './cardLists.ts';
 import { getIdea } from './detail.ts';
 import { listFeed } from './feed.ts';
-import { markSeen } from '../cycle/markSeen.ts';
 import { findSimilarIdeas, searchIdeas } from './searchIdeas.ts';
-import { listTimeline } from '../idea/timeline.ts';
 import { getYourTurn } from './yourTurn.ts';
 
 const params = idParamsSchema;
 const cards = { 200: pageSchema(ideaCardSchema) };
 
-export function readRoutes(app: Api): void {
+export function viewsRoutes(app: Api): void {
   app.get(
     '/ideas',
     {
@@ -102,17 +100,5 @@ export function readRoutes(app: Api): void {
       },
     },
     ({ scope, params: { id }, query }) => listTimeline(scope, id, query.cursor),
-  );
-
-  app.post(
-    '/ideas/:id/seen',
-    {
-      schema: {
-        summary: 'Say that I have looked at an idea',
-        params,
-        response: { 200: okSchema },
-      },
-    },
-    ({ scope, params: { id } }) => markSeen(scope, id).then(() => OK),
   );
 }

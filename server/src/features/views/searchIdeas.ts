@@ -16,7 +16,7 @@ import {
 } from '../../platform/database/paging.ts';
 import type { CallerScope } from '../../platform/scope.ts';
 import { findCards } from './cardLists.ts';
-import { needsVoteOf } from './cards.ts';
+import { ideaIdsOf, inQueueOf, viewerOf } from '../idea/conditions.ts';
 import { resolveTeams } from '../directory/teams.ts';
 import { readTerms, toQuery } from '../search/terms.ts';
 import { IN_TITLE } from '../search/words.ts';
@@ -29,7 +29,7 @@ interface Hit {
   listedAt: string;
 }
 
-interface Hunt {
+interface SearchPlan {
   filters: Condition[];
   match: Condition | undefined;
   limit: number;
@@ -49,7 +49,7 @@ const SIMILAR_SHOWN = 3;
  */
 async function findHits(
   { orgId, services }: CallerScope,
-  { filters, match, limit, rank }: Hunt,
+  { filters, match, limit, rank }: SearchPlan,
 ): Promise<Hit[]> {
   const ours = sql`select * from idea_index listed where "orgId" = ${orgId}`;
   const passes = sql.join(filters, sql` and `);
@@ -75,25 +75,21 @@ async function findHits(
 }
 
 function filtersOf(
-  { caller, now }: CallerScope,
+  scope: CallerScope,
   { filter, step, teamId, doneWithinDays }: Search,
 ): Condition[] {
   const filters = [step ? sql`step = ${step}` : sql`step <> 'archived'`];
   if (teamId) filters.push(sql`"teamId" = ${teamId}`);
   if (doneWithinDays) {
     filters.push(
-      sql`step = 'done' and "listedAt" >= ${new Date(now.getTime() - doneWithinDays * DAY_MS).toISOString()}`,
+      sql`step = 'done' and "listedAt" >= ${new Date(scope.now.getTime() - doneWithinDays * DAY_MS).toISOString()}`,
     );
   }
-  if (filter === 'mine') {
-    filters.push(
-      sql`"ideaId" in (select "ideaId" from idea_people where "orgId" = listed."orgId" and "userId" = ${caller.id})`,
-    );
-  }
+  const viewer = viewerOf(scope);
+  if (filter === 'mine') filters.push(sql`"ideaId" in (${ideaIdsOf(viewer)})`);
   if (filter === 'verify') {
-    const mayVote = needsVoteOf({ userId: caller.id, teamIds: caller.teamIds });
     filters.push(
-      sql`step = 'verify' and exists (select from ideas where "orgId" = listed."orgId" and id = listed."ideaId" and ${mayVote})`,
+      sql`step = 'verify' and exists (select from ideas where "orgId" = listed."orgId" and id = listed."ideaId" and ${inQueueOf(viewer)})`,
     );
   }
   return filters;
@@ -103,15 +99,15 @@ function filtersOf(
 async function tiersOf(
   scope: CallerScope,
   typed: string | undefined,
-): Promise<Hunt['match'][]> {
+): Promise<SearchPlan['match'][]> {
   if (!typed) return [undefined];
   const terms = await readTerms(scope, typed);
   if (terms.length === 0) return [];
-  const telling = terms.some(({ isCommon }) => !isCommon)
+  const significant = terms.some(({ isCommon }) => !isCommon)
     ? terms.filter(({ isCommon }) => !isCommon)
     : terms;
   const matches = (marker: string): Condition =>
-    sql`document @@ ${telling.map((term) => toQuery(term, marker)).join(' & ')}::tsquery`;
+    sql`document @@ ${significant.map((term) => toQuery(term, marker)).join(' & ')}::tsquery`;
   return [matches(IN_TITLE), sql`${matches('')} and not ${matches(IN_TITLE)}`];
 }
 
@@ -149,7 +145,7 @@ export async function searchIdeas(
   };
 }
 
-/** Ideas that share two telling words with the text, one of them in their title; the most shared first. */
+/** Ideas that share two significant words with the text, one of them in their title; the most shared first. */
 export async function findSimilarIdeas(
   scope: CallerScope,
   typed: string,

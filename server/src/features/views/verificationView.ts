@@ -2,14 +2,14 @@ import {
   barredFromVoting,
   CONFIRMS_NEEDED,
   countConfirms,
-  pointsForVote,
   type Idea,
   type PointRules,
+  pointsForVote,
 } from '@frontline/core';
 import type { CallerScope } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
-import { listNudgedIds } from '../cycle/nudges.ts';
 import type { IdeaRow } from '../idea/queries.ts';
+import { listNudgedIds } from '../idea/timeline.ts';
 import { findVerifiers } from '../idea/verifiers.ts';
 import { listVotes, toVerification } from '../idea/votes.ts';
 

@@ -1,15 +1,15 @@
 import type { YourTurn } from '@frontline/core';
 import { sql } from 'kysely';
-import { prepare } from '../../platform/database/prepare.ts';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
 import type { CallerScope } from '../../platform/scope.ts';
+import { type Viewer, viewerOf } from '../idea/conditions.ts';
 import { countUnread } from '../inbox/queries.ts';
 import { listDueTasks } from '../tasks/queries.ts';
-import { viewerOf, type Viewer } from './cards.ts';
 import { countVotesOwed } from './feed.ts';
 
 const READY_IDEAS_SHOWN = 3;
 
-const selectReadyIdeas = prepare((db, params: Viewer) =>
+const selectReadyIdeas = prepare((db, params: Params<Viewer>) =>
   db
     .selectFrom('idea_people')
     .innerJoin('ideas', (join) =>

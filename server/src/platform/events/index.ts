@@ -3,11 +3,24 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Db } from '../database/index.ts';
 import { Relay } from './relay.ts';
 
+/** Clients hear either of these as `me`. */
+type AccountEvent =
+  /** The name, photo, role, teams or sessions of the envelope's `userIds`. */
+  | { type: 'peopleChanged' }
+  /** Its settings or its teams. */
+  | { type: 'organizationChanged' };
+
+export type ServerEvent = Exclude<LiveEvent, { type: 'me' }> | AccountEvent;
+
+export function isAccountEvent(event: ServerEvent): event is AccountEvent {
+  return event.type === 'peopleChanged' || event.type === 'organizationChanged';
+}
+
 export interface Envelope {
   orgId: string;
   /** Who may hear of it. Without this, the whole organization. */
   userIds?: string[];
-  event: LiveEvent;
+  event: ServerEvent;
 }
 
 export interface Subscriber {
@@ -18,6 +31,17 @@ export interface Subscriber {
 
 // Keeps an envelope within one NOTIFY.
 const MAX_AUDIENCE = 100;
+
+function toMessages(envelope: Envelope): string[] {
+  const { userIds } = envelope;
+  if (!userIds) return [JSON.stringify(envelope)];
+  const messages: string[] = [];
+  for (let from = 0; from < userIds.length; from += MAX_AUDIENCE) {
+    const part = userIds.slice(from, from + MAX_AUDIENCE);
+    messages.push(JSON.stringify({ ...envelope, userIds: part }));
+  }
+  return messages;
+}
 
 /** Tells this instance's subscribers at once, and those of other instances through the database. */
 export class Events {
@@ -54,25 +78,15 @@ export class Events {
   /** Resolves once the other instances have been told. */
   async publish(envelope: Envelope): Promise<void> {
     this.#deliver(envelope);
-    let sent: Promise<void> | undefined;
-    for (
-      let from = 0;
-      from < (envelope.userIds?.length ?? 1);
-      from += MAX_AUDIENCE
-    ) {
-      const userIds = envelope.userIds?.slice(from, from + MAX_AUDIENCE);
-      sent = this.#relay?.send(JSON.stringify({ ...envelope, userIds }));
-    }
-    await sent;
+    const relay = this.#relay;
+    if (relay)
+      await Promise.all(toMessages(envelope).map((text) => relay.send(text)));
   }
 
   /** For the rare event that other instances must never miss. Publish it after the commit as well. */
-  async pledge(transaction: Db, envelope: Envelope): Promise<void> {
-    const userIds = envelope.userIds?.slice(0, MAX_AUDIENCE);
-    await this.#relay?.sendWithin(
-      transaction,
-      JSON.stringify({ ...envelope, userIds }),
-    );
+  async sendWithCommit(transaction: Db, envelope: Envelope): Promise<void> {
+    for (const message of toMessages(envelope))
+      await this.#relay?.sendWithin(transaction, message);
   }
 
   async close(): Promise<void> {

@@ -5,7 +5,6 @@ import type * as z from 'zod';
 import type { Api } from './api.ts';
 import { replyWithError } from './errorReplies.ts';
 import { HttpError, refusal } from './errors.ts';
-import { serialise } from './serialise.ts';
 
 const MAX_FAULTS = 20;
 
@@ -52,7 +51,7 @@ export async function applyContract(app: Api): Promise<void> {
   );
 
   // Parsing each reply again would halve the Feed's speed. The tests hold every reply to its schema.
-  app.setSerializerCompiler(() => serialise);
+  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {
     throw refusal('not_found.address');

@@ -1,10 +1,8 @@
 import type { Organization, OrganizationChangeBody } from '@frontline/core';
-import { transact, type CallerScope } from '../../../platform/scope.ts';
+import { type CallerScope, transact } from '../../../platform/scope.ts';
 import { recordAdminAction } from '../../audit/recordAdminAction.ts';
-import {
-  getOrganization,
-  lockOrganization,
-} from '../../directory/organizations.ts';
+import { getOrganization } from '../../directory/organizations.ts';
+import { lockOrganization } from './lockOrganization.ts';
 
 const SETTINGS = ['currency', 'hourlyCost', 'stallDays'] as const;
 
@@ -32,7 +30,7 @@ export function changeOrganization(
         from: before[setting],
         to: after[setting],
       });
-    tx.publish({ type: 'me' });
+    tx.publish({ type: 'organizationChanged' });
     return after;
   });
 }

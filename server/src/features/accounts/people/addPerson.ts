@@ -50,7 +50,7 @@ export async function addPeople(
       .values(added.map(({ id }) => ({ orgId, teamId: team.id, userId: id })))
       .execute();
   tx.publish(
-    { type: 'me' },
+    { type: 'peopleChanged' },
     added.map(({ id }) => id),
   );
   return added;

@@ -38,7 +38,7 @@ export async function replaceAvatar(
       .where('orgId', '=', orgId)
       .where('id', '=', caller.id)
       .execute();
-    tx.publish({ type: 'me' }, [caller.id]);
+    tx.publish({ type: 'peopleChanged' }, [caller.id]);
     return user.avatarKey;
   });
   await discardFiles(services, [before]);

@@ -1,34 +1,20 @@
 import type { Account, AccountChangeBody } from '@frontline/core';
 import { refusal } from '../../../platform/http/errors.ts';
 import {
-  transact,
   type CallerScope,
   type CallerWrite,
+  transact,
 } from '../../../platform/scope.ts';
 import { recordAdminAction } from '../../audit/recordAdminAction.ts';
-import { refreshVotingScope } from '../../idea/votingScope.ts';
-import { lockOrganization } from '../../directory/organizations.ts';
-import { resolveTeams } from '../../directory/teams.ts';
+import { getAccount, hasOtherAdmin } from '../../directory/accounts.ts';
 import { holdsAddress } from '../../directory/addresses.ts';
-import { getAccount } from '../../directory/accounts.ts';
+import { resolveTeams } from '../../directory/teams.ts';
+import { refreshVotingScope } from '../../idea/flags.ts';
+import { endSessionsOf } from '../../sessions/sessions.ts';
+import { lockOrganization } from '../organizations/lockOrganization.ts';
 
 function nameAndEmail({ displayName, email }: Account) {
   return { name: displayName, email };
-}
-
-async function requireAnotherAdmin(
-  { db, orgId }: CallerWrite,
-  userId: string,
-): Promise<void> {
-  await db
-    .selectFrom('users')
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where('role', '=', 'admin')
-    .where('active', '=', true)
-    .where('id', '<>', userId)
-    .limit(1)
-    .executeTakeFirstOrThrow(() => refusal('last_admin'));
 }
 
 async function requireAddress(
@@ -88,9 +74,10 @@ function updateAccount(
     if (
       before.role === 'admin' &&
       before.active &&
-      !(role === 'admin' && active)
+      !(role === 'admin' && active) &&
+      !(await hasOtherAdmin(tx, userId))
     )
-      await requireAnotherAdmin(tx, userId);
+      throw refusal('last_admin');
     if (active && !before.active) await requireAddress(tx, userId);
 
     await tx.db
@@ -113,17 +100,12 @@ function updateAccount(
       );
     // Deactivation keeps the session rows, so that the next request gets 403 with the reason instead
     // of 401. Delete them on reactivation, or a lost phone would be signed in again.
-    if (active && !before.active)
-      await tx.db
-        .deleteFrom('sessions')
-        .where('orgId', '=', tx.orgId)
-        .where('userId', '=', userId)
-        .execute();
+    if (active && !before.active) await endSessionsOf(tx, userId);
     if (teamIds) await setTeams(tx, before, teamIds);
 
     const after = await getAccount(tx, userId);
     await refreshVotingScope(tx, [...before.teamIds, ...after.teamIds]);
-    tx.publish({ type: 'me' }, [userId]);
+    tx.publish({ type: 'peopleChanged' }, [userId]);
     return after;
   });
 }

@@ -18,7 +18,7 @@ export function changeProfile(
       .where('orgId', '=', tx.orgId)
       .where('id', '=', tx.caller.id)
       .execute();
-    tx.publish({ type: 'me' }, [tx.caller.id]);
+    tx.publish({ type: 'peopleChanged' }, [tx.caller.id]);
     return getMe(tx, tx.caller.id);
   });
 }

@@ -13,7 +13,7 @@ interface Invitation {
 }
 
 // Keeps trying for about two days.
-const INVITATION_JOB: Job<Invitation> = {
+export const INVITATION_JOB: Job<Invitation> = {
   name: 'invitation-mail',
   options: {
     retryLimit: 50,
@@ -38,7 +38,7 @@ export async function queueInvitations(
   tx.afterCommit(() => jobs.wake(INVITATION_JOB));
 }
 
-async function sendInvitation(
+export async function sendInvitation(
   services: Services,
   { orgId, userId, inviterName }: Invitation,
 ): Promise<void> {
@@ -66,10 +66,4 @@ async function sendInvitation(
       }),
     ),
   });
-}
-
-export function startInvitationMail(services: Services): Promise<void> {
-  return services.jobs.work(INVITATION_JOB, (invitation) =>
-    sendInvitation(services, invitation),
-  );
 }

@@ -2,19 +2,19 @@ import type { InviteBody, InviteResult, Role } from '@frontline/core';
 import { sql } from 'kysely';
 import { refusal } from '../../../platform/http/errors.ts';
 import {
-  transact,
   type CallerScope,
   type CallerWrite,
+  transact,
 } from '../../../platform/scope.ts';
 import { recordAdminAction } from '../../audit/recordAdminAction.ts';
-import { lockOrganization } from '../../directory/organizations.ts';
-import { addPeople, type AddedPerson } from './addPerson.ts';
 import {
   domainOf,
   holdsAddress,
   nameFromAddress,
 } from '../../directory/addresses.ts';
-import { readAddressList, type ListEntry } from './addressList.ts';
+import { lockOrganization } from '../organizations/lockOrganization.ts';
+import { type AddedPerson, addPeople } from './addPerson.ts';
+import { type ListEntry, readAddressList } from './addressList.ts';
 import { queueInvitations } from './invitationMail.ts';
 
 const MAX_ENTRIES = 1000;

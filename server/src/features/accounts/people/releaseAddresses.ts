@@ -39,7 +39,7 @@ export async function releaseAddresses(
       void tx.services.events.publish({
         orgId,
         userIds: [id],
-        event: { type: 'me' },
+        event: { type: 'peopleChanged' },
       });
   });
 }

@@ -12,20 +12,17 @@ import {
   profileChangeBodySchema,
 } from '@frontline/core';
 import type { Api } from '../../../platform/http/api.ts';
-import { changeAccount } from './changeAccount.ts';
-import { changeProfile } from './changeProfile.ts';
-import { startInvitationMail } from './invitationMail.ts';
-import { invitePeople } from './invitePeople.ts';
 import {
   getAccount,
   getMe,
   listAccounts,
   listColleagues,
 } from '../../directory/accounts.ts';
+import { changeAccount } from './changeAccount.ts';
+import { changeProfile } from './changeProfile.ts';
+import { invitePeople } from './invitePeople.ts';
 
-export async function peopleRoutes(app: Api): Promise<void> {
-  await startInvitationMail(app.services);
-
+export function peopleRoutes(app: Api): void {
   app.get(
     '/me',
     {

@@ -1,9 +1,9 @@
 import { foldText, type NewTeamBody, type Team } from '@frontline/core';
 import { refusal } from '../../../platform/http/errors.ts';
-import { transact, type CallerScope } from '../../../platform/scope.ts';
+import { type CallerScope, transact } from '../../../platform/scope.ts';
 import { recordAdminAction } from '../../audit/recordAdminAction.ts';
-import { lockOrganization } from '../../directory/organizations.ts';
 import { findTeam } from '../../directory/teams.ts';
+import { lockOrganization } from '../organizations/lockOrganization.ts';
 
 async function requireFreeName(
   { db, orgId }: CallerScope,
@@ -34,7 +34,7 @@ export function createTeam(
     const team = { orgId: tx.orgId, id, name };
     await tx.db.insertInto('teams').values(team).execute();
     await recordAdminAction(tx, 'log.teamCreated', { name });
-    tx.publish({ type: 'me' });
+    tx.publish({ type: 'organizationChanged' });
     return { ...team, managerIds: [] };
   });
 }
@@ -61,7 +61,7 @@ export function renameTeam(
       from: team.name,
       to: name,
     });
-    tx.publish({ type: 'me' });
+    tx.publish({ type: 'organizationChanged' });
     return { ...team, name };
   });
 }

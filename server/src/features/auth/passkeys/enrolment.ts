@@ -1,15 +1,15 @@
 import type { NewPasskeyBody, Passkey } from '@frontline/core';
 import {
   generateRegistrationOptions,
-  verifyRegistrationResponse,
   type PublicKeyCredentialCreationOptionsJSON,
+  verifyRegistrationResponse,
 } from '@simplewebauthn/server';
 import {
   decodeAttestationObject,
   isoBase64URL,
 } from '@simplewebauthn/server/helpers';
 import { refusal } from '../../../platform/http/errors.ts';
-import type { CallerScope } from '../../../platform/scope.ts';
+import { type CallerScope, transact } from '../../../platform/scope.ts';
 import { getAccount } from '../../directory/accounts.ts';
 import {
   CEREMONY_MS,
@@ -73,9 +73,10 @@ function refuseCertificates(attestationObject: string): void {
 }
 
 export async function addPasskey(
-  { services, db, orgId, caller, now }: CallerScope,
+  scope: CallerScope,
   made: NewPasskeyBody,
 ): Promise<Passkey> {
+  const { services, orgId, caller, now } = scope;
   const { clientDataJSON, attestationObject } = made.response;
   const credential = await completeCeremony(
     services,
@@ -92,31 +93,35 @@ export async function addPasskey(
       return registrationInfo.credential;
     },
   );
-  return db
-    .insertInto('passkeys')
-    .values({
-      orgId,
-      userId: caller.id,
-      id: crypto.randomUUID(),
-      credentialId: credential.id,
-      publicKey: isoBase64URL.fromBuffer(credential.publicKey),
-      counter: credential.counter,
-      createdAt: now.toISOString(),
-    })
-    .onConflict((known) => known.doNothing())
-    .returning(PASSKEY_COLUMNS)
-    .executeTakeFirstOrThrow(() => refusal('passkey_exists'));
+  return transact(scope, ({ db }) =>
+    db
+      .insertInto('passkeys')
+      .values({
+        orgId,
+        userId: caller.id,
+        id: crypto.randomUUID(),
+        credentialId: credential.id,
+        publicKey: isoBase64URL.fromBuffer(credential.publicKey),
+        counter: credential.counter,
+        createdAt: now.toISOString(),
+      })
+      .onConflict((known) => known.doNothing())
+      .returning(PASSKEY_COLUMNS)
+      .executeTakeFirstOrThrow(() => refusal('passkey_exists')),
+  );
 }
 
 export async function removePasskey(
-  { db, orgId, caller }: CallerScope,
+  scope: CallerScope,
   id: string,
 ): Promise<void> {
-  await db
-    .deleteFrom('passkeys')
-    .where('orgId', '=', orgId)
-    .where('userId', '=', caller.id)
-    .where('id', '=', id)
-    .returning('id')
-    .executeTakeFirstOrThrow(() => refusal('not_found.passkey'));
+  await transact(scope, ({ db, orgId, caller }) =>
+    db
+      .deleteFrom('passkeys')
+      .where('orgId', '=', orgId)
+      .where('userId', '=', caller.id)
+      .where('id', '=', id)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => refusal('not_found.passkey')),
+  );
 }

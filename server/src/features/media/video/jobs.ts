@@ -1,26 +1,28 @@
+import { sql } from 'kysely';
 import { createWriteStream } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { sql } from 'kysely';
 import type { Job } from '../../../platform/jobs.ts';
 import {
+  type Scope,
   scopeOf,
   transact,
-  type Scope,
   type Write,
 } from '../../../platform/scope.ts';
 import type { Services } from '../../../platform/services.ts';
 import { announce } from '../../idea/activity.ts';
-import { withNewFiles, type Keep } from '../files.ts';
+import { lockIdeaForJob } from '../../idea/lock.ts';
+import { updateIdea } from '../../idea/row.ts';
+import { type Keep, withNewFiles } from '../files.ts';
 import { makePreviews } from '../photo/previews.ts';
 import { findCover, findMediaRow, type MediaRow } from '../queries.ts';
 import { withScratch } from '../scratch.ts';
 import {
   blamesFile,
-  findFfmpeg,
   type Ffmpeg,
   type FfmpegTask,
+  findFfmpeg,
 } from './ffmpeg.ts';
 
 type VideoId = Pick<MediaRow, 'orgId' | 'id'>;
@@ -49,7 +51,7 @@ const options = {
 };
 
 // Two queues, so that a poster never waits behind someone's long conversion.
-const PRODUCTS: Product[] = [
+export const VIDEO_PRODUCTS: Product[] = [
   {
     job: { name: 'video-poster', options },
     isWanted: (video) => video.thumbnailKey === null,
@@ -89,38 +91,16 @@ export async function queueVideoJobs(
 ): Promise<void> {
   const { config, jobs } = tx.services;
   if (!(await findFfmpeg(config.ffmpeg))) return;
-  for (const { job } of PRODUCTS.filter((product) => product.isWanted(video))) {
+  for (const { job } of VIDEO_PRODUCTS.filter((product) =>
+    product.isWanted(video),
+  )) {
     await jobs.enqueue(tx.db, job, { orgId: video.orgId, id: video.id });
     tx.afterCommit(() => jobs.wake(job));
   }
 }
 
-/** Makes posters and copies until `signal` aborts, or tells the operator why it cannot. */
-export async function startVideoJobs(
-  services: Services,
-  signal: AbortSignal,
-): Promise<void> {
-  const { config, jobs, log } = services;
-  const ffmpeg = await findFfmpeg(config.ffmpeg);
-  if (!ffmpeg) {
-    log.warn(
-      `No ffmpeg with libx264 was found as "${config.ffmpeg}". Uploads work, but videos get no poster, and some will not play on every device. Install ffmpeg or set FFMPEG_PATH, then restart: earlier videos are caught up.`,
-    );
-    return;
-  }
-  for (const product of PRODUCTS) {
-    await jobs.work(
-      product.job,
-      ({ orgId, id }) =>
-        produce(scopeOf(services, orgId), id, product, ffmpeg, signal),
-      10,
-    );
-  }
-  await queueEarlierVideos(services);
-}
-
 /** Catches up on what arrived without ffmpeg, or came from a backup. A job that is queued twice is harmless. */
-async function queueEarlierVideos(services: Services): Promise<void> {
+export async function queueEarlierVideos(services: Services): Promise<void> {
   const videos = await services.database.system
     .selectFrom('media')
     .selectAll()
@@ -133,14 +113,15 @@ async function queueEarlierVideos(services: Services): Promise<void> {
   }
 }
 
-async function produce(
-  scope: Scope,
-  id: string,
+export async function makeVideoProduct(
+  services: Services,
+  { orgId, id }: VideoId,
   product: Product,
   ffmpeg: Ffmpeg,
   signal: AbortSignal,
 ): Promise<void> {
-  const { config, storage, log } = scope.services;
+  const { config, storage, log } = services;
+  const scope = scopeOf(services, orgId);
   const video = await findMediaRow(scope, id);
   if (!video || !product.isWanted(video)) return;
 
@@ -179,13 +160,7 @@ function record(
   columns: Partial<MediaRow>,
 ): Promise<boolean> {
   return transact(scope, async (tx) => {
-    const idea = await tx.db
-      .selectFrom('ideas')
-      .selectAll()
-      .where('orgId', '=', orgId)
-      .where('id', '=', ideaId)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
+    const idea = await lockIdeaForJob(tx, ideaId);
     const video = await findMediaRow(tx, id);
     if (!idea || video?.fileKey !== fileKey || !product.isWanted(video))
       return false;
@@ -197,12 +172,7 @@ function record(
       .where('id', '=', id)
       .execute();
     // Nobody did anything, so the idea keeps its place in the Feed.
-    await tx.db
-      .updateTable('ideas')
-      .set(await findCover(tx, ideaId))
-      .where('orgId', '=', orgId)
-      .where('id', '=', ideaId)
-      .execute();
+    await updateIdea(tx, ideaId, await findCover(tx, ideaId));
     announce(tx, idea, 'media');
     return true;
   });

@@ -13,4 +13,5 @@ export interface Tables
     CollaborationTables,
     MediaTables {
   server_secrets: { name: string; value: string };
+  derived_version: { version: number };
 }
