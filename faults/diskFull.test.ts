@@ -99,11 +99,11 @@ test.runIf(canMount)(
     let reply;
     while ((reply = await newDraft()).status < 300) saved++;
     expect(reply.status).toBe(503);
-    const health = async () => (await author.api.send('GET', '/health')).status;
-    expect(await health()).toBe(503);
+    const read = async () => (await author.api.send('GET', '/ideas')).status;
+    expect(await read()).toBe(503);
     rmSync(ballast);
 
-    await expect.poll(health, { timeout: 60_000 }).toBe(200);
+    await expect.poll(read, { timeout: 60_000 }).toBe(200);
     expect((await newDraft()).status).toBe(201);
     expect(await everyItem(author, '/ideas')).toHaveLength(saved + 1);
     console.log(`No room for the log: ${saved} writes acknowledged, none lost`);
