@@ -19,7 +19,8 @@ where measurement is not null and exists (
         else (case when after > before then ' rose' else ' fell' end) || ' from ' || numbers[1] || ' to ' end
       || trim(numbers[2] || ' ' || unit)
       || case when before in (0, after) then ''
-        when abs(percent[1]::numeric - (after - before) / abs(before) * 100) <= 0.051 then ' (' || percent[1] || '%)' end
+        when abs(percent[1]::numeric - (after - before) / abs(before) * 100) <= 0.051 + abs(percent[1]::numeric) / 1e9
+          then ' (' || percent[1] || '%)' end
       || '.'
 );`;
 
