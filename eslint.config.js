@@ -68,7 +68,7 @@ const TABLES = {
   cycle: ['votes', 'attempts', 'join_requests', 'idea_reads'],
   comments: ['comments', 'comment_reactions'],
   tasks: ['tasks'],
-  media: ['media'],
+  media: ['media', 'removed_media'],
   rewards: ['rewards', 'redemptions'],
   search: ['idea_index', 'search_words'],
   idea: ['ideas', 'idea_events'],
@@ -119,6 +119,24 @@ const houseRules = [
         {
           selector: `Identifier[name=/^(transact|Write|CallerWrite)$/]`,
           message: 'Queries only read.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/src/**/*.{ts,tsx}'],
+    ignores: ['app/src/api/**'],
+    rules: {
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest'],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^axios$|^expo/fetch$|/api/(client|sendFile)$',
+              message: 'Every URL and request lives in api/.',
+            },
+          ],
         },
       ],
     },

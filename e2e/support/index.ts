@@ -6,7 +6,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { SECRET_KEY } from '../../app/src/helpers/secret.web.ts';
+import { SECRET_KEY } from '../../app/src/helpers/device/secret.web.ts';
 import { findChromium } from '../../scripts/lib/programs.js';
 import { apiClient, type Api } from './api.ts';
 import { folderMailbox } from './mailbox.ts';

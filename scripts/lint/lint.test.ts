@@ -26,6 +26,11 @@ test.each([
   ],
   ['app/src/api/a.ts', `import '../reducers';`, []],
   ['app/src/helpers/a.web.ts', `import '../store';`, ['upwards']],
+  [
+    'app/src/hooks/a.ts',
+    `import '../api/client';`,
+    ['patternWithCustomMessage'],
+  ],
   ['app/src/unheardOf/a.ts', ``, ['unlisted']],
 ])('floors: %s with `%s`', async (path, code, expected) => {
   expect(await complaintsAbout(path, code)).toEqual(expected);

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import type { Account } from '../../../e2e/support/organization.ts';
 import { baseApi } from '../../src/api/baseApi';
-import { deleteSecret } from '../../src/helpers/secret';
+import { deleteSecret } from '../../src/helpers/device/secret';
 import { saveServerAddress } from '../../src/helpers/device/serverAddress';
 import { signedIn } from '../../src/reducers/session.reducer';
 import { createStore, type AppStore } from '../../src/store';

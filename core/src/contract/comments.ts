@@ -1,7 +1,13 @@
 import * as z from 'zod';
 import { TEXT_LIMITS } from '../rules/text.ts';
 import { says } from '../words/issues.ts';
-import { idSchema, pageQuerySchema, textSchema, timeSchema } from './common.ts';
+import {
+  expectedShape,
+  idSchema,
+  pageQuerySchema,
+  textSchema,
+  timeSchema,
+} from './common.ts';
 import { personSchema } from './person.ts';
 
 export const REACTIONS = ['👍', '❤️', '🎉', '💡', '👀'] as const;
@@ -43,7 +49,9 @@ export const newCommentBodySchema = z.object({
 export type NewCommentBody = z.infer<typeof newCommentBodySchema>;
 
 /** PATCH /comments/{id}. Without `mentionIds`, the mentions stay. */
-export const commentEditBodySchema = newCommentBodySchema.omit({ id: true });
+export const commentEditBodySchema = newCommentBodySchema
+  .omit({ id: true })
+  .extend(expectedShape);
 export type CommentEditBody = z.infer<typeof commentEditBodySchema>;
 
 /** POST /admin/comments/{id}/removal leaves the reason in the comment's place. DELETE /comments/{id} is its author's, and leaves nothing. */

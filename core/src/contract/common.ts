@@ -12,12 +12,10 @@ const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
 /** Text that a person typed, trimmed and counted by the one rule. */
 export function textSchema(
-  name: FieldName | 'The reason',
+  field: FieldName,
   min: number,
   max: number,
 ): z.ZodString {
-  // The app's form for removing media names its field by the English label.
-  const field = name === 'The reason' ? 'reason' : name;
   const required = says('input.required', { field });
   return z
     .string(required)
@@ -71,6 +69,14 @@ export function amountSchema(field: FieldName, max: number): z.ZodNumber {
     .max(max, says('input.tooLarge', { field, limit: max }))
     .multipleOf(0.01, says('input.tooPrecise', { field }));
 }
+
+/**
+ * For a change's body: the values that its writer saw in the fields that it sends. If one of them has
+ * become something else since, the reply is 409 `edit_conflict`, with those fields in `unmet`.
+ */
+export const expectedShape = {
+  expected: z.record(z.string(), z.unknown()).optional(),
+};
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(200).optional(),

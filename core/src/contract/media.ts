@@ -1,7 +1,12 @@
 import * as z from 'zod';
 import { CYCLE_STEPS } from '../rules/cycle.ts';
 import { TEXT_LIMITS } from '../rules/text.ts';
-import { idSchema, optionalTextSchema, timeSchema } from './common.ts';
+import {
+  expectedShape,
+  idSchema,
+  optionalTextSchema,
+  timeSchema,
+} from './common.ts';
 
 /** Its URLs are signed, expire, and are relative to the server. */
 export const mediaSchema = z.object({
@@ -30,7 +35,9 @@ export type Media = z.infer<typeof mediaSchema>;
 /** PATCH /ideas/{id}/media/{mediaId} */
 export const captionBodySchema = z.object({
   caption: optionalTextSchema('caption', 200),
+  ...expectedShape,
 });
+export type CaptionBody = z.infer<typeof captionBodySchema>;
 
 /** POST /ideas/{id}/media takes these multipart fields and a `file`, in any order. */
 export const uploadFieldsSchema = z.object({

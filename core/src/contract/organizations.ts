@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { says } from '../words/issues.ts';
 import {
+  expectedShape,
   amountSchema,
   emailSchema,
   idSchema,
@@ -61,8 +62,9 @@ export const organizationSettingsSchema = z.object({
 });
 
 /** PATCH /admin/organization */
-export const organizationChangeBodySchema =
-  organizationSettingsSchema.partial();
+export const organizationChangeBodySchema = organizationSettingsSchema
+  .partial()
+  .extend(expectedShape);
 export type OrganizationChangeBody = z.infer<
   typeof organizationChangeBodySchema
 >;

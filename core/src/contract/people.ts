@@ -1,7 +1,12 @@
 import * as z from 'zod';
 import { TEXT_LIMITS } from '../rules/text.ts';
 import { says } from '../words/issues.ts';
-import { idSchema, pageQuerySchema, textSchema } from './common.ts';
+import {
+  expectedShape,
+  idSchema,
+  pageQuerySchema,
+  textSchema,
+} from './common.ts';
 import { notificationSettingsSchema } from './inbox.ts';
 import { organizationSchema } from './organizations.ts';
 import { personSchema } from './person.ts';
@@ -33,7 +38,8 @@ export const profileChangeBodySchema = z
     displayName: textSchema('ownName', 1, TEXT_LIMITS.name),
     notificationSettings: notificationSettingsSchema,
   })
-  .partial();
+  .partial()
+  .extend(expectedShape);
 export type ProfileChangeBody = z.infer<typeof profileChangeBodySchema>;
 
 export const peopleQuerySchema = pageQuerySchema.extend({
@@ -62,7 +68,8 @@ const teamIdsSchema = z.array(idSchema).max(200);
 /** PATCH /admin/people/{id} */
 export const accountChangeBodySchema = z
   .object({ role: roleSchema, active: z.boolean(), teamIds: teamIdsSchema })
-  .partial();
+  .partial()
+  .extend(expectedShape);
 export type AccountChangeBody = z.infer<typeof accountChangeBodySchema>;
 
 /** POST /admin/people. `emails` is pasted text, or its lines. */

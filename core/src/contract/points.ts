@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { CYCLE_STEPS } from '../rules/cycle.ts';
 import { says } from '../words/issues.ts';
-import { idSchema, pageSchema, timeSchema } from './common.ts';
+import { expectedShape, idSchema, pageSchema, timeSchema } from './common.ts';
 
 const ruleAmountSchema = z
   .int(says('input.pointsNotWhole'))
@@ -15,6 +15,12 @@ export const pointRulesSchema = z.object({
   completed: ruleAmountSchema,
 });
 export type PointRules = z.infer<typeof pointRulesSchema>;
+
+/** PATCH /admin/point-rules */
+export const pointRulesChangeBodySchema = pointRulesSchema
+  .partial()
+  .extend(expectedShape);
+export type PointRulesChangeBody = z.infer<typeof pointRulesChangeBodySchema>;
 
 export const shareSchema = z.object({ userId: idSchema, amount: z.int() });
 

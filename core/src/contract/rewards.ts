@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { TEXT_LIMITS } from '../rules/text.ts';
 import { says } from '../words/issues.ts';
 import {
+  expectedShape,
   idSchema,
   optionalTextSchema,
   pageQuerySchema,
@@ -42,7 +43,9 @@ export const newRewardBodySchema = rewardFieldsSchema
 export type NewRewardBody = z.infer<typeof newRewardBodySchema>;
 
 /** PATCH /admin/rewards/{id}. Send only what changed: the stock moves with each order. */
-export const rewardChangeBodySchema = rewardFieldsSchema.partial();
+export const rewardChangeBodySchema = rewardFieldsSchema
+  .partial()
+  .extend(expectedShape);
 export type RewardChangeBody = z.infer<typeof rewardChangeBodySchema>;
 
 const redemptionStatusSchema = z.enum(['pending', 'fulfilled', 'refused']);

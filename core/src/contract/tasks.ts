@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {
+  expectedShape,
   calendarDateSchema,
   idSchema,
   textSchema,
@@ -38,7 +39,8 @@ export type NewTaskBody = z.infer<typeof newTaskBodySchema>;
 /** PATCH /tasks/{id} changes only the fields that it sends. DELETE /tasks/{id} removes one. */
 export const taskChangeBodySchema = taskFieldsSchema
   .extend({ done: z.boolean() })
-  .partial();
+  .partial()
+  .extend(expectedShape);
 export type TaskChangeBody = z.infer<typeof taskChangeBodySchema>;
 
 /** An open task of the caller's, as "Your turn" lists it. */

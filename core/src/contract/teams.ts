@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { TEXT_LIMITS } from '../rules/text.ts';
-import { idSchema, textSchema } from './common.ts';
+import { expectedShape, idSchema, textSchema } from './common.ts';
 
 /** GET /teams lists all of the organization's teams on one page. */
 export const teamSchema = z.object({
@@ -20,11 +20,14 @@ export const teamSummarySchema = teamSchema.extend({
 });
 export type TeamSummary = z.infer<typeof teamSummarySchema>;
 
-/** PATCH /admin/teams/{id} */
 export const teamNameBodySchema = z.object({
   name: textSchema('name', 1, TEXT_LIMITS.name),
 });
 export type TeamNameBody = z.infer<typeof teamNameBodySchema>;
+
+/** PATCH /admin/teams/{id} */
+export const teamChangeBodySchema = teamNameBodySchema.extend(expectedShape);
+export type TeamChangeBody = z.infer<typeof teamChangeBodySchema>;
 
 /** POST /admin/teams */
 export const newTeamBodySchema = teamNameBodySchema.extend({

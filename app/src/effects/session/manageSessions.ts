@@ -5,7 +5,7 @@ import {
   clearCache,
   retryAfterClearingCache,
 } from '../../helpers/device/records';
-import { SECRET_KEY } from '../../helpers/secret';
+import { SECRET_KEY } from '../../helpers/device/secret';
 import {
   loadServerAddress,
   saveServerAddress,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { parseJson } from '../parseJson';
-import { deleteSecret, readSecret, writeSecret } from '../secret';
+import { deleteSecret, readSecret, writeSecret } from './secret';
 
 /** The token names its server and person, so it can never be paired with someone else's work. */
 const storedToken = z.object({

@@ -7,6 +7,7 @@ import { refuseIfArchived } from '../idea/queries.ts';
 import { tell } from '../idea/tell.ts';
 import { lockComment } from './lockComment.ts';
 import { presentComment, refuseIfRemoved } from './queries.ts';
+import { checkedChange } from '../../platform/http/conflicts.ts';
 
 /** Only people whom the edit newly mentions are told. */
 export function editComment(
@@ -26,7 +27,7 @@ export function editComment(
     );
     await requirePeople(tx, addedIds);
 
-    const { text } = body;
+    const { text } = checkedChange(comment, body);
     const editedAt =
       text === comment.text ? comment.editedAt : tx.now.toISOString();
     await tx.db

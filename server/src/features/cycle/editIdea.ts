@@ -1,5 +1,5 @@
-import { type IdeaChangeBody, type IdeaField, phrase } from '@frontline/core';
-import { HttpError } from '../../platform/http/errors.ts';
+import type { IdeaChangeBody, IdeaField } from '@frontline/core';
+import { refuseClashes } from '../../platform/http/conflicts.ts';
 import { type CallerScope, transact } from '../../platform/scope.ts';
 import { requireOnIdea } from '../idea/authorise.ts';
 import { lockIdea } from '../idea/lock.ts';
@@ -18,18 +18,9 @@ export function editIdea(
     const idea = await lockIdea(tx, id);
     requireOnIdea(tx, idea, 'edit');
     refuseIfArchived(idea);
-    const clashes = changedSince(
-      idea,
-      expectedUpdatedAt,
-      Object.keys(edits) as IdeaField[],
+    refuseClashes(
+      changedSince(idea, expectedUpdatedAt, Object.keys(edits) as IdeaField[]),
     );
-    if (clashes.length > 0) {
-      const conflict = phrase('edit_conflict');
-      throw new HttpError(
-        conflict,
-        clashes.map((code) => ({ code, phrase: conflict })),
-      );
-    }
     const edited = await applyEdits(tx, idea, edits);
     if (edited !== idea) await saveIdea(tx, idea, edited);
   });

@@ -1,4 +1,4 @@
-import { isOnIdea, type Media } from '@frontline/core';
+import { isOnIdea, type CaptionBody, type Media } from '@frontline/core';
 import { type HttpError, refusal } from '../../platform/http/errors.ts';
 import {
   type CallerScope,
@@ -12,6 +12,7 @@ import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
 import { addToTimeline } from '../idea/timeline.ts';
 import { discardFiles } from './files.ts';
 import { findCover, findMedia, KEY_COLUMNS } from './queries.ts';
+import { checkedChange } from '../../platform/http/conflicts.ts';
 
 interface Address {
   id: string;
@@ -22,13 +23,14 @@ interface Address {
 export function captionMedia(
   scope: CallerScope,
   { id, mediaId }: Address,
-  caption: string | null,
+  body: CaptionBody,
 ): Promise<Media> {
   return transact(scope, async (tx) => {
     const idea = await lockIdeaHead(tx, id);
     const media = await findMedia(tx, idea, mediaId);
     refuseIfArchived(idea);
     if (media.removable !== 'yes') throw whyNotEditable(tx, idea);
+    const { caption } = checkedChange(media, body);
 
     await tx.db
       .updateTable('media')

@@ -54,7 +54,7 @@ export async function mediaRoutes(app: Api): Promise<void> {
         response: { 200: mediaSchema },
       },
     },
-    ({ scope, params, body }) => captionMedia(scope, params, body.caption),
+    ({ scope, params, body }) => captionMedia(scope, params, body),
   );
 
   app.delete(

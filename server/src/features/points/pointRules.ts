@@ -1,4 +1,9 @@
-import { DEFAULT_POINT_RULES, type PointRules } from '@frontline/core';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  DEFAULT_POINT_RULES,
+  type PointRules,
+  type PointRulesChangeBody,
+} from '@frontline/core';
 import { type Params, prepare } from '../../platform/database/prepare.ts';
 import {
   type CallerScope,
@@ -6,6 +11,8 @@ import {
   transact,
 } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
+import { checkedChange } from '../../platform/http/conflicts.ts';
+import { lockOrganization } from '../../platform/lockOrganization.ts';
 
 const selectRules = prepare((db, params: Params<{ orgId: string }>) =>
   db
@@ -24,9 +31,13 @@ export async function getPointRules({ db, orgId }: Scope): Promise<PointRules> {
 /** Applies to what happens from now on. Nothing already paid changes. */
 export function setPointRules(
   scope: CallerScope,
-  rules: PointRules,
+  body: PointRulesChangeBody,
 ): Promise<PointRules> {
   return transact(scope, async (tx) => {
+    await lockOrganization(tx);
+    const before = await getPointRules(tx);
+    const rules = { ...before, ...checkedChange(before, body) };
+    if (isDeepStrictEqual(rules, before)) return rules;
     const reasons = Object.keys(rules) as (keyof PointRules)[];
     await tx.db
       .insertInto('point_rules')
@@ -48,6 +59,7 @@ export function setPointRules(
       vote: rules.verified_peer,
       finish: rules.completed,
     });
+    tx.publish({ type: 'organizationChanged' });
     return rules;
   });
 }

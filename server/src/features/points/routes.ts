@@ -1,5 +1,6 @@
 import {
   pageQuerySchema,
+  pointRulesChangeBodySchema,
   pointRulesSchema,
   pointsPageSchema,
 } from '@frontline/core';
@@ -37,6 +38,18 @@ export function pointsRoutes(app: Api): void {
       schema: {
         summary: 'Set what each action pays from now on',
         body: pointRulesSchema,
+        response: { 200: pointRulesSchema },
+      },
+    },
+    ({ scope, body }) => setPointRules(scope, body),
+  );
+
+  app.patch(
+    '/admin/point-rules',
+    {
+      schema: {
+        summary: 'Change what some actions pay from now on',
+        body: pointRulesChangeBodySchema,
         response: { 200: pointRulesSchema },
       },
     },

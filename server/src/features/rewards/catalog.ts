@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { NewRewardBody, Reward, RewardChangeBody } from '@frontline/core';
 import { type CallerScope, transact } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { lockReward } from './stock.ts';
+import { checkedChange } from '../../platform/http/conflicts.ts';
 
 function termsOf({ name, cost, stock }: Reward) {
   return { name, cost, stock };
@@ -29,18 +31,19 @@ export function createReward(
 export function changeReward(
   scope: CallerScope,
   id: string,
-  changes: RewardChangeBody,
+  body: RewardChangeBody,
 ): Promise<Reward> {
   return transact(scope, async (tx) => {
     const before = await lockReward(tx, id);
-    if (Object.keys(changes).length === 0) return before;
+    const changes = checkedChange(before, body);
+    const reward = { ...before, ...changes };
+    if (isDeepStrictEqual(reward, before)) return before;
     await tx.db
       .updateTable('rewards')
       .set(changes)
       .where('orgId', '=', tx.orgId)
       .where('id', '=', id)
       .execute();
-    const reward = { ...before, ...changes };
     const action =
       reward.active === before.active
         ? 'log.rewardEdited'

@@ -26,6 +26,7 @@ import {
   TASK_COLUMNS,
   type TaskRow,
 } from './queries.ts';
+import { checkedChange } from '../../platform/http/conflicts.ts';
 
 function authorise({ caller }: CallerWrite, idea: IdeaHead): void {
   if (!isOnIdea(caller.id, idea)) throw refusal('forbidden.changeTasks');
@@ -108,7 +109,7 @@ export function changeTask(
 ): Promise<Task> {
   return transact(scope, async (tx) => {
     const { idea, task: before } = await lockTask(tx, id);
-    const task = { ...before, ...change };
+    const task = { ...before, ...checkedChange(before, change) };
     if (task.assigneeId !== before.assigneeId) await assign(tx, idea, task);
     // Whoever finished it may have left the idea since.
     else if (!task.done && task.assigneeId && !isOnIdea(task.assigneeId, idea))

@@ -74,7 +74,7 @@ export function MediaActions({ item, edits }: Props): ReactElement {
                   label: t('media.viewer.reason'),
                   hint: t('media.viewer.reasonHint'),
                   initial: '',
-                  rule: textSchema('The reason', 1, TEXT_LIMITS.reason),
+                  rule: textSchema('reason', 1, TEXT_LIMITS.reason),
                   autoFocus: true,
                 }
               : undefined

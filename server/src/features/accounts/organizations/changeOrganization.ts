@@ -2,17 +2,19 @@ import type { Organization, OrganizationChangeBody } from '@frontline/core';
 import { type CallerScope, transact } from '../../../platform/scope.ts';
 import { recordAdminAction } from '../../audit/recordAdminAction.ts';
 import { getOrganization } from '../../directory/organizations.ts';
-import { lockOrganization } from './lockOrganization.ts';
+import { lockOrganization } from '../../../platform/lockOrganization.ts';
+import { checkedChange } from '../../../platform/http/conflicts.ts';
 
 const SETTINGS = ['currency', 'hourlyCost', 'stallDays'] as const;
 
 export function changeOrganization(
   scope: CallerScope,
-  change: OrganizationChangeBody,
+  body: OrganizationChangeBody,
 ): Promise<Organization> {
   return transact(scope, async (tx) => {
     await lockOrganization(tx);
     const before = await getOrganization(tx);
+    const change = checkedChange(before, body);
     const after = { ...before, ...change };
     const changed = SETTINGS.filter(
       (setting) => after[setting] !== before[setting],

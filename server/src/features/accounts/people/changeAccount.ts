@@ -11,7 +11,8 @@ import { holdsAddress } from '../../directory/addresses.ts';
 import { resolveTeams } from '../../directory/teams.ts';
 import { refreshVotingScope } from '../../idea/flags.ts';
 import { endSessionsOf } from '../../sessions/sessions.ts';
-import { lockOrganization } from '../organizations/lockOrganization.ts';
+import { lockOrganization } from '../../../platform/lockOrganization.ts';
+import { checkedChange } from '../../../platform/http/conflicts.ts';
 
 function nameAndEmail({ displayName, email }: Account) {
   return { name: displayName, email };
@@ -70,7 +71,7 @@ function updateAccount(
       role = before.role,
       active = before.active,
       teamIds,
-    } = decide(before);
+    } = checkedChange(before, decide(before));
     if (
       before.role === 'admin' &&
       before.active &&

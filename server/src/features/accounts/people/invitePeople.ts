@@ -12,7 +12,7 @@ import {
   holdsAddress,
   nameFromAddress,
 } from '../../directory/addresses.ts';
-import { lockOrganization } from '../organizations/lockOrganization.ts';
+import { lockOrganization } from '../../../platform/lockOrganization.ts';
 import { type AddedPerson, addPeople } from './addPerson.ts';
 import { type ListEntry, readAddressList } from './addressList.ts';
 import { queueInvitations } from './invitationMail.ts';

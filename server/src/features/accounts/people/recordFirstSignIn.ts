@@ -1,7 +1,7 @@
 import type { Write } from '../../../platform/scope.ts';
 import { getAccount } from '../../directory/accounts.ts';
 import { refreshVotingScope } from '../../idea/flags.ts';
-import { lockOrganization } from '../organizations/lockOrganization.ts';
+import { lockOrganization } from '../../../platform/lockOrganization.ts';
 
 /** From now on the person counts as one of their teams' verifiers. */
 export async function recordFirstSignIn(

@@ -4,7 +4,7 @@ import {
   idSchema,
   newTeamBodySchema,
   pageSchema,
-  teamNameBodySchema,
+  teamChangeBodySchema,
   teamSchema,
   teamSummarySchema,
 } from '@frontline/core';
@@ -60,11 +60,11 @@ export function teamsRoutes(app: Api): void {
       schema: {
         summary: 'Rename a team',
         params: idParamsSchema,
-        body: teamNameBodySchema,
+        body: teamChangeBodySchema,
         response: { 200: teamSchema },
       },
     },
-    ({ scope, params, body }) => renameTeam(scope, params.id, body.name),
+    ({ scope, params, body }) => renameTeam(scope, params.id, body),
   );
 
   app.put(

@@ -1,9 +1,15 @@
-import { foldText, type NewTeamBody, type Team } from '@frontline/core';
+import {
+  foldText,
+  type NewTeamBody,
+  type Team,
+  type TeamChangeBody,
+} from '@frontline/core';
 import { refusal } from '../../../platform/http/errors.ts';
 import { type CallerScope, transact } from '../../../platform/scope.ts';
 import { recordAdminAction } from '../../audit/recordAdminAction.ts';
 import { findTeam } from '../../directory/teams.ts';
-import { lockOrganization } from '../organizations/lockOrganization.ts';
+import { lockOrganization } from '../../../platform/lockOrganization.ts';
+import { checkedChange } from '../../../platform/http/conflicts.ts';
 
 async function requireFreeName(
   { db, orgId }: CallerScope,
@@ -42,12 +48,13 @@ export function createTeam(
 export function renameTeam(
   scope: CallerScope,
   id: string,
-  name: string,
+  body: TeamChangeBody,
 ): Promise<Team> {
   return transact(scope, async (tx) => {
     await lockOrganization(tx);
     const team = await findTeam(tx, id);
     if (!team) throw refusal('not_found.team');
+    const { name } = checkedChange(team, body);
     if (team.name === name) return team;
     await requireFreeName(tx, id, name);
 

@@ -1,4 +1,4 @@
-import type { Write } from '../../../platform/scope.ts';
+import type { Write } from './scope.ts';
 
 /**
  * Makes changes to one organization's people, teams and settings take turns, since their rules
