@@ -1,0 +1,2 @@
+/** Refusals that keep one request or one person from crowding out the rest. */
+export const limits = {};
