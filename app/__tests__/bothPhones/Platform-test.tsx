@@ -1,15 +1,17 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import {
+  act,
   fireEvent,
   render,
   screen,
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { createContext } from 'react';
+import { Appearance, Platform, Text } from 'react-native';
 import { ideaAt } from '../../../e2e/support/ideas.ts';
 import { DateField } from '../../src/components/DateField';
-import { SourceSheet } from '../../src/components/media/capture/SourceSheet';
-import { MODAL_FADE_MS } from '../../src/constants/timing';
+import { Sheet } from '../../src/components/Sheet';
 import { Root } from '../../src/Root';
 import { IdeaDetailScreen } from '../../src/screens/IdeaDetailScreen/IdeaDetailScreen';
 import { renderScreen, renderWithStore } from '../support/render';
@@ -21,48 +23,75 @@ const press = async (name: string | RegExp) =>
   userEvent.press(await screen.findByRole('button', { name }));
 
 describe('DateField', () => {
+  const dialog = jest.mocked(DateTimePickerAndroid);
+  const field = (onChange: jest.Mock, value = '2026-03-01') => (
+    <DateField label="Due" value={value} onChange={onChange} />
+  );
+  const picker = () =>
+    isIos
+      ? screen.getByTestId('date-picker').props
+      : dialog.open.mock.calls[0]![0];
+  const isOpen = () =>
+    isIos
+      ? screen.queryByTestId('date-picker') !== null
+      : dialog.open.mock.calls.length > dialog.dismiss.mock.calls.length;
+
   async function openPicker() {
+    dialog.open.mockClear();
+    dialog.dismiss.mockClear();
     const onChange = jest.fn();
-    await render(
-      <DateField label="Due" value="2026-03-01" onChange={onChange} />,
-    );
+    await render(field(onChange));
     await press('Due');
+    expect(isOpen()).toBe(true);
     return onChange;
   }
 
-  test('reports the chosen day, and closes', async () => {
-    const onChange = await openPicker();
-    const picker = screen.getByTestId('date-picker');
-    expect(picker.props.display).toBe(isIos ? 'inline' : undefined);
-    await fireEvent(picker, 'valueChange', {}, new Date(2026, 2, 9));
+  test('stays as it is through a live update, reports the chosen day, and closes', async () => {
+    const stale = await openPicker();
+    const onChange = jest.fn();
+    await screen.rerender(field(onChange, '2026-04-01'));
+    expect(dialog.open).toHaveBeenCalledTimes(isIos ? 0 : 1);
+    expect(screen.queryAllByTestId('date-picker')).toHaveLength(isIos ? 1 : 0);
+
+    await act(() => picker().onValueChange({}, new Date(2026, 2, 9)));
     expect(onChange.mock.calls).toEqual([['2026-03-09']]);
-    expect(screen.queryByTestId('date-picker')).toBeNull();
+    expect(stale).not.toHaveBeenCalled();
+    expect(isOpen()).toBe(false);
   });
 
   test('closes on the marked day with Done on iOS, and by dismissing the dialog on Android', async () => {
     const onChange = await openPicker();
     expect(screen.queryAllByText('Done')).toHaveLength(isIos ? 1 : 0);
     if (isIos) await press('Done');
-    else await fireEvent(screen.getByTestId('date-picker'), 'dismiss');
+    else await act(() => picker().onDismiss());
     expect(onChange.mock.calls).toEqual(isIos ? [['2026-03-01']] : []);
-    expect(screen.queryByTestId('date-picker')).toBeNull();
+    expect(isOpen()).toBe(false);
+  });
+
+  test("keeps Android's dialog light", async () => {
+    const setScheme = jest.spyOn(Appearance, 'setColorScheme').mockClear();
+    await openPicker();
+    expect(setScheme.mock.calls).toEqual(isIos ? [] : [['light']]);
   });
 });
 
-describe('SourceSheet', () => {
-  afterEach(() => jest.useRealTimers());
-
-  test('opens the source at once on Android, and after the sheet has faded on iOS', async () => {
-    jest.useFakeTimers();
-    const [onChoose, onClose] = [jest.fn(), jest.fn()];
+describe('Overlay', () => {
+  test("keeps its children's context, and closes on the phone's own way back", async () => {
+    const Words = createContext('lost');
+    const onClose = jest.fn();
     await render(
-      <SourceSheet visible photosOnly={false} {...{ onChoose, onClose }} />,
+      <Words value="kept">
+        <Sheet visible title="Sheet" onClose={onClose}>
+          <Words.Consumer>{(words) => <Text>{words}</Text>}</Words.Consumer>
+        </Sheet>
+      </Words>,
     );
-    await fireEvent.press(screen.getByText('Take a photo'));
+    expect(screen.getByText('kept')).toBeOnTheScreen();
+    await fireEvent(
+      screen.getByTestId('overlay'),
+      isIos ? 'accessibilityEscape' : 'requestClose',
+    );
     expect(onClose).toHaveBeenCalledTimes(1);
-    expect(onChoose).toHaveBeenCalledTimes(isIos ? 0 : 1);
-    await jest.advanceTimersByTimeAsync(MODAL_FADE_MS);
-    expect(onChoose.mock.calls).toEqual([['photo']]);
   });
 });
 

@@ -4,6 +4,7 @@ import { radii, spacing, tones, type Tone } from '../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = {
   message: string;
@@ -24,10 +25,11 @@ export function Banner({
   children,
 }: Props): ReactElement {
   const { text, tint } = tones[tone];
+  const isUrgent = tone === 'danger' || tone === 'warning';
+  useAnnouncement(isUrgent && (title ? `${title}. ${message}` : message));
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live={tone === 'danger' ? 'assertive' : undefined}
       style={[styles.banner, { backgroundColor: tint }]}
     >
       <View style={styles.note}>

@@ -1,7 +1,9 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Appearance, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import {
   formatCalendarDate,
   fromCalendarDate,
@@ -16,6 +18,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const HAS_DIALOG = Platform.OS === 'android';
+
+/** Opens a dialog on Android, and a calendar below the field on iOS. */
 export function DateField({
   value,
   onChange,
@@ -27,10 +32,45 @@ export function DateField({
   const [picking, setPicking] = useState(false);
   const shown = value ? formatCalendarDate(value) : t('common.chooseDate');
   const marked = value ? fromCalendarDate(value) : new Date();
+  const range = {
+    minimumDate: min ? fromCalendarDate(min) : undefined,
+    maximumDate: max ? fromCalendarDate(max) : undefined,
+  };
   const choose = (date: Date) => {
     setPicking(false);
     onChange(toCalendarDate(date));
   };
+
+  // The dialog outlives the render that opened it, and must answer to the latest one.
+  const latestChoose = useRef(choose);
+  useEffect(() => {
+    latestChoose.current = choose;
+  });
+
+  // The app has no dark look, but the dialog would follow the phone's.
+  useEffect(() => {
+    if (HAS_DIALOG) Appearance.setColorScheme('light');
+  }, []);
+
+  useEffect(() => {
+    if (HAS_DIALOG && picking)
+      return () => void DateTimePickerAndroid.dismiss('date');
+  }, [picking]);
+
+  function toggle() {
+    Keyboard.dismiss();
+    setPicking(!picking);
+    if (!HAS_DIALOG || picking) return;
+    // As a component, the dialog would jump back to `value` on every render.
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: marked,
+      ...range,
+      onValueChange: (_, date) => latestChoose.current(date),
+      onDismiss: () => setPicking(false),
+      onError: () => setPicking(false),
+    });
+  }
 
   return (
     <Field {...field}>
@@ -44,10 +84,7 @@ export function DateField({
         <Touchable
           aria-label={field.label}
           aria-valuetext={shown}
-          onPress={() => {
-            Keyboard.dismiss();
-            setPicking(!picking);
-          }}
+          onPress={toggle}
           style={styles.opener}
         >
           <Icon name="calendar" />
@@ -62,27 +99,23 @@ export function DateField({
           />
         ) : null}
       </View>
-      {picking && (
-        <DateTimePicker
-          mode="date"
-          value={marked}
-          minimumDate={min ? fromCalendarDate(min) : undefined}
-          maximumDate={max ? fromCalendarDate(max) : undefined}
-          onValueChange={(_, date) => choose(date)}
-          onDismiss={() => setPicking(false)}
-          {...(Platform.OS === 'ios' && {
-            display: 'inline',
-            accentColor: colors.action,
-          })}
-        />
-      )}
-      {/* The iOS calendar reports no tap on the day that it already marks. */}
-      {picking && Platform.OS === 'ios' && (
-        <Button
-          variant="secondary"
-          label={t('common.done')}
-          onPress={() => choose(marked)}
-        />
+      {picking && !HAS_DIALOG && (
+        <>
+          <DateTimePicker
+            mode="date"
+            display="inline"
+            accentColor={colors.action}
+            value={marked}
+            {...range}
+            onValueChange={(_, date) => choose(date)}
+          />
+          {/* The calendar reports no tap on the day that it already marks. */}
+          <Button
+            variant="secondary"
+            label={t('common.done')}
+            onPress={() => choose(marked)}
+          />
+        </>
       )}
     </Field>
   );

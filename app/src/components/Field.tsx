@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../theme';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export type FieldProps = {
   label: string;
@@ -23,6 +24,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       {!hideLabel && (

@@ -16,6 +16,8 @@ type Props = {
   count?: number;
   color?: string;
   disabled?: boolean;
+  /** See `Touchable`. */
+  repeats?: boolean;
   style?: ViewProps['style'];
 };
 
@@ -26,6 +28,7 @@ export function IconButton({
   count = 0,
   color = colors.action,
   disabled,
+  repeats,
   style,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +36,7 @@ export function IconButton({
     <Touchable
       aria-label={count > 0 ? t('common.withCount', { label, count }) : label}
       disabled={disabled}
+      repeats={repeats}
       onPress={() => onPress()}
       style={[styles.button, disabled && styles.disabled, style]}
     >

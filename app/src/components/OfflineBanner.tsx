@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, tones } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export function OfflineBanner(): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(t('common.offline'));
   return (
     <View role="status" style={styles.banner}>
       <Icon name="wifi-off" size={16} color={tones.warning.text} />

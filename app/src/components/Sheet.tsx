@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { BesideKeyboard, ShrinkingScroll } from './keyboard';
+import { Overlay } from './Overlay';
 import { Rise } from './Rise';
 import { Text } from './Text';
-import { useInertDialogs } from './useInertDialogs';
+import { Backdrop } from './Touchable';
 import { useIsWide } from './useIsWide';
 
 type Props = {
@@ -30,23 +31,19 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
-  useInertDialogs(visible);
   if (!visible) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay fades label={title} onBack={onClose}>
       <BesideKeyboard
         style={[
           styles.scrim,
           wide && styles.centered,
-          { paddingTop: insets.top + spacing.xl },
+          {
+            paddingTop: insets.top + spacing.xl,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
         ]}
       >
         <Rise
@@ -75,14 +72,9 @@ export function Sheet({
           </ShrinkingScroll>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Rise>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.outside}
-        />
+        <Backdrop onPress={onClose} />
       </BesideKeyboard>
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -94,7 +86,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   centered: { justifyContent: 'center', paddingBottom: spacing.xl },
-  outside: { position: 'absolute', inset: 0 },
   sheet: {
     zIndex: 1,
     flexShrink: 1,

@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { announce } from './announce';
 
 export type ToastKind = 'success' | 'error' | 'info';
 export type ToastAction = { label: string; onPress: () => void };
@@ -18,5 +18,5 @@ export function showToast(
     props: { action },
     ...(action && { visibilityTime: TIME_TO_ACT_MS }),
   });
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
 }

@@ -10,6 +10,9 @@ export const spacing = {
 export const radii = { panel: 8, card: 10, sheet: 20, round: 999 } as const;
 
 export const sizes = {
+  /** How far the second half of a double tap may land from the first. */
+  tapDrift: 32,
+
   /** The smallest side of anything that is pressed. */
   touch: 48,
   floating: 56,

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme';
 import { BesideKeyboard } from '../keyboard';
+import { Overlay } from '../Overlay';
 import { useBrowserBack } from './useBrowserBack';
 
 type Props = { label: string; onBack: () => void; children: ReactNode };
@@ -16,14 +17,7 @@ export function FullScreen({ label, onBack, children }: Props): ReactElement {
   useEffect(() => navigation.addListener('blur', onBack), [navigation, onBack]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onBack}
-    >
+    <Overlay label={label} onBack={onBack}>
       <BesideKeyboard style={styles.page}>
         <View
           style={[
@@ -39,7 +33,7 @@ export function FullScreen({ label, onBack, children }: Props): ReactElement {
           {children}
         </View>
       </BesideKeyboard>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -50,6 +50,8 @@ type PillProps = {
   selected?: boolean;
   role?: 'button' | 'switch' | 'radio';
   disabled?: boolean;
+  /** See `Touchable`. */
+  repeats?: boolean;
 };
 
 export function PillButton({
@@ -59,6 +61,7 @@ export function PillButton({
   selected = false,
   role = 'button',
   disabled,
+  repeats,
 }: PillProps): ReactElement {
   const color = selected ? colors.black : colors.onDark;
   return (
@@ -67,6 +70,7 @@ export function PillButton({
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
+      repeats={repeats}
       onPress={() => onPress()}
       style={[
         styles.pill,

@@ -32,7 +32,8 @@ export function sliderProps({
   const move = (by: number) => onChange(clampShare(share + by));
   return {
     accessible: true,
-    role: 'slider',
+    // iOS lets VoiceOver move only an `adjustable`, and any `role` would override this.
+    accessibilityRole: 'adjustable',
     tabIndex: 0,
     'aria-label': label,
     'aria-valuemin': 0,

@@ -127,6 +127,7 @@ export function Markup({
             ))}
           </View>
           <PillButton
+            repeats
             icon="corner-up-left"
             label={t('media.markup.undo')}
             disabled={marks.length === 0}

@@ -1,8 +1,7 @@
 import { MEDIA_LIMITS } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
-import { MODAL_FADE_MS } from '../../../constants/timing';
+import { View } from 'react-native';
 import type { MediaKind } from '../../../helpers/media/localMedia';
 import { ListRow } from '../../ListRow';
 import { Sheet } from '../../Sheet';
@@ -25,10 +24,7 @@ export function SourceSheet({
   const { t } = useTranslation();
   const choose = (source: Source) => () => {
     onClose();
-    // iOS presents nothing while a modal is still fading out.
-    if (Platform.OS === 'ios')
-      setTimeout(() => onChoose(source), MODAL_FADE_MS);
-    else onChoose(source);
+    onChoose(source);
   };
   return (
     <Sheet

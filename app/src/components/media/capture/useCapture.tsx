@@ -13,6 +13,7 @@ import {
 } from '../../../helpers/device/media/sources';
 import { colors, spacing } from '../../../theme';
 import { Text } from '../../Text';
+import { useAnnouncement } from '../../useAnnouncement';
 import { FullScreen } from '../FullScreen';
 import { BlockedNotice, type BlockedReason } from './BlockedNotice';
 import { SourceSheet, type Source } from './SourceSheet';
@@ -61,6 +62,7 @@ export function useCapture(): Capture {
   const { t } = useTranslation();
   const [progress, setProgress] = useState<Progress>();
   const back = useRef<() => void>(null);
+  useAnnouncement(progress?.isPreparing && t('media.preparing'));
 
   async function takeFiles(request: CaptureRequest, files: PickedFile[]) {
     if (files.length === 0) return;

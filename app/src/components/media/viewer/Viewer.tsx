@@ -48,6 +48,7 @@ export function Viewer({
     icon,
     label: t(`media.viewer.${name}`),
     color: colors.onDark,
+    repeats: true,
     style: styles.control,
   });
 
