@@ -116,6 +116,7 @@ test('help is wanted, someone asks to join, and is declined, then accepted', asy
   await button(bens, 'Ask to join').click();
   await expect(button(bens, 'Withdraw')).toBeVisible();
   await button(anas, 'Decline Ben Cole').click();
+  await button(anas, 'Decline').click();
   await button(bens, 'Ask to join').click();
   await button(anas, 'Accept Ben Cole').click();
   await button(anas, 'Add to idea').click();

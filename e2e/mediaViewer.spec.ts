@@ -88,11 +88,7 @@ test('the author captions and removes a photo, and a colleague can do neither', 
   const page = await open(ana, `/app/ideas/${idea.id}`);
   await button(page, 'Photo 1 of 1').click();
   await button(page, 'Edit caption').click();
-  // A sheet is a dialog once it has faded in. Until then the viewer under it takes the focus back.
-  await page
-    .getByRole('dialog', { name: 'Edit caption' })
-    .getByRole('textbox', { name: 'Caption' })
-    .click();
+  await expect(page.getByRole('textbox', { name: 'Caption' })).toBeFocused();
   await page.keyboard.type('Loose guard');
   await page.keyboard.press('Enter');
 

@@ -4,6 +4,8 @@ import { samplePhoto } from './support/samplePhoto.ts';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name });
+const confirmRemoval = (page: Page) =>
+  page.getByRole('button', { name: 'Remove', exact: true }).click();
 
 test('A member changes their name and what is mailed to them, and signs out', async ({
   org,
@@ -50,6 +52,7 @@ test('A photo is added and removed', async ({ org, open }) => {
   await button(page, 'Use photo').click();
   await expect(photo).toBeVisible();
   await button(page, 'Remove photo').click();
+  await confirmRemoval(page);
   await expect(photo).toBeHidden();
 });
 
@@ -90,6 +93,7 @@ test('A passkey is added, signs in, and stops working once removed', async ({
   await button(page, /Passkeys/).click();
   await expect(page.getByText(/Last used/)).toBeVisible();
   await button(page, /Remove the passkey/).click();
+  await confirmRemoval(page);
   await expect(page.getByText(/Last used/)).toBeHidden();
   await signInAgain();
   await expect(page.getByText('This passkey is not known here')).toBeVisible();

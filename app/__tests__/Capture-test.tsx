@@ -109,6 +109,10 @@ test('takes a photo with the torch, flips, retakes, and sends it shrunk', async 
   await press('Take photo');
   await press('Retake');
   await press('Take photo');
+  await fireEvent.changeText(await screen.findByLabelText('Caption'), 'Leak');
+  await press('Retake');
+  await press('Discard');
+  await press('Take photo');
   await press('Use photo');
 
   await screen.findByRole('button', { name: 'Photo 1 of 1' });
@@ -141,7 +145,12 @@ test('records without sound when the microphone is denied, for 60 s at most', as
   });
   await screen.findByText(/^5\d s left$/);
   await press('Stop recording');
+  await press('Retake');
+  await press('Cancel');
   await screen.findByRole('button', { name: 'Use video' });
+  await press('Retake');
+  await press('Discard');
+  await screen.findByRole('button', { name: 'Start recording' });
 });
 
 test('refuses a 63 s clip from the library, naming the limit', async () => {
@@ -184,6 +193,9 @@ test('sends the marked picture in place of the photo, and shows it in the viewer
   await fireEvent(screen.getByLabelText('Drawing area'), 'responderGrant', {
     nativeEvent,
   });
+  await press('Close');
+  await screen.findByText('Discard your marks?');
+  await press('Cancel');
   await press('Done');
   await fireEvent.changeText(
     await screen.findByLabelText('Caption'),

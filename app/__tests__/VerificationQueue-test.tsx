@@ -48,6 +48,23 @@ test('a reject carries the chosen reasons and the comment', async () => {
   ]);
 });
 
+test("a cancelled reject's reason is kept for Reject, and not sent with Confirm", async () => {
+  const { onServer } = await openQueue();
+  const press = async (name: string) => userEvent.press(await button(name));
+  await press('Reject');
+  await fireEvent.changeText(screen.getByLabelText('Comment'), 'Unsafe.');
+  await press('Cancel');
+  await press('Reject');
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Unsafe.');
+  await press('Cancel');
+
+  await press('Confirm');
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('');
+  await press('Yes, confirm');
+  await screen.findByText('Nothing to verify');
+  expect((await onServer()).voting.votes).toMatchObject([{ comment: null }]);
+});
+
 test('an idea that joins the queue waits behind the one being read', async () => {
   const { ana } = await openQueue();
   await ideaAt('verify', { author: ana, fields: { title: 'Floor marks' } });

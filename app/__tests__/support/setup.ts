@@ -3,9 +3,14 @@ import { cleanup, configure } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { client } from '../../src/api/client';
 import '../../src/i18n';
+import { ios } from './iosModal';
 import { phoneFetch } from './network';
 import { node } from './nodeGlobals';
 
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('./iosModal').Modal,
+}));
 jest.mock('expo/fetch', () => ({ fetch: require('./network').phoneFetch }));
 jest.mock(
   'react-native-safe-area-context',
@@ -37,7 +42,10 @@ console.error = (...parts) => {
 };
 
 afterEach(async () => {
+  const faults = ios.takeFaults();
   await cleanup();
+  ios.reset();
   // Loaded this late, the app's modules can still be mocked by a test file.
   await jest.requireActual('./app').resetPhone();
+  expect(faults).toEqual([]);
 });

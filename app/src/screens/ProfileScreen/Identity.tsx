@@ -1,22 +1,24 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRemoveAvatarMutation } from '../../api/profile';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { RequestSheet } from '../../components/RequestSheet';
 import { Text } from '../../components/Text';
 import { useMe } from '../../hooks/useMe';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { usePickAvatar } from '../../hooks/usePickAvatar';
 import { styles } from './styles';
 
 export function Identity(): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
-  const online = useOnline();
+  const offlineReason = useOfflineReason();
   const { pick, isUploading, error, sheet } = usePickAvatar();
-  const [removeAvatar, removal] = useRemoveAvatarMutation();
+  const [removeAvatar] = useRemoveAvatarMutation();
+  const [isRemoving, setRemoving] = useState(false);
 
   return (
     <>
@@ -41,7 +43,7 @@ export function Identity(): ReactElement {
           icon="camera"
           label={t(me.avatarUrl ? 'profile.changePhoto' : 'profile.addPhoto')}
           busy={isUploading}
-          disabled={!online}
+          disabled={Boolean(offlineReason)}
           onPress={pick}
         />
         {me.avatarUrl ? (
@@ -49,14 +51,24 @@ export function Identity(): ReactElement {
             variant="quiet"
             icon="trash-2"
             label={t('profile.removePhoto')}
-            busy={removal.isLoading}
-            disabled={!online}
-            onPress={removeAvatar}
+            disabled={Boolean(offlineReason)}
+            onPress={() => setRemoving(true)}
           />
         ) : null}
       </View>
-      <ErrorNotice error={error || removal.error} />
+      <ErrorNotice error={error} />
       {sheet}
+      {isRemoving && (
+        <RequestSheet
+          danger
+          title={t('profile.removePhotoTitle')}
+          message={t('profile.removePhotoHint')}
+          confirmLabel={t('common.remove')}
+          disabledReason={offlineReason}
+          onSubmit={() => removeAvatar().unwrap()}
+          onClose={() => setRemoving(false)}
+        />
+      )}
     </>
   );
 }

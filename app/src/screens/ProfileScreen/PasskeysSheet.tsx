@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useGetPasskeysQuery,
@@ -7,6 +7,7 @@ import {
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListRow } from '../../components/ListRow';
+import { RequestSheet } from '../../components/RequestSheet';
 import { Sheet } from '../../components/Sheet';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
@@ -26,7 +27,8 @@ export function PasskeysSheet({ onClose }: Props): ReactElement {
     refetch,
   } = useGetPasskeysQuery(undefined, { refetchOnMountOrArgChange: true });
   const enrolment = usePasskeyEnrolment();
-  const [remove, removal] = useRemovePasskeyMutation();
+  const [remove] = useRemovePasskeyMutation();
+  const [removing, setRemoving] = useState<{ id: string; time: string }>();
 
   return (
     <Sheet
@@ -35,7 +37,7 @@ export function PasskeysSheet({ onClose }: Props): ReactElement {
       onClose={onClose}
       footer={
         <>
-          <ErrorNotice error={enrolment.error ?? removal.error} />
+          <ErrorNotice error={enrolment.error} />
           <Button
             icon="plus"
             label={t('passkeys.add')}
@@ -70,13 +72,24 @@ export function PasskeysSheet({ onClose }: Props): ReactElement {
                 variant="quiet"
                 label={t('common.remove')}
                 accessibilityLabel={t('passkeys.remove', { time })}
-                disabled={removal.isLoading || Boolean(offlineReason)}
-                onPress={() => remove(id)}
+                disabled={Boolean(offlineReason)}
+                onPress={() => setRemoving({ id, time })}
               />
             }
           />
         );
       })}
+      {removing && (
+        <RequestSheet
+          danger
+          title={t('passkeys.removeTitle')}
+          message={t('passkeys.removeHint', { time: removing.time })}
+          confirmLabel={t('common.remove')}
+          disabledReason={offlineReason}
+          onSubmit={() => remove(removing.id).unwrap()}
+          onClose={() => setRemoving(undefined)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -25,14 +25,18 @@ type Props = { idea: Idea };
 const evidenceOf = (idea: Idea) =>
   JSON.stringify([idea.round, ...EVIDENCE_FIELDS.map((name) => idea[name])]);
 
-/** Confirm and Reject. The second tap is in a sheet, so that a double tap cannot vote on the next idea unread. */
+/** Confirm and Reject. A vote cannot be taken back, so each asks first. */
 export function VoteActions({ idea }: Props): ReactElement {
   const { t } = useTranslation();
   const offlineReason = useOfflineReason();
   const [castVote, { isLoading, error, reset }] = useVoteMutation();
-  const [comment, setComment] = useSavedText(`vote:${idea.id}`);
   const [commentError, setCommentError] = useState<string>();
   const [asking, setAsking] = useState<Vote | null>(null);
+  // Each vote keeps its own words, so that a reason to reject never goes out with a confirmation.
+  const [reason, setReason] = useSavedText(`vote:${idea.id}`);
+  const [remark, setRemark] = useSavedText(`confirm:${idea.id}`);
+  const [comment, setComment] =
+    asking === 'reject' ? [reason, setReason] : [remark, setRemark];
   // Sending a vote again after a lost reply repeats its id, so that it counts once.
   const [ids] = useState(() => ({ confirm: newId(), reject: newId() }));
   const [evidenceRead, setEvidenceRead] = useState(() => evidenceOf(idea));
@@ -43,6 +47,7 @@ export function VoteActions({ idea }: Props): ReactElement {
   const ask = (vote: Vote) => {
     setEvidenceRead(evidenceOf(idea));
     reset();
+    setCommentError(undefined);
     setAsking(vote);
   };
   const edit = (text: string) => {
@@ -61,7 +66,8 @@ export function VoteActions({ idea }: Props): ReactElement {
       comment: text.data ?? null,
     });
     if (!data) return;
-    setComment('');
+    setReason('');
+    setRemark('');
     setAsking(null);
     const outcome = t(`voting.voted_${vote}`);
     showToast(

@@ -1,4 +1,11 @@
-import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { burnMarks } from '../../../helpers/device/media/burnMarks';
@@ -6,6 +13,7 @@ import type { Point, Tool } from '../../../helpers/media/marks';
 import { prepareMedia } from '../../../helpers/device/media/prepare';
 import { colors, inks, radii, spacing } from '../../../theme';
 import { Button } from '../../Button';
+import { ConfirmSheet } from '../../ConfirmSheet';
 import { ErrorNotice } from '../../ErrorNotice';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
@@ -23,6 +31,8 @@ const MARK_COLORS = ['magenta', 'yellow', 'cyan'] as const;
 type Props = {
   shot: Shot;
   aspectRatio: number;
+  /** Is given what the system's Back should do. */
+  back: Ref<() => void>;
   onDone: (shot: Shot) => void;
   onClose: () => void;
 };
@@ -30,6 +40,7 @@ type Props = {
 export function Markup({
   shot,
   aspectRatio,
+  back,
   onDone,
   onClose,
 }: Props): ReactElement {
@@ -40,7 +51,17 @@ export function Markup({
   const [color, setColor] = useState<string>(inks.magenta);
   const [isSaving, setSaving] = useState(false);
   const [hasFailed, setFailed] = useState(false);
+  const [isLeaving, setLeaving] = useState(false);
   const { uri } = shot.media;
+
+  function leave() {
+    const isChanged =
+      marks.length !== shot.marks.length ||
+      marks.some((mark, index) => mark !== shot.marks[index]);
+    if (isChanged) setLeaving(true);
+    else onClose();
+  }
+  useImperativeHandle(back, () => leave);
 
   const begin = (point: Point) =>
     setMarks((all) => [...all, { tool, color, points: [point] }]);
@@ -73,7 +94,7 @@ export function Markup({
 
   return (
     <>
-      <TopBar onClose={onClose} title={t('media.review.markUp')}>
+      <TopBar onClose={leave} title={t('media.review.markUp')}>
         <Button label={t('common.done')} busy={isSaving} onPress={finish} />
       </TopBar>
       <Fitted aspectRatio={aspectRatio}>
@@ -135,6 +156,15 @@ export function Markup({
           />
         </View>
       </BottomBar>
+      <ConfirmSheet
+        danger
+        visible={isLeaving}
+        title={t('media.markup.discardTitle')}
+        message={t('media.markup.discardMessage')}
+        confirmLabel={t('common.discard')}
+        onConfirm={onClose}
+        onClose={() => setLeaving(false)}
+      />
     </>
   );
 }

@@ -17,7 +17,7 @@ import type { BlockedReason } from './BlockedNotice';
 import { Camera } from './Camera';
 import { Markup } from './Markup';
 import { Review } from './Review';
-import { newShot, releaseShot, type Shot } from './shot';
+import { isAnnotated, newShot, releaseShot, type Shot } from './shot';
 import type { Facing } from './Viewfinder.types';
 
 export type StudioStart = { camera: MediaKind } | { picked: LocalMedia[] };
@@ -55,7 +55,10 @@ export function Studio({
   const [marking, setMarking] = useState<{ shot: Shot; aspectRatio: number }>();
   const [isLeaving, setLeaving] = useState(false);
 
-  const cameraBack = useRef<() => void>(null);
+  const [dropping, setDropping] = useState<Shot>();
+
+  // The camera and the mark-up each know what Back means while they show.
+  const stageBack = useRef<() => void>(null);
 
   const change = (changed: Shot) =>
     setShots((all) =>
@@ -64,17 +67,27 @@ export function Studio({
   const drop = ({ media }: Shot) =>
     setShots((all) => all.filter((shot) => shot.media !== media));
 
+  function discard(shot: Shot) {
+    setDropping(undefined);
+    drop(shot);
+    releaseShot(shot);
+  }
+
+  // A bare photo is taken again in a moment, and a picked file is still in the library.
+  function askToDiscard(shot: Shot) {
+    const isRecording = isCamera && shot.media.kind === 'video';
+    if (isRecording || isAnnotated(shot)) setDropping(shot);
+    else discard(shot);
+  }
+
   function leave() {
     shots.forEach(releaseShot);
     onClose();
   }
 
   function goBack() {
-    const hasWork = shots.some(
-      ({ caption, marked }) => isCamera || caption !== '' || marked,
-    );
-    if (cameraBack.current) cameraBack.current();
-    else if (marking) setMarking(undefined);
+    const hasWork = shots.some((shot) => isCamera || isAnnotated(shot));
+    if (stageBack.current) stageBack.current();
     else if (hasWork) setLeaving(true);
     else leave();
   }
@@ -94,7 +107,8 @@ export function Studio({
     return (
       <Markup
         {...marking}
-        onClose={goBack}
+        back={stageBack}
+        onClose={() => setMarking(undefined)}
         onDone={(marked) => {
           if (marking.shot.marked) releaseFile(marking.shot.marked.uri);
           change(marked);
@@ -109,7 +123,7 @@ export function Studio({
     return (
       <Camera
         {...{ mode, facing, beforePhotoUri, onBlocked, onClose }}
-        back={cameraBack}
+        back={stageBack}
         onModeChange={isAvatar ? undefined : setMode}
         onFlip={() => setFacing(facing === 'back' ? 'front' : 'back')}
         onShot={(media) => setShots([newShot(media)])}
@@ -128,10 +142,7 @@ export function Studio({
         canRetake={isCamera}
         onChange={change}
         onMarkUp={(shot, aspectRatio) => setMarking({ shot, aspectRatio })}
-        onDrop={(shot) => {
-          drop(shot);
-          releaseShot(shot);
-        }}
+        onDrop={askToDiscard}
         onUse={attachAll}
         onClose={goBack}
       />
@@ -144,6 +155,17 @@ export function Studio({
         onConfirm={leave}
         onClose={() => setLeaving(false)}
       />
+      {dropping && (
+        <ConfirmSheet
+          danger
+          visible
+          title={t(`media.review.${isCamera ? 'retake' : 'leaveOut'}Title`)}
+          message={t('media.review.discardMessage')}
+          confirmLabel={t('common.discard')}
+          onConfirm={() => discard(dropping)}
+          onClose={() => setDropping(undefined)}
+        />
+      )}
     </>
   );
 }

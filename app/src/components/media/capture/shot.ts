@@ -15,6 +15,11 @@ export function newShot(media: LocalMedia): Shot {
   return { media, caption: '', marks: [] };
 }
 
+/** Whether someone has written or drawn on it. */
+export function isAnnotated({ caption, marked }: Shot): boolean {
+  return caption !== '' || marked !== undefined;
+}
+
 export function releaseShot({ media, marked }: Shot): void {
   releaseFile(media.uri);
   if (marked) releaseFile(marked.uri);

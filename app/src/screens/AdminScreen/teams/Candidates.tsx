@@ -14,7 +14,7 @@ type Props = { team: Team };
 export function Candidates({ team }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const setMember = useMembership(team.id);
+  const { add } = useMembership(team.id);
   return (
     <AccountSearch
       renderAccount={(account) => (
@@ -33,7 +33,7 @@ export function Candidates({ team }: Props): ReactElement {
                   name: account.displayName,
                 })}
                 disabled={!online}
-                onPress={() => setMember(account.id, true)}
+                onPress={() => add(account)}
               />
             )
           }

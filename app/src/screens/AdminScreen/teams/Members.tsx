@@ -8,7 +8,6 @@ import { IconButton } from '../../../components/IconButton';
 import { PagedList } from '../../../components/PagedList';
 import { Panel } from '../../../components/Panel';
 import { Text } from '../../../components/Text';
-import { showToast } from '../../../helpers/toast';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { AccountRow } from '../people/AccountRow';
 import { TeamNameSheet } from './TeamNameSheet';
@@ -19,16 +18,9 @@ type Props = { team: TeamSummary };
 export function Members({ team }: Props): ReactElement {
   const { t } = useTranslation();
   const [isRenaming, setRenaming] = useState(false);
-  const setMember = useMembership(team.id);
+  const { remove } = useMembership(team.id);
   const canLeave = ({ teamIds }: Account) =>
     !team.isGeneral || teamIds.length > 1;
-  const remove = async ({ id, displayName }: Account) => {
-    if (!(await setMember(id, false))) return;
-    showToast(t('admin.teams.removed', { name: displayName }), 'success', {
-      label: t('admin.teams.undo'),
-      onPress: () => setMember(id, true),
-    });
-  };
 
   return (
     <>

@@ -1,14 +1,14 @@
 import type { Person } from '@frontline/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDropJoinRequestMutation } from '../../../api/collaborators';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { ErrorNotice } from '../../../components/ErrorNotice';
 import { ListRow } from '../../../components/ListRow';
-import { useOnline } from '../../../hooks/useOnline';
+import { RequestSheet } from '../../../components/RequestSheet';
+import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { colors, spacing } from '../../../theme';
 
 type Props = { ideaId: string; applicant: Person; onAccept: () => void };
@@ -19,8 +19,9 @@ export function JoinRequest({
   onAccept,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const online = useOnline();
-  const [decline, { isLoading, error }] = useDropJoinRequestMutation();
+  const offlineReason = useOfflineReason();
+  const [decline] = useDropJoinRequestMutation();
+  const [isDeclining, setDeclining] = useState(false);
   const name = applicant.displayName;
   return (
     <View style={styles.request}>
@@ -34,18 +35,27 @@ export function JoinRequest({
           variant="secondary"
           label={t('people.decline')}
           accessibilityLabel={t('people.declineName', { name })}
-          busy={isLoading}
-          disabled={!online}
-          onPress={() => decline({ ideaId, userId: applicant.id })}
+          disabled={Boolean(offlineReason)}
+          onPress={() => setDeclining(true)}
         />
         <Button
           label={t('people.accept')}
           accessibilityLabel={t('people.acceptName', { name })}
-          disabled={!online}
+          disabled={Boolean(offlineReason)}
           onPress={onAccept}
         />
       </ButtonRow>
-      <ErrorNotice error={error} />
+      {isDeclining && (
+        <RequestSheet
+          danger
+          title={t('people.declineTitle', { name })}
+          message={t('people.declineHint')}
+          confirmLabel={t('people.decline')}
+          disabledReason={offlineReason}
+          onSubmit={() => decline({ ideaId, userId: applicant.id }).unwrap()}
+          onClose={() => setDeclining(false)}
+        />
+      )}
     </View>
   );
 }
