@@ -6,6 +6,7 @@ import type {
   OrganizationChangeBody,
   Page,
   PointRules,
+  PointRulesChangeBody,
   Reward,
   RewardChangeBody,
   SettleBody,
@@ -20,7 +21,7 @@ export const {
   useGetOrdersInfiniteQuery,
   useSettleOrderMutation,
   useGetPointRulesQuery,
-  useSetPointRulesMutation,
+  useChangePointRulesMutation,
   useChangeOrganizationMutation,
   useGetAdminActionsInfiniteQuery,
 } = baseApi.injectEndpoints({
@@ -67,8 +68,8 @@ export const {
       // Another admin's change sends no live event, so fetch on every visit.
       keepUnusedDataFor: 0,
     }),
-    setPointRules: build.mutation<PointRules, PointRules>({
-      query: (data) => ({ method: 'PUT', url: '/admin/point-rules', data }),
+    changePointRules: build.mutation<PointRules, PointRulesChangeBody>({
+      query: (data) => ({ method: 'PATCH', url: '/admin/point-rules', data }),
       invalidatesTags: ['PointRules'],
     }),
     changeOrganization: build.mutation<Organization, OrganizationChangeBody>({

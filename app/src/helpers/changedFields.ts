@@ -1,11 +1,18 @@
-/** What a form changed, so that saving it does not undo what changed on the server meanwhile. */
-export function changedFields<Fields extends object>(
-  opened: NoInfer<Fields>,
-  edited: Fields,
+export function isSameValue(a: unknown, b: unknown): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}
+
+export function fieldNames<Fields extends object>(
+  fields: Fields,
+): (keyof Fields & string)[] {
+  return Object.keys(fields) as (keyof Fields & string)[];
+}
+
+export function pickFields<Fields extends object>(
+  fields: Fields,
+  names: (keyof Fields)[],
 ): Partial<Fields> {
-  const changes: Partial<Fields> = {};
-  for (const name in edited)
-    if (JSON.stringify(edited[name]) !== JSON.stringify(opened[name]))
-      changes[name] = edited[name];
-  return changes;
+  const picked: Partial<Fields> = {};
+  for (const name of names) picked[name] = fields[name];
+  return picked;
 }

@@ -1,22 +1,19 @@
 import { rewardSchema, type Reward } from '@frontline/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
-import {
-  useChangeRewardMutation,
-  useCreateRewardMutation,
-} from '../../../api/admin';
 import { ChoiceChips } from '../../../components/ChoiceChips';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { FormTextField } from '../../../components/FormTextField';
-import { changedFields } from '../../../helpers/changedFields';
+import { UnansweredNotice } from '../../../components/UnansweredNotice';
 import { amountText } from '../../../helpers/format';
-import { newId } from '../../../helpers/newId';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useSavedFields } from '../../../hooks/useSavedFields';
+import { useSubmit } from '../../../hooks/useSubmit';
 import { typedNumber } from '../typedNumber';
+import { useRewardWrites, type RewardFields } from './useRewardWrites';
 
 const formSchema = rewardSchema
   .pick({ name: true, description: true, kind: true })
@@ -54,11 +51,8 @@ type Props = {
 export function RewardSheet({ reward, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const offlineReason = useOfflineReason();
-  const [id] = useState(() => reward?.id ?? newId());
   const [unfinished, keep] = useSavedFields('new-reward');
-  const [create, creation] = useCreateRewardMutation();
-  const [change, changing] = useChangeRewardMutation();
-  const { isLoading, error } = reward ? changing : creation;
+  const { edit, creation } = useRewardWrites();
   const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: reward ? toText(reward) : { ...BLANK, ...unfinished },
@@ -76,14 +70,13 @@ export function RewardSheet({ reward, onClose }: Props): ReactElement {
     });
   }, [reward, subscribe, keep]);
 
-  const save = handleSubmit(async (fields) => {
-    const { data } = await (reward
-      ? change({ ...changedFields(reward, fields), id })
-      : create({ ...fields, id }));
-    if (!data) return;
-    if (!reward) keep(undefined);
-    onClose();
-  });
+  const [save, { isLoading, error }] = useSubmit(
+    async (fields: RewardFields) => {
+      await (reward ? edit.save(reward, fields) : creation.create(fields));
+      if (!reward) keep(undefined);
+      onClose();
+    },
+  );
 
   return (
     <ConfirmSheet
@@ -93,9 +86,15 @@ export function RewardSheet({ reward, onClose }: Props): ReactElement {
       busy={isLoading}
       disabledReason={offlineReason}
       error={error}
-      onConfirm={save}
+      onConfirm={handleSubmit(save)}
       onClose={onClose}
     >
+      {!reward && (
+        <UnansweredNotice
+          name={creation.unanswered?.name}
+          onStartAnother={creation.startAnother}
+        />
+      )}
       <FormTextField control={control} name="name" label={t('admin.name')} />
       <ChoiceChips
         label={t('admin.rewards.kind')}
@@ -128,6 +127,7 @@ export function RewardSheet({ reward, onClose }: Props): ReactElement {
         multiline
         minLines={2}
       />
+      {edit.twoVersions}
     </ConfirmSheet>
   );
 }

@@ -1,17 +1,20 @@
 import { organizationSettingsSchema } from '@frontline/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type * as z from 'zod';
 import { useChangeOrganizationMutation } from '../../../api/admin';
+import { latest } from '../../../api/latest';
 import { AmountField } from '../../../components/AmountField';
 import { FormTextField } from '../../../components/FormTextField';
 import { Panel } from '../../../components/Panel';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { amountText } from '../../../helpers/format';
+import { amountText, formatMoney } from '../../../helpers/format';
 import { showToast } from '../../../helpers/toast';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useMe } from '../../../hooks/useMe';
+import { useAppDispatch } from '../../../hooks/useStore';
 import { SubmitFooter } from '../SubmitFooter';
 import { typedNumber } from '../typedNumber';
 
@@ -21,26 +24,39 @@ const formSchema = organizationSettingsSchema.extend({
   stallDays: typedNumber.pipe(shape.stallDays),
 });
 
+function toTyped(settings: z.output<typeof formSchema>) {
+  return {
+    currency: settings.currency,
+    hourlyCost: amountText(settings.hourlyCost),
+    stallDays: amountText(settings.stallDays),
+  };
+}
+
 export function OrganizationScreen(): ReactElement {
   const { t } = useTranslation();
   const { organization } = useMe();
-  const [changeOrganization, request] = useChangeOrganizationMutation();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    values: {
-      currency: organization.currency,
-      hourlyCost: amountText(organization.hourlyCost),
-      stallDays: amountText(organization.stallDays),
+  const dispatch = useAppDispatch();
+  const [changeOrganization] = useChangeOrganizationMutation();
+  const { control, save, request, twoVersions } = useEditForm({
+    schema: formSchema,
+    stored: organization,
+    toTyped,
+    fields: {
+      currency: { label: t('admin.organization.currency') },
+      hourlyCost: {
+        label: t('admin.organization.hourlyCost'),
+        describe: (cost) => formatMoney(cost, organization.currency),
+      },
+      stallDays: { label: t('admin.organization.stallDays') },
     },
-    resetOptions: { keepDirtyValues: true },
+    send: (change) => changeOrganization(change).unwrap(),
+    latest: async () => (await dispatch(latest.me())).organization,
+    onSaved: () => showToast(t('admin.saved')),
   });
   const {
     field: { value, onChange },
     fieldState,
   } = useController({ control, name: 'hourlyCost' });
-  const save = handleSubmit(async (settings) => {
-    if ((await changeOrganization(settings)).data) showToast(t('admin.saved'));
-  });
 
   return (
     <Screen
@@ -81,6 +97,7 @@ export function OrganizationScreen(): ReactElement {
         hint={t('admin.organization.stallDaysHint')}
         inputMode="numeric"
       />
+      {twoVersions}
     </Screen>
   );
 }

@@ -1,37 +1,49 @@
 import { pointRulesSchema, type PointRules } from '@frontline/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import {
+  useChangePointRulesMutation,
   useGetPointRulesQuery,
-  useSetPointRulesMutation,
 } from '../../../api/admin';
+import { latest } from '../../../api/latest';
 import { FormTextField } from '../../../components/FormTextField';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { LoadingOrError } from '../../../components/LoadingOrError';
 import { showToast } from '../../../helpers/toast';
+import { useEditForm } from '../../../hooks/useEditForm';
+import { useAppDispatch } from '../../../hooks/useStore';
 import { SubmitFooter } from '../SubmitFooter';
 import { typedNumber } from '../typedNumber';
 
 const ruleNames = pointRulesSchema.keyof();
 const formSchema = z.record(ruleNames, typedNumber).pipe(pointRulesSchema);
 
+function toTyped(rules: PointRules) {
+  return {
+    step_advanced: String(rules.step_advanced),
+    verified_peer: String(rules.verified_peer),
+    completed: String(rules.completed),
+  };
+}
+
 function PointRulesForm({ rules }: { rules: PointRules }): ReactElement {
   const { t } = useTranslation();
-  const [setRules, request] = useSetPointRulesMutation();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: {
-      step_advanced: String(rules.step_advanced),
-      verified_peer: String(rules.verified_peer),
-      completed: String(rules.completed),
+  const dispatch = useAppDispatch();
+  const [changeRules] = useChangePointRulesMutation();
+  const { control, save, request, twoVersions } = useEditForm({
+    schema: formSchema,
+    stored: rules,
+    toTyped,
+    fields: {
+      step_advanced: { label: t('admin.rules.labels.step_advanced') },
+      verified_peer: { label: t('admin.rules.labels.verified_peer') },
+      completed: { label: t('admin.rules.labels.completed') },
     },
-  });
-  const save = handleSubmit(async (changed) => {
-    if (!(await setRules(changed)).error) showToast(t('admin.saved'));
+    send: (change) => changeRules(change).unwrap(),
+    latest: () => dispatch(latest.pointRules()),
+    onSaved: () => showToast(t('admin.saved')),
   });
 
   return (
@@ -55,6 +67,7 @@ function PointRulesForm({ rules }: { rules: PointRules }): ReactElement {
           inputMode="numeric"
         />
       ))}
+      {twoVersions}
     </Screen>
   );
 }

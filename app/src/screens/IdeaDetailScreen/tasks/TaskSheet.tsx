@@ -9,6 +9,7 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { DateField } from '../../../components/DateField';
 import { FormTextField } from '../../../components/FormTextField';
 import { RequestSheet } from '../../../components/RequestSheet';
+import { UnansweredNotice } from '../../../components/UnansweredNotice';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useTaskForm } from './useTaskForm';
 
@@ -19,11 +20,8 @@ type Props = { idea: Idea; task?: Task; onClose: () => void };
 /** Adds a task, or changes or deletes the given one. */
 export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { control, keepText, save, isSaving, error } = useTaskForm(
-    idea.id,
-    task,
-    onClose,
-  );
+  const { control, keepText, save, request, creation, twoVersions } =
+    useTaskForm(idea, task, onClose);
   const offlineReason = useOfflineReason();
   const [deleteTask] = useDeleteTaskMutation();
   const [isAsking, setIsAsking] = useState(false);
@@ -40,31 +38,23 @@ export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
     onClose();
   };
 
-  if (task && isAsking) {
-    return (
-      <RequestSheet
-        danger
-        title={t('tasks.deleteTitle')}
-        message={task.text}
-        confirmLabel={t('common.delete')}
-        disabledReason={offlineReason}
-        onSubmit={() => deleteTask({ id: task.id, ideaId: idea.id }).unwrap()}
-        onClose={close}
-      />
-    );
-  }
-
   return (
     <ConfirmSheet
       visible
       title={t(task ? 'tasks.editTitle' : 'tasks.newTitle')}
       confirmLabel={t('common.save')}
-      busy={isSaving}
+      busy={request.isLoading}
       disabledReason={offlineReason}
-      error={error}
+      error={request.error}
       onConfirm={save}
       onClose={close}
     >
+      {!task && (
+        <UnansweredNotice
+          name={creation.unanswered?.text}
+          onStartAnother={creation.startAnother}
+        />
+      )}
       <FormTextField
         control={control}
         name="text"
@@ -105,6 +95,20 @@ export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
           onPress={() => setIsAsking(true)}
         />
       )}
+      {task && isAsking && (
+        <RequestSheet
+          danger
+          title={t('tasks.deleteTitle')}
+          message={task.text}
+          confirmLabel={t('common.delete')}
+          disabledReason={offlineReason}
+          onSubmit={() =>
+            deleteTask({ id: task.id, ideaId: idea.id }).unwrap().then(close)
+          }
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+      {twoVersions}
     </ConfirmSheet>
   );
 }

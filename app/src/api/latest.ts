@@ -1,0 +1,55 @@
+import type {
+  Idea,
+  Me,
+  Order,
+  Page,
+  PointRules,
+  Reward,
+  Task,
+  Team,
+} from '@frontline/core';
+import { t } from 'i18next';
+import type { ApiError } from '../helpers/apiError';
+import type { ApiThunk } from './baseApi';
+import { request } from './client';
+
+/** Reads a list from the server, page by page, until it finds the item. */
+export function fetchListed<Item>(
+  url: string,
+  id: string,
+  params?: object,
+): ApiThunk<Item> {
+  return async (dispatch) => {
+    let cursor: string | null | undefined;
+    do {
+      const page: Page<Item & { id: string }> = await dispatch(
+        request({ url, params: { ...params, cursor } }),
+      );
+      const item = page.items.find((listed) => listed.id === id);
+      if (item) return item;
+      cursor = page.nextCursor;
+    } while (cursor);
+    throw {
+      status: 404,
+      code: 'not_found',
+      message: t('conflict.gone'),
+      unmet: [],
+    } satisfies ApiError;
+  };
+}
+
+/**
+ * What the server holds at this moment: `await dispatch(latest.team(id))`. After a conflict or a
+ * lost reply, the cache and any request that is already under way may be older.
+ */
+export const latest = {
+  me: () => request<Me>({ url: '/me' }),
+  pointRules: () => request<PointRules>({ url: '/admin/point-rules' }),
+  idea: (id: string) => request<Idea>({ url: `/ideas/${id}` }),
+  reward: (id: string) => fetchListed<Reward>('/admin/rewards', id),
+  team: (id: string) => fetchListed<Team>('/teams', id),
+  task: (ideaId: string, id: string) =>
+    fetchListed<Task>(`/ideas/${ideaId}/tasks`, id),
+  order: (id: string, status: Order['status']) =>
+    fetchListed<Order>('/admin/redemptions', id, { status }),
+};
