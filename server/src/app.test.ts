@@ -207,6 +207,53 @@ test("another organization's ids give 404 on every route, and nothing changes", 
   expect(await everythingOf(theirs.org.id)).toEqual(before);
 });
 
+test('no write route trusts the cache about its caller', async () => {
+  const { org, admin, ids } = await furnishedOrganization();
+  // Behind the server's back, as on an instance that has not heard of it.
+  await org
+    .scope()
+    .db.updateTable('users')
+    .set({ active: false })
+    .where('id', '=', admin.id)
+    .execute();
+  expect((await admin.request('GET', '/me')).status).toBe(200);
+  const before = await everythingOf(org.id);
+  const body = {
+    ...ANY_BODY,
+    relateText: 'Ours',
+    description: '',
+    cost: 1,
+    kind: 'benefit',
+    rewardId: ids.rewards,
+    emails: `new@${org.domain}`,
+    step_advanced: 1,
+    verified_peer: 1,
+    completed: 1,
+  };
+  const writes = routes.filter(
+    ({ method, access }) =>
+      method !== 'GET' && !['public', 'operator'].includes(access),
+  );
+
+  const notRefused = [];
+  for (const route of writes) {
+    const reply = await admin.request(
+      route.method,
+      address(route.url, { ...ids, passkeys: org.id }),
+      body,
+    );
+    if (reply.body.code !== 'deactivated') notRefused.push(nameOf(route));
+  }
+  // These need a file or a credential to get as far as their transaction, or store only a challenge.
+  expect(notRefused.sort()).toEqual([
+    'POST /ideas/:id/media',
+    'POST /me/passkeys',
+    'POST /me/passkeys/options',
+    'PUT /me/avatar',
+  ]);
+  expect(await everythingOf(org.id)).toEqual(before);
+});
+
 test("no list holds another organization's ids", async () => {
   // The live stream never ends; its own tests check who hears what.
   const lists = routes.filter(

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { apiClient, mediaForm } from '../../e2e/support/api.ts';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import { samplePhoto } from '../../e2e/support/samplePhoto.ts';
@@ -114,8 +114,18 @@ async function furnishedOrganization(step: 'verify' | 'review') {
 const inUrl = (text: string) =>
   text.isWellFormed() ? encodeURIComponent(text) : 'a%ED%A0%80b';
 
+/** Notes each text that is normalised although its run of marks makes that slow. */
+function watchNormalising(onCostly: () => void) {
+  const { normalize } = String.prototype;
+  String.prototype.normalize = function (form) {
+    if (/\p{M}{256}/u.test(this)) onCostly();
+    return normalize.call(this, form);
+  };
+  onTestFinished(() => void (String.prototype.normalize = normalize));
+}
+
 test.each(operations)(
-  'no bad input to $method $path at $step gives a 500',
+  'no bad input to $method $path at $step gives a 500, or is worked on past its limit',
   async ({ method, path, operation, step }) => {
     const { admin, peer, ids, known } = await furnishedOrganization(step);
     const goodPath = path.replaceAll(
@@ -128,6 +138,7 @@ test.each(operations)(
         ? peer
         : admin;
     const faults: string[] = [];
+    watchNormalising(() => faults.push('A run of marks was normalised'));
 
     async function attempt(
       what: string,
@@ -144,6 +155,9 @@ test.each(operations)(
           ...(typeof payload === 'string' && { 'content-type': type }),
         },
       });
+      // Past the rate limit, no input would be read at all.
+      if (reply.body.includes('You have sent too many requests'))
+        faults.push('The rate limit was reached');
       const isExplained =
         reply.statusCode < 400 || (reply.json().code && reply.json().message);
       if (reply.statusCode >= 500 || !isExplained)

@@ -4,10 +4,8 @@ import {
   sendInvitation,
 } from './features/accounts/people/invitationMail.ts';
 import { removeExpiredCredentials } from './features/auth/cleanUp.ts';
-import {
-  recheckQueues,
-  remindOfStalledIdeas,
-} from './features/cycle/reminders.ts';
+import { remindOfStalledIdeas } from './features/cycle/reminders.ts';
+import { forgetOldRemovals } from './features/idea/removals.ts';
 import { MAIL_JOB, sendNoticeMail } from './features/inbox/mailNotice.ts';
 import { clearScratch } from './features/media/scratch.ts';
 import { sweepOrphans } from './features/media/sweep.ts';
@@ -51,10 +49,12 @@ async function startVideoWorkers(
 
 async function startSchedules(services: Services): Promise<void> {
   const { jobs, database } = services;
-  await jobs.every('waiting-ideas', '5 * * * *', async () => {
-    await recheckQueues(services);
-    await remindOfStalledIdeas(services);
-  });
+  await jobs.every('waiting-ideas', '5 * * * *', () =>
+    remindOfStalledIdeas(services),
+  );
+  await jobs.every('old-removals', '25 3 * * *', () =>
+    forgetOldRemovals(services),
+  );
   await jobs.every('expired-credentials', '41 * * * *', () =>
     removeExpiredCredentials(services),
   );

@@ -12,7 +12,14 @@ const asCursor = (key: unknown) =>
   Buffer.from(JSON.stringify(key)).toString('base64url');
 const NO_SUCH_ID = '00000000-0000-4000-8000-000000000000';
 
+/** Normalising marks in this order, or backtracking over these, takes time in their length squared. */
+const COSTLY_TEXTS = [400, 20_000].flatMap((count) => [
+  `a${'\u0301'.repeat(count)}${'\u0316'.repeat(count)}`,
+  '‹ '.repeat(count),
+]);
+
 export const BAD_TEXTS = [
+  ...COSTLY_TEXTS,
   ...[
     '',
     ' ',

@@ -1,5 +1,10 @@
 import * as z from 'zod';
-import { cleanText, textLength } from '../rules/text.ts';
+import {
+  cleanText,
+  hasOverlongMarks,
+  isFarTooLong,
+  textLength,
+} from '../rules/text.ts';
 import type { FieldName } from '../words/en/input.ts';
 import { says } from '../words/issues.ts';
 
@@ -17,21 +22,22 @@ export function textSchema(
   max: number,
 ): z.ZodString {
   const required = says('input.required', { field });
+  const tooLong = says('input.tooLong', { field, limit: max });
+  // The checks that abort are quick on any text, and keep the costly kinds from the rest.
   return z
     .string(required)
+    .trim()
+    .refine((text) => !isFarTooLong(text, max), { ...tooLong, abort: true })
+    .refine((text) => !UNSTORABLE.test(text) && !hasOverlongMarks(text), {
+      ...says('input.unstorable', { field }),
+      abort: true,
+    })
     .overwrite(cleanText)
-    .refine(
-      (text) => !UNSTORABLE.test(text),
-      says('input.unstorable', { field }),
-    )
     .refine(
       (text) => textLength(text) >= min,
       min === 1 ? required : says('input.tooShort', { field, limit: min }),
     )
-    .refine(
-      (text) => textLength(text) <= max,
-      says('input.tooLong', { field, limit: max }),
-    )
+    .refine((text) => textLength(text) <= max, tooLong)
     .meta({ minLength: min, maxLength: max });
 }
 
@@ -52,9 +58,9 @@ const EMAIL =
 export const emailSchema = z
   .string(says('input.emailMissing'))
   .trim()
+  .max(254, { ...says('input.emailTooLong'), abort: true })
   .toLowerCase()
   .normalize()
-  .max(254, says('input.emailTooLong'))
   .regex(EMAIL, says('input.emailMalformed'));
 
 export const calendarDateSchema = z.iso

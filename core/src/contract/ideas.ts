@@ -99,7 +99,7 @@ export const ideaSchema = ideaCardSchema.extend({
   /** The round of voting, from 1. */
   round: z.int(),
   voting: votingSchema,
-  /** Earlier rounds, newest first. */
+  /** The latest earlier rounds, newest first. GET /ideas/{id}/attempts pages through them all. */
   attempts: z.array(attemptSchema),
   pointRules: pointRulesSchema,
   paidSteps: z.array(z.enum(CYCLE_STEPS)),
@@ -147,6 +147,11 @@ export const ideaChangeBodySchema = ideaFieldsSchema
   .partial()
   .extend({ expectedUpdatedAt: timeSchema });
 export type IdeaChangeBody = z.infer<typeof ideaChangeBodySchema>;
+
+/** POST /ideas/{id}/submit gives 409 `idea_updated` if the draft has changed since this version. */
+export const submitBodySchema = z.object({
+  expectedUpdatedAt: timeSchema.optional(),
+});
 
 export const advancedIdeaSchema = ideaSchema.extend({
   awarded: z.array(shareSchema),

@@ -57,3 +57,23 @@ test('an amount reads back as its locale writes it', () => {
     { seed: 1 },
   );
 });
+
+test('any text gives a finite number, nothing, or a short message', () => {
+  const pieces = fc.constantFrom(
+    ...'0019.,-−٫٬٣ €e+\u0301',
+    '000',
+    '9'.repeat(400),
+  );
+  fc.assert(
+    fc.property(
+      fc.string({ unit: pieces }),
+      fc.constantFrom('.', ','),
+      (typed, separator) => {
+        const parsed = parseAmount(typed, separator);
+        if (parsed.ok) expect(Number.isFinite(parsed.value ?? 0)).toBe(true);
+        else expect(parsed.message.length).toBeLessThan(200);
+      },
+    ),
+    { seed: 2027, numRuns: 2000 },
+  );
+});

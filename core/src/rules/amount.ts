@@ -7,6 +7,8 @@ export type ParsedAmount =
 // Arabic and Persian digits start at a multiple of 16; Devanagari and Bengali ones start 6 later.
 const LOCAL_DIGITS = /[٠-٩۰-۹०-९০-৯]/g;
 
+const MAX_TYPED = 60;
+
 /**
  * Reads a number as people type it: `1234,50`, `1 234.50`, `1.234,50`, `€ 1'234`.
  * A lone separator before exactly three digits could be either kind, so there the
@@ -17,6 +19,18 @@ export function parseAmount(
   decimalSeparator: string,
   words: SharedCatalog = sharedEnglish,
 ): ParsedAmount {
+  const malformed = (): ParsedAmount => ({
+    ok: false,
+    message: word(
+      words,
+      phrase('input.amountMalformed', {
+        typed: typed.trim().slice(0, MAX_TYPED),
+        decimalSeparator,
+      }),
+    ),
+  });
+  if (typed.trim().length > MAX_TYPED) return malformed();
+
   const compact = typed
     .normalize('NFKC')
     .replace(LOCAL_DIGITS, (digit) =>
@@ -40,18 +54,8 @@ export function parseAmount(
   const fraction = compact.slice(point + 1);
   // Groups of two are how lakhs and crores are written.
   const wholeIsValid = /^-?(\d*|\d{1,3}([.,])(\d{2,3}\2)*\d{3})$/.test(whole);
-  if (!wholeIsValid || !/^\d*$/.test(fraction) || !/\d/.test(compact)) {
-    return {
-      ok: false,
-      message: word(
-        words,
-        phrase('input.amountMalformed', {
-          typed: typed.trim(),
-          decimalSeparator,
-        }),
-      ),
-    };
-  }
+  if (!wholeIsValid || !/^\d*$/.test(fraction) || !/\d/.test(compact))
+    return malformed();
   return {
     ok: true,
     value: Number(`${whole.replace(/[.,]/g, '')}.${fraction}0`),

@@ -21,6 +21,10 @@ import {
 
 export const MAX_PEOPLE_ON_IDEA = 10;
 
+/** Enough of a team's peers to supply the confirms, even if the idea's people changed at every step. */
+export const PEERS_THAT_DECIDE =
+  MAX_PEOPLE_ON_IDEA * (CYCLE_STEPS.length + 1) + CONFIRMS_NEEDED;
+
 export interface Actor {
   id: string;
   role: Role;

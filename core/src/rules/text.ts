@@ -38,3 +38,20 @@ export const TEXT_LIMITS = {
   comment: 1000,
   step: 10_000,
 } as const;
+
+/** Far more than any script stacks on one letter. Normalising a run of marks takes time in its length squared. */
+export const MAX_MARKS_IN_A_ROW = 64;
+
+// The half-width voicing marks are letters that normalise to marks.
+const RUNS_OF_MARKS = /[\p{M}\uFF9E\uFF9F]+/gu;
+
+export function hasOverlongMarks(text: string): boolean {
+  return (text.match(RUNS_OF_MARKS) ?? []).some(
+    (run) => run.length > MAX_MARKS_IN_A_ROW,
+  );
+}
+
+/** Whether text is too long for `max` however it normalises: none shrinks to less than a sixth. */
+export function isFarTooLong(text: string, max: number): boolean {
+  return text.length > 6 * max;
+}

@@ -12,6 +12,7 @@ import { fileStore } from './011-file-store.ts';
 import { invitations } from './012-invitations.ts';
 import { orderNotices } from './013-order-notices.ts';
 import { removals } from './014-removals.ts';
+import { limits } from './015-limits.ts';
 
 /** The SQL of each migration, by name. A released one never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -29,4 +30,5 @@ export const MIGRATIONS: Record<string, string> = {
   '012-invitations': invitations,
   '013-order-notices': orderNotices,
   '014-removals': removals,
+  '015-limits': limits,
 };

@@ -1,10 +1,16 @@
-import type { Write } from './scope.ts';
+import { MustRunAlone, type Write } from './scope.ts';
 
 /**
- * Makes changes to one organization's people, teams and settings take turns, since their rules
- * span rows. Writes that only refer to the organization do not wait.
+ * Makes this the organization's only write until it ends, starting it again if need be. For changes
+ * to people, teams and settings, which every other write relies on. Keep such a write short.
  */
-export async function lockOrganization({ db, orgId }: Write): Promise<void> {
+export async function lockOrganization({
+  db,
+  orgId,
+  isAlone,
+}: Write): Promise<void> {
+  if (!isAlone) throw new MustRunAlone();
+  // Another organization's write locks this row to free addresses on a domain that it claims.
   await db
     .selectFrom('organizations')
     .select('id')

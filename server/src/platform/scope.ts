@@ -1,4 +1,5 @@
 import type { Actor } from '@frontline/core';
+import { sql } from 'kysely';
 import type { Db } from './database/index.ts';
 import {
   isAccountEvent,
@@ -6,6 +7,7 @@ import {
   type ServerEvent,
 } from './events/index.ts';
 import type { Services } from './services.ts';
+import { prepare, type Params } from './database/prepare.ts';
 
 /** One organization's view of the world, for one request or job. */
 export interface Scope {
@@ -25,12 +27,16 @@ export interface Caller extends Actor {
 
 export interface CallerScope extends Scope {
   caller: Caller;
+  /** The caller as the database now has them. Throws if they may no longer make this request. */
+  recheckCaller(transaction: Db): Promise<Caller>;
 }
 
 interface Effects {
   /** Tells `userIds`, or the whole organization, once the write has committed. */
   publish(event: ServerEvent, userIds?: string[]): void;
   afterCommit(effect: () => void): void;
+  /** No other write of the organization is under way. See `lockOrganization`. */
+  isAlone: boolean;
 }
 
 /** A scope inside a transaction. */
@@ -50,33 +56,58 @@ const DEADLOCK = '40P01';
 
 const changesAccess = ({ event }: Envelope): boolean => isAccountEvent(event);
 
+/** Thrown by `lockOrganization` to have the write started again, alone. */
+export class MustRunAlone extends Error {}
+
+// Writes share their organization's lock, so only one that runs alone ever waits for it or is waited for.
+const takeLock = (name: string) =>
+  prepare(
+    (_db, { orgId }: Params<{ orgId: string }>) =>
+      sql`select ${sql.raw(name)}(hashtextextended(${orgId}, 0))`,
+  );
+const lockShared = takeLock('pg_advisory_xact_lock_shared');
+const lockAlone = takeLock('pg_advisory_xact_lock');
+
 /**
- * Runs `work` in one transaction and releases its side effects only if that commits.
+ * Runs `work` in one transaction and releases its side effects only if that commits. A caller is
+ * checked again first, and nobody's access changes until it ends. `work` may be run more than once.
  * Inside, use only the scope that `work` is given: the embedded database has one connection.
  */
 export async function transact<Outer extends Scope, Result>(
   scope: Outer,
   work: (tx: Outer & Effects) => Promise<Result>,
 ): Promise<Result> {
-  try {
-    return await attempt(scope, work);
-  } catch (error) {
-    // PostgreSQL breaks a deadlock by undoing one side, which then finds the way clear.
-    if ((error as { code?: string }).code !== DEADLOCK) throw error;
-    return attempt(scope, work);
+  let isAlone = false;
+  for (;;) {
+    try {
+      return await attempt(scope, work, isAlone);
+    } catch (error) {
+      const isDeadlock = (error as { code?: string }).code === DEADLOCK;
+      if (isDeadlock)
+        scope.services.log.warn({ err: error }, 'Two writes deadlocked');
+      if (isAlone || !(isDeadlock || error instanceof MustRunAlone))
+        throw error;
+      isAlone = true;
+    }
   }
 }
 
-async function attempt<Outer extends Scope, Result>(
+async function attempt<Outer extends Scope & Partial<CallerScope>, Result>(
   scope: Outer,
   work: (tx: Outer & Effects) => Promise<Result>,
+  isAlone: boolean,
 ): Promise<Result> {
   const envelopes: Envelope[] = [];
   const effects: (() => void)[] = [];
   const result = await scope.db.transaction().execute(async (db) => {
+    await (isAlone ? lockAlone : lockShared)(db, { orgId: scope.orgId });
+    // A statement of its own, so that it sees what committed while the lock was waited for.
+    const caller = await scope.recheckCaller?.(db);
     const outcome = await work({
       ...scope,
       db,
+      caller,
+      isAlone,
       publish: (event, userIds) =>
         void envelopes.push({ orgId: scope.orgId, userIds, event }),
       afterCommit: (effect) => void effects.push(effect),

@@ -3,8 +3,8 @@ import type { Api } from '../platform/http/api.ts';
 import { refusal } from '../platform/http/errors.ts';
 
 /**
- * Requests a minute, for each route and IP address. Only routes that need no
- * session are counted, and generously: a whole shift signs in from one address.
+ * Requests a minute, for each route and IP address. These routes need no
+ * session, and are counted generously: a whole shift signs in from one address.
  * Guessing at codes is stopped elsewhere, by limits on each mail address.
  */
 const PER_MINUTE: [prefix: string, max: number][] = [
@@ -12,6 +12,9 @@ const PER_MINUTE: [prefix: string, max: number][] = [
   ['/operator/', 3000],
   ['/access-requests', 300],
 ];
+
+/** Each signed-in person's, over all their sessions and routes. */
+export const PERSON_PER_MINUTE = 3000;
 
 export async function addRateLimits(app: Api): Promise<void> {
   app.addHook('onRoute', (route) => {
@@ -24,5 +27,19 @@ export async function addRateLimits(app: Api): Promise<void> {
     timeWindow: '1 minute',
     errorResponseBuilder: (_request, { ttl }) =>
       refusal('too_many_requests.network', { seconds: Math.ceil(ttl / 1000) }),
+  });
+
+  const countRequest = app.createRateLimit({
+    max: PERSON_PER_MINUTE,
+    keyGenerator: ({ scope }) => scope.caller.id,
+  });
+  // After the guard, and before the body is read.
+  app.addHook('preParsing', async (request) => {
+    if (!request.scope) return;
+    const tally = await countRequest(request);
+    if (!tally.isAllowed && tally.isExceeded)
+      throw refusal('too_many_requests.person', {
+        seconds: tally.ttlInSeconds,
+      });
   });
 }

@@ -1,11 +1,9 @@
-import { canAdminister, canSeeImpact } from '@frontline/core';
 import type { FastifyRequest } from 'fastify';
 import { timingSafeEqual } from 'node:crypto';
 import type { Access, Api } from '../../platform/http/api.ts';
-import { refusal } from '../../platform/http/errors.ts';
-import { scopeOf } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
-import { findCaller, signInRequired } from '../sessions/queries.ts';
+import { scopeOfSession } from '../sessions/callers.ts';
+import { signInRequired } from '../sessions/queries.ts';
 import { hashToken } from '../sessions/sessions.ts';
 
 function defaultAccess(url: string): Access {
@@ -29,12 +27,7 @@ async function authenticate(
       throw signInRequired();
     return;
   }
-  const caller = await findCaller(services, tokenHash);
-  if (access === 'admin' && !canAdminister(caller.role))
-    throw refusal('forbidden.adminsOnly');
-  if (access === 'manager' && !canSeeImpact(caller.role))
-    throw refusal('forbidden.managersOnly');
-  request.scope = { ...scopeOf(services, caller.orgId), caller };
+  request.scope = await scopeOfSession(services, tokenHash, access);
 }
 
 /** Closes every route added after it, unless the route says that it is public. */
@@ -49,6 +42,14 @@ export function guardRoutes(app: Api): void {
     route.onRequest = [
       (request: FastifyRequest) => authenticate(app.services, access, request),
       ...[route.onRequest ?? []].flat(),
+    ];
+    if (route.method === 'GET' || access === 'operator') return;
+    // A body can take a minute to arrive, and what it asks for happens when it has.
+    route.preHandler = [
+      async ({ scope }: FastifyRequest) => {
+        scope.now = app.services.clock.now();
+      },
+      ...[route.preHandler ?? []].flat(),
     ];
   });
 }

@@ -9,9 +9,10 @@ import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { lookUpPeople } from '../directory/people.ts';
 import { announce } from '../idea/activity.ts';
 import { refuseIfArchived } from '../idea/queries.ts';
+import { rememberEarlyRemoval } from '../idea/removals.ts';
 import { updateIdea } from '../idea/row.ts';
 import { lockComment } from './lockComment.ts';
-import { refuseIfRemoved } from './queries.ts';
+import { findComment, refuseIfRemoved } from './queries.ts';
 
 async function erase(
   { db, orgId }: CallerWrite,
@@ -32,8 +33,15 @@ async function erase(
 }
 
 /** An author takes back their own comment, which leaves no trace in the thread. */
-export function deleteComment(scope: CallerScope, id: string): Promise<void> {
-  return transact(scope, async (tx) => {
+export async function deleteComment(
+  scope: CallerScope,
+  id: string,
+): Promise<void> {
+  const wasThere = await transact(scope, async (tx) => {
+    if (!(await findComment(tx, id))) {
+      await rememberEarlyRemoval(tx, id);
+      return false;
+    }
     const { idea, comment } = await lockComment(tx, id);
     if (comment.authorId !== tx.caller.id)
       throw refusal('forbidden.deleteComment');
@@ -42,7 +50,9 @@ export function deleteComment(scope: CallerScope, id: string): Promise<void> {
     await erase(tx, id, { deleted: true });
     await updateIdea(tx, idea.id, { commentCount: sql`"commentCount" - 1` });
     announce(tx, idea, 'comments');
+    return true;
   });
+  if (!wasThere) throw refusal('not_found.comment');
 }
 
 /** An admin replaces a comment with the reason, on an archived idea too, since those can still be read. */

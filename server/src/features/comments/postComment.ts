@@ -1,18 +1,19 @@
-import { peopleOn, type Comment, type NewCommentBody } from '@frontline/core';
+import { type Comment, type NewCommentBody, peopleOn } from '@frontline/core';
 import { sql } from 'kysely';
-import { prepare, type Params } from '../../platform/database/prepare.ts';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
 import { refusal } from '../../platform/http/errors.ts';
 import {
-  transact,
   type CallerScope,
   type CallerWrite,
+  transact,
 } from '../../platform/scope.ts';
 import { requirePeople } from '../directory/requirePeople.ts';
 import { activityTime, recordActivity } from '../idea/activity.ts';
 import { lockIdeaHead } from '../idea/lock.ts';
 import { refuseIfArchived } from '../idea/queries.ts';
+import { refuseIfRemovedId } from '../idea/removals.ts';
 import { tell } from '../idea/tell.ts';
-import { findComment, presentComment, type CommentRow } from './queries.ts';
+import { type CommentRow, findComment, presentComment } from './queries.ts';
 
 type NewComment = Pick<
   CommentRow,
@@ -39,13 +40,14 @@ const insertComment = prepare(
       .returning('id'),
 );
 
-/** What the same request stored before. */
+/** What the same request stored before. Refuses an id that is someone else's, or was withdrawn. */
 async function findReplayed(
   tx: CallerWrite,
   ideaId: string,
   id: string,
 ): Promise<CommentRow | undefined> {
   const earlier = (await findComment(tx, id))?.comment;
+  if (!earlier) await refuseIfRemovedId(tx, id);
   if (
     earlier &&
     (earlier.authorId !== tx.caller.id || earlier.ideaId !== ideaId)

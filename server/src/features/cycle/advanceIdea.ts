@@ -17,7 +17,11 @@ import {
 } from '../../platform/scope.ts';
 import { activePeopleOn, requireOnIdea } from '../idea/authorise.ts';
 import { lockIdea } from '../idea/lock.ts';
-import { type IdeaRow, refuseIfArchived } from '../idea/queries.ts';
+import {
+  type IdeaRow,
+  refuseIfArchived,
+  refuseIfUpdated,
+} from '../idea/queries.ts';
 import { tell } from '../idea/tell.ts';
 import { addToTimeline } from '../idea/timeline.ts';
 import { payForStep } from '../points/ledger.ts';
@@ -54,9 +58,7 @@ export function advanceIdea(
   return transact(scope, async (tx) => {
     const before = await lockIdea(tx, id);
     requireOnIdea(tx, before, 'advance');
-    if (Date.parse(expectedUpdatedAt) !== Date.parse(before.updatedAt)) {
-      throw refusal('idea_updated');
-    }
+    refuseIfUpdated(before, expectedUpdatedAt);
     refuseIfArchived(before);
     const { step } = before;
     if (!isCycleStep(step))

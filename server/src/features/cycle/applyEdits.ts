@@ -1,43 +1,13 @@
-import {
-  EVIDENCE_FIELDS,
-  refusedEdits,
-  type IdeaField,
-  type IdeaFields,
-} from '@frontline/core';
-import { sql } from 'kysely';
+import { EVIDENCE_FIELDS, type IdeaField, refusedEdits } from '@frontline/core';
 import { refuseUnmet } from '../../platform/http/errors.ts';
 import type { CallerWrite } from '../../platform/scope.ts';
-import { effectiveEdits, type Edits } from './effectiveEdits.ts';
+import { resolveTeams } from '../directory/teams.ts';
 import type { IdeaRow } from '../idea/queries.ts';
+import { addToTimeline } from '../idea/timeline.ts';
+import { type Edits, effectiveEdits } from './effectiveEdits.ts';
+import { teamsIn } from './places.ts';
 import { closeRound } from './rounds.ts';
 import { revised } from './saveIdea.ts';
-import { resolveTeams } from '../directory/teams.ts';
-import { tell } from '../idea/tell.ts';
-import { addToTimeline } from '../idea/timeline.ts';
-
-const teamsIn = (places: IdeaFields['places']): string[] =>
-  places.flatMap(({ teamId }) => teamId ?? []);
-
-async function tellTeams(
-  tx: CallerWrite,
-  idea: IdeaRow,
-  teamIds: string[],
-): Promise<void> {
-  if (teamIds.length === 0) return;
-  const members = await tx.db
-    .selectFrom('team_members')
-    .select('userId')
-    .distinct()
-    .where('orgId', '=', tx.orgId)
-    .where('teamId', '=', sql<string>`any(${teamIds})`)
-    .execute();
-  await tell(
-    tx,
-    idea,
-    'suggested_for_team',
-    members.map(({ userId }) => userId),
-  );
-}
 
 /** The locked idea with the edits made, for the caller to save. Where nothing differs, it is the same object. */
 export async function applyEdits(
@@ -49,10 +19,10 @@ export async function applyEdits(
   const fields = Object.keys(edits) as IdeaField[];
   if (fields.length === 0) return idea;
 
-  const newTeams = teamsIn(edits.places ?? []).filter(
-    (teamId) => !teamsIn(idea.places).includes(teamId),
-  );
-  const namedTeams = [...newTeams, ...(edits.teamId ? [edits.teamId] : [])];
+  const namedTeams = [
+    ...teamsIn(edits.places ?? []),
+    ...(edits.teamId ? [edits.teamId] : []),
+  ];
   if (namedTeams.length > 0) await resolveTeams(tx, namedTeams);
   refuseUnmet(refusedEdits(idea.step, edits));
 
@@ -69,6 +39,5 @@ export async function applyEdits(
     Object.assign(edited, await closeRound(tx, idea, 'changed'));
     await addToTimeline(tx, idea, { kind: 'votes_cleared' });
   }
-  await tellTeams(tx, edited, newTeams);
   return edited;
 }

@@ -14,12 +14,17 @@ import {
   transact,
 } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
-import { listActiveTeammates } from '../directory/teams.ts';
 import { lockIdea } from '../idea/lock.ts';
 import { type IdeaRow } from '../idea/queries.ts';
 import { tell } from '../idea/tell.ts';
 import { addToTimeline } from '../idea/timeline.ts';
-import { listVotes, toVerification, type VoteRow } from '../idea/votes.ts';
+import { listPeers } from '../idea/verifiers.ts';
+import {
+  countCallersVotes,
+  findCallersVote,
+  toVerification,
+  type VoteRow,
+} from '../idea/votes.ts';
 import { payForVote } from '../points/ledger.ts';
 import { getPointRules } from '../points/pointRules.ts';
 import { changedSince } from './effectiveEdits.ts';
@@ -31,10 +36,10 @@ async function checkVote(
   idea: IdeaRow,
   { vote, round = idea.round, expectedUpdatedAt = idea.updatedAt }: VoteBody,
 ): Promise<void> {
-  const teammates = await listActiveTeammates(tx, idea.teamId);
+  const peers = await listPeers(tx, idea.teamId);
   const reason = whyNotVote(tx.caller, idea, {
     vote,
-    openToOrganization: isOpenToOrganization(idea, teammates),
+    openToOrganization: isOpenToOrganization(idea, peers),
     isOutdated:
       round !== idea.round ||
       changedSince(idea, expectedUpdatedAt, EVIDENCE_FIELDS).length > 0,
@@ -49,15 +54,13 @@ async function recordVote(
 ): Promise<VoteRow> {
   const { db, orgId, caller } = tx;
   const idea = await lockIdea(tx, ideaId);
-  const myVotes = (await listVotes(tx, ideaId)).filter(
-    ({ verifierId }) => verifierId === caller.id,
-  );
-  const replayed = myVotes.find(({ id }) => id === body.id);
+  const replayed = body.id && (await findCallersVote(tx, ideaId, body.id));
   if (replayed) return replayed;
   await checkVote(tx, idea, body);
 
   const { id = crypto.randomUUID(), vote, comment = null } = body;
-  const amount = pointsForVote(myVotes.length, await getPointRules(tx));
+  const earlierVotes = await countCallersVotes(tx, ideaId);
+  const amount = pointsForVote(earlierVotes, await getPointRules(tx));
   const row = await db
     .insertInto('votes')
     .values({
@@ -78,7 +81,7 @@ async function recordVote(
     ideaId,
     userId: caller.id,
     amount,
-    ordinal: myVotes.length,
+    ordinal: earlierVotes,
   });
 
   const voted =

@@ -1,4 +1,5 @@
 import { type NewIdeaBody, peopleOn, unmetRules } from '@frontline/core';
+import { sql } from 'kysely';
 import { refusal, refuseUnmet } from '../../platform/http/errors.ts';
 import {
   type CallerScope,
@@ -9,26 +10,47 @@ import { resolveTeams } from '../directory/teams.ts';
 import { announce, recordActivity } from '../idea/activity.ts';
 import { abilitiesOf } from '../idea/authorise.ts';
 import { lockIdea, lockIdeaHead } from '../idea/lock.ts';
-import { findIdea, type IdeaRow } from '../idea/queries.ts';
+import { findIdea, type IdeaRow, refuseIfUpdated } from '../idea/queries.ts';
+import {
+  refuseIfRemovedId,
+  rememberEarlyRemoval,
+  rememberRemoval,
+} from '../idea/removals.ts';
 import { deleteIdea, insertDraft } from '../idea/row.ts';
 import { tell } from '../idea/tell.ts';
 import { addToTimeline } from '../idea/timeline.ts';
 import { deleteFilesOfIdea } from '../media/changeMedia.ts';
 import { revised, saveIdea } from './saveIdea.ts';
 
-/** Whether the caller has already made the idea with this id. */
-async function isReplay(
-  { db, orgId, caller }: CallerWrite,
+const MAX_DRAFTS = 100;
+
+async function findAuthorId(
+  { db, orgId }: CallerWrite,
   id: string,
-): Promise<boolean> {
-  const earlier = await db
+): Promise<string | undefined> {
+  const idea = await db
     .selectFrom('ideas')
     .select('authorId')
     .where('orgId', '=', orgId)
     .where('id', '=', id)
     .executeTakeFirst();
-  if (earlier && earlier.authorId !== caller.id) throw refusal('id_taken.idea');
-  return earlier !== undefined;
+  return idea?.authorId;
+}
+
+async function refusePastDraftLimit({
+  db,
+  orgId,
+  caller,
+}: CallerWrite): Promise<void> {
+  const { count } = await db
+    .selectFrom('ideas')
+    .select(sql<number>`count(*)`.as('count'))
+    .where('orgId', '=', orgId)
+    .where('authorId', '=', caller.id)
+    .where(sql<boolean>`step = 'draft'`)
+    .executeTakeFirstOrThrow();
+  if (count >= MAX_DRAFTS)
+    throw refusal('too_many_drafts', { limit: MAX_DRAFTS });
 }
 
 /** Returns the draft's id. Sending the same id again changes nothing. */
@@ -37,7 +59,11 @@ export function createDraft(
   { id = crypto.randomUUID(), teamId, ...fields }: NewIdeaBody,
 ): Promise<string> {
   return transact(scope, async (tx) => {
-    if (await isReplay(tx, id)) return id;
+    const authorId = await findAuthorId(tx, id);
+    if (authorId === tx.caller.id) return id;
+    if (authorId) throw refusal('id_taken.idea');
+    await refuseIfRemovedId(tx, id);
+    await refusePastDraftLimit(tx);
     const [team] = await resolveTeams(
       tx,
       teamId ? [teamId] : tx.caller.teamIds,
@@ -75,11 +101,16 @@ async function creditSource(
 }
 
 /** Moves a draft to Relate, which pays nothing. Submitting again changes nothing. */
-export function submitDraft(scope: CallerScope, id: string): Promise<void> {
+export function submitDraft(
+  scope: CallerScope,
+  id: string,
+  expectedUpdatedAt?: string,
+): Promise<void> {
   return transact(scope, async (tx) => {
     const draft = await lockIdea(tx, id);
     if (draft.authorId !== tx.caller.id) throw refusal('forbidden.submit');
     if (draft.step !== 'draft') return;
+    if (expectedUpdatedAt) refuseIfUpdated(draft, expectedUpdatedAt);
     refuseUnmet(unmetRules('relate', draft, 0));
     const idea = revised(tx, draft, {
       step: 'relate',
@@ -92,12 +123,22 @@ export function submitDraft(scope: CallerScope, id: string): Promise<void> {
   });
 }
 
-export function discardDraft(scope: CallerScope, id: string): Promise<void> {
-  return transact(scope, async (tx) => {
+export async function discardDraft(
+  scope: CallerScope,
+  id: string,
+): Promise<void> {
+  const wasThere = await transact(scope, async (tx) => {
+    if (!(await findAuthorId(tx, id))) {
+      await rememberEarlyRemoval(tx, id);
+      return false;
+    }
     const draft = await lockIdeaHead(tx, id);
     if (draft.step !== 'draft') throw refusal('submitted.discard');
     await deleteFilesOfIdea(tx, id);
     await deleteIdea(tx, id);
+    await rememberRemoval(tx, id);
     announce(tx, draft, 'deleted');
+    return true;
   });
+  if (!wasThere) throw refusal('not_found.idea');
 }

@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import { scopeOf, transact, type Write } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
 import { stalledAt } from '../idea/conditions.ts';
-import { refreshVotingScope } from '../idea/flags.ts';
 import { lockIdeaForJob } from '../idea/lock.ts';
 import type { IdeaRow } from '../idea/queries.ts';
 import { updateIdea } from '../idea/row.ts';
@@ -43,18 +42,4 @@ export async function remindOfStalledIdeas(services: Services): Promise<void> {
     .execute();
   for (const idea of stalled)
     await transact(scopeOf(services, idea.orgId), (tx) => remind(tx, idea));
-}
-
-/** A team can change in the instant that one of its ideas reaches Verify, unseen by either write. */
-export async function recheckQueues(services: Services): Promise<void> {
-  const teams = await services.database.system
-    .selectFrom('ideas')
-    .select(['orgId', 'teamId'])
-    .distinct()
-    .where('awaitingVotes', '=', true)
-    .execute();
-  for (const { orgId, teamId } of teams)
-    await transact(scopeOf(services, orgId), (tx) =>
-      refreshVotingScope(tx, [teamId]),
-    );
 }

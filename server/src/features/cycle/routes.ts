@@ -8,6 +8,7 @@ import {
   idSchema,
   newIdeaBodySchema,
   okSchema,
+  submitBodySchema,
   userIdBodySchema,
   verificationSchema,
   voteBodySchema,
@@ -90,8 +91,15 @@ function stepRoutes(app: Api, showIdea: ShowIdea): void {
 
   app.post(
     '/ideas/:id/submit',
-    { schema: { ...onIdea, summary: 'Move my draft to Relate' } },
-    (request) => afterWrite(request, submitDraft),
+    {
+      schema: {
+        ...onIdea,
+        summary: 'Move my draft to Relate',
+        body: submitBodySchema,
+      },
+    },
+    (request) =>
+      afterWrite(request, submitDraft, request.body.expectedUpdatedAt),
   );
 
   app.patch(

@@ -2,14 +2,14 @@ import { awaitsVotes, nextTimestamp } from '@frontline/core';
 import { isDeepStrictEqual } from 'node:util';
 import type { CallerWrite } from '../../platform/scope.ts';
 import { retally } from '../dashboard/tallies.ts';
-import { listActiveTeammates } from '../directory/teams.ts';
 import { announce, recordActivity } from '../idea/activity.ts';
 import { flagsOf } from '../idea/flags.ts';
 import { findIdeaHead, type IdeaRow } from '../idea/queries.ts';
 import type { IdeaColumns } from '../idea/row.ts';
 import { tell } from '../idea/tell.ts';
-import { findVerifiers } from '../idea/verifiers.ts';
+import { findVerifiers, listPeers } from '../idea/verifiers.ts';
 import { indexIdeas } from '../search/indexIdeas.ts';
+import { tellNamedTeams } from './places.ts';
 
 const JSON_COLUMNS: (keyof IdeaRow)[] = [
   'measurement',
@@ -45,17 +45,15 @@ export function revised(
 
 /**
  * Stores a locked idea's new state, and keeps all that hangs on it in step:
- * the queues, search, the dashboard's totals, and the call for votes.
+ * the queues, search, the dashboard's totals, the call for votes, and the teams that it names.
  */
 export async function saveIdea(
   tx: CallerWrite,
   before: IdeaRow,
   changed: IdeaRow,
 ): Promise<void> {
-  const teammates = awaitsVotes(changed)
-    ? await listActiveTeammates(tx, changed.teamId)
-    : [];
-  const idea = { ...changed, ...flagsOf(changed, teammates) };
+  const peers = awaitsVotes(changed) ? await listPeers(tx, changed.teamId) : [];
+  const idea = { ...changed, ...flagsOf(changed, peers) };
   await recordActivity(tx, idea, 'idea', changedColumns(before, idea));
   if (idea.updatedAt !== before.updatedAt) await indexIdeas(tx, [idea]);
   await retally(tx, before, idea);
@@ -63,6 +61,7 @@ export async function saveIdea(
     // The original shows how far each copy has come.
     announce(tx, await findIdeaHead(tx, idea.sourceIdeaId), 'idea');
   }
+  await tellNamedTeams(tx, idea);
   if (
     idea.awaitingVotes &&
     (!before.awaitingVotes || idea.round !== before.round)

@@ -29,20 +29,22 @@ export async function lookUpPeople(
   { db, orgId, services }: Scope,
   ids: Iterable<string | null>,
 ): Promise<Directory> {
-  const { accountCache, links } = services;
+  const { links } = services;
+  // A write decides who is paid and told, so it must not trust a cache, nor fill one with what may roll back.
+  const accountCache = db.isTransaction ? undefined : services.accountCache;
   const entries = new Map<string, Entry>();
   const missing: string[] = [];
   for (const id of new Set(ids)) {
     if (id === null) continue;
-    const entry = accountCache.get<Entry & { orgId: string }>(id);
+    const entry = accountCache?.get<Entry & { orgId: string }>(id);
     if (entry?.orgId === orgId) entries.set(id, entry);
     else missing.push(id);
   }
   if (missing.length > 0) {
-    const remember = accountCache.beginLoad();
+    const remember = accountCache?.beginLoad();
     for (const entry of await selectEntries(db, { orgId, ids: missing })) {
       entries.set(entry.id, entry);
-      remember(entry.id, { ...entry, orgId }, [entry.id]);
+      remember?.(entry.id, { ...entry, orgId }, [entry.id]);
     }
   }
   return {

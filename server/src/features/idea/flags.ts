@@ -9,11 +9,11 @@ import {
 import { sql } from 'kysely';
 import { type Params, prepare } from '../../platform/database/prepare.ts';
 import type { Write } from '../../platform/scope.ts';
-import { listActiveTeammates } from '../directory/teams.ts';
 import { announce } from './activity.ts';
 import { lockIdeaForJob } from './lock.ts';
 import type { IdeaRow } from './queries.ts';
 import { updateIdea } from './row.ts';
+import { listPeers } from './verifiers.ts';
 
 const FLAGS = [
   'awaitingVotes',
@@ -23,12 +23,11 @@ const FLAGS = [
 type Flags = Pick<IdeaRow, (typeof FLAGS)[number]>;
 
 /** What follows from the idea's other columns and from its team, stored so that lists need not work it out. */
-export function flagsOf(idea: IdeaRow, activeTeammates: Teammate[]): Flags {
+export function flagsOf(idea: IdeaRow, peers: Teammate[]): Flags {
   const awaitingVotes = awaitsVotes(idea);
   return {
     awaitingVotes,
-    openToOrganization:
-      awaitingVotes && isOpenToOrganization(idea, activeTeammates),
+    openToOrganization: awaitingVotes && isOpenToOrganization(idea, peers),
     readyToAdvance:
       isCycleStep(idea.step) &&
       unmetRules(idea.step, idea, countConfirms(idea)).length === 0,
@@ -38,11 +37,9 @@ export function flagsOf(idea: IdeaRow, activeTeammates: Teammate[]): Flags {
 /** Corrects the flags of locked ideas. */
 export async function refreshFlags(tx: Write, ideas: IdeaRow[]): Promise<void> {
   for (const [teamId, ofTeam] of Map.groupBy(ideas, (idea) => idea.teamId)) {
-    const teammates = ofTeam.some(awaitsVotes)
-      ? await listActiveTeammates(tx, teamId)
-      : [];
+    const peers = ofTeam.some(awaitsVotes) ? await listPeers(tx, teamId) : [];
     for (const idea of ofTeam) {
-      const flags = flagsOf(idea, teammates);
+      const flags = flagsOf(idea, peers);
       if (FLAGS.every((flag) => flags[flag] === idea[flag])) continue;
       await updateIdea(tx, idea.id, flags);
       announce(tx, idea, 'idea');
@@ -84,9 +81,9 @@ export async function refreshVotingScope(
   for (const teamId of new Set(teamIds)) {
     const waiting = await selectWaiting(tx.db, { orgId: tx.orgId, teamId });
     if (waiting.length === 0) continue;
-    const teammates = await listActiveTeammates(tx, teamId);
+    const peers = await listPeers(tx, teamId);
     for (const idea of waiting) {
-      if (isOpenToOrganization(idea, teammates) === idea.openToOrganization)
+      if (isOpenToOrganization(idea, peers) === idea.openToOrganization)
         continue;
       const locked = await lockIdeaForJob(tx, idea.id);
       if (locked) await refreshFlags(tx, [locked]);

@@ -53,3 +53,11 @@ export const findIdea: Find<IdeaRow> = ifVisible(
 export function refuseIfArchived(idea: IdeaHead): void {
   if (idea.step === 'archived') throw refusal('archived.idea');
 }
+
+export function refuseIfUpdated(
+  idea: IdeaRow,
+  expectedUpdatedAt: string,
+): void {
+  if (Date.parse(expectedUpdatedAt) !== Date.parse(idea.updatedAt))
+    throw refusal('idea_updated');
+}

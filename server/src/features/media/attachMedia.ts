@@ -18,11 +18,13 @@ import {
   type IdeaHead,
   refuseIfArchived,
 } from '../idea/queries.ts';
+import { refuseIfRemovedId } from '../idea/removals.ts';
 import { addToTimeline } from '../idea/timeline.ts';
 import { type Keep, storageFailure, withNewFiles } from './files.ts';
 import { identify } from './identify.ts';
 import { preparePhoto } from './photo/preparePhoto.ts';
 import { findCover, findMedia, listMedia } from './queries.ts';
+import { refusePastQuota } from './quota.ts';
 import type { Upload } from './receiveUpload.ts';
 import { findFfmpeg } from './video/ffmpeg.ts';
 import { queueVideoJobs } from './video/jobs.ts';
@@ -67,6 +69,8 @@ export async function attachMedia(
       const duplicate = await checkUpload(tx, idea, id, step);
       if (duplicate) return { media: duplicate, isNew: false };
 
+      await refusePastQuota(tx, idea, file.sizeBytes);
+
       const row = await tx.db
         .insertInto('media')
         .values({
@@ -107,6 +111,7 @@ async function checkUpload(
   const earlier = attached.find((media) => media.id === id);
   if (earlier?.uploadedBy === scope.caller.id) return earlier;
 
+  await refuseIfRemovedId(scope, id);
   if (!isOnIdea(scope.caller.id, idea)) {
     throw refusal('forbidden.addMedia');
   }

@@ -1,4 +1,5 @@
-import { isOnIdea, type CaptionBody, type Media } from '@frontline/core';
+import { type CaptionBody, isOnIdea, type Media } from '@frontline/core';
+import { checkedChange } from '../../platform/http/conflicts.ts';
 import { type HttpError, refusal } from '../../platform/http/errors.ts';
 import {
   type CallerScope,
@@ -9,10 +10,10 @@ import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { announce, recordActivity } from '../idea/activity.ts';
 import { lockIdeaHead } from '../idea/lock.ts';
 import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
+import { rememberRemoval } from '../idea/removals.ts';
 import { addToTimeline } from '../idea/timeline.ts';
 import { discardFiles } from './files.ts';
-import { findCover, findMedia, KEY_COLUMNS } from './queries.ts';
-import { checkedChange } from '../../platform/http/conflicts.ts';
+import { findCover, findMedia, KEY_COLUMNS, listMedia } from './queries.ts';
 
 interface Address {
   id: string;
@@ -51,7 +52,13 @@ export async function removeMedia(
 ): Promise<void> {
   const keys = await transact(scope, async (tx) => {
     const idea = await lockIdeaHead(tx, id);
-    const { removable, step, kind } = await findMedia(tx, idea, mediaId);
+    const media = (await listMedia(tx, idea)).find(
+      (item) => item.id === mediaId,
+    );
+    await rememberRemoval(tx, mediaId);
+    // It is gone already, or is still on its way and will now be refused.
+    if (!media) return undefined;
+    const { removable, step, kind } = media;
     if (removable === 'no') {
       refuseIfArchived(idea);
       throw whyNotEditable(tx, idea);
@@ -79,6 +86,7 @@ export async function removeMedia(
     await recordActivity(tx, idea, 'media', await findCover(tx, id));
     return Object.values(removed);
   });
+  if (!keys) throw refusal('not_found.media');
   await discardFiles(scope.services, keys);
 }
 

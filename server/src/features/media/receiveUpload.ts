@@ -14,8 +14,25 @@ export interface Upload {
   sizeBytes: number;
 }
 
-/** A phone that leaves the network never closes its connection. */
-const SILENCE_MS = 60_000;
+/** On each instance. Each can take 100 MB of its disk. */
+const UPLOADS_AT_ONCE = 12;
+const uploadsByPerson = new Map<string, number>();
+
+async function counted<Result>(
+  userId: string,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const count = (): number => uploadsByPerson.get(userId) ?? 0;
+  if (count() >= UPLOADS_AT_ONCE)
+    throw refusal('too_many_requests.uploads', { limit: UPLOADS_AT_ONCE });
+  uploadsByPerson.set(userId, count() + 1);
+  try {
+    return await work();
+  } finally {
+    if (count() > 1) uploadsByPerson.set(userId, count() - 1);
+    else uploadsByPerson.delete(userId);
+  }
+}
 
 /** Streams a multipart request's `file` to disk, and keeps it there while `use` runs. */
 export function receiveUpload<Fields, Result>(
@@ -25,36 +42,39 @@ export function receiveUpload<Fields, Result>(
 ): Promise<Result> {
   if (!request.isMultipart()) throw refusal('invalid_input.notMultipart');
 
-  return withScratch(request.server.services.config, async (folder) => {
-    const path = join(folder, 'upload');
-    const { sizeBytes, fields } = await readParts(request, path).catch(
-      (error: unknown) => {
-        // A client reads our reply only once it has sent the rest.
-        request.raw.unpipe().resume();
-        const isDiskFault =
-          error instanceof Error &&
-          'syscall' in error &&
-          !request.raw.destroyed;
-        throw isDiskFault
-          ? storageFailure(error)
-          : refusal('invalid_input.brokenUpload');
-      },
-    );
-    if (sizeBytes === undefined) throw refusal('invalid_input.noFile');
+  const { services, caller } = request.scope;
+  return counted(caller.id, () =>
+    withScratch(services.config, async (folder) => {
+      const path = join(folder, 'upload');
+      const { sizeBytes, fields } = await readParts(request, path).catch(
+        (error: unknown) => {
+          // A client reads our reply only once it has sent the rest.
+          request.raw.unpipe().resume();
+          const isDiskFault =
+            error instanceof Error &&
+            'syscall' in error &&
+            !request.raw.readableAborted;
+          throw isDiskFault
+            ? storageFailure(error)
+            : refusal('invalid_input.brokenUpload');
+        },
+      );
+      if (sizeBytes === undefined) throw refusal('invalid_input.noFile');
 
-    const parsed = schema.safeParse(fields);
-    if (parsed.success) return use({ path, sizeBytes }, parsed.data);
-    const faults = parsed.error.issues.map((issue) => ({
-      code: String(issue.path[0]),
-      phrase:
-        phraseOfIssue(issue) ??
-        phrase('invalid_input.request', { detail: issue.message }),
-    }));
-    throw new HttpError(
-      phrase('invalid_input.uploadFields', { faults }),
-      faults,
-    );
-  });
+      const parsed = schema.safeParse(fields);
+      if (parsed.success) return use({ path, sizeBytes }, parsed.data);
+      const faults = parsed.error.issues.map((issue) => ({
+        code: String(issue.path[0]),
+        phrase:
+          phraseOfIssue(issue) ??
+          phrase('invalid_input.request', { detail: issue.message }),
+      }));
+      throw new HttpError(
+        phrase('invalid_input.uploadFields', { faults }),
+        faults,
+      );
+    }),
+  );
 }
 
 async function readParts(
@@ -63,7 +83,6 @@ async function readParts(
 ): Promise<{ sizeBytes?: number; fields: Record<string, unknown> }> {
   const fields: Record<string, unknown> = {};
   let sizeBytes: number | undefined;
-  const silence = setTimeout(() => request.raw.destroy(), SILENCE_MS);
 
   // Bytes past the limit are counted and dropped, so that the refusal can give the file's own size.
   async function* withinLimit(
@@ -71,25 +90,20 @@ async function readParts(
   ): AsyncIterable<Buffer> {
     sizeBytes = 0;
     for await (const chunk of chunks) {
-      silence.refresh();
       if (sizeBytes < MEDIA_LIMITS.videoBytes) yield chunk;
       sizeBytes += chunk.length;
     }
   }
 
-  try {
-    const parts = request.parts({
-      isPartAFile: (name) => name === 'file',
-      limits: { files: 1, fileSize: Infinity, fields: 20, fieldSize: 8192 },
-    });
-    for await (const part of parts) {
-      if (part.type === 'field') fields[part.fieldname] = part.value;
-      else await pipeline(part.file, withinLimit, createWriteStream(path));
-    }
-    return { sizeBytes, fields };
-  } finally {
-    clearTimeout(silence);
+  const parts = request.parts({
+    isPartAFile: (name) => name === 'file',
+    limits: { files: 1, fileSize: Infinity, fields: 20, fieldSize: 8192 },
+  });
+  for await (const part of parts) {
+    if (part.type === 'field') fields[part.fieldname] = part.value;
+    else await pipeline(part.file, withinLimit, createWriteStream(path));
   }
+  return { sizeBytes, fields };
 }
 
 /** Describes a form for the OpenAPI document. It is checked only once it has streamed in. */

@@ -1,41 +1,41 @@
 import { sql } from 'kysely';
 import { prepare, type Params } from '../../platform/database/prepare.ts';
-import { type HttpError, refusal } from '../../platform/http/errors.ts';
+import { refusal, type HttpError } from '../../platform/http/errors.ts';
 import type { Caller, Scope } from '../../platform/scope.ts';
-import type { Services } from '../../platform/services.ts';
 
-interface StoredSession extends Caller {
+export interface StoredSession extends Caller {
   active: boolean;
   expiresAt: string;
 }
 
-const selectSession = prepare((db, params: Params<{ tokenHash: string }>) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', (join) =>
-      join
-        .onRef('users.orgId', '=', 'sessions.orgId')
-        .onRef('users.id', '=', 'sessions.userId'),
-    )
-    .innerJoin('organizations', 'organizations.id', 'sessions.orgId')
-    .select([
-      'users.id',
-      'users.orgId',
-      'role',
-      'displayName',
-      'active',
-      'stallDays',
-      'tokenHash',
-      'expiresAt',
-    ])
-    .select(
-      sql<
-        string[]
-      >`array(select "teamId" from team_members where "orgId" = users."orgId" and "userId" = users.id)`.as(
-        'teamIds',
-      ),
-    )
-    .where('tokenHash', '=', params.tokenHash),
+export const selectSession = prepare(
+  (db, params: Params<{ tokenHash: string }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', (join) =>
+        join
+          .onRef('users.orgId', '=', 'sessions.orgId')
+          .onRef('users.id', '=', 'sessions.userId'),
+      )
+      .innerJoin('organizations', 'organizations.id', 'sessions.orgId')
+      .select([
+        'users.id',
+        'users.orgId',
+        'role',
+        'displayName',
+        'active',
+        'stallDays',
+        'tokenHash',
+        'expiresAt',
+      ])
+      .select(
+        sql<
+          string[]
+        >`array(select "teamId" from team_members where "orgId" = users."orgId" and "userId" = users.id)`.as(
+          'teamIds',
+        ),
+      )
+      .where('tokenHash', '=', params.tokenHash),
 );
 
 export function signInRequired(): HttpError {
@@ -44,23 +44,6 @@ export function signInRequired(): HttpError {
 
 export function deactivated(): HttpError {
   return refusal('deactivated.caller');
-}
-
-/** Whose session this is. Throws 401 for none, and 403 for a deactivated person's. */
-export async function findCaller(
-  { accountCache, database, clock }: Services,
-  tokenHash: string,
-): Promise<Caller> {
-  let session = accountCache.get<StoredSession>(tokenHash);
-  if (!session) {
-    const remember = accountCache.beginLoad();
-    [session] = await selectSession(database.system, { tokenHash });
-    if (session) remember(tokenHash, session, [session.id, session.orgId]);
-  }
-  if (!session || Date.parse(session.expiresAt) <= clock.now().getTime())
-    throw signInRequired();
-  if (!session.active) throw deactivated();
-  return session;
 }
 
 const selectValidSessions = prepare(

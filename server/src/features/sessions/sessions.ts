@@ -6,6 +6,7 @@ import {
   transact,
   type Write,
 } from '../../platform/scope.ts';
+import { lockOrganization } from '../../platform/lockOrganization.ts';
 
 const SESSION_DAYS = 90;
 
@@ -37,6 +38,7 @@ export async function createSession(
 
 export function signOut(scope: CallerScope): Promise<void> {
   return transact(scope, async (tx) => {
+    await lockOrganization(tx);
     await tx.db
       .deleteFrom('sessions')
       .where('tokenHash', '=', tx.caller.tokenHash)

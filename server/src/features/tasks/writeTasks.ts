@@ -7,6 +7,7 @@ import {
 } from '@frontline/core';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { checkedChange } from '../../platform/http/conflicts.ts';
 import { refusal } from '../../platform/http/errors.ts';
 import {
   type CallerScope,
@@ -19,6 +20,11 @@ import { requirePeople } from '../directory/requirePeople.ts';
 import { activityTime, announce, recordActivity } from '../idea/activity.ts';
 import { lockIdeaHead } from '../idea/lock.ts';
 import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
+import {
+  refuseIfRemovedId,
+  rememberEarlyRemoval,
+  rememberRemoval,
+} from '../idea/removals.ts';
 import { tell } from '../idea/tell.ts';
 import {
   findTask,
@@ -26,7 +32,6 @@ import {
   TASK_COLUMNS,
   type TaskRow,
 } from './queries.ts';
-import { checkedChange } from '../../platform/http/conflicts.ts';
 
 function authorise({ caller }: CallerWrite, idea: IdeaHead): void {
   if (!isOnIdea(caller.id, idea)) throw refusal('forbidden.changeTasks');
@@ -77,6 +82,7 @@ export function addTask(
       .execute();
     const earlier = tasks.find((task) => task.id === id);
     if (earlier) return presentTask(tx, earlier);
+    await refuseIfRemovedId(tx, id);
     authorise(tx, idea);
     if (tasks.length >= MAX_TASKS_ON_IDEA)
       throw refusal('too_many_tasks', { limit: MAX_TASKS_ON_IDEA });
@@ -125,16 +131,26 @@ export function changeTask(
   });
 }
 
-export function deleteTask(scope: CallerScope, id: string): Promise<void> {
-  return transact(scope, async (tx) => {
+export async function deleteTask(
+  scope: CallerScope,
+  id: string,
+): Promise<void> {
+  const wasThere = await transact(scope, async (tx) => {
+    if (!(await findTask(tx, id))) {
+      await rememberEarlyRemoval(tx, id);
+      return false;
+    }
     const { idea } = await lockTask(tx, id);
     await tx.db
       .deleteFrom('tasks')
       .where('orgId', '=', tx.orgId)
       .where('id', '=', id)
       .execute();
+    await rememberRemoval(tx, id);
     announce(tx, idea, 'tasks');
+    return true;
   });
+  if (!wasThere) throw refusal('not_found.task');
 }
 
 /** Frees the open tasks of someone who leaves the locked idea. What they finished stays theirs. */

@@ -1,4 +1,5 @@
 import {
+  attemptSchema,
   ideaCardSchema,
   ideaSchema,
   ideasQuerySchema,
@@ -12,7 +13,9 @@ import {
 import { type Api } from '../../platform/http/api.ts';
 import { refusal } from '../../platform/http/errors.ts';
 import { wordsFor } from '../../platform/http/language.ts';
+import { findIdeaHead } from '../idea/queries.ts';
 import { listTimeline } from '../idea/timeline.ts';
+import { listAttempts } from './attempts.ts';
 import { findCards } from './cardLists.ts';
 import { getIdea } from './detail.ts';
 import { listFeed } from './feed.ts';
@@ -86,6 +89,22 @@ export function viewsRoutes(app: Api): void {
       const [card] = await findCards(scope, [id]);
       if (!card) throw refusal('not_found.idea');
       return card;
+    },
+  );
+
+  app.get(
+    '/ideas/:id/attempts',
+    {
+      schema: {
+        summary: "An idea's earlier rounds, newest first",
+        params,
+        querystring: pageQuerySchema,
+        response: { 200: pageSchema(attemptSchema) },
+      },
+    },
+    async ({ scope, params: { id }, query }) => {
+      await findIdeaHead(scope, id);
+      return listAttempts(scope, id, query.cursor);
     },
   );
 

@@ -11,7 +11,8 @@ import { lookUpPeople } from '../directory/people.ts';
 import type { IdeaRow } from '../idea/queries.ts';
 import { listNudgedIds } from '../idea/timeline.ts';
 import { findVerifiers } from '../idea/verifiers.ts';
-import { listVotes, toVerification } from '../idea/votes.ts';
+import { countCallersVotes, listVotes, toVerification } from '../idea/votes.ts';
+import { listAttempts } from './attempts.ts';
 
 const CANDIDATES_SHOWN = 20;
 
@@ -21,48 +22,28 @@ export async function describeVerification(
   idea: IdeaRow,
   rules: PointRules,
 ): Promise<Pick<Idea, 'voting' | 'attempts'>> {
-  const { db, orgId, caller } = scope;
   const isAtVerify = idea.step === 'verify';
-  const [votes, attempts, verifiers, nudgedIds] = await Promise.all([
-    idea.round > 1 || idea.confirmerIds.length > 0
-      ? listVotes(scope, idea.id)
-      : [],
-    idea.round > 1
-      ? db
-          .selectFrom('attempts')
-          .select([
-            'round',
-            'outcome',
-            'experimentText',
-            'experimentDate',
-            'verifyResult',
-            'resultIsGenerated',
-            'measurement',
-            'endedAt',
-          ])
-          .where('orgId', '=', orgId)
-          .where('ideaId', '=', idea.id)
-          .orderBy('round', 'desc')
-          .execute()
-      : [],
-    isAtVerify ? findVerifiers(scope, idea) : undefined,
-    isAtVerify ? listNudgedIds(scope, idea.id) : undefined,
-  ]);
+  const hasConfirms = idea.confirmerIds.length > 0;
+  const hasAttempts = idea.round > 1;
+  const [votes, attempts, ownVoteCount, verifiers, nudgedIds] =
+    await Promise.all([
+      hasConfirms ? listVotes(scope, idea.id, [idea.round]) : [],
+      hasAttempts ? listAttempts(scope, idea.id) : undefined,
+      hasConfirms || hasAttempts ? countCallersVotes(scope, idea.id) : 0,
+      isAtVerify ? findVerifiers(scope, idea) : undefined,
+      isAtVerify ? listNudgedIds(scope, idea.id) : undefined,
+    ]);
   const candidateIds = verifiers?.candidateIds.slice(0, CANDIDATES_SHOWN) ?? [];
   const directory = await lookUpPeople(scope, [
     ...candidateIds,
     ...votes.map(({ verifierId }) => verifierId),
   ]);
-  const votesOf = (round: number) =>
-    votes
-      .filter((vote) => vote.round === round)
-      .map((vote) => toVerification(vote, directory));
   const barred = barredFromVoting(idea);
   const confirmCount = countConfirms(idea);
   return {
     voting: {
-      votes: votesOf(idea.round).map((vote) => ({
-        ...vote,
+      votes: votes.map((vote) => ({
+        ...toVerification(vote, directory),
         counts: !barred.includes(vote.verifierId),
       })),
       confirmCount,
@@ -73,14 +54,8 @@ export async function describeVerification(
         ...directory.person(id),
         nudgedToday: nudgedIds?.includes(id) ?? false,
       })),
-      pointsForVote: pointsForVote(
-        votes.filter(({ verifierId }) => verifierId === caller.id).length,
-        rules,
-      ),
+      pointsForVote: pointsForVote(ownVoteCount, rules),
     },
-    attempts: attempts.map((attempt) => ({
-      ...attempt,
-      votes: votesOf(attempt.round),
-    })),
+    attempts: attempts?.items ?? [],
   };
 }

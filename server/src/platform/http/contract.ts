@@ -7,6 +7,19 @@ import { replyWithError } from './errorReplies.ts';
 import { HttpError, refusal } from './errors.ts';
 
 const MAX_FAULTS = 20;
+/** The largest honest body is a list of addresses. Each wrong value costs a worded issue. */
+const MAX_VALUES = 6000;
+
+function hasTooManyValues(input: unknown): boolean {
+  const values = [input];
+  for (const value of values) {
+    if (typeof value !== 'object' || value === null) continue;
+    const children = Object.values(value);
+    if (values.length + children.length > MAX_VALUES) return true;
+    values.push(...children);
+  }
+  return false;
+}
 
 function invalidInput({ issues }: z.ZodError): HttpError {
   const faults = issues.slice(0, MAX_FAULTS).map((issue) => {
@@ -42,6 +55,7 @@ export async function applyContract(app: Api): Promise<void> {
   app.setValidatorCompiler<z.ZodType>(
     ({ schema, httpPart }) =>
       (data: unknown) => {
+        if (hasTooManyValues(data)) return { error: refusal('too_large') };
         const result = schema.safeParse(data ?? {});
         if (result.success) return { value: result.data };
         if (httpPart === 'params')

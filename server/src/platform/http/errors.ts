@@ -31,6 +31,7 @@ const STATUS: Partial<Record<string, number>> = {
   idea_updated: 409,
   name_taken: 409,
   passkey_exists: 409,
+  removed: 410,
   too_large: 413,
   bad_range: 416,
   too_many_requests: 429,

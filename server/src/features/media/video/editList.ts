@@ -26,11 +26,19 @@ interface Edit {
 /** Recorders write a new edit for a dropped frame or two. That is no cut. */
 const SEAM_SECONDS = 0.25;
 const MAX_FIELD_BYTES = 65_536;
+/** A minute's recording in the smallest fragments has a quarter of this. A file of empty boxes has millions. */
+const MAX_HEADERS_READ = 50_000;
+
+interface BoxFile {
+  handle: FileHandle;
+  headersLeft: number;
+}
 
 /** mediabunny honours where a trimmed clip starts but not where it ends, so we read that here. */
 export async function readPlayPlan(path: string): Promise<PlayPlan> {
-  await using file = await open(path);
-  const whole = { type: '', start: 0, end: (await file.stat()).size };
+  await using handle = await open(path);
+  const file = { handle, headersLeft: MAX_HEADERS_READ };
+  const whole = { type: '', start: 0, end: (await handle.stat()).size };
   const [movie] = await find(file, whole, 'moov');
   // A fragmented file is a recording as it came: it has no trim, and may end anywhere.
   if (!movie || (await find(file, movie, 'mvex')).length > 0) {
@@ -62,7 +70,7 @@ function isSpliced(edits: Edit[]): boolean {
 }
 
 /** The edits of each picture and sound track. */
-async function editsOfTracks(file: FileHandle, movie: Box): Promise<Edit[][]> {
+async function editsOfTracks(file: BoxFile, movie: Box): Promise<Edit[][]> {
   const movieScale = timescale(await content(file, movie, 'mvhd'));
   const tracks: Edit[][] = [];
   for (const track of await find(file, movie, 'trak')) {
@@ -94,7 +102,7 @@ function timescale(header: Buffer): number {
 
 /** The bytes of the first box at a path, or none. */
 async function content(
-  file: FileHandle,
+  file: BoxFile,
   parent: Box,
   ...path: string[]
 ): Promise<Buffer> {
@@ -102,18 +110,20 @@ async function content(
   for (const type of path) box &&= (await find(file, box, type))[0];
   if (!box) return Buffer.alloc(0);
   const length = Math.min(box.end - box.start, MAX_FIELD_BYTES);
-  return (await file.read(Buffer.alloc(length), 0, length, box.start)).buffer;
+  return (await file.handle.read(Buffer.alloc(length), 0, length, box.start))
+    .buffer;
 }
 
 async function find(
-  file: FileHandle,
+  file: BoxFile,
   parent: Box,
   wanted: string,
 ): Promise<Box[]> {
   const found: Box[] = [];
   const header = Buffer.alloc(16);
   for (let at = parent.start; at + 8 <= parent.end;) {
-    const { bytesRead } = await file.read(header, 0, header.length, at);
+    if (--file.headersLeft < 0) throw new RangeError('Too many boxes');
+    const { bytesRead } = await file.handle.read(header, 0, header.length, at);
     const stated = header.readUInt32BE(0);
     const headerBytes = stated === 1 ? 16 : 8;
     const size =

@@ -4,7 +4,7 @@ import { ideaAt } from '../../../../test/ideas.ts';
 import { startTestServer } from '../../../../test/server.ts';
 import { mediaClient } from '../../../../test/uploads.ts';
 import { FFMPEG, markOf, sampleVideo } from '../../../../test/sampleMedia.ts';
-import { startVideoJobs } from './jobs.ts';
+import { startJobs } from '../../../jobs.ts';
 
 const server = await startTestServer({ ffmpeg: FFMPEG });
 const bare = await startTestServer({ ffmpeg: 'no-such-ffmpeg' });
@@ -46,7 +46,7 @@ test('H.264 gets a poster, which becomes the cover, and no copy', async () => {
     processing: false,
     thumbnailUrl: null,
   });
-  const idea = await until(isFinished);
+  const idea = await until((idea) => isFinished(idea) && idea.thumbnailUrl);
   expect(idea.media[0]).toMatchObject({
     url: media.url,
     thumbnailUrl: idea.thumbnailUrl,
@@ -114,10 +114,10 @@ test('without ffmpeg a video is served as it came, the operator is told, and it 
   const { services } = bare;
   const { signal } = new AbortController();
   const warn = vi.spyOn(services.log, 'warn');
-  await startVideoJobs(services, signal);
+  await startJobs(services, signal);
   expect(warn).toHaveBeenCalledWith(expect.stringContaining('Install ffmpeg'));
 
   services.config.ffmpeg = FFMPEG;
-  await startVideoJobs(services, signal);
+  await startJobs(services, signal);
   expect((await until(isFinished)).media[0].url).toContain('.mp4');
 });

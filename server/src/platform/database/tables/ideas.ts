@@ -27,6 +27,8 @@ interface IdeasTable extends Omit<
   measurement: Json<Measurement | null>;
   resultIsGenerated: Generated<boolean>;
   places: Json<Place[]>;
+  /** The teams that have heard of it as one of its places. */
+  toldTeamIds: Generated<string[]>;
   /** When each field last changed, so that edits to different fields do not conflict. */
   fieldChangedAt: Json<Partial<Record<IdeaField, string>>>;
   round: Generated<number>;
@@ -84,6 +86,8 @@ export interface IdeaTables {
     customer: number;
     missingFigures: number;
   };
+  /** Ids of drafts, comments, tasks and media that were withdrawn, which a late request must not bring back. */
+  removed_ids: { orgId: string; id: string; removedAt: string };
   idea_reads: { orgId: string; ideaId: string; userId: string; seenAt: string };
   join_requests: {
     orgId: string;
