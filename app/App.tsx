@@ -4,11 +4,20 @@ import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { InputRoot } from './src/components/InputRoot';
+import { ScreenBoundary } from './src/components/ScreenBoundary';
 import { ToastHost } from './src/components/ToastHost';
+import { askToKeepStorage } from './src/helpers/device/page';
 import { Root } from './src/Root';
 import { createStore } from './src/store';
 
 const store = createStore();
+
+// Not before someone has work to lose, because Firefox puts the question to them.
+const stopWaiting = store.subscribe(() => {
+  if (store.getState().session.status !== 'signedIn') return;
+  stopWaiting();
+  askToKeepStorage();
+});
 
 export function App(): ReactElement {
   return (
@@ -16,7 +25,9 @@ export function App(): ReactElement {
       <SafeAreaProvider>
         <InputRoot>
           <StatusBar style="light" />
-          <Root />
+          <ScreenBoundary>
+            <Root />
+          </ScreenBoundary>
           <ToastHost />
         </InputRoot>
       </SafeAreaProvider>

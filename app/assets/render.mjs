@@ -11,6 +11,10 @@ const pictures = [
   { name: 'adaptive-icon.png', size: 1024, margin: 270, background: clear },
   { name: 'splash.png', size: 512, margin: 64, background: clear },
   { name: 'favicon.png', size: 96, margin: 6, background: brand },
+  { name: '../public/icon-180.png', size: 180, margin: 28, background: brand },
+  // A launcher may mask these two to a circle of four fifths of their side.
+  { name: '../public/icon-192.png', size: 192, margin: 38, background: brand },
+  { name: '../public/icon-512.png', size: 512, margin: 100, background: brand },
 ];
 
 for (const { name, size, margin, background } of pictures) {

@@ -8,6 +8,8 @@ import { Skeleton } from './Skeleton';
 type Props = { children: ReactNode };
 type State = { failed: boolean };
 
+const inBrowser = Platform.OS === 'web';
+
 /** Stands in for a screen while its code loads, and keeps one screen's failure from blanking the app. */
 export class ScreenBoundary extends Component<Props, State> {
   state: State = { failed: false };
@@ -18,9 +20,7 @@ export class ScreenBoundary extends Component<Props, State> {
 
   // A browser remembers a script that failed to load, until the page is loaded again.
   private retry = () =>
-    Platform.OS === 'web'
-      ? window.location.reload()
-      : this.setState({ failed: false });
+    inBrowser ? window.location.reload() : this.setState({ failed: false });
 
   render(): ReactNode {
     if (this.state.failed) {
@@ -30,7 +30,10 @@ export class ScreenBoundary extends Component<Props, State> {
             icon="alert-circle"
             title={t('common.crashed')}
             hint={t('common.crashedHint')}
-            action={{ label: t('common.retry'), onPress: this.retry }}
+            action={{
+              label: t(inBrowser ? 'sync.reload' : 'common.retry'),
+              onPress: this.retry,
+            }}
           />
         </Screen>
       );

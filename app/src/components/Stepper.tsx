@@ -4,26 +4,35 @@ import {
   isCycleStep,
   type Step,
 } from '@frontline/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones } from '../theme';
 import { Icon } from './Icon';
 import { StepperFill } from './StepperFill';
 import { Text } from './Text';
+import { useRuler } from './useRuler';
 
 const NODE = 30;
 const LINE = 4;
 const LINKS = CYCLE_STEPS.length - 1;
-/** Below this width five labels no longer fit side by side. */
-const ROOM_FOR_LABELS = 350;
+
+/** Whether names of these widths, each centred in an equal column, keep clear of their neighbours. */
+function fitSideBySide(widths: number[], room: number): boolean {
+  const column = room / widths.length;
+  return widths.every(
+    (width, index) =>
+      !room || (width + (widths[index + 1] ?? 0)) / 2 + spacing.xs <= column,
+  );
+}
 
 type Props = { step: Step; muted?: boolean };
 
 export function Stepper({ step, muted }: Props): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const showsAllLabels = width / fontScale >= ROOM_FOR_LABELS;
+  const [width, setWidth] = useState(0);
+  const names = CYCLE_STEPS.map((each) => t(`steps.${each}`));
+  const { ruler, widths } = useRuler(names, { variant: 'caption' });
   const passed = CYCLE_STEPS.filter((each) => hasPassed(step, each)).length;
   const active = step === 'done' ? colors.success : colors.action;
   const color = muted ? colors.textMuted : active;
@@ -32,16 +41,22 @@ export function Stepper({ step, muted }: Props): ReactElement {
     : t(step === 'done' ? 'idea.progressDone' : 'idea.progressDraft');
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.row}>
-      <View style={styles.track}>
-        <StepperFill
-          percent={(Math.min(passed, LINKS) / LINKS) * 100}
-          style={{ height: LINE, backgroundColor: color }}
-        />
-      </View>
-      {CYCLE_STEPS.map((each, index) => {
-        const isCurrent = each === step;
-        return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={styles.stepper}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {ruler}
+      <View style={styles.row}>
+        <View style={styles.track}>
+          <StepperFill
+            percent={(Math.min(passed, LINKS) / LINKS) * 100}
+            style={{ height: LINE, backgroundColor: color }}
+          />
+        </View>
+        {CYCLE_STEPS.map((each, index) => (
           <View key={each} style={styles.step}>
             <View
               style={[
@@ -50,7 +65,7 @@ export function Stepper({ step, muted }: Props): ReactElement {
                   borderColor: color,
                   backgroundColor: color,
                 },
-                isCurrent && [styles.current, { borderColor: color }],
+                each === step && [styles.current, { borderColor: color }],
               ]}
             >
               {index < passed ? (
@@ -59,43 +74,55 @@ export function Stepper({ step, muted }: Props): ReactElement {
                 <Text
                   variant="label"
                   allowFontScaling={false}
-                  color={isCurrent ? color : colors.textMuted}
+                  color={each === step ? color : colors.textMuted}
+                  style={styles.number}
                 >
                   {index + 1}
                 </Text>
               )}
             </View>
-            {(showsAllLabels || isCurrent) && (
+          </View>
+        ))}
+      </View>
+      {fitSideBySide(widths, width) ? (
+        <View style={styles.row}>
+          {CYCLE_STEPS.map((each, index) => (
+            <View key={each} style={styles.step}>
               <Text
                 variant="caption"
                 centered
-                maxFontSizeMultiplier={1.3}
-                color={isCurrent ? color : undefined}
-                style={styles.label}
+                color={each === step ? color : undefined}
+                style={{ minWidth: (widths[index] ?? 0) + spacing.xs }}
               >
-                {t(`steps.${each}`)}
+                {names[index]}
               </Text>
-            )}
-          </View>
-        );
-      })}
+            </View>
+          ))}
+        </View>
+      ) : (
+        <Text variant="caption" centered color={color}>
+          {label}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  stepper: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
   track: {
     position: 'absolute',
-    top: (NODE - LINE) / 2,
+    top: '50%',
     left: '10%',
     right: '10%',
+    marginTop: -LINE / 2,
     backgroundColor: colors.border,
   },
-  step: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  step: { flex: 1, alignItems: 'center' },
   node: {
-    width: NODE,
-    height: NODE,
+    minWidth: NODE,
+    minHeight: NODE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,
@@ -104,5 +131,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   current: { boxShadow: `0 0 0 4px ${tones.action.tint}` },
-  label: { minWidth: 88 },
+  number: { lineHeight: 16 },
 });

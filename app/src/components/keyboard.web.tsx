@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import type { FormScrollProps } from './keyboard.types';
 
-// A browser makes room for its own keyboard.
+// In a browser the whole page makes room for the keyboard: see helpers/device/page.web.ts.
 export {
   ScrollView as ShrinkingScroll,
   View as AboveKeyboard,

@@ -1,9 +1,20 @@
 import { parseAmount, type ParsedAmount } from '@frontline/core';
-import { getLocales } from 'expo-localization';
+import { getLocales, type Locale } from 'expo-localization';
 import { t } from 'i18next';
 
+/** WebKit passes on a system's language as it is, even "C", on which `Intl` throws. */
+function isKnownToIntl({ languageTag }: Locale): boolean {
+  try {
+    return Boolean(new Intl.NumberFormat(languageTag));
+  } catch {
+    return false;
+  }
+}
+
+const device = getLocales().find(isKnownToIntl);
+
 /** How this device writes numbers and dates, such as `de-DE`. */
-export const locale: string = getLocales()[0].languageTag;
+export const locale: string = device?.languageTag ?? 'en-US';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
@@ -21,7 +32,7 @@ const dateTime = new Intl.DateTimeFormat(locale, {
   minute: '2-digit',
 });
 
-const decimalSeparator = getLocales()[0].decimalSeparator ?? '.';
+const decimalSeparator = device?.decimalSeparator ?? '.';
 
 /** Reads a typed number the way that this device writes numbers. */
 export function readAmount(typed: string): ParsedAmount {

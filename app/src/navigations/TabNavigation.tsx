@@ -6,7 +6,6 @@ import {
 import { lazy, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { useIsWide } from '../components/useIsWide';
 import type { TabParams } from '../constants/routes';
@@ -17,6 +16,7 @@ import { ScoreScreen } from '../screens/ScoreScreen/ScoreScreen';
 import { colors, fontFamily, typography } from '../theme';
 import { ScreenHeader, screenLayout } from './screenOptions';
 import { tabIcons, tabsOf } from './tabs';
+import { useTabBarFit } from './useTabBarFit';
 
 const ImpactScreen = lazy(async () => ({
   default: (await import('../screens/ImpactScreen/ImpactScreen')).ImpactScreen,
@@ -31,8 +31,6 @@ const ProfileScreen = lazy(async () => ({
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-const BAR_HEIGHT = 60;
-
 const screens: Record<
   keyof TabParams,
   { component: ComponentType; options?: BottomTabNavigationOptions }
@@ -41,11 +39,7 @@ const screens: Record<
     component: FeedScreen,
     options: { headerRight: () => <FeedActions /> },
   },
-  // Its label is the longest, and must fit whole beside four others on the smallest phone.
-  Score: {
-    component: ScoreScreen,
-    options: { tabBarItemStyle: { minWidth: 108 } },
-  },
+  Score: { component: ScoreScreen },
   Impact: { component: ImpactScreen },
   Admin: { component: AdminNavigation, options: { headerShown: false } },
   Profile: { component: ProfileScreen },
@@ -72,7 +66,7 @@ export function TabNavigation(): ReactElement {
   const { t } = useTranslation();
   const { role } = useMe();
   const wide = useIsWide();
-  const { bottom } = useSafeAreaInsets();
+  const { ruler, optionsOf } = useTabBarFit(tabsOf(role));
 
   return (
     <Tabs.Navigator
@@ -80,6 +74,7 @@ export function TabNavigation(): ReactElement {
       tabBar={(props) =>
         !wide && (
           <View role="navigation">
+            {ruler}
             <BottomTabBar {...props} />
           </View>
         )
@@ -87,7 +82,7 @@ export function TabNavigation(): ReactElement {
       screenLayout={screenLayout}
       screenOptions={({ route: { name } }) => ({
         ...tabOptions,
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        ...optionsOf(name),
         title: t(`titles.${name}`),
         tabBarAccessibilityLabel: t(`titles.${name}`),
         tabBarIcon: ({ color }) => (

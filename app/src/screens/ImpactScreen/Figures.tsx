@@ -3,12 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
-import { FigureLine } from '../../components/FigureLine';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useRuler } from '../../components/useRuler';
 import { formatMoney, formatNumber, formatPercent } from '../../helpers/format';
-import { colors } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { styles } from './styles';
+
+const NARROWEST_TILE = 104;
+const AROUND_TILE_TEXT = 2 * spacing.md + spacing.xs;
 
 type Props = { dashboard: Dashboard; onOpen: () => void };
 
@@ -27,30 +30,41 @@ export function Figures({ dashboard, onOpen }: Props): ReactElement {
     [t('impact.completed'), formatNumber(dashboard.completedCount)],
     [t('impact.morale'), rating(dashboard.averageMorale)],
     [t('impact.customer'), rating(dashboard.averageCustomer)],
-  ];
+  ] as const;
+  const { ruler, widths } = useRuler(
+    tiles.flatMap(([label]) => label.split(' ')),
+    { variant: 'meta' },
+  );
+  const flexBasis = Math.max(
+    NARROWEST_TILE,
+    Math.max(...widths) + AROUND_TILE_TEXT,
+  );
   const line = (label: string, amount: number) => (
-    <FigureLine
-      label={label}
-      figure={formatMoney(roundToCents(amount), currency)}
-    />
+    <View accessible style={styles.sum}>
+      <Text style={styles.sumLabel}>{label}</Text>
+      <Text variant="strong">
+        {formatMoney(roundToCents(amount), currency)}
+      </Text>
+    </View>
   );
 
   return (
     <>
       <Card onPress={onOpen} style={styles.headline}>
         <View style={styles.line}>
-          <View style={styles.grow}>
-            <Text variant="label">{t('impact.roi')}</Text>
-            <Text
-              variant={roi === null ? 'heading' : 'welcome'}
-              role="none"
-              color={colors.indigo}
-            >
-              {roi === null ? t('impact.noRoi') : formatPercent(roi)}
-            </Text>
-          </View>
+          <Text variant="label" style={styles.grow}>
+            {t('impact.roi')}
+          </Text>
           <Icon name="chevron-right" />
         </View>
+        <Text
+          variant={roi === null ? 'heading' : 'welcome'}
+          role="none"
+          color={colors.indigo}
+          style={styles.roi}
+        >
+          {roi === null ? t('impact.noRoi') : formatPercent(roi)}
+        </Text>
         {roi === null && (
           <Text variant="meta">
             {t(totalHours === 0 ? 'impact.noHours' : 'impact.noHourlyCost')}
@@ -71,8 +85,13 @@ export function Figures({ dashboard, onOpen }: Props): ReactElement {
         )}
       </Card>
       <View style={styles.tiles}>
+        {ruler}
         {tiles.map(([label, figure]) => (
-          <Card key={label} onPress={onOpen} style={styles.tile}>
+          <Card
+            key={label}
+            onPress={onOpen}
+            style={[styles.tile, { flexBasis }]}
+          >
             <Text variant="heading" role="none">
               {figure}
             </Text>

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useRuler } from '../../components/useRuler';
 import { formatNumber } from '../../helpers/format';
 import { stepTones, tones } from '../../theme';
 import { styles } from './styles';
@@ -16,19 +17,20 @@ type Props = { counts: Dashboard['ideasByStep']; onOpen: (step: Step) => void };
 
 export function IdeasByStep({ counts, onOpen }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const { ruler, widths } = useRuler(
+    SHOWN_STEPS.map((step) => t(`steps.${step}`)),
+    { variant: 'body' },
+  );
   const most = Math.max(...SHOWN_STEPS.map((step) => counts[step]));
   if (most === 0) return null;
 
   return (
-    <Panel
-      title={t('impact.byStep')}
-      action={
-        <Text variant="meta" style={styles.hint}>
-          {t('impact.byStepHint')}
-        </Text>
-      }
-    >
+    <Panel title={t('impact.byStep')}>
+      <Text variant="meta" style={styles.hint}>
+        {t('impact.byStepHint')}
+      </Text>
       <View>
+        {ruler}
         {SHOWN_STEPS.map((step) => (
           <Touchable
             key={step}
@@ -39,17 +41,21 @@ export function IdeasByStep({ counts, onOpen }: Props): ReactElement | null {
             onPress={() => onOpen(step)}
             style={styles.line}
           >
-            <Text style={styles.stepName}>{t(`steps.${step}`)}</Text>
-            <View style={styles.grow}>
-              <View
-                style={[
-                  styles.bar,
-                  {
-                    width: `${(100 * counts[step]) / most}%`,
-                    backgroundColor: tones[stepTones[step]].text,
-                  },
-                ]}
-              />
+            <View style={styles.step}>
+              <Text style={{ minWidth: Math.max(...widths) }}>
+                {t(`steps.${step}`)}
+              </Text>
+              <View style={styles.track}>
+                <View
+                  style={[
+                    styles.bar,
+                    {
+                      width: `${(100 * counts[step]) / most}%`,
+                      backgroundColor: tones[stepTones[step]].text,
+                    },
+                  ]}
+                />
+              </View>
             </View>
             <Text variant="strong" style={styles.stepCount}>
               {formatNumber(counts[step])}

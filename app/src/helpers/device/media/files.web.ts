@@ -3,6 +3,9 @@ import { blobAt, releaseBlob, uriOfBlob } from './blobs';
 
 export { releaseBlob as releaseFile };
 
+/** Safari's private tabs refuse to store a Blob. They take its bytes, which must pass through memory. */
+type Bytes = { bytes: ArrayBuffer; type: string };
+
 const store = createStore('frontline-uploads', 'files');
 const opened = new Map<string, string>();
 
@@ -10,14 +13,23 @@ export function sizeOf(uri: string): number {
   return blobAt(uri).size;
 }
 
-export function keepFile(id: string, uri: string): Promise<void> {
-  return set(id, blobAt(uri), store);
+export async function keepFile(id: string, uri: string): Promise<void> {
+  const blob = blobAt(uri);
+  try {
+    await set(id, blob, store);
+  } catch {
+    const asBytes: Bytes = { bytes: await blob.arrayBuffer(), type: blob.type };
+    await set(id, asBytes, store);
+  }
 }
 
+const toBlob = (kept: Blob | Bytes) =>
+  kept instanceof Blob ? kept : new Blob([kept.bytes], { type: kept.type });
+
 export async function findKeptFile(id: string): Promise<string | null> {
-  const blob = await get<Blob>(id, store);
-  if (!blob) return null;
-  const uri = opened.get(id) ?? uriOfBlob(blob);
+  const kept = await get<Blob | Bytes>(id, store);
+  if (!kept) return null;
+  const uri = opened.get(id) ?? uriOfBlob(toBlob(kept));
   opened.set(id, uri);
   return uri;
 }
