@@ -5,9 +5,10 @@ import { join } from 'node:path';
 import { Command } from 'commander';
 import { availablePort, lanAddress } from '../server/src/cli/network.ts';
 import { dataOption, portOption } from '../server/src/cli/options.ts';
+import { expoAccountSettings, hasExpoAccount } from './lib/expoAccount.js';
 import { ROOT } from './lib/paths.js';
 import { handOver } from './lib/run.js';
-import { APP, EXPO, EXPO_SETTINGS } from './lib/webClient.js';
+import { APP, EXPO } from './lib/webClient.js';
 
 const program = new Command('npm run phone --')
   .description('Serve the app to a phone on the same network.')
@@ -51,13 +52,19 @@ process.on('exit', () => server.kill());
 await once(server.stdout, 'data');
 server.off('exit', stopEarly);
 
+if (!devClient && !hasExpoAccount()) {
+  console.log(
+    'Expo Go on an iPhone needs an Expo account: run `npx expo login` first. Android and browsers need none.',
+  );
+}
+
 process.exitCode = await handOver(
   [...EXPO, 'start', devClient ? '--dev-client' : '--go'],
   {
     cwd: APP,
     env: {
       ...process.env,
-      ...EXPO_SETTINGS,
+      ...expoAccountSettings({ devClient }),
       EXPO_PUBLIC_SERVER_URL: `http://${host}:${port}`,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
     },
