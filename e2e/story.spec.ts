@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import jsQR from 'jsqr';
+import sharp from 'sharp';
 import { button, edit, ideaPath } from './support/cycle.ts';
 import {
   expect,
@@ -34,22 +36,31 @@ async function expectOnePage(page: Page) {
   expect(cutOff).toBeLessThanOrEqual(1);
 }
 
-test('a story without photos is one page, with a QR code for the idea', async ({
+test('a story without photos is one page, with a QR code that scans to the idea', async ({
   open,
   site,
 }) => {
   const idea = await ideaAt('done', { author, verifiers });
-  const page = await open(author, ideaPath(idea));
+  const page = await open(author, ideaPath(idea), { deviceScaleFactor: 2 });
   await button(page, 'Print the story').click();
 
   const story = page.getByTestId('story').locator('article');
   await expect(story).toContainText(
     /right wrench.*station 4.*18 to 11 minutes.*\$1,000.*Ana Ruiz.*Verified by/s,
   );
-  await expect(
-    story.getByRole('img', { name: site.url + ideaPath(idea) }),
-  ).toBeVisible();
   await expectOnePage(page);
+
+  // As it is printed, with what stands around it.
+  await page.setViewportSize({ width: 800, height: 1200 });
+  await page.emulateMedia({ media: 'print' });
+  const { data, info } = await sharp(await page.screenshot())
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  expect(jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data).toBe(
+    site.url + ideaPath(idea),
+  );
+  await page.emulateMedia({ media: null });
 
   await page.evaluate(
     () => (window.print = () => (document.title = 'Printed')),

@@ -41,7 +41,9 @@ export async function expectWorkingInstall(source: string) {
 
   const server = await scratchServer(launch);
   const visitor = apiClient(server.url);
-  const [, script] = /<script src="([^"]+)"/.exec(await visitor.get('/'))!;
+  const [, script] = /<script src="([^"]+\/index-[^"]+)"/.exec(
+    await visitor.get('/'),
+  )!;
   expect(
     (await fetch(server.url + script)).headers.get('content-encoding'),
   ).toBeTruthy();

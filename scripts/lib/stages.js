@@ -2,12 +2,14 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { embeddedTests } from './embeddedTests.js';
 import { ROOT, TOOLS } from './paths.js';
+import { needPhoneBundles } from './phoneBundles.js';
 import { startPostgres } from './postgres.js';
 import {
   needChromium,
   needFfmpeg,
   needPostgres,
   needSeaweed,
+  wantOtherBrowsers,
 } from './programs.js';
 import { capture } from './run.js';
 import { APP, EXPO_SETTINGS, needWebClient } from './webClient.js';
@@ -44,13 +46,13 @@ function npx(line, { args = [], cwd = ROOT, env } = {}) {
 /**
  * @param {string} folder
  * @param {string} report
- * @param {{ files?: string[], env?: Record<string, string> }} [options]
+ * @param {{ args?: string[], env?: Record<string, string> }} [options]
  */
-function vitest(folder, report, { files = [], env } = {}) {
+function vitest(folder, report, { args = [], env } = {}) {
   return npx(
     `vitest run --maxWorkers=${workers} --reporter=default --reporter=json`,
     {
-      args: [`--outputFile.json=${report}`, ...files],
+      args: [`--outputFile.json=${report}`, ...args],
       cwd: join(ROOT, folder),
       env,
     },
@@ -60,7 +62,7 @@ function vitest(folder, report, { files = [], env } = {}) {
 /** @type {Record<string, Stage>} the longest first, so that none is left to run alone */
 export const STAGES = {
   browser: {
-    needs: [needChromium, needFfmpeg, needWebClient],
+    needs: [needChromium, wantOtherBrowsers, needFfmpeg, needWebClient],
     run: (report) =>
       npx(`playwright test --workers=${browserWorkers} --reporter=list,json`, {
         env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
@@ -91,25 +93,17 @@ export const STAGES = {
     needs: [needFfmpeg, needSeaweed],
     run: (report) =>
       vitest('server', report, {
-        files: embeddedTests(),
+        args: embeddedTests(),
         env: { TEST_DATABASE_URL: '' },
       }),
   },
   bundles: {
-    run: () =>
-      npx('expo export --platform ios --platform android', {
-        args: [
-          // Hermes' compiler has no build for Linux on Arm.
-          ...(process.arch === 'x64' ? [] : ['--no-bytecode']),
-          `--output-dir=${join(APP, '.expo', 'bundles')}`,
-          `--max-workers=${workers}`,
-        ],
-        cwd: APP,
-      }),
+    needs: [needFfmpeg, needPhoneBundles],
+    run: (report) => vitest('scripts', report, { args: ['--project=bundles'] }),
   },
   package: {
     needs: [needFfmpeg, needWebClient],
-    run: (report) => vitest('scripts', report),
+    run: (report) => vitest('scripts', report, { args: ['--project=package'] }),
   },
   lint: {
     run: () =>

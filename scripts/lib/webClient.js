@@ -23,6 +23,15 @@ const NOT_SOURCE =
   /^(\..*|node_modules|dist|android|ios|__tests__|__mocks__|.*\.test\.ts|.*\.tsbuildinfo)$/;
 const COMPRESSIBLE = /\.(js|css|html|json|webmanifest|svg|ttf|ico)$/;
 
+/** Every file that can change a build of the app. */
+export function appSources() {
+  return [
+    APP,
+    join(ROOT, 'core', 'src'),
+    join(ROOT, 'package-lock.json'),
+  ].flatMap((path) => filesUnder(path, NOT_SOURCE));
+}
+
 /** @param {string} file */
 async function precompress(file) {
   const content = await readFile(file);
@@ -63,11 +72,7 @@ export function needWebClient({ fast = false } = {}) {
   return whenStale(
     {
       stamp: join(WEB_CLIENT, '.built'),
-      inputs: [
-        APP,
-        join(ROOT, 'core', 'src'),
-        join(ROOT, 'package-lock.json'),
-      ].flatMap((path) => filesUnder(path, NOT_SOURCE)),
+      inputs: appSources(),
       variant: fast ? 'fast' : 'release',
     },
     () => withProgress('Building the browser client', () => exportClient(fast)),
