@@ -72,6 +72,8 @@ export class Jobs {
     pollingIntervalSeconds = 2,
   ): Promise<void> {
     await this.#boss.createQueue(job.name, job.options);
+    // A queue that an earlier release made keeps its options until it is told otherwise.
+    if (job.options) await this.#boss.updateQueue(job.name, job.options);
     // Fills pg-boss's cache of queues. A miss inside a write would wait for a second connection.
     await this.#boss.findJobs(job.name, { id: crypto.randomUUID() });
     const polling = { pollingIntervalSeconds, burstWhenBatchFull: true };
@@ -110,6 +112,15 @@ export class Jobs {
     options?: SendOptions,
   ): Promise<void> {
     await this.#boss.send(job.name, data, { ...options, db: fromKysely(db) });
+  }
+
+  /** One statement, however many jobs. Those of a higher priority run first. */
+  async enqueueMany<Data extends object>(
+    db: Db,
+    job: Job<Data>,
+    orders: { data: Data; priority?: number }[],
+  ): Promise<void> {
+    await this.#boss.insert(job.name, orders, { db: fromKysely(db) });
   }
 
   /** Makes this instance look for the job now, not at its next poll. */
