@@ -27,7 +27,7 @@ function closeWhenOverdue(request: FastifyRequest): void {
     bytesBefore = socket.bytesRead;
     if (isUploading && !raw.complete) return;
     clearInterval(timer);
-    if (!raw.complete) socket.destroy();
+    if (!raw.complete) raw.destroy();
   }, BODY_DEADLINE_MS).unref();
   raw.once('end', () => clearInterval(timer));
 }
