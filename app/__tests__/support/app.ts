@@ -4,6 +4,7 @@ import type { Account } from '../../../e2e/support/organization.ts';
 import { baseApi } from '../../src/api/baseApi';
 import { deleteSecret } from '../../src/helpers/device/secret';
 import { saveServerAddress } from '../../src/helpers/device/serverAddress';
+import { ENDED_TOKENS_KEY, TOKEN_KEY } from '../../src/helpers/device/token';
 import { signedIn } from '../../src/reducers/session.reducer';
 import { createStore, type AppStore } from '../../src/store';
 import { network } from './network';
@@ -42,7 +43,8 @@ export async function resetPhone() {
     store.dispatch(baseApi.util.resetApiState());
   network.reset();
   await AsyncStorage.clear();
-  await deleteSecret();
+  await deleteSecret(TOKEN_KEY);
+  await deleteSecret(ENDED_TOKENS_KEY);
 }
 
 export async function signInAs(store: AppStore, { token, api }: Account) {

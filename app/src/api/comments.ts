@@ -6,6 +6,7 @@ import type {
 } from '@frontline/core';
 import { baseApi, type ApiThunk } from './baseApi';
 import { request } from './client';
+import { fetchListed } from './latest';
 import { byCursor, type Cursor } from './paging';
 
 type Target = { id: string; ideaId: string };
@@ -16,7 +17,22 @@ const commentsOfIdea = (
   { ideaId }: Target,
 ) => [{ type: 'Comments' as const, id: ideaId }];
 
-/** Only the outbox sends a new comment, so this has no hook. */
+function editRequest({
+  id,
+  text,
+  mentionIds,
+  expected,
+}: Target & CommentEditBody) {
+  const data = { text, mentionIds, expected };
+  return { method: 'PATCH', url: `/comments/${id}`, data };
+}
+
+export function fetchComment({ id, ideaId }: Target): ApiThunk<Comment> {
+  return fetchListed(`/ideas/${ideaId}/comments`, id, { order: 'newest' });
+}
+
+// Only the outbox sends these three, so they have no hook.
+
 export function postComment({
   id,
   ideaId,
@@ -30,13 +46,17 @@ export function postComment({
   });
 }
 
-export const {
-  useGetCommentsInfiniteQuery,
-  useEditCommentMutation,
-  useDeleteCommentMutation,
-  useRemoveCommentMutation,
-  useReactMutation,
-} = baseApi.injectEndpoints({
+export function correctComment(
+  edit: Target & CommentEditBody,
+): ApiThunk<Comment> {
+  return request(editRequest(edit));
+}
+
+export function deleteComment(id: string): ApiThunk<unknown> {
+  return request({ method: 'DELETE', url: `/comments/${id}` });
+}
+
+export const commentsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getComments: build.infiniteQuery<Page<Comment>, string, Cursor>({
       infiniteQueryOptions: byCursor,
@@ -48,15 +68,7 @@ export const {
       extraOptions: { keepOffline: true },
     }),
     editComment: build.mutation<Comment, Target & CommentEditBody>({
-      query: ({ id, text, mentionIds }) => ({
-        method: 'PATCH',
-        url: `/comments/${id}`,
-        data: { text, mentionIds },
-      }),
-      invalidatesTags: commentsOfIdea,
-    }),
-    deleteComment: build.mutation<unknown, Target>({
-      query: ({ id }) => ({ method: 'DELETE', url: `/comments/${id}` }),
+      query: editRequest,
       invalidatesTags: commentsOfIdea,
     }),
     removeComment: build.mutation<unknown, Target & { reason: string }>({
@@ -77,3 +89,10 @@ export const {
     }),
   }),
 });
+
+export const {
+  useGetCommentsInfiniteQuery,
+  useEditCommentMutation,
+  useRemoveCommentMutation,
+  useReactMutation,
+} = commentsApi;

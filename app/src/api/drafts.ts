@@ -11,13 +11,20 @@ export function createDraft(data: NewIdeaBody): ApiThunk<Idea> {
 
 export function updateDraft(
   id: string,
-  data: NewIdeaBody & { expectedUpdatedAt: string },
+  data: Partial<NewIdeaBody> & { expectedUpdatedAt: string },
 ): ApiThunk<Idea> {
   return request({ method: 'PATCH', url: `/ideas/${id}`, data });
 }
 
-export function submitDraft(id: string): ApiThunk<Idea> {
-  return request({ method: 'POST', url: `/ideas/${id}/submit`, data: {} });
+export function submitDraft(
+  id: string,
+  expectedUpdatedAt: string,
+): ApiThunk<Idea> {
+  return request({
+    method: 'POST',
+    url: `/ideas/${id}/submit`,
+    data: { expectedUpdatedAt },
+  });
 }
 
 export function deleteDraft(id: string): ApiThunk<unknown> {

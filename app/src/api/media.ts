@@ -1,4 +1,4 @@
-import type { Media } from '@frontline/core';
+import type { CaptionBody, Media } from '@frontline/core';
 import { baseApi, type ApiThunk } from './baseApi';
 import { request } from './client';
 import { feedApi } from './feed';
@@ -27,9 +27,9 @@ export function uploadMedia(
   });
 }
 
-/** Deletes a file that arrived after its upload was cancelled. */
-export function withdrawMedia(key: MediaKey): ApiThunk<unknown> {
-  return request({ method: 'DELETE', url: mediaPath(key), data: {} });
+/** The server remembers the id, and refuses the file if it is still on its way. */
+export function deleteMedia(key: MediaKey, reason?: string): ApiThunk<unknown> {
+  return request({ method: 'DELETE', url: mediaPath(key), data: { reason } });
 }
 
 /** Shows a file that has just arrived in its idea, without fetching the idea again. */
@@ -47,30 +47,17 @@ export function cacheMedia(media: Media): ApiThunk<void> {
   };
 }
 
-const refreshIdea = (
-  _reply: unknown,
-  _error: unknown,
-  { ideaId }: MediaKey,
-) => [{ type: 'Idea' as const, id: ideaId }];
-
-export const { useSetCaptionMutation, useRemoveMediaMutation } =
-  baseApi.injectEndpoints({
-    endpoints: (build) => ({
-      setCaption: build.mutation<Media, MediaKey & { caption: string }>({
-        query: ({ caption, ...key }) => ({
-          method: 'PATCH',
-          url: mediaPath(key),
-          data: { caption },
-        }),
-        invalidatesTags: refreshIdea,
+export const { useSetCaptionMutation } = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    setCaption: build.mutation<Media, MediaKey & CaptionBody>({
+      query: ({ id, ideaId, ...data }) => ({
+        method: 'PATCH',
+        url: mediaPath({ id, ideaId }),
+        data,
       }),
-      removeMedia: build.mutation<unknown, MediaKey & { reason?: string }>({
-        query: ({ reason, ...key }) => ({
-          method: 'DELETE',
-          url: mediaPath(key),
-          data: { reason },
-        }),
-        invalidatesTags: refreshIdea,
-      }),
+      invalidatesTags: (_media, _error, { ideaId }) => [
+        { type: 'Idea', id: ideaId },
+      ],
     }),
-  });
+  }),
+});

@@ -1,37 +1,67 @@
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 import type { RootState } from '../effects/effect';
-import { isComplete } from '../reducers/draftRules';
+import {
+  clashingFields,
+  hasUnsentChanges,
+  isComplete,
+} from '../reducers/draftRules';
+import { currentDraftId } from '../reducers/outbox.items';
 import { outboxActions } from '../reducers/outbox.reducer';
 import {
-  hasUnsentChanges,
   selectDraftItem,
   type DraftStatus,
 } from '../reducers/outbox.selectors';
-import { blankFields, type DraftFields } from '../reducers/outbox.types';
+import {
+  blankFields,
+  type DraftField,
+  type DraftFields,
+  type StoredDraft,
+  type SubmitPause,
+} from '../reducers/outbox.types';
 import { useAppSelector } from './useStore';
 
-const { draftDiscarded, draftEdited, ideaRetried, submitQueued } =
-  outboxActions;
+const {
+  clashSettled,
+  draftDiscarded,
+  draftEdited,
+  ideaRetried,
+  submitCancelled,
+  submitQueued,
+} = outboxActions;
 
 export type SubmitOutcome = 'submitted' | 'waiting' | 'attention';
 
 type DraftActions = {
-  /** Call on each keystroke. The first call creates the draft; a change withdraws a queued submit. */
+  /** Call on each keystroke. The first call creates the draft; a change pauses a queued submit. */
   save: (changes: Partial<DraftFields>) => void;
   /** Queues the submit, and resolves once it has arrived, was refused or has to wait. */
   submit: () => Promise<SubmitOutcome>;
+  cancelSubmit: () => void;
+  settle: (field: DraftField, value: string) => void;
   retry: () => void;
   discard: () => void;
 };
 
+/** A field that another device changed too, and the text that both began from. */
+export type Clash = {
+  field: DraftField;
+  original: string;
+  theirs: string;
+  mine: string;
+};
+
 export type Draft = DraftActions & {
+  /** It changes if the draft is written on after another device has discarded it. */
+  id: string;
   /** False before the first `save`, and after a submit or a discard. */
   exists: boolean;
   fields: DraftFields;
   status: DraftStatus;
   /** Submit was pressed, and the server has not taken it yet. */
   isSubmitQueued: boolean;
+  submitPause: SubmitPause | undefined;
+  clashes: Clash[];
   /** The server's reason, while the status is `attention`. */
   refusal: string | null;
 };
@@ -40,25 +70,36 @@ function selectStatus(state: RootState, id: string): DraftStatus {
   const draft = state.outbox.drafts[id];
   const item = selectDraftItem(state, id);
   if (item?.refusal) return 'attention';
+  if (draft && clashingFields(draft).length > 0) return 'clashing';
+  if (draft?.submitPause) return 'paused';
   if (!draft || !isComplete(draft.fields)) return 'local';
   return item || hasUnsentChanges(draft) ? 'waiting' : 'sent';
 }
 
-function selectOutcome(state: RootState, id: string): SubmitOutcome | null {
+function selectOutcome(state: RootState, formId: string): SubmitOutcome | null {
+  const id = currentDraftId(state.outbox, formId);
   if (state.outbox.closedDrafts[id] === 'submitted') return 'submitted';
   const item = selectDraftItem(state, id);
-  if (item?.refusal) return 'attention';
-  const isSending =
-    item?.kind === 'submit' &&
-    state.connection.online &&
-    !state.outbox.isBackingOff;
+  if (item?.kind !== 'submit' || item.refusal) return 'attention';
+  const isSending = state.connection.online && !state.outbox.isBackingOff;
   return isSending ? null : 'waiting';
 }
 
+function clashesOf(draft: StoredDraft): Clash[] {
+  return clashingFields(draft).map((field) => ({
+    field,
+    original: draft.clashes?.[field] ?? '',
+    theirs: draft.sent?.fields[field] ?? '',
+    mine: draft.fields[field] ?? '',
+  }));
+}
+
 /** One draft on this device. A new one needs only an id from `newId`. */
-export function useDraft(id: string): Draft {
+export function useDraft(formId: string): Draft {
   const store = useStore<RootState>();
+  const id = useAppSelector((state) => currentDraftId(state.outbox, formId));
   const draft = useAppSelector((state) => state.outbox.drafts[id]);
+  const closedFields = useAppSelector((state) => state.outbox.closedFields[id]);
   const item = useAppSelector((state) => selectDraftItem(state, id));
   const status = useAppSelector((state) => selectStatus(state, id));
 
@@ -66,8 +107,12 @@ export function useDraft(id: string): Draft {
     () => ({
       save: (changes) =>
         store.dispatch(draftEdited({ id, changes, now: Date.now() })),
+      settle: (field, value) =>
+        store.dispatch(clashSettled({ id, field, value })),
       retry: () => store.dispatch(ideaRetried(id)),
       discard: () => store.dispatch(draftDiscarded({ id, now: Date.now() })),
+      cancelSubmit: () =>
+        store.dispatch(submitCancelled({ id, now: Date.now() })),
       submit: () =>
         new Promise((resolve) => {
           store.dispatch(submitQueued({ id, now: Date.now() }));
@@ -86,10 +131,13 @@ export function useDraft(id: string): Draft {
 
   return {
     ...actions,
+    id,
     exists: draft !== undefined,
-    fields: draft?.fields ?? blankFields,
+    fields: draft?.fields ?? closedFields ?? blankFields,
     status,
     isSubmitQueued: item?.kind === 'submit',
+    submitPause: draft?.submitPause,
+    clashes: draft ? clashesOf(draft) : [],
     refusal: item?.refusal ?? null,
   };
 }

@@ -1,4 +1,5 @@
-import { useEffect, useMemo } from 'react';
+import type { Comment } from '@frontline/core';
+import { useMemo } from 'react';
 import { newId } from '../helpers/newId';
 import { outboxActions } from '../reducers/outbox.reducer';
 import {
@@ -9,13 +10,8 @@ import {
 import type { CommentItem } from '../reducers/outbox.types';
 import { useAppDispatch, useAppSelector } from './useStore';
 
-const {
-  commentEdited,
-  commentQueued,
-  commentsShown,
-  ideaRetried,
-  itemDiscarded,
-} = outboxActions;
+const { commentEdited, commentQueued, commentWithdrawn, ideaRetried } =
+  outboxActions;
 
 export type UnsentComment = {
   id: string;
@@ -29,10 +25,10 @@ export type UnsentComment = {
 
 type CommentActions = {
   send: (text: string, mentionIds?: string[]) => void;
-  /** Edit, Retry and Discard are for comments that need attention. */
   edit: (id: string, text: string, mentionIds?: string[]) => void;
   retry: () => void;
-  discard: (id: string) => void;
+  /** Takes a comment back, whether or not it has been sent. */
+  withdraw: (id: string) => void;
 };
 
 function describe(
@@ -46,32 +42,31 @@ function describe(
 }
 
 /**
- * This person's comments on an idea that are not among those `shown` from the server, oldest
- * first. They belong at the end of the list.
+ * Lays the outbox over an idea's comments from the server. `listed` is those without the ones that
+ * were taken back or edited here, and `unsent` is this person's that are missing from it, oldest first.
  */
 export function useOutboxComments(
   ideaId: string,
-  shown: readonly { id: string }[] | undefined,
-): CommentActions & { unsent: UnsentComment[] } {
+  fetched: readonly Comment[] | undefined,
+): CommentActions & { listed: Comment[] | undefined; unsent: UnsentComment[] } {
   const dispatch = useAppDispatch();
   const queue = useAppSelector(selectQueue);
   const sent = useAppSelector((state) => state.outbox.sentComments);
-  const shownIds = useMemo(() => new Set(shown?.map(({ id }) => id)), [shown]);
+  const withdrawnIds = useAppSelector((state) => state.outbox.withdrawnIds);
 
-  useEffect(() => {
-    const ids = sent.map(({ id }) => id).filter((id) => shownIds.has(id));
-    if (ids.length > 0) dispatch(commentsShown(ids));
-  }, [dispatch, sent, shownIds]);
-
-  const unsent = useMemo(() => {
+  const thread = useMemo(() => {
+    const queued = queue.filter((item) => item.kind === 'comment');
+    const edited = [...sent, ...queued].filter((item) => item.earlierTexts);
+    const listed = fetched?.filter(
+      ({ id, text }) =>
+        !(id in withdrawnIds) &&
+        !edited.some((item) => item.id === id && item.text !== text),
+    );
     const isMissing = (item: CommentItem) =>
-      item.ideaId === ideaId && !shownIds.has(item.id);
-    const queued = queue
-      .filter((item) => item.kind === 'comment')
-      .filter(isMissing);
-    return [
+      item.ideaId === ideaId && !listed?.some(({ id }) => id === item.id);
+    const unsent = [
       ...sent.filter(isMissing).map((item) => describe(item, 'sent', null)),
-      ...queued.map((item) => {
+      ...queued.filter(isMissing).map((item) => {
         const refusal = refusalOf(queue, item);
         return describe(
           item,
@@ -80,7 +75,8 @@ export function useOutboxComments(
         );
       }),
     ];
-  }, [ideaId, queue, sent, shownIds]);
+    return { listed, unsent };
+  }, [ideaId, queue, sent, withdrawnIds, fetched]);
 
   const actions = useMemo<CommentActions>(
     () => ({
@@ -97,10 +93,11 @@ export function useOutboxComments(
       edit: (id, text, mentionIds = []) =>
         dispatch(commentEdited({ id, text, mentionIds })),
       retry: () => dispatch(ideaRetried(ideaId)),
-      discard: (id) => dispatch(itemDiscarded(id)),
+      withdraw: (id) =>
+        dispatch(commentWithdrawn({ id, ideaId, now: Date.now() })),
     }),
     [dispatch, ideaId],
   );
 
-  return { ...actions, unsent };
+  return { ...actions, ...thread };
 }

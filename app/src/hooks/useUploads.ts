@@ -1,5 +1,6 @@
 import { shallowEqual } from 'react-redux';
 import type { UploadView } from '../components/media/UploadRow';
+import { outboxActions } from '../reducers/outbox.reducer';
 import { uploadActions } from '../reducers/uploads.reducer';
 import {
   selectUploads,
@@ -10,7 +11,8 @@ import { useAppDispatch, useAppSelector } from './useStore';
 type IdeaUploads = {
   uploads: UploadView[];
   retry: (id: string) => void;
-  cancel: (id: string) => void;
+  /** Takes a file back, whether it is waiting, on its way or already attached. */
+  withdraw: (id: string, reason?: string) => void;
 };
 
 function areSame(a: UploadView[], b: UploadView[]): boolean {
@@ -39,6 +41,9 @@ export function useUploads(ideaId: string): IdeaUploads {
   return {
     uploads,
     retry: (id) => dispatch(uploadActions.uploadRetried(id)),
-    cancel: (id) => dispatch(uploadActions.uploadCancelled(id)),
+    withdraw: (id, reason) =>
+      dispatch(
+        outboxActions.mediaWithdrawn({ id, ideaId, reason, now: Date.now() }),
+      ),
   };
 }

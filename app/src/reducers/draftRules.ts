@@ -3,7 +3,13 @@ import {
   type Idea,
   type NewIdeaBody,
 } from '@frontline/core';
-import type { DraftFields } from './outbox.types';
+import { shallowEqual } from 'react-redux';
+import {
+  EDITED_FIELDS,
+  type DraftField,
+  type DraftFields,
+  type StoredDraft,
+} from './outbox.types';
 
 /** The draft as the server takes it. Without a team, the server picks the author's. */
 export function toIdeaInput(fields: DraftFields): NewIdeaBody {
@@ -28,4 +34,22 @@ export function fieldsOf(idea: Idea): DraftFields {
     teamId,
     sourceIdeaId: idea.source?.id ?? null,
   };
+}
+
+export function hasUnsentChanges({ fields, sent }: StoredDraft): boolean {
+  return !shallowEqual(fields, sent?.fields);
+}
+
+/** The fields whose author has to choose between two versions before the draft is sent again. */
+export function clashingFields({ clashes }: StoredDraft): DraftField[] {
+  return EDITED_FIELDS.filter((field) => clashes?.[field] !== undefined);
+}
+
+/**
+ * The id under which a discarded draft goes on, since the server never takes the old one again.
+ * It follows from the old id, so that two browser tabs do not make two drafts.
+ */
+export function successorOf(id: string): string {
+  const next = (parseInt(id.slice(-8), 16) + 1) % 16 ** 8;
+  return id.slice(0, -8) + next.toString(16).padStart(8, '0');
 }

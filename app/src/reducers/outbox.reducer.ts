@@ -1,18 +1,22 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
+import { draftReducers } from './outbox.drafts';
 import {
-  blankFields,
+  applyWithdrawal,
+  isWithdrawal,
+  nextPosition,
+  unpark,
+  type Stamped,
+  type Stored,
+} from './outbox.items';
+import {
+  KEEPS_FAILING,
   type CommentItem,
-  type DraftFields,
   type OutboxItem,
   type OutboxState,
-  type StoredDraft,
 } from './outbox.types';
 
-type Stamped<Payload> = PayloadAction<Payload & { now: number }>;
-type Stored<Value> = PayloadAction<{ id: string; value: Value | undefined }>;
-type DraftOnServer = { id: string; fields: DraftFields; updatedAt: string };
 type CommentText = Pick<CommentItem, 'id' | 'text' | 'mentionIds'>;
+type Target = { id: string; ideaId: string; reason?: string };
 
 const initialState: OutboxState = {
   drafts: {},
@@ -20,126 +24,35 @@ const initialState: OutboxState = {
   sentComments: [],
   closedDrafts: {},
   closedFields: {},
+  movedDrafts: {},
+  withdrawnIds: {},
   isBackingOff: false,
 };
 
-/** Later than every queued item, even if the clock was set back. */
-function nextPosition(state: OutboxState, now: number): number {
-  return Object.values(state.items).reduce(
-    (position, item) => Math.max(position, item.position + 1),
-    now,
-  );
-}
-
-/** A draft has at most one item of each kind, which sends whatever the draft holds by then. */
-function queueForDraft(
+/** The same whether the thing is waiting, on its way or on the server: the device cannot always tell. */
+function withdraw(
   state: OutboxState,
-  kind: 'save' | 'submit' | 'discard',
-  { id: ideaId, now }: { id: string; now: number },
+  kind: 'deleteComment' | 'deleteMedia',
+  { id: targetId, now, ...target }: Target & { now: number },
 ): void {
-  const id = `${kind}:${ideaId}`;
-  const position = state.items[id]?.position ?? nextPosition(state, now);
-  state.items[id] = { id, kind, ideaId, position, refusal: null };
-}
-
-function removeDraft(state: OutboxState, id: string): void {
-  const draft = state.drafts[id];
-  if (draft) state.closedFields[id] = draft.fields;
-  delete state.drafts[id];
-}
-
-/** Typing on in a draft that another tab or device has closed brings it back, so no word is lost. */
-function openDraft(state: OutboxState, id: string, now: number): StoredDraft {
-  delete state.closedDrafts[id];
-  return (state.drafts[id] ??= {
+  const id = `${kind}:${targetId}`;
+  const item = {
+    ...target,
     id,
-    fields: state.closedFields[id] ?? blankFields,
-    createdAt: new Date(now).toISOString(),
-    sent: null,
-  });
-}
-
-function closeDraft(
-  state: OutboxState,
-  id: string,
-  how: 'submitted' | 'discarded',
-): void {
-  removeDraft(state, id);
-  delete state.items[`save:${id}`];
-  delete state.items[`submit:${id}`];
-  state.closedDrafts[id] = how;
+    kind,
+    targetId,
+    position: nextPosition(state, now),
+    refusal: null,
+  };
+  state.items[id] = item;
+  applyWithdrawal(state, item);
 }
 
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
-    draftStored(state, { payload }: Stored<StoredDraft>) {
-      const { id, value } = payload;
-      if (value) state.drafts[id] = value;
-      else removeDraft(state, id);
-      // Another tab has sent the submit that this one was waiting for.
-      if (!value && state.items[`submit:${id}`])
-        state.closedDrafts[id] = 'submitted';
-    },
-    itemStored(state, { payload }: Stored<OutboxItem>) {
-      if (payload.value) state.items[payload.id] = payload.value;
-      else delete state.items[payload.id];
-      if (payload.value?.kind === 'discard')
-        state.closedDrafts[payload.value.ideaId] = 'discarded';
-    },
-
-    draftEdited(
-      state,
-      { payload }: Stamped<{ id: string; changes: Partial<DraftFields> }>,
-    ) {
-      const { id, changes, now } = payload;
-      if (state.closedDrafts[id] && Object.keys(changes).length === 0) return;
-      const draft = openDraft(state, id, now);
-      const fields = { ...draft.fields, ...changes };
-      if (shallowEqual(fields, draft.fields)) return;
-      draft.fields = fields;
-      // Withdraw a queued submit, or it would publish this unfinished edit.
-      delete state.items[`submit:${id}`];
-      const save = state.items[`save:${id}`];
-      if (save) save.refusal = null;
-    },
-    saveQueued(state, { payload }: Stamped<{ id: string }>) {
-      queueForDraft(state, 'save', payload);
-    },
-    submitQueued(state, { payload }: Stamped<{ id: string }>) {
-      if (state.closedDrafts[payload.id] === 'submitted') return;
-      openDraft(state, payload.id, payload.now);
-      delete state.items[`save:${payload.id}`];
-      queueForDraft(state, 'submit', payload);
-    },
-    draftDiscarded(state, { payload }: Stamped<{ id: string }>) {
-      closeDraft(state, payload.id, 'discarded');
-      // Even a draft that was never acknowledged may have arrived.
-      queueForDraft(state, 'discard', payload);
-    },
-    draftSaved(state, { payload }: PayloadAction<DraftOnServer>) {
-      const { id, ...sent } = payload;
-      const draft = state.drafts[id];
-      if (draft) draft.sent = sent;
-    },
-    /** The server's copy, written on another device, becomes this device's. */
-    draftReplacedFromServer(
-      state,
-      { payload }: PayloadAction<DraftOnServer & { createdAt: string }>,
-    ) {
-      const { id, createdAt, ...sent } = payload;
-      if (state.closedDrafts[id]) return;
-      state.drafts[id] = { id, createdAt, fields: sent.fields, sent };
-    },
-    draftClosed(
-      state,
-      {
-        payload,
-      }: PayloadAction<{ id: string; how: 'submitted' | 'discarded' }>,
-    ) {
-      closeDraft(state, payload.id, payload.how);
-    },
+    ...draftReducers,
 
     commentQueued(
       state,
@@ -153,34 +66,76 @@ export const outboxSlice = createSlice({
         refusal: null,
       };
     },
+    /** One that has just been sent goes back into the queue. */
     commentEdited(state, { payload }: PayloadAction<CommentText>) {
-      const item = state.items[payload.id];
+      const item =
+        state.items[payload.id] ??
+        state.sentComments.find(({ id }) => id === payload.id);
       if (item?.kind !== 'comment') return;
-      state.items[item.id] = { ...item, ...payload, refusal: null };
+      const earlierTexts = [...(item.earlierTexts ?? []), item.text];
+      const edited = { ...item, ...payload, earlierTexts };
+      unpark(edited);
+      state.items[item.id] = edited;
+      state.sentComments = state.sentComments.filter(
+        ({ id }) => id !== item.id,
+      );
     },
-    commentsShown(state, { payload }: PayloadAction<string[]>) {
+    /** The author is told what another device made of the comment, and may now replace that. */
+    otherTextShown(
+      state,
+      { payload }: PayloadAction<{ id: string; text: string }>,
+    ) {
+      const item = state.items[payload.id];
+      if (item?.kind === 'comment') item.earlierTexts?.push(payload.text);
+    },
+    commentSent(state, { payload: sent }: PayloadAction<CommentItem>) {
+      const item = state.items[sent.id];
+      if (item?.kind !== 'comment' || item.text !== sent.text) return;
+      delete state.items[item.id];
+      state.sentComments.push(item);
+    },
+    commentsListed(state, { payload }: PayloadAction<string[]>) {
       state.sentComments = state.sentComments.filter(
         ({ id }) => !payload.includes(id),
       );
     },
 
-    itemSent(state, { payload: item }: PayloadAction<OutboxItem>) {
-      delete state.items[item.id];
-      if (item.kind === 'comment') state.sentComments.push(item);
+    commentWithdrawn(state, { payload }: Stamped<Target>) {
+      withdraw(state, 'deleteComment', payload);
+    },
+    mediaWithdrawn(state, { payload }: Stamped<Target>) {
+      // No file is sent before its draft has been acknowledged.
+      if (state.drafts[payload.ideaId]?.sent === null)
+        state.withdrawnIds[payload.id] = true;
+      else withdraw(state, 'deleteMedia', payload);
+    },
+
+    itemStored(state, { payload: { id, value } }: Stored<OutboxItem>) {
+      if (value && !(id in state.withdrawnIds)) state.items[id] = value;
+      else delete state.items[id];
+      if (value && isWithdrawal(value)) applyWithdrawal(state, value);
+    },
+    itemRemoved(state, { payload: id }: PayloadAction<string>) {
+      delete state.items[id];
     },
     itemRefused(
       state,
-      { payload }: PayloadAction<{ id: string; refusal: string }>,
+      { payload }: PayloadAction<{ id: string; code: string; message: string }>,
     ) {
       const item = state.items[payload.id];
-      if (item) item.refusal = payload.refusal;
-    },
-    itemDiscarded(state, { payload: id }: PayloadAction<string>) {
-      delete state.items[id];
+      if (!item) return;
+      item.refusal = payload.message;
+      item.refusalCode = payload.code;
+      if (isWithdrawal(item)) applyWithdrawal(state, item);
     },
     ideaRetried(state, { payload: ideaId }: PayloadAction<string>) {
       for (const item of Object.values(state.items)) {
-        if (item.ideaId === ideaId) item.refusal = null;
+        if (item.ideaId === ideaId && !isWithdrawal(item)) unpark(item);
+      }
+    },
+    failingItemsRetried(state) {
+      for (const item of Object.values(state.items)) {
+        if (item.refusalCode === KEEPS_FAILING) unpark(item);
       }
     },
     backoffChanged(state, { payload }: PayloadAction<boolean>) {

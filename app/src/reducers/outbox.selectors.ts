@@ -1,12 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 import type { DeviceState } from '.';
-import type { OutboxItem, StoredDraft } from './outbox.types';
+import { hasUnsentChanges } from './draftRules';
+import { isWithdrawal } from './outbox.items';
+import { KEEPS_FAILING, type OutboxItem, type Writing } from './outbox.types';
 
 /** `attention`: the server refused this, or something before it on the same idea. */
 export type SendStatus = 'waiting' | 'sent' | 'attention';
-/** `local`: too incomplete for the server, so on this device only. */
-export type DraftStatus = SendStatus | 'local';
+/**
+ * `local`: too incomplete for the server, so on this device only. `paused`: its Submit waits for its
+ * author. `clashing`: another device changed the same field.
+ */
+export type DraftStatus = SendStatus | 'local' | 'paused' | 'clashing';
 
 export const selectQueue = createSelector(
   [(state: DeviceState) => state.outbox.items],
@@ -16,26 +20,31 @@ export const selectQueue = createSelector(
     ),
 );
 
-/** Why an item is parked: its own refusal, or the first one before it on the same idea. */
-export function refusalOf(
-  queue: OutboxItem[],
-  item: OutboxItem,
-): string | null {
-  const upToItem = queue.slice(0, queue.indexOf(item) + 1);
+export const selectWithdrawals = createSelector([selectQueue], (queue) =>
+  queue.filter(isWithdrawal),
+);
+
+/**
+ * Why an item is parked: its own refusal, or the first one before it on the same idea. An item that
+ * the server fails on says nothing about its idea, and holds up no other.
+ */
+export function refusalOf(queue: OutboxItem[], item: Writing): string | null {
+  const holdsUp = (earlier: OutboxItem) =>
+    earlier.ideaId === item.ideaId &&
+    earlier.refusal !== null &&
+    earlier.refusalCode !== KEEPS_FAILING &&
+    !isWithdrawal(earlier);
   return (
-    upToItem.find(
-      ({ ideaId, refusal }) => ideaId === item.ideaId && refusal !== null,
-    )?.refusal ?? null
+    queue.slice(0, queue.indexOf(item)).find(holdsUp)?.refusal ?? item.refusal
   );
 }
 
-export function selectNextItem(state: DeviceState): OutboxItem | undefined {
+export function selectNextItem(state: DeviceState): Writing | undefined {
   const queue = selectQueue(state);
-  return queue.find((item) => refusalOf(queue, item) === null);
-}
-
-export function hasUnsentChanges({ fields, sent }: StoredDraft): boolean {
-  return !shallowEqual(fields, sent?.fields);
+  return queue.find(
+    (item): item is Writing =>
+      !isWithdrawal(item) && refusalOf(queue, item) === null,
+  );
 }
 
 /** The item that will carry this draft to the server. */
@@ -58,11 +67,13 @@ export function selectIsOnServer({ outbox }: DeviceState, id: string): boolean {
   return draft ? draft.sent !== null : outbox.closedDrafts[id] !== 'discarded';
 }
 
-/** Drafts with changes that the server lacks, and comments that it has not taken. */
+/** Drafts with changes that the server lacks, and the comments and withdrawals that it has not taken. */
 export function selectUnsentCount(state: DeviceState): number {
   const drafts = Object.keys(state.outbox.drafts).filter((id) =>
     selectHasUnsentWork(state, id),
   );
-  const comments = selectQueue(state).filter(({ kind }) => kind === 'comment');
-  return drafts.length + comments.length;
+  const others = selectQueue(state).filter((item) =>
+    isWithdrawal(item) ? item.refusal === null : item.kind === 'comment',
+  );
+  return drafts.length + others.length;
 }

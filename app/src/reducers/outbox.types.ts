@@ -12,12 +12,33 @@ const draftFields = z.object({
 });
 export type DraftFields = z.infer<typeof draftFields>;
 
+export const EDITED_FIELDS = [
+  'title',
+  'relateText',
+  'proposal',
+  'teamId',
+] as const;
+export type DraftField = (typeof EDITED_FIELDS)[number];
+
+const submitPause = z.enum([
+  'edited',
+  'changedElsewhere',
+  'discardedElsewhere',
+]);
+export type SubmitPause = z.infer<typeof submitPause>;
+
 export const storedDraft = z.object({
   id: z.string(),
   fields: draftFields,
   createdAt: z.string(),
   /** What the server last acknowledged, and its `updatedAt` then. */
   sent: z.object({ fields: draftFields, updatedAt: z.string() }).nullable(),
+  /** Versions sent since then without a reply. Found on the server, they are not another device's. */
+  unanswered: z.array(draftFields).optional(),
+  /** The fields that both this device and another changed, each with the text that both began from. */
+  clashes: z.partialRecord(z.enum(EDITED_FIELDS), z.string()).optional(),
+  /** Why a Submit that was queued now waits for its author. */
+  submitPause: submitPause.optional(),
 });
 export type StoredDraft = z.infer<typeof storedDraft>;
 
@@ -28,18 +49,37 @@ const queued = z.object({
   position: z.number(),
   /** The server's reason, while the item is parked. */
   refusal: z.string().nullable(),
+  refusalCode: z.string().optional(),
 });
 
 export const outboxItem = z.discriminatedUnion('kind', [
-  queued.extend({ kind: z.enum(['save', 'submit', 'discard']) }),
+  queued.extend({ kind: z.enum(['save', 'submit']) }),
+  queued.extend({ kind: z.literal('discard') }),
+  queued.extend({
+    kind: z.enum(['deleteComment', 'deleteMedia']),
+    targetId: z.string(),
+    /** An admin's, for removing what is not theirs to change. */
+    reason: z.string().optional(),
+  }),
   queued.extend({
     kind: z.literal('comment'),
     text: z.string(),
     mentionIds: z.array(z.string()),
+    /** What it said before each edit. Any of these may have reached the server. */
+    earlierTexts: z.array(z.string()).optional(),
   }),
 ]);
 export type OutboxItem = z.infer<typeof outboxItem>;
 export type CommentItem = Extract<OutboxItem, { kind: 'comment' }>;
+export type Withdrawal = Exclude<
+  OutboxItem,
+  { kind: 'save' | 'submit' | 'comment' }
+>;
+export type Writing = Exclude<OutboxItem, Withdrawal>;
+
+/** The refusal codes that the app gives itself. */
+export const ALREADY_SUBMITTED = 'already_submitted';
+export const KEEPS_FAILING = 'keeps_failing';
 
 export type OutboxState = {
   drafts: Record<string, StoredDraft>;
@@ -50,6 +90,10 @@ export type OutboxState = {
   closedDrafts: Record<string, 'submitted' | 'discarded'>;
   /** What those drafts held, in case a form that is still open goes on with one. */
   closedFields: Record<string, DraftFields>;
+  /** The new ids of drafts that were written on after they had been discarded. */
+  movedDrafts: Record<string, string>;
+  /** The comments and files taken back since the app started, which a fetched list may still hold. */
+  withdrawnIds: Record<string, true>;
   /** The last try failed and the next one is some time away. */
   isBackingOff: boolean;
 };

@@ -1,6 +1,8 @@
 import { CYCLE_STEPS } from '@frontline/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
+import { successorOf } from './draftRules';
+import { outboxActions } from './outbox.reducer';
 
 /** Stored on devices, beside a file of the same id. Later releases must go on reading it. */
 export const storedUpload = z.object({
@@ -64,11 +66,18 @@ export const uploadsSlice = createSlice({
     uploadsResumed(state) {
       state.faults = {};
     },
-    uploadSucceeded: (state, { payload: id }: PayloadAction<string>) =>
-      forget(state, id),
-    uploadCancelled: (state, { payload: id }: PayloadAction<string>) =>
+    /** It has arrived or was withdrawn, and this device needs its file no longer. */
+    uploadEnded: (state, { payload: id }: PayloadAction<string>) =>
       forget(state, id),
   },
+  extraReducers: (builder) =>
+    builder.addCase(outboxActions.draftMoved, (state, { payload: id }) => {
+      for (const upload of Object.values(state.items)) {
+        if (upload.ideaId !== id) continue;
+        upload.ideaId = successorOf(id);
+        upload.refusal = null;
+      }
+    }),
 });
 
 export const uploadActions = uploadsSlice.actions;

@@ -10,9 +10,7 @@ import {
 } from '../../helpers/media/uploadStatus';
 import { colors, radii, spacing } from '../../theme';
 import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
 import { IconButton } from '../IconButton';
-import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { Thumbnail } from './Thumbnail';
 
@@ -54,7 +52,6 @@ export function UploadRow({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const preview = usePreview(upload);
-  const [isAsking, setAsking] = useState(false);
   const { id, kind, caption, status } = upload;
   const name = title ?? (caption || t(`media.kinds.${kind}`));
   const percent = status.is === 'sending' ? Math.floor(status.share * 100) : 0;
@@ -93,7 +90,7 @@ export function UploadRow({
             icon="x"
             label={t('media.upload.cancel')}
             color={colors.textMuted}
-            onPress={() => setAsking(true)}
+            onPress={() => onCancel(id)}
           />
         )}
       </View>
@@ -110,27 +107,6 @@ export function UploadRow({
           />
         </View>
       )}
-      <Sheet
-        visible={isAsking}
-        title={t('media.upload.cancelTitle')}
-        onClose={() => setAsking(false)}
-        footer={
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={t('media.keep')}
-              onPress={() => setAsking(false)}
-            />
-            <Button
-              variant="danger"
-              label={t('common.discard')}
-              onPress={() => onCancel?.(id)}
-            />
-          </ButtonRow>
-        }
-      >
-        <Text>{t('media.upload.cancelMessage')}</Text>
-      </Sheet>
     </View>
   );
 }

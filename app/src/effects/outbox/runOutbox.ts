@@ -1,21 +1,20 @@
-import { t } from 'i18next';
-import { isTemporary, toApiError } from '../../helpers/apiError';
 import { deviceRecords } from '../../helpers/device/records';
-import { showToast } from '../../helpers/toast';
-import { backoffMs } from '../../helpers/wait';
-import { isComplete } from '../../reducers/draftRules';
-import { outboxActions } from '../../reducers/outbox.reducer';
 import {
+  clashingFields,
   hasUnsentChanges,
-  selectDraftItem,
-  selectNextItem,
-} from '../../reducers/outbox.selectors';
+  isComplete,
+} from '../../reducers/draftRules';
+import { outboxActions } from '../../reducers/outbox.reducer';
+import { selectDraftItem } from '../../reducers/outbox.selectors';
 import { outboxItem, storedDraft } from '../../reducers/outbox.types';
 import type { SessionContext } from '../effect';
+import { keepTrying } from '../keepTrying';
 import { mirrorToDevice } from '../storage/mirrorToDevice';
-import { sendItem } from './sendItem';
+import { forgetListedComments } from './sendComment';
+import { sendWithdrawals } from './sendWithdrawals';
+import { createWritingSender } from './sendWriting';
 
-const { draftStored, itemStored, itemRefused, saveQueued, backoffChanged } =
+const { draftStored, failingItemsRetried, itemStored, saveQueued } =
   outboxActions;
 
 /** A draft is on the device with each keystroke, and goes to the server when typing pauses. */
@@ -32,7 +31,9 @@ function queueChangedDrafts({
   function queue() {
     for (const draft of Object.values(getState().outbox.drafts)) {
       const isQueued = selectDraftItem(getState(), draft.id) !== undefined;
-      if (!isQueued && hasUnsentChanges(draft) && isComplete(draft.fields)) {
+      const canGo =
+        isComplete(draft.fields) && clashingFields(draft).length === 0;
+      if (!isQueued && canGo && hasUnsentChanges(draft)) {
         dispatch(saveQueued({ id: draft.id, now: Date.now() }));
       }
     }
@@ -53,64 +54,22 @@ function queueChangedDrafts({
   queue();
 }
 
-/**
- * Sends one item at a time, oldest first. Browser tabs need no lock: each sends an item only after
- * all earlier ones were acknowledged, and the server ignores an id that it already has.
- */
-function sendInOrder(context: SessionContext) {
-  const { dispatch, getState, onChange, run, signal } = context;
-  let isSending = false;
-  let failures = 0;
-  let retry: ReturnType<typeof setTimeout> | undefined;
-
-  const nextItem = () =>
-    getState().connection.online ? selectNextItem(getState()) : undefined;
-
-  async function sendAll() {
-    for (let item = nextItem(); item; item = nextItem()) {
-      try {
-        await sendItem(context, item);
-        failures = 0;
-      } catch (thrown) {
-        const error = toApiError(thrown);
-        if (isTemporary(error)) {
-          dispatch(backoffChanged(true));
-          startSendingIn(backoffMs(failures++));
-          break;
-        }
-        // After a 401 the session is over, so `dispatch` throws and the item stays queued for its author.
-        dispatch(itemRefused({ id: item.id, refusal: error.message }));
-        showToast(t('sync.refused', { reason: error.message }), 'error');
-      }
-    }
-    isSending = false;
-  }
-
-  function startSendingIn(ms: number) {
-    clearTimeout(retry);
-    if (!signal.aborted) retry = setTimeout(startSending, ms);
-  }
-
-  function startSending() {
-    if (isSending) return;
-    isSending = true;
-    clearTimeout(retry);
-    run(async () => {
-      dispatch(backoffChanged(false));
-      await sendAll();
-    });
-  }
-
+/** Keeps one of the outbox's two lines moving while there is a connection. */
+function runLine(context: SessionContext, sendNext: () => Promise<boolean>) {
+  const { getState, onChange } = context;
+  const start = keepTrying(
+    context,
+    async () => getState().connection.online && sendNext(),
+  );
   onChange(
     (state) => state.outbox.items,
-    (_, action) => {
-      if (itemStored.match(action)) startSendingIn(OTHER_TAB_MS);
-      else startSending();
-    },
+    (_, action) => start(itemStored.match(action) ? OTHER_TAB_MS : 0),
   );
-  onChange((state) => state.connection.online, startSending);
-  signal.addEventListener('abort', () => clearTimeout(retry));
-  startSending();
+  onChange(
+    (state) => state.connection.online,
+    () => start(),
+  );
+  start();
 }
 
 export async function runOutbox(context: SessionContext): Promise<void> {
@@ -127,5 +86,15 @@ export async function runOutbox(context: SessionContext): Promise<void> {
     stored: itemStored,
   });
   queueChangedDrafts(context);
-  sendInOrder(context);
+  forgetListedComments(context);
+
+  const retryFailing = () => context.dispatch(failingItemsRetried());
+  retryFailing();
+  context.onChange(
+    (state) => state.connection.online,
+    (online) => online && retryFailing(),
+  );
+
+  runLine(context, () => sendWithdrawals(context));
+  runLine(context, createWritingSender(context));
 }

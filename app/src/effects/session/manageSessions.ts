@@ -1,16 +1,20 @@
 import { baseApi } from '../../api/baseApi';
-import { fetchProfile, revokeToken } from '../../api/session';
+import { fetchProfile } from '../../api/session';
 import { onStoredElsewhere } from '../../helpers/device/appEvents';
 import {
   clearCache,
   retryAfterClearingCache,
 } from '../../helpers/device/records';
-import { SECRET_KEY } from '../../helpers/device/secret';
 import {
   loadServerAddress,
   saveServerAddress,
 } from '../../helpers/device/serverAddress';
-import { clearToken, readToken, saveToken } from '../../helpers/device/token';
+import {
+  clearToken,
+  readToken,
+  saveToken,
+  TOKEN_KEY,
+} from '../../helpers/device/token';
 import {
   serverChosen,
   serverFound,
@@ -23,6 +27,7 @@ import {
 } from '../../reducers/session.reducer';
 import type { EffectContext, SessionEffect } from '../effect';
 import { forgetProfile, loadProfile, saveProfile } from './profile';
+import { runSignOuts } from './signOuts';
 
 async function storedSession(
   server: string | null,
@@ -39,10 +44,12 @@ async function storedSession(
 
 /** Restores, opens and ends sessions, and runs `effects` for the length of each. */
 export function manageSessions(
-  { dispatch, getState, signal, run, onAction }: EffectContext,
+  appContext: EffectContext,
   createContext: (signal: AbortSignal) => EffectContext,
   effects: SessionEffect[],
 ): void {
+  const { dispatch, getState, signal, run, onAction } = appContext;
+  const queueSignOut = runSignOuts(appContext);
   let open: { session: OpenSession; controller: AbortController } | null = null;
 
   function start(session: OpenSession) {
@@ -70,9 +77,8 @@ export function manageSessions(
   function signOut() {
     if (!open) return;
     const { session } = open;
+    run(() => queueSignOut(session));
     dispatch(sessionEnded({ notice: null }));
-    // Offline, the server is not told. The token is gone from the device all the same.
-    revokeToken(session).catch(() => undefined);
   }
 
   onAction(sessionEnded.match, () => {
@@ -115,7 +121,7 @@ export function manageSessions(
   });
 
   onStoredElsewhere((key) => {
-    if (key === SECRET_KEY) run(restore);
+    if (key === TOKEN_KEY) run(restore);
   }, signal);
   signal.addEventListener('abort', () => open?.controller.abort());
   run(restore);

@@ -9,6 +9,7 @@ import {
 } from '../../helpers/device/media/files';
 import type { CaptionedMedia } from '../../helpers/media/localMedia';
 import { newId } from '../../helpers/newId';
+import { currentDraftId } from '../../reducers/outbox.items';
 import { outboxActions } from '../../reducers/outbox.reducer';
 import {
   storedUpload,
@@ -46,7 +47,7 @@ export function queueUpload(
     const upload: Upload = {
       ...media,
       id,
-      ideaId,
+      ideaId: currentDraftId(getState().outbox, ideaId),
       step,
       position,
       refusal: null,

@@ -1,8 +1,8 @@
-import { isAnyOf } from '@reduxjs/toolkit';
 import { isTemporary, toApiError } from '../../helpers/apiError';
 import { removeKeptFile } from '../../helpers/device/media/files';
 import type { MediaKind } from '../../helpers/media/localMedia';
 import { backoffMs, wait } from '../../helpers/wait';
+import { outboxActions } from '../../reducers/outbox.reducer';
 import { uploadActions } from '../../reducers/uploads.reducer';
 import {
   selectNextUpload,
@@ -14,9 +14,8 @@ import { uploadRecords } from './queueUpload';
 import { sendUpload, type Transfer } from './sendUpload';
 
 const {
-  uploadSucceeded,
+  uploadEnded,
   uploadFailed,
-  uploadCancelled,
   uploadRefused,
   uploadRetried,
   uploadsResumed,
@@ -30,13 +29,17 @@ const SKIPPED_BACKOFF_STEPS = 2;
 
 /** Sends the files of one kind, one at a time: several at once would all stall on poor Wi-Fi. */
 function sendOneByOne(context: SessionContext, kind: MediaKind): void {
-  const { dispatch, getState, onAction, onChange, run, signal } = context;
+  const { dispatch, getState, onChange, run, signal } = context;
   const failures = new Map<string, number>();
   let transfer: Transfer | undefined;
   let isSending = false;
 
   function noteFailure(id: string, thrown: unknown) {
     const error = toApiError(thrown);
+    if (error.code === 'removed') {
+      dispatch(uploadEnded(id));
+      return;
+    }
     // After a 401 the session is over, so `dispatch` throws and the file waits for its owner.
     if (!isTemporary(error)) {
       dispatch(uploadRefused({ id, message: error.message }));
@@ -73,38 +76,47 @@ function sendOneByOne(context: SessionContext, kind: MediaKind): void {
     run(sendAll);
   }
 
-  onAction(uploadCancelled.match, ({ payload: id }) => {
-    if (transfer?.id === id) transfer.withdraw();
-  });
-  // Another browser tab has sent or cancelled it.
-  onAction(uploadStored.match, ({ payload: { id, value } }) => {
-    if (transfer?.id === id && !value) transfer.stop();
-  });
+  // It was withdrawn, or another browser tab has sent it.
+  onChange(
+    (state) => state.uploads.items,
+    (items) => {
+      if (transfer && !(transfer.id in items)) transfer.stop();
+    },
+  );
   signal.addEventListener('abort', () => transfer?.stop());
   onChange((state) => selectNextUpload(state, kind), startSending);
   startSending();
 }
 
+/** An upload leaves only after its withdrawal is in the outbox, so a restart in between loses neither. */
+function dropWithdrawn({ dispatch, getState, onChange }: SessionContext): void {
+  function drop() {
+    const { withdrawnIds, closedDrafts } = getState().outbox;
+    for (const { id, ideaId } of selectUploads(getState())) {
+      if (id in withdrawnIds) dispatch(uploadEnded(id));
+      // The draft may turn out to have been submitted, and its files must not arrive even then.
+      else if (closedDrafts[ideaId] === 'discarded')
+        dispatch(outboxActions.mediaWithdrawn({ id, ideaId, now: Date.now() }));
+    }
+  }
+  onChange((state) => state.outbox.withdrawnIds, drop);
+  onChange((state) => state.outbox.closedDrafts, drop);
+  drop();
+}
+
 /** The queue of photos and videos. It is apart from the outbox, so that text never waits for it. */
 export async function runUploads(context: SessionContext): Promise<void> {
-  const { dispatch, getState, onAction, onChange, run } = context;
+  const { dispatch, onAction, onChange, run } = context;
   await mirrorToDevice(context, {
     records: uploadRecords,
     select: (state) => state.uploads.items,
     stored: uploadStored,
   });
 
-  onAction(isAnyOf(uploadSucceeded, uploadCancelled), ({ payload: id }) =>
+  onAction(uploadEnded.match, ({ payload: id }) =>
     run(() => removeKeptFile(id)),
   );
-  onChange(
-    (state) => state.outbox.closedDrafts,
-    (closed) => {
-      for (const { id, ideaId } of selectUploads(getState())) {
-        if (closed[ideaId] === 'discarded') dispatch(uploadCancelled(id));
-      }
-    },
-  );
+  dropWithdrawn(context);
   onChange(
     (state) => state.connection.online,
     (online) => online && dispatch(uploadsResumed()),

@@ -1,10 +1,10 @@
 import { t } from 'i18next';
-import { cacheMedia, uploadMedia, withdrawMedia } from '../../api/media';
+import { cacheMedia, uploadMedia } from '../../api/media';
 import { findKeptFile } from '../../helpers/device/media/files';
 import { uploadActions, type Upload } from '../../reducers/uploads.reducer';
 import type { SessionContext } from '../effect';
 
-const { uploadSucceeded, uploadFailed, uploadProgressed } = uploadActions;
+const { uploadEnded, uploadFailed, uploadProgressed } = uploadActions;
 
 export type Transfer = {
   id: string;
@@ -12,8 +12,6 @@ export type Transfer = {
   finished: Promise<void>;
   /** Aborts the request. If the server already has the file, it keeps it. */
   stop: () => void;
-  /** Cancels the upload, and deletes the file from the server if it arrives anyway. */
-  withdraw: () => void;
 };
 
 /** One try at one file. */
@@ -23,8 +21,6 @@ export function sendUpload(
 ): Transfer {
   const { id, mimeType } = upload;
   const control = new AbortController();
-  let isFullySent = false;
-  let isWithdrawn = false;
 
   async function send() {
     dispatch(uploadProgressed({ id, share: 0 }));
@@ -37,28 +33,12 @@ export function sendUpload(
       uploadMedia(upload, {
         file: { uri, mimeType },
         control,
-        onProgress(share) {
-          isFullySent = share >= 1;
-          dispatch(uploadProgressed({ id, share }));
-        },
+        onProgress: (share) => dispatch(uploadProgressed({ id, share })),
       }),
     );
-    if (!isWithdrawn) await dispatch(cacheMedia(media));
-    if (isWithdrawn) {
-      await dispatch(withdrawMedia(media));
-    } else {
-      dispatch(uploadSucceeded(id));
-    }
+    if (!control.signal.aborted) await dispatch(cacheMedia(media));
+    dispatch(uploadEnded(id));
   }
 
-  return {
-    id,
-    finished: send(),
-    stop: () => control.abort(),
-    withdraw() {
-      isWithdrawn = true;
-      // Once the last byte is sent, aborting would not stop the server from storing it.
-      if (!isFullySent) control.abort();
-    },
-  };
+  return { id, finished: send(), stop: () => control.abort() };
 }

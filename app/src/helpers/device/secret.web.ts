@@ -1,14 +1,13 @@
 // A browser has no keychain. The content security policy keeps other scripts off this origin.
-export const SECRET_KEY = 'frontline.session';
 
-export async function readSecret(): Promise<string | null> {
-  return localStorage.getItem(SECRET_KEY);
+export async function readSecret(key: string): Promise<string | null> {
+  return localStorage.getItem(key);
 }
 
-export async function writeSecret(secret: string): Promise<void> {
-  localStorage.setItem(SECRET_KEY, secret);
+export async function writeSecret(key: string, secret: string): Promise<void> {
+  localStorage.setItem(key, secret);
 }
 
-export async function deleteSecret(): Promise<void> {
-  localStorage.removeItem(SECRET_KEY);
+export async function deleteSecret(key: string): Promise<void> {
+  localStorage.removeItem(key);
 }

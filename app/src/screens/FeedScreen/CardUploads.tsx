@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CancelUploadSheet } from '../../components/media/CancelUploadSheet';
 import { UploadRow } from '../../components/media/UploadRow';
 import { useUploads } from '../../hooks/useUploads';
 
@@ -8,7 +9,8 @@ type Props = { ideaId: string };
 /** Each failed upload with its Retry, and one row for all that are on their way. */
 export function CardUploads({ ideaId }: Props): ReactElement {
   const { t } = useTranslation();
-  const { uploads, retry, cancel } = useUploads(ideaId);
+  const { uploads, retry, withdraw } = useUploads(ideaId);
+  const [cancelling, setCancelling] = useState<string>();
   const failed = uploads.filter(({ status }) => status.is === 'failed');
   const underway = uploads.filter(({ status }) => status.is !== 'failed');
   const leading =
@@ -22,7 +24,7 @@ export function CardUploads({ ideaId }: Props): ReactElement {
           key={upload.id}
           upload={upload}
           onRetry={retry}
-          onCancel={cancel}
+          onCancel={setCancelling}
         />
       ))}
       {leading && (
@@ -31,7 +33,13 @@ export function CardUploads({ ideaId }: Props): ReactElement {
           upload={leading}
           title={count > 1 ? t('media.upload.several', { count }) : undefined}
           onRetry={retry}
-          onCancel={count > 1 ? undefined : cancel}
+          onCancel={count > 1 ? undefined : setCancelling}
+        />
+      )}
+      {cancelling && (
+        <CancelUploadSheet
+          onDiscard={() => withdraw(cancelling)}
+          onClose={() => setCancelling(undefined)}
         />
       )}
     </>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DiscardSheet } from '../../components/DiscardSheet';
@@ -10,7 +11,8 @@ import { Pill } from '../../components/Pill';
 import { StepPill } from '../../components/StepPill';
 import { Text } from '../../components/Text';
 import type { RootNavigation } from '../../constants/routes';
-import { useDraft } from '../../hooks/useDraft';
+import { useDraft, type Draft } from '../../hooks/useDraft';
+import { isComplete } from '../../reducers/draftRules';
 import { spacing } from '../../theme';
 import { CardFrame } from './CardFrame';
 
@@ -19,8 +21,33 @@ const looks = {
   waiting: { tone: 'warning', icon: 'clock' },
   submitting: { tone: 'warning', icon: 'clock' },
   sent: { tone: 'success', icon: 'check' },
+  paused: { tone: 'warning', icon: 'pause' },
+  clashing: { tone: 'danger', icon: 'copy' },
   attention: { tone: 'danger', icon: 'alert-circle' },
 } as const;
+
+/** Why a draft waits for its author. It can be submitted from here only if they wrote all of it here. */
+function DraftQuestion({
+  draft,
+  onOpen,
+}: {
+  draft: Draft;
+  onOpen: () => void;
+}) {
+  const { t } = useTranslation();
+  const pause = draft.status === 'paused' ? draft.submitPause : undefined;
+  return (
+    <Banner
+      tone="warning"
+      message={t(pause ? `newIdea.submitPaused.${pause}` : 'newIdea.clashing')}
+      action={
+        pause === 'edited' && isComplete(draft.fields)
+          ? { label: t('newIdea.submit'), onPress: () => void draft.submit() }
+          : { label: t('newIdea.review'), onPress: onOpen }
+      }
+    />
+  );
+}
 
 type Props = { id: string };
 
@@ -42,29 +69,33 @@ export const DraftCard = memo(function DraftCard({ id }: Props): ReactElement {
       ideaId={id}
       onPress={edit}
       actions={
-        status === 'attention' && (
-          <>
-            <ErrorNotice error={draft.refusal} />
-            <ButtonRow>
-              <Button label={t('common.edit')} onPress={edit} />
-              <Button
-                variant="secondary"
-                label={t('common.retry')}
-                onPress={draft.retry}
+        status === 'paused' || status === 'clashing' ? (
+          <DraftQuestion draft={draft} onOpen={edit} />
+        ) : (
+          status === 'attention' && (
+            <>
+              <ErrorNotice error={draft.refusal} />
+              <ButtonRow>
+                <Button label={t('common.edit')} onPress={edit} />
+                <Button
+                  variant="secondary"
+                  label={t('common.retry')}
+                  onPress={draft.retry}
+                />
+                <Button
+                  variant="quiet"
+                  label={t('common.discard')}
+                  onPress={() => setDiscarding(true)}
+                />
+              </ButtonRow>
+              <DiscardSheet
+                what="draft"
+                visible={discarding}
+                onDiscard={draft.discard}
+                onClose={() => setDiscarding(false)}
               />
-              <Button
-                variant="quiet"
-                label={t('common.discard')}
-                onPress={() => setDiscarding(true)}
-              />
-            </ButtonRow>
-            <DiscardSheet
-              what="draft"
-              visible={discarding}
-              onDiscard={draft.discard}
-              onClose={() => setDiscarding(false)}
-            />
-          </>
+            </>
+          )
         )
       }
     >

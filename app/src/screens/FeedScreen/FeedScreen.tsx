@@ -15,6 +15,7 @@ import { DraftCard } from './DraftCard';
 import { FeedCard } from './FeedCard';
 import { ParkedComments } from './ParkedComments';
 import { FLOATING_SPACE, styles } from './styles';
+import { Withdrawals } from './Withdrawals';
 import { YourTurn } from './YourTurn';
 
 function renderRow(row: FeedRow): ReactElement {
@@ -58,6 +59,7 @@ export function FeedScreen(): ReactElement {
         header={
           <>
             <ParkedComments />
+            <Withdrawals />
             <YourTurn />
             <Segmented
               label={t('feed.filter')}

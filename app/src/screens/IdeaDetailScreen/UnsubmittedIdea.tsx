@@ -21,7 +21,7 @@ type Props = {
 export function UnsubmittedIdea({ id, texts }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const { isSubmitQueued, refusal } = useDraft(id);
+  const { isSubmitQueued, submitPause, refusal } = useDraft(id);
   const isWaiting = isSubmitQueued && !refusal;
   const editButton = (
     <Button
@@ -48,6 +48,12 @@ export function UnsubmittedIdea({ id, texts }: Props): ReactElement {
       <Text variant="page">{texts.title.trim() || t('feed.untitled')}</Text>
       <Stepper step="draft" />
       <ErrorNotice error={refusal} />
+      {submitPause && (
+        <Banner
+          tone="warning"
+          message={t(`newIdea.submitPaused.${submitPause}`)}
+        />
+      )}
       <Banner
         icon={isWaiting ? 'clock' : 'eye-off'}
         message={t(isWaiting ? 'idea.queuedHint' : 'idea.draftHint')}

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DiscardSheet } from '../../components/DiscardSheet';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import { SelectField } from '../../components/SelectField';
@@ -17,6 +16,8 @@ import { showToast } from '../../helpers/toast';
 import { useDraft } from '../../hooks/useDraft';
 import { useTeamChoices } from '../../hooks/useTeamChoices';
 import { DraftMedia } from './DraftMedia';
+import { DraftNotice } from './DraftNotice';
+import { DraftVersions } from './DraftVersions';
 import { SimilarIdeas } from './SimilarIdeas';
 
 const textsSchema = newIdeaBodySchema.pick({
@@ -27,18 +28,34 @@ const textsSchema = newIdeaBodySchema.pick({
 
 type Props = { id: string; startWithCamera: boolean };
 
-export function DraftForm({ id, startWithCamera }: Props): ReactElement {
+export function DraftForm({
+  id: formId,
+  startWithCamera,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'NewIdea'>['navigation']>();
-  const draft = useDraft(id);
+  const draft = useDraft(formId);
+  const { id } = draft;
   const { title, relateText, proposal } = draft.fields;
   const teams = useTeamChoices();
   const teamId = draft.fields.teamId ?? teams[0]?.value ?? null;
   const [discarding, setDiscarding] = useState(false);
-  const { control, handleSubmit, setFocus, formState } = useForm({
-    resolver: zodResolver(textsSchema),
-    defaultValues: { title, relateText, proposal },
-  });
+  const hasClashes = draft.clashes.length > 0;
+  const [comparing, setComparing] = useState(hasClashes);
+  const hasSubmit = draft.isSubmitQueued || draft.submitPause !== undefined;
+  const { control, handleSubmit, setFocus, getValues, setValue, formState } =
+    useForm({
+      resolver: zodResolver(textsSchema),
+      defaultValues: { title, relateText, proposal },
+    });
+
+  // Submit sends the draft, so the form must show what another device or tab has put into it.
+  useEffect(() => {
+    const texts = { title, relateText, proposal };
+    for (const name of textsSchema.keyof().options) {
+      if (getValues(name) !== texts[name]) setValue(name, texts[name]);
+    }
+  }, [title, relateText, proposal, getValues, setValue]);
 
   // From the first save on, a reload comes back to this draft.
   useEffect(() => {
@@ -53,6 +70,7 @@ export function DraftForm({ id, startWithCamera }: Props): ReactElement {
   });
 
   const submit = handleSubmit(async () => {
+    if (hasClashes) return setComparing(true);
     const outcome = await draft.submit();
     // The person may have left this screen during the request.
     if (!navigation.isFocused()) return;
@@ -63,7 +81,8 @@ export function DraftForm({ id, startWithCamera }: Props): ReactElement {
     }
   });
   const keep = () => {
-    showToast(t('newIdea.draftSaved'));
+    if (hasSubmit) draft.cancelSubmit();
+    showToast(t(hasSubmit ? 'newIdea.keptAsDraft' : 'newIdea.draftSaved'));
     navigation.goBack();
   };
   const discard = () => {
@@ -75,11 +94,17 @@ export function DraftForm({ id, startWithCamera }: Props): ReactElement {
     <Screen
       footer={
         <>
-          <ErrorNotice error={draft.refusal} />
+          {!formState.isSubmitting && (
+            <DraftNotice draft={draft} onCompare={() => setComparing(true)} />
+          )}
           <ButtonRow>
             <Button
               variant="secondary"
-              label={t('newIdea.saveDraft')}
+              label={t(
+                hasSubmit && !formState.isSubmitting
+                  ? 'newIdea.keepAsDraft'
+                  : 'newIdea.saveDraft',
+              )}
               disabled={!draft.exists || formState.isSubmitting}
               onPress={keep}
             />
@@ -135,6 +160,9 @@ export function DraftForm({ id, startWithCamera }: Props): ReactElement {
           disabled={formState.isSubmitting}
           onPress={() => setDiscarding(true)}
         />
+      )}
+      {comparing && hasClashes && (
+        <DraftVersions draft={draft} onClose={() => setComparing(false)} />
       )}
       <DiscardSheet
         what="draft"

@@ -11,7 +11,9 @@ export function DraftMedia({ draftId, startWithCamera }: Props): ReactElement {
   const isOnServer = useAppSelector((state) =>
     Boolean(state.outbox.drafts[draftId]?.sent),
   );
-  const { data: draft } = useGetIdeaQuery(isOnServer ? draftId : skipToken);
+  const { currentData: draft } = useGetIdeaQuery(
+    isOnServer ? draftId : skipToken,
+  );
   return (
     <CaptureHost>
       <MediaSection

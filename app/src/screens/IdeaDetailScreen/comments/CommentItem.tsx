@@ -2,7 +2,6 @@ import type { Comment, Idea, Person } from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useEditCommentMutation } from '../../../api/comments';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
@@ -10,35 +9,37 @@ import { formatRelativeTime } from '../../../helpers/format';
 import { useMe } from '../../../hooks/useMe';
 import { useOnline } from '../../../hooks/useOnline';
 import { colors } from '../../../theme';
+import { CommentEditor } from './CommentEditor';
 import { CommentFrame } from './CommentFrame';
-import { Composer } from './Composer';
-import { DeleteSheet } from './DeleteSheet';
-import { namesById, splitAtMentions } from './mentions';
+import { splitAtMentions } from './mentions';
 import { Reactions } from './Reactions';
 import { RemovalSheet } from './RemovalSheet';
 import { styles } from './styles';
+import { useCommentEditing } from './useCommentEditing';
 
 type Props = {
   idea: Idea;
   comment: Comment;
   isNew: boolean;
+  onDelete: (id: string) => void;
   onReply: (author: Person) => void;
 };
 
-type Mode = 'reading' | 'choosing' | 'editing' | 'deleting' | 'removing';
+type Mode = 'reading' | 'choosing' | 'removing';
 
 export function CommentItem({
   idea,
   comment,
   isNew,
+  onDelete,
   onReply,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const isMine = useMe().id === comment.authorId;
   const [mode, setMode] = useState<Mode>('reading');
-  const [editComment] = useEditCommentMutation();
-  const { id, ideaId, author, text, mentions, removedReason } = comment;
+  const editing = useCommentEditing(comment.id);
+  const { id, author, text, mentions, removedReason } = comment;
   const { can } = idea;
   const close = () => setMode('reading');
   const time = formatRelativeTime(comment.createdAt);
@@ -53,16 +54,14 @@ export function CommentItem({
       </CommentFrame>
     );
   }
-  if (mode === 'editing') {
+  if (editing.original !== undefined) {
     return (
       <CommentFrame author={author} when={when}>
-        <Composer
-          id={id}
+        <CommentEditor
+          comment={comment}
           people={idea.people}
-          editing={{ text, mentioned: namesById(mentions), onClose: close }}
-          onSubmit={(edited, mentionIds) =>
-            editComment({ id, ideaId, text: edited, mentionIds }).unwrap()
-          }
+          original={editing.original}
+          onClose={editing.stop}
         />
       </CommentFrame>
     );
@@ -70,12 +69,10 @@ export function CommentItem({
 
   const isChoosing = mode === 'choosing';
   const canChange = isMine && can.comment;
-  const opens = (next: Mode) =>
-    ({
-      variant: 'quiet',
-      disabled: !online,
-      onPress: () => setMode(next),
-    }) as const;
+  const closingFirst = (act: () => void) => () => {
+    close();
+    act();
+  };
   const names = mentions.map(({ displayName }) => displayName);
   return (
     <CommentFrame
@@ -117,36 +114,37 @@ export function CommentItem({
               variant="quiet"
               icon="corner-up-left"
               label={t('comments.reply')}
-              onPress={() => {
-                close();
-                onReply(author);
-              }}
+              onPress={closingFirst(() => onReply(author))}
             />
           )}
           {canChange && (
             <Button
               icon="edit-2"
               label={t('common.edit')}
-              {...opens('editing')}
+              variant="quiet"
+              disabled={!online}
+              onPress={closingFirst(() => editing.start(text))}
             />
           )}
           {canChange && (
             <Button
               icon="trash-2"
               label={t('common.delete')}
-              {...opens('deleting')}
+              variant="quiet"
+              onPress={closingFirst(() => onDelete(id))}
             />
           )}
           {!canChange && can.moderate && (
             <Button
               icon="slash"
               label={t('common.remove')}
-              {...opens('removing')}
+              variant="quiet"
+              disabled={!online}
+              onPress={() => setMode('removing')}
             />
           )}
         </View>
       )}
-      {mode === 'deleting' && <DeleteSheet comment={comment} onClose={close} />}
       {mode === 'removing' && (
         <RemovalSheet comment={comment} onClose={close} />
       )}

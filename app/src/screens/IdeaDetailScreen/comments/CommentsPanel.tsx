@@ -1,5 +1,5 @@
 import type { Comment, Idea } from '@frontline/core';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGetCommentsInfiniteQuery } from '../../../api/comments';
@@ -15,6 +15,7 @@ import { CommentItem } from './CommentItem';
 import { Composer, type ComposerRef } from './Composer';
 import { styles } from './styles';
 import { UnsentItem } from './UnsentItem';
+import { WithdrawSheet } from './WithdrawSheet';
 
 type Props = {
   idea: Idea;
@@ -29,8 +30,12 @@ export function CommentsPanel({ idea, lastSeenAt }: Props): ReactElement {
   const online = useOnline();
   const composer = useRef<ComposerRef>(null);
   const thread = usePagedList(useGetCommentsInfiniteQuery(idea.id));
-  const { items: comments, error } = thread;
-  const outbox = useOutboxComments(idea.id, comments);
+  const outbox = useOutboxComments(idea.id, thread.items);
+  const comments = outbox.listed;
+  const [withdrawing, setWithdrawing] = useState<{
+    id: string;
+    isSent: boolean;
+  }>();
   const isEmpty =
     (comments?.length ?? idea.commentCount) + outbox.unsent.length === 0;
   const isNew = ({ authorId, createdAt }: Comment) =>
@@ -55,7 +60,7 @@ export function CommentsPanel({ idea, lastSeenAt }: Props): ReactElement {
           comment={comment}
           onEdit={outbox.edit}
           onRetry={outbox.retry}
-          onDiscard={outbox.discard}
+          onDiscard={(id) => setWithdrawing({ id, isSent: false })}
         />
       ))}
       {comments?.map((comment) => (
@@ -64,6 +69,7 @@ export function CommentsPanel({ idea, lastSeenAt }: Props): ReactElement {
           idea={idea}
           comment={comment}
           isNew={isNew(comment)}
+          onDelete={(id) => setWithdrawing({ id, isSent: true })}
           onReply={(author) => composer.current?.replyTo(author)}
         />
       ))}
@@ -72,13 +78,21 @@ export function CommentsPanel({ idea, lastSeenAt }: Props): ReactElement {
           {t(idea.can.comment ? 'comments.empty' : 'comments.emptyClosed')}
         </Text>
       ) : (
-        !comments && !error && <Skeleton count={1} />
+        !comments && !thread.error && <Skeleton count={1} />
       )}
       <ShowMore
         list={thread}
         label={t('comments.earlier')}
         disabled={!online}
       />
+      {/* Here and not in the comment, which may arrive and be replaced while this asks. */}
+      {withdrawing && (
+        <WithdrawSheet
+          isSent={withdrawing.isSent}
+          onConfirm={() => outbox.withdraw(withdrawing.id)}
+          onClose={() => setWithdrawing(undefined)}
+        />
+      )}
     </View>
   );
 }

@@ -1,9 +1,8 @@
 import type { Idea } from '@frontline/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { DiscardSheet } from '../../../components/DiscardSheet';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { formatRelativeTime } from '../../../helpers/format';
@@ -13,6 +12,7 @@ import { colors } from '../../../theme';
 import { CommentFrame } from './CommentFrame';
 import { Composer } from './Composer';
 import { styles } from './styles';
+import { useCommentEditing } from './useCommentEditing';
 
 const APPEARANCE = {
   waiting: { icon: 'clock', tone: 'warning' },
@@ -38,22 +38,20 @@ export function UnsentItem({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
-  const [mode, setMode] = useState<'reading' | 'editing' | 'discarding'>(
-    'reading',
-  );
   const { id, text, status, refusal } = comment;
-  const close = () => setMode('reading');
+  const editing = useCommentEditing(id);
+  const isEditing = editing.original !== undefined;
   // The outbox has ids but no names, so an edit keeps the mentions unless it drops every `@`.
   const keptIn = (edited: string) =>
     edited.includes('@') ? comment.mentionIds : [];
 
   return (
     <CommentFrame author={me} when={formatRelativeTime(comment.createdAt)}>
-      {mode === 'editing' && status === 'attention' ? (
+      {isEditing ? (
         <Composer
           id={id}
           people={idea.people}
-          editing={{ text, mentioned: {}, onClose: close }}
+          editing={{ text, mentioned: {}, onClose: editing.stop }}
           onSubmit={(edited, mentionIds) =>
             onEdit(id, edited, [...new Set([...keptIn(edited), ...mentionIds])])
           }
@@ -69,34 +67,30 @@ export function UnsentItem({
           {refusal}
         </Text>
       ) : null}
-      {status === 'attention' && mode !== 'editing' && (
+      {!isEditing && (
         <View style={styles.actions}>
           <Button
             variant="quiet"
             icon="edit-2"
             label={t('common.edit')}
-            onPress={() => setMode('editing')}
+            onPress={() => editing.start(text)}
           />
-          <Button
-            variant="quiet"
-            icon="refresh-cw"
-            label={t('common.retry')}
-            onPress={onRetry}
-          />
+          {status === 'attention' && (
+            <Button
+              variant="quiet"
+              icon="refresh-cw"
+              label={t('common.retry')}
+              onPress={onRetry}
+            />
+          )}
           <Button
             variant="quiet"
             icon="trash-2"
             label={t('common.discard')}
-            onPress={() => setMode('discarding')}
+            onPress={() => onDiscard(id)}
           />
         </View>
       )}
-      <DiscardSheet
-        what="comment"
-        visible={mode === 'discarding'}
-        onDiscard={() => onDiscard(id)}
-        onClose={close}
-      />
     </CommentFrame>
   );
 }

@@ -3,12 +3,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  useRemoveMediaMutation,
-  useSetCaptionMutation,
-} from '../../../api/media';
+import { useSetCaptionMutation } from '../../../api/media';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
+import { CancelUploadSheet } from '../../../components/media/CancelUploadSheet';
 import { preloadStudio } from '../../../components/media/capture/studioChunk';
 import type { CaptureRequest } from '../../../components/media/capture/useCapture';
 import { Gallery } from '../../../components/media/Gallery';
@@ -22,7 +20,7 @@ import {
 } from '../../../effects/uploads/queueUpload';
 import { beforePhoto } from '../../../helpers/media/pairing';
 import { useOnline } from '../../../hooks/useOnline';
-import { useAppDispatch } from '../../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useUploads } from '../../../hooks/useUploads';
 import { colors, radii, spacing, tones } from '../../../theme';
 import { useHostedCapture } from './CaptureHost';
@@ -52,11 +50,14 @@ export function MediaSection({
   const dispatch = useAppDispatch();
   const online = useOnline();
   const [setCaption] = useSetCaptionMutation();
-  const [removeMedia] = useRemoveMediaMutation();
   const { ideaId, step, isDraft } = target;
-  const { uploads, retry, cancel } = useUploads(ideaId);
+  const { uploads, retry, withdraw } = useUploads(ideaId);
+  const withdrawnIds = useAppSelector((state) => state.outbox.withdrawnIds);
+  const [cancelling, setCancelling] = useState<string>();
 
-  const attached = media.filter((item) => item.step === step);
+  const attached = media.filter(
+    (item) => item.step === step && !(item.id in withdrawnIds),
+  );
   // The server may have a file whose reply was lost.
   const unsent = uploads.filter(
     (upload) =>
@@ -114,10 +115,14 @@ export function MediaSection({
         media={attached}
         edits={{
           online,
-          setCaption: ({ id }, caption) =>
-            setCaption({ id, ideaId, caption }).unwrap(),
-          remove: ({ id }, reason) =>
-            removeMedia({ id, ideaId, reason }).unwrap(),
+          setCaption: ({ id, caption: seen }, caption) =>
+            setCaption({
+              id,
+              ideaId,
+              caption,
+              expected: { caption: seen },
+            }).unwrap(),
+          remove: async ({ id }, reason) => withdraw(id, reason),
         }}
       />
       {unsent.map((upload) => (
@@ -125,9 +130,15 @@ export function MediaSection({
           key={upload.id}
           upload={upload}
           onRetry={retry}
-          onCancel={cancel}
+          onCancel={setCancelling}
         />
       ))}
+      {cancelling && (
+        <CancelUploadSheet
+          onDiscard={() => withdraw(cancelling)}
+          onClose={() => setCancelling(undefined)}
+        />
+      )}
       {capture.purpose === step && (
         <>
           <ErrorNotice error={capture.refusal} />
