@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import { IdeaDetailScreen } from '../src/screens/IdeaDetailScreen/IdeaDetailScreen';
 import { InboxScreen } from '../src/screens/InboxScreen/InboxScreen';
-import { until } from './support/app';
+import { goOffline, until } from './support/app';
 import { network } from './support/network';
 import { renderScreen } from './support/render';
 import { newOrganization } from './support/server';
@@ -58,6 +58,49 @@ test('a mention written offline waits, is refused, and goes out once edited', as
   await screen.findByRole('button', { name: /^Actions for/ });
   expect(await thread()).toMatchObject([
     { text: '@Ben Cole, it is back', mentions: [{ id: ben.id }] },
+  ]);
+});
+
+test('a waiting comment can be edited, and another discarded', async () => {
+  const { open, thread } = await setUp();
+  const { store } = await open('comments');
+  await screen.findByText(/No comments yet/);
+  await goOffline(store);
+  await type('Write a comment', 'Wrong idea');
+  await press('Send');
+  await press('Discard');
+  await screen.findByText('Discard this comment?');
+  await fireEvent.press(
+    screen.getAllByRole('button', { name: 'Discard' }).at(-1)!,
+  );
+  await until(() => screen.queryByText('Wrong idea') === null);
+
+  await type('Write a comment', 'On nihgts');
+  await press('Send');
+  await press('Edit');
+  await type('Edit your comment', 'On nights');
+  await press('Save');
+  network.goOnline();
+  await screen.findByRole('button', { name: /^Actions for/ });
+  expect(await thread()).toMatchObject([{ text: 'On nights' }]);
+});
+
+test('editing a comment that another phone changes meanwhile lets its author choose', async () => {
+  const { ana, id, open, thread } = await setUp();
+  const sent = await ana.api.post(`/ideas/${id}/comments`, {
+    text: 'It leaks.',
+  });
+  await open('comments');
+  await press(/^Actions for/);
+  await press('Edit');
+  await ana.api.patch(`/comments/${sent.id}`, { text: 'It leaks. On days.' });
+  await type('Edit your comment', 'It leaks. On nights.');
+  await press('Save');
+  await fireEvent.press(await screen.findByText('Keep both'));
+  await press('Save choice');
+  await screen.findByRole('button', { name: /^Actions for/ });
+  expect(await thread()).toMatchObject([
+    { text: 'It leaks. On days. On nights.' },
   ]);
 });
 

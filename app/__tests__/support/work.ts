@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { queueUpload } from '../../src/effects/uploads/queueUpload';
 import { newId } from '../../src/helpers/newId';
 import { outboxActions } from '../../src/reducers/outbox.reducer';
 import {
@@ -6,7 +7,9 @@ import {
   selectUnsentCount,
 } from '../../src/reducers/outbox.selectors';
 import type { DraftFields } from '../../src/reducers/outbox.types';
+import { selectUploads } from '../../src/reducers/uploads.selectors';
 import type { AppStore } from '../../src/store';
+import { cachedPhoto } from './phoneFiles';
 
 export function comment(store: AppStore, ideaId: string, text: string) {
   const id = newId();
@@ -33,6 +36,22 @@ export function typeDraft(
 
 export function submitDraft(store: AppStore, id: string) {
   store.dispatch(outboxActions.submitQueued({ id, now: Date.now() }));
+}
+
+export async function attachPhoto(
+  store: AppStore,
+  ideaId: string,
+  { isDraft = false } = {},
+) {
+  const photo = {
+    kind: 'photo',
+    uri: await cachedPhoto(),
+    mimeType: 'image/jpeg',
+    durationSeconds: null,
+    caption: '',
+  } as const;
+  await store.dispatch(queueUpload({ ideaId, step: 'relate', isDraft }, photo));
+  return selectUploads(store.getState()).at(-1)!.id;
 }
 
 export const queueOf = (store: AppStore) => selectQueue(store.getState());

@@ -202,6 +202,7 @@ export const draftReducers = {
     const id = successorOf(oldId);
     closeDraft(state, oldId, 'discarded');
     state.movedDrafts[oldId] = id;
+    delete state.closedDrafts[id];
     state.drafts[id] = { id, fields, createdAt, submitPause, sent: null };
   },
   draftClosed(

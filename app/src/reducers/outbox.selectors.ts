@@ -67,13 +67,21 @@ export function selectIsOnServer({ outbox }: DeviceState, id: string): boolean {
   return draft ? draft.sent !== null : outbox.closedDrafts[id] !== 'discarded';
 }
 
-/** Drafts with changes that the server lacks, and the comments and withdrawals that it has not taken. */
+/** How many comments and files that colleagues may be seeing wait to be removed. */
+export function selectWithdrawingCount(state: DeviceState): number {
+  const { drafts, closedDrafts } = state.outbox;
+  const isDraft = (id: string) =>
+    id in drafts || closedDrafts[id] === 'discarded';
+  return selectWithdrawals(state).filter(
+    ({ ideaId, refusal }) => refusal === null && !isDraft(ideaId),
+  ).length;
+}
+
+/** Drafts with changes that the server lacks, and comments that it has not taken. */
 export function selectUnsentCount(state: DeviceState): number {
   const drafts = Object.keys(state.outbox.drafts).filter((id) =>
     selectHasUnsentWork(state, id),
   );
-  const others = selectQueue(state).filter((item) =>
-    isWithdrawal(item) ? item.refusal === null : item.kind === 'comment',
-  );
-  return drafts.length + others.length;
+  const comments = selectQueue(state).filter(({ kind }) => kind === 'comment');
+  return drafts.length + comments.length;
 }

@@ -57,6 +57,8 @@ export function saveToken(stored: StoredToken): Promise<void> {
 
 /** Leaves a newer token alone: another browser tab may have signed in meanwhile. */
 export async function clearToken(token: string): Promise<void> {
+  // A token that is being signed out must reach the list of ended ones first.
+  await lastChange;
   const stored = parseJson(storedToken, await readSecret(TOKEN_KEY));
   if (stored?.token === token) await deleteSecret(TOKEN_KEY);
 }

@@ -42,5 +42,11 @@ export const queues = {
     keepAsDraft: 'Keep as draft',
     keptAsDraft: 'Kept as a draft. It will not be submitted.',
   },
+  profile: {
+    withdrawing_one:
+      '{{count}} thing that you took back has not been removed yet. Colleagues may see it until you sign in here again.',
+    withdrawing_other:
+      '{{count}} things that you took back have not been removed yet. Colleagues may see them until you sign in here again.',
+  },
   comments: { text: 'Comment' },
 } as const;

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -9,7 +8,10 @@ import type { RootNavigation } from '../../constants/routes';
 import { useOnline } from '../../hooks/useOnline';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { outboxActions } from '../../reducers/outbox.reducer';
-import { selectWithdrawals } from '../../reducers/outbox.selectors';
+import {
+  selectWithdrawals,
+  selectWithdrawingCount,
+} from '../../reducers/outbox.selectors';
 
 /** Says when something that was taken back may still be on show to colleagues. */
 export function Withdrawals(): ReactElement | null {
@@ -17,12 +19,12 @@ export function Withdrawals(): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
   const dispatch = useAppDispatch();
   const online = useOnline();
-  const withdrawals = useAppSelector(selectWithdrawals, shallowEqual);
-  const refused = withdrawals.find(({ refusal }) => refusal !== null);
+  const count = useAppSelector(selectWithdrawingCount);
+  const refused = useAppSelector((state) =>
+    selectWithdrawals(state).find(({ refusal }) => refusal !== null),
+  );
 
   if (!refused?.refusal) {
-    // Colleagues never see a draft.
-    const count = withdrawals.filter(({ kind }) => kind !== 'discard').length;
     return online || count === 0 ? null : (
       <Banner icon="clock" message={t('sync.withdrawing', { count })} />
     );
