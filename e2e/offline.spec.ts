@@ -171,6 +171,40 @@ test('a refused comment waits with its reason until Retry', async ({
   await expect.poll(() => thread(idea, ana)).toEqual(['Ana: Too late']);
 });
 
+test('a draft that is rewritten on a second phone is submitted only once its author has chosen', async ({
+  org,
+  open,
+}) => {
+  const ana = await org.add('Ana');
+  const { id, updatedAt } = await ideaAt('draft', {
+    author: ana,
+    fields: { title: 'Move the bin', relateText: 'It is far.' },
+  });
+  const page = await open(ana);
+  await page.getByTestId('feed-card').getByText('Move the bin').click();
+  await expect(page.getByLabel('Problem')).toHaveValue('It is far.');
+  await setOffline(page, true);
+  await page.getByLabel('Problem').fill('It is far. We spill.');
+  await page.getByRole('button', { name: 'Submit' }).click();
+  await expect(page.getByText('Waiting to submit')).toBeVisible();
+  await ana.api.patch(`/ideas/${id}`, {
+    relateText: 'It is far. It is full.',
+    expectedUpdatedAt: updatedAt,
+  });
+
+  await setOffline(page, false);
+  await page.getByRole('button', { name: 'Review' }).click();
+  await page.getByText('Keep both').click();
+  await page.getByRole('button', { name: 'Save choice' }).click();
+  await page.getByRole('button', { name: 'Submit' }).click();
+  await expect
+    .poll(() => ana.api.get(`/ideas/${id}`))
+    .toMatchObject({
+      step: 'relate',
+      relateText: 'It is far. It is full. We spill.',
+    });
+});
+
 const untilInstalled = (page: Page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller);
 

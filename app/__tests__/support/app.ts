@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import type { Account } from '../../../e2e/support/organization.ts';
 import { baseApi } from '../../src/api/baseApi';
-import { deleteSecret } from '../../src/helpers/device/secret';
+import { deleteSecret, SECRET_KEY } from '../../src/helpers/device/secret';
 import { saveServerAddress } from '../../src/helpers/device/serverAddress';
-import { ENDED_TOKENS_KEY, TOKEN_KEY } from '../../src/helpers/device/token';
+import { ENDED_TOKENS_KEY } from '../../src/helpers/device/token';
 import { signedIn } from '../../src/reducers/session.reducer';
 import { createStore, type AppStore } from '../../src/store';
 import { network } from './network';
@@ -43,7 +43,7 @@ export async function resetPhone() {
     store.dispatch(baseApi.util.resetApiState());
   network.reset();
   await AsyncStorage.clear();
-  await deleteSecret(TOKEN_KEY);
+  await deleteSecret(SECRET_KEY);
   await deleteSecret(ENDED_TOKENS_KEY);
 }
 

@@ -5,16 +5,12 @@ import {
   clearCache,
   retryAfterClearingCache,
 } from '../../helpers/device/records';
+import { SECRET_KEY } from '../../helpers/device/secret';
 import {
   loadServerAddress,
   saveServerAddress,
 } from '../../helpers/device/serverAddress';
-import {
-  clearToken,
-  readToken,
-  saveToken,
-  TOKEN_KEY,
-} from '../../helpers/device/token';
+import { clearToken, readToken, saveToken } from '../../helpers/device/token';
 import {
   serverChosen,
   serverFound,
@@ -121,7 +117,7 @@ export function manageSessions(
   });
 
   onStoredElsewhere((key) => {
-    if (key === TOKEN_KEY) run(restore);
+    if (key === SECRET_KEY) run(restore);
   }, signal);
   signal.addEventListener('abort', () => open?.controller.abort());
   run(restore);

@@ -1,5 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
+export const SECRET_KEY = 'frontline.session';
+
 export function readSecret(key: string): Promise<string | null> {
   return SecureStore.getItemAsync(key);
 }

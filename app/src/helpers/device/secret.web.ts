@@ -1,4 +1,5 @@
 // A browser has no keychain. The content security policy keeps other scripts off this origin.
+export const SECRET_KEY = 'frontline.session';
 
 export async function readSecret(key: string): Promise<string | null> {
   return localStorage.getItem(key);

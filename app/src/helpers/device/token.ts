@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { parseJson } from '../parseJson';
-import { deleteSecret, readSecret, writeSecret } from './secret';
+import { deleteSecret, readSecret, SECRET_KEY, writeSecret } from './secret';
 
-export const TOKEN_KEY = 'frontline.session';
 export const ENDED_TOKENS_KEY = 'frontline.endedSessions';
 
 /** The token names its server and person, so it can never be paired with someone else's work. */
@@ -43,7 +42,7 @@ export function changeEndedTokens(
 }
 
 export async function readToken(): Promise<StoredToken | undefined> {
-  const stored = parseJson(storedToken, await readSecret(TOKEN_KEY));
+  const stored = parseJson(storedToken, await readSecret(SECRET_KEY));
   // The app may have been closed halfway through signing out.
   const hasEnded = (await readEndedTokens()).some(
     ({ token }) => token === stored?.token,
@@ -52,13 +51,13 @@ export async function readToken(): Promise<StoredToken | undefined> {
 }
 
 export function saveToken(stored: StoredToken): Promise<void> {
-  return writeSecret(TOKEN_KEY, JSON.stringify(stored));
+  return writeSecret(SECRET_KEY, JSON.stringify(stored));
 }
 
 /** Leaves a newer token alone: another browser tab may have signed in meanwhile. */
 export async function clearToken(token: string): Promise<void> {
   // A token that is being signed out must reach the list of ended ones first.
   await lastChange;
-  const stored = parseJson(storedToken, await readSecret(TOKEN_KEY));
-  if (stored?.token === token) await deleteSecret(TOKEN_KEY);
+  const stored = parseJson(storedToken, await readSecret(SECRET_KEY));
+  if (stored?.token === token) await deleteSecret(SECRET_KEY);
 }
