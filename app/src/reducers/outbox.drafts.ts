@@ -3,8 +3,10 @@ import { shallowEqual } from 'react-redux';
 import { mergeDraft, type ServerVersion } from './draftMerge';
 import { clashingFields, successorOf } from './draftRules';
 import {
+  closeDraft,
   currentDraftId,
   nextPosition,
+  removeDraft,
   unpark,
   type Stamped,
   type Stored,
@@ -30,23 +32,6 @@ function queueForDraft(
   const id = `${kind}:${ideaId}`;
   const position = state.items[id]?.position ?? nextPosition(state, now);
   state.items[id] = { id, kind, ideaId, position, refusal: null };
-}
-
-function removeDraft(state: OutboxState, id: string): void {
-  const draft = state.drafts[id];
-  if (draft) state.closedFields[id] = draft.fields;
-  delete state.drafts[id];
-}
-
-function closeDraft(
-  state: OutboxState,
-  id: string,
-  how: 'submitted' | 'discarded',
-): void {
-  removeDraft(state, id);
-  delete state.items[`save:${id}`];
-  delete state.items[`submit:${id}`];
-  state.closedDrafts[id] = how;
 }
 
 /** Typing on in a draft that another tab or device has closed brings it back, so no word is lost. */

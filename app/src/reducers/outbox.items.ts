@@ -30,11 +30,28 @@ export function currentDraftId(state: OutboxState, id: string): string {
   return moved === undefined ? id : currentDraftId(state, moved);
 }
 
+export function removeDraft(state: OutboxState, id: string): void {
+  const draft = state.drafts[id];
+  if (draft) state.closedFields[id] = draft.fields;
+  delete state.drafts[id];
+}
+
+export function closeDraft(
+  state: OutboxState,
+  id: string,
+  how: 'submitted' | 'discarded',
+): void {
+  removeDraft(state, id);
+  delete state.items[`save:${id}`];
+  delete state.items[`submit:${id}`];
+  state.closedDrafts[id] = how;
+}
+
 /** Hides what a withdrawal takes back, or shows it again if the server has refused. */
 export function applyWithdrawal(state: OutboxState, item: Withdrawal): void {
   const stands = item.refusal === null;
   if (item.kind === 'discard') {
-    if (stands) state.closedDrafts[item.ideaId] = 'discarded';
+    if (stands) closeDraft(state, item.ideaId, 'discarded');
     else delete state.closedDrafts[item.ideaId];
   } else if (stands) {
     state.withdrawnIds[item.targetId] = true;

@@ -59,6 +59,7 @@ export const uploadsSlice = createSlice({
       if (upload) upload.refusal = payload.message;
     },
     uploadRetried(state, { payload: id }: PayloadAction<string>) {
+      delete state.progress[id];
       delete state.faults[id];
       const upload = state.items[id];
       if (upload) upload.refusal = null;

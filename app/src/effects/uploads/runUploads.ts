@@ -3,7 +3,7 @@ import { removeKeptFile } from '../../helpers/device/media/files';
 import type { MediaKind } from '../../helpers/media/localMedia';
 import { backoffMs, wait } from '../../helpers/wait';
 import { outboxActions } from '../../reducers/outbox.reducer';
-import { uploadActions } from '../../reducers/uploads.reducer';
+import { uploadActions, type Upload } from '../../reducers/uploads.reducer';
 import {
   selectNextUpload,
   selectUploads,
@@ -34,7 +34,12 @@ function sendOneByOne(context: SessionContext, kind: MediaKind): void {
   let transfer: Transfer | undefined;
   let isSending = false;
 
-  function noteFailure(id: string, thrown: unknown) {
+  function noteFailure({ id, ideaId }: Upload, thrown: unknown) {
+    // Its draft has a new id by now, or it was withdrawn.
+    if (getState().uploads.items[id]?.ideaId !== ideaId) {
+      dispatch(uploadRetried(id));
+      return;
+    }
     const error = toApiError(thrown);
     if (error.code === 'removed') {
       dispatch(uploadEnded(id));
@@ -62,9 +67,9 @@ function sendOneByOne(context: SessionContext, kind: MediaKind): void {
 
   async function sendAll() {
     for (let upload = next(); upload; upload = next()) {
-      const { id } = upload;
+      const tried = upload;
       transfer = sendUpload(context, upload);
-      await transfer.finished.catch((error) => noteFailure(id, error));
+      await transfer.finished.catch((error) => noteFailure(tried, error));
     }
     transfer = undefined;
     isSending = false;
