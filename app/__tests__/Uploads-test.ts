@@ -173,7 +173,8 @@ test('one person’s file is neither shown nor sent as another’s, and waits fo
   expect(uploadCount()).toBe(0);
   expect(keptFiles()).toHaveLength(1);
 
-  await signInAs(store, await signIn(site, ana.email));
+  ana = await signIn(site, ana.email);
+  await signInAs(store, ana);
   await allSent();
   expect(await onServer()).toMatchObject([{ uploadedBy: ana.id }]);
 });

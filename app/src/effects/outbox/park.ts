@@ -16,10 +16,12 @@ export function park(
   { dispatch, getState }: SessionContext,
   item: OutboxItem,
   { code, message }: ApiError,
+  { isQuiet = false } = {},
 ): void {
   if (!(item.id in getState().outbox.items)) return;
   // After a 401 the session is over, so `dispatch` throws and the item stays queued for its author.
   dispatch(outboxActions.itemRefused({ id: item.id, code, message }));
+  if (isQuiet) return;
   const key = isWithdrawal(item) ? 'sync.withdrawalRefused' : 'sync.refused';
   showToast(t(key, { reason: message }), 'error');
 }

@@ -21,6 +21,7 @@ const { draftStored, failingItemsRetried, itemStored, saveQueued } =
 const TYPING_PAUSE_MS = 1500;
 /** The browser tab that wrote something sends it. Other tabs wait this long before they do. */
 const OTHER_TAB_MS = 5000;
+const FAILING_RETRY_MS = 5 * 60_000;
 
 function queueChangedDrafts({
   dispatch,
@@ -52,6 +53,18 @@ function queueChangedDrafts({
   );
   signal.addEventListener('abort', () => clearTimeout(pause));
   queue();
+}
+
+/** The fault may have been mended, so an item that the server kept failing on is not left for good. */
+function retryFailingItems({ dispatch, onChange, signal }: SessionContext) {
+  const retry = () => dispatch(failingItemsRetried());
+  const timer = setInterval(retry, FAILING_RETRY_MS);
+  signal.addEventListener('abort', () => clearInterval(timer));
+  onChange(
+    (state) => state.connection.online,
+    (online) => online && retry(),
+  );
+  retry();
 }
 
 /** Keeps one of the outbox's two lines moving while there is a connection. */
@@ -87,13 +100,7 @@ export async function runOutbox(context: SessionContext): Promise<void> {
   });
   queueChangedDrafts(context);
   forgetListedComments(context);
-
-  const retryFailing = () => context.dispatch(failingItemsRetried());
-  retryFailing();
-  context.onChange(
-    (state) => state.connection.online,
-    (online) => online && retryFailing(),
-  );
+  retryFailingItems(context);
 
   runLine(context, () => sendWithdrawals(context));
   runLine(context, createWritingSender(context));

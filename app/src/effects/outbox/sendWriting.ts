@@ -60,7 +60,8 @@ export function createWritingSender(
         dispatch(backoffChanged(true));
         throw error;
       }
-      park(context, item, refusal(KEEPS_FAILING, t('sync.keepsFailing')));
+      const reason = refusal(KEEPS_FAILING, t('sync.keepsFailing'));
+      park(context, item, reason, { isQuiet: count > MAX_FAULTS });
     }
     return true;
   };
