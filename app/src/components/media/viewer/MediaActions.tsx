@@ -13,7 +13,10 @@ import { RequestSheet } from '../../RequestSheet';
 /** Both changes reject with the server's refusal. */
 export type MediaEdits = {
   online: boolean;
-  setCaption: (item: Media, caption: string) => Promise<unknown>;
+  /** `seen` is the item as it was when the person began to write. */
+  setCaption: (seen: Media, caption: string) => Promise<unknown>;
+  /** The question of whose caption stays, while it is open. */
+  twoVersions?: ReactElement | null;
   remove: (item: Media, reason: string | undefined) => Promise<unknown>;
 };
 
@@ -23,6 +26,7 @@ type Props = { item: Media; edits: MediaEdits };
 export function MediaActions({ item, edits }: Props): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState<'caption' | 'remove'>();
+  const [seen, setSeen] = useState(item);
   const needsReason = item.removable === 'with_reason';
   const shared = {
     disabledReason: !edits.online && t('common.needsConnection'),
@@ -36,7 +40,10 @@ export function MediaActions({ item, edits }: Props): ReactElement {
           icon="type"
           label={t('media.viewer.editCaption')}
           color={colors.onDark}
-          onPress={() => setOpen('caption')}
+          onPress={() => {
+            setSeen(item);
+            setOpen('caption');
+          }}
         />
       )}
       {item.removable !== 'no' && (
@@ -54,12 +61,14 @@ export function MediaActions({ item, edits }: Props): ReactElement {
           confirmLabel={t('common.save')}
           field={{
             label: t('media.caption'),
-            initial: item.caption ?? '',
+            initial: seen.caption ?? '',
             rule: captionBodySchema.shape.caption,
             autoFocus: true,
           }}
-          onSubmit={(caption) => edits.setCaption(item, caption)}
-        />
+          onSubmit={(caption) => edits.setCaption(seen, caption)}
+        >
+          {edits.twoVersions}
+        </RequestSheet>
       )}
       {open === 'remove' && (
         <RequestSheet
