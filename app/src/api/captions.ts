@@ -1,15 +1,15 @@
-import type { CaptionBody, Idea, Media } from '@frontline/core';
+import type { CaptionBody, Media } from '@frontline/core';
 import { t } from 'i18next';
 import type { ApiError } from '../helpers/apiError';
 import { baseApi, type ApiThunk } from './baseApi';
-import { request } from './client';
+import { latest } from './latest';
 
 type MediaKey = Pick<Media, 'id' | 'ideaId'>;
 
 /** Asks the server, not the cache. */
 export function fetchMedia({ id, ideaId }: MediaKey): ApiThunk<Media> {
   return async (dispatch) => {
-    const idea = await dispatch(request<Idea>({ url: `/ideas/${ideaId}` }));
+    const idea = await dispatch(latest.idea(ideaId));
     const item = idea.media.find((media) => media.id === id);
     if (item) return item;
     throw {
