@@ -16,13 +16,7 @@ import { goOffline, signInAs, startApp, until } from './support/app';
 import { network } from './support/network';
 import { hookIn } from './support/render';
 import { newOrganization, site } from './support/server';
-import {
-  allSent,
-  comment,
-  queueOf,
-  submitDraft,
-  typeDraft,
-} from './support/work';
+import { allSent, comment, queueOf, typeDraft } from './support/work';
 
 const BIN = { title: 'Move the scrap bin', relateText: 'It is a long walk.' };
 

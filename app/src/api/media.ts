@@ -1,5 +1,5 @@
-import type { CaptionBody, Media } from '@frontline/core';
-import { baseApi, type ApiThunk } from './baseApi';
+import type { Media } from '@frontline/core';
+import type { ApiThunk } from './baseApi';
 import { request } from './client';
 import { feedApi } from './feed';
 import { sendFile, type FileTransfer } from './sendFile';
@@ -46,18 +46,3 @@ export function cacheMedia(media: Media): ApiThunk<void> {
     );
   };
 }
-
-export const { useSetCaptionMutation } = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    setCaption: build.mutation<Media, MediaKey & CaptionBody>({
-      query: ({ id, ideaId, ...data }) => ({
-        method: 'PATCH',
-        url: mediaPath({ id, ideaId }),
-        data,
-      }),
-      invalidatesTags: (_media, _error, { ideaId }) => [
-        { type: 'Idea', id: ideaId },
-      ],
-    }),
-  }),
-});

@@ -3,7 +3,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSetCaptionMutation } from '../../../api/media';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { CancelUploadSheet } from '../../../components/media/CancelUploadSheet';
@@ -24,6 +23,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useUploads } from '../../../hooks/useUploads';
 import { colors, radii, spacing, tones } from '../../../theme';
 import { useHostedCapture } from './CaptureHost';
+import { useCaptionEdit } from './useCaptionEdit';
 
 type Props = {
   target: UploadTarget;
@@ -49,8 +49,8 @@ export function MediaSection({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const online = useOnline();
-  const [setCaption] = useSetCaptionMutation();
   const { ideaId, step, isDraft } = target;
+  const captionEdit = useCaptionEdit(ideaId);
   const { uploads, retry, withdraw } = useUploads(ideaId);
   const withdrawnIds = useAppSelector((state) => state.outbox.withdrawnIds);
   const [cancelling, setCancelling] = useState<string>();
@@ -115,13 +115,7 @@ export function MediaSection({
         media={attached}
         edits={{
           online,
-          setCaption: ({ id, caption: seen }, caption) =>
-            setCaption({
-              id,
-              ideaId,
-              caption,
-              expected: { caption: seen },
-            }).unwrap(),
+          ...captionEdit,
           remove: async ({ id }, reason) => withdraw(id, reason),
         }}
       />
