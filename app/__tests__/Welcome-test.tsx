@@ -4,6 +4,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import * as Linking from 'expo-linking';
 import { Root } from '../src/Root';
 import { lostConnection, network } from './support/network';
@@ -89,6 +90,42 @@ test('a server that arrives by link is used only once confirmed', async () => {
   await scan();
   await press('Connect');
   expect(await screen.findByText(`Server: ${offered}`)).toBeOnTheScreen();
+});
+
+test('a code can be typed after its sheet was closed, and after a restart', async () => {
+  const { admin } = await newOrganization();
+  await renderWithStore(<Root />);
+  await askForCode(admin.email);
+  await press('Close');
+  await press('I already have a code');
+  expect(await screen.findByLabelText('Code')).toBeOnTheScreen();
+
+  await screen.unmount();
+  await renderWithStore(<Root />);
+  await fireEvent.changeText(
+    await screen.findByLabelText('Work e-mail'),
+    admin.email,
+  );
+  await press('I already have a code');
+  await enterCode(await site.mail.nextCode(admin.email));
+  expect(await screen.findByText('No ideas yet')).toBeOnTheScreen();
+  expect(
+    network.requests.filter((line) => line === 'POST /auth/code'),
+  ).toHaveLength(1);
+});
+
+test('a code can be typed when the mail server was slower than the app would wait', async () => {
+  const { admin } = await newOrganization();
+  await renderWithStore(<Root />);
+  network.intercept(async (request, send) => {
+    const reply = await send();
+    if (!request.url.endsWith('/auth/code')) return reply;
+    throw new AxiosError('timeout exceeded', AxiosError.ETIMEDOUT);
+  });
+  await askForCode(admin.email);
+  await screen.findByText(/taking longer than usual/);
+  await enterCode(await site.mail.nextCode(admin.email));
+  expect(await screen.findByText('No ideas yet')).toBeOnTheScreen();
 });
 
 test('a link that opened the app leads to its screen after the sign-in', async () => {

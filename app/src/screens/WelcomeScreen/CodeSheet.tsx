@@ -11,9 +11,19 @@ import { Text } from '../../components/Text';
 import { isTemporary, toApiError } from '../../helpers/apiError';
 import { CodeInput } from './CodeInput';
 
-type Props = { email: string; onClose: () => void };
+export type CodeRequest = {
+  email: string;
+  /** What the sheet says of the mail. */
+  lead?: 'codeSent' | 'codeSlow' | 'codeEarlier';
+};
 
-export function CodeSheet({ email, onClose }: Props): ReactElement {
+type Props = CodeRequest & { onClose: () => void };
+
+export function CodeSheet({
+  email,
+  lead = 'codeSent',
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const [verifyCode, verifying] = useVerifyCodeMutation();
@@ -61,7 +71,7 @@ export function CodeSheet({ email, onClose }: Props): ReactElement {
         </ButtonRow>
       }
     >
-      <Text>{t('welcome.codeSent', { email })}</Text>
+      <Text>{t(`welcome.${lead}`, { email })}</Text>
       <CodeInput value={code} onChange={type} />
       <ErrorNotice
         error={verifying.error ?? resending.error}

@@ -9,10 +9,11 @@ import { useCheckDomainMutation, useSendCodeMutation } from '../../api/auth';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import type { SignInParams } from '../../constants/routes';
 import { isTemporary, toApiError, type ApiError } from '../../helpers/apiError';
 import { colors, radii, spacing, typography } from '../../theme';
-import { CodeSheet } from './CodeSheet';
+import { CodeSheet, type CodeRequest } from './CodeSheet';
 
 export function SignInForm(): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function SignInForm(): ReactElement {
   const [checkDomain] = useCheckDomainMutation();
   const [sendCode] = useSendCodeMutation();
   const [failure, setFailure] = useState<ApiError>();
-  const [sentTo, setSentTo] = useState<string>();
+  const [awaited, setAwaited] = useState<CodeRequest>();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(emailBodySchema),
     defaultValues: { email: '' },
@@ -35,11 +36,19 @@ export function SignInForm(): ReactElement {
     try {
       const { organizationFound } = await checkDomain({ email }).unwrap();
       if (!organizationFound) return navigation.navigate('NotSetUp', { email });
-      await sendCode({ email }).unwrap();
-      setSentTo(email);
+      const { error } = await sendCode({ email });
+      if (!error) return setAwaited({ email });
+      // The server goes on waiting for a slow mail server after this phone has given up.
+      if (toApiError(error).code !== 'timeout') throw error;
+      setAwaited({ email, lead: 'codeSlow' });
     } catch (error) {
       setFailure(toApiError(error));
     }
+  });
+  // Asks for no mail, since a new code would end the one in hand.
+  const enterCode = handleSubmit(({ email }) => {
+    setFailure(undefined);
+    setAwaited({ email, lead: 'codeEarlier' });
   });
 
   return (
@@ -75,9 +84,14 @@ export function SignInForm(): ReactElement {
         busy={formState.isSubmitting}
         onPress={submit}
       />
-      {sentTo ? (
-        <CodeSheet email={sentTo} onClose={() => setSentTo(undefined)} />
-      ) : null}
+      <Touchable onPress={() => enterCode()} style={styles.haveCode}>
+        <Text centered color={colors.onDark} style={styles.link}>
+          {t('welcome.haveCode')}
+        </Text>
+      </Touchable>
+      {awaited && (
+        <CodeSheet {...awaited} onClose={() => setAwaited(undefined)} />
+      )}
     </View>
   );
 }
@@ -85,6 +99,8 @@ export function SignInForm(): ReactElement {
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
   field: { gap: spacing.sm },
+  haveCode: { justifyContent: 'center' },
+  link: { textDecorationLine: 'underline' },
   input: {
     minHeight: 60,
     paddingHorizontal: spacing.lg,
