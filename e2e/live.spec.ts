@@ -1,5 +1,6 @@
 import { expect, ideaAt, test } from './support/index.ts';
 import { commentsPath, setOffline, writeComment } from './support/offline.ts';
+import { addReward, earnPoints } from './support/rewards.ts';
 
 test("a comment, a vote and an advance arrive in a colleague's browser", async ({
   org,
@@ -58,4 +59,28 @@ test('the Feed follows live, a notice opens its place, and a reconnect catches u
   });
   await page.getByRole('status').getByRole('button', { name: 'Open' }).click();
   await expect(page.getByText('can you look?')).toBeVisible();
+});
+
+test('the notice of an order opens it, for an admin and then for its buyer', async ({
+  org,
+  open,
+}) => {
+  const ana = await org.add('Ana');
+  await earnPoints(org.admin, ana, 60);
+  const reward = await addReward(org.admin);
+  const { id } = await ana.api.post('/redemptions', { rewardId: reward.id });
+
+  const admin = await open(org.admin, '/app/inbox');
+  await admin.getByText('Ana ordered a reward').click();
+  await expect(admin).toHaveURL(new RegExp(`/orders/${id}/settle$`));
+  const buyer = await open(ana, `/app/orders/${id}`);
+  await expect(buyer.getByText('Pending')).toBeVisible();
+
+  await admin.getByRole('button', { name: /fulfil/i }).click();
+  const sheet = admin.getByRole('dialog');
+  await sheet.getByRole('textbox').fill('CODE-4711');
+  await sheet.getByRole('button', { name: /fulfil/i }).click();
+  await expect(buyer.getByText('CODE-4711')).toBeVisible();
+  await admin.getByRole('button', { name: 'All orders' }).click();
+  await expect(admin).toHaveURL(/admin\/redemptions$/);
 });

@@ -48,6 +48,8 @@ export type RootParams = {
     | { q?: string; step?: Step; teamId?: string; doneWithinDays?: number }
     | undefined;
   Story: { id: string };
+  Order: { id: string };
+  OrderToSettle: { id: string };
 };
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<

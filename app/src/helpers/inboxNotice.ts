@@ -19,9 +19,20 @@ export function describeNotice(notice: Notice): string {
 
 export function openNotice(
   navigation: Pick<RootNavigation, 'navigate'>,
-  notice: Pick<Notice, 'kind' | 'ideaId'>,
+  notice: Pick<Notice, 'kind' | 'ideaId' | 'orderId'>,
 ): void {
   const place = placeOfNotice(notice);
-  if (place) navigation.navigate('IdeaDetail', place);
-  else navigation.navigate('Tabs', { screen: 'Score' }, { pop: true });
+  switch (place.type) {
+    case 'idea':
+      return navigation.navigate('IdeaDetail', {
+        id: place.id,
+        focus: place.focus,
+      });
+    case 'order':
+      return navigation.navigate('Order', { id: place.id });
+    case 'orderToSettle':
+      return navigation.navigate('OrderToSettle', { id: place.id });
+    case 'score':
+      return navigation.navigate('Tabs', { screen: 'Score' }, { pop: true });
+  }
 }

@@ -7,6 +7,7 @@ import { streamPushChannel } from '../effects/live/streamPush';
 import { IdeaDetailScreen } from '../screens/IdeaDetailScreen/IdeaDetailScreen';
 import { InboxScreen } from '../screens/InboxScreen/InboxScreen';
 import { NewIdeaScreen } from '../screens/NewIdeaScreen/NewIdeaScreen';
+import { OrderScreen } from '../screens/ScoreScreen/OrderScreen';
 import { SearchScreen } from '../screens/SearchScreen/SearchScreen';
 import { VerificationQueueScreen } from '../screens/VerificationQueueScreen/VerificationQueueScreen';
 import { BesideRail } from './BesideRail';
@@ -18,6 +19,10 @@ import { TabNavigation } from './TabNavigation';
 
 const StoryScreen = lazy(async () => ({
   default: (await import('../screens/StoryScreen/StoryScreen')).StoryScreen,
+}));
+const OrderToSettleScreen = lazy(async () => ({
+  default: (await import('../screens/AdminScreen/rewards/OrderToSettleScreen'))
+    .OrderToSettleScreen,
 }));
 
 const Stack = createNativeStackNavigator<RootParams>();
@@ -46,6 +51,8 @@ export function RootNavigation(): ReactElement {
           component={VerificationQueueScreen}
         />
         <Stack.Screen name="Inbox" component={InboxScreen} />
+        <Stack.Screen name="Order" component={OrderScreen} />
+        <Stack.Screen name="OrderToSettle" component={OrderToSettleScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
       </Stack.Navigator>
       <PushNotices channel={streamPushChannel} />

@@ -42,6 +42,8 @@ export const linking: LinkingOptions<RootParams> = {
       Story: 'ideas/:id/story',
       VerificationQueue: 'verify',
       Inbox: 'inbox',
+      Order: 'orders/:id',
+      OrderToSettle: 'orders/:id/settle',
       Search: { path: 'search', parse: { doneWithinDays: Number } },
     },
   },

@@ -12,6 +12,7 @@ export const MAILED_KINDS = [
   'nudged',
   'rejected',
   'stalled',
+  'order_placed',
   'order_fulfilled',
   'order_refused',
 ] as const;
@@ -45,6 +46,8 @@ export const inboxEntrySchema = z.object({
   kind: inboxKindSchema,
   /** Null for an order. */
   ideaId: idSchema.nullable(),
+  /** Null for an idea. */
+  orderId: idSchema.nullable(),
   /** The idea's title, or the reward's name. */
   title: z.string(),
   actor: personSchema.nullable(),

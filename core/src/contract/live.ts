@@ -4,6 +4,7 @@ import type { InboxKind } from './inbox.ts';
 export interface Notice {
   kind: InboxKind;
   ideaId: string | null;
+  orderId?: string | null;
   /** The idea's title, or the reward's name. */
   title: string;
   actorName: string | null;
@@ -20,14 +21,24 @@ export type LiveEvent =
       ideaId: string;
       teamId: string;
       change: 'idea' | 'comments' | 'tasks' | 'media' | 'deleted';
+      /** Only its own people hear of it, so it is the listener's whatever its team. */
+      isPrivate?: true;
     }
   | { type: 'inbox'; notice?: Notice }
   /** The balance, its history or an order. */
   | { type: 'points' }
   /** The catalog, or the admins' list of orders. */
   | { type: 'rewards' }
-  /** The profile, role, teams, sessions or organization. */
-  | { type: 'me' };
+  /** The listener's profile, role, teams, sessions, passkeys or organization. */
+  | { type: 'me' }
+  /** The listener has opened this idea, maybe on another device. */
+  | { type: 'seen'; ideaId: string }
+  /** These people are new, or their name, photo, role, teams or state changed. */
+  | { type: 'people'; userIds: string[] }
+  /** The settings, point rules or teams. */
+  | { type: 'organization' }
+  /** What only admins see: their log, the accounts and the orders. */
+  | { type: 'admin' };
 
 export interface IdeaPlace {
   id: string;
@@ -41,10 +52,21 @@ const PANELS: Partial<Record<InboxKind, IdeaPlace['focus']>> = {
   join_requested: 'people',
 };
 
-/** Where a notice leads, in the app and from a mail. Null means Score & rewards. */
+export type NoticePlace =
+  | ({ type: 'idea' } & IdeaPlace)
+  | { type: 'order' | 'orderToSettle'; id: string }
+  | { type: 'score' };
+
+/** Where a notice leads, in the app and from a mail. */
 export function placeOfNotice({
   kind,
   ideaId,
-}: Pick<Notice, 'kind' | 'ideaId'>): IdeaPlace | null {
-  return ideaId === null ? null : { id: ideaId, focus: PANELS[kind] };
+  orderId,
+}: Pick<Notice, 'kind' | 'ideaId' | 'orderId'>): NoticePlace {
+  if (ideaId) return { type: 'idea', id: ideaId, focus: PANELS[kind] };
+  if (!orderId) return { type: 'score' };
+  return {
+    type: kind === 'order_placed' ? 'orderToSettle' : 'order',
+    id: orderId,
+  };
 }

@@ -50,7 +50,7 @@ export type RewardChangeBody = z.infer<typeof rewardChangeBodySchema>;
 
 const redemptionStatusSchema = z.enum(['pending', 'fulfilled', 'refused']);
 
-/** GET /redemptions pages through the caller's orders, newest first. */
+/** GET /redemptions pages through the caller's orders, newest first. GET /redemptions/{id} is one. */
 export const redemptionSchema = z.object({
   id: idSchema,
   userId: idSchema,
@@ -72,7 +72,7 @@ export const redeemBodySchema = z.object({
 });
 export type RedeemBody = z.infer<typeof redeemBodySchema>;
 
-/** GET /admin/redemptions, newest first. */
+/** GET /admin/redemptions, newest first. GET /admin/redemptions/{id} is one. */
 export const ordersQuerySchema = pageQuerySchema.extend({
   status: redemptionStatusSchema.optional(),
 });

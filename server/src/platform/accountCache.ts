@@ -38,10 +38,11 @@ export class AccountCache {
     events.subscribe({
       onEvent: ({ orgId, userIds = [], event }) => {
         if (!isAccountEvent(event)) return;
-        const changed =
-          event.type === 'peopleChanged'
-            ? [...userIds, everyoneIn(orgId)]
-            : [orgId];
+        const changed = {
+          peopleChanged: [...userIds, everyoneIn(orgId)],
+          sessionsChanged: userIds,
+          organizationChanged: [orgId],
+        }[event.type];
         this.#version += 1;
         for (const id of changed) this.#changedAt.set(id, this.#version);
       },

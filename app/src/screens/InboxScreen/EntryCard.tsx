@@ -26,6 +26,7 @@ const APPEARANCE: Record<InboxKind, [IconName, Tone]> = {
   nudged: ['check-circle', 'accent'],
   rejected: ['rotate-ccw', 'warning'],
   stalled: ['clock', 'warning'],
+  order_placed: ['package', 'accent'],
   order_fulfilled: ['gift', 'success'],
   order_refused: ['gift', 'danger'],
   commented: ['message-circle', 'info'],

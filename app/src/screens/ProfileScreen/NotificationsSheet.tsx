@@ -1,4 +1,8 @@
-import { MAILED_KINDS, type NotificationSettings } from '@frontline/core';
+import {
+  canAdminister,
+  MAILED_KINDS,
+  type NotificationSettings,
+} from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +16,10 @@ type Props = { onClose: () => void };
 
 export function NotificationsSheet({ onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { notificationSettings: saved } = useMe();
+  const { notificationSettings: saved, role } = useMe();
+  const kinds = MAILED_KINDS.filter(
+    (kind) => kind !== 'order_placed' || canAdminister(role),
+  );
   const offlineReason = useOfflineReason();
   const [changes, setChanges] = useState<NotificationSettings>({});
   const [changeProfile] = useChangeProfileMutation();
@@ -27,7 +34,7 @@ export function NotificationsSheet({ onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <View>
-        {MAILED_KINDS.map((kind) => (
+        {kinds.map((kind) => (
           <SwitchRow
             key={kind}
             label={t(`profile.kinds.${kind}`)}

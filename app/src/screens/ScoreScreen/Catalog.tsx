@@ -14,6 +14,13 @@ export function Catalog({ header, balance, onOrdered }: Props): ReactElement {
   const { t } = useTranslation();
   const rewards = usePagedList(useGetRewardsInfiniteQuery());
   const [chosen, setChosen] = useState<Reward>();
+  // A reward that has left the catalog was retired.
+  const current =
+    chosen &&
+    (rewards.items?.find(({ id }) => id === chosen.id) ?? {
+      ...chosen,
+      active: false,
+    });
   return (
     <>
       <PagedList
@@ -34,9 +41,9 @@ export function Catalog({ header, balance, onOrdered }: Props): ReactElement {
           />
         }
       />
-      {chosen && (
+      {current && (
         <RedeemSheet
-          reward={chosen}
+          reward={current}
           balance={balance}
           onOrdered={onOrdered}
           onClose={() => setChosen(undefined)}

@@ -5,20 +5,14 @@ import { useGetMyOrdersInfiniteQuery } from '../../api/rewards';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { OrderHeading } from '../../components/OrderHeading';
+import { OrderStatusPill } from '../../components/OrderStatusPill';
 import { PagedList } from '../../components/PagedList';
 import { Panel } from '../../components/Panel';
-import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useUnansweredOrder } from './useUnansweredOrder';
 
-const statusTones = {
-  pending: 'warning',
-  fulfilled: 'success',
-  refused: 'danger',
-} as const;
-
-function OrderCard({ order }: { order: Redemption }): ReactElement {
+export function MyOrderCard({ order }: { order: Redemption }): ReactElement {
   const { t } = useTranslation();
   const [unanswered, setUnanswered] = useUnansweredOrder(order.rewardId);
   useEffect(() => {
@@ -28,10 +22,7 @@ function OrderCard({ order }: { order: Redemption }): ReactElement {
   return (
     <Card>
       <OrderHeading order={order}>
-        <Pill
-          label={t(`score.statuses.${order.status}`)}
-          tone={statusTones[order.status]}
-        />
+        <OrderStatusPill status={order.status} />
       </OrderHeading>
       <Text>{t(`score.statusHints.${order.status}`)}</Text>
       {/* A note can hold a gift card's code, which has to be copied. */}
@@ -52,7 +43,7 @@ export function Orders({ header }: Props): ReactElement {
     <PagedList
       {...usePagedList(useGetMyOrdersInfiniteQuery())}
       header={header}
-      renderItem={(order) => <OrderCard order={order} />}
+      renderItem={(order) => <MyOrderCard order={order} />}
       empty={
         <EmptyState
           icon="package"

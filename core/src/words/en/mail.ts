@@ -9,6 +9,7 @@ const HEADLINES: Record<MailedKind, (who: string, title: string) => string> = {
   nudged: (who, title) => `${who} asks you to verify ${title}`,
   rejected: (who, title) => `${who} sent ${title} back to Experiment`,
   stalled: (_, title) => `${title} has not moved for a while`,
+  order_placed: (who, title) => `${who} ordered ${title}`,
   order_fulfilled: (_, title) => `Your order of ${title} is fulfilled`,
   order_refused: (_, title) =>
     `Your order of ${title} was refused, and its points are back`,

@@ -1,13 +1,15 @@
 import type { ValuesOf } from '@frontline/core';
 import type { AdminLogKey } from '@frontline/core/catalog';
 import type { CallerWrite } from '../../platform/scope.ts';
+import { listAdminIds } from './admins.ts';
 
-/** Stores a key and its values, which are worded when the log is read. */
+/** Stores a key and its values, which are worded when the log is read. The admins' screens follow. */
 export async function recordAdminAction<Key extends AdminLogKey>(
-  { db, orgId, caller, now }: CallerWrite,
+  tx: CallerWrite,
   code: Key,
   ...[values]: ValuesOf<Key>
 ): Promise<void> {
+  const { db, orgId, caller, now } = tx;
   await db
     .insertInto('admin_actions')
     .values({
@@ -19,4 +21,5 @@ export async function recordAdminAction<Key extends AdminLogKey>(
       createdAt: now.toISOString(),
     })
     .execute();
+  tx.publish({ type: 'admin' }, await listAdminIds(tx));
 }

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { DAY_MS } from '@frontline/core';
 import { sql } from 'kysely';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
@@ -7,6 +8,7 @@ import { afterAll, expect, test } from 'vitest';
 import { PATIENTLY } from '../../../test/events.ts';
 import { addCrew, ideaAt } from '../../../test/ideas.ts';
 import { startTestServer } from '../../../test/server.ts';
+import { MAIL_JOB } from './mailNotice.ts';
 
 const received: { to: string; mail: ParsedMail }[] = [];
 const refusedAddresses = new Set<string>();
@@ -38,10 +40,6 @@ const server = await startTestServer({ smtpUrl: `smtp://127.0.0.1:${port}` });
 
 const mailsTo = ({ email }) =>
   received.filter(({ to }) => to === email).map(({ mail }) => mail);
-const arrival = (person) =>
-  expect
-    .poll(() => mailsTo(person).length, { ...PATIENTLY, timeout: 50_000 })
-    .toBe(1);
 const queueRunsDry = () =>
   expect
     .poll(
@@ -95,25 +93,137 @@ test(
     const admin = await org.addPerson('Ada', { role: 'admin' });
     outage.isOn = true;
     await mention('For two', [bo, cy]);
+    const mistyped = await mention('Mistyped', [admin]);
+    await mention('Corrected', [admin]);
     const regretted = await mention('Regretted', [di]);
     await expect
       .poll(() => outage.turnedAway, PATIENTLY)
       .toBeGreaterThanOrEqual(3);
     await admin.patch(`/admin/people/${cy.id}`, { active: false });
     await ana.delete(`/comments/${regretted.id}`);
+    await ana.delete(`/comments/${mistyped.id}`);
     outage.isOn = false;
     await queueRunsDry();
     expect([bo, cy, di].map((person) => mailsTo(person).length)).toEqual([
       1, 0, 0,
     ]);
+    expect(mailsTo(admin)).toMatchObject([
+      { text: expect.stringContaining('> Corrected') },
+    ]);
+
+    await mention('Meant', [di]);
+    await queueRunsDry();
+    expect(mailsTo(di)).toHaveLength(1);
   },
 );
 
-test('one refused address holds up nobody else’s mail', async () => {
+test('a refused mailbox is not tried again, and holds up nobody else’s mail', async () => {
   const { bo, cy, di, mention } = await setUp();
   refusedAddresses.add(cy.email);
   await mention('For three', [bo, cy, di]);
-  await arrival(bo);
-  await arrival(di);
-  expect(mailsTo(cy)).toEqual([]);
+  await queueRunsDry();
+  expect([bo, cy, di].map((person) => mailsTo(person).length)).toEqual([
+    1, 0, 1,
+  ]);
+});
+
+test('an unread entry is mailed once, whatever folds into it, and a later one again', async () => {
+  const { org, ana, bo, idea, mention } = await setUp();
+  await Promise.all(
+    Array.from({ length: 30 }, (_, turn) => mention(`${turn}`, [bo])),
+  );
+  await ana.post(`/ideas/${idea.id}/collaborators`, { userId: bo.id });
+  await queueRunsDry();
+  const { rows: jobs } =
+    await sql`select from pgboss.job where name = 'mail-notice' and data->>'orgId' = ${org.id}`.execute(
+      server.services.database.system,
+    );
+  expect([jobs.length, mailsTo(bo).length]).toEqual([1, 1]);
+
+  await bo.post(`/ideas/${idea.id}/seen`);
+  await ana.post(`/ideas/${idea.id}/comments`, { text: 'Not for mail' });
+  await mention('Again', [bo]);
+  await queueRunsDry();
+  expect(mailsTo(bo)).toHaveLength(2);
+});
+
+test('a reminder to vote is mailed despite an unread entry, once its last mail is a day old', async () => {
+  const org = await server.newOrganization();
+  const { ana, bo, cy } = await addCrew(org);
+  const { id } = await ideaAt('verify', ana);
+  await ana.post(`/ideas/${id}/nudges`, { userId: bo.id });
+  server.clock.advance(DAY_MS);
+  await ana.post(`/ideas/${id}/comments`, {
+    text: 'Please',
+    mentionIds: [bo.id],
+  });
+  await ana.post(`/ideas/${id}/nudges`, { userId: cy.id });
+  await queueRunsDry();
+  expect([bo, cy].map((person) => mailsTo(person).length)).toEqual([1, 2]);
+});
+
+test('an address that has never signed in gets no idea’s title, not from a queued job either', async () => {
+  const { org, idea, mention } = await setUp();
+  const invited = await org.addPerson('Typo', { signedIn: false });
+  await mention('Hello', [invited]);
+  const { jobs, database } = server.services;
+  await jobs.enqueue(database.system, MAIL_JOB, {
+    orgId: org.id,
+    recipientIds: [invited.id],
+    notice: {
+      kind: 'added',
+      ideaId: idea.id,
+      title: idea.title,
+      actorName: 'Ana',
+      detail: null,
+      commentId: null,
+    },
+  });
+  jobs.wake(MAIL_JOB);
+  await queueRunsDry();
+  expect(mailsTo(invited)).toEqual([]);
+  expect((await invited.get('/inbox')).unreadCount).toBe(1);
+});
+
+test('admins are told of an order and its buyer of the outcome, each with a link to it', async () => {
+  const { org, ana, bo } = await setUp();
+  const ada = await org.addPerson('Ada', { role: 'admin' });
+  const eve = await org.addPerson('Eve', { role: 'admin' });
+  await ideaAt('experiment', ana);
+  const reward = await ada.post('/admin/rewards', {
+    name: 'Coffee',
+    description: '',
+    cost: 1,
+    kind: 'benefit',
+  });
+  const order = { id: crypto.randomUUID(), rewardId: reward.id };
+  const { id } = await ana.post('/redemptions', order);
+  await ana.post('/redemptions', order);
+  expect((await eve.get('/inbox')).items).toMatchObject([
+    { kind: 'order_placed', orderId: id, read: false },
+  ]);
+  expect(await eve.get(`/admin/redemptions/${id}`)).toMatchObject({
+    person: { id: ana.id },
+  });
+
+  await ada.patch(`/admin/redemptions/${id}`, {
+    status: 'fulfilled',
+    note: 'CODE-1',
+  });
+  expect((await eve.get('/inbox')).unreadCount).toBe(0);
+  expect((await ana.get('/inbox')).items).toMatchObject([
+    { kind: 'order_fulfilled', orderId: id },
+  ]);
+  expect(await ana.get(`/redemptions/${id}`)).toMatchObject({ note: 'CODE-1' });
+  expect((await bo.request('GET', `/redemptions/${id}`)).status).toBe(404);
+
+  await queueRunsDry();
+  expect(mailsTo(eve)).toMatchObject([
+    {
+      subject: 'Ana ordered “Coffee”',
+      text: expect.stringContaining(`/app/orders/${id}/settle\n`),
+    },
+  ]);
+  expect(mailsTo(ana)[0]?.text).toContain(`/app/orders/${id}\n`);
+  expect(mailsTo(bo)).toEqual([]);
 });

@@ -1,4 +1,12 @@
+import {
+  DAY_MS,
+  type MailedKind,
+  needsAction,
+  type NotificationSettings,
+} from '@frontline/core';
+import { sql } from 'kysely';
 import type { Job } from '../../platform/jobs.ts';
+import { isMailboxRefused } from '../../platform/mail.ts';
 import {
   scopeOf,
   transact,
@@ -6,6 +14,7 @@ import {
   type Write,
 } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
+import { lookUpPeople } from '../directory/people.ts';
 import { wordMail, type MailedNotice } from './mailWording.ts';
 
 type QueuedNotice = MailedNotice & { commentId: string | null };
@@ -15,6 +24,16 @@ interface MailOrder {
   notice: QueuedNotice;
   recipientIds: string[];
 }
+
+interface Addressee {
+  notificationSettings: NotificationSettings;
+  firstSignedInAt: string | null;
+}
+
+export type Recipient = Addressee & { id: string; entryId: string };
+
+/** These are meant for someone who has not looked, so an unread entry holds them back only for a day. */
+const REMINDERS: MailedKind[] = ['vote_wanted', 'nudged', 'stalled'];
 
 /** From a few seconds apart to an hour apart, for about three days. */
 export const MAIL_JOB: Job<MailOrder> = {
@@ -28,8 +47,16 @@ export const MAIL_JOB: Job<MailOrder> = {
   },
 };
 
+/** Until its owner has signed in, an address may be a stranger's. */
+function takesMail(person: Addressee, kind: MailedKind): boolean {
+  return (
+    person.firstSignedInAt !== null &&
+    person.notificationSettings[kind] !== false
+  );
+}
+
 /** One job, however many recipients, so that the write that causes it stays short. */
-export async function enqueueMail(
+async function enqueueMail(
   tx: Write,
   notice: QueuedNotice,
   recipientIds: string[],
@@ -44,19 +71,84 @@ export async function enqueueMail(
   tx.afterCommit(() => jobs.wake(MAIL_JOB));
 }
 
+/** Mails those recipients of a notice whose unread entry has not been mailed yet. */
+export async function mailOnce(
+  tx: Write,
+  notice: QueuedNotice,
+  recipients: Recipient[],
+): Promise<void> {
+  const willing = recipients.filter((person) => takesMail(person, notice.kind));
+  if (willing.length === 0) return;
+  const againIfBefore = REMINDERS.includes(notice.kind)
+    ? new Date(tx.now.getTime() - DAY_MS).toISOString()
+    : '-infinity';
+  const due = await tx.db
+    .updateTable('inbox_entries')
+    .set({ mailedAt: tx.now.toISOString() })
+    .where('orgId', '=', tx.orgId)
+    .where('userId', '=', sql<string>`any(${willing.map(({ id }) => id)})`)
+    .where(
+      'id',
+      '=',
+      sql<string>`any(${willing.map(({ entryId }) => entryId)})`,
+    )
+    .where(sql<boolean>`("mailedAt" is null or "mailedAt" <= ${againIfBefore})`)
+    .returning('userId')
+    .execute();
+  await enqueueMail(
+    tx,
+    notice,
+    due.map(({ userId }) => userId),
+  );
+}
+
+/** The comment that a mail was to quote is gone, so the entry's one mail goes to its next notice. */
+function passOnMail(
+  scope: Scope,
+  dropped: QueuedNotice,
+  person: Omit<Recipient, 'entryId'>,
+): Promise<void> {
+  return transact(scope, async (tx) => {
+    const entry = await tx.db
+      .updateTable('inbox_entries')
+      .set({ mailedAt: null })
+      .where('orgId', '=', tx.orgId)
+      .where('userId', '=', person.id)
+      .where('ideaId', '=', dropped.ideaId)
+      .where(sql<boolean>`not read`)
+      .returning(['id', 'kind', 'title', 'actorId', 'commentId', 'detail'])
+      .executeTakeFirst();
+    if (!entry || entry.commentId === dropped.commentId) return;
+    const { id: entryId, kind, actorId, ...words } = entry;
+    if (!needsAction(kind)) return;
+    const people = await lookUpPeople(tx, [actorId]);
+    const actorName = actorId && people.person(actorId).displayName;
+    await mailOnce(tx, { ...dropped, ...words, kind, actorName }, [
+      { ...person, entryId },
+    ]);
+  });
+}
+
 /** Sends by how things stand now, which after a delay may differ from when it was queued. */
 async function send(
-  { db, orgId, services }: Scope,
+  scope: Scope,
   notice: QueuedNotice,
   userId: string,
 ): Promise<void> {
+  const { db, orgId, services } = scope;
   const user = await db
     .selectFrom('users')
-    .select(['email', 'active', 'notificationSettings'])
+    .select([
+      'id',
+      'email',
+      'active',
+      'notificationSettings',
+      'firstSignedInAt',
+    ])
     .where('orgId', '=', orgId)
     .where('id', '=', userId)
     .executeTakeFirst();
-  if (!user?.active || user.notificationSettings[notice.kind] === false) return;
+  if (!user?.active || !takesMail(user, notice.kind)) return;
 
   let { detail } = notice;
   if (notice.commentId) {
@@ -66,13 +158,21 @@ async function send(
       .where('orgId', '=', orgId)
       .where('id', '=', notice.commentId)
       .executeTakeFirst();
-    if (!comment?.text) return;
+    if (!comment?.text) return passOnMail(scope, notice, user);
     detail = comment.text;
   }
-  await services.mailer.send({
-    to: user.email,
-    ...wordMail({ ...notice, detail }, services.config.publicUrl),
-  });
+  try {
+    await services.mailer.send({
+      to: user.email,
+      ...wordMail({ ...notice, detail }, services.config.publicUrl),
+    });
+  } catch (error) {
+    if (!isMailboxRefused(error)) throw error;
+    services.log.warn(
+      { err: error, orgId, userId },
+      'The mail server refused a mailbox, so its notice is not sent again',
+    );
+  }
 }
 
 export function sendNoticeMail(

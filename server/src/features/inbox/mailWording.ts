@@ -15,8 +15,16 @@ export interface MailedNotice extends Notice {
 
 function pathOf(notice: Notice): string {
   const place = placeOfNotice(notice);
-  if (!place) return 'score';
-  return `ideas/${place.id}${place.focus ? `?focus=${place.focus}` : ''}`;
+  switch (place.type) {
+    case 'idea':
+      return `ideas/${place.id}${place.focus ? `?focus=${place.focus}` : ''}`;
+    case 'order':
+      return `orders/${place.id}`;
+    case 'orderToSettle':
+      return `orders/${place.id}/settle`;
+    case 'score':
+      return 'score';
+  }
 }
 
 export function wordMail(

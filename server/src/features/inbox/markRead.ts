@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { refusal } from '../../platform/http/errors.ts';
-import type { CallerWrite } from '../../platform/scope.ts';
+import type { CallerWrite, Write } from '../../platform/scope.ts';
 
 function markingRead({ db, orgId, caller }: CallerWrite) {
   return db
@@ -24,6 +24,28 @@ export async function markIdeaRead(
     .where(sql<boolean>`not read`)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows > 0) tellOwnDevices(tx);
+  tx.publish({ type: 'seen', ideaId }, [tx.caller.id]);
+}
+
+/** An order that one admin has settled no longer needs any of them. */
+export async function markOrderHandled(
+  tx: Write,
+  orderId: string,
+  adminIds: string[],
+): Promise<void> {
+  const marked = await tx.db
+    .updateTable('inbox_entries')
+    .set({ read: true })
+    .where('orgId', '=', tx.orgId)
+    .where('userId', '=', sql<string>`any(${adminIds})`)
+    .where('orderId', '=', orderId)
+    .where(sql<boolean>`not read`)
+    .returning('userId')
+    .execute();
+  tx.publish(
+    { type: 'inbox' },
+    marked.map(({ userId }) => userId),
+  );
 }
 
 export async function markEntryRead(

@@ -1,20 +1,16 @@
-import {
-  type InboxKind,
-  needsAction,
-  type Notice,
-  type NotificationSettings,
-} from '@frontline/core';
+import { type InboxKind, needsAction, type Notice } from '@frontline/core';
 import { sql } from 'kysely';
 import { type Params, prepare } from '../../platform/database/prepare.ts';
 import type { Write } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
-import { enqueueMail } from './mailNotice.ts';
+import { mailOnce, type Recipient } from './mailNotice.ts';
 
 export interface Notification {
   kind: InboxKind;
   recipientIds: string[];
   actorId: string | null;
   ideaId: string | null;
+  orderId?: string;
   /** The idea's title, or the reward's name. */
   title: string;
   /** A reason, a note, a task or the step reached. */
@@ -37,8 +33,9 @@ const HEADLINE = ['kind', 'weight', 'actorId', 'commentId', 'detail'].map(
     ),
 );
 
-type Filed = Required<Omit<Notification, 'commentId'>> & {
+type Filed = Required<Omit<Notification, 'commentId' | 'orderId'>> & {
   orgId: string;
+  orderId: string | null;
   commentId: string | null;
   weight: number;
   time: string;
@@ -46,17 +43,14 @@ type Filed = Required<Omit<Notification, 'commentId'>> & {
 
 // Writes on one idea hold its lock and other ideas have other entries, so two of these never wait for each other.
 const fileNotice = prepare(
-  (_db, params: Params<Filed>) => sql<{
-    id: string;
-    settings: NotificationSettings;
-  }>`
+  (_db, params: Params<Filed>) => sql<Recipient>`
     with recipients as (
-      select id, "notificationSettings" as settings from users
+      select id, "notificationSettings", "firstSignedInAt" from users
       where "orgId" = ${params.orgId} and id = any(${params.recipientIds}) and active and id is distinct from ${params.actorId}
     ), filed as (
       insert into inbox_entries as entry
-        ("orgId", "userId", "ideaId", title, kind, weight, "actorId", "commentId", detail, kinds, points, "updatedAt")
-      select ${params.orgId}, id, ${params.ideaId}, ${params.title}, ${params.kind}, ${params.weight}, ${params.actorId},
+        ("orgId", "userId", "ideaId", "orderId", title, kind, weight, "actorId", "commentId", detail, kinds, points, "updatedAt")
+      select ${params.orgId}, id, ${params.ideaId}, ${params.orderId}, ${params.title}, ${params.kind}, ${params.weight}, ${params.actorId},
         ${params.commentId}, ${params.detail}, array[${params.kind}], ${params.points}, ${params.time}
       from recipients order by id
       on conflict ("orgId", "userId", "ideaId") where not read do update set
@@ -66,8 +60,9 @@ const fileNotice = prepare(
         count = entry.count + 1,
         points = entry.points + excluded.points,
         "updatedAt" = excluded."updatedAt"
+      returning id as "entryId", "userId"
     )
-    select id, settings from recipients`,
+    select recipients.*, "entryId" from recipients join filed on "userId" = id`,
 );
 
 /** Tells people in their inbox, live, and by mail. The actor and deactivated people are left out. */
@@ -75,11 +70,12 @@ export async function notify(
   tx: Write,
   notification: Notification,
 ): Promise<void> {
-  const { kind, recipientIds, actorId, ideaId, title } = notification;
+  const { kind, recipientIds, actorId, ideaId, orderId, title } = notification;
   if (recipientIds.every((id) => id === actorId)) return;
   const { detail = null, commentId = null, points = 0 } = notification;
   const told = await fileNotice(tx.db, {
     ...notification,
+    orderId: orderId ?? null,
     detail,
     commentId,
     points,
@@ -91,15 +87,11 @@ export async function notify(
 
   const people = await lookUpPeople(tx, [actorId]);
   const actorName = actorId && people.person(actorId).displayName;
-  const notice: Notice = { kind, ideaId, title, actorName };
+  const notice: Notice = { kind, ideaId, orderId, title, actorName };
   tx.publish(
     { type: 'inbox', notice },
     told.map(({ id }) => id),
   );
-  if (!needsAction(kind)) return;
-  await enqueueMail(
-    tx,
-    { ...notice, kind, detail, commentId },
-    told.filter(({ settings }) => settings[kind] !== false).map(({ id }) => id),
-  );
+  if (needsAction(kind))
+    await mailOnce(tx, { ...notice, kind, detail, commentId }, told);
 }

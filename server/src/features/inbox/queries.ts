@@ -39,6 +39,7 @@ const selectEntries = prepare(
         'id',
         'kind',
         'ideaId',
+        'orderId',
         'title',
         'actorId',
         'kinds',

@@ -1,3 +1,4 @@
+import type { LiveEvent } from '@frontline/core';
 import { type Envelope, isAccountEvent } from '../../platform/events/index.ts';
 import { scopeOf } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
@@ -6,6 +7,9 @@ import { frameOf, type Stream } from './stream.ts';
 
 /** On each instance. The oldest gives way, since it is most likely a phone that lost its Wi-Fi. */
 export const MAX_STREAMS_PER_PERSON = 10;
+
+/** Only an invitation changes more people at once, and no screen can be showing those yet. */
+const MAX_NAMED = 20;
 
 const RESYNC = frameOf({ type: 'resync' });
 
@@ -42,11 +46,18 @@ export class Audience {
   }
 
   tell({ userIds, event }: Envelope): void {
+    if (event.type === 'idea' && userIds)
+      return this.#send({ ...event, isPrivate: true }, userIds);
+    if (!isAccountEvent(event)) return this.#send(event, userIds);
+    if (event.type === 'organizationChanged')
+      this.#send({ type: 'organization' });
+    else void this.#verify(this.#streamsOf(userIds));
     if (event.type === 'peopleChanged')
-      void this.#verify(this.#streamsOf(userIds));
-    const frame = frameOf(isAccountEvent(event) ? { type: 'me' } : event);
-    if (!userIds) return this.#tellAll(frame);
-    for (const stream of this.#streamsOf(userIds)) stream.write(frame);
+      this.#send({
+        type: 'people',
+        userIds: userIds?.slice(0, MAX_NAMED) ?? [],
+      });
+    this.#send({ type: 'me' }, userIds);
   }
 
   /** After events may have been missed, a sign-out among them. */
@@ -67,6 +78,12 @@ export class Audience {
     return userIds
       ? userIds.flatMap((id) => this.#streamsByUser.get(id) ?? [])
       : [...this.#streamsByUser.values()].flat();
+  }
+
+  #send(event: LiveEvent, userIds?: string[]): void {
+    const frame = frameOf(event);
+    if (!userIds) return this.#tellAll(frame);
+    for (const stream of this.#streamsOf(userIds)) stream.write(frame);
   }
 
   /** Gathers one turn of the event loop into one write per stream: the busier, the larger the batch. */

@@ -64,6 +64,20 @@ describe.each([
     expect(JSON.stringify(strangers.events)).not.toContain(idea.id);
   });
 
+  test('everyone hears of a new name, and only today’s admins of the log', async () => {
+    const { org, ana, bo } = await setUp();
+    const admin = await org.addPerson('Ada', { role: 'admin' });
+    const [anas, bos] = [
+      await listen(listener, ana),
+      await listen(listener, bo),
+    ];
+    await admin.patch(`/admin/people/${bo.id}`, { role: 'admin' });
+    await bos.hears({ type: 'admin' });
+    await admin.patch('/me', { displayName: 'Adaeze' });
+    await anas.hears({ type: 'people', userIds: [admin.id] });
+    expect(anas.events).not.toContainEqual({ type: 'admin' });
+  });
+
   test('deactivation ends the stream, and that person is told nothing more', async () => {
     const { org, bo, say } = await setUp();
     const admin = await org.addPerson('Ada', { role: 'admin' });

@@ -13,6 +13,7 @@ import {
   readTimeCursor,
   toPage,
 } from '../../platform/database/paging.ts';
+import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope, Scope } from '../../platform/scope.ts';
 import { hasOtherAdmin } from '../directory/accounts.ts';
 import { lookUpPeople } from '../directory/people.ts';
@@ -66,6 +67,17 @@ export async function listRedemptions(
     .limit(sql.lit(PAGE_SIZE + 1))
     .execute();
   return toPage(rows, (row) => [row.createdAt, row.id]);
+}
+
+export function getRedemption(
+  { db, orgId }: Scope,
+  filter: { id: string; userId?: string },
+): Promise<Redemption> {
+  return db
+    .selectFrom('redemptions')
+    .select(REDEMPTION_COLUMNS)
+    .where((eb) => eb.and({ orgId, ...filter }))
+    .executeTakeFirstOrThrow(() => refusal('not_found.order'));
 }
 
 /** An admin fulfils their own order only where no other admin could. */

@@ -5,6 +5,8 @@ import {
 } from '@frontline/core';
 import { refusal, refuseUnmet } from '../../platform/http/errors.ts';
 import { type CallerScope, transact } from '../../platform/scope.ts';
+import { listAdminIds } from '../audit/admins.ts';
+import { notify } from '../inbox/notify.ts';
 import { chargeForOrder, lockBalance } from '../points/ledger.ts';
 import { REDEMPTION_COLUMNS } from './queries.ts';
 import { lockReward, moveStock } from './stock.ts';
@@ -26,6 +28,8 @@ export function redeem(
       .where('id', '=', id)
       .executeTakeFirst();
     if (earlier?.userId === caller.id) return earlier;
+    // Inserting would wait for whoever is settling that order, while they wait for the reward.
+    if (earlier) throw refusal('id_taken.order');
     if (expectedCost !== undefined && expectedCost !== reward.cost) {
       throw refusal('cost_changed', { cost: reward.cost });
     }
@@ -48,6 +52,16 @@ export function redeem(
       .executeTakeFirstOrThrow(() => refusal('id_taken.order'));
     await moveStock(tx, rewardId, -1);
     await chargeForOrder(tx, order);
+    const adminIds = await listAdminIds(tx);
+    await notify(tx, {
+      kind: 'order_placed',
+      recipientIds: adminIds,
+      actorId: caller.id,
+      ideaId: null,
+      orderId: id,
+      title: reward.name,
+    });
+    tx.publish({ type: 'admin' }, adminIds);
     tx.publish({ type: 'rewards' });
     return order;
   });

@@ -13,7 +13,12 @@ import {
 } from '@frontline/core';
 import type { Api } from '../../platform/http/api.ts';
 import { changeReward, createReward } from './catalog.ts';
-import { listRedemptions, listRewards, toOrders } from './queries.ts';
+import {
+  getRedemption,
+  listRedemptions,
+  listRewards,
+  toOrders,
+} from './queries.ts';
 import { redeem } from './redeem.ts';
 import { settleOrder } from './settleOrder.ts';
 
@@ -40,6 +45,19 @@ export function rewardsRoutes(app: Api): void {
     },
     ({ scope, query }) =>
       listRedemptions(scope, { userId: scope.caller.id }, query.cursor),
+  );
+
+  app.get(
+    '/redemptions/:id',
+    {
+      schema: {
+        summary: 'One of my orders',
+        params: idParamsSchema,
+        response: { 200: redemptionSchema },
+      },
+    },
+    ({ scope, params: { id } }) =>
+      getRedemption(scope, { id, userId: scope.caller.id }),
   );
 
   app.post(
@@ -103,6 +121,23 @@ export function rewardsRoutes(app: Api): void {
         cursor,
       );
       return { items: await toOrders(scope, items), nextCursor };
+    },
+  );
+
+  app.get(
+    '/admin/redemptions/:id',
+    {
+      schema: {
+        summary: "Anyone's order",
+        params: idParamsSchema,
+        response: { 200: orderSchema },
+      },
+    },
+    async ({ scope, params: { id } }) => {
+      const [order] = await toOrders(scope, [
+        await getRedemption(scope, { id }),
+      ]);
+      return order;
     },
   );
 

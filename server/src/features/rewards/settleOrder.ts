@@ -1,8 +1,10 @@
 import type { Redemption, SettleBody } from '@frontline/core';
 import { refusal } from '../../platform/http/errors.ts';
 import { type CallerScope, transact } from '../../platform/scope.ts';
+import { listAdminIds } from '../audit/admins.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { lookUpPeople } from '../directory/people.ts';
+import { markOrderHandled } from '../inbox/markRead.ts';
 import { notify } from '../inbox/notify.ts';
 import { refundOrder } from '../points/ledger.ts';
 import { mayFulfilFor, REDEMPTION_COLUMNS } from './queries.ts';
@@ -16,6 +18,7 @@ export function settleOrder(
 ): Promise<Redemption> {
   return transact(scope, async (tx) => {
     const { db, orgId, caller } = tx;
+    // Locks are taken in one order: the order, the reward, then the balance.
     const order = await db
       .selectFrom('redemptions')
       .select(REDEMPTION_COLUMNS)
@@ -45,11 +48,13 @@ export function settleOrder(
       status === 'refused' ? 'log.orderRefused' : 'log.orderFulfilled',
       { reward: order.rewardName, buyer: buyer.displayName },
     );
+    await markOrderHandled(tx, id, await listAdminIds(tx));
     await notify(tx, {
       kind: `order_${status}`,
       recipientIds: [buyer.id],
       actorId: caller.id,
       ideaId: null,
+      orderId: id,
       title: order.rewardName,
       detail: note,
     });

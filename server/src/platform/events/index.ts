@@ -3,17 +3,24 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Db } from '../database/index.ts';
 import { Relay } from './relay.ts';
 
-/** Clients hear either of these as `me`. */
+/** Those whom one of these concerns hear it as `me`. */
 type AccountEvent =
-  /** The name, photo, role, teams or sessions of the envelope's `userIds`. */
+  /** The name, photo, role, teams or state of the envelope's `userIds`. Everyone hears `people`. */
   | { type: 'peopleChanged' }
-  /** Its settings or its teams. */
+  /** Their sessions, which are nobody else's business. */
+  | { type: 'sessionsChanged' }
+  /** Its settings, point rules or teams. Everyone hears `organization`. */
   | { type: 'organizationChanged' };
 
-export type ServerEvent = Exclude<LiveEvent, { type: 'me' }> | AccountEvent;
+export type ServerEvent =
+  Exclude<LiveEvent, { type: 'people' | 'organization' }> | AccountEvent;
 
 export function isAccountEvent(event: ServerEvent): event is AccountEvent {
-  return event.type === 'peopleChanged' || event.type === 'organizationChanged';
+  return (
+    event.type === 'peopleChanged' ||
+    event.type === 'sessionsChanged' ||
+    event.type === 'organizationChanged'
+  );
 }
 
 export interface Envelope {

@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { FigureLine } from '../../../components/FigureLine';
 import { ListRow } from '../../../components/ListRow';
 import { OrderHeading } from '../../../components/OrderHeading';
+import { OrderStatusPill } from '../../../components/OrderStatusPill';
 import { Panel } from '../../../components/Panel';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
@@ -23,6 +24,7 @@ export function OrderCard({ order, onSettle }: Props): ReactElement {
   return (
     <Card>
       <OrderHeading order={order}>
+        <OrderStatusPill status={order.status} />
         {!person.active && (
           <Pill
             tone="danger"

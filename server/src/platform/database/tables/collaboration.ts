@@ -37,6 +37,7 @@ export interface CollaborationTables {
     userId: string;
     id: Generated<string>;
     ideaId: string | null;
+    orderId: string | null;
     title: string;
     /** This and the next four describe the weightiest notice, the latest among equals. */
     kind: InboxKind;
@@ -49,6 +50,8 @@ export interface CollaborationTables {
     count: Generated<number>;
     points: number;
     read: Generated<boolean>;
+    /** When a mail about it was last queued. */
+    mailedAt: string | null;
     updatedAt: string;
   };
 }

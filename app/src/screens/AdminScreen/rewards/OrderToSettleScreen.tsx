@@ -1,0 +1,45 @@
+import type { SettleBody } from '@frontline/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetOrderQuery } from '../../../api/orders';
+import { Button } from '../../../components/Button';
+import { LoadingOrError } from '../../../components/LoadingOrError';
+import { Screen } from '../../../components/Screen';
+import type { ScreenProps } from '../../../constants/routes';
+import { OrderCard } from './OrderCard';
+import { SettleSheet } from './SettleSheet';
+
+/** Where an admin's notice of a new order leads. */
+export function OrderToSettleScreen({
+  route,
+  navigation,
+}: ScreenProps<'OrderToSettle'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useGetOrderQuery(route.params.id);
+  const [outcome, setOutcome] = useState<SettleBody['status']>();
+  const order = query.currentData;
+  if (!order) return <LoadingOrError query={query} />;
+
+  const openAll = () =>
+    navigation.navigate(
+      'Tabs',
+      {
+        screen: 'Admin',
+        params: { screen: 'AdminRedemptions', initial: false, pop: true },
+      },
+      { pop: true },
+    );
+  return (
+    <Screen>
+      <OrderCard order={order} onSettle={setOutcome} />
+      <Button variant="quiet" label={t('admin.orders.all')} onPress={openAll} />
+      {outcome && (
+        <SettleSheet
+          order={order}
+          status={outcome}
+          onClose={() => setOutcome(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
