@@ -28,6 +28,8 @@ const baseQuery: BaseQueryFn<
 export const tagTypes = [
   'Me',
   'Feed',
+  'Search',
+  'Similar',
   'Idea',
   'Comments',
   'Tasks',
@@ -45,6 +47,7 @@ export const tagTypes = [
   'Passkeys',
   'Audit',
 ] as const;
+export type TagType = (typeof tagTypes)[number];
 
 /** Holds only what the server said. Each feature adds its endpoints in a file of its own. */
 export const baseApi = createApi({

@@ -23,8 +23,10 @@ function replaceCard(pages: Page<IdeaCard>[], card: IdeaCard): void {
 /** Newest activity first. A card older than all that are loaded comes with a later page. */
 function insertCard(pages: Page<IdeaCard>[], card: IdeaCard): void {
   for (const { items, nextCursor } of pages) {
-    const index = items.findIndex(
-      (other) => other.lastActivityAt <= card.lastActivityAt,
+    const index = items.findIndex(({ lastActivityAt, id }) =>
+      lastActivityAt === card.lastActivityAt
+        ? id < card.id
+        : lastActivityAt < card.lastActivityAt,
     );
     if (index >= 0 || nextCursor === null) {
       items.splice(index >= 0 ? index : items.length, 0, card);

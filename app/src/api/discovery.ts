@@ -11,6 +11,7 @@ export const { useGetYourTurnQuery, useGetSimilarIdeasQuery } =
       }),
       getSimilarIdeas: build.query<Page<IdeaCard>, string>({
         query: (q) => ({ url: '/ideas/similar', params: { q } }),
+        providesTags: ['Similar'],
       }),
     }),
   });

@@ -31,7 +31,7 @@ export const feedApi = baseApi.injectEndpoints({
         url: '/ideas',
         params: { ...search, cursor },
       }),
-      providesTags: ['Feed'],
+      providesTags: ['Feed', 'Search'],
     }),
     getIdea: build.query<Idea, string>({
       query: (id) => `/ideas/${encodeURIComponent(id)}`,

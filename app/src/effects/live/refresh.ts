@@ -1,40 +1,24 @@
 import type { LiveEvent } from '@frontline/core';
-import { baseApi, tagTypes } from '../../api/baseApi';
+import { baseApi, tagTypes, type TagType } from '../../api/baseApi';
 import { refreshCard, selectIsListed } from '../../api/cards';
 import { feedApi } from '../../api/feed';
+import { refreshNaming } from '../../api/naming';
 import { toApiError } from '../../helpers/apiError';
 import { createBatcher } from '../../helpers/createBatcher';
 import type { SessionContext } from '../effect';
+import { outdatedBy, type Outdated, type TagKey } from './outdated';
+import { PACES } from './paces';
 import { pushFromStream } from './streamPush';
 
-type Tag = (typeof tagTypes)[number];
 type IdeaEvent = Extract<LiveEvent, { type: 'idea' }>;
 
-const FAST_PACE = { delayMs: 50, intervalMs: 300 };
-/** For the dashboard and Your turn, which nearly every event in a busy plant changes. */
-const SUMMARY_PACE = { delayMs: 300, intervalMs: 3000 };
-/** For the ideas of other teams, which seldom concern this person. */
-const OTHER_TEAMS_PACE = { delayMs: 2000, intervalMs: 30_000 };
 /** Beyond this many changed ideas at once, fetching the lists again is less work. */
 const MAX_CARDS = 10;
 
-const TAGS_OF_IDEA: Record<IdeaEvent['change'], Tag[]> = {
-  idea: ['Idea', 'Timeline', 'Tasks'],
-  media: ['Idea', 'Timeline'],
-  comments: ['Idea', 'Comments'],
-  tasks: ['Tasks'],
-  deleted: ['Idea'],
-};
-
-const TAGS_OF_EVENT: Record<
-  Exclude<LiveEvent['type'], 'idea' | 'resync'>,
-  Tag[]
-> = {
-  inbox: ['Inbox', 'YourTurn'],
-  points: ['Points', 'Redemptions', 'Me'],
-  rewards: ['Rewards', 'Redemptions'],
-  me: ['Me', 'Teams', 'Organization'],
-};
+function toTag(key: TagKey) {
+  const [type, id] = key.split(' ') as [TagType, string?];
+  return { type, id };
+}
 
 /** Makes the handler of live events, which refetches only what each event changed. */
 export function createLiveEventHandler(
@@ -42,13 +26,18 @@ export function createLiveEventHandler(
 ): (event: LiveEvent) => void {
   const { dispatch, getState, onChange, run, signal } = context;
 
-  /** A key is a tag, or a tag and an idea's id. */
-  function invalidate(keys: string[]) {
-    const tags = keys.map((key) => {
-      const [type, id] = key.split(' ') as [Tag, string?];
-      return { type, id };
-    });
-    dispatch(baseApi.util.invalidateTags(tags));
+  function invalidate(keys: TagKey[]) {
+    dispatch(baseApi.util.invalidateTags(keys.map(toTag)));
+  }
+
+  function invalidateNaming(keys: TagKey[]) {
+    const tags = keys.map(toTag);
+    const idsOf = (type: TagType) =>
+      tags.flatMap((tag) => (tag.type === type && tag.id ? [tag.id] : []));
+    const types = [...new Set(tags.map(({ type }) => type))];
+    return Promise.all(
+      types.map((type) => dispatch(refreshNaming(type, idsOf(type)))),
+    );
   }
 
   function refreshCards(ids: string[]) {
@@ -66,47 +55,50 @@ export function createLiveEventHandler(
     }
   }
 
-  const queueTags = createBatcher(invalidate, FAST_PACE, signal);
-  const queueSummaryTags = createBatcher(invalidate, SUMMARY_PACE, signal);
-  const queueOtherTeamsTags = createBatcher(
-    invalidate,
-    OTHER_TEAMS_PACE,
-    signal,
-  );
-  const queueCards = createBatcher(refreshCards, FAST_PACE, signal);
-  const queueDrafts = createBatcher(refreshDrafts, SUMMARY_PACE, signal);
+  const queueTags = createBatcher(invalidate, PACES.fast, signal);
+  const queueSummary = createBatcher(invalidate, PACES.summary, signal);
+  const queueUnlikely = createBatcher(invalidate, PACES.unlikely, signal);
+  const queueNaming = createBatcher(invalidateNaming, PACES.summary, signal);
+  const queueCards = createBatcher(refreshCards, PACES.fast, signal);
+  const queueDrafts = createBatcher(refreshDrafts, PACES.summary, signal);
 
+  function queue({ fast, summary, unlikely, naming }: Outdated) {
+    const named = naming?.tags.flatMap((tag) =>
+      naming.ids.map((id) => `${tag} ${id}` as const),
+    );
+    if (fast?.length) run(() => queueTags(...fast));
+    if (summary?.length) run(() => queueSummary(...summary));
+    if (unlikely?.length) run(() => queueUnlikely(...unlikely));
+    if (named?.length) run(() => queueNaming(...named));
+  }
+
+  // A person's role and teams decide what their lists hold and what they may do.
   onChange(
-    (state) => state.session.user?.teamIds.join(),
-    () => run(() => queueTags('Feed', 'YourTurn')),
+    ({ session: { user } }) => [user?.role, user?.teamIds].join(),
+    () => queue({ fast: ['Feed', 'Similar', 'YourTurn', 'Idea'] }),
   );
 
   /** Everyone gets every idea's events, so fetch only for ideas that this person may be looking at. */
-  function refreshIdea({ ideaId, teamId, change }: IdeaEvent) {
-    run(() =>
-      queueTags(...TAGS_OF_IDEA[change].map((tag) => `${tag} ${ideaId}`)),
-    );
+  function concernsMe({ ideaId, teamId, isPrivate }: IdeaEvent): boolean {
     const state = getState();
-    const concernsMe =
+    return (
+      isPrivate ||
       state.session.user?.teamIds.includes(teamId) ||
-      selectIsListed(state, ideaId);
+      selectIsListed(state, ideaId) ||
+      feedApi.endpoints.getIdea.select(ideaId)(state).data !== undefined
+    );
+  }
+
+  function refreshIdea({ ideaId, change }: IdeaEvent, isConcerned: boolean) {
     // A small team's vote is open to everyone, so any idea may enter a queue that is showing.
     const mayNeedVote =
       change === 'idea' &&
       feedApi.util
-        .selectCachedArgsForQuery(state, 'getFeed')
+        .selectCachedArgsForQuery(getState(), 'getFeed')
         .includes('verify');
-    if (concernsMe || mayNeedVote) run(() => queueCards(ideaId));
-
-    if (change === 'idea' || change === 'deleted') {
-      run(() => queueSummaryTags('Dashboard'));
+    if (isConcerned || mayNeedVote) run(() => queueCards(ideaId));
+    if (change === 'idea' || change === 'deleted')
       run(() => queueDrafts(ideaId));
-    }
-    if (change === 'idea' || change === 'tasks') {
-      run(() =>
-        (concernsMe ? queueSummaryTags : queueOtherTeamsTags)('YourTurn'),
-      );
-    }
   }
 
   /**
@@ -122,7 +114,7 @@ export function createLiveEventHandler(
         (_, index) => toApiError(results[index]?.error).code === 'timeout',
       )
       .map(({ queryCacheKey }) => queryCacheKey);
-    const hasTimedOut = (type: Tag) =>
+    const hasTimedOut = (type: TagType) =>
       util
         .selectInvalidatedBy(getState(), [type])
         .some(({ queryCacheKey }) => timedOut.includes(queryCacheKey));
@@ -137,11 +129,13 @@ export function createLiveEventHandler(
   }
 
   return (event) => {
-    if (event.type === 'idea') return refreshIdea(event);
     if (event.type === 'resync') return resync();
-    // A newer server may send events that this release has not heard of.
-    run(() => queueTags(...(TAGS_OF_EVENT[event.type] ?? [])));
+    const isConcerned = event.type === 'idea' && concernsMe(event);
+    const role = getState().session.user?.role;
+    queue(outdatedBy(event, { role, isConcerned }));
 
+    if (event.type === 'idea') refreshIdea(event, isConcerned);
+    if (event.type === 'seen') run(() => queueCards(event.ideaId));
     if (event.type === 'inbox' && event.notice) {
       const { ideaId } = event.notice;
       if (ideaId) run(() => queueCards(ideaId));
