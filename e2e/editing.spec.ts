@@ -44,7 +44,8 @@ for (const [choice, kept, live] of [
     await expect(bensPage.getByRole('dialog')).toContainText(
       /Their versionDay shift: bench 2.Your versionNight shift: bench 5./,
     );
-    await button(bensPage, choice).click();
+    await bensPage.getByRole('radio', { name: choice }).click();
+    await button(bensPage, 'Save choice').click();
     await expect(field(anasPage, 'Date of the trial')).toHaveValue(
       '2026-03-02',
     );

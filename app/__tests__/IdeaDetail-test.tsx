@@ -148,7 +148,7 @@ test('what is typed while a save travels is kept, and is no conflict', async () 
   );
 });
 
-test('an advance whose reply is lost is not made twice', async () => {
+test('an advance whose reply is lost shows its points and no failure', async () => {
   const { ana, onServer } = await openIdeaAt('relate');
   await type('Trial', 'A week at station 4.');
   await userEvent.press(await button('Today'));
@@ -158,11 +158,9 @@ test('an advance whose reply is lost is not made twice', async () => {
     return reply;
   });
   await userEvent.press(await button('Advance to Experiment'));
-  await screen.findByLabelText('Step 2 of 5: Experiment');
-  network.intercept(undefined);
-
-  await userEvent.press(await button('Retry'));
-  await screen.findByText('This idea was updated, reload');
+  await screen.findByText('+10 points for you');
+  expect(screen.getByLabelText('Step 2 of 5: Experiment')).toBeOnTheScreen();
+  expect(screen.queryByText(/out of reach|Not saved/)).toBeNull();
   expect((await onServer()).step).toBe('experiment');
   expect((await ana.api.get('/points')).balance).toBe(10);
 });

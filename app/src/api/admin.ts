@@ -7,6 +7,7 @@ import type {
   Page,
   PointRules,
   PointRulesChangeBody,
+  Redemption,
   Reward,
   RewardChangeBody,
   SettleBody,
@@ -54,7 +55,7 @@ export const {
       }),
       providesTags: ['Redemptions'],
     }),
-    settleOrder: build.mutation<unknown, SettleBody & { id: string }>({
+    settleOrder: build.mutation<Redemption, SettleBody & { id: string }>({
       query: ({ id, ...data }) => ({
         method: 'PATCH',
         url: `/admin/redemptions/${id}`,

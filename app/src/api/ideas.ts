@@ -8,8 +8,11 @@ import type {
   VoteBody,
 } from '@frontline/core';
 import { createAction, type Dispatch } from '@reduxjs/toolkit';
+import { isTemporary } from '../helpers/apiError';
+import type { ApiThunk } from './baseApi';
 import { refreshCard } from './cards';
 import { feedApi } from './feed';
+import { latest } from './latest';
 import { byCursor, type Cursor } from './paging';
 
 type OnIdea<Body = unknown> = { ideaId: string } & Body;
@@ -39,12 +42,29 @@ async function cacheReply(
   // Whoever made the request shows its failure.
   const reply = await queryFulfilled.catch(() => null);
   if (!reply) return;
-  dispatch(ideaWritten(reply.data));
+  cacheWritten(dispatch, reply.data);
+}
+
+function cacheWritten(dispatch: Dispatch, idea: Idea): void {
+  dispatch(ideaWritten(idea));
   dispatch(
     feedApi.util.upsertQueryEntries([
-      { endpointName: 'getIdea', arg: reply.data.id, value: reply.data },
+      { endpointName: 'getIdea', arg: idea.id, value: idea },
     ]),
   );
+}
+
+/** Stands in for a lost reply: fetches the idea, and gives it if it shows that the write took effect. */
+export function findWritten(
+  ideaId: string,
+  tookEffect: (idea: Idea) => boolean,
+): ApiThunk<Idea | undefined> {
+  return async (dispatch) => {
+    const idea = await dispatch(latest.idea(ideaId));
+    if (!tookEffect(idea)) return undefined;
+    cacheWritten(dispatch, idea);
+    return idea;
+  };
 }
 
 export const ideaWrite = {
@@ -77,8 +97,10 @@ export const {
     advanceIdea: build.mutation<AdvancedIdea, OnIdea<IdeaChangeBody>>({
       ...ideaWrite,
       query: post('advance'),
-      invalidatesTags: (idea, _error, { ideaId }) =>
-        idea ? [timelineOf(ideaId), 'Me', 'Points', 'YourTurn'] : [],
+      invalidatesTags: (idea, error, { ideaId }) =>
+        idea || (error && isTemporary(error))
+          ? [timelineOf(ideaId), 'Me', 'Points', 'YourTurn']
+          : [],
     }),
     archiveIdea: build.mutation<Idea, OnIdea<{ reason: string | null }>>({
       ...ideaWrite,

@@ -55,7 +55,12 @@ export const {
       invalidatesTags: taskLists,
     }),
     deleteTask: build.mutation<unknown, Target>({
-      query: ({ id }) => ({ method: 'DELETE', url: `/tasks/${id}` }),
+      query: ({ id }) => ({
+        method: 'DELETE',
+        url: `/tasks/${id}`,
+        // A task that is gone already, as after a lost reply, is what was asked for.
+        validateStatus: (status) => status === 200 || status === 404,
+      }),
       invalidatesTags: taskLists,
     }),
   }),

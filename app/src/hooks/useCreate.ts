@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { isTemporary, toApiError } from '../helpers/apiError';
 import { fieldNames, isSameValue } from '../helpers/changedFields';
 import { newId } from '../helpers/newId';
-import { useSavedFields } from './useSavedFields';
+import { useSavedFields, type SavedFields } from './useSavedFields';
 
 type Options<Fields, Reply> = {
   /** Sends the POST. For an id that it knows, the server stores nothing new and replies with what it has. */
@@ -47,10 +47,16 @@ function asWritten<Fields extends object>(
  */
 export function useCreate<Fields extends object, Reply>(
   formId: string,
+  options: Options<Fields, Reply>,
+): Creation<Fields, Reply> {
+  return useCreateKeptIn(useSavedFields(formId), options);
+}
+
+/** `useCreate` with another place for the id. It is kept as `text`, where `useSavedText` finds it. */
+export function useCreateKeptIn<Fields extends object, Reply>(
+  [saved, keep]: SavedFields,
   { send, amend }: Options<Fields, Reply>,
 ): Creation<Fields, Reply> {
-  // The id is kept as `text`, so that `useSavedText(formId)` reads it too.
-  const [saved, keep] = useSavedFields(formId);
   const earlier = useMemo(
     () => JSON.parse(saved?.tries ?? '[]') as Fields[],
     [saved],

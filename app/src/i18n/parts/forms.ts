@@ -13,4 +13,37 @@ export const forms = {
       '“{{name}}” got no reply and may be saved already. Save stores it once, with any changes that you make here.',
     startAnother: 'Add another',
   },
+  notSetUp: {
+    emailHint: 'Mistyped? Correct it here to sign in.',
+    continue: 'Continue',
+  },
+  idea: {
+    archivedEarlier: 'It was archived already, so this reason was not added.',
+  },
+  score: {
+    maybePlaced:
+      'Your last try got no reply and may have gone through. Redeem orders this once.',
+    placedEarlier: 'Your last try went through.',
+    showOrder: 'Show order',
+    orderAnother: 'Order another',
+    orderedOnce: {
+      pending: 'You have one order from these tries.',
+      fulfilled: 'Your earlier order was fulfilled. Nothing more was ordered.',
+      refused: 'Your earlier order was refused. Nothing more was ordered.',
+    },
+    dearer_one: 'The cost has gone up to {{count}} point.',
+    dearer_other: 'The cost has gone up to {{count, number}} points.',
+    acceptCost: 'Accept',
+    acceptCostFirst: 'Accept the new cost first.',
+  },
+  admin: {
+    orders: {
+      settledEarlier: {
+        withNote:
+          'This order is settled already, with the note “{{note}}”. Give {{name}} your correction yourself.',
+        withoutNote:
+          'This order is settled already, without a note. Give {{name}} your note yourself.',
+      },
+    },
+  },
 } as const;

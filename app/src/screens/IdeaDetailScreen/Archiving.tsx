@@ -2,6 +2,7 @@ import { archiveBodySchema, type Idea } from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  findWritten,
   useArchiveIdeaMutation,
   useRestoreIdeaMutation,
 } from '../../api/ideas';
@@ -9,21 +10,32 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { RequestSheet } from '../../components/RequestSheet';
+import { afterLostReply } from '../../helpers/afterLostReply';
+import { showToast } from '../../helpers/toast';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSavedText } from '../../hooks/useSavedFields';
+import { useAppDispatch } from '../../hooks/useStore';
+import { useSubmit } from '../../hooks/useSubmit';
 
 type Props = { idea: Idea };
 
 export function ArchiveButton({ idea }: Props): ReactElement {
   const { t } = useTranslation();
   const offlineReason = useOfflineReason();
+  const dispatch = useAppDispatch();
   const [archive] = useArchiveIdeaMutation();
   const [asking, setAsking] = useState(false);
   const [typed, keep] = useSavedText(`archive:${idea.id}`);
   const optional = !idea.can.archiveNeedsReason;
 
   const confirm = async (reason: string) => {
-    await archive({ ideaId: idea.id, reason: reason || null }).unwrap();
+    const { archived } = await afterLostReply(
+      archive({ ideaId: idea.id, reason: reason || null }).unwrap(),
+      () => dispatch(findWritten(idea.id, ({ step }) => step === 'archived')),
+      'archived',
+    );
+    if ((archived?.reason ?? '') !== reason)
+      showToast(t('idea.archivedEarlier'), 'info');
     keep('');
   };
 
@@ -81,7 +93,15 @@ export function ArchivedNotice({
 export function RestoreButton({ idea }: Props): ReactElement {
   const { t } = useTranslation();
   const offlineReason = useOfflineReason();
-  const [restore, { isLoading, error }] = useRestoreIdeaMutation();
+  const dispatch = useAppDispatch();
+  const [restoreIdea] = useRestoreIdeaMutation();
+  const [restore, { isLoading, error }] = useSubmit(() =>
+    afterLostReply(
+      restoreIdea({ ideaId: idea.id }).unwrap(),
+      () => dispatch(findWritten(idea.id, ({ step }) => step !== 'archived')),
+      'not_archived',
+    ),
+  );
   return (
     <>
       <ErrorNotice error={error} />
@@ -90,7 +110,7 @@ export function RestoreButton({ idea }: Props): ReactElement {
         label={t('idea.restore')}
         busy={isLoading}
         disabledReason={offlineReason}
-        onPress={() => void restore({ ideaId: idea.id })}
+        onPress={() => void restore()}
       />
     </>
   );

@@ -120,9 +120,7 @@ export function IdeaPage({
           <Timeline ideaId={idea.id} />
         </>
       )}
-      {editor.choosing && (
-        <ConflictSheet idea={idea} editor={editor} field={editor.choosing} />
-      )}
+      {editor.isChoosing && <ConflictSheet idea={idea} editor={editor} />}
     </Screen>
   );
 }

@@ -1,10 +1,18 @@
-import { accessRequestBodySchema } from '@frontline/core';
+import {
+  accessRequestBodySchema,
+  emailBodySchema,
+  type AccessRequestBody,
+} from '@frontline/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useRequestAccessMutation } from '../../api/auth';
+import {
+  useCheckDomainMutation,
+  useRequestAccessMutation,
+  useSendCodeMutation,
+} from '../../api/auth';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -12,24 +20,58 @@ import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { SignInParams } from '../../constants/routes';
-import { newId } from '../../helpers/newId';
+import { toApiError } from '../../helpers/apiError';
+import { useCreateKeptIn } from '../../hooks/useCreate';
+import type { SavedFields } from '../../hooks/useSavedFields';
+import { useSignedOutFields } from '../../hooks/useSignedOutFields';
+import { useSubmit } from '../../hooks/useSubmit';
+import { CodeSheet } from '../WelcomeScreen/CodeSheet';
 
 type Props = NativeStackScreenProps<SignInParams, 'NotSetUp'>;
 
-export function NotSetUpScreen({ route, navigation }: Props): ReactElement {
+type AccessRequest = Omit<AccessRequestBody, 'id'>;
+
+function AccessForm({
+  route,
+  navigation,
+  savedFields,
+}: Props & { savedFields: SavedFields }): ReactElement {
   const { t } = useTranslation();
-  const [id] = useState(newId);
-  const [requestAccess, { isLoading, isSuccess, error }] =
-    useRequestAccessMutation();
-  const { control, handleSubmit } = useForm({
+  const [checkDomain] = useCheckDomainMutation();
+  const [sendCode] = useSendCodeMutation();
+  const [requestAccess, { isSuccess }] = useRequestAccessMutation();
+  const [signingIn, setSigningIn] = useState<string>();
+  const { create, unanswered } = useCreateKeptIn(savedFields, {
+    send: (fields: AccessRequest, id) =>
+      requestAccess({ ...fields, id }).unwrap(),
+  });
+  const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(accessRequestBodySchema),
-    defaultValues: {
+    defaultValues: unanswered ?? {
       email: route.params?.email ?? '',
       orgName: '',
       contact: '',
     },
   });
-  const submit = handleSubmit((request) => requestAccess({ ...request, id }));
+
+  /** The address in the form, if it has been corrected to one that can sign in. */
+  async function knownAddress() {
+    const email = emailBodySchema.safeParse(getValues()).data?.email;
+    if (!email || email === route.params?.email) return undefined;
+    const { organizationFound } = await checkDomain({ email }).unwrap();
+    return organizationFound ? email : undefined;
+  }
+
+  const [submit, { isLoading, error }] = useSubmit(async () => {
+    const email = await knownAddress();
+    if (!email) return handleSubmit(create)();
+    const { error: failure } = await sendCode({ email });
+    // A slow mail server may deliver the code after this phone has given up.
+    if (failure && toApiError(failure).code !== 'timeout') throw failure;
+    setSigningIn(email);
+  });
+  const isCorrected =
+    useWatch({ control, name: 'email' }) !== (route.params?.email ?? '');
 
   if (isSuccess) {
     return (
@@ -50,11 +92,11 @@ export function NotSetUpScreen({ route, navigation }: Props): ReactElement {
     <Screen
       footer={
         <>
-          <ErrorNotice error={error} onRetry={submit} />
+          <ErrorNotice error={error} onRetry={() => submit()} />
           <Button
-            label={t('notSetUp.request')}
+            label={t(isCorrected ? 'notSetUp.continue' : 'notSetUp.request')}
             busy={isLoading}
-            onPress={submit}
+            onPress={() => submit()}
           />
         </>
       }
@@ -65,6 +107,8 @@ export function NotSetUpScreen({ route, navigation }: Props): ReactElement {
         control={control}
         name="email"
         label={t('welcome.email')}
+        hint={t('notSetUp.emailHint')}
+        onSubmitEditing={() => submit()}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
@@ -82,6 +126,19 @@ export function NotSetUpScreen({ route, navigation }: Props): ReactElement {
         hint={t('notSetUp.contactHint')}
         onSubmitEditing={() => submit()}
       />
+      {signingIn ? (
+        <CodeSheet email={signingIn} onClose={() => setSigningIn(undefined)} />
+      ) : null}
     </Screen>
   );
+}
+
+export function NotSetUpScreen(props: Props): ReactElement | null {
+  // By address, so that on a shared phone no one's request corrects another's.
+  const savedFields = useSignedOutFields(
+    `access-request:${props.route.params?.email ?? ''}`,
+  );
+  return savedFields ? (
+    <AccessForm {...props} savedFields={savedFields} />
+  ) : null;
 }

@@ -1,5 +1,7 @@
 import { useSavedText } from '../../hooks/useSavedFields';
 
+export const orderFormId = (rewardId: string): string => `order:${rewardId}`;
+
 /**
  * The id of an order for this reward whose reply never came. It stays on the device until
  * the person has seen what became of it, so that trying again cannot order twice.
@@ -7,5 +9,5 @@ import { useSavedText } from '../../hooks/useSavedFields';
 export function useUnansweredOrder(
   rewardId: string,
 ): ReturnType<typeof useSavedText> {
-  return useSavedText(`order:${rewardId}`);
+  return useSavedText(orderFormId(rewardId));
 }

@@ -2,22 +2,29 @@ import type { Reward } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChangeRewardMutation } from '../../../api/admin';
+import { latest } from '../../../api/latest';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
 import { CardHeading } from '../../../components/CardHeading';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { DOUBLE_TAP_MS } from '../../../constants/timing';
+import { afterLostReply } from '../../../helpers/afterLostReply';
 import { errorMessage } from '../../../helpers/errorMessage';
 import { showToast } from '../../../helpers/toast';
+import { wait } from '../../../helpers/wait';
 import { useOnline } from '../../../hooks/useOnline';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { useSubmit } from '../../../hooks/useSubmit';
 
 type Props = { reward: Reward; onEdit: () => void };
 
 export function CatalogCard({ reward, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const [changeReward, { isLoading }] = useChangeRewardMutation();
+  const dispatch = useAppDispatch();
+  const [changeReward] = useChangeRewardMutation();
   const { id, name, description, cost, kind, stock, active } = reward;
   const action = active ? 'retire' : 'restore';
   const facts = [
@@ -27,10 +34,18 @@ export function CatalogCard({ reward, onEdit }: Props): ReactElement {
       ? t('admin.rewards.unlimited')
       : t('admin.rewards.left', { count: stock }),
   ];
-  const toggle = async () => {
-    const { error } = await changeReward({ id, active: !active });
-    if (error) showToast(errorMessage(error), 'error');
-  };
+  const [toggle, { isLoading }] = useSubmit(async () => {
+    // The opposite action takes this button's place, and a double tap must not reach it.
+    const secondTap = wait(DOUBLE_TAP_MS);
+    await afterLostReply(
+      changeReward({ id, active: !active }).unwrap(),
+      async () => {
+        const stored = await dispatch(latest.reward(id));
+        return stored.active === active ? undefined : stored;
+      },
+    ).catch((error: unknown) => showToast(errorMessage(error), 'error'));
+    await secondTap;
+  });
 
   return (
     <Card>
@@ -51,7 +66,7 @@ export function CatalogCard({ reward, onEdit }: Props): ReactElement {
           accessibilityLabel={t(`admin.rewards.${action}Named`, { name })}
           busy={isLoading}
           disabled={!online}
-          onPress={toggle}
+          onPress={() => toggle()}
         />
       </ButtonRow>
     </Card>

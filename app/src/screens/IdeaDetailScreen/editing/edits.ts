@@ -4,6 +4,9 @@ import {
   type Idea,
   type IdeaFields,
 } from '@frontline/core';
+import type { Resolution } from '../../../components/TwoVersions';
+import { fieldNames, isSameValue } from '../../../helpers/changedFields';
+import { mergeText } from '../../../helpers/mergeText';
 import {
   FIELDS_OF_STEP,
   readFields,
@@ -13,11 +16,16 @@ import {
   type FormValues,
 } from './formValues';
 
-/** What was typed into a field, and what the field held when the typing began. */
-type Edit = { typed: FormValues[FormField]; base: FormValues[FormField] };
-export type Edits = Partial<Record<FormField, Edit>>;
+type Typed = FormValues[FormField];
 
-export type Resolution = 'mine' | 'theirs' | 'both';
+type Edit = {
+  typed: Typed;
+  /** What the field held when the typing began. */
+  base: Typed;
+  /** Values that were sent and got no reply, and the idea's version when the first left. */
+  unanswered?: { values: Typed[]; after: string };
+};
+export type Edits = Partial<Record<FormField, Edit>>;
 
 export type EditState = {
   values: FormValues;
@@ -32,10 +40,6 @@ export type EditState = {
   changes: Partial<IdeaFields>;
   errors: FormErrors;
 };
-
-const same = (a: unknown, b: unknown) =>
-  JSON.stringify(a) === JSON.stringify(b);
-const namesIn = (edits: Edits) => Object.keys(edits) as FormField[];
 
 export function isLocked(idea: Idea, field: FormField): boolean {
   // The field's present value breaks no rule, so only a lock can refuse it.
@@ -63,11 +67,12 @@ function isClearedResult(idea: Idea, field: FormField): boolean {
 export function editState(idea: Idea, edits: Edits): EditState {
   const saved = toFormValues(idea);
   const values = { ...saved };
-  for (const name of namesIn(edits))
+  for (const name of fieldNames(edits))
     Object.assign(values, { [name]: edits[name]?.typed });
 
-  const differing = namesIn(edits).filter(
-    (name) => !same(readFields([name], values), readFields([name], saved)),
+  const differing = fieldNames(edits).filter(
+    (name) =>
+      !isSameValue(readFields([name], values), readFields([name], saved)),
   );
   const unsaved = differing.filter(
     (name) => !isLocked(idea, name) && !hasNoFormYet(idea, name),
@@ -80,7 +85,8 @@ export function editState(idea: Idea, edits: Edits): EditState {
     unsaved,
     conflicts: unsaved.filter(
       (name) =>
-        !same(edits[name]?.base, saved[name]) && !isClearedResult(idea, name),
+        !isSameValue(edits[name]?.base, saved[name]) &&
+        !isClearedResult(idea, name),
     ),
     heldBack: differing.filter((name) => !unsaved.includes(name)),
     locked: differing.filter((name) => isLocked(idea, name)),
@@ -101,23 +107,23 @@ export function withTyped(
   edits: Edits,
   idea: Idea,
   name: FormField,
-  typed: Edit['typed'],
+  typed: Typed,
 ): Edits {
   const saved = toFormValues(idea)[name];
-  if (same(typed, saved)) return without(edits, [name]);
+  if (isSameValue(typed, saved)) return without(edits, [name]);
   const earlier = editState(idea, edits).unsaved.includes(name)
     ? edits[name]
     : undefined;
-  return { ...edits, [name]: { typed, base: earlier ? earlier.base : saved } };
+  return { ...edits, [name]: { base: saved, ...earlier, typed } };
 }
 
 /** Drops the saved edits. Text typed during the request stays, with the reply as its base. */
 export function afterSaving(edits: Edits, sent: Edits, reply: Idea): Edits {
   const saved = toFormValues(reply);
-  const remaining = without(edits, namesIn(sent));
-  for (const name of namesIn(sent)) {
+  const remaining = without(edits, fieldNames(sent));
+  for (const name of fieldNames(sent)) {
     const typed = edits[name]?.typed;
-    if (typed !== undefined && !same(typed, sent[name]?.typed)) {
+    if (typed !== undefined && !isSameValue(typed, sent[name]?.typed)) {
       remaining[name] = { typed, base: saved[name] };
     }
   }
@@ -131,14 +137,16 @@ export function canKeepBoth(name: FormField): boolean {
   );
 }
 
-function joined(theirs: Edit['typed'], mine: Edit['typed']): Edit['typed'] {
+function joined(theirs: Typed, { base, typed: mine }: Edit): Typed {
   if (Array.isArray(theirs) && Array.isArray(mine)) {
     return [
       ...theirs,
-      ...mine.filter((place) => !theirs.some((other) => same(other, place))),
+      ...mine.filter(
+        (place) => !theirs.some((other) => isSameValue(other, place)),
+      ),
     ];
   }
-  return [theirs, mine].filter(Boolean).join('\n\n');
+  return mergeText(String(base), String(theirs), String(mine));
 }
 
 export function resolved(
@@ -154,7 +162,7 @@ export function resolved(
     ...edits,
     [name]: {
       base: theirs,
-      typed: choice === 'both' ? joined(theirs, mine.typed) : mine.typed,
+      typed: choice === 'both' ? joined(theirs, mine) : mine.typed,
     },
   };
 }

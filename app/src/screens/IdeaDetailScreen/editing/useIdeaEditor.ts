@@ -2,10 +2,7 @@ import type { AdvancedIdea, Idea } from '@frontline/core';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import {
-  useAdvanceIdeaMutation,
-  useEditIdeaMutation,
-} from '../../../api/ideas';
+import type { Resolutions } from '../../../components/TwoVersions';
 import { DOUBLE_TAP_MS } from '../../../constants/timing';
 import {
   isTemporary,
@@ -22,11 +19,12 @@ import {
   withTyped,
   type Edits,
   type EditState,
-  type Resolution,
 } from './edits';
 import type { FormErrors, FormField, FormValues } from './formValues';
-import { useEdits } from './useEdits';
+import { markedAsRefused, markedAsSent } from './unanswered';
+import { useIdeaWrites } from './useIdeaWrites';
 import { useSeenVersion, type Refetch } from './useSeenVersion';
+import { useSettledEdits } from './useSettledEdits';
 
 type Action = 'save' | 'advance';
 
@@ -44,10 +42,18 @@ export type IdeaEditor = EditState & {
   isOutdated: boolean;
   /** Counts the saves, so that a form that was opened for one can close. */
   saveCount: number;
-  /** The field whose two versions are being shown. */
-  choosing: FormField | undefined;
-  resolve: (name: FormField, choice: Resolution) => void;
+  /** The two versions of each field in `conflicts` are being shown. */
+  isChoosing: boolean;
+  withBothKept: (name: FormField) => FormValues;
+  resolve: (choices: Resolutions<FormField>) => void;
   stopChoosing: () => void;
+};
+
+type Failure = {
+  error: ApiError;
+  action: Action;
+  step: Idea['step'];
+  ideaVersion: string;
 };
 
 type Options = {
@@ -68,16 +74,11 @@ export function useIdeaEditor({
   refetch,
   onAdvanced,
 }: Options): IdeaEditor {
-  const [edits, updateEdits] = useEdits(idea.id);
+  const { edits, updateEdits, settle } = useSettledEdits(idea);
   const { seen, accept, reload } = useSeenVersion(idea, opened, refetch);
-  const [editIdea] = useEditIdeaMutation();
-  const [advanceIdea] = useAdvanceIdeaMutation();
+  const writes = useIdeaWrites();
   const [busy, setBusy] = useState<Action | null>(null);
-  const [failure, setFailure] = useState<{
-    error: ApiError;
-    action: Action;
-    ideaVersion: string;
-  } | null>(null);
+  const [failure, setFailure] = useState<Failure | null>(null);
   const [showsErrors, setShowsErrors] = useState(false);
   const [isChoosing, setIsChoosing] = useState(false);
   const [saveCount, setSaveCount] = useState(0);
@@ -85,9 +86,18 @@ export function useIdeaEditor({
   // A rule that was unmet may be met by a vote or a colleague's edit.
   const ideaVersion = `${idea.updatedAt} ${idea.voting.confirmCount}`;
 
-  async function send(action: Action, sending: Edits) {
+  function isStillTrue({ error, action, ...at }: Failure): boolean {
+    if (error.status === 422) return at.ideaVersion === ideaVersion;
+    if (!isTemporary(error)) return true;
+    // A live update can show that a request without a reply did arrive.
+    return action === 'advance'
+      ? at.step === idea.step
+      : state.unsaved.length > 0;
+  }
+
+  async function send(action: Action, sending: Edits, over = idea) {
     const { changes, errors, conflicts, heldBack, unsaved } = editState(
-      idea,
+      over,
       sending,
     );
     const isInvalid = Object.keys(errors).length > 0;
@@ -100,7 +110,7 @@ export function useIdeaEditor({
     if (action === 'save' && unsaved.length === 0) return;
 
     setBusy(action);
-    const request = { ideaId: idea.id, ...changes };
+    updateEdits((latest) => markedAsSent(latest, unsaved, over));
     const applyReply = (reply: Idea) => {
       updateEdits((latest) =>
         afterSaving(latest, without(sending, heldBack), reply),
@@ -109,20 +119,17 @@ export function useIdeaEditor({
     };
     try {
       if (action === 'advance') {
-        const reply = await advanceIdea({
-          ...request,
+        const { reply, isAnswered } = await writes.advance(over, {
+          ...changes,
           expectedUpdatedAt: seen.updatedAt,
-        }).unwrap();
-        applyReply(reply);
+        });
+        if (isAnswered) applyReply(reply);
+        else await settle(reply);
         onAdvanced(reply);
         // The next step's button is in the same place, and a gloved double tap must not reach it.
         await wait(DOUBLE_TAP_MS);
       } else {
-        // No field has changed between the start of its edit and this version, or it would be a conflict.
-        const reply = await editIdea({
-          ...request,
-          expectedUpdatedAt: idea.updatedAt,
-        }).unwrap();
+        const reply = await writes.save(over, sending);
         applyReply(reply);
         showToast(
           t(
@@ -134,20 +141,19 @@ export function useIdeaEditor({
       }
     } catch (thrown) {
       const error = toApiError(thrown);
-      const latest =
+      if (!isTemporary(error))
+        updateEdits((latest) => markedAsRefused(latest, sending));
+      const newer =
         error.code === 'edit_conflict' ? (await refetch()).data : undefined;
-      if (latest && editState(latest, sending).conflicts.length > 0)
-        setIsChoosing(true);
-      else setFailure({ error, action, ideaVersion });
+      // What was in the way may be the writer's own earlier try.
+      if (newer && newer.updatedAt !== over.updatedAt)
+        await send('save', await settle(newer), newer);
+      else setFailure({ error, action, step: over.step, ideaVersion });
     }
     setBusy(null);
   }
 
-  const error =
-    failure &&
-    (failure.error.status !== 422 || failure.ideaVersion === ideaVersion)
-      ? failure.error
-      : null;
+  const error = failure && isStillTrue(failure) ? failure.error : null;
   const isOutdated = error?.code === 'idea_updated';
   const errors: FormErrors = showsErrors ? state.errors : {};
   const unmet = Object.fromEntries(
@@ -162,10 +168,12 @@ export function useIdeaEditor({
     isOutdated,
     refusal: Object.values(errors)[0] ?? (error && messagesOf(error)),
     retry:
-      failure && isTemporary(failure.error)
+      failure && error && isTemporary(error)
         ? () => void send(failure.action, edits)
         : undefined,
-    choosing: isChoosing ? state.conflicts[0] : undefined,
+    isChoosing: isChoosing && state.conflicts.length > 0,
+    withBothKept: (name) =>
+      editState(idea, resolved(edits, idea, name, 'both')).values,
     set: (name, typed) => {
       updateEdits((latest) => withTyped(latest, idea, name, typed));
       if (!isOutdated) setFailure(null);
@@ -183,11 +191,17 @@ export function useIdeaEditor({
       setFailure(null);
       showToast(t('idea.reloaded'), 'info');
     },
-    resolve: (name, choice) => {
+    resolve: (choices) => {
       accept();
       void send(
         'save',
-        updateEdits((latest) => resolved(latest, idea, name, choice)),
+        updateEdits((latest) =>
+          state.conflicts.reduce(
+            (chosen, name) =>
+              resolved(chosen, idea, name, choices[name] ?? 'mine'),
+            latest,
+          ),
+        ),
       );
     },
     stopChoosing: () => setIsChoosing(false),
