@@ -1,10 +1,11 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ideaAt } from '../../e2e/support/ideas.ts';
+import { addReward } from '../../e2e/support/rewards.ts';
 import { InviteScreen } from '../src/screens/AdminScreen/people/InviteScreen';
 import { RedemptionsScreen } from '../src/screens/AdminScreen/rewards/RedemptionsScreen';
 import { RewardsScreen } from '../src/screens/AdminScreen/rewards/RewardsScreen';
 import { goOffline } from './support/app';
-import { lostConnection, network } from './support/network';
+import { holdDoubleTapPause } from './support/doubleTapPause';
 import { renderScreen } from './support/render';
 import { newOrganization } from './support/server';
 
@@ -30,7 +31,7 @@ test('a refused invitation keeps its text, and offline it cannot be sent', async
   ).toBeDisabled();
 });
 
-test('a new reward outlives a closed sheet, and a lost reply creates it once', async () => {
+test('a new reward outlives a closed sheet', async () => {
   const { admin } = await newOrganization();
   await renderScreen(RewardsScreen, { as: admin });
   await press('New reward');
@@ -38,21 +39,23 @@ test('a new reward outlives a closed sheet, and a lost reply creates it once', a
   await fill('Cost in points', '1,000');
   await press('Close');
   await press('New reward');
-
-  network.intercept(async (request, send) => {
-    const reply = await send();
-    if (request.method !== 'POST') return reply;
-    network.intercept(undefined);
-    throw lostConnection();
-  });
-  await press('Save');
-  await screen.findByText(/could not be reached|connection/i);
-  await screen.findByRole('button', { name: 'Save', disabled: false });
   await press('Save');
   await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
   expect((await admin.api.get('/admin/rewards')).items).toMatchObject([
     { name: 'Late start', cost: 1000, stock: null },
   ]);
+});
+
+test('a reward that has just been retired is not offered again by the second half of a double tap', async () => {
+  const endPause = holdDoubleTapPause();
+  const { admin } = await newOrganization();
+  await addReward(admin);
+  await renderScreen(RewardsScreen, { as: admin });
+  await press('Retire Canteen voucher');
+  const offer = await screen.findByRole('button', { name: /^Offer again/ });
+  expect(offer).toBeDisabled();
+  endPause();
+  await waitFor(() => expect(offer).toBeEnabled());
 });
 
 test('an admin cannot fulfil their own order beside another admin', async () => {

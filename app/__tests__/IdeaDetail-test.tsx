@@ -8,12 +8,11 @@ import {
 } from '@testing-library/react-native';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import type { Account } from '../../e2e/support/organization.ts';
-import { DOUBLE_TAP_MS } from '../src/constants/timing';
 import { newId } from '../src/helpers/newId';
-import * as waiting from '../src/helpers/wait';
 import { useDraft } from '../src/hooks/useDraft';
 import { IdeaDetailScreen } from '../src/screens/IdeaDetailScreen/IdeaDetailScreen';
 import { startApp } from './support/app';
+import { holdDoubleTapPause } from './support/doubleTapPause';
 import { lostConnection, network } from './support/network';
 import { hookIn, renderScreen } from './support/render';
 import { newOrganization } from './support/server';
@@ -36,22 +35,6 @@ async function openIdeaAt(step: 'relate' | 'experiment' | 'verify') {
     expect(network.requests).toContain(`POST /ideas/${id}/seen`),
   );
   return { org, ana, id, onServer: () => ana.api.get(`/ideas/${id}`) };
-}
-
-/** Keeps the pause after an advance going, however slow the machine, until the result is called. */
-function holdDoubleTapPause() {
-  const { wait } = waiting;
-  let end!: () => void;
-  const held = new Promise<void>((resolve) => (end = resolve));
-  const spy = jest
-    .spyOn(waiting, 'wait')
-    .mockImplementation((ms, signal) =>
-      ms === DOUBLE_TAP_MS ? held : wait(ms, signal),
-    );
-  return () => {
-    spy.mockRestore();
-    end();
-  };
 }
 
 test('advancing carries the typed fields and shows the points, and a double tap moves one step', async () => {
@@ -163,6 +146,77 @@ test('an advance whose reply is lost shows its points and no failure', async () 
   expect(screen.queryByText(/out of reach|Not saved/)).toBeNull();
   expect((await onServer()).step).toBe('experiment');
   expect((await ana.api.get('/points')).balance).toBe(10);
+});
+
+/** Saves a trial, whose reply is lost along with the network. */
+async function saveUnanswered(text: string) {
+  await type('Trial', text);
+  const lost = network.loseReply(/ideas\/[^/]+$/, { thenOffline: true });
+  await userEvent.press(await button('Save'));
+  await act(() => lost);
+  await waitFor(() =>
+    expect(screen.queryByText(/out of reach/)).not.toBeNull(),
+  );
+}
+
+test('a field that was saved without a reply does not hide what a colleague wrote over it', async () => {
+  const { org, ana, id, onServer } = await openIdeaAt('experiment');
+  const ben = await org.add('Ben Okafor');
+  await ana.api.post(`/ideas/${id}/collaborators`, { userId: ben.id });
+  await waitFor(() => expect(screen.queryByText(/Ben/)).not.toBeNull());
+  await saveUnanswered('One week. ');
+  await ben.api.patch(`/ideas/${id}`, {
+    experimentText: 'Two weeks.',
+    expectedUpdatedAt: (await onServer()).updatedAt,
+  });
+
+  await act(network.goOnline);
+  await screen.findByDisplayValue('Two weeks.');
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  expect(screen.queryByText(/out of reach/)).toBeNull();
+});
+
+test('a correction of a field that was saved without a reply is no conflict', async () => {
+  const { onServer } = await openIdeaAt('experiment');
+  await saveUnanswered('One wek.');
+  await type('Trial', 'One week.');
+  await act(network.goOnline);
+  await waitFor(async () => expect(await button('Save')).toBeEnabled());
+  await userEvent.press(await button('Save'));
+  await screen.findByText(/^Saved/);
+  expect((await onServer()).experimentText).toBe('One week.');
+});
+
+test('Two versions shows every field at once, and Keep both repeats nothing', async () => {
+  const { ana, id, onServer } = await openIdeaAt('experiment');
+  const before = await ana.api.patch(`/ideas/${id}`, {
+    experimentText: 'A week.',
+    expectedUpdatedAt: (await onServer()).updatedAt,
+  });
+  await screen.findByDisplayValue('A week.');
+  await userEvent.press(await button('Edit Relate'));
+  await type('Title', 'My title');
+  await type('Trial', 'A week. Mine.');
+  await ana.api.patch(`/ideas/${id}`, {
+    title: 'Their title',
+    experimentText: 'A week. Theirs.',
+    expectedUpdatedAt: before.updatedAt,
+  });
+  await userEvent.press(await button('Save'));
+
+  await userEvent.press(
+    await screen.findByRole('radio', { name: 'Keep both' }),
+  );
+  expect(await button('Save choice')).toBeDisabled();
+  await userEvent.press(
+    screen.getAllByRole('radio', { name: 'Keep theirs' })[0]!,
+  );
+  await userEvent.press(await button('Save choice'));
+  await screen.findByText(/^Saved/);
+  expect(await onServer()).toMatchObject({
+    title: 'Their title',
+    experimentText: 'A week. Theirs. Mine.',
+  });
 });
 
 test('a half-filled measurement names what it lacks, and its sentence follows its numbers', async () => {

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addReward, earnPoints } from '../../e2e/support/rewards.ts';
 import { ScoreScreen } from '../src/screens/ScoreScreen/ScoreScreen';
-import { lostConnection, network } from './support/network';
+import { network } from './support/network';
 import { renderScreen } from './support/render';
 import { newOrganization } from './support/server';
 
@@ -21,30 +21,66 @@ async function shop(rewardFields?: object) {
   };
 }
 
-test('a retry after a lost reply orders once, even when the sheet was closed between', async () => {
-  const { ana } = await shop();
-  network.intercept(async (request, send) => {
-    const reply = await send();
-    if (request.method === 'POST') throw lostConnection();
-    return reply;
-  });
+/** Redeems without a reply, and cancels. */
+async function redeemUnanswered() {
+  const lost = network.loseReply(/redemptions$/);
   await userEvent.press(await button('Redeem Canteen voucher'));
   await userEvent.press(await button('Redeem'));
-  await screen.findByText(/out of reach/);
-
-  network.intercept(undefined);
+  await lost;
+  await screen.findByText('Your last try went through.');
+  expect(screen.getByText('Balance afterwards').parent).toHaveTextContent(
+    /50 points/,
+  );
   await userEvent.press(await button('Cancel'));
+}
+
+test('after a lost reply, Redeem says that the order went through and makes no second', async () => {
+  const { org, ana } = await shop();
+  await redeemUnanswered();
+  const [{ id }] = (await ana.api.get('/redemptions')).items;
+  await org.admin.api.patch(`/admin/redemptions/${id}`, {
+    status: 'fulfilled',
+  });
+
   await userEvent.press(await button('Redeem Canteen voucher'));
-  await userEvent.press(await button('Redeem'));
-  await screen.findByText('Pending');
-  expect(screen.getByTestId('balance')).toHaveTextContent('50 points');
+  await userEvent.press(await button('Show order'));
+  await screen.findByText(/earlier order was fulfilled/);
   expect((await ana.api.get('/redemptions')).items).toHaveLength(1);
 });
 
-test('a cost that changed behind the question is not charged', async () => {
+test('after a lost reply, a deliberate second order is one', async () => {
+  const { ana } = await shop();
+  await redeemUnanswered();
+  await userEvent.press(await button('Redeem Canteen voucher'));
+  await userEvent.press(await button('Order another'));
+  await userEvent.press(await button('Redeem'));
+  await screen.findAllByText('Pending');
+  expect((await ana.api.get('/redemptions')).items).toHaveLength(2);
+});
+
+test('the question follows the balance and the cost, and a higher cost has to be accepted', async () => {
   const { org, ana, reward } = await shop();
   await userEvent.press(await button('Redeem Canteen voucher'));
+  await earnPoints(org.admin, ana, 7);
+  await screen.findByText('57 points');
   await org.admin.api.patch(`/admin/rewards/${reward.id}`, { cost: 80 });
+  await screen.findByText('27 points');
+  expect(await button('Redeem')).toBeDisabled();
+
+  await userEvent.press(await button('Accept'));
+  await userEvent.press(await button('Redeem'));
+  await screen.findByText('Pending');
+  expect((await ana.api.get('/points')).balance).toBe(27);
+});
+
+test('a cost that changed unseen is not charged', async () => {
+  const { org, ana, reward } = await shop();
+  await userEvent.press(await button('Redeem Canteen voucher'));
+  network.intercept(async (request, send) => {
+    if (request.method === 'POST')
+      await org.admin.api.patch(`/admin/rewards/${reward.id}`, { cost: 80 });
+    return send();
+  });
   await userEvent.press(await button('Redeem'));
   await screen.findByText('This reward now costs 80 points');
   expect((await ana.api.get('/points')).balance).toBe(100);

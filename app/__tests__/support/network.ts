@@ -25,6 +25,23 @@ export const network = {
   intercept(next: Interceptor | undefined) {
     interceptor = next;
   },
+  /**
+   * The server carries out the next write to a matching address, but its reply never comes.
+   * Resolves once that has happened. With `thenOffline`, nothing else gets through afterwards.
+   */
+  loseReply(address: RegExp, { thenOffline = false } = {}) {
+    return new Promise<void>((resolve) => {
+      network.intercept(async (request, send) => {
+        const reply = await send();
+        if (request.method === 'GET' || !address.test(request.url))
+          return reply;
+        network.intercept(undefined);
+        if (thenOffline) network.goOffline();
+        resolve();
+        throw lostConnection();
+      });
+    });
+  },
   goOffline() {
     link.abort(lostConnection());
     announceChange();
