@@ -1,6 +1,7 @@
 import type { Media } from '@frontline/core';
 import { useTranslation } from 'react-i18next';
-import { fetchMedia, useEditCaptionMutation } from '../../../api/captions';
+import { fetchMedia } from '../../../api/fetchMedia';
+import { useSetCaptionMutation } from '../../../api/media';
 import type { MediaEdits } from '../../../components/media/viewer/MediaActions';
 import { mergeLine } from '../../../helpers/mergeText';
 import { useEdit } from '../../../hooks/useEdit';
@@ -12,7 +13,7 @@ export function useCaptionEdit(
 ): Pick<MediaEdits, 'setCaption' | 'twoVersions'> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [editCaption] = useEditCaptionMutation();
+  const [setCaption] = useSetCaptionMutation();
   const { save, twoVersions } = useEdit<Pick<Media, 'caption'>>({
     fields: {
       caption: {
@@ -21,7 +22,8 @@ export function useCaptionEdit(
           mergeLine(original ?? '', theirs ?? '', mine ?? ''),
       },
     },
-    send: (change, id) => editCaption({ id, ideaId, ...change }).unwrap(),
+    send: ({ caption = null, expected }, id) =>
+      setCaption({ id, ideaId, caption, expected }).unwrap(),
     latest: (id) => dispatch(fetchMedia({ id, ideaId })),
   });
   return {
