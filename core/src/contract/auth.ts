@@ -14,6 +14,7 @@ export const CODE_LENGTH = 6;
 export const verifyCodeBodySchema = emailBodySchema.extend({
   code: z
     .string()
+    .max(64, { ...says('input.codeMalformed'), abort: true })
     .overwrite((code) => code.replace(/[\s-]/g, ''))
     .regex(/^\d{6}$/, says('input.codeMalformed')),
 });

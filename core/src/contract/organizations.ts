@@ -1,5 +1,7 @@
 import * as z from 'zod';
+import { isCurrency } from '../rules/currency.ts';
 import { says } from '../words/issues.ts';
+import { boundedList } from './boundedList.ts';
 import {
   expectedShape,
   amountSchema,
@@ -22,16 +24,19 @@ export const organizationSchema = z.object({
 export type Organization = z.infer<typeof organizationSchema>;
 
 const nameSchema = textSchema('name', 1, 120);
-const hourlyCostSchema = amountSchema('hourlyCost', 100_000);
+// An hour costs hundreds of thousands in rupiah or dong, and millions in rials.
+const hourlyCostSchema = amountSchema('hourlyCost', 1_000_000_000);
 const currencySchema = z
   .string(says('input.currencyMissing'))
   .trim()
+  .length(3, { ...says('input.currencyMalformed'), abort: true })
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/, says('input.currencyMalformed'));
+  .refine(isCurrency, says('input.currencyUnknown'));
 
 const domainSchema = z
   .string()
   .trim()
+  .max(254, { ...says('input.domainTooLong'), abort: true })
   .toLowerCase()
   .overwrite((domain) => domain.replace(/^@/, ''))
   .regex(z.regexes.domain, {
@@ -45,12 +50,37 @@ const domainSchema = z
 export const newOrganizationBodySchema = z.object({
   id: idSchema.optional(),
   name: nameSchema,
-  emailDomains: z.array(domainSchema).min(1, says('input.noDomains')).max(100),
+  emailDomains: boundedList(
+    z.array(domainSchema).min(1, says('input.noDomains')),
+    100,
+  ),
   currency: currencySchema,
   hourlyCost: hourlyCostSchema,
   adminEmail: emailSchema,
 });
 export type NewOrganizationBody = z.infer<typeof newOrganizationBodySchema>;
+
+/** PATCH /operator/organizations/{id}. `adminEmail` makes that address an admin. */
+export const organizationCorrectionSchema = newOrganizationBodySchema
+  .omit({ id: true })
+  .partial()
+  .extend(expectedShape);
+export type OrganizationCorrection = z.infer<
+  typeof organizationCorrectionSchema
+>;
+
+/** GET /operator/organizations pages through these, newest first. */
+export const hostedOrganizationSchema = organizationSchema.extend({
+  /** The active ones. */
+  admins: z.array(
+    z.object({
+      email: z.string(),
+      hasSignedIn: z.boolean(),
+      invitationRefused: z.boolean(),
+    }),
+  ),
+});
+export type HostedOrganization = z.infer<typeof hostedOrganizationSchema>;
 
 export const organizationSettingsSchema = z.object({
   currency: currencySchema,
@@ -69,7 +99,7 @@ export type OrganizationChangeBody = z.infer<
   typeof organizationChangeBodySchema
 >;
 
-/** POST /access-requests */
+/** POST /access-requests. The same `id` again corrects the request. */
 export const accessRequestBodySchema = z.object({
   id: idSchema.optional(),
   email: emailSchema,
@@ -84,6 +114,8 @@ export const accessRequestSchema = z.object({
   email: z.string(),
   orgName: z.string(),
   contact: z.string(),
+  /** The address now belongs to an organization. */
+  handled: z.boolean(),
   createdAt: timeSchema,
 });
 export type AccessRequest = z.infer<typeof accessRequestSchema>;

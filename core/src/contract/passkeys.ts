@@ -12,9 +12,11 @@ export type Passkey = z.infer<typeof passkeySchema>;
 /** POST /me/passkeys/options and POST /auth/passkey/options reply with WebAuthn's JSON options. */
 export const passkeyOptionsSchema = z.looseObject({ challenge: z.string() });
 
-const bytesSchema = z.base64url().max(20_000);
+const base64url = (max: number) =>
+  z.string().max(max, { abort: true }).check(z.base64url());
+const bytesSchema = base64url(20_000);
 const credentialSchema = z.object({
-  id: z.base64url().max(1400),
+  id: base64url(1400),
   rawId: bytesSchema,
   type: z.literal('public-key'),
 });

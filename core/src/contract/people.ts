@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { TEXT_LIMITS } from '../rules/text.ts';
 import { says } from '../words/issues.ts';
+import { boundedList } from './boundedList.ts';
 import {
+  emailSchema,
   expectedShape,
   idSchema,
   pageQuerySchema,
@@ -59,22 +61,36 @@ export const accountsQuerySchema = peopleQuerySchema.extend({
   teamId: idSchema.optional(),
 });
 export type AccountsQuery = z.infer<typeof accountsQuerySchema>;
-export const accountSchema = userSchema.extend({ hasSignedIn: z.boolean() });
+export const accountSchema = userSchema.extend({
+  hasSignedIn: z.boolean(),
+  /** The mail server said that the invited address has no mailbox. */
+  invitationRefused: z.boolean(),
+});
 export type Account = z.infer<typeof accountSchema>;
 
 /** With none, the person is in General. */
-const teamIdsSchema = z.array(idSchema).max(200);
+const teamIdsSchema = boundedList(z.array(idSchema), 200);
 
-/** PATCH /admin/people/{id} */
+/** PATCH /admin/people/{id}. `email` corrects an unused invitation, and sends it there. */
 export const accountChangeBodySchema = z
-  .object({ role: roleSchema, active: z.boolean(), teamIds: teamIdsSchema })
+  .object({
+    role: roleSchema,
+    active: z.boolean(),
+    teamIds: teamIdsSchema,
+    email: emailSchema,
+  })
   .partial()
   .extend(expectedShape);
 export type AccountChangeBody = z.infer<typeof accountChangeBodySchema>;
 
 /** POST /admin/people. `emails` is pasted text, or its lines. */
 export const inviteBodySchema = z.object({
-  emails: z.union([z.string(), z.array(z.string())], says('input.noEmails')),
+  /** The same `id` again replaces that request's list, role and teams, for whoever has not signed in. */
+  id: idSchema.optional(),
+  emails: z.union(
+    [z.string(), boundedList(z.array(z.string()), 10_000)],
+    says('input.noEmails'),
+  ),
   role: roleSchema.optional(),
   teamIds: teamIdsSchema.optional(),
 });
@@ -82,6 +98,7 @@ export type InviteBody = z.infer<typeof inviteBodySchema>;
 
 /** What became of one address, or of a line that had none. */
 export const inviteResultSchema = z.object({
+  /** 0 for a withdrawn address, which is no longer in the list. */
   line: z.int(),
   /** The address, or the text that could not be read as one. */
   text: z.string(),
@@ -93,6 +110,7 @@ export const inviteResultSchema = z.object({
     'other_organization',
     'invalid',
     'no_address',
+    'withdrawn',
   ]),
   /** Set when the address has an account here. */
   person: z.object({ id: idSchema, displayName: z.string() }).nullable(),

@@ -120,6 +120,7 @@ export class Jobs {
     job: Job<Data>,
     orders: { data: Data; priority?: number }[],
   ): Promise<void> {
+    if (orders.length === 0) return;
     await this.#boss.insert(job.name, orders, { db: fromKysely(db) });
   }
 

@@ -57,6 +57,18 @@ export const adminLog = {
     role: Role;
   }) =>
     `Invited ${emails.join(', ')}${others > 0 ? ` and ${others} more` : ''} as ${role}`,
+  'log.invitationCorrected': ({ from, to }: Change<string>) =>
+    `Changed the invitation of ${from} to ${to}`,
+  'log.invitationResent': (values: Account) =>
+    `Sent the invitation of ${account(values)} again`,
+  'log.invitationsWithdrawn': ({
+    emails,
+    others,
+  }: {
+    emails: string[];
+    others: number;
+  }) =>
+    `Withdrew the invitation of ${emails.join(', ')}${others > 0 ? ` and ${others} more` : ''}`,
   'log.roleChanged': (values: Account & Change<Role>) =>
     `Changed the role of ${account(values)} from ${values.from} to ${values.to}`,
   'log.teamsSet': (values: Account & { teams: string[] }) =>

@@ -81,6 +81,9 @@ export const input = {
   'input.currencyMissing': 'The currency is required',
   'input.currencyMalformed':
     'Give the currency as three letters, like EUR or USD',
+  'input.currencyUnknown':
+    'No currency has this code. Give one like EUR or USD',
+  'input.domainTooLong': 'This domain is too long',
   'input.noDomains': 'Give at least one e-mail domain',
   'input.daysNotWhole': 'Days are a whole number',
   'input.tooFewDays': 'Give at least 1 day',

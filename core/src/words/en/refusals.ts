@@ -48,6 +48,8 @@ export const refusals = {
       : detail,
 
   'not_found.address': 'This address was not found',
+  'not_found.organization': 'This organization was not found',
+  'not_found.accessRequest': 'This request was not found',
   'not_found.team': 'This team was not found',
   'not_found.passkey': 'This passkey was not found',
   'not_found.comment': 'This comment was not found',
@@ -67,8 +69,9 @@ export const refusals = {
   no_organization: 'Your organization is not set up yet',
   invitation_needed:
     'An address with a + needs an invitation. Use your plain address, or ask your admin.',
-  mail_unavailable:
-    'The code could not be mailed. Check the address, or try again in a moment.',
+  mail_unavailable: 'The code could not be mailed. Try again in a moment.',
+  mailbox_refused:
+    'The mail server knows no mailbox with this address. Check its spelling.',
   code_expired: 'This code no longer works. Ask for a new one.',
   'forbidden.adminsOnly': 'Only an admin can do this',
   'forbidden.managersOnly': 'Only managers and admins can see this',
@@ -84,6 +87,8 @@ export const refusals = {
     'That code is not right, and that was the last try. Ask for a new one.',
   'too_many_requests.codesSent': ({ minutes }: { minutes: number }) =>
     `Several codes were sent to this address already. Try again in ${wait(minutes)}.`,
+  'too_many_requests.newcomers': ({ minutes }: { minutes: number }) =>
+    `Many new addresses have asked for a code. Try again in ${wait(minutes)}, or ask your admin to invite you.`,
   'too_many_requests.wrongCodes': ({ minutes }: { minutes: number }) =>
     `Too many wrong codes were entered for this address. Try again in ${wait(minutes)}.`,
 
@@ -92,7 +97,7 @@ export const refusals = {
     'Your earlier requests have arrived. You can send another tomorrow.',
   'id_taken.accessRequest': 'Another request has this id',
   last_admin:
-    'This is the last active admin. Make someone else an admin first.',
+    'This is the last active admin. Make someone else an admin first, and wait until they have signed in.',
   address_released:
     'This address now belongs to another organization. Invite them with a different one.',
   domain_taken: ({ domain }: { domain: string }) =>
@@ -101,6 +106,14 @@ export const refusals = {
     `Anyone can get an address at ${domain}. Give the organization's own domain, and invite other addresses one by one.`,
   address_taken: ({ email }: { email: string }) =>
     `${email} already has an account in another organization`,
+  'address_taken.colleague': ({ email }: { email: string }) =>
+    `${email} already has an account here`,
+  'address_taken.domain': ({ email }: { email: string }) =>
+    `${email} belongs to another organization`,
+  invitation_used:
+    'This person has signed in, so their invitation can no longer change',
+  'too_many_addresses.text': ({ limit }: { limit: number }) =>
+    `Paste at most ${grouped(limit)} characters at a time. Only names and addresses are needed.`,
   too_many_addresses: ({ limit }: { limit: number }) =>
     `Paste at most ${grouped(limit)} lines or addresses at a time`,
   'no_address.empty': 'Enter at least one address like name@company.com',

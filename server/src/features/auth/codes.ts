@@ -1,59 +1,35 @@
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
-import { CODE_LENGTH, DAY_MS, phrase, word } from '@frontline/core';
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import { CODE_LENGTH, phrase, word } from '@frontline/core';
 import { english } from '@frontline/core/catalog';
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Db } from '../../platform/database/index.ts';
+import type { AccountTables } from '../../platform/database/tables/accounts.ts';
 import { refusal } from '../../platform/http/errors.ts';
+import { isMailboxRefused } from '../../platform/mail.ts';
 import type { Services } from '../../platform/services.ts';
+import {
+  MINUTE_MS,
+  refuseAfterFailures,
+  refuseAfterMails,
+  refuseAfterNewcomers,
+  withMoment,
+} from './codeLimits.ts';
 
-const MINUTE_MS = 60_000;
 const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
+/** Under the app's 15 s. After that, whoever asked may not hear that the code was sent. */
+const PROMPT_MS = 10_000;
 
-interface Limit {
-  max: number;
-  withinMs: number;
-}
+type CodeRecord = Selectable<AccountTables['sign_in_codes']>;
 
-const MAIL_LIMITS: Limit[] = [
-  { max: 5, withinMs: 10 * MINUTE_MS },
-  { max: 30, withinMs: DAY_MS },
-];
-const FAILURE_LIMITS: Limit[] = [
-  { max: 10, withinMs: 60 * MINUTE_MS },
-  { max: 20, withinMs: DAY_MS },
-];
-
-function refuseOverLimit(
-  moments: number[],
-  limits: Limit[],
-  now: number,
-  key: 'too_many_requests.codesSent' | 'too_many_requests.wrongCodes',
-): void {
-  const freeAt = Math.max(
-    ...limits.map(
-      ({ max, withinMs }) => (moments.at(-max) ?? -Infinity) + withinMs,
-    ),
-  );
-  if (freeAt <= now) return;
-  const minutes = Math.ceil((freeAt - now) / MINUTE_MS);
-  throw refusal(key, { minutes });
-}
-
-function refuseAfterFailures(failedAt: number[], now: number): void {
-  refuseOverLimit(
-    failedAt,
-    FAILURE_LIMITS,
-    now,
-    'too_many_requests.wrongCodes',
-  );
-}
-
-function withMoment(moments: number[], now: number): string {
-  return JSON.stringify([
-    ...moments.filter((moment) => moment > now - DAY_MS),
-    now,
-  ]);
+/** Leaves out what has expired or been guessed at too often. */
+function stillValid(record: CodeRecord, now: number) {
+  const lives = (expiresAt: string | null) =>
+    record.wrongTries < TRIES_PER_CODE && Date.parse(expiresAt ?? '') > now;
+  return {
+    codeHash: lives(record.codeExpiresAt) ? record.codeHash : null,
+    pendingSeed: lives(record.pendingExpiresAt) ? record.pendingSeed : null,
+  };
 }
 
 function updateRecord(db: Db, email: string) {
@@ -63,6 +39,10 @@ function updateRecord(db: Db, email: string) {
 /**
  * One-time codes. An address has one row, with its code and its recent history, and every step
  * locks that row: the limits hold across instances and under simultaneous guesses.
+ *
+ * A slow mail server may deliver a mail that it never confirms. So a code is valid before it is
+ * mailed, as the pending one, and asking again mails that same code. Only once it has been sent
+ * promptly does it replace the earlier code.
  */
 export class SignInCodes {
   readonly #services: Services;
@@ -79,29 +59,54 @@ export class SignInCodes {
       .digest();
   }
 
-  /** The earlier code stays good until the new one has been handed to the mail server. */
-  async send(email: string): Promise<void> {
-    const { database, clock, mailer, log } = this.#services;
-    const now = clock.now().getTime();
+  #codeFrom(seed: string): string {
+    const number =
+      this.#hash('seed', seed).readUIntBE(0, 6) % 10 ** CODE_LENGTH;
+    return String(number).padStart(CODE_LENGTH, '0');
+  }
+
+  /** Counts a mail against the limits, and gives the seed of the pending code. */
+  #reserve(
+    email: string,
+    joiningOrgId: string | null,
+    now: number,
+    pendingExpiresAt: string,
+  ): Promise<string> {
     const updatedAt = new Date(now).toISOString();
-    await database.system.transaction().execute(async (db) => {
-      const { sentAt, failedAt } = await db
+    return this.#services.database.system.transaction().execute(async (db) => {
+      if (joiningOrgId) await refuseAfterNewcomers(db, joiningOrgId, now);
+      const record = await db
         .insertInto('sign_in_codes')
         .values({ email, updatedAt })
         .onConflict((known) => known.column('email').doUpdateSet({ updatedAt }))
-        .returning(['sentAt', 'failedAt'])
+        .returningAll()
         .executeTakeFirstOrThrow();
-      refuseAfterFailures(failedAt, now);
-      refuseOverLimit(sentAt, MAIL_LIMITS, now, 'too_many_requests.codesSent');
+      refuseAfterFailures(record.failedAt, now);
+      refuseAfterMails(record.sentAt, now);
+      const valid = stillValid(record, now);
+      const pendingSeed = valid.pendingSeed ?? crypto.randomUUID();
       await updateRecord(db, email)
-        .set({ sentAt: withMoment(sentAt, now) })
+        .set({
+          codeHash: valid.codeHash,
+          pendingSeed,
+          pendingExpiresAt,
+          wrongTries:
+            (valid.codeHash ?? valid.pendingSeed) ? record.wrongTries : 0,
+          sentAt: withMoment(record.sentAt, now),
+          joiningOrgId,
+        })
         .execute();
+      return pendingSeed;
     });
+  }
 
-    const code = String(randomInt(10 ** CODE_LENGTH)).padStart(
-      CODE_LENGTH,
-      '0',
-    );
+  /** `joiningOrgId` is for an address that has no account yet. */
+  async send(email: string, joiningOrgId: string | null): Promise<void> {
+    const { database, clock, mailer, log } = this.#services;
+    const now = clock.now().getTime();
+    const expiresAt = new Date(now + CODE_MINUTES * MINUTE_MS).toISOString();
+    const seed = await this.#reserve(email, joiningOrgId, now, expiresAt);
+    const code = this.#codeFrom(seed);
     try {
       await mailer.send({
         to: email,
@@ -112,20 +117,35 @@ export class SignInCodes {
         ),
       });
     } catch (error) {
+      if (isMailboxRefused(error)) throw refusal('mailbox_refused');
       log.error({ err: error }, 'A sign-in code could not be mailed');
-      // A mail that never left does not count against the address.
+      // An outage does not count against the address.
       await updateRecord(database.system, email)
         .set({ sentAt: sql`"sentAt" - (-1)` })
         .execute();
       throw refusal('mail_unavailable');
     }
+    if (clock.now().getTime() - now > PROMPT_MS) return;
     await updateRecord(database.system, email)
       .set({
         codeHash: this.#hash(email, code).toString('base64url'),
-        codeExpiresAt: new Date(now + CODE_MINUTES * MINUTE_MS).toISOString(),
+        codeExpiresAt: expiresAt,
+        pendingSeed: null,
         wrongTries: 0,
       })
+      // The code may have been used already.
+      .where('pendingSeed', '=', seed)
       .execute();
+  }
+
+  #validHashes(record: CodeRecord, now: number): Buffer[] {
+    const { codeHash, pendingSeed } = stillValid(record, now);
+    return [
+      ...(codeHash ? [Buffer.from(codeHash, 'base64url')] : []),
+      ...(pendingSeed
+        ? [this.#hash(record.email, this.#codeFrom(pendingSeed))]
+        : []),
+    ];
   }
 
   /** Uses the code up, or throws. */
@@ -140,22 +160,20 @@ export class SignInCodes {
         .where('email', '=', email)
         .forUpdate()
         .executeTakeFirst();
-      if (
-        !record?.codeHash ||
-        (record.codeExpiresAt ?? '') <= now.toISOString() ||
-        record.wrongTries >= TRIES_PER_CODE
-      )
-        return refusal('code_expired');
+      const valid = record ? this.#validHashes(record, now.getTime()) : [];
+      if (!record || valid.length === 0) return refusal('code_expired');
       refuseAfterFailures(record.failedAt, now.getTime());
 
-      if (
-        timingSafeEqual(
-          this.#hash(email, code),
-          Buffer.from(record.codeHash, 'base64url'),
-        )
-      ) {
+      const typed = this.#hash(email, code);
+      if (valid.some((hash) => timingSafeEqual(typed, hash))) {
         await updateRecord(db, email)
-          .set({ codeHash: null, sentAt: '[]', failedAt: '[]' })
+          .set({
+            codeHash: null,
+            pendingSeed: null,
+            joiningOrgId: null,
+            sentAt: '[]',
+            failedAt: '[]',
+          })
           .execute();
         return undefined;
       }

@@ -28,6 +28,11 @@ export async function findOrganizationByEmail(
   );
 }
 
+/** Without an invitation, or one mailbox could be an idea's author and both of its verifiers. */
+export function refuseTaggedAddress(email: string): void {
+  if (email.includes('+')) throw refusal('invitation_needed');
+}
+
 /** Refuses an address that could not sign in even with the right code. */
 export async function requireOrganizationByEmail(
   services: Services,
@@ -35,7 +40,6 @@ export async function requireOrganizationByEmail(
 ): Promise<EmailMatch> {
   const match = await findOrganizationByEmail(services, email);
   if (!match) throw refusal('no_organization');
-  // Otherwise one mailbox could be an idea's author and both of its verifiers.
-  if (!match.userId && email.includes('+')) throw refusal('invitation_needed');
+  if (!match.userId) refuseTaggedAddress(email);
   return match;
 }

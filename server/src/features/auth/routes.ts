@@ -52,8 +52,11 @@ export async function authRoutes(app: Api): Promise<void> {
       },
     },
     async ({ body }) => {
-      await requireOrganizationByEmail(services, body.email);
-      await codes.send(body.email);
+      const { orgId, userId } = await requireOrganizationByEmail(
+        services,
+        body.email,
+      );
+      await codes.send(body.email, userId ? null : orgId);
       return OK;
     },
   );

@@ -1,13 +1,23 @@
 import type { Session } from '@frontline/core';
+import { refusal } from '../../platform/http/errors.ts';
+import { lockOrganization } from '../../platform/lockOrganization.ts';
 import { scopeOf, transact, type Write } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
 import { addPeople } from '../accounts/people/addPerson.ts';
 import { recordFirstSignIn } from '../accounts/people/recordFirstSignIn.ts';
 import { getMe } from '../directory/accounts.ts';
-import { holdsAddress, nameFromAddress } from '../directory/addresses.ts';
+import {
+  domainOf,
+  findByAddress,
+  nameFromAddress,
+} from '../directory/addresses.ts';
+import { getOrganization } from '../directory/organizations.ts';
 import { deactivated } from '../sessions/queries.ts';
 import { createSession } from '../sessions/sessions.ts';
-import { requireOrganizationByEmail } from './organizationByEmail.ts';
+import {
+  refuseTaggedAddress,
+  requireOrganizationByEmail,
+} from './organizationByEmail.ts';
 
 /** For someone who has proved who they are. */
 export async function startSession(
@@ -19,26 +29,31 @@ export async function startSession(
   return { token: await createSession(tx, userId), user };
 }
 
+/** The invitation or the domain that led here may have been withdrawn since it was looked up. */
+async function joinByDomain(tx: Write, email: string): Promise<string> {
+  await lockOrganization(tx);
+  const { emailDomains } = await getOrganization(tx);
+  if (!emailDomains.includes(domainOf(email))) throw refusal('no_organization');
+  refuseTaggedAddress(email);
+  const [added] = await addPeople(
+    tx,
+    [{ email, displayName: nameFromAddress(email) }],
+    { role: 'member', teamIds: [] },
+  );
+  if (!added) throw refusal('address_taken', { email });
+  return added.id;
+}
+
 /** For someone who has proved their address. Without an account, they join as a member. */
 export async function signInByAddress(
   services: Services,
   email: string,
 ): Promise<Session> {
-  const match = await requireOrganizationByEmail(services, email);
-  return transact(scopeOf(services, match.orgId), async (tx) => {
-    if (!match.userId)
-      await addPeople(tx, [{ email, displayName: nameFromAddress(email) }], {
-        role: 'member',
-        teamIds: [],
-      });
-    const { id, firstSignedInAt } = await tx.db
-      .selectFrom('users')
-      .select(['id', 'firstSignedInAt'])
-      .where('orgId', '=', tx.orgId)
-      .where('email', '=', email)
-      .where(holdsAddress)
-      .executeTakeFirstOrThrow();
-    if (!firstSignedInAt) await recordFirstSignIn(tx, id);
+  const { orgId } = await requireOrganizationByEmail(services, email);
+  return transact(scopeOf(services, orgId), async (tx) => {
+    const known = await findByAddress(tx, email);
+    const id = known?.id ?? (await joinByDomain(tx, email));
+    if (!known?.firstSignedInAt) await recordFirstSignIn(tx, id);
     return startSession(tx, id);
   });
 }

@@ -97,9 +97,10 @@ export async function getAccount(
 ): Promise<Account> {
   const row = await scope.db
     .selectFrom('users')
-    .select([...USER_COLUMNS, hasSignedIn, teamsOfUser])
+    .select([...USER_COLUMNS, hasSignedIn, 'invitationRefused', teamsOfUser])
     .where('orgId', '=', scope.orgId)
     .where('id', '=', userId)
+    .where('withdrawn', '=', false)
     .executeTakeFirstOrThrow(() => refusal('not_found.person'));
   return present(scope, row);
 }
@@ -131,13 +132,17 @@ export async function listAccounts(
   scope: Scope,
   { q, teamId, cursor }: AccountsQuery,
 ): Promise<Page<Account>> {
-  let query = selectByName(scope, q, readCursor(cursor, idSchema));
+  let query = selectByName(scope, q, readCursor(cursor, idSchema)).where(
+    'withdrawn',
+    '=',
+    false,
+  );
   if (teamId) {
     await resolveTeams(scope, [teamId]);
     query = query.where(isInAnyOf(scope.orgId, [teamId]));
   }
   const rows = await query
-    .select([...USER_COLUMNS, hasSignedIn, teamsOfUser])
+    .select([...USER_COLUMNS, hasSignedIn, 'invitationRefused', teamsOfUser])
     .execute();
   return toPage(
     rows.map((row) => present(scope, row)),
@@ -185,16 +190,17 @@ export async function listColleagues(
   return toPage(people, ({ isTeammate, id }) => [isTeammate, id]);
 }
 
-/** Whether the organization has an active admin besides this person. */
+/** Whether the organization has an active admin besides this person, if one is given. An unused invitation is none. */
 export async function hasOtherAdmin(
   { db, orgId }: Scope,
-  userId: string,
+  userId: string | null,
 ): Promise<boolean> {
   const other = await db
     .selectFrom('users')
     .select('id')
     .where((eb) => eb.and({ orgId, role: 'admin', active: true }))
-    .where('id', '<>', userId)
+    .where('id', 'is distinct from', userId)
+    .where('firstSignedInAt', 'is not', null)
     .limit(1)
     .executeTakeFirst();
   return other !== undefined;

@@ -1,5 +1,6 @@
 import { TEXT_LIMITS } from '@frontline/core';
 import { sql } from 'kysely';
+import type { Scope } from '../../platform/scope.ts';
 
 export function domainOf(email: string): string {
   return email.slice(email.indexOf('@') + 1);
@@ -16,3 +17,34 @@ export function nameFromAddress(email: string): string {
 
 /** Belongs in every look-up by address. A literal, so that the partial index applies. */
 export const holdsAddress = sql<boolean>`not "addressReleased"`;
+
+/**
+ * Whoever has an address there joins that organization, and no other may take them first.
+ * Reads across organizations, so call it outside a transaction.
+ */
+export async function findForeignDomains(
+  { services, orgId }: Scope,
+  emails: string[],
+): Promise<Set<string>> {
+  const rows = await services.database.system
+    .selectFrom('organization_domains')
+    .select('domain')
+    .where('domain', '=', sql<string>`any(${emails.map(domainOf)})`)
+    .where('orgId', '<>', orgId)
+    .execute();
+  return new Set(rows.map(({ domain }) => domain));
+}
+
+/** The organization's account with this address. */
+export function findByAddress(
+  { db, orgId }: Scope,
+  email: string,
+): Promise<{ id: string; firstSignedInAt: string | null } | undefined> {
+  return db
+    .selectFrom('users')
+    .select(['id', 'firstSignedInAt'])
+    .where('orgId', '=', orgId)
+    .where('email', '=', email)
+    .where(holdsAddress)
+    .executeTakeFirst();
+}

@@ -3,17 +3,24 @@ import { sql } from 'kysely';
 import { type Params, prepare } from '../../platform/database/prepare.ts';
 import type { Scope } from '../../platform/scope.ts';
 
+export const ORGANIZATION_FIELDS = [
+  'id',
+  'name',
+  'currency',
+  'hourlyCost',
+  'stallDays',
+  'createdAt',
+  sql<
+    string[]
+  >`array(select domain from organization_domains where "orgId" = organizations.id order by domain)`.as(
+    'emailDomains',
+  ),
+] as const;
+
 const selectOrganization = prepare((db, params: Params<{ orgId: string }>) =>
   db
     .selectFrom('organizations')
-    .select(['id', 'name', 'currency', 'hourlyCost', 'stallDays', 'createdAt'])
-    .select(
-      sql<
-        string[]
-      >`array(select domain from organization_domains where "orgId" = organizations.id order by domain)`.as(
-        'emailDomains',
-      ),
-    )
+    .select(ORGANIZATION_FIELDS)
     .where('id', '=', params.orgId),
 );
 

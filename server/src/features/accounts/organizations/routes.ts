@@ -1,16 +1,28 @@
 import {
   accessRequestBodySchema,
   accessRequestSchema,
+  hostedOrganizationSchema,
+  idParamsSchema,
   newOrganizationBodySchema,
+  okSchema,
   organizationChangeBodySchema,
+  organizationCorrectionSchema,
   organizationSchema,
   pageQuerySchema,
   pageSchema,
 } from '@frontline/core';
-import type { Api } from '../../../platform/http/api.ts';
-import { listAccessRequests, requestAccess } from './accessRequests.ts';
+import { OK, type Api } from '../../../platform/http/api.ts';
+import {
+  dismissAccessRequest,
+  listAccessRequests,
+  requestAccess,
+} from './accessRequests.ts';
 import { changeOrganization } from './changeOrganization.ts';
 import { createOrganization } from './createOrganization.ts';
+import {
+  correctOrganization,
+  listOrganizations,
+} from './hostedOrganizations.ts';
 import { serveOperatorPage } from './operatorPage.ts';
 
 export async function organizationsRoutes(app: Api): Promise<void> {
@@ -31,6 +43,31 @@ export async function organizationsRoutes(app: Api): Promise<void> {
   );
 
   app.get(
+    '/operator/organizations',
+    {
+      schema: {
+        summary: 'Organizations with their admins, newest first',
+        querystring: pageQuerySchema,
+        response: { 200: pageSchema(hostedOrganizationSchema) },
+      },
+    },
+    ({ query }) => listOrganizations(services, query.cursor),
+  );
+
+  app.patch(
+    '/operator/organizations/:id',
+    {
+      schema: {
+        summary: 'Correct an organization, or name an admin',
+        params: idParamsSchema,
+        body: organizationCorrectionSchema,
+        response: { 200: hostedOrganizationSchema },
+      },
+    },
+    ({ params, body }) => correctOrganization(services, params.id, body),
+  );
+
+  app.get(
     '/operator/access-requests',
     {
       schema: {
@@ -40,6 +77,21 @@ export async function organizationsRoutes(app: Api): Promise<void> {
       },
     },
     ({ query }) => listAccessRequests(services, query.cursor),
+  );
+
+  app.delete(
+    '/operator/access-requests/:id',
+    {
+      schema: {
+        summary: 'Dismiss a request for access',
+        params: idParamsSchema,
+        response: { 200: okSchema },
+      },
+    },
+    async ({ params }) => {
+      await dismissAccessRequest(services, params.id);
+      return OK;
+    },
   );
 
   app.post(

@@ -1,4 +1,5 @@
 import { foldText, type Role } from '@frontline/core';
+import { sql } from 'kysely';
 import type { Write } from '../../../platform/scope.ts';
 import { resolveTeams } from '../../directory/teams.ts';
 import { holdsAddress } from '../../directory/addresses.ts';
@@ -8,7 +9,7 @@ interface Identity {
   displayName: string;
 }
 
-interface Placement {
+export interface Placement {
   role: Role;
   /** With none, they join General. */
   teamIds: string[];
@@ -16,27 +17,56 @@ interface Placement {
 
 export type AddedPerson = Identity & { id: string };
 
+/** Makes these the only teams of each of the people. */
+export async function putInTeams(
+  { db, orgId }: Write,
+  userIds: string[],
+  teams: { id: string }[],
+): Promise<void> {
+  await db
+    .deleteFrom('team_members')
+    .where('orgId', '=', orgId)
+    .where('userId', '=', sql<string>`any(${userIds})`)
+    .execute();
+  await db
+    .insertInto('team_members')
+    .columns(['orgId', 'teamId', 'userId'])
+    .expression(
+      sql`select ${orgId}::uuid, team, person
+        from unnest(${teams.map(({ id }) => id)}::uuid[]) team, unnest(${userIds}::uuid[]) person`,
+    )
+    .execute();
+}
+
 /** Leaves out anyone whose address has an account, in whichever organization. */
 export async function addPeople(
   tx: Write,
   people: Identity[],
   { role, teamIds }: Placement,
+  inviteRequestId: string | null = null,
 ): Promise<AddedPerson[]> {
   const { db, orgId, now } = tx;
   const teams = await resolveTeams(tx, teamIds);
   if (people.length === 0) return [];
   const added = await db
     .insertInto('users')
-    .values(
-      people.map(({ email, displayName }) => ({
-        orgId,
-        id: crypto.randomUUID(),
-        email,
-        displayName,
-        searchName: foldText(displayName),
-        role,
-        createdAt: now.toISOString(),
-      })),
+    .columns([
+      'orgId',
+      'role',
+      'inviteRequestId',
+      'createdAt',
+      'id',
+      'email',
+      'displayName',
+      'searchName',
+    ])
+    // As arrays, a thousand people are one short statement, planned once.
+    .expression(
+      sql`select ${orgId}::uuid, ${role}, ${inviteRequestId}::uuid, ${now.toISOString()}::timestamptz, * from unnest(
+        ${people.map(() => crypto.randomUUID())}::uuid[],
+        ${people.map(({ email }) => email)}::text[],
+        ${people.map(({ displayName }) => displayName)}::text[],
+        ${people.map(({ displayName }) => foldText(displayName))}::text[])`,
     )
     .onConflict((taken) =>
       taken.column('email').where(holdsAddress).doNothing(),
@@ -44,15 +74,9 @@ export async function addPeople(
     .returning(['id', 'email', 'displayName'])
     .execute();
   if (added.length === 0) return [];
-  for (const team of teams)
-    await db
-      .insertInto('team_members')
-      .values(added.map(({ id }) => ({ orgId, teamId: team.id, userId: id })))
-      .execute();
-  tx.publish(
-    { type: 'peopleChanged' },
-    added.map(({ id }) => id),
-  );
+  const ids = added.map(({ id }) => id);
+  await putInTeams(tx, ids, teams);
+  tx.publish({ type: 'peopleChanged' }, ids);
   return added;
 }
 

@@ -1,8 +1,11 @@
+import { emailSchema } from '@frontline/core';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readAddressList } from './addressList.ts';
 
+const entriesOf = (text: string) => [...readAddressList(text)];
 const read = (text: string) =>
-  readAddressList(text)
+  entriesOf(text)
     .filter(({ kind }) => kind === 'address')
     .map(({ text: email, name }) => [email, name]);
 
@@ -55,7 +58,7 @@ test('takes no name where several cells could be one', () => {
 });
 
 test('reports what it cannot read by line, and repairs nothing', () => {
-  const entries = readAddressList(
+  const entries = entriesOf(
     'Name\n\nana@acme\njo..se@acme.test\nbo@@acme.test\nbo at acme.test',
   );
   expect(entries.map(({ line, text, kind }) => [line, text, kind])).toEqual([
@@ -70,6 +73,50 @@ test('reports what it cannot read by line, and repairs nothing', () => {
 test.each(['ana lima@acme.test', 'Ana. lima@acme.test', 'ana @acme.test'])(
   'takes %j for a slip, not for another address',
   (text) => {
-    expect(readAddressList(text)).toMatchObject([{ text, kind: 'invalid' }]);
+    expect(entriesOf(text)).toMatchObject([{ text, kind: 'invalid' }]);
+  },
+);
+
+const PIECES = [
+  ...' \t\n\r,;|"\'()<>[]@.:-‹\u0301\u0316\u200b\0',
+  'ana',
+  'Lima',
+  'and',
+  'mailto:',
+  'E-mail',
+  'Name',
+  'bo@acme.test',
+];
+
+test('whatever is pasted, it gives only valid addresses that stand in the text, in order', () => {
+  const pasted = fc.array(fc.constantFrom(...PIECES), {
+    maxLength: 60,
+    size: 'max',
+  });
+  fc.assert(
+    fc.property(pasted, (pieces) => {
+      const text = pieces.join('');
+      const entries = entriesOf(text);
+      const lines = entries.map(({ line }) => line);
+      expect(lines).toEqual(lines.toSorted((a, b) => a - b));
+      const plain = text.replaceAll('\u200b', '').toLowerCase().normalize();
+      for (const { kind, text: email, name } of entries) {
+        expect(name ?? 'None').toMatch(/^[^\0@<>\n]{1,80}$/u);
+        if (kind !== 'address') continue;
+        expect(emailSchema.parse(email)).toBe(email);
+        expect(plain).toContain(email);
+      }
+    }),
+    { seed: 12, numRuns: 1000 },
+  );
+});
+
+// Work in the square of these lengths would outlast the test's time limit.
+test.each(['‹ ', '< ', '"', '(', ',"a', 'a,', '\u0301\u0316', '.'])(
+  'reads a long run of %j, and the address behind it',
+  (piece) => {
+    const run = piece.repeat(280_000 / piece.length);
+    expect(read(`${run}\nana@acme.test`)).toEqual([['ana@acme.test', null]]);
+    expect(entriesOf(`${run} ana@acme.test`)).toHaveLength(1);
   },
 );

@@ -16,6 +16,16 @@ interface Columns {
   name: number[];
 }
 
+interface Token {
+  text: string;
+  /** The text that it was found in, and where. */
+  source: string;
+  index: number;
+}
+
+/** Among more cells than this, none is taken for a name. */
+const MAX_NAME_CELLS = 30;
+
 // A quoted name, a bracketed note, a separator, or a word.
 const TOKEN = /"[^"]*"|\([^()]*\)|[\t,;|]|[^\s,;|<>"()[\]]+/g;
 // A spreadsheet puts quotes around a cell that has a line break in it.
@@ -32,18 +42,18 @@ const NAME_HEADINGS = [
   [/^((full|display|employee) ?)?name$/],
 ];
 
-const nameSchema = textSchema('name', 1, TEXT_LIMITS.name).regex(
-  /^[\p{L}\p{M} .'’-]+$/u,
-);
+const NAME = /^[\p{L}\p{M} .'’-]+$/u;
+const nameSchema = textSchema('name', 1, TEXT_LIMITS.name);
 
 function toName(words: string[]): string | null {
-  const text = words.join(' ').replaceAll('"', '').replace(/\s+/g, ' ');
-  if (text.length > 2 * TEXT_LIMITS.name) return null;
+  const raw = words.join(' ');
+  if (raw.length > 2 * TEXT_LIMITS.name) return null;
+  const text = raw.replaceAll('"', '').replace(/\s+/g, ' ');
   // Directories and mail programs write "Lima, Ana".
   const spoken = text
     .replace(/^([^,]+),([^,]+)$/, '$2 $1')
     .replace(/^[\s'-]+|[\s':-]+$/g, '');
-  return nameSchema.safeParse(spoken).data ?? null;
+  return NAME.test(spoken) ? (nameSchema.safeParse(spoken).data ?? null) : null;
 }
 
 /** Never repairs an address, since the result could be someone else's. */
@@ -59,16 +69,21 @@ function toEntry(line: number, word: string, name: string | null): ListEntry {
 }
 
 /** An address may stand in quotes or brackets too. Other bracketed notes are dropped. */
-function tokenize(text: string): string[] {
-  return (text.match(TOKEN) ?? []).flatMap((token) => {
-    if (/^["(]/.test(token) && token.includes('@'))
-      return tokenize(token.slice(1, -1));
-    return token.startsWith('(') ? [] : [token];
-  });
+function* tokenize(source: string): Generator<Token> {
+  for (const { 0: text, index } of source.matchAll(TOKEN)) {
+    if (/^["(]/.test(text) && text.includes('@'))
+      yield* tokenize(text.slice(1, -1));
+    else if (!text.startsWith('(')) yield { text, source, index };
+  }
+}
+
+function follows({ source, index }: Token, text: string): boolean {
+  return source.endsWith(text, index);
 }
 
 /** One cell is a name, and so are two of one word each. More could be anything. */
 function nameAmong(cells: string[][], isSurnameFirst: boolean): string | null {
+  if (cells.length > MAX_NAME_CELLS) return null;
   const names = cells.flatMap((cell) => toName(cell) ?? []);
   if (names.length === 1) return toName(names);
   if (names.length !== 2 || names.some((name) => name.includes(' ')))
@@ -77,30 +92,32 @@ function nameAmong(cells: string[][], isSurnameFirst: boolean): string | null {
 }
 
 /** Without headings, only the words right next to an address are taken for its name. */
-function readFreeLine(line: number, text: string): ListEntry[] {
-  const entries: ListEntry[] = [];
+function* readFreeLine(line: number, text: string): Generator<ListEntry, void> {
+  // Held back, since a line's only address may have its name behind it.
+  let last: ListEntry | undefined;
+  let count = 0;
   let cells: string[][] = [[]];
   for (const token of tokenize(text.replace(/^\s*(to|cc|bcc|from):/i, ''))) {
     const cell = cells.at(-1) ?? [];
-    if (SEPARATOR.test(token)) cells.push([]);
-    else if (token.includes('@')) {
-      const spaced = `${cell.join(' ')} ${token}`;
+    if (SEPARATOR.test(token.text)) {
+      if (cell.length > 0) cells.push([]);
+    } else if (token.text.includes('@')) {
+      const before = cell.join(' ');
       const isBroken =
-        START_OF_ADDRESS.test(cell.join(' ')) && text.includes(spaced);
-      entries.push(
-        toEntry(
-          line,
-          isBroken ? spaced : token,
-          nameAmong(cells, text.includes(`<${token}`)),
-        ),
+        START_OF_ADDRESS.test(before) && follows(token, `${before} `);
+      if (last) yield last;
+      last = toEntry(
+        line,
+        isBroken ? `${before} ${token.text}` : token.text,
+        nameAmong(cells, follows(token, '<')),
       );
+      count += 1;
       cells = [[]];
-    } else if (token !== 'and') cell.push(token);
+    } else if (token.text !== 'and') cell.push(token.text);
   }
-  const [only, ...others] = entries;
-  if (only && others.length === 0)
-    only.name ??= toName(cells.find((cell) => cell.length > 0) ?? []);
-  return entries;
+  if (!last) return;
+  if (count === 1) last.name ??= toName(cells[0] ?? []);
+  yield last;
 }
 
 function splitCells(text: string, separator: string): string[] {
@@ -130,19 +147,23 @@ function readHeadings(text: string): Columns | undefined {
 }
 
 /** Under headings, other columns are ignored: one may hold the address of a supervisor. */
-function readRow(line: number, text: string, columns: Columns): ListEntry[] {
+function* readRow(
+  line: number,
+  text: string,
+  columns: Columns,
+): Generator<ListEntry, void> {
   const cells = splitCells(text, columns.separator);
-  if (cells.length === 1) return readFreeLine(line, text);
+  if (cells.length === 1) return yield* readFreeLine(line, text);
   const name = toName(columns.name.map((index) => cells[index] ?? ''));
-  return readFreeLine(line, cells[columns.email] ?? '').map((entry) => ({
-    ...entry,
-    name: name ?? entry.name,
-  }));
+  for (const entry of readFreeLine(line, cells[columns.email] ?? ''))
+    yield { ...entry, name: name ?? entry.name };
 }
 
-/** Reads one address, or a list pasted from a spreadsheet or a mail program. */
-export function readAddressList(pasted: string): ListEntry[] {
-  const entries: ListEntry[] = [];
+/**
+ * Reads one address, or a list pasted from a spreadsheet or a mail program. It takes time in
+ * proportion to the text, and reads no further than its caller does.
+ */
+export function* readAddressList(pasted: string): Generator<ListEntry> {
   let columns: Columns | undefined;
   let nextLine = 1;
   const plain = pasted.replace(INVISIBLE, '').replace(/\r\n?/g, '\n');
@@ -155,9 +176,10 @@ export function readAddressList(pasted: string): ListEntry[] {
     const found = columns
       ? readRow(line, text, columns)
       : readFreeLine(line, text);
-    for (const entry of found) entries.push(entry);
-    if (found.length === 0)
-      entries.push({ line, text: text.trim(), kind: 'no_address', name: null });
+    const first = found.next();
+    yield first.done
+      ? { line, text: text.trim(), kind: 'no_address', name: null }
+      : first.value;
+    yield* found;
   }
-  return entries;
 }

@@ -7,12 +7,14 @@ import {
 } from '../../../platform/scope.ts';
 import { recordAdminAction } from '../../audit/recordAdminAction.ts';
 import { getAccount, hasOtherAdmin } from '../../directory/accounts.ts';
-import { holdsAddress } from '../../directory/addresses.ts';
+import { findForeignDomains, holdsAddress } from '../../directory/addresses.ts';
 import { resolveTeams } from '../../directory/teams.ts';
 import { refreshVotingScope } from '../../idea/flags.ts';
 import { endSessionsOf } from '../../sessions/sessions.ts';
 import { lockOrganization } from '../../../platform/lockOrganization.ts';
 import { checkedChange } from '../../../platform/http/conflicts.ts';
+import { putInTeams } from './addPerson.ts';
+import { correctAddress } from './unusedInvitation.ts';
 
 function nameAndEmail({ displayName, email }: Account) {
   return { name: displayName, email };
@@ -36,22 +38,13 @@ async function setTeams(
   account: Account,
   teamIds: string[],
 ): Promise<void> {
-  const { db, orgId } = tx;
   const teams = await resolveTeams(tx, teamIds);
   if (
     teams.length === account.teamIds.length &&
     teams.every(({ id }) => account.teamIds.includes(id))
   )
     return;
-  await db
-    .deleteFrom('team_members')
-    .where('orgId', '=', orgId)
-    .where('userId', '=', account.id)
-    .execute();
-  await db
-    .insertInto('team_members')
-    .values(teams.map(({ id }) => ({ orgId, teamId: id, userId: account.id })))
-    .execute();
+  await putInTeams(tx, [account.id], teams);
   await recordAdminAction(tx, 'log.teamsSet', {
     ...nameAndEmail(account),
     teams: teams.map(({ name }) => name),
@@ -70,6 +63,7 @@ function updateAccount(
     const {
       role = before.role,
       active = before.active,
+      email = before.email,
       teamIds,
     } = checkedChange(before, decide(before));
     if (
@@ -79,11 +73,12 @@ function updateAccount(
       !(await hasOtherAdmin(tx, userId))
     )
       throw refusal('last_admin');
+    if (email !== before.email) await correctAddress(tx, before, email);
     if (active && !before.active) await requireAddress(tx, userId);
 
     await tx.db
       .updateTable('users')
-      .set({ role, active })
+      .set({ role, active, inviteRequestId: null })
       .where('orgId', '=', tx.orgId)
       .where('id', '=', userId)
       .execute();
@@ -111,12 +106,19 @@ function updateAccount(
   });
 }
 
-export function changeAccount(
+export async function changeAccount(
   scope: CallerScope,
   userId: string,
   change: AccountChangeBody,
 ): Promise<Account> {
-  return updateAccount(scope, userId, () => change);
+  const { email } = change;
+  const isForeign =
+    email !== undefined && (await findForeignDomains(scope, [email])).size > 0;
+  return updateAccount(scope, userId, (account) => {
+    if (isForeign && email !== account.email)
+      throw refusal('address_taken.domain', { email });
+    return change;
+  });
 }
 
 /** Adds to or removes from one team, and leaves the person's other teams alone. */

@@ -9,6 +9,14 @@ export function changeProfile(
   body: ProfileChangeBody,
 ): Promise<Me> {
   return transact(scope, async (tx) => {
+    // Two phones that save together must each be compared with what the other stored.
+    await tx.db
+      .selectFrom('users')
+      .select('id')
+      .where('orgId', '=', tx.orgId)
+      .where('id', '=', tx.caller.id)
+      .forNoKeyUpdate()
+      .execute();
     const { displayName, notificationSettings = {} } = checkedChange(
       await getMe(tx, tx.caller.id),
       body,

@@ -1,13 +1,21 @@
 import { phrase, word } from '@frontline/core';
 import { english } from '@frontline/core/catalog';
 import type { Job } from '../../../platform/jobs.ts';
-import { scopeOf, type Write } from '../../../platform/scope.ts';
+import { isMailboxRefused } from '../../../platform/mail.ts';
+import {
+  scopeOf,
+  transact,
+  type Scope,
+  type Write,
+} from '../../../platform/scope.ts';
 import type { Services } from '../../../platform/services.ts';
 import { getOrganization } from '../../directory/organizations.ts';
 
 interface Invitation {
   orgId: string;
   userId: string;
+  /** Where it was meant to go. A job without one goes to the account's address. */
+  email?: string;
   /** Null for an organization's first admin. */
   inviterName: string | null;
 }
@@ -25,22 +33,37 @@ export const INVITATION_JOB: Job<Invitation> = {
 
 export async function queueInvitations(
   tx: Write,
-  people: { id: string }[],
+  people: { id: string; email: string }[],
   inviterName: string | null,
 ): Promise<void> {
   const { jobs } = tx.services;
-  for (const { id } of people)
-    await jobs.enqueue(tx.db, INVITATION_JOB, {
-      orgId: tx.orgId,
-      userId: id,
-      inviterName,
-    });
+  await jobs.enqueueMany(
+    tx.db,
+    INVITATION_JOB,
+    people.map(({ id, email }, place) => ({
+      data: { orgId: tx.orgId, userId: id, email, inviterName },
+      // Lists take turns, so nobody's single invitation waits behind a thousand.
+      priority: -place,
+    })),
+  );
   tx.afterCommit(() => jobs.wake(INVITATION_JOB));
+}
+
+function recordRefusal(scope: Scope, id: string, email: string): Promise<void> {
+  return transact(scope, async (tx) => {
+    await tx.db
+      .updateTable('users')
+      .set({ invitationRefused: true })
+      .where((eb) => eb.and({ orgId: tx.orgId, id, email }))
+      .where('firstSignedInAt', 'is', null)
+      .execute();
+    tx.publish({ type: 'peopleChanged' }, [id]);
+  });
 }
 
 export async function sendInvitation(
   services: Services,
-  { orgId, userId, inviterName }: Invitation,
+  { orgId, userId, email, inviterName }: Invitation,
 ): Promise<void> {
   const scope = scopeOf(services, orgId);
   const person = await scope.db
@@ -51,9 +74,10 @@ export async function sendInvitation(
     .where('active', '=', true)
     .where('firstSignedInAt', 'is', null)
     .executeTakeFirst();
-  if (!person) return;
+  // A corrected address has a job of its own.
+  if (!person || (email && email !== person.email)) return;
   const { name } = await getOrganization(scope);
-  await services.mailer.send({
+  const mail = {
     to: person.email,
     subject: word(english, phrase('mail.invitation.subject')),
     text: word(
@@ -65,5 +89,11 @@ export async function sendInvitation(
         url: `${services.config.publicUrl}/app`,
       }),
     ),
-  });
+  };
+  try {
+    await services.mailer.send(mail);
+  } catch (error) {
+    if (!isMailboxRefused(error)) throw error;
+    await recordRefusal(scope, userId, person.email);
+  }
 }

@@ -12,9 +12,10 @@ export async function recordFirstSignIn(
   await lockOrganization(tx);
   await tx.db
     .updateTable('users')
-    .set({ firstSignedInAt: tx.now.toISOString() })
+    .set({ firstSignedInAt: tx.now.toISOString(), invitationRefused: false })
     .where('orgId', '=', tx.orgId)
     .where('id', '=', userId)
     .execute();
   await refreshVotingScope(tx, (await getAccount(tx, userId)).teamIds);
+  tx.publish({ type: 'peopleChanged' }, [userId]);
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Write } from '../../../platform/scope.ts';
+import { holdsAddress } from '../../directory/addresses.ts';
 
 // An organization's first admin may not have signed in yet, and must not be taken from it.
 const isDispensable = sql<boolean>`(not active or ("firstSignedInAt" is null and (role <> 'admin' or exists (
@@ -15,7 +16,7 @@ export async function releaseAddresses(
   tx: Write,
   domains: string[],
 ): Promise<void> {
-  const isOnDomains = sql<boolean>`split_part(email, '@', 2) = any(${domains})`;
+  const isOnDomains = sql<boolean>`split_part(email, '@', 2) = any(${domains}) and "orgId" <> ${tx.orgId} and ${holdsAddress}`;
   const holders = await tx.db
     .selectFrom('organizations')
     .select('id')

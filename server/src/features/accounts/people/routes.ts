@@ -7,11 +7,12 @@ import {
   inviteBodySchema,
   inviteResultSchema,
   meSchema,
+  okSchema,
   pageSchema,
   peopleQuerySchema,
   profileChangeBodySchema,
 } from '@frontline/core';
-import type { Api } from '../../../platform/http/api.ts';
+import { OK, type Api } from '../../../platform/http/api.ts';
 import {
   getAccount,
   getMe,
@@ -21,6 +22,7 @@ import {
 import { changeAccount } from './changeAccount.ts';
 import { changeProfile } from './changeProfile.ts';
 import { invitePeople } from './invitePeople.ts';
+import { resendInvitation, withdrawInvitation } from './unusedInvitation.ts';
 
 export function peopleRoutes(app: Api): void {
   app.get(
@@ -102,12 +104,40 @@ export function peopleRoutes(app: Api): void {
     '/admin/people/:id',
     {
       schema: {
-        summary: 'Set role and teams, deactivate or reactivate',
+        summary:
+          "Set role and teams, deactivate, reactivate, or correct an invitation's address",
         params: idParamsSchema,
         body: accountChangeBodySchema,
         response: { 200: accountSchema },
       },
     },
     ({ scope, params, body }) => changeAccount(scope, params.id, body),
+  );
+
+  app.post(
+    '/admin/people/:id/invitation',
+    {
+      schema: {
+        summary: 'Send an unused invitation again',
+        params: idParamsSchema,
+        response: { 200: accountSchema },
+      },
+    },
+    ({ scope, params }) => resendInvitation(scope, params.id),
+  );
+
+  app.delete(
+    '/admin/people/:id/invitation',
+    {
+      schema: {
+        summary: 'Withdraw an unused invitation, which frees its address',
+        params: idParamsSchema,
+        response: { 200: okSchema },
+      },
+    },
+    async ({ scope, params }) => {
+      await withdrawInvitation(scope, params.id);
+      return OK;
+    },
   );
 }

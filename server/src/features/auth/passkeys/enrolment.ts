@@ -93,8 +93,9 @@ export async function addPasskey(
       return registrationInfo.credential;
     },
   );
-  return transact(scope, ({ db }) =>
-    db
+  return transact(scope, (tx) => {
+    tx.publish({ type: 'peopleChanged' }, [caller.id]);
+    return tx.db
       .insertInto('passkeys')
       .values({
         orgId,
@@ -107,21 +108,23 @@ export async function addPasskey(
       })
       .onConflict((known) => known.doNothing())
       .returning(PASSKEY_COLUMNS)
-      .executeTakeFirstOrThrow(() => refusal('passkey_exists')),
-  );
+      .executeTakeFirstOrThrow(() => refusal('passkey_exists'));
+  });
 }
 
 export async function removePasskey(
   scope: CallerScope,
   id: string,
 ): Promise<void> {
-  await transact(scope, ({ db, orgId, caller }) =>
-    db
+  await transact(scope, async (tx) => {
+    const { db, orgId, caller } = tx;
+    await db
       .deleteFrom('passkeys')
       .where('orgId', '=', orgId)
       .where('userId', '=', caller.id)
       .where('id', '=', id)
       .returning('id')
-      .executeTakeFirstOrThrow(() => refusal('not_found.passkey')),
-  );
+      .executeTakeFirstOrThrow(() => refusal('not_found.passkey'));
+    tx.publish({ type: 'peopleChanged' }, [caller.id]);
+  });
 }

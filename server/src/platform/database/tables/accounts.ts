@@ -34,6 +34,10 @@ export interface AccountTables {
       string
     >;
     firstSignedInAt: string | null;
+    inviteRequestId: string | null;
+    invitationRefused: Generated<boolean>;
+    invitationResentAt: string | null;
+    withdrawn: Generated<boolean>;
     createdAt: string;
   };
   teams: {
@@ -80,6 +84,9 @@ export interface AccountTables {
     email: string;
     codeHash: string | null;
     codeExpiresAt: string | null;
+    pendingSeed: string | null;
+    pendingExpiresAt: string | null;
+    joiningOrgId: string | null;
     wrongTries: Generated<number>;
     sentAt: Moments;
     failedAt: Moments;
@@ -95,6 +102,8 @@ export interface AccountTables {
     email: string;
     orgName: string;
     contact: string;
+    hasSendersId: Generated<boolean>;
+    dismissed: Generated<boolean>;
     createdAt: string;
   };
 }

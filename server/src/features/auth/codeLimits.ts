@@ -1,0 +1,93 @@
+import { DAY_MS } from '@frontline/core';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/database/index.ts';
+import { refusal } from '../../platform/http/errors.ts';
+
+export const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+interface Limit {
+  max: number;
+  withinMs: number;
+}
+
+const MAIL_LIMITS: Limit[] = [
+  { max: 5, withinMs: 10 * MINUTE_MS },
+  { max: 30, withinMs: DAY_MS },
+];
+const FAILURE_LIMITS: Limit[] = [
+  { max: 10, withinMs: HOUR_MS },
+  { max: 20, withinMs: DAY_MS },
+];
+/** Unused codes for all of one organization's addresses that have no account, and may be invented. */
+const NEWCOMER_LIMITS: Limit[] = [
+  { max: 100, withinMs: HOUR_MS },
+  { max: 150, withinMs: DAY_MS },
+];
+
+function refuseOverLimit(
+  moments: number[],
+  limits: Limit[],
+  now: number,
+  key: `too_many_requests.${'codesSent' | 'wrongCodes' | 'newcomers'}`,
+): void {
+  const freeAt = Math.max(
+    ...limits.map(
+      ({ max, withinMs }) => (moments.at(-max) ?? -Infinity) + withinMs,
+    ),
+  );
+  if (freeAt <= now) return;
+  const minutes = Math.ceil((freeAt - now) / MINUTE_MS);
+  throw refusal(key, { minutes });
+}
+
+export function refuseAfterFailures(failedAt: number[], now: number): void {
+  refuseOverLimit(
+    failedAt,
+    FAILURE_LIMITS,
+    now,
+    'too_many_requests.wrongCodes',
+  );
+}
+
+export function withMoment(moments: number[], now: number): string {
+  return JSON.stringify([
+    ...moments.filter((moment) => moment > now - DAY_MS),
+    now,
+  ]);
+}
+
+export function refuseAfterMails(sentAt: number[], now: number): void {
+  refuseOverLimit(sentAt, MAIL_LIMITS, now, 'too_many_requests.codesSent');
+}
+
+/**
+ * A used code no longer counts, and each recent first sign-in makes room for one more, so the limit
+ * widens as a real shift arrives. Holds a lock until `db`, a transaction, ends.
+ */
+export async function refuseAfterNewcomers(
+  db: Db,
+  orgId: string,
+  now: number,
+): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext(${`newcomers ${orgId}`}))`.execute(
+    db,
+  );
+  const unused = await db
+    .selectFrom('sign_in_codes')
+    .select('sentAt')
+    .where('joiningOrgId', '=', orgId)
+    .execute();
+  const { arrived } = await db
+    .selectFrom('users')
+    .select((eb) => eb.fn.countAll<number>().as('arrived'))
+    .where('orgId', '=', orgId)
+    .where('firstSignedInAt', '>', new Date(now - HOUR_MS).toISOString())
+    .executeTakeFirstOrThrow();
+  refuseOverLimit(
+    unused.flatMap(({ sentAt }) => sentAt).sort((a, b) => a - b),
+    NEWCOMER_LIMITS.map((limit) => ({ ...limit, max: limit.max + arrived })),
+    now,
+    'too_many_requests.newcomers',
+  );
+}
