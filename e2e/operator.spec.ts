@@ -71,3 +71,51 @@ test('Without a link the page asks for the token, and then shows access requests
   await page.getByRole('button', { name: `Set up ${orgName}` }).click();
   await expect(page.getByLabel('E-mail domains')).toHaveValue(domain);
 });
+
+test('After a lost reply a corrected form is stored once, and the request for it is handled', async ({
+  page,
+  site,
+}) => {
+  const word = crypto.randomUUID().slice(0, 8);
+  const [orgName, domain] = [`Works ${word}`, `${word}.test`];
+  const button = (name: string) =>
+    page.getByRole('button', { name, exact: true });
+  const row = (list: string) =>
+    page.locator(`${list} li`).filter({ hasText: word });
+  await apiClient(site.url).post('/access-requests', {
+    email: `ana@${domain}`,
+    orgName,
+    contact: 'Ana',
+  });
+  await page.goto(`/operator#token=${OPERATOR_TOKEN}`);
+  await button(`Set up ${orgName}`).click();
+
+  await page.getByLabel("First admin's e-mail").fill(`anna@${domain}`);
+  await page.route(
+    '**/operator/organizations',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await button('Create organization').click();
+  await expect(page.getByRole('alert')).toContainText('could not be reached');
+  await page.reload();
+  await expect(page.getByText('may be stored already')).toBeVisible();
+  await page.getByLabel("First admin's e-mail").fill(`ana@${domain}`);
+  await button('Create organization').click();
+  await expect(row('#organizations').locator('small')).toHaveText(
+    `Admin: ana@${domain} (invited)`,
+  );
+
+  await button(`Correct ${orgName}`).click();
+  await page.getByLabel('E-mail domains').fill(`${domain}, shop.${domain}`);
+  await button('Save').click();
+  await expect(row('#organizations')).toContainText(`shop.${domain}`);
+
+  await expect(row('#requests')).toContainText('Handled');
+  page.once('dialog', (question) => question.accept());
+  await button(`Dismiss ${orgName}`).click();
+  await expect(row('#requests')).toHaveCount(0);
+});

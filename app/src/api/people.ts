@@ -9,7 +9,8 @@ import type {
   Team,
   TeamSummary,
 } from '@frontline/core';
-import { baseApi } from './baseApi';
+import { baseApi, type ApiThunk } from './baseApi';
+import { request } from './client';
 import { byCursor, type Cursor } from './paging';
 
 type Membership = { teamId: string; userId: string; isMember: boolean };
@@ -18,12 +19,19 @@ type Membership = { teamId: string; userId: string; isMember: boolean };
 const uncached = { keepUnusedDataFor: 0 };
 const invalidatesTags = ['People', 'Teams'] as const;
 
+/** What the server holds at this moment, where the cache may be older. */
+export function latestAccount(id: string): ApiThunk<Account> {
+  return request<Account>({ url: `/admin/people/${id}` });
+}
+
 /** People and teams as an admin sees them. */
 export const {
   useGetAccountsInfiniteQuery,
   useGetAccountQuery,
   useInviteMutation,
   useChangeAccountMutation,
+  useResendInvitationMutation,
+  useWithdrawInvitationMutation,
   useGetTeamSummariesQuery,
   useCreateTeamMutation,
   useRenameTeamMutation,
@@ -56,6 +64,20 @@ export const {
         data,
       }),
       invalidatesTags: [...invalidatesTags, 'Me'],
+    }),
+    resendInvitation: build.mutation<Account, string>({
+      query: (id) => ({
+        method: 'POST',
+        url: `/admin/people/${id}/invitation`,
+      }),
+      invalidatesTags: ['People'],
+    }),
+    withdrawInvitation: build.mutation<unknown, string>({
+      query: (id) => ({
+        method: 'DELETE',
+        url: `/admin/people/${id}/invitation`,
+      }),
+      invalidatesTags,
     }),
     getTeamSummaries: build.query<TeamSummary[], void>({
       ...uncached,

@@ -8,9 +8,10 @@ type Props = { account: Account; trailing?: ReactNode; onPress?: () => void };
 
 export function AccountRow({ account, ...row }: Props): ReactElement {
   const { t } = useTranslation();
-  const { role, active, hasSignedIn } = account;
+  const { role, active, hasSignedIn, invitationRefused } = account;
   const details: string[] = [t(`roles.${role}`)];
   if (!active) details.push(t('admin.people.deactivated'));
+  else if (invitationRefused) details.push(t('admin.people.invitationRefused'));
   else if (!hasSignedIn) details.push(t('admin.people.invited'));
   return (
     <ListRow

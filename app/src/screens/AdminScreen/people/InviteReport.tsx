@@ -13,6 +13,7 @@ const OUTCOMES = [
   { outcome: 'invalid', icon: 'alert-circle', tone: 'danger' },
   { outcome: 'other_organization', icon: 'alert-circle', tone: 'danger' },
   { outcome: 'deactivated', icon: 'user-x', tone: 'warning' },
+  { outcome: 'withdrawn', icon: 'user-minus', tone: 'warning' },
   { outcome: 'no_address', icon: 'minus', tone: 'neutral' },
   { outcome: 'has_account', icon: 'user', tone: 'neutral' },
   { outcome: 'duplicate', icon: 'copy', tone: 'neutral' },
@@ -61,12 +62,16 @@ export function InviteReport({
               {...look}
               key={`${outcome} ${index}`}
               title={text}
-              subtitle={t('admin.invite.line', {
-                line,
-                outcome: t(`admin.invite.outcomes.${outcome}`, {
-                  name: person?.displayName ?? text,
-                }),
-              })}
+              subtitle={
+                outcome === 'withdrawn'
+                  ? t('admin.invite.withdrawn')
+                  : t('admin.invite.line', {
+                      line,
+                      outcome: t(`admin.invite.outcomes.${outcome}`, {
+                        name: person?.displayName ?? text,
+                      }),
+                    })
+              }
             />
           )),
         )}

@@ -1,15 +1,18 @@
-import type { Role } from '@frontline/core';
+import type { InviteBody, InviteResult, Role } from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useGetTeamSummariesQuery,
   useInviteMutation,
 } from '../../../api/people';
+import { Banner } from '../../../components/Banner';
 import { Screen } from '../../../components/Screen';
 import { SelectField } from '../../../components/SelectField';
 import { TextField } from '../../../components/TextField';
 import type { AdminScreenProps } from '../../../constants/routes';
+import { useCreate } from '../../../hooks/useCreate';
 import { useSavedText } from '../../../hooks/useSavedFields';
+import { useSubmit } from '../../../hooks/useSubmit';
 import { SubmitFooter } from '../SubmitFooter';
 import { InviteReport } from './InviteReport';
 import { RoleChips } from './RoleChips';
@@ -20,32 +23,36 @@ export function InviteScreen({
   const { t } = useTranslation();
   const { data: teams } = useGetTeamSummariesQuery();
   const [emails, setEmails] = useSavedText('invite');
-  const [role, setRole] = useState<Role>('member');
-  const [chosenTeamId, setTeamId] = useState<string>();
-  const [invite, request] = useInviteMutation();
+  const [invite] = useInviteMutation();
+  const { create, unanswered, startAnother } = useCreate('invite-request', {
+    send: (fields: InviteBody, id) => invite({ ...fields, id }).unwrap(),
+  });
+  const [role, setRole] = useState<Role>(unanswered?.role ?? 'member');
+  const [chosenTeamId, setTeamId] = useState(unanswered?.teamIds?.[0]);
+  const [results, setResults] = useState<InviteResult[]>();
   const teamId = chosenTeamId ?? teams?.find(({ isGeneral }) => isGeneral)?.id;
 
-  const send = async () => {
-    const { data: results } = await invite({
+  const [send, request] = useSubmit(async () => {
+    const report = await create({
       emails,
       role,
       teamIds: teamId ? [teamId] : [],
     });
+    setResults(report);
     // Only what needs correcting stays in the field.
-    if (results)
-      setEmails(
-        results
-          .filter(({ outcome }) => outcome === 'invalid')
-          .map(({ text }) => text)
-          .join('\n'),
-      );
-  };
+    setEmails(
+      report
+        .filter(({ outcome }) => outcome === 'invalid')
+        .map(({ text }) => text)
+        .join('\n'),
+    );
+  });
 
-  if (request.data)
+  if (results)
     return (
       <InviteReport
-        results={request.data}
-        onAgain={request.reset}
+        results={results}
+        onAgain={() => setResults(undefined)}
         onDone={navigation.goBack}
       />
     );
@@ -55,10 +62,21 @@ export function InviteScreen({
         <SubmitFooter
           label={t('admin.invite.send')}
           request={request}
-          onPress={send}
+          onPress={() => void send()}
         />
       }
     >
+      {unanswered && !request.isLoading ? (
+        <Banner
+          tone="warning"
+          icon="alert-circle"
+          message={t('admin.invite.unanswered')}
+          action={{
+            label: t('admin.invite.startAnother'),
+            onPress: startAnother,
+          }}
+        />
+      ) : null}
       <TextField
         label={t('admin.invite.addresses')}
         hint={t('admin.invite.addressesHint')}

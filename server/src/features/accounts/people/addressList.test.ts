@@ -1,5 +1,5 @@
 import { emailSchema } from '@frontline/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readAddressList } from './addressList.ts';
 

@@ -38,19 +38,25 @@
 
         <form id="organization" method="post">
           <h2>Set up an organization</h2>
+          <p id="unanswered" hidden>
+            The last try got no reply and may be stored already. Saving again
+            stores it once, with any changes that you make here.
+          </p>
           <label
             >Organization name
             <input name="orgName" autocomplete="organization" required
           /></label>
           <label
-            >First admin's e-mail
+            ><span id="admin-label">First admin's e-mail</span>
             <input
               name="adminEmail"
               type="email"
               autocomplete="email"
               placeholder="name@company.com"
+              aria-describedby="admin-hint"
               required
           /></label>
+          <small id="admin-hint" hidden></small>
           <label
             >E-mail domains
             <input
@@ -91,27 +97,38 @@
             can change both later.</small
           >
           <p role="alert" hidden></p>
-          <button>Create organization</button>
+          <button id="save">Create organization</button>
+          <button id="cancel" class="secondary" type="button" hidden>
+            Cancel
+          </button>
         </form>
 
         <section id="requests">
           <h2>Access requests</h2>
-          <p id="no-requests" hidden>Nobody has asked for access yet.</p>
+          <p class="empty" hidden>Nobody has asked for access yet.</p>
           <ul></ul>
           <p role="alert" hidden></p>
-          <button id="more" class="secondary" hidden>Show more</button>
+          <button class="secondary more" hidden>Show more</button>
+        </section>
+
+        <section id="organizations">
+          <h2>Organizations</h2>
+          <p class="empty" hidden>None is set up yet.</p>
+          <ul></ul>
+          <p role="alert" hidden></p>
+          <button class="secondary more" hidden>Show more</button>
         </section>
       </div>
     </main>
 
-    <template id="request">
+    <template id="item">
       <li>
         <div>
           <h3></h3>
           <p></p>
           <small></small>
         </div>
-        <button class="secondary">Set up</button>
+        <div class="actions"></div>
       </li>
     </template>
   </body>

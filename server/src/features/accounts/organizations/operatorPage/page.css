@@ -114,17 +114,30 @@ button:disabled {
   opacity: 0.65;
 }
 [role='alert'],
+#unanswered,
 #created {
   padding: 16px;
   border-radius: 8px;
   background: #fceae8;
 }
+#unanswered {
+  background: #fff3d6;
+}
 #created {
   outline: none;
   background: #e3f5e9;
 }
+li small {
+  display: block;
+  white-space: pre-line;
+}
+.actions {
+  display: flex;
+  gap: 8px;
+}
 li {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: 16px;

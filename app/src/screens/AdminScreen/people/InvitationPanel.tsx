@@ -1,0 +1,90 @@
+import type { Account } from '@frontline/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useResendInvitationMutation,
+  useWithdrawInvitationMutation,
+} from '../../../api/people';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { Panel } from '../../../components/Panel';
+import { RequestSheet } from '../../../components/RequestSheet';
+import { Text } from '../../../components/Text';
+import { showToast } from '../../../helpers/toast';
+import { useOfflineReason } from '../../../hooks/useOfflineReason';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { AddressSheet } from './AddressSheet';
+
+type Props = { account: Account; onWithdrawn: () => void };
+
+/** What an admin can do until an invited person signs in. */
+export function InvitationPanel({ account, onWithdrawn }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { id, email, displayName: name } = account;
+  const offlineReason = useOfflineReason();
+  const [sheet, setSheet] = useState<'address' | 'withdraw'>();
+  const close = () => setSheet(undefined);
+  const [resendInvitation] = useResendInvitationMutation();
+  const [withdrawInvitation] = useWithdrawInvitationMutation();
+
+  const [resend, resending] = useSubmit(async () => {
+    const sent = await resendInvitation(id).unwrap();
+    showToast(t('admin.invitation.sent', { email: sent.email }));
+  });
+  const withdraw = async () => {
+    await withdrawInvitation(id).unwrap();
+    showToast(t('admin.invitation.withdrawn'));
+    onWithdrawn();
+  };
+
+  return (
+    <Panel title={t('admin.invitation.title')}>
+      {account.invitationRefused ? (
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          message={t('admin.invitation.refused')}
+        />
+      ) : (
+        <Text>{t('admin.invitation.unused')}</Text>
+      )}
+      <ErrorNotice error={resending.error} />
+      <Button
+        variant="secondary"
+        label={t('admin.invitation.correct')}
+        onPress={() => setSheet('address')}
+      />
+      <ButtonRow>
+        {account.active && (
+          <Button
+            variant="secondary"
+            label={t('admin.invitation.resend')}
+            busy={resending.isLoading}
+            onPress={() => void resend()}
+          />
+        )}
+        <Button
+          variant="secondary"
+          label={t('admin.invitation.withdraw')}
+          onPress={() => setSheet('withdraw')}
+        />
+      </ButtonRow>
+      {sheet === 'address' && (
+        <AddressSheet account={account} onClose={close} />
+      )}
+      {sheet === 'withdraw' && (
+        <RequestSheet
+          danger
+          title={t('admin.invitation.withdrawTitle', { name })}
+          message={t('admin.invitation.withdrawMessage', { email })}
+          confirmLabel={t('admin.invitation.withdraw')}
+          disabledReason={offlineReason}
+          onSubmit={withdraw}
+          onClose={close}
+        />
+      )}
+    </Panel>
+  );
+}
