@@ -151,6 +151,19 @@ test('a list that is too long is refused before it is read', async () => {
   expect(body.message).toContain('300,000 characters');
 });
 
+test("a long list is stored whole, and another organization's invitation does not wait for it", async () => {
+  const [big, small] = [await setUp(), await setUp()];
+  const emails = Array.from({ length: 450 }, (_, n) => big.at(`person.${n}`));
+  const { items } = await big.admin.post('/admin/people', { emails });
+  expect(items).toMatchObject(
+    emails.map((text) => ({ text, outcome: 'invited' })),
+  );
+
+  await small.invite(small.at('ana'));
+  await expect.poll(() => triesTo(small.at('ana')), PATIENTLY).toBe(1);
+  expect(triesTo(big.at('person.199'))).toBe(0);
+});
+
 test('a sign-in code for a dead mailbox is a refusal, not an outage', async () => {
   const { at } = await setUp();
   expect(

@@ -1,7 +1,12 @@
-import type { InviteBody, InviteResult } from '@frontline/core';
+import { setImmediate } from 'node:timers/promises';
+import type { InviteBody, InviteResult, Role } from '@frontline/core';
 import { sql } from 'kysely';
 import { refusal } from '../../../platform/http/errors.ts';
-import { type CallerScope, transact } from '../../../platform/scope.ts';
+import {
+  type CallerScope,
+  type CallerWrite,
+  transact,
+} from '../../../platform/scope.ts';
 import { recordAdminAction } from '../../audit/recordAdminAction.ts';
 import {
   domainOf,
@@ -17,6 +22,8 @@ import { queueInvitations } from './invitationMail.ts';
 
 const MAX_ENTRIES = 1000;
 const MAX_CHARACTERS = 300 * MAX_ENTRIES;
+/** A write has its organization to itself, and on the embedded database the whole server. */
+const PEOPLE_A_WRITE = 200;
 const MAX_NAMED = 5;
 const MAX_QUOTED_LENGTH = 300;
 
@@ -44,7 +51,60 @@ function summarize(people: AddedPerson[], max = MAX_NAMED) {
   return { emails, others: people.length - emails.length };
 }
 
-/** Gives each new address an account and mails it. Existing accounts stay as they are. */
+async function logInvited(
+  tx: CallerWrite,
+  people: AddedPerson[],
+  role: Role,
+): Promise<void> {
+  if (people.length === 0) return;
+  await recordAdminAction(tx, 'log.peopleInvited', {
+    // Every new admin is named.
+    ...summarize(people, role === 'admin' ? Infinity : MAX_NAMED),
+    role,
+  });
+}
+
+async function report(
+  { db, orgId }: CallerScope,
+  requestId: string,
+  entries: ListEntry[],
+  firstMentions: Map<string, ListEntry>,
+): Promise<InviteResult[]> {
+  const rows = await db
+    .selectFrom('users')
+    .select(['id', 'email', 'displayName', 'active', 'inviteRequestId'])
+    .where('orgId', '=', orgId)
+    .where('email', '=', sql<string>`any(${[...firstMentions.keys()]})`)
+    .where(holdsAddress)
+    .execute();
+  const accounts = new Map(rows.map((row) => [row.email, row]));
+
+  function outcomeOf(entry: ListEntry): InviteResult['outcome'] {
+    if (entry.kind !== 'address') return entry.kind;
+    if (firstMentions.get(entry.text) !== entry) return 'duplicate';
+    const account = accounts.get(entry.text);
+    if (!account) return 'other_organization';
+    if (!account.active) return 'deactivated';
+    return account.inviteRequestId === requestId ? 'invited' : 'has_account';
+  }
+
+  return entries.map((entry) => {
+    const account = accounts.get(entry.text);
+    return {
+      line: entry.line,
+      text: entry.text.slice(0, MAX_QUOTED_LENGTH),
+      outcome: outcomeOf(entry),
+      person: account
+        ? { id: account.id, displayName: account.displayName }
+        : null,
+    };
+  });
+}
+
+/**
+ * Gives each new address an account and mails it. Existing accounts stay as they are. A long list
+ * is stored in parts, so a request that fails may be partly done: sending it again finishes it.
+ */
 export async function invitePeople(
   scope: CallerScope,
   {
@@ -68,9 +128,9 @@ export async function invitePeople(
       displayName: name ?? nameFromAddress(email),
     }));
 
-  return transact(scope, async (tx) => {
+  const placement = { role, teamIds };
+  const takenOut = await transact(scope, async (tx) => {
     await lockOrganization(tx);
-    const placement = { role, teamIds };
     const { moved, withdrawn } = await amendInvitations(
       tx,
       id,
@@ -83,52 +143,27 @@ export async function invitePeople(
         'log.invitationsWithdrawn',
         summarize(withdrawn),
       );
-    const added = await addPeople(tx, newcomers, placement, id);
-    await queueInvitations(tx, added, tx.caller.displayName);
-    const placed = [...moved, ...added];
-    if (placed.length > 0)
-      await recordAdminAction(tx, 'log.peopleInvited', {
-        // Every new admin is named.
-        ...summarize(placed, role === 'admin' ? Infinity : MAX_NAMED),
-        role,
-      });
-
-    const rows = await tx.db
-      .selectFrom('users')
-      .select(['id', 'email', 'displayName', 'active', 'inviteRequestId'])
-      .where('orgId', '=', tx.orgId)
-      .where('email', '=', sql<string>`any(${addresses})`)
-      .where(holdsAddress)
-      .execute();
-    const accounts = new Map(rows.map((row) => [row.email, row]));
-
-    function outcomeOf(entry: ListEntry): InviteResult['outcome'] {
-      if (entry.kind !== 'address') return entry.kind;
-      if (firstMentions.get(entry.text) !== entry) return 'duplicate';
-      const account = accounts.get(entry.text);
-      if (!account) return 'other_organization';
-      if (!account.active) return 'deactivated';
-      return account.inviteRequestId === id ? 'invited' : 'has_account';
-    }
-
-    const results = entries.map((entry): InviteResult => {
-      const account = accounts.get(entry.text);
-      return {
-        line: entry.line,
-        text: entry.text.slice(0, MAX_QUOTED_LENGTH),
-        outcome: outcomeOf(entry),
-        person: account
-          ? { id: account.id, displayName: account.displayName }
-          : null,
-      };
-    });
-    return results.concat(
-      withdrawn.map(({ email }) => ({
-        line: 0,
-        text: email,
-        outcome: 'withdrawn',
-        person: null,
-      })),
-    );
+    await logInvited(tx, moved, role);
+    return withdrawn;
   });
+  for (let from = 0; from < newcomers.length; from += PEOPLE_A_WRITE) {
+    // The embedded database answers without returning to the event loop.
+    await setImmediate();
+    await transact(scope, async (tx) => {
+      await lockOrganization(tx);
+      const part = newcomers.slice(from, from + PEOPLE_A_WRITE);
+      const added = await addPeople(tx, part, placement, id);
+      await queueInvitations(tx, added, tx.caller.displayName);
+      await logInvited(tx, added, role);
+    });
+  }
+
+  return (await report(scope, id, entries, firstMentions)).concat(
+    takenOut.map(({ email }) => ({
+      line: 0,
+      text: email,
+      outcome: 'withdrawn',
+      person: null,
+    })),
+  );
 }
