@@ -97,15 +97,23 @@ test.runIf(canMount)(
     writeFileSync(ballast, Buffer.alloc(bavail * bsize - 15.5 * 2 ** 20));
     let saved = 0;
     let reply;
-    while ((reply = await newDraft()).status < 300) saved++;
+    do {
+      reply = await newDraft();
+      if (reply.status >= 300) break;
+      saved++;
+      // One person may keep only so many drafts.
+      reply = await author.api.send('POST', `/ideas/${reply.body.id}/submit`);
+    } while (reply.status < 300);
     expect(reply.status).toBe(503);
     const read = async () => (await author.api.send('GET', '/ideas')).status;
     expect(await read()).toBe(503);
+    expect((await author.api.send('GET', '/health')).status).toBe(503);
     rmSync(ballast);
 
     await expect.poll(read, { timeout: 60_000 }).toBe(200);
+    await author.api.get('/health');
     expect((await newDraft()).status).toBe(201);
     expect(await everyItem(author, '/ideas')).toHaveLength(saved + 1);
-    console.log(`No room for the log: ${saved} writes acknowledged, none lost`);
+    console.log(`No room for the log: ${saved} ideas acknowledged, none lost`);
   },
 );

@@ -46,7 +46,11 @@ test('a backup taken under load moves to PostgreSQL and an S3 store, and back', 
     place = { dataDir: scratchFolder(), env };
     expect(
       await runFrontline(['restore', file, '--data', place.dataDir], place),
-    ).toMatchObject({ code: 0 });
+    ).toEqual({
+      code: 0,
+      // The new store is the moved site's own, and has every file.
+      output: expect.stringMatching(/Restored .*\n$/),
+    });
     server = await scratchServer(place);
 
     // The archive is of one moment: the points, the ledger and the files agree with the ideas.

@@ -70,6 +70,12 @@ export async function startWorkload(site: Site) {
         if (method !== 'GET') tally.acknowledged++;
         return reply.body;
       }
+      // These writers are far quicker than people, and can reach a person's rate limit.
+      if (reply?.status === 429) {
+        attempt--;
+        await sleep(1000);
+        continue;
+      }
       // The attempt that got no answer went through after all.
       if (reply?.status === 409 && attempt > 1) return undefined;
       if (reply && reply.status < 500) {

@@ -79,7 +79,8 @@ export async function buildApp(services: Services): Promise<Api> {
     },
     () => {
       // The listener for live events notices a lost database, so this needs no query of its own.
-      if (!services.events.isHearing) throw unavailable();
+      if (!services.events.isHearing || services.database.isStopped())
+        throw unavailable();
       return OK;
     },
   );
@@ -93,5 +94,6 @@ export async function buildApp(services: Services): Promise<Api> {
   const closing = new AbortController();
   app.addHook('onClose', () => closing.abort());
   await startJobs(services, closing.signal);
+  services.database.startDeadlines();
   return app;
 }

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
+import { chmodSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
@@ -100,10 +100,15 @@ test('a stop lets the request in flight finish', SLOW, async () => {
 });
 
 test(
-  'logs are JSON, and hold no token, code or signed address',
+  'the data folder is private, and logs are JSON with no token, code or signed address',
   SLOW,
   async () => {
-    const server = await scratchServer({ env: { LOG_LEVEL: 'debug' } });
+    const dataDir = scratchFolder();
+    chmodSync(dataDir, 0o755);
+    const server = await scratchServer({
+      dataDir,
+      env: { LOG_LEVEL: 'debug' },
+    });
     const { admin } = await createOrganization(server);
     const [, code] = /^Subject: .*\b(\d{6})\b/m.exec(
       server.mail.mailsTo(admin.email).join('\n'),
@@ -120,6 +125,10 @@ test(
       code,
     });
     await server.stop();
+
+    const names = readdirSync(dataDir, { recursive: true, encoding: 'utf8' });
+    const isOpen = (name: string) => statSync(join(dataDir, name)).mode & 0o077;
+    expect(['.', ...names].filter(isOpen)).toEqual([]);
 
     const log = server.output();
     expect(log.match(/^\{.*/gm)!.map((line) => JSON.parse(line))).not.toEqual(

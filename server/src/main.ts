@@ -2,6 +2,9 @@ import { Command } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
 import { dataOption, hostOption, portOption } from './cli/options.ts';
 
+// Whatever a command or ffmpeg writes is for this user only.
+process.umask(0o077);
+
 // Each command loads its own code, so that --help and a mistyped option answer at once.
 const program = new Command('frontline')
   .description(manifest.description)
@@ -48,8 +51,22 @@ program
   )
   .argument('<file>', 'the archive to read')
   .addOption(dataOption)
+  .option(
+    '--take-over',
+    'this replaces the site that used the same store of photos and videos',
+  )
   .action(async (file, options) =>
-    (await import('./cli/backup.ts')).restore(file, options),
+    (await import('./cli/restore.ts')).restore(file, options),
+  );
+
+program
+  .command('take-over')
+  .description(
+    'make this installation the one that deletes from its store of photos and videos',
+  )
+  .addOption(dataOption)
+  .action(async (options) =>
+    (await import('./cli/takeOver.ts')).takeOver(options),
   );
 
 try {

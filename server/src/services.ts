@@ -11,7 +11,7 @@ import { Jobs } from './platform/jobs.ts';
 import { createMailer } from './platform/mail.ts';
 import { loadSecret } from './platform/secrets.ts';
 import type { Services } from './platform/services.ts';
-import { openStorage } from './platform/storage/index.ts';
+import { openStore } from './platform/storage/ownership.ts';
 
 export async function openServices(
   config: Config,
@@ -29,6 +29,7 @@ export async function openServices(
       await loadSecret(database.system, 'file links'),
       clock,
     );
+    const storage = await openStore(database.system, config);
     const jobs = new Jobs(database, log);
     await jobs.start();
     const events = new Events();
@@ -45,7 +46,7 @@ export async function openServices(
       jobs,
       links,
       mailer: createMailer(config),
-      storage: openStorage(config),
+      storage,
     };
   } catch (error) {
     await database.close();

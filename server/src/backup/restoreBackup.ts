@@ -5,7 +5,13 @@ import { sql } from 'kysely';
 import { MIGRATIONS } from '../migrations/index.ts';
 import type { Db } from '../platform/database/index.ts';
 import { migrate } from '../platform/database/migrate.ts';
-import type { Storage } from '../platform/storage/index.ts';
+import { openStorage, type Storage } from '../platform/storage/index.ts';
+import type { Place } from '../platform/storage/installation.ts';
+import {
+  openStore,
+  organizationsIn,
+  type Store,
+} from '../platform/storage/ownership.ts';
 import {
   isIntact,
   MANIFEST,
@@ -23,11 +29,12 @@ import {
 import { readManifest } from './manifest.ts';
 
 /** Told the size of each entry, once it is dealt with. */
-type OnProgress = (bytes: number) => void;
+type OnProgress = (bytes: number, name: string) => void;
 
 export interface CheckedBackup {
   path: string;
   migrations: Record<string, string>;
+  hasFiles: boolean;
 }
 
 /** A server fills these tables merely by starting, so they are no sign of anyone's data. */
@@ -39,7 +46,7 @@ async function* entriesOf(
 ): AsyncGenerator<Entry> {
   for await (const entry of readArchive(path)) {
     yield entry;
-    onProgress(entry.size);
+    onProgress(entry.size, entry.name);
   }
 }
 
@@ -58,10 +65,15 @@ export async function checkBackup(
     await manifestOf(path).catch(() => undefined),
   );
   if (!migrations) throw new Error(`${path} is not a Frontline Ideas backup.`);
-  if (!(await isIntact(entriesOf(path, onProgress)).catch(() => false))) {
+  let hasFiles = false;
+  const entries = entriesOf(path, (bytes, name) => {
+    hasFiles ||= name.startsWith('media/');
+    onProgress(bytes, name);
+  });
+  if (!(await isIntact(entries).catch(() => false))) {
     throw new Error(`${path} is damaged or cut short; nothing was changed.`);
   }
-  return { path, migrations };
+  return { path, migrations, hasFiles };
 }
 
 async function refuseUnlessEmpty(db: Db): Promise<void> {
@@ -138,13 +150,25 @@ async function load(
   await setTriggers('enable');
 }
 
+/** A new store is the restored site's own. One that the backed-up site may still use is not. */
+async function claimIfUnused(
+  store: Store,
+  { migrations, hasFiles }: CheckedBackup,
+): Promise<void> {
+  // Release 1.0.0 left no trace in its store before the first upload.
+  const siteLeftTraces = hasFiles || '008-admin-log' in migrations;
+  if (!siteLeftTraces || (await store.owner()) !== undefined) return;
+  if ((await organizationsIn(store)).length === 0) await store.takeOver();
+}
+
 /** Loads a backup into an empty database, wholly or not at all, and upgrades it to this release. */
 export async function restoreBackup(
-  { path, migrations }: CheckedBackup,
+  backup: CheckedBackup,
   db: Db,
-  storage: Storage,
+  place: Place,
   onProgress: OnProgress,
-): Promise<void> {
+): Promise<Store> {
+  const { path, migrations } = backup;
   await refuseUnlessEmpty(db);
   if ((await listMigrations(db)).some((name) => !(name in migrations))) {
     throw new Error(
@@ -152,11 +176,15 @@ export async function restoreBackup(
     );
   }
   await migrate(db, migrations);
+  // Before any file is added, so that an interrupted restore finds its own store again.
+  await claimIfUnused(await openStore(db, place), backup);
   await db
     .transaction()
     .execute((transaction) =>
-      load(transaction, storage, entriesOf(path, onProgress)),
+      load(transaction, openStorage(place), entriesOf(path, onProgress)),
     );
   await migrate(db, MIGRATIONS);
   await sql`analyze`.execute(db);
+  // Opened again, since only now do the rows show that this database was restored.
+  return openStore(db, place);
 }

@@ -1,10 +1,12 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { Readable, type Writable } from 'node:stream';
+import type { Writable } from 'node:stream';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { sql } from 'kysely';
+import {
+  countMissing,
+  namedKeys,
+  type FileCount,
+} from '../features/media/compareFiles.ts';
 import type { Db } from '../platform/database/index.ts';
 import type { Storage } from '../platform/storage/index.ts';
 import {
@@ -16,12 +18,11 @@ import {
 } from './archive.ts';
 import { listMigrations, listSequences, listTables } from './catalog.ts';
 import { writeManifest } from './manifest.ts';
+import { openSpool, type Spool } from './spool.ts';
 
 const ROWS_PER_PART = 1000;
 
-/** Writes every table, as of one moment, into numbered files in `spool`. Gives their names in the archive. */
-async function dumpTables(snapshot: Db, spool: string): Promise<string[]> {
-  const names: string[] = [];
+async function dumpTables(snapshot: Db, spool: Spool): Promise<void> {
   // Fails loudly if row-level security would hide any row from this user.
   await sql`set local row_security = off`.execute(snapshot);
   for (const table of await listTables(snapshot)) {
@@ -35,25 +36,26 @@ async function dumpTables(snapshot: Db, spool: string): Promise<string[]> {
       }>`fetch ${sql.lit(ROWS_PER_PART)} from dump`.execute(snapshot);
       if (rows.length === 0) break;
       const array = `[${rows.map(({ json }) => json).join(',\n')}]`;
-      await writeFile(
-        join(spool, String(names.length)),
+      await spool.add(
+        `tables/${table.name}/${part}.json.gz`,
         await promisify(gzip)(array, { level: 1 }),
       );
-      names.push(`tables/${table.name}/${part}.json.gz`);
     }
     await sql`close dump`.execute(snapshot);
   }
-  return names;
 }
 
-/** The dump goes to disk first: the embedded database serves nobody else meanwhile, so it must not wait for a slow reader. */
+/**
+ * Every table as of one moment. Returns the files that their rows name. The dump goes to disk
+ * first: the embedded database serves nobody else meanwhile, so it must not wait for a slow reader.
+ */
 async function* databaseEntries(
   db: Db,
   migrations: string[],
-): AsyncGenerator<Entry> {
-  const spool = await mkdtemp(join(tmpdir(), 'frontline-backup-'));
+): AsyncGenerator<Entry, Set<string>> {
+  const spool = await openSpool();
   try {
-    const { names, sequences } = await db
+    const { named, sequences } = await db
       .transaction()
       .setIsolationLevel('repeatable read')
       .setAccessMode('read only')
@@ -63,26 +65,29 @@ async function* databaseEntries(
             'The database was upgraded during the backup. Run it again.',
           );
         }
+        await dumpTables(snapshot, spool);
         return {
-          names: await dumpTables(snapshot, spool),
+          named: await namedKeys(snapshot),
           sequences: await listSequences(snapshot),
         };
       });
-    for (const [index, name] of names.entries()) {
-      const bytes = await readFile(join(spool, String(index)));
-      yield { name, size: bytes.length, body: Readable.from([bytes]) };
-    }
+    yield* spool.entries();
     yield textEntry(SEQUENCES, JSON.stringify(sequences));
+    return named;
   } finally {
-    await rm(spool, { recursive: true });
+    await spool.close();
   }
 }
 
-/** Streams one archive of the database and the media. The server may be at work meanwhile. */
+/**
+ * Streams one archive of the database and the media. The server may be at work meanwhile.
+ * `onCounted` hears how many files the archive lacks, before `output` is ended.
+ */
 export async function writeBackup(
   db: Db,
   storage: Storage,
   output: Writable,
+  onCounted: (count: FileCount) => void,
 ): Promise<void> {
   const copied = new Set<string>();
   async function* newMedia(): AsyncGenerator<Entry> {
@@ -103,8 +108,9 @@ export async function writeBackup(
     // A stored file never changes. The first pass keeps those that are deleted
     // after the dump, and the second those that arrived before it.
     yield* newMedia();
-    yield* databaseEntries(db, migrations);
+    const named = yield* databaseEntries(db, migrations);
     yield* newMedia();
+    onCounted(await countMissing(db, named, copied));
   }
 
   await writeArchive(entries(), output);

@@ -1,9 +1,50 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { chmodSync, existsSync, readdirSync, statSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 
-/** Makes the data folder if need be, closed to other users, and gives its full path. */
+const OUR_NAMES = [
+  'database',
+  'database.new',
+  'media',
+  'mail',
+  'scratch',
+  'lock',
+  'operator-token',
+  'backup-address',
+];
+
+function closeToOthers(path: string): void {
+  try {
+    const { mode } = statSync(path);
+    if (mode & 0o077) chmodSync(path, mode & 0o7700);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    // Another instance may be at work in the folder.
+    if (code === 'ENOENT') return;
+    console.error(`${path} could not be closed to other users (${code}).`);
+  }
+}
+
+/** A slip such as `--data /var/lib` must not lock other programs out, so only what is ours is touched. */
+function closeDataFolder(dataDir: string): void {
+  const names = readdirSync(dataDir).filter((name) => name !== 'lost+found');
+  const ours = names.filter((name) => OUR_NAMES.includes(name));
+  const isSticky = statSync(dataDir).mode & 0o1000;
+  if (ours.length === names.length && !isSticky) closeToOthers(dataDir);
+  for (const name of ours) closeToOthers(join(dataDir, name));
+
+  // Release 1.0.0 wrote these files with mode 666.
+  const database = join(dataDir, 'database');
+  if (!existsSync(database)) return;
+  for (const name of readdirSync(database, {
+    recursive: true,
+    encoding: 'utf8',
+  }))
+    closeToOthers(join(database, name));
+}
+
+/** Makes the data folder if need be, closes it to other users, and gives its full path. */
 export async function prepareDataFolder(path: string): Promise<string> {
   const dataDir = resolve(path);
   try {
@@ -15,6 +56,8 @@ export async function prepareDataFolder(path: string): Promise<string> {
       { cause },
     );
   }
+  // Windows has no such modes.
+  if (process.platform !== 'win32') closeDataFolder(dataDir);
   return dataDir;
 }
 

@@ -5,17 +5,20 @@ import { networkInterfaces } from 'node:os';
 const LOOPBACK = ['127.0.0.1', '::1'];
 const EVERY_INTERFACE = ['0.0.0.0', '::'];
 
+export interface HeldPort {
+  port: number;
+  release(): Promise<void>;
+}
+
 /**
- * Checks that the server could listen here, before anything slow is started.
- * Port 0 gives a free one.
+ * Keeps a port from other programs while the server starts, which also shows that it can
+ * listen there before anything slow is done. Port 0 gives a free one.
  */
-export async function availablePort(
-  port = 0,
-  host = '127.0.0.1',
-): Promise<number> {
-  const probe = createServer().listen(port, host);
+export async function holdPort(port: number, host: string): Promise<HeldPort> {
+  const holder = createServer((early) => early.resetAndDestroy());
+  holder.listen(port, host);
   try {
-    await once(probe, 'listening');
+    await once(holder, 'listening');
   } catch (cause) {
     const { code } = cause as NodeJS.ErrnoException;
     throw new Error(
@@ -25,9 +28,20 @@ export async function availablePort(
       { cause },
     );
   }
-  const free = (probe.address() as AddressInfo).port;
-  await once(probe.close(), 'close');
-  return free;
+  return {
+    port: (holder.address() as AddressInfo).port,
+    release: async () => void (await once(holder.close(), 'close')),
+  };
+}
+
+/** For another program to listen on. Port 0 gives a free one. */
+export async function availablePort(
+  port = 0,
+  host = '127.0.0.1',
+): Promise<number> {
+  const held = await holdPort(port, host);
+  await held.release();
+  return held.port;
 }
 
 /** This machine's address on the local network. */

@@ -7,14 +7,17 @@ import { openBackupDoor } from '../backup/backupDoor.ts';
 import type { Config } from '../platform/config.ts';
 import { startServer } from '../server.ts';
 import { keptOperatorToken, prepareDataFolder } from './dataFolder.ts';
-import { availablePort, defaultPublicUrl } from './network.ts';
+import { defaultPublicUrl, holdPort } from './network.ts';
 import { readSettings } from './settings.ts';
 
 const SHUTDOWN_LIMIT_MS = 30_000;
 
 /** Starts the server. A request to stop lets the requests in flight finish first. */
-async function startUntilStopped(config: Config) {
-  const starting = startServer(config);
+async function startUntilStopped(
+  releasePort: () => Promise<void>,
+  config: Config,
+) {
+  const starting = startServer(config, releasePort);
   let stopping = false;
   const stop = async () => {
     // Ctrl+C arrives more than once: from the terminal, and passed on by npm.
@@ -39,12 +42,12 @@ export async function serve(options: {
 }): Promise<void> {
   const { host } = options;
   const settings = readSettings(process.env);
-  const port = await availablePort(options.port, host);
+  const { port, release } = await holdPort(options.port, host);
   const dataDir = await prepareDataFolder(options.data);
   const publicUrl = settings.publicUrl ?? defaultPublicUrl(host, port);
   const operatorToken =
     settings.operatorToken ?? (await keptOperatorToken(dataDir));
-  const { url, services } = await startUntilStopped({
+  const { url, services } = await startUntilStopped(release, {
     ...settings,
     host,
     port,
@@ -85,11 +88,11 @@ export async function demo(options: { port: number }): Promise<void> {
   const host = '127.0.0.1';
   const { FFMPEG_PATH, FRONTLINE_WEB_DIR, LOG_LEVEL = 'warn' } = process.env;
   const settings = readSettings({ FFMPEG_PATH, FRONTLINE_WEB_DIR, LOG_LEVEL });
-  const port = await availablePort(options.port, host);
+  const { port, release } = await holdPort(options.port, host);
   const dataDir = await mkdtemp(join(tmpdir(), 'frontline-demo-'));
   process.on('exit', () => rmSync(dataDir, { recursive: true, force: true }));
   const publicUrl = defaultPublicUrl(host, port);
-  const { url } = await startUntilStopped({
+  const { url } = await startUntilStopped(release, {
     ...settings,
     host,
     port,

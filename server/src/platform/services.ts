@@ -7,7 +7,7 @@ import type { Events } from './events/index.ts';
 import type { FileLinks } from './fileLinks.ts';
 import type { Jobs } from './jobs.ts';
 import type { Mailer } from './mail.ts';
-import type { Storage } from './storage/index.ts';
+import type { Store } from './storage/ownership.ts';
 
 /** What features need from the world outside. */
 export interface Services {
@@ -19,6 +19,6 @@ export interface Services {
   accountCache: AccountCache;
   jobs: Jobs;
   mailer: Mailer;
-  storage: Storage;
+  storage: Store;
   links: FileLinks;
 }

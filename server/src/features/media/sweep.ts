@@ -1,7 +1,7 @@
 import { DAY_MS, idSchema } from '@frontline/core';
 import { scopeOf } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
-import { KEY_COLUMNS } from './queries.ts';
+import { namedKeys } from './compareFiles.ts';
 
 /**
  * Deletes the files that no row refers to, which a crash or an outage leaves.
@@ -9,10 +9,10 @@ import { KEY_COLUMNS } from './queries.ts';
  */
 export async function sweepOrphans(services: Services): Promise<void> {
   const { storage, clock } = services;
+  if (!(await storage.isOurs())) return;
   const before = clock.now().getTime() - DAY_MS;
   // A store lists its files folder by folder, so one organization's keys are held at a time.
-  let known:
-    { orgId: string; keys: Set<string | null> | undefined } | undefined;
+  let known: { orgId: string; keys: Set<string> | undefined } | undefined;
 
   for await (const { key, modifiedAt } of storage.list()) {
     if (modifiedAt.getTime() > before) continue;
@@ -27,7 +27,7 @@ export async function sweepOrphans(services: Services): Promise<void> {
 async function keysInUse(
   services: Services,
   orgId: string,
-): Promise<Set<string | null> | undefined> {
+): Promise<Set<string> | undefined> {
   if (!idSchema.safeParse(orgId).success) return undefined;
   const { db } = scopeOf(services, orgId);
   const organization = await db
@@ -35,17 +35,5 @@ async function keysInUse(
     .select('id')
     .where('id', '=', orgId)
     .executeTakeFirst();
-  if (!organization) return undefined;
-
-  const media = await db
-    .selectFrom('media')
-    .select(KEY_COLUMNS)
-    .where('orgId', '=', orgId)
-    .execute();
-  const people = await db
-    .selectFrom('users')
-    .select('avatarKey')
-    .where('orgId', '=', orgId)
-    .execute();
-  return new Set([...media, ...people].flatMap((row) => Object.values(row)));
+  return organization && namedKeys(db);
 }

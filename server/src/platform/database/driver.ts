@@ -10,6 +10,7 @@ import {
   type TransactionSettings,
 } from 'kysely';
 import type pg from 'pg';
+import { rethrowAsTimeout } from './deadlines.ts';
 import type { Tables } from './tables/index.ts';
 
 export type Db = Kysely<Tables>;
@@ -44,7 +45,8 @@ class Connection implements DatabaseConnection {
 
   /** Statements may be sent together. Without a pipeline, they take turns. */
   send(query: pg.QueryConfig): Promise<pg.QueryResult> {
-    if (this.client.pipeline) return this.client.query(query);
+    if (this.client.pipeline)
+      return this.client.query(query).catch(rethrowAsTimeout);
     const run = (): Promise<pg.QueryResult> => this.client.query(query);
     const result = this.#previous?.then(run, run) ?? run();
     this.#previous = result;
@@ -96,7 +98,7 @@ export async function connectAs(
     ]);
   } catch (error) {
     client.release(true);
-    throw error;
+    rethrowAsTimeout(error as Error);
   }
   fences.set(client, orgId);
   return client;

@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Config } from '../config.ts';
 import { columnTypes } from './columnTypes.ts';
+import { startDeadlines } from './deadlines.ts';
 import { connectAs, createDb, type Db } from './driver.ts';
 import type { Embedded } from './embedded.ts';
 
@@ -14,6 +15,13 @@ export interface Database {
   /** A connection with the owner's rights, for libraries that send their own SQL. Release it. */
   connect(): Promise<pg.PoolClient>;
   isEmbedded: boolean;
+  /** True while the embedded database waits for room on the disk. */
+  isStopped(): boolean;
+  /**
+   * From now on a query to PostgreSQL has a deadline. Migrations, rebuilds and commands run
+   * before this, or without it. The embedded database can neither be cut off nor interrupted.
+   */
+  startDeadlines(): void;
   close(): Promise<void>;
 }
 
@@ -38,7 +46,9 @@ export async function openDatabase(config: DatabaseConfig): Promise<Database> {
       connectionString: config.databaseUrl,
       max: 10,
       pipeline: true,
+      // Finds a dead peer under work that has no deadline. The system's own delay is two hours.
       keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
     }),
   });
   // A lost connection fails the query that was using it, and the pool replaces it.
@@ -66,6 +76,10 @@ export async function openDatabase(config: DatabaseConfig): Promise<Database> {
     forOrganization: (orgId) => views.memo(orgId),
     connect: () => connectAs(pool, null),
     isEmbedded: embedded !== undefined,
+    isStopped: () => embedded?.isStopped() ?? false,
+    startDeadlines() {
+      if (!embedded) startDeadlines(pool);
+    },
     async close() {
       await pool.end();
       await embedded?.close();

@@ -28,13 +28,16 @@ export interface Storage {
   list(): AsyncIterable<StoredFile>;
 }
 
+/** Names the installation that owns the store. It is no key, so no listing, sweep or backup sees it. */
+export const OWNER_KEY = '.owner';
+
 export function isKey(name: string): boolean {
   return /^\w[\w.-]*(\/\w[\w.-]*)*$/.test(name);
 }
 
 /** Keys also come from backup archives, so none may lead out of the store. */
 export function checkedKey(key: string): string {
-  if (!isKey(key)) {
+  if (!isKey(key) && key !== OWNER_KEY) {
     throw new Error(`${JSON.stringify(key)} is not a name for a stored file.`);
   }
   return key;
