@@ -1,8 +1,12 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { addCrew, advance, balanceOf, ideaAt, vote } from '../test/ideas.ts';
 import { onPostgres, startTestServer } from '../test/server.ts';
+import { PATIENTLY } from '../test/events.ts';
+import { lockOrganization } from './platform/lockOrganization.ts';
+import { scopeOf, transact } from './platform/scope.ts';
 
 const server = await startTestServer();
 const { databaseUrl } = server.services.config;
@@ -22,7 +26,9 @@ async function holdBack(sender, method: string, path: string, body: object) {
   });
   held.write(text.slice(0, -1));
   const [incoming] = await arrived;
-  await expect.poll(() => incoming.listenerCount('data')).toBeGreaterThan(0);
+  await expect
+    .poll(() => incoming.listenerCount('data'), PATIENTLY)
+    .toBeGreaterThan(0);
   return async () => {
     held.end(text.slice(-1));
     const [reply] = await once(held, 'response');
@@ -102,6 +108,35 @@ describe.runIf(onPostgres)('with two instances', () => {
       ]);
       expect((await admin.get(path)).pointBalance).toBe(frozen.pointBalance);
     }
+  });
+
+  test("writes that wait for their organization leave connections for the others'", async () => {
+    const [{ org, ana }, { bo: outsider }] = [await plant(), await plant()];
+    const { id } = await ideaAt('relate', ana);
+    const [locked, released] = [
+      Promise.withResolvers(),
+      Promise.withResolvers(),
+    ];
+    const holder = transact(scopeOf(second.services, org.id), async (tx) => {
+      await lockOrganization(tx);
+      locked.resolve(true);
+      await released.promise;
+    });
+    await locked.promise;
+    const waiting = Array.from({ length: 20 }, () =>
+      ana.post(`/ideas/${id}/seen`),
+    );
+    const blocked = sql`select from pg_locks where not granted and database = (select oid from pg_database where datname = current_database())`;
+    await expect
+      .poll(
+        async () =>
+          (await blocked.execute(second.services.database.system)).rows.length,
+        PATIENTLY,
+      )
+      .toBeGreaterThanOrEqual(6);
+    expect((await outsider.request('POST', '/inbox/read')).status).toBe(200);
+    released.resolve(true);
+    await Promise.all([holder, ...waiting]);
   });
 
   test('moving people between teams while they vote never deadlocks', async () => {

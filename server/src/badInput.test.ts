@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { apiClient, mediaForm } from '../../e2e/support/api.ts';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import { samplePhoto } from '../../e2e/support/samplePhoto.ts';
@@ -16,6 +16,10 @@ import { startTestServer } from '../test/server.ts';
 const server = await startTestServer();
 const photo = await samplePhoto(32);
 const { paths } = await server.stranger.get('/openapi.json');
+
+// The clock moves this far for each request, which keeps one person within their rate.
+const PACE_MS = 200;
+vi.useFakeTimers({ toFake: ['Date'] });
 
 const operations = Object.entries<object>(paths).flatMap(([path, methods]) =>
   Object.entries(methods).flatMap(([method, operation]) => {
@@ -146,6 +150,7 @@ test.each(operations)(
       payload?: string | FormData,
       type = 'application/json',
     ) {
+      vi.setSystemTime(Date.now() + PACE_MS);
       const reply = await server.app.inject({
         method: method as 'GET',
         url,

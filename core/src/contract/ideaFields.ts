@@ -36,7 +36,7 @@ export const MAX_PLACES = 20;
 
 export const placeSchema = z.object({
   name: textSchema('place', 1, TEXT_LIMITS.title),
-  /** The members of this team are told. */
+  /** The members of this team are told, once, after Verify. */
   teamId: idSchema.nullable().optional(),
 });
 export type Place = z.infer<typeof placeSchema>;

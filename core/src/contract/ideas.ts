@@ -99,7 +99,7 @@ export const ideaSchema = ideaCardSchema.extend({
   /** The round of voting, from 1. */
   round: z.int(),
   voting: votingSchema,
-  /** The latest earlier rounds, newest first. GET /ideas/{id}/attempts pages through them all. */
+  /** The five latest earlier rounds and the latest reject, newest first. GET /ideas/{id}/attempts pages through them all. */
   attempts: z.array(attemptSchema),
   pointRules: pointRulesSchema,
   paidSteps: z.array(z.enum(CYCLE_STEPS)),

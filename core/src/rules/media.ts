@@ -6,7 +6,7 @@ import {
   type SharedCatalog,
 } from '../words/shared.ts';
 import type { Step } from './cycle.ts';
-import { isOnIdea, type Actor } from './permissions.ts';
+import { canAdminister, isOnIdea, type Actor } from './permissions.ts';
 
 const MB = 1_048_576;
 
@@ -78,5 +78,5 @@ export function mediaRemovability(
 ): Media['removable'] {
   const isFixed = isConfirmed || idea.step === 'archived';
   if (isOnIdea(actor.id, idea) && !isFixed) return 'yes';
-  return actor.role === 'admin' ? 'with_reason' : 'no';
+  return canAdminister(actor.role) ? 'with_reason' : 'no';
 }

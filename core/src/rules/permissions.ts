@@ -16,13 +16,13 @@ import {
   CONFIRMS_NEEDED,
   countConfirms,
   peopleOn,
-  type Ballot,
+  type VotingPeople,
 } from './verification.ts';
 
 export const MAX_PEOPLE_ON_IDEA = 10;
 
 /** Enough of a team's peers to supply the confirms, even if the idea's people changed at every step. */
-export const PEERS_THAT_DECIDE =
+export const MAX_PEERS_TO_COUNT =
   MAX_PEOPLE_ON_IDEA * (CYCLE_STEPS.length + 1) + CONFIRMS_NEEDED;
 
 export interface Actor {
@@ -31,14 +31,14 @@ export interface Actor {
   teamIds: string[];
 }
 
-export interface IdeaStanding extends Ballot {
+export interface IdeaState extends VotingPeople {
   step: Step;
   teamId: string;
   verifyResult: string | null;
   archivedBy: string | null;
 }
 
-type People = Pick<Ballot, 'authorId' | 'collaboratorIds'>;
+type People = Pick<VotingPeople, 'authorId' | 'collaboratorIds'>;
 
 export function isOnIdea(userId: string, idea: People): boolean {
   return peopleOn(idea).includes(userId);
@@ -88,7 +88,7 @@ export function stepsOpenToMedia(step: Step): CycleStep[] {
   );
 }
 
-type VotedOn = Omit<IdeaStanding, 'archivedBy'>;
+type VotedOn = Omit<IdeaState, 'archivedBy'>;
 
 interface IntendedVote {
   vote: VoteBody['vote'];
@@ -136,7 +136,7 @@ export function isInQueueOf(
   );
 }
 
-export interface Circumstances {
+export interface AbilityContext {
   openToOrganization: boolean;
   /** Knows the idea's people and whoever archived it. */
   isActive(userId: string): boolean;
@@ -145,8 +145,8 @@ export interface Circumstances {
 
 export function abilitiesOn(
   actor: Actor,
-  idea: IdeaStanding,
-  circumstances: Circumstances,
+  idea: IdeaState,
+  context: AbilityContext,
 ): Abilities {
   const isAuthor = actor.id === idea.authorId;
   const isAdmin = canAdminister(actor.role);
@@ -154,9 +154,9 @@ export function abilitiesOn(
   const isOpen = idea.step !== 'archived';
   const isUnderway = isCycleStep(idea.step);
   const isAdminOfOrphan =
-    isAdmin && !peopleOn(idea).some((id) => circumstances.isActive(id));
+    isAdmin && !peopleOn(idea).some((id) => context.isActive(id));
   const { archivedBy } = idea;
-  const { openToOrganization } = circumstances;
+  const { openToOrganization } = context;
   const mayVote = (vote: VoteBody['vote']): boolean =>
     whyNotVote(actor, idea, { vote, openToOrganization }) === null;
   return {
@@ -174,15 +174,14 @@ export function abilitiesOn(
     removePeople:
       (isAuthor || isAdminOfOrphan) && (isUnderway || idea.step === 'draft'),
     leave: isOn && !isAuthor && isUnderway,
-    askToJoin: mayAskToJoin(actor.id, idea) && !circumstances.hasAskedToJoin,
+    askToJoin: mayAskToJoin(actor.id, idea) && !context.hasAskedToJoin,
     nudge: isOn && awaitsVotes(idea),
     copy: isVerified(idea.step),
     archive: (isAuthor || isAdmin) && isOpen && idea.step !== 'draft',
     archiveNeedsReason: !isAuthor,
     restore:
       archivedBy !== null &&
-      (archivedBy === actor.id ||
-        (isAdmin && !circumstances.isActive(archivedBy))),
+      (archivedBy === actor.id || (isAdmin && !context.isActive(archivedBy))),
     moderate: isAdmin,
   };
 }

@@ -3,7 +3,7 @@ import type { Role } from '../contract/people.ts';
 export const CONFIRMS_NEEDED = 2;
 
 /** The people tied to an idea, as voting sees them. */
-export interface Ballot {
+export interface VotingPeople {
   authorId: string;
   collaboratorIds: string[];
   /** Everyone who has been paid a share of the idea, including those who have left it. */
@@ -13,17 +13,17 @@ export interface Ballot {
 }
 
 export function peopleOn(
-  idea: Pick<Ballot, 'authorId' | 'collaboratorIds'>,
+  idea: Pick<VotingPeople, 'authorId' | 'collaboratorIds'>,
 ): string[] {
   return [idea.authorId, ...idea.collaboratorIds];
 }
 
 /** Whoever gains from an idea, or ever did, may not judge it. */
-export function barredFromVoting(idea: Ballot): string[] {
+export function barredFromVoting(idea: VotingPeople): string[] {
   return [...peopleOn(idea), ...idea.paidUserIds];
 }
 
-export function countConfirms(idea: Ballot): number {
+export function countConfirms(idea: VotingPeople): number {
   const barred = barredFromVoting(idea);
   return idea.confirmerIds.filter((id) => !barred.includes(id)).length;
 }
@@ -39,7 +39,7 @@ export interface Teammate {
  * Managers and admins are left out of the count so that no idea ever depends on one.
  */
 export function isOpenToOrganization(
-  idea: Ballot,
+  idea: VotingPeople,
   activeTeammates: Teammate[],
 ): boolean {
   const barred = barredFromVoting(idea);

@@ -1,5 +1,6 @@
 import type { Actor } from '@frontline/core';
 import { sql } from 'kysely';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Db } from './database/index.ts';
 import {
   isAccountEvent,
@@ -59,7 +60,18 @@ const changesAccess = ({ event }: Envelope): boolean => isAccountEvent(event);
 /** Thrown by `lockOrganization` to have the write started again, alone. */
 export class MustRunAlone extends Error {}
 
-// Writes share their organization's lock, so only one that runs alone ever waits for it or is waited for.
+/** A write that waits for a lock holds a connection, so one organization's writes get only part of the pool. */
+const WRITES_AT_ONCE = 6;
+/** By the organization's handle on the database. */
+const writeQueues = new WeakMap<Db, LimitFunction>();
+
+function writeQueueOf({ db }: Scope): LimitFunction {
+  const queue = writeQueues.get(db) ?? pLimit(WRITES_AT_ONCE);
+  writeQueues.set(db, queue);
+  return queue;
+}
+
+// The organization's lock is shared by default, and exclusive for `lockOrganization`.
 const takeLock = (name: string) =>
   prepare(
     (_db, { orgId }: Params<{ orgId: string }>) =>
@@ -80,7 +92,12 @@ export async function transact<Outer extends Scope, Result>(
   let isAlone = false;
   for (;;) {
     try {
-      return await attempt(scope, work, isAlone);
+      return await writeQueueOf(scope)(
+        attempt<Outer, Result>,
+        scope,
+        work,
+        isAlone,
+      );
     } catch (error) {
       const isDeadlock = (error as { code?: string }).code === DEADLOCK;
       if (isDeadlock)

@@ -1,11 +1,12 @@
 import type { FastifyRequest } from 'fastify';
 import type { Api } from '../platform/http/api.ts';
+import { refusal } from '../platform/http/errors.ts';
 
 const BODY_DEADLINE_MS = 60_000;
 /** An upload gets the time again whenever it has brought this much: about half a kilobit a second. */
 const UPLOAD_PROGRESS_BYTES = 4096;
 /** The largest honest one is a passkey's answer. */
-const STRANGERS_BODY_BYTES = 100_000;
+const PUBLIC_BODY_BYTES = 100_000;
 
 function hasBody({ headers }: FastifyRequest): boolean {
   return (
@@ -14,7 +15,7 @@ function hasBody({ headers }: FastifyRequest): boolean {
   );
 }
 
-/** A phone that leaves the network never closes its connection, and a stranger may not mean to. */
+/** Closes a request whose body stops arriving, as when a phone leaves the network. */
 function closeWhenOverdue(request: FastifyRequest): void {
   const { raw, socket } = request;
   let bytesBefore = socket.bytesRead;
@@ -36,10 +37,11 @@ function closeWhenOverdue(request: FastifyRequest): void {
 export function limitBodies(app: Api): void {
   app.addHook('onRoute', (route) => {
     if (route.config?.access === 'public')
-      route.bodyLimit ??= STRANGERS_BODY_BYTES;
+      route.bodyLimit ??= PUBLIC_BODY_BYTES;
   });
   app.addHook('onRequest', (request, _reply, done) => {
     if (hasBody(request)) closeWhenOverdue(request);
-    done();
+    // Fastify would read the body first.
+    done(request.is404 ? refusal('not_found.address') : undefined);
   });
 }

@@ -7,7 +7,7 @@ import { startTestServer } from '../../test/server.ts';
 import { PERSON_PER_MINUTE } from './rateLimits.ts';
 
 const server = await startTestServer();
-const { ana, bo, cy } = await addCrew(await server.newOrganization());
+const { ana } = await addCrew(await server.newOrganization());
 const MINUTE = 60_000;
 
 afterEach(() => vi.useRealTimers());
@@ -106,21 +106,31 @@ test("a stranger's body is small, and nobody's has thousands of values", async (
   ).toBe(413);
 });
 
-test("one person's requests are limited for a minute, and nobody else's", async () => {
-  vi.useFakeTimers({ toFake: ['Date'] });
-  for (let count = 0; count < PERSON_PER_MINUTE; count++)
-    await bo.get('/teams');
-  expect(await bo.request('POST', '/inbox/read')).toMatchObject({
-    status: 429,
-    body: {
-      code: 'too_many_requests',
-      message: expect.stringContaining('60 s'),
-    },
-  });
-  expect((await cy.request('GET', '/teams')).status).toBe(200);
-  vi.setSystemTime(Date.now() + MINUTE);
-  expect((await bo.request('GET', '/teams')).status).toBe(200);
-});
+test.each([
+  ['GET', '/teams', PERSON_PER_MINUTE.reads],
+  ['POST', '/inbox/read', PERSON_PER_MINUTE.writes],
+])(
+  "one person's %s requests are limited for a minute, and nobody else's",
+  async (method, url, limit) => {
+    const { ana, bo } = await addCrew(await server.newOrganization());
+    vi.useFakeTimers({ toFake: ['Date'] });
+    const statusOf = async (person) =>
+      (await person.request(method, url)).status;
+    for (let count = 0; count < limit; count++)
+      expect(await statusOf(ana)).toBe(200);
+    expect(await ana.request(method, url)).toMatchObject({
+      status: 429,
+      headers: { 'retry-after': '60' },
+      body: {
+        code: 'too_many_requests',
+        message: expect.stringContaining('60 s'),
+      },
+    });
+    expect(await statusOf(bo)).toBe(200);
+    vi.setSystemTime(Date.now() + MINUTE);
+    expect(await statusOf(ana)).toBe(200);
+  },
+);
 
 test('no reply of the API may be kept in a cache, a refusal included', async () => {
   for (const client of [ana, server.stranger])

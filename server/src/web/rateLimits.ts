@@ -14,7 +14,7 @@ const PER_MINUTE: [prefix: string, max: number][] = [
 ];
 
 /** Each signed-in person's, over all their sessions and routes. */
-export const PERSON_PER_MINUTE = 3000;
+export const PERSON_PER_MINUTE = { reads: 3000, writes: 600 };
 
 export async function addRateLimits(app: Api): Promise<void> {
   app.addHook('onRoute', (route) => {
@@ -29,17 +29,18 @@ export async function addRateLimits(app: Api): Promise<void> {
       refusal('too_many_requests.network', { seconds: Math.ceil(ttl / 1000) }),
   });
 
-  const countRequest = app.createRateLimit({
-    max: PERSON_PER_MINUTE,
-    keyGenerator: ({ scope }) => scope.caller.id,
-  });
+  const counter = (max: number) =>
+    app.createRateLimit({ max, keyGenerator: ({ scope }) => scope.caller.id });
+  const countRead = counter(PERSON_PER_MINUTE.reads);
+  const countWrite = counter(PERSON_PER_MINUTE.writes);
   // After the guard, and before the body is read.
-  app.addHook('preParsing', async (request) => {
+  app.addHook('preParsing', async (request, reply) => {
     if (!request.scope) return;
-    const tally = await countRequest(request);
-    if (!tally.isAllowed && tally.isExceeded)
-      throw refusal('too_many_requests.person', {
-        seconds: tally.ttlInSeconds,
-      });
+    const tally = await (request.method === 'GET' ? countRead : countWrite)(
+      request,
+    );
+    if (tally.isAllowed || !tally.isExceeded) return;
+    reply.header('retry-after', tally.ttlInSeconds);
+    throw refusal('too_many_requests.person', { seconds: tally.ttlInSeconds });
   });
 }

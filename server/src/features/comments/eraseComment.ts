@@ -9,7 +9,7 @@ import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { lookUpPeople } from '../directory/people.ts';
 import { announce } from '../idea/activity.ts';
 import { refuseIfArchived } from '../idea/queries.ts';
-import { rememberEarlyRemoval } from '../idea/removals.ts';
+import { removeForGood } from '../idea/removals.ts';
 import { updateIdea } from '../idea/row.ts';
 import { lockComment } from './lockComment.ts';
 import { findComment, refuseIfRemoved } from './queries.ts';
@@ -37,11 +37,7 @@ export async function deleteComment(
   scope: CallerScope,
   id: string,
 ): Promise<void> {
-  const wasThere = await transact(scope, async (tx) => {
-    if (!(await findComment(tx, id))) {
-      await rememberEarlyRemoval(tx, id);
-      return false;
-    }
+  const wasThere = await removeForGood(scope, id, findComment, async (tx) => {
     const { idea, comment } = await lockComment(tx, id);
     if (comment.authorId !== tx.caller.id)
       throw refusal('forbidden.deleteComment');
@@ -50,7 +46,6 @@ export async function deleteComment(
     await erase(tx, id, { deleted: true });
     await updateIdea(tx, idea.id, { commentCount: sql`"commentCount" - 1` });
     announce(tx, idea, 'comments');
-    return true;
   });
   if (!wasThere) throw refusal('not_found.comment');
 }

@@ -14,6 +14,7 @@ import { refuseIfArchived } from '../idea/queries.ts';
 import { refuseIfRemovedId } from '../idea/removals.ts';
 import { tell } from '../idea/tell.ts';
 import { type CommentRow, findComment, presentComment } from './queries.ts';
+import { lockKey } from '../../platform/lockKey.ts';
 
 type NewComment = Pick<
   CommentRow,
@@ -35,9 +36,7 @@ const insertComment = prepare(
   ) =>
     db
       .insertInto('comments')
-      .values({ orgId, id, ideaId, authorId, text, mentionIds, createdAt })
-      .onConflict((clash) => clash.doNothing())
-      .returning('id'),
+      .values({ orgId, id, ideaId, authorId, text, mentionIds, createdAt }),
 );
 
 /** What the same request stored before. Refuses an id that is someone else's, or was withdrawn. */
@@ -61,6 +60,7 @@ async function storeComment(
   ideaId: string,
   body: NewCommentBody,
 ): Promise<CommentRow> {
+  if (body.id) await lockKey(tx, body.id);
   const idea = await lockIdeaHead(tx, ideaId);
   const replayed = body.id && (await findReplayed(tx, ideaId, body.id));
   if (replayed) return replayed;
@@ -77,8 +77,7 @@ async function storeComment(
     mentionIds,
     createdAt: activityTime(tx, idea),
   };
-  const [stored] = await insertComment(tx.db, { ...comment, orgId: tx.orgId });
-  if (!stored) throw refusal('id_taken.comment');
+  await insertComment(tx.db, { ...comment, orgId: tx.orgId });
   await recordActivity(tx, idea, 'comments', {
     commentCount: sql`"commentCount" + 1`,
   });

@@ -5,7 +5,7 @@ import { refuseIfArchived } from '../idea/queries.ts';
 import { lockComment } from './lockComment.ts';
 import { refuseIfRemoved } from './queries.ts';
 
-/** A reaction is a nod: it notifies nobody and leaves the Feed's order alone. */
+/** A reaction notifies nobody and leaves the Feed's order alone. */
 export function react(
   scope: CallerScope,
   commentId: string,

@@ -28,21 +28,23 @@ test('a team that is named as a place is told once, and only when the idea is ve
   ]);
 });
 
-test('an idea carries its latest attempts, and the rest come in pages', async () => {
+test('an idea carries its latest attempts and its latest reject, and the rest come in pages', async () => {
   const { ana, bo } = await addCrew(await server.newOrganization());
   const { id } = await ideaAt('verify', ana);
-  for (let round = 1; round <= 7; round++) {
+  await vote(bo, id, 'reject');
+  await advance(ana, id);
+  for (let round = 2; round <= 7; round++) {
     await vote(bo, id);
     await edit(ana, id, { verifyResult: `Result ${round + 1}` });
   }
   const { attempts, voting } = await bo.get(`/ideas/${id}`);
   const first = await bo.get(`/ideas/${id}/attempts`);
   const rest = await bo.get(`/ideas/${id}/attempts?cursor=${first.nextCursor}`);
-  expect(attempts).toEqual(first.items);
-  expect(attempts.map(({ round }) => round)).toEqual([7, 6, 5, 4, 3]);
+  expect(attempts).toEqual([...first.items, rest.items[1]]);
+  expect(attempts.map(({ round }) => round)).toEqual([7, 6, 5, 4, 3, 1]);
   expect(rest).toMatchObject({
     items: [
-      { verifyResult: 'Result 2', votes: [{ verifierId: bo.id, round: 2 }] },
+      { outcome: 'changed', votes: [{ verifierId: bo.id, round: 2 }] },
       { round: 1 },
     ],
     nextCursor: null,
@@ -72,6 +74,17 @@ test('of a large team, 50 are asked to vote, those who have signed in first', as
     .where('kind', '=', 'vote_wanted')
     .execute();
   expect(asked).toHaveLength(50);
+});
+
+test('one text adds only so many words to the vocabulary, and all of them are found', async () => {
+  const org = await server.newOrganization();
+  const { ana } = await addCrew(org);
+  const relateText = Array.from({ length: 1500 }, (_, n) => `w${n}`).join(' ');
+  const { id } = await ideaAt('relate', ana, { fields: { relateText } });
+  expect(
+    await org.scope().db.selectFrom('search_words').select('word').execute(),
+  ).toHaveLength(500);
+  expect((await ana.get('/ideas?q=w1499')).items).toMatchObject([{ id }]);
 });
 
 test('a person keeps at most 100 drafts', async () => {

@@ -11,16 +11,13 @@ import { announce, recordActivity } from '../idea/activity.ts';
 import { abilitiesOf } from '../idea/authorise.ts';
 import { lockIdea, lockIdeaHead } from '../idea/lock.ts';
 import { findIdea, type IdeaRow, refuseIfUpdated } from '../idea/queries.ts';
-import {
-  refuseIfRemovedId,
-  rememberEarlyRemoval,
-  rememberRemoval,
-} from '../idea/removals.ts';
+import { refuseIfRemovedId, removeForGood } from '../idea/removals.ts';
 import { deleteIdea, insertDraft } from '../idea/row.ts';
 import { tell } from '../idea/tell.ts';
 import { addToTimeline } from '../idea/timeline.ts';
 import { deleteFilesOfIdea } from '../media/changeMedia.ts';
 import { revised, saveIdea } from './saveIdea.ts';
+import { lockKey } from '../../platform/lockKey.ts';
 
 const MAX_DRAFTS = 100;
 
@@ -37,11 +34,9 @@ async function findAuthorId(
   return idea?.authorId;
 }
 
-async function refusePastDraftLimit({
-  db,
-  orgId,
-  caller,
-}: CallerWrite): Promise<void> {
+async function refusePastDraftLimit(tx: CallerWrite): Promise<void> {
+  const { db, orgId, caller } = tx;
+  await lockKey(tx, `drafts of ${caller.id}`);
   const { count } = await db
     .selectFrom('ideas')
     .select(sql<number>`count(*)`.as('count'))
@@ -59,6 +54,7 @@ export function createDraft(
   { id = crypto.randomUUID(), teamId, ...fields }: NewIdeaBody,
 ): Promise<string> {
   return transact(scope, async (tx) => {
+    await lockKey(tx, id);
     const authorId = await findAuthorId(tx, id);
     if (authorId === tx.caller.id) return id;
     if (authorId) throw refusal('id_taken.idea');
@@ -76,8 +72,7 @@ export function createDraft(
       throw refusal('not_verified');
     }
     const draft = await insertDraft(tx, { ...fields, id, teamId: team.id });
-    // Without one, the same request was sent twice at once.
-    if (draft) announce(tx, draft, 'idea');
+    announce(tx, draft, 'idea');
     return id;
   });
 }
@@ -127,18 +122,12 @@ export async function discardDraft(
   scope: CallerScope,
   id: string,
 ): Promise<void> {
-  const wasThere = await transact(scope, async (tx) => {
-    if (!(await findAuthorId(tx, id))) {
-      await rememberEarlyRemoval(tx, id);
-      return false;
-    }
+  const wasThere = await removeForGood(scope, id, findAuthorId, async (tx) => {
     const draft = await lockIdeaHead(tx, id);
     if (draft.step !== 'draft') throw refusal('submitted.discard');
     await deleteFilesOfIdea(tx, id);
     await deleteIdea(tx, id);
-    await rememberRemoval(tx, id);
     announce(tx, draft, 'deleted');
-    return true;
   });
   if (!wasThere) throw refusal('not_found.idea');
 }

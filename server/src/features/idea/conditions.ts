@@ -50,3 +50,6 @@ export const IN_FEED: Record<
 export function stalledAt(now: Date, stallDays: RawBuilder<number>): Condition {
   return sql`(step = any(${CYCLE_STEPS}) and "updatedAt" + ${stallDays} * interval '24 hours' <= ${now.toISOString()})`;
 }
+
+/** The teammates whom `isOpenToOrganization` counts. This one is about a row with `role` and `hasSignedIn`. */
+export const IS_PEER: Condition = sql`role = 'member' and "hasSignedIn"`;

@@ -1,7 +1,13 @@
 import { DAY_MS } from '@frontline/core';
 import { refusal } from '../../platform/http/errors.ts';
-import { lockOrganization } from '../../platform/lockOrganization.ts';
-import type { Scope, Write } from '../../platform/scope.ts';
+import { lockKey } from '../../platform/lockKey.ts';
+import {
+  transact,
+  type CallerScope,
+  type CallerWrite,
+  type Scope,
+  type Write,
+} from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
 
 /** Longer than a session, and so than any phone can hold a request back. */
@@ -20,15 +26,23 @@ export async function rememberRemoval(
 }
 
 /**
- * For a removal that finds nothing, perhaps because it has overtaken the request that it withdraws.
- * There is no row to lock, so the write runs alone: that request has then either committed or not begun.
+ * Runs `remove` if the thing exists, and remembers its id either way: a removal can overtake the
+ * request that it withdraws. Whatever creates such a thing first calls `lockKey` with its id.
+ * Gives whether it existed.
  */
-export async function rememberEarlyRemoval(
-  tx: Write,
+export function removeForGood(
+  scope: CallerScope,
   id: string,
-): Promise<void> {
-  await lockOrganization(tx);
-  await rememberRemoval(tx, id);
+  exists: (tx: CallerWrite, id: string) => Promise<unknown>,
+  remove: (tx: CallerWrite) => Promise<void>,
+): Promise<boolean> {
+  return transact(scope, async (tx) => {
+    await lockKey(tx, id);
+    const isThere = Boolean(await exists(tx, id));
+    if (isThere) await remove(tx);
+    await rememberRemoval(tx, id);
+    return isThere;
+  });
 }
 
 export async function refuseIfRemovedId(

@@ -10,11 +10,10 @@ type DraftFields = Pick<
   'id' | 'teamId' | 'title' | 'relateText' | 'proposal' | 'sourceIdeaId'
 >;
 
-/** Gives nothing if the id is taken. */
 export function insertDraft(
   { db, orgId, caller, now }: CallerWrite,
   fields: DraftFields,
-): Promise<IdeaRow | undefined> {
+): Promise<IdeaRow> {
   const time = now.toISOString();
   return db
     .insertInto('ideas')
@@ -29,9 +28,8 @@ export function insertDraft(
       stepChangedAt: time,
       lastActivityAt: time,
     })
-    .onConflict((clash) => clash.doNothing())
     .returningAll()
-    .executeTakeFirst();
+    .executeTakeFirstOrThrow();
 }
 
 /** Sets columns of the locked idea, and tells nobody. */

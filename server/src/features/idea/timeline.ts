@@ -14,7 +14,7 @@ import { findIdeaHead, type IdeaHead } from './queries.ts';
 
 const TIMELINE_PAGE_SIZE = 50;
 
-interface Happening {
+interface NewTimelineEntry {
   kind: TimelineEntry['kind'];
   subjectId?: string;
   step?: Step;
@@ -27,14 +27,14 @@ interface Happening {
 export async function addToTimeline(
   tx: CallerWrite,
   idea: IdeaHead,
-  { fields = [], points = [], ...happening }: Happening,
+  { fields = [], points = [], ...entry }: NewTimelineEntry,
 ): Promise<void> {
   if (idea.step === 'draft') return;
   const { db, orgId, caller, now } = tx;
   await db
     .insertInto('idea_events')
     .values({
-      ...happening,
+      ...entry,
       orgId,
       id: crypto.randomUUID(),
       ideaId: idea.id,

@@ -1,20 +1,21 @@
 import {
   barredFromVoting,
   isOpenToOrganization,
-  PEERS_THAT_DECIDE,
-  type Ballot,
+  MAX_PEERS_TO_COUNT,
+  type VotingPeople,
   type Teammate,
 } from '@frontline/core';
 import { sql, type RawBuilder } from 'kysely';
 import { prepare, type Params } from '../../platform/database/prepare.ts';
 import type { Scope } from '../../platform/scope.ts';
+import { IS_PEER } from './conditions.ts';
 
 /** From other teams, only this many are named and asked. Everyone still finds the idea in their queue. */
 const OUTSIDERS_ASKED = 20;
 const MAX_ASKED = 50;
 
 type Team = Params<{ orgId: string; teamId: string }>;
-type Asking = Params<{
+type VerifierQuery = Params<{
   orgId: string;
   teamId: string;
   ideaId: string;
@@ -30,7 +31,7 @@ const activeMembersOf = (team: Team): RawBuilder<unknown> => sql`
 
 const selectPeers = prepare(
   (_db, team: Team) => sql<Teammate>`
-    ${activeMembersOf(team)} and role = 'member' and "hasSignedIn" limit ${sql.lit(PEERS_THAT_DECIDE)}`,
+    ${activeMembersOf(team)} and ${IS_PEER} limit ${sql.lit(MAX_PEERS_TO_COUNT)}`,
 );
 
 /** As many of a team's peers as `isOpenToOrganization` needs, for any idea. */
@@ -42,27 +43,27 @@ export function listPeers(
 }
 
 /** Starting from the idea's own id, and wrapping round, spreads the asking over everyone. */
-function inTurn(
+function rotatedByIdeaId(
   people: RawBuilder<unknown>,
-  asking: Asking,
+  query: VerifierQuery,
   count: number,
 ): RawBuilder<unknown> {
   const from = (side: '>' | '<=') => sql`(
-    select id from (${people}) people where id ${sql.raw(side)} ${asking.ideaId} and id <> all(${asking.except})
+    select id from (${people}) people where id ${sql.raw(side)} ${query.ideaId} and id <> all(${query.except})
     order by id limit ${sql.lit(count)})`;
   return sql`${from('>')} union all ${from('<=')}`;
 }
 
 const selectTeammates = prepare(
-  (_db, asking: Asking) => sql<{ id: string }>`
-    ${inTurn(sql`${activeMembersOf(asking)} and "hasSignedIn"`, asking, MAX_ASKED)}
-    union all ${inTurn(sql`${activeMembersOf(asking)} and not "hasSignedIn"`, asking, MAX_ASKED)}
+  (_db, query: VerifierQuery) => sql<{ id: string }>`
+    ${rotatedByIdeaId(sql`${activeMembersOf(query)} and "hasSignedIn"`, query, MAX_ASKED)}
+    union all ${rotatedByIdeaId(sql`${activeMembersOf(query)} and not "hasSignedIn"`, query, MAX_ASKED)}
     limit ${sql.lit(MAX_ASKED)}`,
 );
 
 const selectOutsiders = prepare(
-  (_db, asking: Asking) => sql<{ id: string }>`
-    ${inTurn(sql`select id from users where "orgId" = ${asking.orgId} and active`, asking, OUTSIDERS_ASKED)}
+  (_db, query: VerifierQuery) => sql<{ id: string }>`
+    ${rotatedByIdeaId(sql`select id from users where "orgId" = ${query.orgId} and active`, query, OUTSIDERS_ASKED)}
     limit ${sql.lit(OUTSIDERS_ASKED)}`,
 );
 
@@ -74,20 +75,20 @@ export interface Verifiers {
 
 export async function findVerifiers(
   scope: Scope,
-  idea: Ballot & { id: string; teamId: string },
+  idea: VotingPeople & { id: string; teamId: string },
 ): Promise<Verifiers> {
   const { db, orgId } = scope;
-  const asking = { orgId, teamId: idea.teamId, ideaId: idea.id };
+  const query = { orgId, teamId: idea.teamId, ideaId: idea.id };
   const except = [...barredFromVoting(idea), ...idea.confirmerIds];
   const [peers, teammates] = await Promise.all([
     listPeers(scope, idea.teamId),
-    selectTeammates(db, { ...asking, except }),
+    selectTeammates(db, { ...query, except }),
   ]);
   const openToOrganization = isOpenToOrganization(idea, peers);
   const candidateIds = teammates.map(({ id }) => id);
   if (openToOrganization) {
     const outsiders = await selectOutsiders(db, {
-      ...asking,
+      ...query,
       except: [...except, ...candidateIds],
     });
     candidateIds.push(...outsiders.map(({ id }) => id));

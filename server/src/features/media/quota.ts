@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { refusal } from '../../platform/http/errors.ts';
 import type { CallerWrite } from '../../platform/scope.ts';
 import type { IdeaHead } from '../idea/queries.ts';
+import { lockKey } from '../../platform/lockKey.ts';
 
 const MB = 2 ** 20;
 /** Nobody else sees a draft, so no admin could free what it takes. */
@@ -11,14 +12,13 @@ const DAILY_MB = 3000;
 
 /** Refuses a file that would take its uploader past their share of the store. */
 export async function refusePastQuota(
-  { db, orgId, caller, now }: CallerWrite,
+  tx: CallerWrite,
   idea: IdeaHead,
   sizeBytes: number,
 ): Promise<void> {
+  const { db, orgId, caller, now } = tx;
   // One person's uploads to different ideas must each count the others.
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`uploads of ${caller.id}`}, 0))`.execute(
-    db,
-  );
+  await lockKey(tx, `uploads of ${caller.id}`);
   const dayAgo = new Date(now.getTime() - DAY_MS).toISOString();
   const { rows } = await sql<{
     today: number;

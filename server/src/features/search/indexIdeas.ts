@@ -13,6 +13,9 @@ const SEARCHED = [
   'reviewText',
 ] as const;
 
+/** All of an idea's words are found, but typos are corrected only against this many, so that one text cannot fill the table. */
+const VOCABULARY_PER_IDEA = 500;
+
 type Indexed = Pick<
   IdeaRow,
   | (typeof SEARCHED)[number]
@@ -44,7 +47,7 @@ export async function indexIdeas(
       select * from jsonb_to_recordset(${JSON.stringify(entries)})
         as entry(id uuid, "teamId" uuid, step text, "listedAt" timestamptz, words text[], "titleWords" text[])
     ), vocabulary as (
-      insert into search_words select distinct ${orgId}::uuid, unnest(words) from entries order by 2 on conflict do nothing
+      insert into search_words select distinct ${orgId}::uuid, unnest(words[:${sql.lit(VOCABULARY_PER_IDEA)}]) from entries order by 2 on conflict do nothing
     )
     insert into idea_index
     select ${orgId}::uuid, id, "teamId", step, "listedAt", array_to_tsvector(words || "titleWords") from entries

@@ -20,11 +20,7 @@ import { requirePeople } from '../directory/requirePeople.ts';
 import { activityTime, announce, recordActivity } from '../idea/activity.ts';
 import { lockIdeaHead } from '../idea/lock.ts';
 import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
-import {
-  refuseIfRemovedId,
-  rememberEarlyRemoval,
-  rememberRemoval,
-} from '../idea/removals.ts';
+import { refuseIfRemovedId, removeForGood } from '../idea/removals.ts';
 import { tell } from '../idea/tell.ts';
 import {
   findTask,
@@ -32,6 +28,7 @@ import {
   TASK_COLUMNS,
   type TaskRow,
 } from './queries.ts';
+import { lockKey } from '../../platform/lockKey.ts';
 
 function authorise({ caller }: CallerWrite, idea: IdeaHead): void {
   if (!isOnIdea(caller.id, idea)) throw refusal('forbidden.changeTasks');
@@ -73,6 +70,7 @@ export function addTask(
 ): Promise<Task> {
   return transact(scope, async (tx) => {
     const { db, orgId } = tx;
+    await lockKey(tx, id);
     const idea = await lockIdeaHead(tx, ideaId);
     const tasks = await db
       .selectFrom('tasks')
@@ -135,20 +133,14 @@ export async function deleteTask(
   scope: CallerScope,
   id: string,
 ): Promise<void> {
-  const wasThere = await transact(scope, async (tx) => {
-    if (!(await findTask(tx, id))) {
-      await rememberEarlyRemoval(tx, id);
-      return false;
-    }
+  const wasThere = await removeForGood(scope, id, findTask, async (tx) => {
     const { idea } = await lockTask(tx, id);
     await tx.db
       .deleteFrom('tasks')
       .where('orgId', '=', tx.orgId)
       .where('id', '=', id)
       .execute();
-    await rememberRemoval(tx, id);
     announce(tx, idea, 'tasks');
-    return true;
   });
   if (!wasThere) throw refusal('not_found.task');
 }

@@ -8,14 +8,8 @@ import { listVotes, toVerification } from '../idea/votes.ts';
 /** Few, since each can hold two long texts. */
 const ATTEMPTS_PAGE_SIZE = 5;
 
-/** An idea's earlier rounds, newest first. It does not check that the caller may see the idea. */
-export async function listAttempts(
-  scope: Scope,
-  ideaId: string,
-  cursor?: string,
-): Promise<Page<Attempt>> {
-  const beforeRound = readCursor(cursor, z.int32()) ?? 2 ** 31 - 1;
-  const rows = await scope.db
+function selectAttempts({ db, orgId }: Scope, ideaId: string) {
+  return db
     .selectFrom('attempts')
     .select([
       'round',
@@ -27,10 +21,43 @@ export async function listAttempts(
       'measurement',
       'endedAt',
     ])
-    .where('orgId', '=', scope.orgId)
+    .where('orgId', '=', orgId)
     .where('ideaId', '=', ideaId)
-    .where('round', '<', beforeRound)
-    .orderBy('round', 'desc')
+    .orderBy('round', 'desc');
+}
+
+async function withVotes(
+  scope: Scope,
+  ideaId: string,
+  attempts: Omit<Attempt, 'votes'>[],
+): Promise<Attempt[]> {
+  const votes = await listVotes(
+    scope,
+    ideaId,
+    attempts.map(({ round }) => round),
+  );
+  const directory = await lookUpPeople(
+    scope,
+    votes.map(({ verifierId }) => verifierId),
+  );
+  return attempts.map((attempt) => ({
+    ...attempt,
+    votes: votes
+      .filter(({ round }) => round === attempt.round)
+      .map((vote) => toVerification(vote, directory)),
+  }));
+}
+
+// Neither of these checks that the caller may see the idea.
+
+/** An idea's earlier rounds, newest first. */
+export async function listAttempts(
+  scope: Scope,
+  ideaId: string,
+  cursor?: string,
+): Promise<Page<Attempt>> {
+  const rows = await selectAttempts(scope, ideaId)
+    .where('round', '<', readCursor(cursor, z.int32()) ?? 2 ** 31 - 1)
     .limit(ATTEMPTS_PAGE_SIZE + 1)
     .execute();
   const { items, nextCursor } = toPage(
@@ -38,22 +65,20 @@ export async function listAttempts(
     ({ round }) => round,
     ATTEMPTS_PAGE_SIZE,
   );
-  const votes = await listVotes(
-    scope,
-    ideaId,
-    items.map(({ round }) => round),
-  );
-  const directory = await lookUpPeople(
-    scope,
-    votes.map(({ verifierId }) => verifierId),
-  );
-  return {
-    items: items.map((attempt) => ({
-      ...attempt,
-      votes: votes
-        .filter(({ round }) => round === attempt.round)
-        .map((vote) => toVerification(vote, directory)),
-    })),
-    nextCursor,
-  };
+  return { items: await withVotes(scope, ideaId, items), nextCursor };
+}
+
+/** The first page, and the latest reject, which further rounds must not hide from verifiers. */
+export async function listLatestAttempts(
+  scope: Scope,
+  ideaId: string,
+): Promise<Attempt[]> {
+  const { items, nextCursor } = await listAttempts(scope, ideaId);
+  if (!nextCursor || items.some(({ outcome }) => outcome === 'rejected'))
+    return items;
+  const rejected = await selectAttempts(scope, ideaId)
+    .where('outcome', '=', 'rejected')
+    .limit(1)
+    .execute();
+  return [...items, ...(await withVotes(scope, ideaId, rejected))];
 }

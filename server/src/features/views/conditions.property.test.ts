@@ -24,6 +24,7 @@ const plants = fc.record({
   people: fc.array(
     fc.record({
       role: fc.constantFrom('member', 'member', 'member', 'manager', 'admin'),
+      signedIn: fc.constantFrom(true, true, true, false),
       teams: fc.subarray(TEAMS, { minLength: 1 }),
     }),
     { minLength: PEOPLE.length, maxLength: PEOPLE.length },
@@ -53,10 +54,10 @@ async function build(plant, now: Date) {
   const teamIds = [];
   for (const team of TEAMS) teamIds.push(await org.addTeam(`Team ${team}`));
   const people = [];
-  for (const { role, teams } of plant.people) {
+  for (const { role, teams, signedIn } of plant.people) {
     const placement = { role, teamIds: teams.map((team) => teamIds[team]) };
-    const person = await org.addPerson('Someone', placement);
-    people.push({ ...person, ...placement, hasSignedIn: true });
+    const person = await org.addPerson('Someone', { ...placement, signedIn });
+    people.push({ ...person, ...placement, hasSignedIn: signedIn });
   }
   const idsOf = (indexes) => indexes.map((index) => people[index].id);
   const ideas = plant.ideas.map((idea) => {

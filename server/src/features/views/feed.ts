@@ -1,7 +1,7 @@
 import type { FeedFilter, IdeaCard, Page } from '@frontline/core';
 import { sql, type RawBuilder } from 'kysely';
 import {
-  BEYOND_ALL,
+  FIRST_PAGE_KEY,
   PAGE_SIZE,
   readTimeCursor,
   toPage,
@@ -82,7 +82,7 @@ const selectVotesOwed = prepare(
 );
 
 export async function countVotesOwed(scope: CallerScope): Promise<number> {
-  const [time, id] = BEYOND_ALL;
+  const [time, id] = FIRST_PAGE_KEY;
   const [owed] = await selectVotesOwed(scope.db, {
     ...viewerOf(scope),
     time,

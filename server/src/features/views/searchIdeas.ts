@@ -8,7 +8,7 @@ import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import { PLAN_AFRESH } from '../../platform/database/driver.ts';
 import {
-  BEYOND_ALL,
+  FIRST_PAGE_KEY,
   PAGE_SIZE,
   readCursor,
   timeKeySchema,
@@ -117,14 +117,14 @@ export async function searchIdeas(
 ): Promise<Page<IdeaCard>> {
   const [firstTier, key] = readCursor(search.cursor, cursorSchema) ?? [
     0,
-    BEYOND_ALL,
+    FIRST_PAGE_KEY,
   ];
   if (search.teamId) await resolveTeams(scope, [search.teamId]);
   const filters = filtersOf(scope, search);
   const hits: (Hit & { tier: number })[] = [];
   for (const [tier, match] of (await tiersOf(scope, search.q)).entries()) {
     if (tier < firstTier || hits.length > PAGE_SIZE) continue;
-    const [time, id] = tier === firstTier ? key : BEYOND_ALL;
+    const [time, id] = tier === firstTier ? key : FIRST_PAGE_KEY;
     const found = await findHits(scope, {
       filters: [...filters, sql`("listedAt", "ideaId") < (${time}, ${id})`],
       match,

@@ -12,7 +12,7 @@ import type { IdeaRow } from '../idea/queries.ts';
 import { listNudgedIds } from '../idea/timeline.ts';
 import { findVerifiers } from '../idea/verifiers.ts';
 import { countCallersVotes, listVotes, toVerification } from '../idea/votes.ts';
-import { listAttempts } from './attempts.ts';
+import { listLatestAttempts } from './attempts.ts';
 
 const CANDIDATES_SHOWN = 20;
 
@@ -28,7 +28,7 @@ export async function describeVerification(
   const [votes, attempts, ownVoteCount, verifiers, nudgedIds] =
     await Promise.all([
       hasConfirms ? listVotes(scope, idea.id, [idea.round]) : [],
-      hasAttempts ? listAttempts(scope, idea.id) : undefined,
+      hasAttempts ? listLatestAttempts(scope, idea.id) : [],
       hasConfirms || hasAttempts ? countCallersVotes(scope, idea.id) : 0,
       isAtVerify ? findVerifiers(scope, idea) : undefined,
       isAtVerify ? listNudgedIds(scope, idea.id) : undefined,
@@ -56,6 +56,6 @@ export async function describeVerification(
       })),
       pointsForVote: pointsForVote(ownVoteCount, rules),
     },
-    attempts: attempts?.items ?? [],
+    attempts,
   };
 }

@@ -42,7 +42,7 @@ export const timeKeySchema = z.tuple([
 ]);
 
 /** Where a first page starts, so that one statement serves all pages. */
-export const BEYOND_ALL: [time: string, id: string] = [
+export const FIRST_PAGE_KEY: [time: string, id: string] = [
   'infinity',
   'ffffffff-ffff-ffff-ffff-ffffffffffff',
 ];
@@ -54,6 +54,6 @@ export interface TimeKey {
 
 /** For a list sorted by time and id, newest first. */
 export function readTimeCursor(cursor: string | undefined): TimeKey {
-  const [time, id] = readCursor(cursor, timeKeySchema) ?? BEYOND_ALL;
+  const [time, id] = readCursor(cursor, timeKeySchema) ?? FIRST_PAGE_KEY;
   return { time, id };
 }
