@@ -15,7 +15,7 @@ import { byCursor, type Cursor } from './paging';
 
 type Membership = { teamId: string; userId: string; isMember: boolean };
 
-// Another admin's change sends no live event, so fetch on every visit.
+// Every search is an entry of its own, so none is kept once its screen has closed.
 const uncached = { keepUnusedDataFor: 0 };
 const invalidatesTags = ['People', 'Teams'] as const;
 

@@ -87,10 +87,12 @@ export type AccountChangeBody = z.infer<typeof accountChangeBodySchema>;
 export const inviteBodySchema = z.object({
   /** The same `id` again replaces that request's list, role and teams, for whoever has not signed in. */
   id: idSchema.optional(),
-  emails: z.union(
-    [z.string(), boundedList(z.array(z.string()), 10_000)],
-    says('input.noEmails'),
-  ),
+  emails: z
+    .union(
+      [z.string(), boundedList(z.array(z.string()), 10_000)],
+      says('input.noEmails'),
+    )
+    .nonoptional(says('input.noEmails')),
   role: roleSchema.optional(),
   teamIds: teamIdsSchema.optional(),
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { InviteResult } from '@frontline/core';
 import { afterAll, expect, test } from 'vitest';
-import { PATIENTLY } from '../../../../test/events.ts';
+import { listen, PATIENTLY } from '../../../../test/events.ts';
 import { smtpReply, startMailServer } from '../../../../test/mail.ts';
 import { startTestServer } from '../../../../test/server.ts';
 import { signInByAddress } from '../../auth/signIn.ts';
@@ -102,6 +102,14 @@ test('a used invitation cannot be corrected, sent or withdrawn', async () => {
     await admin.request('DELETE', `${path}/invitation`),
   ])
     expect(body.code).toBe('invitation_used');
+});
+
+test("a first sign-in reaches an admin's open screen", async () => {
+  const { admin, invite, at } = await setUp();
+  await invite(at('ana'));
+  const stream = await listen(server, admin);
+  const { user } = await signIn(at('ana'));
+  await stream.hears({ type: 'people', userIds: [user.id] });
 });
 
 test('an invited admin counts only once they have signed in', async () => {
