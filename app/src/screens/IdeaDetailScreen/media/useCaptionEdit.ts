@@ -1,7 +1,6 @@
 import type { Media } from '@frontline/core';
 import { useTranslation } from 'react-i18next';
-import { fetchMedia } from '../../../api/fetchMedia';
-import { useSetCaptionMutation } from '../../../api/media';
+import { fetchMedia, useEditCaptionMutation } from '../../../api/captions';
 import type { MediaEdits } from '../../../components/media/viewer/MediaActions';
 import { mergeLine } from '../../../helpers/mergeText';
 import { useEdit } from '../../../hooks/useEdit';
@@ -13,7 +12,7 @@ export function useCaptionEdit(
 ): Pick<MediaEdits, 'setCaption' | 'twoVersions'> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [setCaption] = useSetCaptionMutation();
+  const [editCaption] = useEditCaptionMutation();
   const { save, twoVersions } = useEdit<Pick<Media, 'caption'>>({
     fields: {
       caption: {
@@ -22,8 +21,7 @@ export function useCaptionEdit(
           mergeLine(original ?? '', theirs ?? '', mine ?? ''),
       },
     },
-    send: ({ caption = null, expected }, id) =>
-      setCaption({ id, ideaId, caption, expected }).unwrap(),
+    send: (change, id) => editCaption({ id, ideaId, ...change }).unwrap(),
     latest: (id) => dispatch(fetchMedia({ id, ideaId })),
   });
   return {

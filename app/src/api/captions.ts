@@ -1,7 +1,7 @@
-import type { Media } from '@frontline/core';
+import type { CaptionBody, Media } from '@frontline/core';
 import { t } from 'i18next';
 import type { ApiError } from '../helpers/apiError';
-import type { ApiThunk } from './baseApi';
+import { baseApi, type ApiThunk } from './baseApi';
 import { latest } from './latest';
 
 type MediaKey = Pick<Media, 'id' | 'ideaId'>;
@@ -20,3 +20,18 @@ export function fetchMedia({ id, ideaId }: MediaKey): ApiThunk<Media> {
     } satisfies ApiError;
   };
 }
+
+export const { useEditCaptionMutation } = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    editCaption: build.mutation<Media, MediaKey & Partial<CaptionBody>>({
+      query: ({ id, ideaId, ...data }) => ({
+        method: 'PATCH',
+        url: `/ideas/${ideaId}/media/${id}`,
+        data,
+      }),
+      invalidatesTags: (_reply, _error, { ideaId }) => [
+        { type: 'Idea', id: ideaId },
+      ],
+    }),
+  }),
+});
