@@ -104,6 +104,28 @@ test('the author captions and removes a photo, and a colleague can do neither', 
   await expect(bens.getByRole('dialog')).toBeHidden();
 });
 
+test('a caption does not overwrite one that was written meanwhile', async ({
+  org,
+  open,
+}) => {
+  const ana = await org.add('Ana Ruiz');
+  const idea = await ideaAt('relate', { author: ana });
+  const { id } = await addPhoto(ana, idea.id, 'relate');
+  const page = await open(ana, `/app/ideas/${idea.id}`);
+  await button(page, 'Photo 1 of 1').click();
+  await button(page, 'Edit caption').click();
+  await page.getByRole('textbox', { name: 'Caption' }).fill('Loose guard');
+  await ana.api.patch(`/ideas/${idea.id}/media/${id}`, { caption: 'Saw 2' });
+  await expect(button(page, 'Photo 1 of 1: Saw 2')).toBeAttached();
+
+  await button(page, 'Save').click();
+  await page.getByRole('radio', { name: 'Keep both' }).click();
+  await button(page, 'Save choice').click();
+  await expect(page.getByRole('dialog', { name: 'Viewer' })).toContainText(
+    'Saw 2 / Loose guard',
+  );
+});
+
 test('an admin removes a photo only with a reason', async ({ org, open }) => {
   const ana = await org.add('Ana Ruiz');
   const idea = await ideaAt('relate', { author: ana });
