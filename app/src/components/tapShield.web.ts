@@ -33,6 +33,7 @@ export function shieldTap({ nativeEvent: click }: GestureResponderEvent): void {
 
   shield?.remove();
   shield = cover;
-  document.body.append(cover);
+  // Not in the body, which is moved while iOS shows its keyboard.
+  document.documentElement.append(cover);
   setTimeout(() => cover.remove(), DOUBLE_TAP_MS);
 }

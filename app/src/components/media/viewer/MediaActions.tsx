@@ -16,7 +16,7 @@ export type MediaEdits = {
   /** `seen` is the item as it was when the person began to write. */
   setCaption: (seen: Media, caption: string) => Promise<unknown>;
   /** The question of whose caption stays, while it is open. */
-  twoVersions?: ReactElement | null;
+  twoVersions: ReactElement | null;
   remove: (item: Media, reason: string | undefined) => Promise<unknown>;
 };
 
