@@ -58,13 +58,13 @@ function queueChangedDrafts({
 /** The fault may have been mended, so an item that the server kept failing on is not left for good. */
 function retryFailingItems({ dispatch, onChange, signal }: SessionContext) {
   const retry = () => dispatch(failingItemsRetried());
+  retry();
   const timer = setInterval(retry, FAILING_RETRY_MS);
   signal.addEventListener('abort', () => clearInterval(timer));
   onChange(
     (state) => state.connection.online,
     (online) => online && retry(),
   );
-  retry();
 }
 
 /** Keeps one of the outbox's two lines moving while there is a connection. */
