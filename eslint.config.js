@@ -64,7 +64,6 @@ const TABLES = {
     'users',
     'teams',
     'team_members',
-    'invitation_batches',
   ],
   cycle: ['votes', 'attempts', 'join_requests', 'idea_reads'],
   comments: ['comments', 'comment_reactions'],

@@ -23,6 +23,8 @@ async function furnishedOrganization() {
     kind: 'benefit',
   });
   const ids = {
+    organizations: org.id,
+    'access-requests': crypto.randomUUID(),
     ideas: idea.id,
     teams: org.generalTeamId,
     rewards: reward.id,
@@ -175,7 +177,8 @@ test('a member reaches no manager or admin route, and a manager no admin route',
 test("another organization's ids give 404 on every route, and nothing changes", async () => {
   const before = await everythingOf(theirs.org.id);
   const withIds = routes.filter(
-    ({ access, url }) => access !== 'public' && url.includes(':'),
+    ({ access, url }) =>
+      !['public', 'operator'].includes(access) && url.includes(':'),
   );
   expect(await statusesOf(ours.admin, withIds)).toEqual(all(withIds, 404));
 

@@ -70,6 +70,7 @@ async function furnishedOrganization(step: 'verify' | 'review') {
     peer,
     /** By the word that comes before an id in a path. */
     ids: {
+      organizations: org.id,
       ideas: idea.id,
       people: partner.id,
       collaborators: partner.id,

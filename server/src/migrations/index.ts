@@ -8,11 +8,10 @@ import { findings } from './007-findings.ts';
 import { adminLog } from './008-admin-log.ts';
 import { generatedResults } from './009-generated-results.ts';
 import { derivedData } from './010-derived-data.ts';
-import { fileStore } from './011-file-store.ts';
+import { limits } from './011-limits.ts';
 import { invitations } from './012-invitations.ts';
 import { orderNotices } from './013-order-notices.ts';
 import { removals } from './014-removals.ts';
-import { limits } from './015-limits.ts';
 
 /** The SQL of each migration, by name. A released one never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -26,9 +25,8 @@ export const MIGRATIONS: Record<string, string> = {
   '008-admin-log': adminLog,
   '009-generated-results': generatedResults,
   '010-derived-data': derivedData,
-  '011-file-store': fileStore,
+  '011-limits': limits,
   '012-invitations': invitations,
   '013-order-notices': orderNotices,
   '014-removals': removals,
-  '015-limits': limits,
 };
