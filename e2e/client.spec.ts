@@ -130,3 +130,13 @@ test('a private tab, whose database refuses Blobs, attaches a file', async ({
   await attachFiles(page, await plainPhoto());
   expect(await mediaOn(org.admin, idea.id, 1)).toMatchObject([{ width: 800 }]);
 });
+
+test('the client starts in a browser whose language is "C"', async ({
+  page,
+}) => {
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, 'languages', { value: ['C'] }),
+  );
+  await page.goto('/');
+  await expect(page.getByLabel('Work e-mail')).toBeVisible();
+});

@@ -19,7 +19,7 @@ export interface Host {
 
 export const ELEMENT_ID = 'element-6066-11e4-a52e-4f735466cecf';
 
-/** Starts a program with no settings of the developer's, under LANG=C. It is stopped with all that it has started. */
+/** Starts a program with no settings of the developer's, in the C locale, which WebKit reports as its language. It is stopped with its children. */
 export async function startProgram(
   { home, stops }: Host,
   [program, ...args]: string[],
@@ -28,7 +28,7 @@ export async function startProgram(
   const child = spawn(program!, args, {
     detached: true,
     stdio,
-    env: { PATH: process.env.PATH, HOME: home, LANG: 'C', ...env },
+    env: { PATH: process.env.PATH, HOME: home, LANG: 'C.UTF-8', ...env },
   });
   await once(child, 'spawn');
   const ended = once(child, 'exit');

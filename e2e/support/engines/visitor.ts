@@ -4,6 +4,9 @@ import type { Session } from './session.ts';
 const PATIENCE = { timeout: 30_000, intervals: [100] };
 /** Leaves out covered screens, and controls that cannot be used yet. */
 const USABLE = `not(ancestor-or-self::*[@aria-hidden='true' or @aria-disabled='true' or @inert])`;
+/** A click would miss a sheet that is sliding in, or count as the second half of a double tap. */
+const IS_STILL = `return !document.querySelector('[data-testid=tap-shield]') &&
+  document.getAnimations().every((each) => each.playState !== 'running' || each.effect.getTiming().iterations !== 1)`;
 
 /** Acts as a person would, by the names on the page. Each action waits for its control. */
 export function visitor(session: Session) {
@@ -16,17 +19,8 @@ export function visitor(session: Session) {
         throw new Error(`${xpath}: ${error}\nThe page reads: ${await text()}`);
       }
     }).toPass(PATIENCE);
-  // A sheet slides in, and a click on its way would miss.
   const settled = () =>
-    expect
-      .poll(
-        () =>
-          session.run(
-            `return document.getAnimations().some((a) => a.playState === 'running' && a.effect.getTiming().iterations === 1)`,
-          ),
-        PATIENCE,
-      )
-      .toBe(false);
+    expect.poll(() => session.run(IS_STILL), PATIENCE).toBe(true);
 
   return {
     sees: (words: string) => expect.poll(text, PATIENCE).toContain(words),
