@@ -54,6 +54,17 @@ beforeEach(async () => {
 });
 afterEach(wipePhone);
 
+/** A request that gets no reply during its test. Left open, its timeout would keep Jest waiting. */
+const hanging: (() => void)[] = [];
+const hang = () =>
+  new Promise<never>((_, reject) =>
+    hanging.push(() => reject(lostConnection())),
+  );
+afterEach(async () => {
+  await killApp();
+  for (const drop of hanging.splice(0)) drop();
+});
+
 const target = (id: string) => ({ id, ideaId, now: Date.now() });
 const thread = async (): Promise<string[]> =>
   (await org.admin.api.get(`/ideas/${ideaId}/comments`)).items.map(
@@ -151,7 +162,7 @@ describe.each(Object.entries(kinds))(
           headers,
           body: await request.arrayBuffer(),
         });
-        return new Promise(() => {});
+        return hang();
       });
       const id = await kind.queue();
       await until(() => late !== undefined);
@@ -252,7 +263,7 @@ describe('signing out ends the session on the server', () => {
 
   test('when the app closes while the request is on its way', async () => {
     network.intercept((request, send) =>
-      isSignOut(request) ? new Promise(() => {}) : send(),
+      isSignOut(request) ? hang() : send(),
     );
     await signOut();
     await until(() => network.requests.includes('POST /auth/signout'));
