@@ -28,7 +28,7 @@ function editRequest({
 }
 
 export function fetchComment({ id, ideaId }: Target): ApiThunk<Comment> {
-  return fetchListed(`/ideas/${ideaId}/comments`, id, { order: 'newest' });
+  return fetchListed(`/ideas/${ideaId}/comments?order=newest`, id);
 }
 
 // Only the outbox sends these three, so they have no hook.
