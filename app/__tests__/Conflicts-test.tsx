@@ -1,10 +1,6 @@
-import {
-  screen,
-  userEvent,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
-import { EDIT_FORMS, press, type EditForm } from './support/forms';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { EDIT_FORMS, type EditForm } from './support/editForms';
+import { press } from './support/forms';
 import { network } from './support/network';
 import { newOrganization } from './support/server';
 
@@ -68,11 +64,7 @@ test('Keep theirs puts their values into a form that stays open', async () => {
 
 test('closing Two versions stores nothing and keeps the text, and the next Save asks again', async () => {
   const { read } = await saveSecond(named('Edit task'));
-  await userEvent.press(
-    within(screen.getByLabelText('Two versions')).getByRole('button', {
-      name: 'Cancel',
-    }),
-  );
+  await press('Cancel');
   await screen.findByDisplayValue('Mine');
   await press('Save');
   await choose('Keep both');

@@ -18,12 +18,13 @@ import { request } from './client';
 function findListed<Item>(
   url: string,
   matches: (item: Item) => boolean,
+  params?: object,
 ): ApiThunk<Item | undefined> {
   return async (dispatch) => {
     let cursor: string | null | undefined;
     do {
       const page: Page<Item> = await dispatch(
-        request({ url, params: { cursor } }),
+        request({ url, params: { ...params, cursor } }),
       );
       const item = page.items.find(matches);
       if (item) return item;
@@ -34,10 +35,18 @@ function findListed<Item>(
 }
 
 /** For a thing that has no address of its own. Rejects if the list no longer has it. */
-export function fetchListed<Item>(url: string, id: string): ApiThunk<Item> {
+export function fetchListed<Item>(
+  url: string,
+  id: string,
+  params?: object,
+): ApiThunk<Item> {
   return async (dispatch) => {
     const item = await dispatch(
-      findListed<Item & { id: string }>(url, (listed) => listed.id === id),
+      findListed<Item & { id: string }>(
+        url,
+        (listed) => listed.id === id,
+        params,
+      ),
     );
     if (item) return item;
     throw {

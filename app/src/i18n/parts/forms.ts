@@ -5,12 +5,11 @@ export const forms = {
     whatStays: 'What stays',
     apply: 'Save choice',
     undecided_one: 'Choose what stays.',
-    undecided_other: 'Choose what stays in all {{count}}.',
+    undecided_other: 'Choose for each of the {{count}} fields.',
     gone: 'This is no longer there.',
   },
   unanswered: {
-    message:
-      '“{{name}}” got no reply and may be saved already. Save stores it once, with any changes that you make here.',
+    message: '“{{name}}” may be saved already. Saving here corrects it.',
     startAnother: 'Add another',
   },
   notSetUp: {

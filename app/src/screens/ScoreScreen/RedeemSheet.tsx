@@ -13,6 +13,7 @@ import { Banner } from '../../components/Banner';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FigureLine } from '../../components/FigureLine';
 import { Panel } from '../../components/Panel';
+import { isTemporary, toApiError } from '../../helpers/apiError';
 import { showToast } from '../../helpers/toast';
 import { useCreate } from '../../hooks/useCreate';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
@@ -68,6 +69,9 @@ export function RedeemSheet({
 
   const isDearer = !placed && reward.cost > agreedCost;
   const unmet = unansweredId ? undefined : whyNotRedeemable(reward, balance)[0];
+  // A lost reply is no longer a failure once its order has been seen.
+  const isAnswered =
+    isTemporary(toApiError(error)) && (placed || !unansweredId);
   const line = (label: string, count: number) => (
     <FigureLine label={label} figure={t('common.points', { count })} />
   );
@@ -83,7 +87,7 @@ export function RedeemSheet({
         unmet?.message ||
         (isDearer && t('score.acceptCostFirst'))
       }
-      error={!placed && error}
+      error={!isAnswered && error}
       onConfirm={() => confirm()}
       onClose={onClose}
     >

@@ -1,40 +1,24 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
-import { apiClient } from '../../../e2e/support/api.ts';
+import { mediaForm } from '../../../e2e/support/api.ts';
 import { ideaAt } from '../../../e2e/support/ideas.ts';
 import type { Account } from '../../../e2e/support/organization.ts';
 import { addReward } from '../../../e2e/support/rewards.ts';
-import { OPERATOR_TOKEN } from '../../../e2e/support/serverProcess.ts';
+import { samplePhoto } from '../../../e2e/support/samplePhoto.ts';
 import { Button } from '../../src/components/Button';
+import { newId } from '../../src/helpers/newId';
+import { PersonScreen } from '../../src/screens/AdminScreen/people/PersonScreen';
 import { RewardsScreen } from '../../src/screens/AdminScreen/rewards/RewardsScreen';
 import { OrganizationScreen } from '../../src/screens/AdminScreen/settings/OrganizationScreen';
 import { PointRulesScreen } from '../../src/screens/AdminScreen/settings/PointRulesScreen';
 import { TeamNameSheet } from '../../src/screens/AdminScreen/teams/TeamNameSheet';
-import { TeamsScreen } from '../../src/screens/AdminScreen/teams/TeamsScreen';
 import { IdeaDetailScreen } from '../../src/screens/IdeaDetailScreen/IdeaDetailScreen';
 import { TasksPanel } from '../../src/screens/IdeaDetailScreen/tasks/TasksPanel';
-import { NotSetUpScreen } from '../../src/screens/NotSetUpScreen/NotSetUpScreen';
 import { NameSheet } from '../../src/screens/ProfileScreen/NameSheet';
+import { listOf, press, showAndPress, typeInto, type Form } from './forms';
 import { renderScreen } from './render';
-import { site } from './server';
-
-export const press = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-
-export const fill = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 type Values = Record<string, unknown>;
-
-export type Form = {
-  name: string;
-  /** The mutations that it sends, by the file that calls them. */
-  sends: Record<string, string[]>;
-  address: RegExp;
-  submit?: string;
-  /** Puts a value into the field that the tests are about. */
-  write: (value: any) => Promise<unknown>;
-};
 
 export type EditForm = Form & {
   /** That field's name in the API, and values for it. */
@@ -49,32 +33,8 @@ export type EditForm = Form & {
   }>;
 };
 
-export type CreateForm = Form & {
-  /** Fills in the other required fields. */
-  fillRest?: () => Promise<unknown>;
-  /** A signed-out form belongs to one address, and has no second thing to add. */
-  hasAnother: boolean;
-  prepare: (admin: Account) => Promise<{
-    open: () => Promise<unknown>;
-    /** The written field of each thing that is stored. */
-    list: () => Promise<string[]>;
-  }>;
-};
-
-const typeInto = (label: string) => (value: unknown) =>
-  fill(label, String(value));
-
 const NUMBERS = { mine: 11, corrected: 12, theirs: 13 };
 const WORDS = { mine: 'Mine', corrected: 'Corrected', theirs: 'Theirs' };
-
-async function showAndPress(
-  Screen: Parameters<typeof renderScreen>[0],
-  as: Account,
-  button: string | RegExp,
-) {
-  await renderScreen(Screen, { as });
-  await press(button);
-}
 
 function openSheet(as: Account, sheet: (close: () => void) => ReactElement) {
   function Host() {
@@ -85,8 +45,20 @@ function openSheet(as: Account, sheet: (close: () => void) => ReactElement) {
   return showAndPress(Host, as, 'Open');
 }
 
-const listOf = async ({ api }: Pick<Account, 'api'>, url: string) =>
-  (await api.get(url)).items as any[];
+const newAddress = () => `${newId()}@agency.test`;
+
+async function invitedPerson(admin: Account) {
+  const emails = [newAddress()];
+  await admin.api.post('/admin/people', { emails });
+  const { id } = (await listOf(admin, '/admin/people')).find(({ email }) =>
+    emails.includes(email),
+  );
+  return {
+    open: () => renderScreen(PersonScreen, { as: admin, params: { id } }),
+    read: () => admin.api.get(`/admin/people/${id}`),
+    change: (values: Values) => admin.api.patch(`/admin/people/${id}`, values),
+  };
+}
 
 /** Every form that changes something which someone else can change too. */
 export const EDIT_FORMS: EditForm[] = [
@@ -211,72 +183,84 @@ export const EDIT_FORMS: EditForm[] = [
       };
     },
   },
-];
-
-/** Every form that creates something. */
-export const CREATE_FORMS: CreateForm[] = [
   {
-    name: 'New reward',
-    sends: { useRewardWrites: ['createReward'] },
-    address: /rewards$/,
-    write: typeInto('Name'),
-    fillRest: () => fill('Cost in points', '10'),
-    hasAnother: true,
-    prepare: async (admin) => ({
-      open: () => showAndPress(RewardsScreen, admin, 'New reward'),
-      list: async () =>
-        (await listOf(admin, '/admin/rewards')).map(({ name }) => name),
-    }),
+    name: 'Person',
+    sends: { PersonForm: ['changeAccount'] },
+    address: /people\//,
+    write: async (role) =>
+      userEvent.press(
+        await screen.findByRole('radio', { name: new RegExp(role, 'i') }),
+      ),
+    field: 'role',
+    values: { mine: 'manager', corrected: 'member', theirs: 'admin' },
+    prepare: invitedPerson,
   },
   {
-    name: 'New team',
-    sends: { TeamNameSheet: ['createTeam'] },
-    address: /teams$/,
-    write: typeInto('Name'),
-    hasAnother: true,
-    prepare: async (admin) => ({
-      open: () => showAndPress(TeamsScreen, admin, 'New team'),
-      list: async () =>
-        (await listOf(admin, '/admin/teams'))
-          .filter(({ isGeneral }) => !isGeneral)
-          .map(({ name }) => name),
-    }),
-  },
-  {
-    name: 'New task',
-    sends: { useTaskForm: ['addTask'] },
-    address: /tasks$/,
-    write: typeInto('What needs doing'),
-    hasAnother: true,
+    name: 'An invitation’s address',
+    sends: { AddressSheet: ['changeAccount'] },
+    address: /people\//,
+    write: typeInto('E-mail address'),
+    field: 'email',
+    values: {
+      mine: newAddress(),
+      corrected: newAddress(),
+      theirs: newAddress(),
+    },
     async prepare(admin) {
-      const idea = await ideaAt('relate', { author: admin });
+      const person = await invitedPerson(admin);
       return {
-        open: () =>
-          showAndPress(() => <TasksPanel idea={idea} />, admin, 'Add task'),
-        list: async () =>
-          (await listOf(admin, `/ideas/${idea.id}/tasks`)).map(
-            ({ text }) => text,
-          ),
+        ...person,
+        open: () => person.open().then(() => press('Correct the address')),
       };
     },
   },
   {
-    name: 'Request access',
-    sends: { NotSetUpScreen: ['requestAccess'] },
-    address: /access-requests$/,
-    submit: 'Request access',
-    write: typeInto('Organization name'),
-    fillRest: () => fill('Contact', 'Ana, 555 0100'),
-    hasAnother: false,
-    async prepare({ id }) {
-      const email = `ana@${id}.test`;
-      const operator = { api: apiClient(site.url, OPERATOR_TOKEN) };
+    name: 'Edit comment',
+    sends: { CommentEditor: ['editComment'] },
+    address: /comments\//,
+    write: typeInto('Edit your comment'),
+    field: 'text',
+    values: WORDS,
+    async prepare(admin) {
+      const { id } = await ideaAt('relate', { author: admin });
+      const thread = `/ideas/${id}/comments`;
+      const comment = await admin.api.post(thread, { text: 'It leaks.' });
       return {
-        open: () => renderScreen(NotSetUpScreen, { params: { email } }),
-        list: async () =>
-          (await listOf(operator, '/operator/access-requests'))
-            .filter((request) => request.email === email)
-            .map(({ orgName }) => orgName),
+        async open() {
+          await renderScreen(IdeaDetailScreen, {
+            as: admin,
+            params: { id, focus: 'comments' },
+          });
+          await press(/^Actions for/);
+          await press('Edit');
+        },
+        read: async () => (await listOf(admin, thread))[0],
+        change: (values) => admin.api.patch(`/comments/${comment.id}`, values),
+      };
+    },
+  },
+  {
+    name: 'Caption',
+    sends: { useCaptionEdit: ['editCaption'] },
+    address: /media\//,
+    write: typeInto('Caption'),
+    field: 'caption',
+    values: WORDS,
+    async prepare(admin) {
+      const { id } = await ideaAt('relate', { author: admin });
+      const photo = await admin.api.post(
+        `/ideas/${id}/media`,
+        mediaForm(await samplePhoto(), { step: 'relate' }),
+      );
+      return {
+        async open() {
+          await renderScreen(IdeaDetailScreen, { as: admin, params: { id } });
+          await press('Photo 1 of 1');
+          await press('Edit caption');
+        },
+        read: async () => (await admin.api.get(`/ideas/${id}`)).media[0],
+        change: (values) =>
+          admin.api.patch(`/ideas/${id}/media/${photo.id}`, values),
       };
     },
   },
