@@ -18,13 +18,12 @@ import { request } from './client';
 function findListed<Item>(
   url: string,
   matches: (item: Item) => boolean,
-  params?: object,
 ): ApiThunk<Item | undefined> {
   return async (dispatch) => {
     let cursor: string | null | undefined;
     do {
       const page: Page<Item> = await dispatch(
-        request({ url, params: { ...params, cursor } }),
+        request({ url, params: { cursor } }),
       );
       const item = page.items.find(matches);
       if (item) return item;
@@ -35,18 +34,10 @@ function findListed<Item>(
 }
 
 /** For a thing that has no address of its own. Rejects if the list no longer has it. */
-export function fetchListed<Item>(
-  url: string,
-  id: string,
-  params?: object,
-): ApiThunk<Item> {
+export function fetchListed<Item>(url: string, id: string): ApiThunk<Item> {
   return async (dispatch) => {
     const item = await dispatch(
-      findListed<Item & { id: string }>(
-        url,
-        (listed) => listed.id === id,
-        params,
-      ),
+      findListed<Item & { id: string }>(url, (listed) => listed.id === id),
     );
     if (item) return item;
     throw {
