@@ -4,6 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 import { floors } from './scripts/lint/floors.js';
+import { hermes } from './scripts/lint/hermes.js';
 import { tableWriters } from './scripts/lint/tableWriters.js';
 
 const TESTS = [
@@ -216,4 +217,5 @@ export default defineConfig(
     },
   },
   houseRules,
+  hermes,
 );
