@@ -8,7 +8,7 @@ import { frameOf, type Stream } from './stream.ts';
 /** On each instance. The oldest gives way, since it is most likely a phone that lost its Wi-Fi. */
 export const MAX_STREAMS_PER_PERSON = 10;
 
-/** Only an invitation changes more people at once, and no screen can be showing those yet. */
+/** Only a list of invitations changes more people at once, and it renames nobody. */
 const MAX_NAMED = 20;
 
 const RESYNC = frameOf({ type: 'resync' });

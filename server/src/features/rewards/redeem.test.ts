@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { addCrew, balanceOf, ideaAt } from '../../../test/ideas.ts';
 import { startTestServer } from '../../../test/server.ts';
+import { MIGRATIONS } from '../../migrations/index.ts';
 
 const server = await startTestServer();
 
@@ -194,5 +196,23 @@ test("an order shows where the buyer's points came from", async () => {
       person: { email: ana.email },
       earned: { verifiedIdeas: 300, unverifiedIdeas: 500, votes: 5 },
     },
+  ]);
+});
+
+test('notices from before they named their order are given it by the migration', async () => {
+  const { admin, addBuyer, order, settle } = await shop();
+  const ana = await addBuyer();
+  const [first, second] = [(await order(ana)).body, (await order(ana)).body];
+  await settle(admin, first.id, 'fulfilled');
+  server.clock.advance(1000);
+  await settle(admin, second.id, 'refused');
+  await sql
+    .raw(
+      `alter table inbox_entries drop "orderId", drop "mailedAt"; ${MIGRATIONS['013-order-notices']}`,
+    )
+    .execute(server.services.database.system);
+  expect((await ana.get('/inbox')).items).toMatchObject([
+    { orderId: second.id },
+    { orderId: first.id },
   ]);
 });
