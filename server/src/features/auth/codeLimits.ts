@@ -19,7 +19,7 @@ const FAILURE_LIMITS: Limit[] = [
   { max: 10, withinMs: HOUR_MS },
   { max: 20, withinMs: DAY_MS },
 ];
-/** Unused codes for all of one organization's addresses that have no account, and may be invented. */
+/** Unused codes, and likewise wrong ones, for all of an organization's addresses that have no account. */
 const NEWCOMER_LIMITS: Limit[] = [
   { max: 100, withinMs: HOUR_MS },
   { max: 150, withinMs: DAY_MS },
@@ -62,20 +62,18 @@ export function refuseAfterMails(sentAt: number[], now: number): void {
 }
 
 /**
- * A used code no longer counts, and each recent first sign-in makes room for one more, so the limit
- * widens as a real shift arrives. Holds a lock until `db`, a transaction, ends.
+ * An address that signs in no longer counts, and each recent first sign-in makes room for one more,
+ * so the limit widens as a real shift arrives.
  */
-export async function refuseAfterNewcomers(
+async function refuseOverNewcomerLimit(
   db: Db,
   orgId: string,
+  counted: 'sentAt' | 'failedAt',
   now: number,
 ): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext(${`newcomers ${orgId}`}))`.execute(
-    db,
-  );
-  const unused = await db
+  const records = await db
     .selectFrom('sign_in_codes')
-    .select('sentAt')
+    .select(counted)
     .where('joiningOrgId', '=', orgId)
     .execute();
   const { arrived } = await db
@@ -85,9 +83,33 @@ export async function refuseAfterNewcomers(
     .where('firstSignedInAt', '>', new Date(now - HOUR_MS).toISOString())
     .executeTakeFirstOrThrow();
   refuseOverLimit(
-    unused.flatMap(({ sentAt }) => sentAt).sort((a, b) => a - b),
+    records.flatMap((record) => record[counted]).sort((a, b) => a - b),
     NEWCOMER_LIMITS.map((limit) => ({ ...limit, max: limit.max + arrived })),
     now,
     'too_many_requests.newcomers',
   );
+}
+
+/** Holds a lock until `db`, a transaction, ends. */
+export async function refuseAfterNewcomerMails(
+  db: Db,
+  orgId: string,
+  now: number,
+): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext(${`newcomers ${orgId}`}))`.execute(
+    db,
+  );
+  await refuseOverNewcomerLimit(db, orgId, 'sentAt', now);
+}
+
+/**
+ * A mail that fails is not counted, yet its code is valid, so the limit on mails does not bound
+ * guesses. Takes no lock, which would deadlock with a send: a few simultaneous guesses may pass.
+ */
+export function refuseAfterNewcomerFailures(
+  db: Db,
+  orgId: string,
+  now: number,
+): Promise<void> {
+  return refuseOverNewcomerLimit(db, orgId, 'failedAt', now);
 }

@@ -87,3 +87,49 @@ test('an earlier code outlives a failed mail, but not a sent one', async () => {
   await ask(failed);
   expect([await verify(mails[0]), await verify(mails[1])]).toEqual([200, 422]);
 });
+
+const guessWrong = ({ to, subject }: Mail) =>
+  verify({ to, text: '', subject: subject < '5' ? '999999' : '000000' });
+
+test('a code has five tries in all, though it is mailed twice', async () => {
+  const email = await newAddress();
+  afterTaking = timeOut;
+  await ask(email);
+  for (let tries = 0; tries < 4; tries++) await guessWrong(mails[0]);
+  afterTaking = () => undefined;
+  await ask(email);
+  await guessWrong(mails[1]);
+  expect(await verify(mails[1])).toBe(422);
+});
+
+test('a new code has its own five tries', async () => {
+  const email = await newAddress();
+  for (const turn of [0, 1]) {
+    await ask(email);
+    for (let tries = 0; tries < 4; tries++) await guessWrong(mails[turn]);
+  }
+  expect(await verify(mails[1])).toBe(200);
+});
+
+test('a code that the mail server refused is not valid', async () => {
+  afterTaking = () =>
+    Promise.reject({ command: 'RCPT TO', responseCode: 550, response: '550' });
+  expect((await ask(await newAddress())).body.code).toBe('mailbox_refused');
+  expect(await verify(mails[0])).toBe(422);
+});
+
+test('an outage gives no endless guesses at invented addresses, and accounts still sign in', async () => {
+  const org = await server.newOrganization();
+  const ana = await org.addPerson('Ana', { signedIn: false });
+  afterTaking = timeOut;
+  await Promise.all(
+    Array.from({ length: 21 }, (_, n) => ask(`new${n}@${org.domain}`)),
+  );
+  await Promise.all(
+    mails.slice(0, 20).flatMap((mail) => Array(5).fill(mail).map(guessWrong)),
+  );
+  await ask(ana.email);
+  expect([await verify(mails[20]), await verify(mails[21])]).toEqual([
+    429, 200,
+  ]);
+});

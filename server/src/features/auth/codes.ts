@@ -11,7 +11,8 @@ import {
   MINUTE_MS,
   refuseAfterFailures,
   refuseAfterMails,
-  refuseAfterNewcomers,
+  refuseAfterNewcomerFailures,
+  refuseAfterNewcomerMails,
   withMoment,
 } from './codeLimits.ts';
 
@@ -65,16 +66,16 @@ export class SignInCodes {
     return String(number).padStart(CODE_LENGTH, '0');
   }
 
-  /** Counts a mail against the limits, and gives the seed of the pending code. */
+  /** Counts a mail against the limits, and gives the pending code's seed and the wrong tries that came before it. */
   #reserve(
     email: string,
     joiningOrgId: string | null,
     now: number,
     pendingExpiresAt: string,
-  ): Promise<string> {
+  ): Promise<{ seed: string; earlierTries: number }> {
     const updatedAt = new Date(now).toISOString();
     return this.#services.database.system.transaction().execute(async (db) => {
-      if (joiningOrgId) await refuseAfterNewcomers(db, joiningOrgId, now);
+      if (joiningOrgId) await refuseAfterNewcomerMails(db, joiningOrgId, now);
       const record = await db
         .insertInto('sign_in_codes')
         .values({ email, updatedAt })
@@ -85,27 +86,51 @@ export class SignInCodes {
       refuseAfterMails(record.sentAt, now);
       const valid = stillValid(record, now);
       const pendingSeed = valid.pendingSeed ?? crypto.randomUUID();
+      const wrongTries =
+        (valid.codeHash ?? valid.pendingSeed) ? record.wrongTries : 0;
       await updateRecord(db, email)
         .set({
           codeHash: valid.codeHash,
           pendingSeed,
           pendingExpiresAt,
-          wrongTries:
-            (valid.codeHash ?? valid.pendingSeed) ? record.wrongTries : 0,
+          wrongTries,
           sentAt: withMoment(record.sentAt, now),
           joiningOrgId,
         })
         .execute();
-      return pendingSeed;
+      return {
+        seed: pendingSeed,
+        earlierTries: valid.pendingSeed ? 0 : wrongTries,
+      };
     });
+  }
+
+  async #refuseUnsent(email: string, error: unknown): Promise<never> {
+    const { database, log } = this.#services;
+    const record = updateRecord(database.system, email);
+    if (isMailboxRefused(error)) {
+      log.warn({ err: error }, 'The mail server refused a mailbox');
+      // Nobody has this code, so it could only be guessed.
+      await record.set({ pendingSeed: null }).execute();
+      throw refusal('mailbox_refused');
+    }
+    log.error({ err: error }, 'A sign-in code could not be mailed');
+    // An outage does not count against the address.
+    await record.set({ sentAt: sql`"sentAt" - (-1)` }).execute();
+    throw refusal('mail_unavailable');
   }
 
   /** `joiningOrgId` is for an address that has no account yet. */
   async send(email: string, joiningOrgId: string | null): Promise<void> {
-    const { database, clock, mailer, log } = this.#services;
+    const { database, clock, mailer } = this.#services;
     const now = clock.now().getTime();
     const expiresAt = new Date(now + CODE_MINUTES * MINUTE_MS).toISOString();
-    const seed = await this.#reserve(email, joiningOrgId, now, expiresAt);
+    const { seed, earlierTries } = await this.#reserve(
+      email,
+      joiningOrgId,
+      now,
+      expiresAt,
+    );
     const code = this.#codeFrom(seed);
     try {
       await mailer.send({
@@ -117,13 +142,7 @@ export class SignInCodes {
         ),
       });
     } catch (error) {
-      if (isMailboxRefused(error)) throw refusal('mailbox_refused');
-      log.error({ err: error }, 'A sign-in code could not be mailed');
-      // An outage does not count against the address.
-      await updateRecord(database.system, email)
-        .set({ sentAt: sql`"sentAt" - (-1)` })
-        .execute();
-      throw refusal('mail_unavailable');
+      await this.#refuseUnsent(email, error);
     }
     if (clock.now().getTime() - now > PROMPT_MS) return;
     await updateRecord(database.system, email)
@@ -131,7 +150,7 @@ export class SignInCodes {
         codeHash: this.#hash(email, code).toString('base64url'),
         codeExpiresAt: expiresAt,
         pendingSeed: null,
-        wrongTries: 0,
+        wrongTries: sql`"wrongTries" - ${earlierTries}`,
       })
       // The code may have been used already.
       .where('pendingSeed', '=', seed)
@@ -163,6 +182,12 @@ export class SignInCodes {
       const valid = record ? this.#validHashes(record, now.getTime()) : [];
       if (!record || valid.length === 0) return refusal('code_expired');
       refuseAfterFailures(record.failedAt, now.getTime());
+      if (record.joiningOrgId)
+        await refuseAfterNewcomerFailures(
+          db,
+          record.joiningOrgId,
+          now.getTime(),
+        );
 
       const typed = this.#hash(email, code);
       if (valid.some((hash) => timingSafeEqual(typed, hash))) {
