@@ -28,6 +28,8 @@ test.concurrent.for([
   ['onRcptTo', '552 5.2.2 Mailbox full', false],
   ['onRcptTo', '550 5.7.1 Relaying denied', false],
   ['onRcptTo', '553 5.7.1 Sender address rejected', false],
+  ['onRcptTo', '550 5.7.1 Service unavailable; Client host blocked', false],
+  ['onRcptTo', '550 5.7.23 SPF check failed', false],
   ['onRcptTo', '530 5.7.0 Authentication required', false],
   ['onMailFrom', '550 Not allowed', false],
 ] as const)(

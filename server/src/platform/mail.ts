@@ -40,8 +40,9 @@ export function smtpOptions(url: string): {
 }
 
 const NO_SUCH_MAILBOX = new Set([501, 550, 551, 553, 556]);
-// Many servers keep their objections to the sender, or to relaying, until they hear the recipient.
-const ABOUT_US = /5\.1\.[78]\b|sender|relay(?! recipient)|authenticat|log ?in/i;
+// Many servers keep their objections to the sender, to this machine or to relaying until they hear the recipient.
+const ABOUT_US =
+  /5\.1\.[78]\b|sender|relay(?! recipient)|authenticat|log ?in|client host|helo|spam|b(lock|lack) ?list|\bspf\b|reverse/i;
 
 /** Whether the mail server refused the recipient for good, so that trying again is pointless. */
 export function isMailboxRefused(error: unknown): boolean {

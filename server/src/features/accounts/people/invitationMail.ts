@@ -94,6 +94,10 @@ export async function sendInvitation(
     await services.mailer.send(mail);
   } catch (error) {
     if (!isMailboxRefused(error)) throw error;
+    services.log.warn(
+      { err: error, orgId, userId },
+      'The mail server refused a mailbox, so its invitation is not sent again',
+    );
     await recordRefusal(scope, userId, person.email);
   }
 }
