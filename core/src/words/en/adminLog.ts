@@ -57,8 +57,12 @@ export const adminLog = {
     role: Role;
   }) =>
     `Invited ${emails.join(', ')}${others > 0 ? ` and ${others} more` : ''} as ${role}`,
-  'log.invitationCorrected': ({ from, to }: Change<string>) =>
-    `Changed the invitation of ${from} to ${to}`,
+  'log.invitationCorrected': ({
+    from,
+    to,
+    points,
+  }: Change<string> & { points: number }) =>
+    `Changed the invitation of ${from} to ${to}${points > 0 ? `, with its balance of ${points}` : ''}`,
   'log.invitationResent': (values: Account) =>
     `Sent the invitation of ${account(values)} again`,
   'log.invitationsWithdrawn': ({

@@ -110,6 +110,8 @@ export const refusals = {
     `${email} already has an account here`,
   'address_taken.domain': ({ email }: { email: string }) =>
     `${email} belongs to another organization`,
+  invitation_has_points: ({ email }: { email: string }) =>
+    `${email} has earned points, which would be lost. Correct the address, or deactivate them.`,
   invitation_used:
     'This person has signed in, so their invitation can no longer change',
   'too_many_addresses.text': ({ limit }: { limit: number }) =>

@@ -1,5 +1,6 @@
 import { TEXT_LIMITS } from '@frontline/core';
 import { sql } from 'kysely';
+import type { Db } from '../../platform/database/index.ts';
 import type { Scope } from '../../platform/scope.ts';
 
 export function domainOf(email: string): string {
@@ -20,13 +21,14 @@ export const holdsAddress = sql<boolean>`not "addressReleased"`;
 
 /**
  * Whoever has an address there joins that organization, and no other may take them first.
- * Reads across organizations, so call it outside a transaction.
+ * Reads across organizations, so it needs the owner's rights.
  */
 export async function findForeignDomains(
-  { services, orgId }: Scope,
+  system: Db,
+  orgId: string,
   emails: string[],
 ): Promise<Set<string>> {
-  const rows = await services.database.system
+  const rows = await system
     .selectFrom('organization_domains')
     .select('domain')
     .where('domain', '=', sql<string>`any(${emails.map(domainOf)})`)

@@ -1,7 +1,6 @@
-import type { Page, Team, Teammate, TeamSummary } from '@frontline/core';
+import type { Page, Team, TeamSummary } from '@frontline/core';
 import { sql } from 'kysely';
 import { everyoneIn } from '../../platform/accountCache.ts';
-import { prepare, type Params } from '../../platform/database/prepare.ts';
 import { refusal } from '../../platform/http/errors.ts';
 import type { Scope } from '../../platform/scope.ts';
 
@@ -80,28 +79,12 @@ export async function resolveTeams(
   return teams;
 }
 
-const selectTeammates = prepare(
-  (db, params: Params<{ orgId: string; teamId: string }>) =>
-    db
-      .selectFrom('team_members')
-      .innerJoin('users', (join) =>
-        join
-          .onRef('users.orgId', '=', 'team_members.orgId')
-          .onRef('users.id', '=', 'team_members.userId'),
-      )
-      .select([
-        'id',
-        'role',
-        sql<boolean>`"firstSignedInAt" is not null`.as('hasSignedIn'),
-      ])
-      .where('team_members.orgId', '=', params.orgId)
-      .where('teamId', '=', params.teamId)
-      .where('active', '=', true),
-);
-
-export function listActiveTeammates(
-  { db, orgId }: Scope,
-  teamId: string,
-): Promise<Teammate[]> {
-  return selectTeammates(db, { orgId, teamId });
+export function isInExactly(
+  { teamIds }: { teamIds: string[] },
+  teams: { id: string }[],
+): boolean {
+  return (
+    teamIds.length === teams.length &&
+    teams.every(({ id }) => teamIds.includes(id))
+  );
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { signInByCode } from '../../../../test/mail.ts';
 import { startTestServer } from '../../../../test/server.ts';
+import { signInByAddress } from '../../auth/signIn.ts';
 
 const server = await startTestServer();
 const { operator, stranger } = server;
@@ -67,9 +68,24 @@ test('a refused correction changes nothing', async () => {
   expect(await codeOf({ emailDomains: ['two.test'] })).toBe('domain_taken');
   expect(await codeOf({ emailDomains: ['gmail.com'] })).toBe('public_domain');
   expect(await codeOf({ adminEmail: 'olga@two.test' })).toBe('address_taken');
+  expect(await codeOf({ adminEmail: 'new@two.test' })).toBe('address_taken');
   expect(await codeOf({ expected: { name: 'Earlier' } })).toBe('edit_conflict');
   expect((await correct(org, {})).body).toMatchObject(org);
   expect((await correct({ id: randomUUID() }, {})).status).toBe(404);
+});
+
+test("adding a domain ends no other organization's account on a domain that was there before", async () => {
+  const agency = await server.newOrganization();
+  const admin = await agency.addPerson('Olga', { role: 'admin' });
+  await admin.post('/admin/people', { emails: 'kim@later.test' });
+  const { user } = await signInByAddress(server.services, 'kim@later.test');
+  const org = await setUp('later.test');
+  const setActive = (active: boolean) =>
+    admin.patch(`/admin/people/${user.id}`, { active });
+
+  await setActive(false);
+  await correct(org, { emailDomains: ['later.test', 'latest.test'] });
+  expect(await setActive(true)).toMatchObject({ active: true });
 });
 
 test('a currency is a real one, and one that was stored wrong can be corrected', async () => {

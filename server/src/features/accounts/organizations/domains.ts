@@ -12,9 +12,10 @@ export async function setDomains(tx: Write, domains: string[]): Promise<void> {
       .filter((domain) => publicMailDomains.includes(domain))
       .map((domain) => phrase('public_domain', { domain })),
   );
-  await db
+  const earlier = await db
     .deleteFrom('organization_domains')
     .where('orgId', '=', orgId)
+    .returning('domain')
     .execute();
   const claimed = await db
     .insertInto('organization_domains')
@@ -26,5 +27,9 @@ export async function setDomains(tx: Write, domains: string[]): Promise<void> {
     (domain) => !claimed.some((row) => row.domain === domain),
   );
   if (taken) throw refusal('domain_taken', { domain: taken });
-  await releaseAddresses(tx, domains);
+  // Freeing an address ends another organization's account, so only a new claim does it.
+  await releaseAddresses(
+    tx,
+    domains.filter((domain) => !earlier.some((row) => row.domain === domain)),
+  );
 }

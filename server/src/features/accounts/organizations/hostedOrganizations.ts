@@ -15,6 +15,10 @@ import { refusal } from '../../../platform/http/errors.ts';
 import { lockOrganization } from '../../../platform/lockOrganization.ts';
 import { scopeOf, transact, type Scope } from '../../../platform/scope.ts';
 import type { Services } from '../../../platform/services.ts';
+import {
+  findByAddress,
+  findForeignDomains,
+} from '../../directory/addresses.ts';
 import { ORGANIZATION_FIELDS } from '../../directory/organizations.ts';
 import { setDomains } from './domains.ts';
 import { nameAdmin } from './nameAdmin.ts';
@@ -57,6 +61,13 @@ export async function listOrganizations(
   return toPage(rows, (row) => [row.createdAt, row.id]);
 }
 
+/** An account there would keep its owner out of their own organization. */
+async function refuseForeignAddress(tx: Scope, email: string): Promise<void> {
+  if (await findByAddress(tx, email)) return;
+  if ((await findForeignDomains(tx.db, tx.orgId, [email])).size > 0)
+    throw refusal('address_taken.domain', { email });
+}
+
 export function correctOrganization(
   services: Services,
   orgId: string,
@@ -75,7 +86,10 @@ export function correctOrganization(
       .where('id', '=', orgId)
       .execute();
     if (emailDomains) await setDomains(tx, emailDomains);
-    if (adminEmail) await nameAdmin(tx, adminEmail);
+    if (adminEmail) {
+      await refuseForeignAddress(tx, adminEmail);
+      await nameAdmin(tx, adminEmail);
+    }
     tx.publish({ type: 'organizationChanged' });
     return getHosted(tx);
   });

@@ -1,8 +1,13 @@
 import { sql } from 'kysely';
 import type { Write } from '../../../platform/scope.ts';
-import { resolveTeams } from '../../directory/teams.ts';
+import { isInExactly, resolveTeams } from '../../directory/teams.ts';
 import { putInTeams, type AddedPerson, type Placement } from './addPerson.ts';
 import { withdrawInvitations } from './unusedInvitation.ts';
+
+const hasWork = sql<boolean>`("pointBalance" > 0
+  or exists (select from idea_people where "orgId" = users."orgId" and "userId" = users.id))`.as(
+  'hasWork',
+);
 
 interface Amendment {
   /** Given another role or other teams. */
@@ -13,7 +18,8 @@ interface Amendment {
 
 /**
  * Makes what earlier tries of a request invited agree with its latest form. Whoever has signed in
- * since, or has been changed by an admin, stays as they are.
+ * since, or has been changed by an admin, stays as they are. Whoever has points, or is on an idea,
+ * is not withdrawn.
  */
 export async function amendInvitations(
   tx: Write,
@@ -33,20 +39,21 @@ export async function amendInvitations(
         'teamIds',
       ),
     )
+    .select(hasWork)
     .where((eb) => eb.and({ orgId, inviteRequestId: requestId, active: true }))
     .where('firstSignedInAt', 'is', null)
     .execute();
 
-  const withdrawn = earlier.filter(({ email }) => !addresses.has(email));
+  const withdrawn = earlier.filter(
+    (person) => !addresses.has(person.email) && !person.hasWork,
+  );
   await withdrawInvitations(
     tx,
     withdrawn.map(({ id }) => id),
   );
 
   const isPlaced = (person: Placement) =>
-    person.role === role &&
-    person.teamIds.length === teams.length &&
-    teams.every(({ id }) => person.teamIds.includes(id));
+    person.role === role && isInExactly(person, teams);
   const moved = earlier.filter(
     (person) => addresses.has(person.email) && !isPlaced(person),
   );

@@ -8,7 +8,7 @@ import {
 import { recordAdminAction } from '../../audit/recordAdminAction.ts';
 import { getAccount, hasOtherAdmin } from '../../directory/accounts.ts';
 import { findForeignDomains, holdsAddress } from '../../directory/addresses.ts';
-import { resolveTeams } from '../../directory/teams.ts';
+import { isInExactly, resolveTeams } from '../../directory/teams.ts';
 import { refreshVotingScope } from '../../idea/flags.ts';
 import { endSessionsOf } from '../../sessions/sessions.ts';
 import { lockOrganization } from '../../../platform/lockOrganization.ts';
@@ -39,11 +39,7 @@ async function setTeams(
   teamIds: string[],
 ): Promise<void> {
   const teams = await resolveTeams(tx, teamIds);
-  if (
-    teams.length === account.teamIds.length &&
-    teams.every(({ id }) => account.teamIds.includes(id))
-  )
-    return;
+  if (isInExactly(account, teams)) return;
   await putInTeams(tx, [account.id], teams);
   await recordAdminAction(tx, 'log.teamsSet', {
     ...nameAndEmail(account),
@@ -112,8 +108,10 @@ export async function changeAccount(
   change: AccountChangeBody,
 ): Promise<Account> {
   const { email } = change;
+  const { system } = scope.services.database;
   const isForeign =
-    email !== undefined && (await findForeignDomains(scope, [email])).size > 0;
+    email !== undefined &&
+    (await findForeignDomains(system, scope.orgId, [email])).size > 0;
   return updateAccount(scope, userId, (account) => {
     if (isForeign && email !== account.email)
       throw refusal('address_taken.domain', { email });

@@ -6,7 +6,8 @@ import { checkedChange } from '../../../platform/http/conflicts.ts';
 
 export function changeProfile(
   scope: CallerScope,
-  body: ProfileChangeBody,
+  // Each switch is merged on its own and has two values, so two writers cannot clash over one.
+  { notificationSettings = {}, ...body }: ProfileChangeBody,
 ): Promise<Me> {
   return transact(scope, async (tx) => {
     // Two phones that save together must each be compared with what the other stored.
@@ -17,10 +18,7 @@ export function changeProfile(
       .where('id', '=', tx.caller.id)
       .forNoKeyUpdate()
       .execute();
-    const { displayName, notificationSettings = {} } = checkedChange(
-      await getMe(tx, tx.caller.id),
-      body,
-    );
+    const { displayName } = checkedChange(await getMe(tx, tx.caller.id), body);
     await tx.db
       .updateTable('users')
       .set({

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { InviteResult } from '@frontline/core';
 import { afterAll, expect, test } from 'vitest';
 import { listen, PATIENTLY } from '../../../../test/events.ts';
+import { ideaAt } from '../../../../test/ideas.ts';
 import { smtpReply, startMailServer } from '../../../../test/mail.ts';
 import { startTestServer } from '../../../../test/server.ts';
 import { signInByAddress } from '../../auth/signIn.ts';
@@ -149,6 +150,27 @@ test('a request sent again reports what it invited, and stores a correction', as
     { displayName: 'Cy', role: 'manager', teamIds },
     { displayName: 'Olga' },
   ]);
+});
+
+test('an invitation that has earned points is not withdrawn, and the log shows where they move', async () => {
+  const { admin, at } = await setUp();
+  const id = randomUUID();
+  const { items } = await admin.post('/admin/people', {
+    id,
+    emails: at('anna'),
+  });
+  const [{ person }] = items;
+  const path = `/admin/people/${person.id}`;
+  await ideaAt('experiment', admin, { collaborators: [person] });
+
+  await admin.post('/admin/people', { id, emails: at('bo') });
+  expect((await admin.request('DELETE', `${path}/invitation`)).body.code).toBe(
+    'invitation_has_points',
+  );
+  const { pointBalance } = await admin.patch(path, { email: at('ana') });
+  expect(JSON.stringify(await admin.get('/admin/actions'))).toContain(
+    `${at('ana')}, with its balance of ${pointBalance}`,
+  );
 });
 
 test('a list that is too long is refused before it is read', async () => {

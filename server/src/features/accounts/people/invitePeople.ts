@@ -120,7 +120,11 @@ export async function invitePeople(
     if (entry.kind === 'address' && !firstMentions.has(entry.text))
       firstMentions.set(entry.text, entry);
   const addresses = [...firstMentions.keys()];
-  const foreignDomains = await findForeignDomains(scope, addresses);
+  const foreignDomains = await findForeignDomains(
+    scope.services.database.system,
+    scope.orgId,
+    addresses,
+  );
   const newcomers = [...firstMentions]
     .filter(([email]) => !foreignDomains.has(domainOf(email)))
     .map(([email, { name }]) => ({

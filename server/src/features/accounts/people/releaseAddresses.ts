@@ -3,7 +3,7 @@ import type { Write } from '../../../platform/scope.ts';
 import { holdsAddress } from '../../directory/addresses.ts';
 
 // An organization's first admin may not have signed in yet, and must not be taken from it.
-const isDispensable = sql<boolean>`(not active or ("firstSignedInAt" is null and (role <> 'admin' or exists (
+const isInactiveOrUnused = sql<boolean>`(not active or ("firstSignedInAt" is null and (role <> 'admin' or exists (
   select from users as other
   where other."orgId" = users."orgId" and other.role = 'admin' and other.active and other."firstSignedInAt" is not null))))`;
 
@@ -32,7 +32,7 @@ export async function releaseAddresses(
     .updateTable('users')
     .set({ addressReleased: true, active: false })
     .where(isOnDomains)
-    .where(isDispensable)
+    .where(isInactiveOrUnused)
     .returning(['orgId', 'id'])
     .execute();
   tx.afterCommit(() => {

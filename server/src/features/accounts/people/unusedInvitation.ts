@@ -61,6 +61,7 @@ export async function correctAddress(
   await recordAdminAction(tx, 'log.invitationCorrected', {
     from: account.email,
     to: email,
+    points: account.pointBalance,
   });
 }
 
@@ -80,6 +81,7 @@ export function resendInvitation(
       .set({
         invitationRefused: false,
         invitationResentAt: tx.now.toISOString(),
+        inviteRequestId: null,
       })
       .where(
         sql<boolean>`("invitationRefused" or "invitationResentAt" is null or "invitationResentAt" < ${justNow})`,
@@ -115,14 +117,16 @@ export function withdrawInvitation(
 ): Promise<void> {
   return transact(scope, async (tx) => {
     await lockOrganization(tx);
-    const { email, firstSignedInAt, withdrawn } = await tx.db
+    const { email, firstSignedInAt, withdrawn, pointBalance } = await tx.db
       .selectFrom('users')
-      .select(['email', 'firstSignedInAt', 'withdrawn'])
+      .select(['email', 'firstSignedInAt', 'withdrawn', 'pointBalance'])
       .where('orgId', '=', tx.orgId)
       .where('id', '=', userId)
       .executeTakeFirstOrThrow(() => refusal('not_found.person'));
     if (withdrawn) return;
     if (firstSignedInAt) throw refusal('invitation_used');
+    // Withdrawing cannot be undone, and a new account would start with nothing.
+    if (pointBalance > 0) throw refusal('invitation_has_points', { email });
     await withdrawInvitations(tx, [userId]);
     await recordAdminAction(tx, 'log.invitationsWithdrawn', {
       emails: [email],
