@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { ideaAt } from '../../../../test/ideas.ts';
 import { signInByCode } from '../../../../test/mail.ts';
 import { startTestServer } from '../../../../test/server.ts';
 import { signInByAddress } from '../../auth/signIn.ts';
@@ -58,6 +59,19 @@ test('in a running organization a named admin joins the others, and invitations 
   expect((await admin.get('/me')).organization.emailDomains).toContain(
     'more.test',
   );
+});
+
+test('an invited admin who is replaced keeps their points', async () => {
+  const org = await server.newOrganization();
+  const olga = await org.addPerson('Olga', { role: 'admin', signedIn: false });
+  const ana = await org.addPerson('Ana');
+  await ideaAt('experiment', ana, { collaborators: [olga] });
+
+  const { body } = await correct(org, { adminEmail: ana.email });
+  expect(body.admins).toMatchObject([{ email: ana.email }]);
+  const account = await ana.patch(`/admin/people/${olga.id}`, { active: true });
+  expect(account.role).toBe('member');
+  expect(account.pointBalance).toBeGreaterThan(0);
 });
 
 test('a refused correction changes nothing', async () => {

@@ -42,6 +42,26 @@ async function promote(tx: Write, id: string): Promise<string> {
   return id;
 }
 
+/** One who has points is only deactivated, which can be undone. */
+async function removeOtherAdmins(tx: Write, keptId: string): Promise<void> {
+  const others = await tx.db
+    .updateTable('users')
+    .set({ role: 'member', active: false })
+    .where((eb) => eb.and({ orgId: tx.orgId, role: 'admin', active: true }))
+    .where('id', '<>', keptId)
+    .returning(['id', 'pointBalance'])
+    .execute();
+  if (others.length === 0) return;
+  tx.publish(
+    { type: 'peopleChanged' },
+    others.map(({ id }) => id),
+  );
+  await withdrawInvitations(
+    tx,
+    others.filter(({ pointBalance }) => pointBalance === 0).map(({ id }) => id),
+  );
+}
+
 /**
  * Makes an address an admin, inviting it if need be. While no admin has signed in, this is a
  * correction: the earlier invitation is withdrawn, since a mistyped address may be a stranger's.
@@ -50,15 +70,5 @@ export async function nameAdmin(tx: Write, email: string): Promise<void> {
   const known = await findByAddress(tx, email);
   const wasRunning = await hasOtherAdmin(tx, null);
   const id = await (known ? promote(tx, known.id) : inviteAdmin(tx, email));
-  if (wasRunning) return;
-  const earlier = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where((eb) => eb.and({ orgId: tx.orgId, role: 'admin', active: true }))
-    .where('id', '<>', id)
-    .execute();
-  await withdrawInvitations(
-    tx,
-    earlier.map((admin) => admin.id),
-  );
+  if (!wasRunning) await removeOtherAdmins(tx, id);
 }
