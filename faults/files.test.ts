@@ -1,5 +1,6 @@
+import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync, renameSync } from 'node:fs';
+import { cpSync, readdirSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY_MS } from '@frontline/core';
 import pg from 'pg';
@@ -10,8 +11,12 @@ import { createOrganization, type Site } from '../e2e/support/organization.ts';
 import { samplePhoto } from '../e2e/support/samplePhoto.ts';
 import { scratchFolder, scratchServer } from '../e2e/support/scratch.ts';
 import { runFrontline, spawnFrontline } from '../e2e/support/serverProcess.ts';
+import { needPostgres } from '../scripts/lib/programs.js';
+import { withDatabase } from '../server/src/cli/siteData.ts';
 import { sweepOrphans } from '../server/src/features/media/sweep.ts';
 import { openStorage } from '../server/src/platform/storage/index.ts';
+import { openStore } from '../server/src/platform/storage/ownership.ts';
+import { OWNER_KEY } from '../server/src/platform/storage/storage.ts';
 import { closeServices, openServices } from '../server/src/services.ts';
 import { testConfig } from '../server/test/config.ts';
 import { scratchPostgres, scratchStore } from './support/services.ts';
@@ -77,6 +82,70 @@ test("a restore drill on the live site's S3 store deletes nothing until it takes
   expect(await run(['take-over'], drill)).toMatchObject({ code: 0 });
   await sweepTwoDaysLater();
   expect(await fileCount()).toBe(0);
+});
+
+test('a restore with --take-over replaces a site, which then deletes nothing', async () => {
+  const { env, s3 } = await scratchStore();
+  const [former, next] = [1, 2].map(() => ({ dataDir: scratchFolder(), env }));
+  const storage = openStorage({ ...former, s3 });
+  const { admin, id, addPhoto } = await startDraft(await scratchServer(former));
+  const photo = await addPhoto();
+  const file = join(scratchFolder(), 'backup.tar');
+  await run(['backup', file], former);
+
+  expect(await run(['restore', file, '--take-over'], next)).toEqual({
+    code: 0,
+    output: expect.not.stringContaining('another installation'),
+  });
+  await admin.api.delete(`/ideas/${id}/media/${photo.id}`);
+  const api = apiClient((await scratchServer(next)).url, admin.token);
+  await api.get(photo.url);
+  await api.delete(`/ideas/${id}/media/${photo.id}`);
+  expect(await Array.fromAsync(storage.list())).toEqual([]);
+});
+
+test('a copy of the database does not claim a store that has no owner yet', async () => {
+  const { env, s3 } = await scratchStore();
+  const postgres = await scratchPostgres();
+  const programs = await needPostgres();
+  const dataDir = scratchFolder();
+  const storage = openStorage({ dataDir, s3 });
+  async function useSite(place: Place) {
+    const server = await scratchServer(place);
+    await (await startDraft(server)).addPhoto();
+    await server.stop();
+  }
+  async function claims(place: { dataDir: string; databaseUrl?: string }) {
+    // As release 1.0.0 leaves it.
+    await storage.delete(OWNER_KEY);
+    return withDatabase({ ...place, s3 }, async (db) =>
+      (await openStore(db, { ...place, s3 })).isOurs(),
+    );
+  }
+
+  await useSite({ dataDir, env });
+  const copiedFolder = scratchFolder();
+  cpSync(dataDir, copiedFolder, { recursive: true, preserveTimestamps: true });
+  expect(await claims({ dataDir: copiedFolder })).toBe(false);
+  expect(await claims({ dataDir })).toBe(true);
+
+  const { DATABASE_URL } = postgres.env;
+  await useSite({ dataDir, env: { ...env, DATABASE_URL } });
+  const input = execFileSync(join(programs, 'pg_dump'), [DATABASE_URL]);
+  for (const flags of [[], ['--single-transaction']]) {
+    const databaseUrl = await postgres.createDatabase(`copy${flags.length}`);
+    execFileSync(join(programs, 'psql'), [...flags, '--file=-', databaseUrl], {
+      input,
+    });
+    expect(await claims({ dataDir, databaseUrl })).toBe(false);
+  }
+  execFileSync(join(programs, 'psql'), [
+    '--command=create database twin template frontline',
+    postgres.url,
+  ]);
+  const twin = new URL('twin', postgres.url).href;
+  expect(await claims({ dataDir, databaseUrl: twin })).toBe(false);
+  expect(await claims({ dataDir, databaseUrl: DATABASE_URL })).toBe(true);
 });
 
 test('backup, restore and start say how many files are missing', async () => {

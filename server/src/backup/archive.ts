@@ -61,17 +61,21 @@ export async function writeArchive(
   await Promise.all([pipeline(pack, output), addAll()]);
 }
 
+/** Told the size of each entry, once it is dealt with. */
+export type OnProgress = (bytes: number, name: string) => void;
+
 /** The entries in order. Read each body to its end before asking for the next. */
-export async function* readArchive(path: string): AsyncGenerator<Entry> {
+export async function* readArchive(
+  path: string,
+  onProgress?: OnProgress,
+): AsyncGenerator<Entry> {
   const extract = tar.extract();
   // A failure on either side also ends the loop below, which reports it.
   pipeline(createReadStream(path), extract).catch(() => undefined);
   for await (const body of extract) {
-    yield {
-      name: body.header.name,
-      size: body.header.size,
-      body: body as Entry['body'],
-    };
+    const { name, size } = body.header;
+    yield { name, size, body: body as Entry['body'] };
+    onProgress?.(size, name);
   }
 }
 

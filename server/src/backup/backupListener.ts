@@ -12,7 +12,7 @@ import type { Services } from '../platform/services.ts';
 import { writeBackup } from './writeBackup.ts';
 
 // Only the server can open its embedded database, so `frontline backup` asks it for the
-// archive. The door is on loopback, apart from the API, and its secret address is in the
+// archive. The listener is on loopback, apart from the API, and its secret address is in the
 // data folder: whoever can use it could read the database's files anyway.
 
 const COUNT_TRAILER = 'file-count';
@@ -20,15 +20,15 @@ const COUNT_TRAILER = 'file-count';
 const addressFile = (dataDir: string): string =>
   join(dataDir, 'backup-address');
 
-/** Opens the door until this process ends. */
-export async function openBackupDoor({
+/** Listens until this process ends. */
+export async function listenForBackups({
   config,
   database,
   storage,
   log,
 }: Services): Promise<void> {
   const secretPath = `/${randomBytes(32).toString('base64url')}`;
-  const door = createServer((request, response) => {
+  const listener = createServer((request, response) => {
     if (request.url !== secretPath) return void response.writeHead(404).end();
     response.setHeader('content-type', 'application/x-tar');
     writeBackup(database.system, storage, response, (count) =>
@@ -38,8 +38,8 @@ export async function openBackupDoor({
       (error: unknown) => log.error({ err: error }, 'A backup failed'),
     );
   });
-  await once(door.listen(0, '127.0.0.1').unref(), 'listening');
-  const { port } = door.address() as AddressInfo;
+  await once(listener.listen(0, '127.0.0.1').unref(), 'listening');
+  const { port } = listener.address() as AddressInfo;
   const file = addressFile(config.dataDir);
   await writeFile(file, `http://127.0.0.1:${port}${secretPath}`, {
     mode: 0o600,

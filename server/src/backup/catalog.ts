@@ -57,3 +57,11 @@ export async function listMigrations(db: Db): Promise<string[]> {
   }>`select name from kysely_migration order by name`.execute(db);
   return rows.map(({ name }) => name);
 }
+
+/** Refuses a database that no server has started on. */
+export async function requireMigrations(db: Db): Promise<string[]> {
+  const migrations = await listMigrations(db);
+  if (migrations.length === 0)
+    throw new Error('This database holds no Frontline Ideas data.');
+  return migrations;
+}

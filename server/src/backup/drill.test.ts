@@ -14,10 +14,12 @@ import { discardFiles } from '../features/media/files.ts';
 import { sweepOrphans } from '../features/media/sweep.ts';
 import { OWNER_KEY } from '../platform/storage/storage.ts';
 import { closeServices, openServices } from '../services.ts';
-import { checkBackup, restoreBackup } from './restoreBackup.ts';
+import { checkBackup } from './checkBackup.ts';
+import { restoreBackup } from './restoreBackup.ts';
 import { writeBackup } from './writeBackup.ts';
 
-const server = await startTestServer();
+// A database made from the tests' template would count as a copy.
+const server = await startTestServer({ databaseUrl: await emptyDatabase() });
 const live = server.services;
 const { upload, storedFiles } = mediaClient(server);
 const media = join(live.config.dataDir, 'media');

@@ -13,11 +13,10 @@ import {
   type Store,
 } from '../platform/storage/ownership.ts';
 import {
-  isIntact,
-  MANIFEST,
   readArchive,
   SEQUENCES,
   type Entry,
+  type OnProgress,
 } from './archive.ts';
 import {
   listForeignKeys,
@@ -26,55 +25,10 @@ import {
   type Sequence,
   type Table,
 } from './catalog.ts';
-import { readManifest } from './manifest.ts';
-
-/** Told the size of each entry, once it is dealt with. */
-type OnProgress = (bytes: number, name: string) => void;
-
-export interface CheckedBackup {
-  path: string;
-  migrations: Record<string, string>;
-  hasFiles: boolean;
-}
+import type { CheckedBackup } from './checkBackup.ts';
 
 /** A server fills these tables merely by starting, so they are no sign of anyone's data. */
 const MADE_AT_START = ['server_secrets', 'derived_version'];
-
-async function* entriesOf(
-  path: string,
-  onProgress: OnProgress,
-): AsyncGenerator<Entry> {
-  for await (const entry of readArchive(path)) {
-    yield entry;
-    onProgress(entry.size, entry.name);
-  }
-}
-
-async function manifestOf(path: string): Promise<unknown> {
-  for await (const { name, body } of readArchive(path)) {
-    return name === MANIFEST ? await json(body) : undefined;
-  }
-}
-
-/** Reads a backup through and refuses one that cannot be restored, before anything is changed. */
-export async function checkBackup(
-  path: string,
-  onProgress: OnProgress,
-): Promise<CheckedBackup> {
-  const migrations = readManifest(
-    await manifestOf(path).catch(() => undefined),
-  );
-  if (!migrations) throw new Error(`${path} is not a Frontline Ideas backup.`);
-  let hasFiles = false;
-  const entries = entriesOf(path, (bytes, name) => {
-    hasFiles ||= name.startsWith('media/');
-    onProgress(bytes, name);
-  });
-  if (!(await isIntact(entries).catch(() => false))) {
-    throw new Error(`${path} is damaged or cut short; nothing was changed.`);
-  }
-  return { path, migrations, hasFiles };
-}
 
 async function refuseUnlessEmpty(db: Db): Promise<void> {
   for (const { name } of await listTables(db)) {
@@ -181,7 +135,7 @@ export async function restoreBackup(
   await db
     .transaction()
     .execute((transaction) =>
-      load(transaction, openStorage(place), entriesOf(path, onProgress)),
+      load(transaction, openStorage(place), readArchive(path, onProgress)),
     );
   await migrate(db, MIGRATIONS);
   await sql`analyze`.execute(db);

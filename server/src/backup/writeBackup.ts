@@ -16,7 +16,12 @@ import {
   writeArchive,
   type Entry,
 } from './archive.ts';
-import { listMigrations, listSequences, listTables } from './catalog.ts';
+import {
+  listMigrations,
+  listSequences,
+  listTables,
+  requireMigrations,
+} from './catalog.ts';
 import { writeManifest } from './manifest.ts';
 import { openSpool, type Spool } from './spool.ts';
 
@@ -101,9 +106,7 @@ export async function writeBackup(
   }
 
   async function* entries(): AsyncGenerator<Entry> {
-    const migrations = await listMigrations(db);
-    if (migrations.length === 0)
-      throw new Error('This database holds no Frontline Ideas data.');
+    const migrations = await requireMigrations(db);
     yield textEntry(MANIFEST, writeManifest(migrations));
     // A stored file never changes. The first pass keeps those that are deleted
     // after the dump, and the second those that arrived before it.

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import type { Writable } from 'node:stream';
-import { askRunningServer, receiveBackup } from '../backup/backupDoor.ts';
+import { askRunningServer, receiveBackup } from '../backup/backupListener.ts';
 import { writeBackup } from '../backup/writeBackup.ts';
 import type { FileCount } from '../features/media/compareFiles.ts';
 import { openStorage } from '../platform/storage/index.ts';

@@ -1,5 +1,6 @@
 import { stat } from 'node:fs/promises';
-import { checkBackup, restoreBackup } from '../backup/restoreBackup.ts';
+import { checkBackup } from '../backup/checkBackup.ts';
+import { restoreBackup } from '../backup/restoreBackup.ts';
 import { checkStore } from '../features/media/checkStore.ts';
 import { prepareDataFolder } from './dataFolder.ts';
 import { megabytes, withProgress } from './progress.ts';

@@ -3,7 +3,7 @@ import { rmSync } from 'node:fs';
 import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { openBackupDoor } from '../backup/backupDoor.ts';
+import { listenForBackups } from '../backup/backupListener.ts';
 import type { Config } from '../platform/config.ts';
 import { startServer } from '../server.ts';
 import { keptOperatorToken, prepareDataFolder } from './dataFolder.ts';
@@ -56,7 +56,7 @@ export async function serve(options: {
     operatorToken,
     demo: false,
   });
-  if (services.database.isEmbedded) await openBackupDoor(services);
+  if (services.database.isEmbedded) await listenForBackups(services);
 
   const lines = [
     `Frontline Ideas is listening on ${url}`,

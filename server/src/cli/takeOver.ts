@@ -1,4 +1,4 @@
-import { listMigrations } from '../backup/catalog.ts';
+import { requireMigrations } from '../backup/catalog.ts';
 import { checkStore, describeStore } from '../features/media/checkStore.ts';
 import { openStore } from '../platform/storage/ownership.ts';
 import { existingPlace, withDatabase } from './siteData.ts';
@@ -6,8 +6,7 @@ import { existingPlace, withDatabase } from './siteData.ts';
 export async function takeOver(options: { data: string }): Promise<void> {
   const place = existingPlace(options.data);
   const problems = await withDatabase(place, async (system) => {
-    if ((await listMigrations(system)).length === 0)
-      throw new Error('This database holds no Frontline Ideas data.');
+    await requireMigrations(system);
     const store = await openStore(system, place);
     await store.takeOver();
     return checkStore(system, store, place);

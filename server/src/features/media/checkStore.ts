@@ -19,7 +19,7 @@ export async function checkStore(
   if (!(await store.isOurs())) {
     const owner = await store.owner();
     problems.push(
-      `Nothing will be deleted from ${where}, which ${owner ? `belongs to another installation (${owner})` : 'may belong to another installation'}. That is right for a drill. If no other site uses it any more, run: frontline take-over`,
+      `Nothing will be deleted from ${where}, which ${owner ? `belongs to another installation (${owner})` : 'may belong to another installation'}. That is right for a drill, but the owner's sweep deletes what is uploaded here. If this is the real site, run: frontline take-over`,
     );
   }
   const { named, missing } = await compareFiles(system, store);

@@ -12,6 +12,8 @@ export interface Installation {
   name: string;
   /** Its rows came from a backup, so the site that wrote them may still be running. */
   isRestored: boolean;
+  /** It was copied by other means, such as `pg_dump` or `cp`, or seems so. */
+  isCopied: boolean;
   /** The store is a plain folder beside the embedded database, and is copied or moved with it. */
   holdsStore: boolean;
 }
@@ -21,6 +23,33 @@ async function hasPlainMediaFolder(dataDir: string): Promise<boolean> {
   return (
     !media || (media.isDirectory() && media.dev === (await stat(dataDir)).dev)
   );
+}
+
+/**
+ * The migrator makes its own table first. A later transaction then makes ours and records that.
+ * A dump is loaded in one transaction, or in one for each statement, and a template's copy is
+ * younger than its tables.
+ */
+async function isCopiedPostgres(system: Db): Promise<boolean> {
+  const { rows } = await sql`
+    select from pg_type ours, pg_type migrators, kysely_migration, pg_database
+    where ours.oid = 'organizations'::regtype and migrators.oid = 'kysely_migration'::regtype
+      and ours.xmin = kysely_migration.xmin and not ours.xmin = migrators.xmin
+      and datname = current_database() and pg_database.oid < ours.oid`.execute(
+    system,
+  );
+  return rows.length === 0;
+}
+
+/** An embedded database's files are made before its first migration, and a copy's after it. */
+async function isCopiedFolder(
+  dataDir: string,
+  madeAt: string,
+): Promise<boolean> {
+  const file = await stat(join(dataDir, 'database', 'PG_VERSION')).catch(
+    () => undefined,
+  );
+  return file !== undefined && file.birthtimeMs > Date.parse(madeAt);
 }
 
 export async function identifyInstallation(
@@ -45,5 +74,13 @@ export async function identifyInstallation(
   const database = databaseUrl
     ? `PostgreSQL database ${ids}`
     : `embedded database ${holdsStore ? 'beside it' : `in ${await realpath(dataDir)}`}`;
-  return { name: `the ${database}, made at ${madeAt}`, isRestored, holdsStore };
+  const isCopied = await (databaseUrl
+    ? isCopiedPostgres(system)
+    : isCopiedFolder(dataDir, madeAt));
+  return {
+    name: `the ${database}, made at ${madeAt}`,
+    isRestored,
+    isCopied,
+    holdsStore,
+  };
 }

@@ -27,7 +27,7 @@ export async function organizationsIn(storage: Storage): Promise<string[]> {
 
 export async function openStore(system: Db, place: Place): Promise<Store> {
   const storage = openStorage(place);
-  const { name, isRestored, holdsStore } = await identifyInstallation(
+  const { name, isRestored, isCopied, holdsStore } = await identifyInstallation(
     system,
     place,
   );
@@ -46,11 +46,13 @@ export async function openStore(system: Db, place: Place): Promise<Store> {
     if (holdsStore) return true;
     if (isRestored) return false;
     const stored = await organizationsIn(storage);
+    if (stored.length === 0) return true;
+    if (isCopied) return false;
     const ours = await system
       .selectFrom('organizations')
       .select('id')
       .execute();
-    return stored.length === 0 || ours.some(({ id }) => stored.includes(id));
+    return ours.some(({ id }) => stored.includes(id));
   }
 
   async function isOurs(): Promise<boolean> {
@@ -61,11 +63,18 @@ export async function openStore(system: Db, place: Place): Promise<Store> {
     return true;
   }
 
+  let isFirstUpload = true;
   return {
     ...storage,
     owner,
     isOurs,
     takeOver,
+    async put(key, source) {
+      // The start may not have reached the store, and an empty one is claimed before it is filled.
+      if (isFirstUpload) await isOurs();
+      isFirstUpload = false;
+      await storage.put(key, source);
+    },
     async delete(key) {
       if (await isOurs()) await storage.delete(key);
     },
