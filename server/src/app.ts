@@ -79,7 +79,7 @@ export async function buildApp(services: Services): Promise<Api> {
     },
     () => {
       // The listener for live events notices a lost database, so this needs no query of its own.
-      if (!services.events.isHearing || services.database.isStopped())
+      if (!services.events.isConnected || services.database.isStopped())
         throw unavailable();
       return OK;
     },

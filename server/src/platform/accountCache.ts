@@ -21,7 +21,7 @@ export function everyoneIn(orgId: string): string {
 /**
  * Remembers what nearly every request needs and seldom changes: sessions, names and teams. A change
  * on any instance voids the entries that depend on it, and nothing is served while such a change
- * could go unheard.
+ * could be missed.
  */
 export class AccountCache {
   readonly #entries = new LRUCache<string, Entry>({
@@ -46,7 +46,7 @@ export class AccountCache {
         this.#version += 1;
         for (const id of changed) this.#changedAt.set(id, this.#version);
       },
-      onGap: () => {
+      onReconnect: () => {
         this.#allChangedAt = ++this.#version;
       },
     });
@@ -54,7 +54,7 @@ export class AccountCache {
 
   get<Value>(key: string): Value | undefined {
     const entry = this.#entries.get(key);
-    if (!entry || !this.#events.isHearing) return undefined;
+    if (!entry || !this.#events.isConnected) return undefined;
     const { version, dependsOn } = entry;
     const isCurrent =
       version >= this.#allChangedAt &&

@@ -1,5 +1,5 @@
 import type { LiveEvent } from '@frontline/core';
-import { type Envelope, isAccountEvent } from '../../platform/events/index.ts';
+import type { Envelope } from '../../platform/events/index.ts';
 import { scopeOf } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
 import { findValidSessions } from '../sessions/queries.ts';
@@ -46,18 +46,26 @@ export class Audience {
   }
 
   tell({ userIds, event }: Envelope): void {
-    if (event.type === 'idea' && userIds)
-      return this.#send({ ...event, isPrivate: true }, userIds);
-    if (!isAccountEvent(event)) return this.#send(event, userIds);
-    if (event.type === 'organizationChanged')
-      this.#send({ type: 'organization' });
-    else void this.#verify(this.#streamsOf(userIds));
-    if (event.type === 'peopleChanged')
-      this.#send({
-        type: 'people',
-        userIds: userIds?.slice(0, MAX_NAMED) ?? [],
-      });
-    this.#send({ type: 'me' }, userIds);
+    switch (event.type) {
+      case 'idea':
+        return this.#send(
+          userIds ? { ...event, isPrivate: true } : event,
+          userIds,
+        );
+      case 'organizationChanged':
+        this.#send({ type: 'organization' });
+        return this.#send({ type: 'me' });
+      case 'peopleChanged':
+        this.#tellOwnDevices(userIds);
+        return this.#send({
+          type: 'people',
+          userIds: userIds?.slice(0, MAX_NAMED) ?? [],
+        });
+      case 'sessionsChanged':
+        return this.#tellOwnDevices(userIds);
+      default:
+        return this.#send(event, userIds);
+    }
   }
 
   /** After events may have been missed, a sign-out among them. */
@@ -78,6 +86,12 @@ export class Audience {
     return userIds
       ? userIds.flatMap((id) => this.#streamsByUser.get(id) ?? [])
       : [...this.#streamsByUser.values()].flat();
+  }
+
+  /** Their access may have ended, so their streams are checked first. */
+  #tellOwnDevices(userIds?: string[]): void {
+    void this.#verify(this.#streamsOf(userIds));
+    this.#send({ type: 'me' }, userIds);
   }
 
   #send(event: LiveEvent, userIds?: string[]): void {

@@ -99,17 +99,20 @@ describe.each([
     ).toBe(403);
   });
 
-  test('signing out ends that session’s stream and no other', async () => {
-    const { org, bo, say, commented } = await setUp();
+  test('signing out ends that session’s stream and no other, and colleagues are not told', async () => {
+    const { org, bo, cy, say, commented } = await setUp();
     const tablet = server.clientFor(await createSession(org.scope(), bo.id));
-    const [phones, tablets] = [
+    const [phones, tablets, cys] = [
       await listen(listener, bo),
       await listen(listener, tablet),
+      await listen(listener, cy),
     ];
     await bo.post('/auth/signout');
     await phones.ended;
     await say('Still there?');
     await tablets.hears(commented);
+    await cys.hears(commented);
+    expect(cys.events).not.toContainEqual({ type: 'people', userIds: [bo.id] });
   });
 });
 

@@ -15,7 +15,7 @@ export async function liveRoutes(app: Api): Promise<void> {
 
   const unsubscribe = services.events.subscribe({
     onEvent: (envelope) => audiences.get(envelope.orgId)?.tell(envelope),
-    onGap: () => audiences.forEach((audience) => audience.resync()),
+    onReconnect: () => audiences.forEach((audience) => audience.resync()),
   });
   const timer = setInterval(
     () => audiences.forEach((audience) => audience.verifyAll()),

@@ -43,7 +43,7 @@ export function signOut(scope: CallerScope): Promise<void> {
       .deleteFrom('sessions')
       .where('tokenHash', '=', tx.caller.tokenHash)
       .execute();
-    tx.publish({ type: 'peopleChanged' }, [tx.caller.id]);
+    tx.publish({ type: 'sessionsChanged' }, [tx.caller.id]);
   });
 }
 
@@ -53,7 +53,7 @@ export async function endSessionsOf(tx: Write, userId: string): Promise<void> {
     .where('orgId', '=', tx.orgId)
     .where('userId', '=', userId)
     .execute();
-  tx.publish({ type: 'peopleChanged' }, [userId]);
+  tx.publish({ type: 'sessionsChanged' }, [userId]);
 }
 
 export async function removeExpiredSessions(

@@ -7,7 +7,7 @@ import { Relay } from './relay.ts';
 type AccountEvent =
   /** The name, photo, role, teams or state of the envelope's `userIds`. Everyone hears `people`. */
   | { type: 'peopleChanged' }
-  /** Their sessions, which are nobody else's business. */
+  /** Their sessions or passkeys, which are nobody else's business. */
   | { type: 'sessionsChanged' }
   /** Its settings, point rules or teams. Everyone hears `organization`. */
   | { type: 'organizationChanged' };
@@ -33,7 +33,7 @@ export interface Envelope {
 export interface Subscriber {
   onEvent(envelope: Envelope): void;
   /** Events from other instances may have been missed. */
-  onGap(): void;
+  onReconnect(): void;
 }
 
 // Keeps an envelope within one NOTIFY.
@@ -54,11 +54,11 @@ function toMessages(envelope: Envelope): string[] {
 export class Events {
   readonly #subscribers = new Set<Subscriber>();
   #relay: Relay | undefined;
-  #isHearing = true;
+  #isConnected = true;
 
   /** False while other instances' events cannot arrive. */
-  get isHearing(): boolean {
-    return this.#isHearing;
+  get isConnected(): boolean {
+    return this.#isConnected;
   }
 
   async joinInstances(
@@ -68,10 +68,10 @@ export class Events {
   ): Promise<void> {
     this.#relay = new Relay(databaseUrl, db, log, {
       onMessage: (message) => this.#deliver(JSON.parse(message) as Envelope),
-      onHearing: (isHearing) => {
-        this.#isHearing = isHearing;
-        if (isHearing)
-          this.#subscribers.forEach((subscriber) => subscriber.onGap());
+      onConnectionChange: (isConnected) => {
+        this.#isConnected = isConnected;
+        if (isConnected)
+          this.#subscribers.forEach((subscriber) => subscriber.onReconnect());
       },
     });
     await this.#relay.listen();

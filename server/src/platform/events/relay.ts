@@ -11,8 +11,8 @@ const HEARTBEAT_MS = 10_000;
 
 export interface RelayListener {
   onMessage(message: string): void;
-  /** Called with false when messages may be going unheard, and with true once they are heard again. */
-  onHearing(isHearing: boolean): void;
+  /** Messages sent while it is disconnected are lost. */
+  onConnectionChange(isConnected: boolean): void;
 }
 
 /**
@@ -55,7 +55,7 @@ export class Relay {
         { err: error },
         'Live events are cut off from the database; reconnecting',
       );
-      this.#listener.onHearing(false);
+      this.#listener.onConnectionChange(false);
       void this.#disconnect();
       this.#timer = setTimeout(() => void this.listen(), RECONNECT_MS);
     };
@@ -72,7 +72,7 @@ export class Relay {
         () => void client.query('select').catch(lost),
         HEARTBEAT_MS,
       );
-      this.#listener.onHearing(true);
+      this.#listener.onConnectionChange(true);
     } catch (error) {
       lost(error);
     }

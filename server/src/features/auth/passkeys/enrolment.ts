@@ -94,7 +94,7 @@ export async function addPasskey(
     },
   );
   return transact(scope, (tx) => {
-    tx.publish({ type: 'peopleChanged' }, [caller.id]);
+    tx.publish({ type: 'sessionsChanged' }, [caller.id]);
     return tx.db
       .insertInto('passkeys')
       .values({
@@ -125,6 +125,6 @@ export async function removePasskey(
       .where('id', '=', id)
       .returning('id')
       .executeTakeFirstOrThrow(() => refusal('not_found.passkey'));
-    tx.publish({ type: 'peopleChanged' }, [caller.id]);
+    tx.publish({ type: 'sessionsChanged' }, [caller.id]);
   });
 }

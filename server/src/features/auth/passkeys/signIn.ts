@@ -65,6 +65,7 @@ export async function signInByPasskey(
       .where('orgId', '=', orgId)
       .where('credentialId', '=', answer.id)
       .execute();
+    tx.publish({ type: 'sessionsChanged' }, [userId]);
     return startSession(tx, userId);
   });
 }
