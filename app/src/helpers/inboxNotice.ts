@@ -7,7 +7,9 @@ export function describeEvent({
   kind,
   actorName,
 }: Pick<Notice, 'kind' | 'actorName'>): string {
-  return t(`inbox.events.${kind}`, { name: actorName ?? t('inbox.someone') });
+  return t([`inbox.events.${kind}`, 'inbox.otherEvent'], {
+    name: actorName ?? t('inbox.someone'),
+  });
 }
 
 export function describeNotice(notice: Notice): string {

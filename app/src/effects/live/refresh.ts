@@ -75,7 +75,10 @@ export function createLiveEventHandler(
   // A person's role and teams decide what their lists hold and what they may do.
   onChange(
     ({ session: { user } }) => [user?.role, user?.teamIds].join(),
-    () => queue({ fast: ['Feed', 'Similar', 'YourTurn', 'Idea'] }),
+    () =>
+      queue({
+        fast: ['Feed', 'Similar', 'YourTurn', 'Idea', 'Inbox', 'Redemptions'],
+      }),
   );
 
   /** Everyone gets every idea's events, so fetch only for ideas that this person may be looking at. */

@@ -7,7 +7,13 @@ export const live = {
     codeSlow:
       'The mail to {{email}} is taking longer than usual. Type its six digits here when it arrives.',
   },
+  order: {
+    unavailable: 'You cannot open this order',
+    unavailableHint:
+      'If the link came by mail, sign in with the address that it was sent to.',
+  },
   inbox: {
+    otherEvent: 'There is news',
     events: { order_placed: '{{name}} ordered a reward' },
     folded: { order_placed: 'Ordered' },
   },

@@ -42,12 +42,15 @@ type Props = { entry: InboxEntry; onPress: () => void };
 export function EntryCard({ entry, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { kind, actor, detail, points, read } = entry;
-  const [icon, tone] = APPEARANCE[kind];
+  // A newer server may send kinds that this release has not heard of.
+  const [icon, tone] = APPEARANCE[kind] ?? ['bell', 'neutral'];
   const reached =
     kind === 'step_advanced'
       ? STEPS.find((step) => step === detail)
       : undefined;
-  const others = entry.otherKinds.filter((other) => other !== 'points_earned');
+  const others = entry.otherKinds
+    .filter((other) => other !== 'points_earned')
+    .filter((other) => other in APPEARANCE);
 
   return (
     <Card onPress={onPress} style={[styles.card, !read && styles.unread]}>

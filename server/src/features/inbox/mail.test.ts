@@ -227,3 +227,27 @@ test('admins are told of an order and its buyer of the outcome, each with a link
   expect(mailsTo(ana)[0]?.text).toContain(`/app/orders/${id}\n`);
   expect(mailsTo(bo)).toEqual([]);
 });
+
+test('a former admin learns no more of orders, from the inbox or from mail that was waiting', async () => {
+  const { org, ana } = await setUp();
+  const ada = await org.addPerson('Ada', { role: 'admin' });
+  const eve = await org.addPerson('Eve', { role: 'admin' });
+  await ideaAt('experiment', ana);
+  const reward = await ada.post('/admin/rewards', {
+    name: 'Coffee',
+    description: '',
+    cost: 1,
+    kind: 'benefit',
+  });
+  Object.assign(outage, { isOn: true, turnedAway: 0 });
+  await ana.post('/redemptions', { rewardId: reward.id });
+  await expect
+    .poll(() => outage.turnedAway, PATIENTLY)
+    .toBeGreaterThanOrEqual(2);
+  await ada.patch(`/admin/people/${eve.id}`, { role: 'member' });
+  outage.isOn = false;
+  await queueRunsDry();
+
+  expect([ada, eve].map((person) => mailsTo(person).length)).toEqual([1, 0]);
+  expect(await eve.get('/inbox')).toMatchObject({ items: [], unreadCount: 0 });
+});

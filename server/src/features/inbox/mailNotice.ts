@@ -1,4 +1,5 @@
 import {
+  canAdminister,
   DAY_MS,
   type MailedKind,
   needsAction,
@@ -142,6 +143,7 @@ async function send(
       'id',
       'email',
       'active',
+      'role',
       'notificationSettings',
       'firstSignedInAt',
     ])
@@ -149,6 +151,7 @@ async function send(
     .where('id', '=', userId)
     .executeTakeFirst();
   if (!user?.active || !takesMail(user, notice.kind)) return;
+  if (notice.kind === 'order_placed' && !canAdminister(user.role)) return;
 
   let { detail } = notice;
   if (notice.commentId) {

@@ -1,4 +1,4 @@
-import type { InboxPage } from '@frontline/core';
+import { canAdminister, type InboxPage } from '@frontline/core';
 import { sql } from 'kysely';
 import {
   PAGE_SIZE,
@@ -12,22 +12,27 @@ import { lookUpPeople } from '../directory/people.ts';
 interface Reader {
   orgId: string;
   userId: string;
+  isAdmin: boolean;
 }
 
+function readerOf({ orgId, caller }: CallerScope): Reader {
+  return { orgId, userId: caller.id, isAdmin: canAdminister(caller.role) };
+}
+
+/** A former admin no longer sees what colleagues ordered. */
+const isVisibleTo = ({ orgId, userId, isAdmin }: Params<Reader>) =>
+  sql<boolean>`"orgId" = ${orgId} and "userId" = ${userId} and (kind <> 'order_placed' or ${isAdmin})`;
+
 const selectUnreadCount = prepare(
-  (_db, { orgId, userId }: Params<Reader>) => sql<{ count: number }>`
+  (_db, reader: Params<Reader>) => sql<{ count: number }>`
     select count(*) from (
-      select from inbox_entries where "orgId" = ${orgId} and "userId" = ${userId} and not read limit 100
+      select from inbox_entries where ${isVisibleTo(reader)} and not read limit 100
     ) unread`,
 );
 
 /** Counted up to 100. */
-export async function countUnread({
-  db,
-  orgId,
-  caller,
-}: CallerScope): Promise<number> {
-  const [row] = await selectUnreadCount(db, { orgId, userId: caller.id });
+export async function countUnread(scope: CallerScope): Promise<number> {
+  const [row] = await selectUnreadCount(scope.db, readerOf(scope));
   return row?.count ?? 0;
 }
 
@@ -53,8 +58,7 @@ const selectEntries = prepare(
           select nullif(text, '') from comments where "orgId" = entry."orgId" and id = entry."commentId"
         ))`.as('detail'),
       )
-      .where('orgId', '=', params.orgId)
-      .where('userId', '=', params.userId)
+      .where(isVisibleTo(params))
       .where(sql<boolean>`("updatedAt", id) < (${params.time}, ${params.id})`)
       .orderBy('updatedAt', 'desc')
       .orderBy('id', 'desc')
@@ -65,10 +69,9 @@ export async function listInbox(
   scope: CallerScope,
   cursor: string | undefined,
 ): Promise<InboxPage> {
-  const { db, orgId, caller } = scope;
   const before = readTimeCursor(cursor);
   const [rows, unreadCount] = await Promise.all([
-    selectEntries(db, { orgId, userId: caller.id, ...before }),
+    selectEntries(scope.db, { ...readerOf(scope), ...before }),
     countUnread(scope),
   ]);
   const { items, nextCursor } = toPage(rows, (row) => [row.updatedAt, row.id]);

@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetOrderQuery } from '../../../api/orders';
 import { Button } from '../../../components/Button';
-import { LoadingOrError } from '../../../components/LoadingOrError';
-import { Screen } from '../../../components/Screen';
+import { OrderGate } from '../../../components/OrderGate';
 import type { ScreenProps } from '../../../constants/routes';
 import { OrderCard } from './OrderCard';
 import { SettleSheet } from './SettleSheet';
@@ -17,8 +16,6 @@ export function OrderToSettleScreen({
   const { t } = useTranslation();
   const query = useGetOrderQuery(route.params.id);
   const [outcome, setOutcome] = useState<SettleBody['status']>();
-  const order = query.currentData;
-  if (!order) return <LoadingOrError query={query} />;
 
   const openAll = () =>
     navigation.navigate(
@@ -30,16 +27,24 @@ export function OrderToSettleScreen({
       { pop: true },
     );
   return (
-    <Screen>
-      <OrderCard order={order} onSettle={setOutcome} />
-      <Button variant="quiet" label={t('admin.orders.all')} onPress={openAll} />
-      {outcome && (
-        <SettleSheet
-          order={order}
-          status={outcome}
-          onClose={() => setOutcome(undefined)}
-        />
+    <OrderGate query={query}>
+      {(order) => (
+        <>
+          <OrderCard order={order} onSettle={setOutcome} />
+          <Button
+            variant="quiet"
+            label={t('admin.orders.all')}
+            onPress={openAll}
+          />
+          {outcome && (
+            <SettleSheet
+              order={order}
+              status={outcome}
+              onClose={() => setOutcome(undefined)}
+            />
+          )}
+        </>
       )}
-    </Screen>
+    </OrderGate>
   );
 }
