@@ -40,6 +40,15 @@ async function write(
   return reply;
 }
 
+/** What the open apps fetched because of a write. The fresh app asks for each query once. */
+async function refetchedAfter(...args: Parameters<typeof write>) {
+  const before = network.requests.length;
+  await write(...args);
+  return network.requests
+    .slice(before)
+    .filter((line, at, all) => all.indexOf(line) < at);
+}
+
 /** A plant with one of everything, in which a member, a manager and an admin hold every query open. */
 async function openPlant() {
   const org = await newOrganization();
@@ -355,11 +364,22 @@ test("a colleague's new name is fetched only where it shows", async () => {
     getPoints: [undefined],
   });
 
-  network.requests = [];
-  await write(ben, 'PATCH /me', [], { displayName: 'Ben Adeyemi' });
-  // The fresh app asks for each once.
-  const askedAgain = network.requests.filter(
-    (line, at, all) => all.indexOf(line) < at,
-  );
-  expect(askedAgain).toEqual([`GET /ideas/${bens.id}/comments?order=newest`]);
+  expect(
+    await refetchedAfter(ben, 'PATCH /me', [], { displayName: 'Ben Adeyemi' }),
+  ).toEqual([`GET /ideas/${bens.id}/comments?order=newest`]);
+});
+
+test('an open idea is fetched once for a change', async () => {
+  const org = await newOrganization();
+  const [ana, ben] = [await org.add('Ana Lima'), await org.add('Ben Okoro')];
+  const { id, updatedAt } = await ideaAt('relate', { author: ben });
+  clients = await openClients([ana]);
+  await clients.hold({ getIdea: [id] });
+
+  expect(
+    await refetchedAfter(ben, 'PATCH /ideas/{id}', [id], {
+      expectedUpdatedAt: updatedAt,
+      title: 'A rail for spanners',
+    }),
+  ).toEqual([`GET /ideas/${id}`]);
 });

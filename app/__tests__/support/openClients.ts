@@ -26,7 +26,6 @@ type Query = [name: string, arg: unknown];
 function comparable(name: string, { data, error }: any) {
   if (error) return { status: error.status };
   if (name === 'getIdea') return { ...data, lastSeenAt: 0, unread: 0 };
-  if (name === 'getPasskeys') return data.map(({ id }: any) => id);
   if (name !== 'getDashboard') return data;
   return {
     ...data,
@@ -34,11 +33,17 @@ function comparable(name: string, { data, error }: any) {
   };
 }
 
+/** Links to files are signed anew at midnight. */
+const withoutSignatures = (shown: unknown) =>
+  JSON.parse(JSON.stringify(shown ?? null).replaceAll(/\?expires=[^"]+/g, ''));
+
 const shownBy = (store: Pick<AppStore, 'getState'>, queries: Query[]) =>
   Object.fromEntries(
     queries.map(([name, arg]) => [
       `${name}(${JSON.stringify(arg) ?? ''})`,
-      comparable(name, endpoints[name].select(arg)(store.getState())),
+      withoutSignatures(
+        comparable(name, endpoints[name].select(arg)(store.getState())),
+      ),
     ]),
   );
 
@@ -64,6 +69,9 @@ async function shownAfresh(open: AppStore, queries: Query[]) {
   return shown;
 }
 
+const countRequests = (line: string) =>
+  network.requests.filter((other) => other === line).length;
+
 let closeClients = () => {};
 afterEach(() => closeClients());
 
@@ -88,6 +96,7 @@ export async function openClients(people: Account[]) {
       ({ store }) => store.getState().session.status === 'signedOut',
     ),
   );
+  network.requests = [];
   for (const { store, person } of clients) await signInAs(store, person);
   const areIdle = () =>
     clients.every(
@@ -96,9 +105,7 @@ export async function openClients(people: Account[]) {
     );
   // Each asks for its profile as it starts, and again once its stream is open.
   await until(
-    () =>
-      network.requests.filter((line) => line === 'GET /me').length >=
-        2 * clients.length && areIdle(),
+    () => countRequests('GET /me') >= 2 * clients.length && areIdle(),
   );
 
   return {
@@ -111,6 +118,9 @@ export async function openClients(people: Account[]) {
         const results = await fetchAll(store, wanted);
         queries.push(...wanted.filter((_, at) => results[at].isSuccess));
       }
+      // One that nobody could fetch would be compared with nothing.
+      const held = clients.flatMap(({ queries }) => queries);
+      expect(wanted.filter((query) => !held.includes(query))).toEqual([]);
     },
 
     async expectFresh(after: string) {
@@ -124,6 +134,8 @@ export async function openClients(people: Account[]) {
         );
       }
       await until(areIdle);
+      // A stream that reconnects refreshes everything, and would hide a missing event.
+      expect(countRequests('GET /events')).toBe(clients.length);
     },
   };
 }

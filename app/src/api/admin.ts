@@ -66,8 +66,6 @@ export const {
     getPointRules: build.query<PointRules, void>({
       query: () => '/admin/point-rules',
       providesTags: ['PointRules'],
-      // Another admin's change sends no live event, so fetch on every visit.
-      keepUnusedDataFor: 0,
     }),
     changePointRules: build.mutation<PointRules, PointRulesChangeBody>({
       query: (data) => ({ method: 'PATCH', url: '/admin/point-rules', data }),
@@ -84,7 +82,6 @@ export const {
         params: { cursor },
       }),
       providesTags: ['Audit'],
-      keepUnusedDataFor: 0,
     }),
   }),
 });

@@ -9,7 +9,10 @@ function names(data: unknown, ids: string[]): boolean {
   return ids.some((id) => text.includes(id));
 }
 
-/** Fetches again those queries with this tag whose data has one of these ids anywhere in it. */
+/**
+ * Fetches again those queries with this tag whose data has one of these ids anywhere in it. A query
+ * that is tagged with the id itself is left to that tag, or each change would fetch it twice.
+ */
 export function refreshNaming(type: TagType, ids: string[]): ApiThunk<void> {
   const { util } = baseApi;
   return async (dispatch, getState) => {
@@ -18,7 +21,12 @@ export function refreshNaming(type: TagType, ids: string[]): ApiThunk<void> {
     const { queries, provided } = getState().api;
     const tags = Object.entries(provided.keys)
       .filter(([, ofQuery]) => ofQuery.some((tag) => tag.type === type))
-      .filter(([key]) => names(queries[key]?.data, ids))
+      .filter(([key, ofQuery]) => {
+        const others = ids.filter((id) =>
+          ofQuery.every((tag) => tag.id !== id),
+        );
+        return names(queries[key]?.data, others);
+      })
       .flatMap(([, ofQuery]) => ofQuery.filter((tag) => tag.type === type));
     if (tags.length > 0) dispatch(util.invalidateTags(tags));
   };

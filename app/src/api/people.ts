@@ -15,8 +15,6 @@ import { byCursor, type Cursor } from './paging';
 
 type Membership = { teamId: string; userId: string; isMember: boolean };
 
-// Every search is an entry of its own, so none is kept once its screen has closed.
-const uncached = { keepUnusedDataFor: 0 };
 const invalidatesTags = ['People', 'Teams'] as const;
 
 /** What the server holds at this moment, where the cache may be older. */
@@ -39,7 +37,6 @@ export const {
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getAccounts: build.infiniteQuery<Page<Account>, AccountsQuery, Cursor>({
-      ...uncached,
       infiniteQueryOptions: byCursor,
       query: ({ queryArg, pageParam: cursor }) => ({
         url: '/admin/people',
@@ -48,7 +45,6 @@ export const {
       providesTags: ['People'],
     }),
     getAccount: build.query<Account, string>({
-      ...uncached,
       query: (id) => `/admin/people/${encodeURIComponent(id)}`,
       providesTags: ['People'],
     }),
@@ -80,7 +76,6 @@ export const {
       invalidatesTags,
     }),
     getTeamSummaries: build.query<TeamSummary[], void>({
-      ...uncached,
       query: () => '/admin/teams',
       transformResponse: (page: Page<TeamSummary>) => page.items,
       providesTags: ['Teams'],

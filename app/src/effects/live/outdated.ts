@@ -84,9 +84,9 @@ export function outdatedBy(event: LiveEvent, listener: Listener): Outdated {
     case 'points':
       return { fast: ['Points', 'Redemptions', 'Me'] };
     case 'rewards':
-      return { fast: ['Rewards', 'Redemptions'] };
+      return { fast: ['Rewards'] };
     case 'me':
-      return { fast: ['Me', 'Teams', 'Organization', 'Passkeys'] };
+      return { fast: ['Me', 'Teams', 'Passkeys'] };
     case 'admin':
       return { fast: ['Audit', 'People', 'Teams', 'Redemptions'] };
     case 'organization':
