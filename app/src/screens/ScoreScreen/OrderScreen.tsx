@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useGetMyOrderQuery } from '../../api/orders';
-import { OrderGate } from '../../components/OrderGate';
 import type { ScreenProps } from '../../constants/routes';
+import { OrderGate } from './OrderGate';
 import { MyOrderCard } from './Orders';
 
 /** Where the notice of a fulfilled or refused order leads. */

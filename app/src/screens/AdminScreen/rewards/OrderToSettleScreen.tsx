@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetOrderQuery } from '../../../api/orders';
 import { Button } from '../../../components/Button';
-import { OrderGate } from '../../../components/OrderGate';
 import type { ScreenProps } from '../../../constants/routes';
+import { OrderGate } from '../../ScoreScreen/OrderGate';
 import { OrderCard } from './OrderCard';
 import { SettleSheet } from './SettleSheet';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toApiError } from '../helpers/apiError';
-import { useBackToFeedAction } from '../hooks/useBackToFeedAction';
-import { EmptyState } from './EmptyState';
-import { LoadingOrError } from './LoadingOrError';
-import { Screen } from './Screen';
+import { toApiError } from '../../helpers/apiError';
+import { useBackToFeedAction } from '../../hooks/useBackToFeedAction';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadingOrError } from '../../components/LoadingOrError';
+import { Screen } from '../../components/Screen';
 
 type Props<Order> = {
   query: { currentData?: Order; error?: unknown; refetch: () => unknown };
