@@ -2,7 +2,7 @@ const support = (file) => `<rootDir>/__tests__/support/${file}`;
 
 // These ship only, or to React Native only, as ES modules.
 const ES_MODULES =
-  '@shopify|@reduxjs|immer|reselect|react-redux|@hookform|eventsource-parser|fast-check|pure-rand';
+  '@shopify|@reduxjs|immer|reselect|react-redux|@hookform|eventsource-parser|fast-check|pure-rand|node-diff3';
 
 // Large, and plain JavaScript already, though inside packages that the preset compiles.
 const NEED_NO_COMPILING = [
@@ -19,6 +19,7 @@ function project(platform, folder) {
   );
   const [libraries, ...ignored] = preset.transformIgnorePatterns;
   const [, babelOptions] = preset.transform[SCRIPTS];
+  const compiler = [support('transformer.js'), babelOptions];
   return {
     ...preset,
     displayName: platform,
@@ -27,7 +28,8 @@ function project(platform, folder) {
     resolver: require.resolve('react-native-reanimated/jest/resolver'),
     transform: {
       ...preset.transform,
-      [SCRIPTS]: [support('transformer.js'), babelOptions],
+      [SCRIPTS]: compiler,
+      '\\.mjs$': compiler,
     },
     transformIgnorePatterns: [
       libraries.replace('(?!(', `(?!(${ES_MODULES}|`),

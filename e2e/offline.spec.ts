@@ -123,6 +123,28 @@ test("one person's queued comment is neither shown nor sent for the next", async
     .toEqual(['Ben: Mine', 'Ana: For my eyes']);
 });
 
+test('signing out works offline, and ends the session on reconnect', async ({
+  org,
+  open,
+}) => {
+  const ana = await org.add('Ana');
+  const page = await open(ana);
+  await page.waitForFunction(() =>
+    performance
+      .getEntriesByType('resource')
+      .some(({ name }) => name.includes('/ProfileScreen-')),
+  );
+  await setOffline(page, true);
+  await page.getByText('Profile', { exact: true }).click();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await expect(page.getByLabel('Work e-mail')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await ana.api.send('GET', '/me')).status)
+    .toBe(401);
+});
+
 test('a draft survives when the cache has filled the storage', async ({
   org,
   open,

@@ -1,4 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Splash } from './components/Splash';
 import { forgetLink } from './helpers/device/links';
 import { useSession } from './hooks/useSession';
@@ -16,6 +17,12 @@ export function Root(): ReactElement {
       forgetLink();
     previous.current = status;
   }, [status, notice]);
+
+  // Sign out is on the Profile, whose code a browser without a service worker cannot get offline.
+  useEffect(() => {
+    if (Platform.OS === 'web' && status === 'signedIn')
+      import('./screens/ProfileScreen/ProfileScreen').catch(() => undefined);
+  }, [status]);
 
   if (status === 'loading') return <Splash />;
   return (

@@ -60,6 +60,8 @@ export type Draft = DraftActions & {
   status: DraftStatus;
   /** Submit was pressed, and the server has not taken it yet. */
   isSubmitQueued: boolean;
+  /** It has become an idea since this form was opened. */
+  isSubmitted: boolean;
   submitPause: SubmitPause | undefined;
   clashes: Clash[];
   /** The server's reason, while the status is `attention`. */
@@ -100,6 +102,9 @@ export function useDraft(formId: string): Draft {
   const id = useAppSelector((state) => currentDraftId(state.outbox, formId));
   const draft = useAppSelector((state) => state.outbox.drafts[id]);
   const closedFields = useAppSelector((state) => state.outbox.closedFields[id]);
+  const isSubmitted = useAppSelector(
+    (state) => state.outbox.closedDrafts[id] === 'submitted',
+  );
   const item = useAppSelector((state) => selectDraftItem(state, id));
   const status = useAppSelector((state) => selectStatus(state, id));
 
@@ -136,6 +141,7 @@ export function useDraft(formId: string): Draft {
     fields: draft?.fields ?? closedFields ?? blankFields,
     status,
     isSubmitQueued: item?.kind === 'submit',
+    isSubmitted,
     submitPause: draft?.submitPause,
     clashes: draft ? clashesOf(draft) : [],
     refusal: item?.refusal ?? null,

@@ -7,7 +7,6 @@ import {
   currentDraftId,
   nextPosition,
   removeDraft,
-  unpark,
   type Stamped,
   type Stored,
 } from './outbox.items';
@@ -45,11 +44,13 @@ function openDraft(
   while (state.closedDrafts[id] === 'discarded')
     id = state.movedDrafts[id] = successorOf(id);
   delete state.closedDrafts[id];
+  // The server has what a draft held when it was submitted, so only what is typed next is a change.
+  const sent = id in state.closedFields ? { fields, updatedAt: '' } : null;
   return (state.drafts[id] ??= {
     id,
     fields,
     createdAt: new Date(now).toISOString(),
-    sent: null,
+    sent,
   });
 }
 
@@ -88,7 +89,9 @@ export const draftReducers = {
     draft.fields = fields;
     pauseSubmit(state, draft, 'edited');
     const save = state.items[`save:${draft.id}`];
-    if (save) unpark(save);
+    // A refused save is queued anew when typing pauses, unless no edit can mend it.
+    if (save?.refusal && save.refusalCode !== ALREADY_SUBMITTED)
+      delete state.items[save.id];
   },
   clashSettled(
     state: OutboxState,

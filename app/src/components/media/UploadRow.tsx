@@ -12,6 +12,7 @@ import { colors, radii, spacing } from '../../theme';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 import { Thumbnail } from './Thumbnail';
 
 export type UploadView = {
@@ -55,6 +56,10 @@ export function UploadRow({
   const { id, kind, caption, status } = upload;
   const name = title ?? (caption || t(`media.kinds.${kind}`));
   const percent = status.is === 'sending' ? Math.floor(status.share * 100) : 0;
+  useAnnouncement(
+    status.is === 'failed' &&
+      `${name}: ${describeUpload(status)}. ${status.reason}`,
+  );
 
   return (
     <View testID="upload" style={styles.frame}>

@@ -22,9 +22,9 @@ import {
 import type { SessionContext } from '../effect';
 import { refusal } from './park';
 import { sendWithdrawals } from './sendWithdrawals';
+import { followDiscard } from './serverDrafts';
 
-const { draftClosed, draftCompared, draftMoved, draftSending, itemRemoved } =
-  outboxActions;
+const { draftClosed, draftCompared, draftSending, itemRemoved } = outboxActions;
 
 const versionOf = (idea: Idea) => ({
   fields: fieldsOf(idea),
@@ -121,15 +121,6 @@ async function reconcile(
       await dispatch(submitDraft(id, idea.updatedAt)),
     );
   }
-}
-
-/** What was typed here since is kept, as a new draft. */
-function followDiscard({ dispatch, getState }: SessionContext, id: string) {
-  const draft = getState().outbox.drafts[id];
-  if (!draft) return;
-  const isKept = hasUnsentChanges(draft);
-  dispatch(isKept ? draftMoved(id) : draftClosed({ id, how: 'discarded' }));
-  showToast(t(isKept ? 'sync.draftMoved' : 'sync.draftGone'), 'info');
 }
 
 /** Brings a draft and the server's copy together and submits it if asked, or rejects with an `ApiError`. */

@@ -1,6 +1,7 @@
 import { baseApi } from '../../api/baseApi';
 import { fetchProfile } from '../../api/session';
 import { onStoredElsewhere } from '../../helpers/device/appEvents';
+import { forgetPictures } from '../../helpers/device/media/pictureCache';
 import {
   clearCache,
   retryAfterClearingCache,
@@ -87,6 +88,7 @@ export function manageSessions(
       Promise.all([
         clearToken(session.token),
         clearCache(),
+        forgetPictures(),
         forgetProfile(session),
       ]),
     );

@@ -3,6 +3,7 @@ import { removeKeptFile } from '../../helpers/device/media/files';
 import type { MediaKind } from '../../helpers/media/localMedia';
 import { backoffMs, wait } from '../../helpers/wait';
 import { outboxActions } from '../../reducers/outbox.reducer';
+import { selectDraftItem } from '../../reducers/outbox.selectors';
 import { uploadActions, type Upload } from '../../reducers/uploads.reducer';
 import {
   selectNextUpload,
@@ -48,6 +49,14 @@ function sendOneByOne(context: SessionContext, kind: MediaKind): void {
     // After a 401 the session is over, so `dispatch` throws and the file waits for its owner.
     if (!isTemporary(error)) {
       dispatch(uploadRefused({ id, message: error.message }));
+      // Its draft may have been discarded on another device, and a save finds that out.
+      const isDraft = ideaId in getState().outbox.drafts;
+      if (
+        error.status === 404 &&
+        isDraft &&
+        !selectDraftItem(getState(), ideaId)
+      )
+        dispatch(outboxActions.saveQueued({ id: ideaId, now: Date.now() }));
       return;
     }
     dispatch(uploadFailed({ id, message: error.message }));

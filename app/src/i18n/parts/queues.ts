@@ -1,11 +1,11 @@
 export const queues = {
   sync: {
     submittedWithout:
-      'This idea was already submitted, without your latest changes. Open it and press Submit to add them, or discard them.',
+      'This idea was already submitted, without your latest changes. Submit it again to add them, or discard them.',
     wasSubmitted:
       'Your draft had already been submitted. To withdraw the idea, archive it.',
     draftMoved:
-      'This draft was discarded on another device. What you wrote here is kept as a new draft.',
+      'This draft was discarded on another device. What you added here is kept as a new draft.',
     draftGone: 'This draft was discarded on another device.',
     commentChanged:
       'On another device you changed this comment to “{{text}}”. Retry replaces that with this one.',
@@ -27,6 +27,7 @@ export const queues = {
   },
   newIdea: {
     submitQueued: 'This idea is waiting to be submitted.',
+    submitted: 'This idea has been submitted.',
     submitPaused: {
       edited:
         'You changed this draft after Submit. Submit it again when it is ready.',

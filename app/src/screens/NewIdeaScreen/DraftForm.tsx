@@ -69,12 +69,13 @@ export function DraftForm({
     onChangeText: (text: string) => draft.save({ [name]: text, teamId }),
   });
 
+  const openIdea = () => navigation.replace('IdeaDetail', { id });
   const submit = handleSubmit(async () => {
     if (hasClashes) return setComparing(true);
     const outcome = await draft.submit();
     // The person may have left this screen during the request.
     if (!navigation.isFocused()) return;
-    if (outcome === 'submitted') navigation.replace('IdeaDetail', { id });
+    if (outcome === 'submitted') openIdea();
     if (outcome === 'waiting') {
       showToast(t('newIdea.queued'), 'info');
       navigation.goBack();
@@ -95,7 +96,11 @@ export function DraftForm({
       footer={
         <>
           {!formState.isSubmitting && (
-            <DraftNotice draft={draft} onCompare={() => setComparing(true)} />
+            <DraftNotice
+              draft={draft}
+              onCompare={() => setComparing(true)}
+              onOpenIdea={openIdea}
+            />
           )}
           <ButtonRow>
             <Button
@@ -133,7 +138,7 @@ export function DraftForm({
       />
       <DraftMedia draftId={id} startWithCamera={startWithCamera} />
       {!draft.fields.sourceIdeaId && (
-        <SimilarIdeas text={`${title} ${relateText}`} />
+        <SimilarIdeas draftId={id} text={`${title} ${relateText}`} />
       )}
       <FormTextField
         {...textField('proposal')}

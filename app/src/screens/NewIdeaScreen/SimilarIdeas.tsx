@@ -12,10 +12,10 @@ const MAX_LETTERS = 200;
 const MAX_SHOWN = 3;
 const PAUSE_MS = 600;
 
-type Props = { text: string };
+type Props = { draftId: string; text: string };
 
 /** Shows nothing without a match or a connection, so that it never holds up a new idea. */
-export function SimilarIdeas({ text }: Props): ReactElement | null {
+export function SimilarIdeas({ draftId, text }: Props): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();
   const words = useDebounced(
@@ -24,11 +24,13 @@ export function SimilarIdeas({ text }: Props): ReactElement | null {
   );
   const worthAsking = online && words.length >= MIN_LETTERS;
   const { data } = useGetSimilarIdeasQuery(worthAsking ? words : skipToken);
-  if (!worthAsking || !data?.items.length) return null;
+  // The draft may have been submitted while its form is open.
+  const others = data?.items.filter(({ id }) => id !== draftId);
+  if (!worthAsking || !others?.length) return null;
 
   return (
     <Panel title={t('newIdea.similar')}>
-      {data.items.slice(0, MAX_SHOWN).map((idea) => (
+      {others.slice(0, MAX_SHOWN).map((idea) => (
         <SimilarIdea key={idea.id} idea={idea} />
       ))}
     </Panel>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { formatRelativeTime } from '../../../helpers/format';
 import { useMe } from '../../../hooks/useMe';
 import type { UnsentComment } from '../../../hooks/useOutboxComments';
@@ -41,6 +42,7 @@ export function UnsentItem({
   const { id, text, status, refusal } = comment;
   const editing = useCommentEditing(id);
   const isEditing = editing.original !== undefined;
+  useAnnouncement(refusal ?? undefined);
   // The outbox has ids but no names, so an edit keeps the mentions unless it drops every `@`.
   const keptIn = (edited: string) =>
     edited.includes('@') ? comment.mentionIds : [];
