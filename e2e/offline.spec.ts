@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, ideaAt, test } from './support/index.ts';
+import { attachFiles, plainPhoto } from './support/media.ts';
 import {
   commentsPath,
   offlineBanner,
@@ -123,20 +124,26 @@ test("one person's queued comment is neither shown nor sent for the next", async
     .toEqual(['Ben: Mine', 'Ana: For my eyes']);
 });
 
-test('signing out works offline, and ends the session on reconnect', async ({
+test('without a service worker, a photo and Sign out work offline', async ({
   org,
   open,
 }) => {
   const ana = await org.add('Ana');
   const page = await open(ana);
-  await page.waitForFunction(() =>
-    performance
+  await page.waitForFunction(() => {
+    const fetched = performance
       .getEntriesByType('resource')
-      .some(({ name }) => name.includes('/ProfileScreen-')),
-  );
+      .map(({ name }) => name)
+      .join();
+    return fetched.includes('/ProfileScreen-') && fetched.includes('/Studio-');
+  });
   await setOffline(page, true);
-  await page.getByText('Profile', { exact: true }).click();
+  await writeDraft(page, 'Written in a dead spot');
+  await attachFiles(page, await plainPhoto());
+  await page.getByRole('button', { name: 'Save draft' }).click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await page.getByRole('button', { name: 'Sign out anyway' }).click();
   await expect(page.getByLabel('Work e-mail')).toBeVisible();
 
   await page.context().setOffline(false);

@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { preloadStudio } from './components/media/capture/studioChunk';
 import { Splash } from './components/Splash';
 import { forgetLink } from './helpers/device/links';
 import { useSession } from './hooks/useSession';
@@ -18,10 +19,11 @@ export function Root(): ReactElement {
     previous.current = status;
   }, [status, notice]);
 
-  // Sign out is on the Profile, whose code a browser without a service worker cannot get offline.
+  // The camera and Sign out must work offline, also in a browser that has no service worker.
   useEffect(() => {
-    if (Platform.OS === 'web' && status === 'signedIn')
-      import('./screens/ProfileScreen/ProfileScreen').catch(() => undefined);
+    if (Platform.OS !== 'web' || status !== 'signedIn') return;
+    preloadStudio();
+    import('./screens/ProfileScreen/ProfileScreen').catch(() => undefined);
   }, [status]);
 
   if (status === 'loading') return <Splash />;

@@ -154,9 +154,11 @@ export function DraftForm({
         value={teamId ?? ''}
         onChange={(chosen) => draft.save({ teamId: chosen })}
       />
-      <Text variant="meta" centered>
-        {t('newIdea.savedAsYouType')}
-      </Text>
+      {!draft.isSubmitted && (
+        <Text variant="meta" centered>
+          {t('newIdea.savedAsYouType')}
+        </Text>
+      )}
       {draft.exists && (
         <Button
           variant="quiet"
