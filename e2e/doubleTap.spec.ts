@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { createAuthenticator } from '../server/test/authenticator.ts';
 import { button, edit, field, ideaPath } from './support/cycle.ts';
+import { STEP_FIELDS } from './support/ideas.ts';
 import { expect, ideaAt, mediaForm, test } from './support/index.ts';
 import { addReward } from './support/rewards.ts';
 import { samplePhoto } from './support/samplePhoto.ts';
@@ -114,6 +115,18 @@ test('a double tap removes one passkey, and does not pass through a closing shee
   await button(page, 'Change name').click();
   await tapRepeatedly(button(page, 'Cancel'), dialogs(page, 0));
   await expect(page).toHaveURL(/profile$/);
+});
+
+test('a double tap on Advance moves one step', async ({
+  org: { admin },
+  open,
+}) => {
+  const idea = await ideaAt('relate', { author: admin });
+  await edit(admin, idea, STEP_FIELDS.experiment);
+  const page = await open(admin, ideaPath(idea), GLOVED);
+  await tapRepeatedly(button(page, 'Advance to Experiment'), () =>
+    expect(button(page, 'Advance to Verify')).toBeVisible(),
+  );
 });
 
 test('a double click retires a reward and does not offer it again', async ({

@@ -1,11 +1,9 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ideaAt } from '../../e2e/support/ideas.ts';
-import { addReward } from '../../e2e/support/rewards.ts';
 import { InviteScreen } from '../src/screens/AdminScreen/people/InviteScreen';
 import { RedemptionsScreen } from '../src/screens/AdminScreen/rewards/RedemptionsScreen';
 import { RewardsScreen } from '../src/screens/AdminScreen/rewards/RewardsScreen';
 import { goOffline } from './support/app';
-import { holdDoubleTapPause } from './support/doubleTapPause';
 import { renderScreen } from './support/render';
 import { newOrganization } from './support/server';
 
@@ -44,18 +42,6 @@ test('a new reward outlives a closed sheet', async () => {
   expect((await admin.api.get('/admin/rewards')).items).toMatchObject([
     { name: 'Late start', cost: 1000, stock: null },
   ]);
-});
-
-test('a reward that has just been retired is not offered again by the second half of a double tap', async () => {
-  const endPause = holdDoubleTapPause();
-  const { admin } = await newOrganization();
-  await addReward(admin);
-  await renderScreen(RewardsScreen, { as: admin });
-  await press('Retire Canteen voucher');
-  const offer = await screen.findByRole('button', { name: /^Offer again/ });
-  expect(offer).toBeDisabled();
-  endPause();
-  await waitFor(() => expect(offer).toBeEnabled());
 });
 
 test('an admin cannot fulfil their own order beside another admin', async () => {

@@ -98,6 +98,8 @@ describe('changed offline here and also on another phone', () => {
     });
 
     await openForm();
+    await screen.findByText('On the other device');
+    expect(screen.queryByText(/Someone else/)).toBeNull();
     await fireEvent.press(await screen.findByText('Keep both'));
     await press('Save choice');
     const both = `${theirs} We spill.`;

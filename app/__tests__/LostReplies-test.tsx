@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import { addReward, earnPoints } from '../../e2e/support/rewards.ts';
 import { SettleSheet } from '../src/screens/AdminScreen/rewards/SettleSheet';
+import { TeamScreen } from '../src/screens/AdminScreen/teams/TeamScreen';
 import { IdeaDetailScreen } from '../src/screens/IdeaDetailScreen/IdeaDetailScreen';
 import { NotSetUpScreen } from '../src/screens/NotSetUpScreen/NotSetUpScreen';
 import { until } from './support/app';
@@ -158,4 +159,18 @@ test('a corrected address on “not set up yet” signs in', async () => {
   await fill('Code', await site.mail.nextCode(`ana@${domain}`));
   await until(() => store.getState().session.status === 'signedIn');
   expect(network.requests).not.toContain('POST /access-requests');
+});
+
+test('removing a team member still offers Undo', async () => {
+  const org = await newOrganization();
+  const team = await org.admin.api.post('/admin/teams', { name: 'Packing' });
+  const ben = await org.add('Ben Cole', { teamIds: [team.id] });
+  await renderScreen(TeamScreen, { as: org.admin, params: { id: team.id } });
+  const lost = network.loseReply(/members/);
+  await press(/^Remove Ben/);
+  await lost;
+  await press('Undo');
+  await waitFor(async () =>
+    expect((await ben.api.get('/me')).teamIds).toEqual([team.id]),
+  );
 });

@@ -1,4 +1,6 @@
+import { StackActions } from '@react-navigation/native';
 import {
+  act,
   fireEvent,
   render,
   screen,
@@ -112,6 +114,31 @@ describe('on iOS', () => {
     await press(/^Add photo or video/);
     await press(/Choose from library/);
     expect(await screen.findByText('Use photo')).toBeOnTheScreen();
+  });
+
+  test('a sheet scrolls from plain text, and its touches stop outside the layer', async () => {
+    await openIdea();
+    await press(/^Add photo or video/);
+    const holders = [];
+    for (
+      let view = screen.getByTestId('overlay');
+      view.parent;
+      view = view.parent
+    ) {
+      if (view.type === 'RNSFullWindowOverlay') holders.push('the layer');
+      if (view.props.onStartShouldSetResponder?.()) holders.push('a view');
+    }
+    expect(holders).toEqual(['the layer', 'a view']);
+  });
+
+  test('a sheet does not stay over the screen that a notice opens', async () => {
+    const { navigation } = await openIdea();
+    await press(/^Add photo or video/);
+    await screen.findByTestId('overlay');
+    await act(() => navigation.dispatch(StackActions.push('Tested', { id })));
+    expect(
+      screen.queryAllByTestId('overlay', { includeHiddenElements: true }),
+    ).toHaveLength(0);
   });
 
   test('Delete task shows its question', async () => {

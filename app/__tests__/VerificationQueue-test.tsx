@@ -7,7 +7,8 @@ import {
 } from '@testing-library/react-native';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import { VerificationQueueScreen } from '../src/screens/VerificationQueueScreen/VerificationQueueScreen';
-import { network } from './support/network';
+import { fill, press } from './support/forms';
+import { lostConnection, network } from './support/network';
 import { renderScreen } from './support/render';
 import { newOrganization } from './support/server';
 
@@ -50,7 +51,6 @@ test('a reject carries the chosen reasons and the comment', async () => {
 
 test("a cancelled reject's reason is kept for Reject, and not sent with Confirm", async () => {
   const { onServer } = await openQueue();
-  const press = async (name: string) => userEvent.press(await button(name));
   await press('Reject');
   await fireEvent.changeText(screen.getByLabelText('Comment'), 'Unsafe.');
   await press('Cancel');
@@ -63,6 +63,61 @@ test("a cancelled reject's reason is kept for Reject, and not sent with Confirm"
   await press('Yes, confirm');
   await screen.findByText('Nothing to verify');
   expect((await onServer()).voting.votes).toMatchObject([{ comment: null }]);
+});
+
+describe('after a lost reply', () => {
+  async function rejectUnanswered(options?: { thenOffline: boolean }) {
+    const queue = await openQueue();
+    await press('Reject');
+    await fill('Comment', 'Too short.');
+    const lost = network.loseReply(/votes$/, options);
+    await press('Yes, reject');
+    await lost;
+    return queue;
+  }
+
+  test('a vote that was counted shows its outcome', async () => {
+    await rejectUnanswered();
+    await screen.findByText(/^Sent back to Experiment/);
+    await screen.findByText('Nothing to verify');
+  });
+
+  test('a correction typed before the network returns can be added as a comment', async () => {
+    const { ana, onServer } = await rejectUnanswered({ thenOffline: true });
+    await screen.findByText(/out of reach/);
+    await fill('Comment', 'Unsafe.');
+    await act(network.goOnline);
+    await screen.findByText(/went through, as Reject/);
+    await press('Add as comment');
+
+    const { id, attempts } = await onServer();
+    expect(attempts[0].votes).toMatchObject([{ comment: 'Too short.' }]);
+    await waitFor(async () =>
+      expect((await ana.api.get(`/ideas/${id}/comments`)).items).toMatchObject([
+        { text: 'Unsafe.' },
+      ]),
+    );
+  });
+
+  test('a changed mind is told which vote was counted', async () => {
+    await openQueue();
+    await press('Confirm');
+    // The first vote arrives, but nothing comes back until the second is sent.
+    let votes = 0;
+    network.intercept(async (request, send) => {
+      const isVote = request.url.endsWith('/votes');
+      if (isVote) votes++;
+      if (votes > 1 || request.url.endsWith('/health')) return send();
+      if (isVote) await send();
+      throw lostConnection();
+    });
+    await press('Yes, confirm');
+    await screen.findAllByText(/out of reach/);
+    await press('Cancel');
+    await press('Reject');
+    await press('Yes, reject');
+    await screen.findByText(/went through, as Confirm/);
+  });
 });
 
 test('an idea that joins the queue waits behind the one being read', async () => {

@@ -5,13 +5,14 @@ import { EDIT_FORMS } from './support/editForms';
 
 type Sends = Record<string, string[]>;
 
-/** Actions that happen once. A test in LostReplies, IdeaDetail or Score loses the reply of each. */
+/** Actions that happen once. A test in LostReplies, IdeaDetail, Score or VerificationQueue loses the reply of each. */
 const TESTED_SINGLY: Sends = {
   Archiving: ['archiveIdea', 'restoreIdea'],
   RedeemSheet: ['redeem'],
   SettleSheet: ['settleOrder'],
   TaskSheet: ['deleteTask'],
   useIdeaWrites: ['advanceIdea'],
+  useVote: ['vote'],
 };
 
 /** Each sets one state outright, so there is no second version to lose and no second copy to make. */
@@ -40,7 +41,6 @@ const SWITCHES: Sends = {
 const LIMITED_BY_SERVER: Sends = {
   InvitationPanel: ['resendInvitation'],
   Verifiers: ['nudgeVerifier'],
-  VoteActions: ['vote'],
 };
 
 /** Steps of signing in, which store nothing that a person wrote. */

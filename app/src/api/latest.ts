@@ -3,6 +3,7 @@ import type {
   Me,
   Order,
   Page,
+  Passkey,
   PointRules,
   Reward,
   Task,
@@ -55,6 +56,7 @@ export function fetchListed<Item>(url: string, id: string): ApiThunk<Item> {
  */
 export const latest = {
   me: () => request<Me>({ url: '/me' }),
+  passkeys: () => request<Page<Passkey>>({ url: '/me/passkeys' }),
   pointRules: () => request<PointRules>({ url: '/admin/point-rules' }),
   idea: (id: string) => request<Idea>({ url: `/ideas/${id}` }),
   timelineEntry: (ideaId: string, matches: (entry: TimelineEntry) => boolean) =>

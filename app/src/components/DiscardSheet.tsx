@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
 type Props = {
-  what: 'draft' | 'edits' | 'comment';
+  what: 'draft' | 'edits' | 'numbers' | 'place';
   visible: boolean;
   onDiscard: () => void;
   onClose: () => void;

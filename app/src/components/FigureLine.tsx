@@ -16,6 +16,12 @@ export function FigureLine({ label, figure }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
-  label: { flex: 1 },
+  // With large text the figure moves below its words, rather than break one.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

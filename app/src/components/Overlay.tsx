@@ -14,19 +14,21 @@ function WindowLayer({ label, onBack, children }: OverlayProps): ReactElement {
   useLayoutEffect(() => fieldBehind?.blur(), [fieldBehind]);
 
   return (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
-      <View
-        testID="overlay"
-        aria-label={label}
-        collapsable={false}
-        onAccessibilityEscape={onBack}
-        // Touches would otherwise bubble to the controls that this is rendered inside.
-        onStartShouldSetResponder={() => true}
-        style={StyleSheet.absoluteFill}
-      >
-        {children}
-      </View>
-    </FullWindowOverlay>
+    // Touches would otherwise bubble to the controls that this is rendered inside. The view that
+    // takes them stays outside the layer, since iOS scrolls nothing inside a view that holds a touch.
+    <View onStartShouldSetResponder={() => true} style={styles.anchor}>
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
+        <View
+          testID="overlay"
+          aria-label={label}
+          collapsable={false}
+          onAccessibilityEscape={onBack}
+          style={StyleSheet.absoluteFill}
+        >
+          {children}
+        </View>
+      </FullWindowOverlay>
+    </View>
   );
 }
 
@@ -57,3 +59,5 @@ function Dialog({
  * as it is mounted. Its children stay where they are in React's tree, and so keep their context.
  */
 export const Overlay = Platform.OS === 'ios' ? WindowLayer : Dialog;
+
+const styles = StyleSheet.create({ anchor: { position: 'absolute' } });

@@ -1,13 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  useEffect,
-  useState,
-  type ComponentProps,
-  type ReactElement,
-} from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { MODAL_FADE_MS } from '../constants/timing';
 import { ConfirmSheet } from './ConfirmSheet';
 import { FormTextField } from './FormTextField';
 import type { TextFieldProps } from './TextField';
@@ -35,18 +29,10 @@ export function RequestSheet({
 }: Props): ReactElement {
   const { initial = '', rule = z.string(), label, ...input } = field ?? {};
   const [error, setError] = useState<unknown>();
-  const { control, handleSubmit, setFocus, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ text: rule })),
     defaultValues: { text: initial },
   });
-
-  // In a browser, a viewer behind the sheet holds on to the focus until the sheet has faded in.
-  const autoFocus = field?.autoFocus;
-  useEffect(() => {
-    if (!autoFocus) return;
-    const timer = setTimeout(() => setFocus('text'), MODAL_FADE_MS);
-    return () => clearTimeout(timer);
-  }, [autoFocus, setFocus]);
 
   const submit = handleSubmit(({ text }) => {
     setError(undefined);

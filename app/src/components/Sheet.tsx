@@ -9,6 +9,7 @@ import { Overlay } from './Overlay';
 import { Rise } from './Rise';
 import { Text } from './Text';
 import { Backdrop } from './Touchable';
+import { useCloseOnLeave } from './useCloseOnLeave';
 import { useIsWide } from './useIsWide';
 
 type Props = {
@@ -31,6 +32,7 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  useCloseOnLeave(visible ? onClose : undefined);
   if (!visible) return null;
 
   return (

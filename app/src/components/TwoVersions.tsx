@@ -21,18 +21,19 @@ export type Resolutions<Name extends string = string> = Partial<
   Record<Name, Resolution>
 >;
 
+type Wording = Record<
+  'lead' | 'theirs' | 'mine' | 'keepTheirs' | 'keepMine',
+  string
+>;
+
 type Props<Name extends string> = {
   fields: Versions<Name>[];
+  /** For when the other version is not someone else's. */
+  wording?: Wording;
   /** Called with a choice for every field. */
   onResolve: (choices: Resolutions<Name>) => void;
   onClose: () => void;
 };
-
-const CHOICES = {
-  theirs: 'conflict.keepTheirs',
-  mine: 'conflict.keepMine',
-  both: 'conflict.keepBoth',
-} as const;
 
 /** A choice holds only for the versions that were on show when it was made. */
 const keyOf = ({ name, theirs, mine }: Versions) =>
@@ -45,10 +46,17 @@ const keyOf = ({ name, theirs, mine }: Versions) =>
  */
 export function TwoVersions<Name extends string>({
   fields,
+  wording,
   onResolve,
   onClose,
 }: Props<Name>): ReactElement {
   const { t } = useTranslation();
+  const words = wording ?? t('conflict', { returnObjects: true });
+  const choiceLabels = {
+    theirs: words.keepTheirs,
+    mine: words.keepMine,
+    both: t('conflict.keepBoth'),
+  };
   const [chosen, setChosen] = useState<Resolutions>({});
   const isDecided = fields.every((field) => chosen[keyOf(field)]);
 
@@ -62,7 +70,7 @@ export function TwoVersions<Name extends string>({
     <ConfirmSheet
       visible
       title={t('conflict.title')}
-      message={t('conflict.lead')}
+      message={words.lead}
       confirmLabel={t('conflict.apply')}
       disabledReason={
         !isDecided && t('conflict.undecided', { count: fields.length })
@@ -77,11 +85,11 @@ export function TwoVersions<Name extends string>({
         return (
           <Panel key={name} title={label}>
             <LabelledText
-              label={t('conflict.theirs')}
+              label={words.theirs}
               text={theirs || t('conflict.empty')}
             />
             <LabelledText
-              label={t('conflict.mine')}
+              label={words.mine}
               text={mine || t('conflict.empty')}
             />
             {both !== undefined && (
@@ -91,7 +99,7 @@ export function TwoVersions<Name extends string>({
               label={t('conflict.whatStays')}
               options={offered.map((value) => ({
                 value,
-                label: t(CHOICES[value]),
+                label: choiceLabels[value],
               }))}
               value={chosen[keyOf(field)]}
               onChange={(choice) =>

@@ -61,9 +61,11 @@ export function useEdit<Fields extends object>({
   type Name = keyof Fields & string;
   const [question, setQuestion] = useState<Question>();
   // Changes that got no reply. The server may hold any of them, and they are no one else's.
-  const unanswered = useRef<Partial<Fields>[]>([]);
-  const wasSent = (name: Name) =>
-    unanswered.current.filter((change) => name in change);
+  const unanswered = useRef<{ id: string; sent: Partial<Fields> }[]>([]);
+  const wasSent = (id: string, name: Name) =>
+    unanswered.current
+      .filter((change) => change.id === id && name in change.sent)
+      .map(({ sent }) => sent);
 
   function versionsOf(name: Name, seen: Fields, theirs: Fields, mine: Fields) {
     const {
@@ -81,11 +83,16 @@ export function useEdit<Fields extends object>({
   }
 
   /** What to store, now that the server holds `theirs`. Undefined if the person does not choose. */
-  async function reconcile(seen: Fields, theirs: Fields, mine: Fields) {
+  async function reconcile(
+    id: string,
+    seen: Fields,
+    theirs: Fields,
+    mine: Fields,
+  ) {
     const wanted = { ...theirs };
     const clashes: Name[] = [];
-    for (const name of touched(seen, mine)) {
-      const known = [seen, mine, ...wasSent(name)];
+    for (const name of touched(id, seen, mine)) {
+      const known = [seen, mine, ...wasSent(id, name)];
       if (known.some((values) => isSameValue(values[name], theirs[name])))
         wanted[name] = mine[name];
       else clashes.push(name);
@@ -109,10 +116,10 @@ export function useEdit<Fields extends object>({
     return wanted;
   }
 
-  function touched(seen: Fields, edited: Fields): Name[] {
+  function touched(id: string, seen: Fields, edited: Fields): Name[] {
     return fieldNames(fields).filter(
       (name) =>
-        !isSameValue(seen[name], edited[name]) || wasSent(name).length > 0,
+        !isSameValue(seen[name], edited[name]) || wasSent(id, name).length > 0,
     );
   }
 
@@ -122,7 +129,7 @@ export function useEdit<Fields extends object>({
     wanted: Fields,
     typed: Fields,
   ): Promise<Fields> {
-    const names = touched(seen, wanted);
+    const names = touched(id, seen, wanted);
     if (names.length === 0) return latest(id);
     try {
       const expected = pickFields(seen, names);
@@ -134,13 +141,13 @@ export function useEdit<Fields extends object>({
         const own = names.filter((name) =>
           isSameValue(wanted[name], typed[name]),
         );
-        unanswered.current.push(pickFields(wanted, own));
+        unanswered.current.push({ id, sent: pickFields(wanted, own) });
       }
       if (error.code !== 'edit_conflict') throw error;
       const theirs = await latest(id);
       if (names.every((name) => isSameValue(seen[name], theirs[name])))
         throw error;
-      const next = await reconcile(seen, theirs, wanted);
+      const next = await reconcile(id, seen, theirs, wanted);
       if (!next) throw error;
       return store(id, theirs, next, typed);
     }
@@ -148,8 +155,11 @@ export function useEdit<Fields extends object>({
 
   return {
     save: async (seen, edited) => {
-      const stored = await store(seen.id ?? '', seen, edited, edited);
-      unanswered.current = [];
+      const { id = '' } = seen;
+      const stored = await store(id, seen, edited, edited);
+      unanswered.current = unanswered.current.filter(
+        (change) => change.id !== id,
+      );
       return stored;
     },
     twoVersions: question ? (

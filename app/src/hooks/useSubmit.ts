@@ -5,7 +5,11 @@ export type Submission = { isLoading: boolean; error?: unknown };
 /** Runs a form's action, one at a time, and holds its failure for the form to show. */
 export function useSubmit<Input = void>(
   action: (input: Input) => Promise<unknown>,
-): [(input: Input) => Promise<void>, Submission] {
+): [
+  submit: (input: Input) => Promise<void>,
+  submission: Submission,
+  clearError: () => void,
+] {
   const [submission, setSubmission] = useState<Submission>({
     isLoading: false,
   });
@@ -22,5 +26,6 @@ export function useSubmit<Input = void>(
     isRunning.current = false;
     setSubmission({ isLoading: false, error });
   }
-  return [submit, submission];
+  const clearError = () => setSubmission({ isLoading: isRunning.current });
+  return [submit, submission, clearError];
 }

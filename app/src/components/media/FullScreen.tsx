@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme';
 import { BesideKeyboard } from '../keyboard';
 import { Overlay } from '../Overlay';
+import { useCloseOnLeave } from '../useCloseOnLeave';
 import { useBrowserBack } from './useBrowserBack';
 
 type Props = { label: string; onBack: () => void; children: ReactNode };
@@ -12,9 +12,8 @@ type Props = { label: string; onBack: () => void; children: ReactNode };
 /** The dark page of the camera and the viewer, over the screen that opened it. */
 export function FullScreen({ label, onBack, children }: Props): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const navigation = useNavigation();
   useBrowserBack(onBack);
-  useEffect(() => navigation.addListener('blur', onBack), [navigation, onBack]);
+  useCloseOnLeave(onBack);
 
   return (
     <Overlay label={label} onBack={onBack}>

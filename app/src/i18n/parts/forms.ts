@@ -7,6 +7,31 @@ export const forms = {
     undecided_one: 'Choose what stays.',
     undecided_other: 'Choose for each of the {{count}} fields.',
     gone: 'This is no longer there.',
+    devices: {
+      theirs: 'On the other device',
+      mine: 'On this device',
+      keepTheirs: 'Keep the other',
+      keepMine: 'Keep this one',
+    },
+  },
+  discard: {
+    numbers: {
+      title: 'Discard these numbers?',
+      message: 'What you wrote in the result stays.',
+    },
+    place: {
+      title: 'Discard this place?',
+      message: 'It is taken off the list.',
+    },
+  },
+  voting: {
+    countedEarlier: {
+      confirm:
+        'Your first try went through, as Confirm. A vote cannot be changed.',
+      reject:
+        'Your first try went through, as Reject. A vote cannot be changed.',
+    },
+    addAsComment: 'Add as comment',
   },
   unanswered: {
     message: '“{{name}}” may be saved already. Saving here corrects it.',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { FigureLine } from '../../components/FigureLine';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useRuler } from '../../components/useRuler';
@@ -40,12 +41,10 @@ export function Figures({ dashboard, onOpen }: Props): ReactElement {
     Math.max(...widths) + AROUND_TILE_TEXT,
   );
   const line = (label: string, amount: number) => (
-    <View accessible style={styles.sum}>
-      <Text style={styles.sumLabel}>{label}</Text>
-      <Text variant="strong">
-        {formatMoney(roundToCents(amount), currency)}
-      </Text>
-    </View>
+    <FigureLine
+      label={label}
+      figure={formatMoney(roundToCents(amount), currency)}
+    />
   );
 
   return (

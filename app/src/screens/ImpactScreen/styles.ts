@@ -10,14 +10,6 @@ export const styles = StyleSheet.create({
     backgroundColor: tones.action.tint,
   },
   roi: { marginTop: -spacing.sm },
-  // With large text the figure moves below its words, rather than break one.
-  sum: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: spacing.md,
-  },
-  sumLabel: { flexGrow: 1, flexShrink: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, gap: 0, padding: spacing.md },
   hint: { marginTop: -spacing.sm },

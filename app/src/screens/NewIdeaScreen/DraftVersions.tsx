@@ -47,6 +47,10 @@ export function DraftVersions({ draft, onClose }: Props): ReactElement {
         mine: describe(clash.field, clash.mine),
         both: bothOf(clash),
       }))}
+      wording={{
+        lead: t('newIdea.clashing'),
+        ...t('conflict.devices', { returnObjects: true }),
+      }}
       onResolve={resolve}
       onClose={onClose}
     />

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { latest } from '../../api/latest';
 import {
   useGetPasskeysQuery,
   useRemovePasskeyMutation,
@@ -11,9 +12,11 @@ import { RequestSheet } from '../../components/RequestSheet';
 import { Sheet } from '../../components/Sheet';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { afterLostReply } from '../../helpers/afterLostReply';
 import { formatDateTime, formatRelativeTime } from '../../helpers/format';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { usePasskeyEnrolment } from '../../hooks/usePasskey';
+import { useAppDispatch } from '../../hooks/useStore';
 
 type Props = { onClose: () => void };
 
@@ -26,9 +29,22 @@ export function PasskeysSheet({ onClose }: Props): ReactElement {
     isLoading,
     refetch,
   } = useGetPasskeysQuery(undefined, { refetchOnMountOrArgChange: true });
+  const dispatch = useAppDispatch();
   const enrolment = usePasskeyEnrolment();
   const [remove] = useRemovePasskeyMutation();
   const [removing, setRemoving] = useState<{ id: string; time: string }>();
+
+  const removeOnce = (id: string) =>
+    afterLostReply(
+      remove(id).unwrap(),
+      async () => {
+        const left = await dispatch(latest.passkeys());
+        return left.items.some((passkey) => passkey.id === id)
+          ? undefined
+          : left;
+      },
+      'not_found',
+    );
 
   return (
     <Sheet
@@ -86,7 +102,7 @@ export function PasskeysSheet({ onClose }: Props): ReactElement {
           message={t('passkeys.removeHint', { time: removing.time })}
           confirmLabel={t('common.remove')}
           disabledReason={offlineReason}
-          onSubmit={() => remove(removing.id).unwrap()}
+          onSubmit={() => removeOnce(removing.id)}
           onClose={() => setRemoving(undefined)}
         />
       )}

@@ -6,18 +6,17 @@ import {
 } from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useVoteMutation } from '../../api/ideas';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { newId } from '../../helpers/newId';
-import { showToast } from '../../helpers/toast';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSavedText } from '../../hooks/useSavedFields';
+import { useSubmit } from '../../hooks/useSubmit';
 import { CommonReasons } from './CommonReasons';
+import { useVote } from './useVote';
 
 type Vote = VoteBody['vote'];
 type Props = { idea: Idea };
@@ -29,7 +28,6 @@ const evidenceOf = (idea: Idea) =>
 export function VoteActions({ idea }: Props): ReactElement {
   const { t } = useTranslation();
   const offlineReason = useOfflineReason();
-  const [castVote, { isLoading, error, reset }] = useVoteMutation();
   const [commentError, setCommentError] = useState<string>();
   const [asking, setAsking] = useState<Vote | null>(null);
   // Each vote keeps its own words, so that a reason to reject never goes out with a confirmation.
@@ -37,8 +35,15 @@ export function VoteActions({ idea }: Props): ReactElement {
   const [remark, setRemark] = useSavedText(`confirm:${idea.id}`);
   const [comment, setComment] =
     asking === 'reject' ? [reason, setReason] : [remark, setRemark];
-  // Sending a vote again after a lost reply repeats its id, so that it counts once.
-  const [ids] = useState(() => ({ confirm: newId(), reject: newId() }));
+  const castVote = useVote(idea, {
+    typed: asking && { vote: asking, comment },
+    onCounted: () => {
+      setReason('');
+      setRemark('');
+      setAsking(null);
+    },
+  });
+  const [submit, { isLoading, error }, clearError] = useSubmit(castVote);
   const [evidenceRead, setEvidenceRead] = useState(() => evidenceOf(idea));
   // A live update can change the evidence behind the open sheet.
   const hasChanged = evidenceRead !== evidenceOf(idea);
@@ -46,7 +51,7 @@ export function VoteActions({ idea }: Props): ReactElement {
 
   const ask = (vote: Vote) => {
     setEvidenceRead(evidenceOf(idea));
-    reset();
+    clearError();
     setCommentError(undefined);
     setAsking(vote);
   };
@@ -54,30 +59,10 @@ export function VoteActions({ idea }: Props): ReactElement {
     setComment(text);
     setCommentError(undefined);
   };
-  const send = async (vote: Vote) => {
+  const send = (vote: Vote) => {
     const text = voteBodySchema.shape.comment.safeParse(comment);
     if (!text.success) return setCommentError(text.error.issues[0]?.message);
-    const { data } = await castVote({
-      ideaId: idea.id,
-      id: ids[vote],
-      vote,
-      round: idea.round,
-      expectedUpdatedAt: idea.updatedAt,
-      comment: text.data ?? null,
-    });
-    if (!data) return;
-    setReason('');
-    setRemark('');
-    setAsking(null);
-    const outcome = t(`voting.voted_${vote}`);
-    showToast(
-      data.pointsEarned > 0
-        ? t('voting.votedAndWon', {
-            outcome,
-            won: t('idea.won', { count: data.pointsEarned }),
-          })
-        : outcome,
-    );
+    void submit({ vote, comment: text.data ?? '' });
   };
 
   function note(): string {
@@ -122,7 +107,7 @@ export function VoteActions({ idea }: Props): ReactElement {
           busy={isLoading}
           error={error}
           disabledReason={offlineReason}
-          onConfirm={() => void send(asking)}
+          onConfirm={() => send(asking)}
           onClose={() => setAsking(null)}
         >
           {asking === 'reject' && (

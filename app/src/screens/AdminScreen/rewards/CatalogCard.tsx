@@ -9,11 +9,9 @@ import { Card } from '../../../components/Card';
 import { CardHeading } from '../../../components/CardHeading';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
-import { DOUBLE_TAP_MS } from '../../../constants/timing';
 import { afterLostReply } from '../../../helpers/afterLostReply';
 import { errorMessage } from '../../../helpers/errorMessage';
 import { showToast } from '../../../helpers/toast';
-import { wait } from '../../../helpers/wait';
 import { useOnline } from '../../../hooks/useOnline';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useSubmit } from '../../../hooks/useSubmit';
@@ -34,18 +32,12 @@ export function CatalogCard({ reward, onEdit }: Props): ReactElement {
       ? t('admin.rewards.unlimited')
       : t('admin.rewards.left', { count: stock }),
   ];
-  const [toggle, { isLoading }] = useSubmit(async () => {
-    // The opposite action takes this button's place, and a double tap must not reach it.
-    const secondTap = wait(DOUBLE_TAP_MS);
-    await afterLostReply(
-      changeReward({ id, active: !active }).unwrap(),
-      async () => {
-        const stored = await dispatch(latest.reward(id));
-        return stored.active === active ? undefined : stored;
-      },
-    ).catch((error: unknown) => showToast(errorMessage(error), 'error'));
-    await secondTap;
-  });
+  const [toggle, { isLoading }] = useSubmit(() =>
+    afterLostReply(changeReward({ id, active: !active }).unwrap(), async () => {
+      const stored = await dispatch(latest.reward(id));
+      return stored.active === active ? undefined : stored;
+    }).catch((error: unknown) => showToast(errorMessage(error), 'error')),
+  );
 
   return (
     <Card>

@@ -3,14 +3,12 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Resolutions } from '../../../components/TwoVersions';
-import { DOUBLE_TAP_MS } from '../../../constants/timing';
 import {
   isTemporary,
   toApiError,
   type ApiError,
 } from '../../../helpers/apiError';
 import { showToast } from '../../../helpers/toast';
-import { wait } from '../../../helpers/wait';
 import {
   afterSaving,
   editState,
@@ -126,8 +124,6 @@ export function useIdeaEditor({
         if (isAnswered) applyReply(reply);
         else await settle(reply);
         onAdvanced(reply);
-        // The next step's button is in the same place, and a gloved double tap must not reach it.
-        await wait(DOUBLE_TAP_MS);
       } else {
         const reply = await writes.save(over, sending);
         applyReply(reply);

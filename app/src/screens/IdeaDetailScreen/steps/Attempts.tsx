@@ -1,11 +1,13 @@
-import type { Attempt } from '@frontline/core';
-import { useState, type ReactElement } from 'react';
+import type { Attempt, Idea } from '@frontline/core';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useGetAttemptsInfiniteQuery } from '../../../api/attempts';
 import { Banner } from '../../../components/Banner';
 import { Result, Trial } from '../../../components/Evidence';
 import { Icon } from '../../../components/Icon';
 import { Panel } from '../../../components/Panel';
+import { ShowMore } from '../../../components/ShowMore';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatRelativeTime } from '../../../helpers/format';
@@ -64,14 +66,39 @@ function EarlierAttempt({ attempt }: { attempt: Attempt }): ReactElement {
   );
 }
 
-export function Attempts({ attempts }: Props): ReactElement | null {
+/** The idea comes with its latest attempts. Earlier ones are fetched on request. */
+export function Attempts({ idea }: { idea: Idea }): ReactElement | null {
   const { t } = useTranslation();
+  const [isAsked, setAsked] = useState(false);
+  const { data, error, isFetching, hasNextPage, fetchNextPage } =
+    useGetAttemptsInfiniteQuery(idea.id, { skip: !isAsked });
+  const fetched = data?.pages.flatMap(({ items }) => items) ?? [];
+  const byRound = new Map(
+    [...fetched, ...idea.attempts].map((attempt) => [attempt.round, attempt]),
+  );
+  const attempts = [...byRound.values()].sort((a, b) => b.round - a.round);
+  // The first page only repeats what came with the idea.
+  const hasOnlyRepeats = hasNextPage && data?.pages.length === 1;
+  useEffect(() => {
+    if (hasOnlyRepeats) void fetchNextPage();
+  }, [hasOnlyRepeats, fetchNextPage]);
+  const loadMore = () => (isAsked ? fetchNextPage() : setAsked(true));
   if (attempts.length === 0) return null;
   return (
     <Panel testID="attempts" title={t('voting.attempts')}>
       {attempts.map((attempt) => (
         <EarlierAttempt key={attempt.round} attempt={attempt} />
       ))}
+      {attempts.length < idea.round - 1 && (
+        <ShowMore
+          list={{
+            error,
+            onRefresh: loadMore,
+            onLoadMore: error ? undefined : loadMore,
+            loadingMore: isFetching,
+          }}
+        />
+      )}
     </Panel>
   );
 }

@@ -1,11 +1,13 @@
 import { MAX_PLACES } from '@frontline/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { DiscardSheet } from '../../../components/DiscardSheet';
 import { IconButton } from '../../../components/IconButton';
 import { SelectField } from '../../../components/SelectField';
 import { TextField } from '../../../components/TextField';
+import { isSameValue } from '../../../helpers/changedFields';
 import { useTeamChoices } from '../../../hooks/useTeamChoices';
 import { colors } from '../../../theme';
 import type { TypedPlace } from '../editing/formValues';
@@ -33,6 +35,13 @@ export function PlacesField({ editor }: EditorProps): ReactElement {
         index === row ? { ...place, ...changes } : place,
       ),
     );
+  // The place itself, since a colleague's save can move the rows behind the question.
+  const [asked, setAsked] = useState<TypedPlace>();
+  const remove = (row: number) =>
+    editor.set(
+      'places',
+      places.filter((_, index) => index !== row),
+    );
 
   return (
     <>
@@ -51,10 +60,7 @@ export function PlacesField({ editor }: EditorProps): ReactElement {
                   color={colors.textMuted}
                   label={t('spreading.removePlace', { number: row + 1 })}
                   onPress={() =>
-                    editor.set(
-                      'places',
-                      places.filter((_, index) => index !== row),
-                    )
+                    name.trim() ? setAsked({ name, teamId }) : remove(row)
                   }
                 />
               )
@@ -84,6 +90,14 @@ export function PlacesField({ editor }: EditorProps): ReactElement {
           onPress={() => editor.set('places', [...places, BLANK_PLACE])}
         />
       )}
+      <DiscardSheet
+        what="place"
+        visible={asked !== undefined}
+        onDiscard={() =>
+          remove(places.findIndex((place) => isSameValue(place, asked)))
+        }
+        onClose={() => setAsked(undefined)}
+      />
     </>
   );
 }

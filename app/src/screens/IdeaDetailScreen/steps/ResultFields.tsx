@@ -3,14 +3,16 @@ import {
   describeMeasurement,
   PERIODS_PER_YEAR,
 } from '@frontline/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { AmountField } from '../../../components/AmountField';
 import { Button } from '../../../components/Button';
 import { ChoiceChips } from '../../../components/ChoiceChips';
+import { DiscardSheet } from '../../../components/DiscardSheet';
 import { MeasuredResult } from '../../../components/MeasuredResult';
 import { TextField } from '../../../components/TextField';
+import { isSameValue } from '../../../helpers/changedFields';
 import { useMe } from '../../../hooks/useMe';
 import {
   BLANK_MEASUREMENT,
@@ -99,6 +101,15 @@ export function ResultFields({ editor }: EditorProps): ReactElement {
   const { t } = useTranslation();
   const typed = editor.values.measurement;
   const { measurement } = readFields(['measurement'], editor.values).fields;
+  const [isAsking, setAsking] = useState(false);
+  const remove = () => editor.set('measurement', null);
+
+  function toggle() {
+    if (!typed) editor.set('measurement', BLANK_MEASUREMENT);
+    else if (isSameValue(typed, BLANK_MEASUREMENT)) remove();
+    else setAsking(true);
+  }
+
   return (
     <>
       {typed && <MeasurementFields editor={editor} typed={typed} />}
@@ -114,9 +125,13 @@ export function ResultFields({ editor }: EditorProps): ReactElement {
         variant={typed ? 'quiet' : 'secondary'}
         icon={typed ? 'x' : 'bar-chart-2'}
         label={t(typed ? 'measuring.remove' : 'measuring.add')}
-        onPress={() =>
-          editor.set('measurement', typed ? null : BLANK_MEASUREMENT)
-        }
+        onPress={toggle}
+      />
+      <DiscardSheet
+        what="numbers"
+        visible={isAsking}
+        onDiscard={remove}
+        onClose={() => setAsking(false)}
       />
     </>
   );

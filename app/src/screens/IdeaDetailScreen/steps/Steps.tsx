@@ -53,7 +53,7 @@ export function Steps({ idea, editor }: Props): ReactElement {
       {earlier.map((step) => (
         <EarlierStep key={step} idea={idea} step={step} editor={editor} />
       ))}
-      <Attempts attempts={idea.attempts} />
+      <Attempts idea={idea} />
       {idea.source && (
         <Panel>
           <LinkedIdeaRow

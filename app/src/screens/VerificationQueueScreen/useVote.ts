@@ -1,0 +1,102 @@
+import type { Idea, Verification, VoteBody } from '@frontline/core';
+import { t } from 'i18next';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useVoteMutation } from '../../api/ideas';
+import { latest } from '../../api/latest';
+import { isTemporary, toApiError } from '../../helpers/apiError';
+import { newId } from '../../helpers/newId';
+import { showToast } from '../../helpers/toast';
+import { useMe } from '../../hooks/useMe';
+import { useOutboxComments } from '../../hooks/useOutboxComments';
+import { useAppDispatch } from '../../hooks/useStore';
+
+export type Ballot = { vote: VoteBody['vote']; comment: string };
+
+type Options = {
+  /** What the open sheet holds. */
+  typed: Ballot | null;
+  onCounted: () => void;
+};
+
+function describeOutcome({ vote, pointsEarned }: Verification): string {
+  const outcome = t(`voting.voted_${vote}`);
+  return pointsEarned > 0
+    ? t('voting.votedAndWon', {
+        outcome,
+        won: t('idea.won', { count: pointsEarned }),
+      })
+    : outcome;
+}
+
+/**
+ * Casts a vote, and says what was counted. The server takes one vote a round from each person and
+ * never changes it, so after a lost reply a correction can only be added as a comment.
+ */
+export function useVote(
+  idea: Idea,
+  { typed, onCounted }: Options,
+): (ballot: Ballot) => Promise<void> {
+  const dispatch = useAppDispatch();
+  const me = useMe();
+  const [castVote] = useVoteMutation();
+  const comments = useOutboxComments(idea.id, undefined);
+  const unanswered = useRef<{ round: number; ballot: Ballot }>(undefined);
+
+  async function findOwnVote(round: number) {
+    const found = await dispatch(latest.idea(idea.id)).catch(() => undefined);
+    return [found?.voting, ...(found?.attempts ?? [])]
+      .flatMap((voting) => voting?.votes ?? [])
+      .find((vote) => vote.verifierId === me.id && vote.round === round);
+  }
+
+  function report(counted: Verification, meant: Ballot) {
+    unanswered.current = undefined;
+    onCounted();
+    const comment = meant.comment.trim();
+    const isSameComment = comment === (counted.comment ?? '');
+    if (isSameComment && meant.vote === counted.vote)
+      return showToast(describeOutcome(counted));
+    showToast(
+      t(`voting.countedEarlier.${counted.vote}`),
+      'info',
+      isSameComment || comment === ''
+        ? undefined
+        : {
+            label: t('voting.addAsComment'),
+            onPress: () => comments.send(comment),
+          },
+    );
+  }
+
+  // The buttons go as soon as the idea shows the vote, even while it is being corrected.
+  const reportUnanswered = useEffectEvent(async () => {
+    if (!unanswered.current) return;
+    const { round, ballot } = unanswered.current;
+    const counted = await findOwnVote(round);
+    if (counted) report(counted, typed ?? ballot);
+  });
+  useEffect(() => () => void reportUnanswered(), []);
+
+  return async (ballot) => {
+    const { round, updatedAt } = idea;
+    const earlier = unanswered.current;
+    unanswered.current = undefined;
+    const counted = await castVote({
+      ideaId: idea.id,
+      id: newId(),
+      vote: ballot.vote,
+      round,
+      expectedUpdatedAt: updatedAt,
+      comment: ballot.comment.trim() || null,
+    })
+      .unwrap()
+      .catch(async (error: unknown) => {
+        const found = await findOwnVote(round);
+        if (found) return found;
+        const mayCount = isTemporary(toApiError(error));
+        unanswered.current = mayCount ? { round, ballot } : earlier;
+        throw error;
+      });
+    report(counted, ballot);
+  };
+}
