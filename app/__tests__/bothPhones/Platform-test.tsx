@@ -125,6 +125,7 @@ test('an idea is written, submitted and opened through the real navigators', asy
 
   await press('Back');
   await waitFor(() => expect(screen.queryByTestId('current-step')).toBeNull());
-  await userEvent.press(screen.getByLabelText(/^Score/));
+  // Not `userEvent`, whose press a busy machine can stretch into a tab's long press.
+  await fireEvent.press(screen.getByLabelText(/^Score/));
   expect(await screen.findByText('Your balance')).toBeOnTheScreen();
 });

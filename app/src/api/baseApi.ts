@@ -43,7 +43,6 @@ export const tagTypes = [
   'Dashboard',
   'People',
   'Teams',
-  'Organization',
   'Passkeys',
   'Audit',
 ] as const;

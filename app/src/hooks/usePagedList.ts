@@ -11,7 +11,10 @@ type PagedQuery<Item> = {
   hasNextPage: boolean;
   isFetching: boolean;
   isFetchingNextPage: boolean;
-  fetchNextPage: () => unknown;
+  fetchNextPage: () => Promise<{
+    data?: InfiniteData<Page<Item>, Cursor>;
+    error?: unknown;
+  }>;
   refetch: () => unknown;
 };
 
@@ -22,6 +25,19 @@ export type PagedListState<Item> = {
   onLoadMore: (() => unknown) | undefined;
   loadingMore: boolean;
 };
+
+/** A refresh that starts again and again must not be chased for ever. */
+const MAX_TRIES = 3;
+
+/** Asked for during a refresh, the next page is dropped for that refresh, so this asks again. */
+async function loadMore<Item>(query: PagedQuery<Item>): Promise<void> {
+  const shown = query.currentData?.pages.length ?? 0;
+  for (let tries = 0; tries < MAX_TRIES; tries++) {
+    const { data, error } = await query.fetchNextPage();
+    if (error || !data?.pages.at(-1)?.nextCursor || data.pages.length > shown)
+      return;
+  }
+}
 
 /** Turns an infinite query's result into the props of `PagedList`. */
 export function usePagedList<Item extends { id: string }>(
@@ -38,7 +54,7 @@ export function usePagedList<Item extends { id: string }>(
     items,
     error: error && !isFetching && !hidesError ? toApiError(error) : undefined,
     onRefresh: query.refetch,
-    onLoadMore: query.hasNextPage ? query.fetchNextPage : undefined,
+    onLoadMore: query.hasNextPage ? () => loadMore(query) : undefined,
     loadingMore: query.isFetchingNextPage,
   };
 }

@@ -32,7 +32,9 @@ function ServerIdea({ route }: Props): ReactElement {
 
   const failure = error && !isFetching ? toApiError(error) : undefined;
 
-  if (failure?.status === 404 || failure?.status === 400) {
+  // It stays missing while a live update asks again.
+  const status = error && toApiError(error).status;
+  if (status === 404 || status === 400) {
     return (
       <Screen>
         <EmptyState

@@ -11,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 import {
   useCheckDomainMutation,
   useRequestAccessMutation,
-  useSendCodeMutation,
 } from '../../api/auth';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -20,12 +19,12 @@ import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { SignInParams } from '../../constants/routes';
-import { toApiError } from '../../helpers/apiError';
 import { useCreateKeptIn } from '../../hooks/useCreate';
 import type { SavedFields } from '../../hooks/useSavedFields';
 import { useSignedOutFields } from '../../hooks/useSignedOutFields';
 import { useSubmit } from '../../hooks/useSubmit';
-import { CodeSheet } from '../WelcomeScreen/CodeSheet';
+import { CodeSheet, type CodeRequest } from '../WelcomeScreen/CodeSheet';
+import { useSendCode } from '../WelcomeScreen/useSendCode';
 
 type Props = NativeStackScreenProps<SignInParams, 'NotSetUp'>;
 
@@ -38,9 +37,9 @@ function AccessForm({
 }: Props & { savedFields: SavedFields }): ReactElement {
   const { t } = useTranslation();
   const [checkDomain] = useCheckDomainMutation();
-  const [sendCode] = useSendCodeMutation();
+  const sendCode = useSendCode();
   const [requestAccess, { isSuccess }] = useRequestAccessMutation();
-  const [signingIn, setSigningIn] = useState<string>();
+  const [signingIn, setSigningIn] = useState<CodeRequest>();
   const { create, unanswered } = useCreateKeptIn(savedFields, {
     send: (fields: AccessRequest, id) =>
       requestAccess({ ...fields, id }).unwrap(),
@@ -65,10 +64,7 @@ function AccessForm({
   const [submit, { isLoading, error }] = useSubmit(async () => {
     const email = await knownAddress();
     if (!email) return handleSubmit(create)();
-    const { error: failure } = await sendCode({ email });
-    // A slow mail server may deliver the code after this phone has given up.
-    if (failure && toApiError(failure).code !== 'timeout') throw failure;
-    setSigningIn(email);
+    setSigningIn(await sendCode(email));
   });
   const isCorrected =
     useWatch({ control, name: 'email' }) !== (route.params?.email ?? '');
@@ -127,7 +123,7 @@ function AccessForm({
         onSubmitEditing={() => submit()}
       />
       {signingIn ? (
-        <CodeSheet email={signingIn} onClose={() => setSigningIn(undefined)} />
+        <CodeSheet {...signingIn} onClose={() => setSigningIn(undefined)} />
       ) : null}
     </Screen>
   );

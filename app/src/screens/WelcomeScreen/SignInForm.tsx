@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useCheckDomainMutation, useSendCodeMutation } from '../../api/auth';
+import { useCheckDomainMutation } from '../../api/auth';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Text } from '../../components/Text';
@@ -14,12 +14,13 @@ import type { SignInParams } from '../../constants/routes';
 import { isTemporary, toApiError, type ApiError } from '../../helpers/apiError';
 import { colors, radii, spacing, typography } from '../../theme';
 import { CodeSheet, type CodeRequest } from './CodeSheet';
+import { useSendCode } from './useSendCode';
 
 export function SignInForm(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<SignInParams>>();
   const [checkDomain] = useCheckDomainMutation();
-  const [sendCode] = useSendCodeMutation();
+  const sendCode = useSendCode();
   const [failure, setFailure] = useState<ApiError>();
   const [awaited, setAwaited] = useState<CodeRequest>();
   const { control, handleSubmit, formState } = useForm({
@@ -36,11 +37,7 @@ export function SignInForm(): ReactElement {
     try {
       const { organizationFound } = await checkDomain({ email }).unwrap();
       if (!organizationFound) return navigation.navigate('NotSetUp', { email });
-      const { error } = await sendCode({ email });
-      if (!error) return setAwaited({ email });
-      // The server goes on waiting for a slow mail server after this phone has given up.
-      if (toApiError(error).code !== 'timeout') throw error;
-      setAwaited({ email, lead: 'codeSlow' });
+      setAwaited(await sendCode(email));
     } catch (error) {
       setFailure(toApiError(error));
     }

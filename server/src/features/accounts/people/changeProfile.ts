@@ -29,7 +29,10 @@ export function changeProfile(
       .where('orgId', '=', tx.orgId)
       .where('id', '=', tx.caller.id)
       .execute();
-    tx.publish({ type: 'peopleChanged' }, [tx.caller.id]);
+    // Notification settings are nobody else's news.
+    tx.publish({ type: displayName === undefined ? 'me' : 'peopleChanged' }, [
+      tx.caller.id,
+    ]);
     return getMe(tx, tx.caller.id);
   });
 }
