@@ -19,6 +19,7 @@ async function compile(file) {
   const core = relative(dirname(file), CORE).replaceAll(sep, '/');
   return code
     .replaceAll('"@frontline/core"', `"${core}/index.js"`)
+    .replaceAll('"@frontline/core/catalog"', `"${core}/words/catalog.js"`)
     .replaceAll(/"(\.\.?\/[^"]+)\.ts"/g, '"$1.js"');
 }
 

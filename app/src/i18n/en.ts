@@ -61,6 +61,8 @@ export const en = {
     Inbox: 'Inbox',
     Search: 'Search',
     Story: 'Story',
+    Order: 'Order',
+    OrderToSettle: 'Order',
   },
   roles: {
     member: 'Member',
@@ -80,6 +82,14 @@ export const en = {
       title: 'Discard this comment?',
       message: 'It was never sent, and cannot be brought back.',
     },
+    numbers: {
+      title: 'Discard these numbers?',
+      message: 'What you wrote in the result stays.',
+    },
+    place: {
+      title: 'Discard this place?',
+      message: 'It is taken off the list.',
+    },
   },
   sync: {
     unreachable: 'The server is out of reach. Check your connection.',
@@ -97,6 +107,31 @@ export const en = {
     open: 'Open',
     newVersion: 'A new version is ready',
     reload: 'Reload',
+    submittedWithout:
+      'This idea was already submitted, without your latest changes. Submit it again to add them, or discard them.',
+    wasSubmitted:
+      'Your draft had already been submitted. To withdraw the idea, archive it.',
+    draftMoved:
+      'This draft was discarded on another device. What you added here is kept as a new draft.',
+    draftGone: 'This draft was discarded on another device.',
+    commentChanged:
+      'On another device you changed this comment to “{{text}}”. Retry replaces that with this one.',
+    keepsFailing: 'The server keeps failing on this. Edit it, or retry later.',
+    withdrawalRefused: 'That could not be taken back. {{reason}}',
+    notWithdrawn: {
+      discard: 'Your draft was not discarded',
+      deleteComment: 'Your comment was not deleted',
+      deleteMedia: 'Your photo or video was not removed',
+    },
+    dismiss: 'Dismiss',
+    withdrawing_one:
+      '{{count}} thing that you took back is waiting to be removed. If it had already arrived, colleagues can see it until then.',
+    withdrawing_other:
+      '{{count}} things that you took back are waiting to be removed. If they had already arrived, colleagues can see them until then.',
+  },
+  unanswered: {
+    message: '“{{name}}” may be saved already. Saving here corrects it.',
+    startAnother: 'Add another',
   },
 
   // Welcome and Not set up yet
@@ -108,13 +143,22 @@ export const en = {
     sendCode: 'Send me a code',
     demo: 'This is a demo with sample data. Look around as:',
     demoAs: 'Sign in as {{role}} {{displayName}}',
-    roles: { member: 'Member', manager: 'Manager', admin: 'Admin' },
+    roles: {
+      member: 'Member',
+      manager: 'Manager',
+      admin: 'Admin',
+    },
     codeTitle: 'Enter your code',
     codeSent: 'We sent six digits to {{email}}. They work for ten minutes.',
     code: 'Code',
     signIn: 'Sign in',
     resend: 'Send a new code',
     resent: 'A new code is on its way.',
+    haveCode: 'I already have a code',
+    codeEarlier:
+      'Type the six digits that we sent to {{email}}. A code works for ten minutes.',
+    codeSlow:
+      'The mail to {{email}} is taking longer than usual. Type its six digits here when it arrives.',
   },
   notSetUp: {
     title: 'Your organization is not set up yet',
@@ -126,6 +170,8 @@ export const en = {
     sent: 'Request sent',
     sentHint: 'You can sign in as soon as your organization is set up.',
     backToSignIn: 'Back to sign-in',
+    emailHint: 'Mistyped? Correct it here to sign in.',
+    continue: 'Continue',
   },
   server: {
     choose: 'Connect to your workplace',
@@ -145,7 +191,11 @@ export const en = {
   // Feed, Search and New idea
   feed: {
     filter: 'Show',
-    filters: { all: 'All', mine: 'Mine', verify: 'Needs my verification' },
+    filters: {
+      all: 'All',
+      mine: 'Mine',
+      verify: 'Needs my verification',
+    },
     newIdea: 'New idea',
     cameraFirst: 'Start with a photo',
     empty: {
@@ -178,6 +228,8 @@ export const en = {
       submitting: 'Waiting to submit',
       sent: 'Saved',
       attention: 'Needs attention',
+      paused: 'Not submitted',
+      clashing: 'Two versions',
     },
   },
   search: {
@@ -210,6 +262,22 @@ export const en = {
     similarMeta: '{{step}} · {{team}}',
     askToJoin: 'Ask to join',
     asked: 'Asked to join',
+    submitQueued: 'This idea is waiting to be submitted.',
+    submitted: 'This idea has been submitted.',
+    submitPaused: {
+      edited:
+        'You changed this draft after Submit. Submit it again when it is ready.',
+      changedElsewhere:
+        'This draft was changed on another device, so it was not submitted. Read it, then submit it again.',
+      discardedElsewhere:
+        'This draft was discarded on another device, so it was not submitted. Your changes are kept here.',
+    },
+    clashing:
+      'This draft was also changed on another device. Choose what stays.',
+    compare: 'Compare',
+    review: 'Review',
+    keepAsDraft: 'Keep as draft',
+    keptAsDraft: 'Kept as a draft. It will not be submitted.',
   },
 
   // Idea detail
@@ -372,6 +440,7 @@ export const en = {
         'They tell us so',
       ],
     },
+    archivedEarlier: 'It was archived already, so this reason was not added.',
   },
   measuring: {
     add: 'Add before and after numbers',
@@ -387,7 +456,12 @@ export const en = {
     timesUnit: 'times',
     timesInvalid: 'Enter a number above 0, up to 1,000,000',
     period: 'Period',
-    per: { day: 'a day', week: 'a week', month: 'a month', year: 'a year' },
+    per: {
+      day: 'a day',
+      week: 'a week',
+      month: 'a month',
+      year: 'a year',
+    },
     unitCost: 'What one unit is worth',
     unitCostInvalid: 'Enter an amount from 0 to 1,000,000,000',
     sentenceHint: 'Leave this empty to use the sentence from your numbers.',
@@ -408,8 +482,6 @@ export const en = {
   },
   conflict: {
     title: 'Two versions',
-    message:
-      'A colleague changed “{{field}}” while you were writing. Choose what stays.',
     theirs: 'Their version',
     mine: 'Your version',
     empty: '(empty)',
@@ -419,6 +491,19 @@ export const en = {
     strandedTitle: 'Your unsaved text',
     strandedMessage:
       'This can no longer be changed, so it was not saved. Copy what you need.',
+    lead: 'Someone else changed this while you were writing.',
+    both: 'Both together',
+    whatStays: 'What stays',
+    apply: 'Save choice',
+    undecided_one: 'Choose what stays.',
+    undecided_other: 'Choose for each of the {{count}} fields.',
+    gone: 'This is no longer there.',
+    devices: {
+      theirs: 'On the other device',
+      mine: 'On this device',
+      keepTheirs: 'Keep the other',
+      keepMine: 'Keep this one',
+    },
   },
   voting: {
     confirm: 'Confirm',
@@ -446,7 +531,6 @@ export const en = {
     voted_confirm: 'Confirmed',
     voted_reject: 'Sent back to Experiment',
     votedAndWon: '{{outcome}}. {{won}}',
-
     changed:
       'The trial or its result has just changed. Read it again, then vote.',
     peers: 'Peer verification',
@@ -474,6 +558,13 @@ export const en = {
     attempt: 'Attempt {{number}}',
     outcome_rejected: 'Rejected {{when}}',
     outcome_changed: 'Changed after a confirmation, {{when}}',
+    countedEarlier: {
+      confirm:
+        'Your first try went through, as Confirm. A vote cannot be changed.',
+      reject:
+        'Your first try went through, as Reject. A vote cannot be changed.',
+    },
+    addAsComment: 'Add as comment',
   },
   people: {
     title: 'People',
@@ -516,6 +607,8 @@ export const en = {
     helpWanted: 'Help wanted',
     helpWantedHint: 'Shows in the Feed, so that colleagues can ask to join.',
     wantsHelp: 'They would welcome another pair of hands.',
+    declineTitle: 'Decline {{name}}?',
+    declineHint: 'Their request to join is removed. They can ask again.',
   },
   comments: {
     empty: 'No comments yet. Leave a note for the next shift.',
@@ -544,6 +637,7 @@ export const en = {
       sent: 'Sent',
       attention: 'Needs attention',
     },
+    text: 'Comment',
   },
   tasks: {
     title: 'Tasks',
@@ -604,13 +698,15 @@ export const en = {
       'This device has no room to keep the file. Free some and try again.',
     preparing: 'Getting it ready',
     notLoaded: 'This could not be opened. Check your connection.',
-    kinds: { photo: 'Photo', video: 'Video' },
+    kinds: {
+      photo: 'Photo',
+      video: 'Video',
+    },
     place: '{{kind}} {{index}} of {{count}}',
     described: '{{place}}: {{caption}}',
     keep: 'Keep it',
     caption: 'Caption',
     captionExample: 'Add a caption',
-
     sources: {
       avatarTitle: 'Profile photo',
       photo: 'Take a photo',
@@ -618,7 +714,6 @@ export const en = {
       videoHint: 'Up to {{seconds}} seconds',
       library: 'Choose from library',
     },
-
     blocked: {
       camera: {
         title: 'Camera access is off',
@@ -640,7 +735,6 @@ export const en = {
         '1. Press the icon at the left of the address bar.\n2. Open the site’s settings or permissions.\n3. Set Camera to Allow, and come back.',
       tryAgain: 'Try the camera again',
     },
-
     camera: {
       title: 'Camera',
       mode: 'Photo or video',
@@ -654,7 +748,6 @@ export const en = {
       silent: 'The microphone is off, so the video has no sound.',
       failed: 'That did not work. Try again.',
     },
-
     review: {
       retake: 'Retake',
       photo: 'Use photo',
@@ -666,19 +759,29 @@ export const en = {
         'There is no preview of this format here. It shows once it is uploaded.',
       discardTitle: 'Discard without attaching?',
       discardMessage: 'What you took, drew or wrote here is lost.',
+      retakeTitle: 'Discard this and take another?',
+      leaveOutTitle: 'Leave this one out?',
     },
-
     markup: {
       canvas: 'Drawing area',
       hint: 'Drag to draw, or tap to place.',
       tool: 'Tool',
-      tools: { arrow: 'Arrow', circle: 'Circle', pen: 'Pen' },
+      tools: {
+        arrow: 'Arrow',
+        circle: 'Circle',
+        pen: 'Pen',
+      },
       ink: 'Colour',
-      inks: { magenta: 'Magenta', yellow: 'Yellow', cyan: 'Cyan' },
+      inks: {
+        magenta: 'Magenta',
+        yellow: 'Yellow',
+        cyan: 'Cyan',
+      },
       undo: 'Undo',
       failed: 'The marks could not be saved. Try again.',
+      discardTitle: 'Discard your marks?',
+      discardMessage: 'The photo stays as it was before.',
     },
-
     upload: {
       draft: 'Saved on this device',
       offline: 'Waiting for a connection',
@@ -693,7 +796,6 @@ export const en = {
       cancelTitle: 'Cancel this upload?',
       cancelMessage: 'The file will not be attached.',
     },
-
     viewer: {
       title: 'Viewer',
       place: '{{index}} of {{count}}',
@@ -719,7 +821,6 @@ export const en = {
       reason: 'Reason',
       reasonHint: 'Shown in the idea’s history.',
     },
-
     compare: {
       title: 'Before and after',
       before: 'Before',
@@ -786,6 +887,7 @@ export const en = {
       points_earned: 'You earned points',
       suggested_for_team: '{{name}} suggests it for your team',
       copied: '{{name}} is trying it in their team',
+      order_placed: '{{name}} ordered a reward',
     },
     folded: {
       added: 'You were added',
@@ -803,7 +905,9 @@ export const en = {
       step_advanced: 'Moved on',
       suggested_for_team: 'Suggested for your team',
       copied: 'Tried in another team',
+      order_placed: 'Ordered',
     },
+    otherEvent: 'There is news',
   },
 
   // Score & rewards and Impact
@@ -811,7 +915,11 @@ export const en = {
     balance: 'Your balance',
     unit_one: 'point',
     unit_other: 'points',
-    sections: { rewards: 'Rewards', history: 'History', orders: 'My orders' },
+    sections: {
+      rewards: 'Rewards',
+      history: 'History',
+      orders: 'My orders',
+    },
     reasons: {
       step_advanced: 'Finished {{step}}',
       verified_peer: 'Voted at {{step}}',
@@ -826,7 +934,10 @@ export const en = {
     noRewardsHint: 'Your admin adds them. Your points keep until then.',
     noOrders: 'No orders yet',
     noOrdersHint: 'Rewards that you redeem appear here, with their status.',
-    kinds: { gift_card: 'Gift card', benefit: 'Benefit' },
+    kinds: {
+      gift_card: 'Gift card',
+      benefit: 'Benefit',
+    },
     stockLeft: '{{count, number}} left',
     redeem: 'Redeem',
     redeemReward: 'Redeem {{name}}',
@@ -843,6 +954,20 @@ export const en = {
       fulfilled: 'Enjoy your reward.',
       refused: 'Your points are back in your balance.',
     },
+    maybePlaced:
+      'Your last try got no reply and may have gone through. Redeem orders this once.',
+    placedEarlier: 'Your last try went through.',
+    showOrder: 'Show order',
+    orderAnother: 'Order another',
+    orderedOnce: {
+      pending: 'You have one order from these tries.',
+      fulfilled: 'Your earlier order was fulfilled. Nothing more was ordered.',
+      refused: 'Your earlier order was refused. Nothing more was ordered.',
+    },
+    dearer_one: 'The cost has gone up to {{count}} point.',
+    dearer_other: 'The cost has gone up to {{count, number}} points.',
+    acceptCost: 'Accept',
+    acceptCostFirst: 'Accept the new cost first.',
   },
   impact: {
     period: 'Period',
@@ -868,9 +993,17 @@ export const en = {
     byStepHint: 'Today, whatever the period',
     stepCount: '{{step}}: {{count}}',
     trend: 'Trend',
-    measures: { completedCount: 'Ideas completed', savings: 'Savings' },
+    measures: {
+      completedCount: 'Ideas completed',
+      savings: 'Savings',
+    },
     trendPoint: 'From {{date}}: {{value}}',
     trendAxis: 'Each bar covers about {{count}} days',
+  },
+  order: {
+    unavailable: 'You cannot open this order',
+    unavailableHint:
+      'If the link came by mail, sign in with the address that it was sent to.',
   },
 
   // Admin and Profile
@@ -921,6 +1054,7 @@ export const en = {
       reactivate: 'Reactivate',
       reactivateTitle: 'Reactivate {{name}}?',
       reactivateMessage: 'They can sign in again, and use their points.',
+      invitationRefused: 'Invitation refused',
     },
     invite: {
       addresses: 'E-mail addresses',
@@ -942,6 +1076,10 @@ export const en = {
       },
       again: 'Invite more',
       correct: 'Correct',
+      unanswered:
+        'Your last list got no reply and may have been sent. Sending again corrects it: an address that you take out is withdrawn.',
+      startAnother: 'New list',
+      withdrawn: 'No longer in the list, so its invitation is withdrawn',
     },
     teams: {
       create: 'New team',
@@ -998,7 +1136,10 @@ export const en = {
         votes: 'Votes',
       },
       own: 'Another admin has to fulfil your own order.',
-      actions: { fulfilled: 'Mark fulfilled', refused: 'Refuse' },
+      actions: {
+        fulfilled: 'Mark fulfilled',
+        refused: 'Refuse',
+      },
       titles: {
         fulfilled: 'Fulfil {{reward}}?',
         refused: 'Refuse {{reward}}?',
@@ -1014,7 +1155,17 @@ export const en = {
           'A gift card’s code, or where to collect it. Only they and admins see it.',
         refused: 'Say why. Only they and admins see it.',
       },
-      settled: { fulfilled: 'Order fulfilled', refused: 'Order refused' },
+      settled: {
+        fulfilled: 'Order fulfilled',
+        refused: 'Order refused',
+      },
+      settledEarlier: {
+        withNote:
+          'This order is settled already, with the note “{{note}}”. Give {{name}} your correction yourself.',
+        withoutNote:
+          'This order is settled already, without a note. Give {{name}} your note yourself.',
+      },
+      all: 'All orders',
     },
     rules: {
       lead: 'A change applies from now on. Points already earned stay as they are.',
@@ -1042,6 +1193,23 @@ export const en = {
       empty: 'Nothing recorded yet',
       emptyHint: 'Every change that an admin makes is listed here.',
     },
+    invitation: {
+      title: 'Invitation',
+      unused: 'They have not signed in yet.',
+      refused:
+        'The mail server knows no mailbox with this address. Check its spelling.',
+      address: 'E-mail address',
+      correct: 'Correct the address',
+      correctMessage:
+        'The invitation goes to the new address, and no longer holds for the old one.',
+      resend: 'Send again',
+      sent: 'The invitation is on its way to {{email}}',
+      withdraw: 'Withdraw',
+      withdrawTitle: 'Withdraw the invitation of {{name}}?',
+      withdrawMessage:
+        'They leave People, and {{email}} can be invited again. An address on one of your domains can still join as a member; deactivate them to prevent that.',
+      withdrawn: 'The invitation was withdrawn',
+    },
   },
   profile: {
     roleAt: '{{role}} at {{organization}}',
@@ -1066,6 +1234,7 @@ export const en = {
       stalled: 'My idea stands still',
       order_fulfilled: 'My order is fulfilled',
       order_refused: 'My order is refused',
+      order_placed: 'Someone orders a reward',
     },
     signOut: 'Sign out',
     unsentTitle: 'Sign out with unsent work?',
@@ -1074,6 +1243,12 @@ export const en = {
     unsent_other:
       '{{count}} items have not been sent yet. They stay on this device, hidden from others, until you sign in here again.',
     signOutAnyway: 'Sign out anyway',
+    removePhotoTitle: 'Remove your photo?',
+    removePhotoHint: 'Colleagues see your initials in its place.',
+    withdrawing_one:
+      '{{count}} thing that you took back has not been removed yet. Colleagues may see it until you sign in here again.',
+    withdrawing_other:
+      '{{count}} things that you took back have not been removed yet. Colleagues may see them until you sign in here again.',
   },
   passkeys: {
     title: 'Passkeys',
@@ -1092,5 +1267,8 @@ export const en = {
       'No passkey was used. Sign in with a code, then add one in Profile.',
     alreadyHere: 'This device already has your passkey.',
     failed: 'This device could not use a passkey. A code still works.',
+    removeTitle: 'Remove this passkey?',
+    removeHint:
+      'The passkey added {{time}} stops working. You can still sign in with a code.',
   },
 } as const;
