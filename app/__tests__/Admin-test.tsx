@@ -44,6 +44,20 @@ test('a new reward outlives a closed sheet', async () => {
   ]);
 });
 
+test('an edit is not dropped by a stray tap outside its sheet', async () => {
+  const { admin } = await newOrganization();
+  const reward = { name: 'Coffee', description: '', cost: 5, kind: 'benefit' };
+  await admin.api.post('/admin/rewards', reward);
+  await renderScreen(RewardsScreen, { as: admin });
+  await press('Edit Coffee');
+  await fill('Name', 'Espresso');
+  await press('Close');
+  await screen.findByText('Discard your changes?');
+  await press('Discard');
+  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  expect((await admin.api.get('/admin/rewards')).items).toMatchObject([reward]);
+});
+
 test('an admin cannot fulfil their own order beside another admin', async () => {
   const org = await newOrganization();
   await org.add('Ben Admin', { role: 'admin' });

@@ -47,8 +47,9 @@ const LIMITED_BY_SERVER: Sends = {
 const SIGNING_IN: Sends = {
   CodeSheet: ['sendCode', 'verifyCode'],
   DemoSignIn: ['demoSignIn'],
-  NotSetUpScreen: ['checkDomain', 'sendCode'],
-  SignInForm: ['checkDomain', 'sendCode'],
+  NotSetUpScreen: ['checkDomain'],
+  SignInForm: ['checkDomain'],
+  useSendCode: ['sendCode'],
   usePasskey: [
     'beginEnrolment',
     'addPasskey',

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -17,6 +17,8 @@ type Props = {
   busy?: boolean;
   disabledReason?: string | false | null;
   error?: unknown;
+  /** Closing would drop what was typed, so any way out but Cancel asks first. */
+  hasEdits?: boolean;
   children?: ReactNode;
 };
 
@@ -29,13 +31,16 @@ export function ConfirmSheet({
   busy,
   disabledReason,
   error,
+  hasEdits,
   children,
   ...sheet
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const [isAsking, setIsAsking] = useState(false);
   return (
     <Sheet
       {...sheet}
+      onDismiss={hasEdits ? () => setIsAsking(true) : undefined}
       footer={
         <>
           <ErrorNotice error={error} />
@@ -58,6 +63,17 @@ export function ConfirmSheet({
     >
       {message ? <Text>{message}</Text> : null}
       {children}
+      {isAsking && (
+        <ConfirmSheet
+          visible
+          danger
+          title={t('discard.edits.title')}
+          message={t('discard.edits.message')}
+          confirmLabel={t('common.discard')}
+          onConfirm={sheet.onClose}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ type Field = Omit<TextFieldProps, 'value'> & {
 
 type Props = Omit<
   ComponentProps<typeof ConfirmSheet>,
-  'visible' | 'busy' | 'error' | 'onConfirm'
+  'visible' | 'busy' | 'error' | 'hasEdits' | 'onConfirm'
 > & {
   field?: Field;
   /** Given the field's text as its rule reads it. Rejects with the server's refusal. */
@@ -46,6 +46,8 @@ export function RequestSheet({
       {...sheet}
       busy={formState.isSubmitting}
       error={error}
+      // A field that reports its text keeps it elsewhere.
+      hasEdits={formState.isDirty && !field?.onChangeText}
       onConfirm={submit}
     >
       {children}

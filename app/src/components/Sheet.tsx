@@ -16,6 +16,8 @@ type Props = {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** In place of `onClose` for the X, Back and a tap outside, which may be slips. */
+  onDismiss?: () => void;
   /** Stays in view while the content scrolls. Usually a `ButtonRow`. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -26,6 +28,7 @@ export function Sheet({
   visible,
   title,
   onClose,
+  onDismiss = onClose,
   footer,
   children,
 }: Props): ReactElement | null {
@@ -36,7 +39,7 @@ export function Sheet({
   if (!visible) return null;
 
   return (
-    <Overlay fades label={title} onBack={onClose}>
+    <Overlay fades label={title} onBack={onDismiss}>
       <BesideKeyboard
         style={[
           styles.scrim,
@@ -63,7 +66,7 @@ export function Sheet({
               icon="x"
               label={t('common.close')}
               color={colors.textMuted}
-              onPress={onClose}
+              onPress={onDismiss}
             />
           </View>
           <ShrinkingScroll
@@ -74,7 +77,7 @@ export function Sheet({
           </ShrinkingScroll>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Rise>
-        <Backdrop onPress={onClose} />
+        <Backdrop onPress={onDismiss} />
       </BesideKeyboard>
     </Overlay>
   );

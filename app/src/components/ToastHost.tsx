@@ -56,10 +56,18 @@ const config = {
 } satisfies Record<ToastKind, unknown>;
 
 const BELOW_HEADER = 68;
+/** A button that is still sliding in slips away under the finger. */
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={config} topOffset={top + BELOW_HEADER} />;
+  return (
+    <Toast
+      config={config}
+      animationConfig={AT_ONCE}
+      topOffset={top + BELOW_HEADER}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

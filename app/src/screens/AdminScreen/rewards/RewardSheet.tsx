@@ -53,7 +53,7 @@ export function RewardSheet({ reward, onClose }: Props): ReactElement {
   const offlineReason = useOfflineReason();
   const [unfinished, keep] = useSavedFields('new-reward');
   const { edit, creation } = useRewardWrites();
-  const { control, handleSubmit, subscribe } = useForm({
+  const { control, formState, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: reward ? toText(reward) : { ...BLANK, ...unfinished },
   });
@@ -86,6 +86,7 @@ export function RewardSheet({ reward, onClose }: Props): ReactElement {
       busy={isLoading}
       disabledReason={offlineReason}
       error={error}
+      hasEdits={reward && formState.isDirty}
       onConfirm={handleSubmit(save)}
       onClose={onClose}
     >

@@ -1,6 +1,6 @@
 import type { Idea, Task } from '@frontline/core';
 import { useState, type ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDeleteTaskMutation } from '../../../api/tasks';
 import { Button } from '../../../components/Button';
@@ -22,6 +22,7 @@ export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { control, keepText, save, request, creation, twoVersions } =
     useTaskForm(idea, task, onClose);
+  const { isDirty } = useFormState({ control });
   const offlineReason = useOfflineReason();
   const [deleteTask] = useDeleteTaskMutation();
   const [isAsking, setIsAsking] = useState(false);
@@ -46,6 +47,7 @@ export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
       busy={request.isLoading}
       disabledReason={offlineReason}
       error={request.error}
+      hasEdits={task && isDirty}
       onConfirm={save}
       onClose={close}
     >
