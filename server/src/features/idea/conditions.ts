@@ -39,8 +39,9 @@ export const IN_FEED: Record<
   FeedFilter,
   (viewer: ValuesOrParams<Viewer>) => Condition
 > = {
+  // Not `= any`, which the planner would add to the scan of each team and so lose the index's order.
   all: (viewer) =>
-    sql`(ideas."teamId" = any(${viewer.teamIds}) and step <> 'archived' and ${visibleTo(viewer)})`,
+    sql`(array_position(${viewer.teamIds}, ideas."teamId") is not null and step <> 'archived' and ${visibleTo(viewer)})`,
   mine: (viewer) =>
     sql`(id = any(array(${ideaIdsOf(viewer)})) and ${visibleTo(viewer)})`,
   verify: inQueueOf,
