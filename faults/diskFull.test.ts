@@ -84,9 +84,14 @@ test.runIf(canMount)(
   async () => {
     const disk = smallDisk();
     const server = await scratchServer({ dataDir: join(disk, 'data') });
-    const author = (await createOrganization(server)).admin;
-    const newDraft = () =>
-      author.api.send('POST', '/ideas', {
+    const org = await createOrganization(server);
+    const author = org.admin;
+    // They take turns, since one person's writes have a rate limit.
+    const writers = [author];
+    for (const name of ['Ana', 'Ben', 'Cy', 'Di'])
+      writers.push(await org.add(name));
+    const newDraft = ({ api } = author) =>
+      api.send('POST', '/ideas', {
         title: 'A long one',
         relateText: randomBytes(5000).toString('hex'),
       });
@@ -98,11 +103,12 @@ test.runIf(canMount)(
     let saved = 0;
     let reply;
     do {
-      reply = await newDraft();
+      const writer = writers[saved % writers.length];
+      reply = await newDraft(writer);
       if (reply.status >= 300) break;
       saved++;
       // One person may keep only so many drafts.
-      reply = await author.api.send('POST', `/ideas/${reply.body.id}/submit`);
+      reply = await writer.api.send('POST', `/ideas/${reply.body.id}/submit`);
     } while (reply.status < 300);
     expect(reply.status).toBe(503);
     const read = async () => (await author.api.send('GET', '/ideas')).status;
@@ -113,7 +119,10 @@ test.runIf(canMount)(
     await expect.poll(read, { timeout: 60_000 }).toBe(200);
     await author.api.get('/health');
     expect((await newDraft()).status).toBe(201);
-    expect(await everyItem(author, '/ideas')).toHaveLength(saved + 1);
+    const stored = await Promise.all(
+      writers.map((writer) => everyItem(writer, '/ideas?filter=mine')),
+    );
+    expect(stored.flat()).toHaveLength(saved + 1);
     console.log(`No room for the log: ${saved} ideas acknowledged, none lost`);
   },
 );

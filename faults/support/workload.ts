@@ -27,7 +27,9 @@ export async function everyItem({ api }: Account, path: string) {
   let cursor;
   do {
     const page = await api.get(
-      cursor ? `${path}?cursor=${encodeURIComponent(cursor)}` : path,
+      cursor
+        ? `${path}${path.includes('?') ? '&' : '?'}cursor=${encodeURIComponent(cursor)}`
+        : path,
     );
     items.push(...page.items);
     cursor = page.nextCursor;
