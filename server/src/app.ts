@@ -18,6 +18,11 @@ import { mediaRoutes } from './features/media/routes.ts';
 import { pointsRoutes } from './features/points/routes.ts';
 import { rewardsRoutes } from './features/rewards/routes.ts';
 import { tasksRoutes } from './features/tasks/routes.ts';
+import { peerReviewRoutes } from './features/peerReview/routes.ts';
+import { readingsRoutes } from './features/readings/routes.ts';
+import { supportRoutes } from './features/support/routes.ts';
+import { reportsRoutes } from './features/reports/routes.ts';
+import { boardsRoutes } from './features/boards/routes.ts';
 import { getIdea } from './features/views/detail.ts';
 import { viewsRoutes } from './features/views/routes.ts';
 import { startJobs } from './jobs.ts';
@@ -43,6 +48,11 @@ const FEATURES: ((app: Api) => void | Promise<void>)[] = [
   commentsRoutes,
   tasksRoutes,
   mediaRoutes,
+  peerReviewRoutes,
+  readingsRoutes,
+  supportRoutes,
+  reportsRoutes,
+  boardsRoutes,
   inboxRoutes,
   liveRoutes,
   demoRoutes,

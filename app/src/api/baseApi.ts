@@ -24,7 +24,7 @@ const baseQuery: BaseQueryFn<
   }
 };
 
-/** `Idea`, `Comments`, `Tasks` and `Timeline` take the idea's id. */
+/** `Idea`, `Comments`, `Tasks`, `Timeline` and `Readings` take the idea's id. */
 export const tagTypes = [
   'Me',
   'Feed',
@@ -34,6 +34,10 @@ export const tagTypes = [
   'Comments',
   'Tasks',
   'Timeline',
+  'Readings',
+  'Board',
+  'WallLinks',
+  'Reports',
   'YourTurn',
   'Inbox',
   'Points',

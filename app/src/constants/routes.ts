@@ -22,6 +22,7 @@ export type AdminParams = {
   AdminPointRules: undefined;
   AdminOrganization: undefined;
   AdminActions: undefined;
+  AdminReports: undefined;
 };
 
 export type AdminScreenProps<Name extends keyof AdminParams> =
@@ -37,7 +38,17 @@ export type TabParams = {
 
 export type RootParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  NewIdea: { draftId?: string; camera?: boolean } | undefined;
+  NewIdea:
+    | {
+        draftId?: string;
+        camera?: boolean;
+        teamId?: string;
+        sourceIdeaId?: string;
+      }
+    | undefined;
+  AlreadyFixed: { draftId?: string } | undefined;
+  Board: { teamId?: string } | undefined;
+  Huddle: { teamId: string };
   IdeaDetail: {
     id: string;
     focus?: 'comments' | 'tasks' | 'people' | 'history';

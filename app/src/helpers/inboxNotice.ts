@@ -36,5 +36,11 @@ export function openNotice(
       return navigation.navigate('OrderToSettle', { id: place.id });
     case 'score':
       return navigation.navigate('Tabs', { screen: 'Score' }, { pop: true });
+    case 'reports':
+      return navigation.navigate(
+        'Tabs',
+        { screen: 'Admin', params: { screen: 'AdminReports', initial: false } },
+        { pop: true },
+      );
   }
 }

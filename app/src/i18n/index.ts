@@ -1,10 +1,24 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
+import { steps } from './parts/steps';
+import { peers } from './parts/peers';
+import { floor } from './parts/floor';
+import { board } from './parts/board';
+import { help } from './parts/help';
+import { uploads } from './parts/uploads';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: {
+      translation: typeof en &
+        typeof steps &
+        typeof peers &
+        typeof floor &
+        typeof board &
+        typeof help &
+        typeof uploads;
+    };
   }
 }
 
@@ -15,3 +29,5 @@ void i18next.use(initReactI18next).init({
   // React shows strings as text, so escaping them would show the entities.
   interpolation: { escapeValue: false },
 });
+for (const part of [steps, peers, floor, board, help, uploads])
+  i18next.addResourceBundle('en', 'translation', part, true, true);

@@ -7,6 +7,7 @@ import { AdminScreen } from '../screens/AdminScreen/AdminScreen';
 import { InviteScreen } from '../screens/AdminScreen/people/InviteScreen';
 import { PeopleScreen } from '../screens/AdminScreen/people/PeopleScreen';
 import { PersonScreen } from '../screens/AdminScreen/people/PersonScreen';
+import { ReportsScreen } from '../screens/AdminScreen/reports/ReportsScreen';
 import { RedemptionsScreen } from '../screens/AdminScreen/rewards/RedemptionsScreen';
 import { RewardsScreen } from '../screens/AdminScreen/rewards/RewardsScreen';
 import { OrganizationScreen } from '../screens/AdminScreen/settings/OrganizationScreen';
@@ -37,6 +38,7 @@ export function AdminNavigation(): ReactElement {
       <Stack.Screen name="AdminRedemptions" component={RedemptionsScreen} />
       <Stack.Screen name="AdminPointRules" component={PointRulesScreen} />
       <Stack.Screen name="AdminOrganization" component={OrganizationScreen} />
+      <Stack.Screen name="AdminReports" component={ReportsScreen} />
       <Stack.Screen name="AdminActions" component={ActionsScreen} />
     </Stack.Navigator>
   );

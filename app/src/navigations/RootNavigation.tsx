@@ -6,6 +6,7 @@ import type { RootParams } from '../constants/routes';
 import { streamPushChannel } from '../effects/live/streamPush';
 import { IdeaDetailScreen } from '../screens/IdeaDetailScreen/IdeaDetailScreen';
 import { InboxScreen } from '../screens/InboxScreen/InboxScreen';
+import { AlreadyFixedScreen } from '../screens/NewIdeaScreen/AlreadyFixedScreen';
 import { NewIdeaScreen } from '../screens/NewIdeaScreen/NewIdeaScreen';
 import { OrderScreen } from '../screens/ScoreScreen/OrderScreen';
 import { SearchScreen } from '../screens/SearchScreen/SearchScreen';
@@ -19,6 +20,12 @@ import { TabNavigation } from './TabNavigation';
 
 const StoryScreen = lazy(async () => ({
   default: (await import('../screens/StoryScreen/StoryScreen')).StoryScreen,
+}));
+const BoardScreen = lazy(async () => ({
+  default: (await import('../screens/BoardScreen/BoardScreen')).BoardScreen,
+}));
+const HuddleScreen = lazy(async () => ({
+  default: (await import('../screens/HuddleScreen/HuddleScreen')).HuddleScreen,
 }));
 const OrderToSettleScreen = lazy(async () => ({
   default: (await import('../screens/AdminScreen/rewards/OrderToSettleScreen'))
@@ -44,12 +51,15 @@ export function RootNavigation(): ReactElement {
       >
         <Stack.Screen name="Tabs" component={TabNavigation} />
         <Stack.Screen name="NewIdea" component={NewIdeaScreen} />
+        <Stack.Screen name="AlreadyFixed" component={AlreadyFixedScreen} />
         <Stack.Screen name="IdeaDetail" component={IdeaDetailScreen} />
         <Stack.Screen name="Story" component={StoryScreen} />
         <Stack.Screen
           name="VerificationQueue"
           component={VerificationQueueScreen}
         />
+        <Stack.Screen name="Board" component={BoardScreen} />
+        <Stack.Screen name="Huddle" component={HuddleScreen} />
         <Stack.Screen name="Inbox" component={InboxScreen} />
         <Stack.Screen name="Order" component={OrderScreen} />
         <Stack.Screen name="OrderToSettle" component={OrderToSettleScreen} />

@@ -13,8 +13,10 @@ import { ideaFieldsSchema } from './ideaFields.ts';
 import { mediaSchema } from './media.ts';
 import { personSchema } from './person.ts';
 import { pointRulesSchema, shareSchema } from './points.ts';
-import { dueTaskSchema } from './tasks.ts';
 import { attemptSchema, votingSchema } from './votes.ts';
+import { peerReviewShape } from './peerReview.ts';
+import { readingsShape } from './readings.ts';
+import { supportShape } from './support.ts';
 
 const stepSchema = z.enum(STEPS);
 
@@ -32,7 +34,28 @@ export const ideaCardSchema = z.object({
   thumbnailUrl: z.string().nullable(),
   blurhash: z.string().nullable(),
   commentCount: z.int(),
+  supportCount: z.int(),
   helpWanted: z.boolean(),
+  /** It was rejected, and no result has been sent since. */
+  sentBack: z.boolean(),
+  hasConcern: z.boolean(),
+  /** Who, outside its people, holds its next open task. */
+  waitingOn: z
+    .object({
+      type: z.enum(['team', 'person']),
+      id: idSchema,
+      name: z.string(),
+    })
+    .nullable(),
+  /** Of a done idea: the thumbnails of its Before and After, and what it measured. */
+  win: z
+    .object({
+      beforeUrl: z.string().nullable(),
+      afterUrl: z.string().nullable(),
+      what: z.string().nullable(),
+      percentChange: z.number().nullable(),
+    })
+    .nullable(),
   stalled: z.boolean(),
   /** Someone else has done something since the caller last opened it. */
   unread: z.boolean(),
@@ -81,6 +104,9 @@ export type LinkedIdea = z.infer<typeof linkedIdeaSchema>;
 /** GET /ideas/{id}, and the reply of every write to an idea except a vote. */
 export const ideaSchema = ideaCardSchema.extend({
   ...ideaFieldsSchema.shape,
+  ...peerReviewShape,
+  ...readingsShape,
+  ...supportShape,
   /** `verifyResult` is the measurement's sentence, and follows it until someone writes their own. */
   resultIsGenerated: z.boolean(),
   orgId: idSchema,
@@ -191,15 +217,3 @@ export type IdeasQuery = z.input<typeof ideasQuerySchema>;
 export const similarQuerySchema = z.object({
   q: textSchema('text', 0, 500),
 });
-
-/** GET /your-turn */
-export const yourTurnSchema = z.object({
-  /** Counted up to 100. */
-  votesOwed: z.int(),
-  unreadCount: z.int(),
-  tasks: z.array(dueTaskSchema),
-  readyIdeas: z.array(
-    ideaCardSchema.pick({ id: true, title: true, step: true }),
-  ),
-});
-export type YourTurn = z.infer<typeof yourTurnSchema>;

@@ -20,7 +20,7 @@ export type LiveEvent =
       type: 'idea';
       ideaId: string;
       teamId: string;
-      change: 'idea' | 'comments' | 'tasks' | 'media' | 'deleted';
+      change: 'idea' | 'comments' | 'tasks' | 'media' | 'readings' | 'deleted';
       /** Only its own people hear of it, so it is the listener's whatever its team. */
       isPrivate?: true;
     }
@@ -49,13 +49,16 @@ const PANELS: Partial<Record<InboxKind, IdeaPlace['focus']>> = {
   commented: 'comments',
   mentioned: 'comments',
   task_assigned: 'tasks',
+  task_taken: 'tasks',
+  task_done: 'tasks',
+  task_declined: 'tasks',
   join_requested: 'people',
 };
 
 export type NoticePlace =
   | ({ type: 'idea' } & IdeaPlace)
   | { type: 'order' | 'orderToSettle'; id: string }
-  | { type: 'score' };
+  | { type: 'score' | 'reports' };
 
 /** Where a notice leads, in the app and from a mail. */
 export function placeOfNotice({
@@ -63,6 +66,7 @@ export function placeOfNotice({
   ideaId,
   orderId,
 }: Pick<Notice, 'kind' | 'ideaId' | 'orderId'>): NoticePlace {
+  if (kind === 'reported') return { type: 'reports' };
   if (ideaId) return { type: 'idea', id: ideaId, focus: PANELS[kind] };
   if (!orderId) return { type: 'score' };
   return {

@@ -7,12 +7,23 @@ import {
   optionalTextSchema,
   timeSchema,
 } from './common.ts';
+import { personSchema } from './person.ts';
+
+/** What holds a file that is not a step's own. */
+export const mediaParentSchema = z.object({
+  type: z.enum(['comment', 'vote', 'check']),
+  id: idSchema,
+});
+export type MediaParent = z.infer<typeof mediaParentSchema>;
 
 /** Its URLs are signed, expire, and are relative to the server. */
 export const mediaSchema = z.object({
   id: idSchema,
   ideaId: idSchema,
   step: z.enum(CYCLE_STEPS),
+  /** The attempt that it was attached in, from 1. */
+  round: z.int(),
+  parent: mediaParentSchema.nullable(),
   kind: z.enum(['photo', 'video']),
   url: z.string(),
   /** Null for a video until its poster is made. */
@@ -26,6 +37,7 @@ export const mediaSchema = z.object({
   /** A copy that plays everywhere is still being made. */
   processing: z.boolean(),
   uploadedBy: idSchema,
+  uploader: personSchema,
   createdAt: timeSchema,
   /** `with_reason` is an admin's power over what others may not remove. */
   removable: z.enum(['yes', 'with_reason', 'no']),

@@ -6,6 +6,10 @@ import { personSchema } from './person.ts';
 
 const voteSchema = z.enum(['confirm', 'reject']);
 
+/** How a verifier knows that it works. */
+export const voteBasisSchema = z.enum(['saw', 'tried', 'read']);
+export type VoteBasis = z.infer<typeof voteBasisSchema>;
+
 /** POST /ideas/{id}/votes. Naming the round and the version read keeps a vote from landing on a result that the voter has not read. */
 export const voteBodySchema = z.object({
   id: idSchema.optional(),

@@ -1,15 +1,31 @@
 // This is `@frontline/core/catalog`. The main entry imports only its types, to keep the server's words out of the app's bundle.
 import { adminLog } from './en/adminLog.ts';
+import { boards } from './en/boards.ts';
+import { collaboration } from './en/collaboration.ts';
+import { media } from './en/media.ts';
+import { peerReview } from './en/peerReview.ts';
+import { points } from './en/points.ts';
+import { readings } from './en/readings.ts';
 import { limits } from './en/limits.ts';
 import { mail } from './en/mail.ts';
 import { refusals } from './en/refusals.ts';
 import type { Entry } from './entry.ts';
 import { sharedEnglish, type RulePhrase } from './shared.ts';
 
-export const english = {
-  ...sharedEnglish,
+const allRefusals = {
   ...refusals,
   ...limits,
+  ...boards,
+  ...collaboration,
+  ...media,
+  ...peerReview,
+  ...points,
+  ...readings,
+};
+
+export const english = {
+  ...sharedEnglish,
+  ...allRefusals,
   ...mail,
   ...adminLog,
 } satisfies Record<string, Entry>;
@@ -17,6 +33,5 @@ export const english = {
 /** Every language is one object of this type. */
 export type Catalog = typeof english;
 
-export type RefusalKey =
-  keyof typeof refusals | keyof typeof limits | RulePhrase['key'];
+export type RefusalKey = keyof typeof allRefusals | RulePhrase['key'];
 export type AdminLogKey = keyof typeof adminLog;

@@ -12,6 +12,14 @@ import { limits } from './011-limits.ts';
 import { invitations } from './012-invitations.ts';
 import { orderNotices } from './013-order-notices.ts';
 import { removals } from './014-removals.ts';
+import { cards } from './015-cards.ts';
+import { files } from './016-files.ts';
+import { evidence } from './017-evidence.ts';
+import { peerReview } from './018-peer-review.ts';
+import { readings } from './019-readings.ts';
+import { pointLimits } from './020-point-limits.ts';
+import { help } from './021-help.ts';
+import { boards } from './022-boards.ts';
 
 /** The SQL of each migration, by name. A released one never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -29,4 +37,12 @@ export const MIGRATIONS: Record<string, string> = {
   '012-invitations': invitations,
   '013-order-notices': orderNotices,
   '014-removals': removals,
+  '015-cards': cards,
+  '016-files': files,
+  '017-evidence': evidence,
+  '018-peer-review': peerReview,
+  '019-readings': readings,
+  '020-point-limits': pointLimits,
+  '021-help': help,
+  '022-boards': boards,
 };

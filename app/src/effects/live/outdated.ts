@@ -20,8 +20,9 @@ export type Listener = {
 };
 
 const PARTS_OF_IDEA: Record<IdeaChange, TagType[]> = {
-  idea: ['Idea', 'Timeline', 'Tasks'],
-  media: ['Idea', 'Timeline'],
+  idea: ['Idea', 'Timeline', 'Tasks', 'Readings'],
+  media: ['Idea', 'Timeline', 'Comments', 'Readings'],
+  readings: ['Idea', 'Readings'],
   comments: ['Idea', 'Comments'],
   tasks: ['Idea', 'Tasks'],
   deleted: ['Idea', 'Timeline', 'Tasks', 'Comments'],
@@ -33,6 +34,7 @@ const QUOTED_IN: Record<IdeaChange, TagType[]> = {
   media: ['Similar'],
   comments: ['Similar', 'Inbox'],
   tasks: ['Similar'],
+  readings: ['Similar'],
   deleted: [],
 };
 
@@ -43,6 +45,10 @@ const SHOWING_PEOPLE: TagType[] = [
   'Comments',
   'Tasks',
   'Timeline',
+  'Readings',
+  'Board',
+  'Reports',
+  'WallLinks',
   'Inbox',
   'Teams',
   'Redemptions',
@@ -54,7 +60,7 @@ function outdatedByIdea(
   change: IdeaChange,
   { role, isConcerned }: Listener,
 ): Outdated {
-  const summary: TagKey[] = [];
+  const summary: TagKey[] = ['Board'];
   const unlikely: TagKey[] = [];
   if (change === 'idea') {
     summary.push('Dashboard', 'Search');
@@ -88,11 +94,20 @@ export function outdatedBy(event: LiveEvent, listener: Listener): Outdated {
     case 'me':
       return { fast: ['Me', 'Teams', 'Passkeys'] };
     case 'admin':
-      return { fast: ['Audit', 'People', 'Teams', 'Redemptions'] };
+      return {
+        fast: [
+          'Audit',
+          'People',
+          'Teams',
+          'Redemptions',
+          'Reports',
+          'WallLinks',
+        ],
+      };
     case 'organization':
       return {
         fast: ['PointRules', 'Dashboard', 'Idea'],
-        summary: ['Feed', 'Similar', 'People'],
+        summary: ['Feed', 'Similar', 'People', 'Board', 'Tasks', 'WallLinks'],
       };
     case 'people':
       return {

@@ -14,6 +14,7 @@ const SECTIONS = [
   ['AdminRedemptions', 'package'],
   ['AdminPointRules', 'award'],
   ['AdminOrganization', 'briefcase'],
+  ['AdminReports', 'flag'],
   ['AdminActions', 'list'],
 ] as const;
 

@@ -1,8 +1,10 @@
 import { grouped } from './format.ts';
 
 const FIELDS = {
+  answer: 'The answer',
   caption: 'The caption',
   comment: 'A comment',
+  concern: 'The concern',
   contact: 'The contact',
   description: 'The description',
   expansion: 'Where else it applies',
@@ -17,6 +19,7 @@ const FIELDS = {
   place: 'The place',
   problem: 'The problem',
   proposal: 'The proposed change',
+  question: 'The question',
   reason: 'The reason',
   result: 'The result',
   savings: 'Savings',

@@ -9,6 +9,12 @@ const HEADLINES: Record<MailedKind, (who: string, title: string) => string> = {
   nudged: (who, title) => `${who} asks you to verify ${title}`,
   rejected: (who, title) => `${who} sent ${title} back to Experiment`,
   stalled: (_, title) => `${title} has not moved for a while`,
+  asked: (who, title) => `${who} has a question about ${title}`,
+  concern_raised: (who, title) =>
+    `${who} raised a safety concern about ${title}`,
+  check_wanted: (_, title) => `Does ${title} still work?`,
+  slipped: (who, title) => `${who} found that ${title} has slipped`,
+  reported: (who, title) => `${who} reported something on ${title}`,
   order_placed: (who, title) => `${who} ordered ${title}`,
   order_fulfilled: (_, title) => `Your order of ${title} is fulfilled`,
   order_refused: (_, title) =>

@@ -1,10 +1,5 @@
 import { grouped, plural } from './format.ts';
-
-interface PastLimit {
-  kind: 'photo' | 'video';
-  max: number;
-  actual: number;
-}
+import { mediaLimits } from './mediaLimits.ts';
 
 /** What `rules/` finds unmet. A key, up to its first dot, is the `code` that the API gives. */
 export const rules = {
@@ -30,10 +25,5 @@ export const rules = {
   too_few_points: ({ missing }: { missing: number }) =>
     `You need ${grouped(missing)} more ${plural(missing, 'point')}`,
 
-  'media_limit.megabytes': ({ kind, max, actual }: PastLimit) =>
-    `A ${kind} can be at most ${max} MB. This one is ${actual} MB.`,
-  'media_limit.seconds': ({ max, actual }: Omit<PastLimit, 'kind'>) =>
-    `A video can be at most ${max} s long. This one is ${actual} s.`,
-  'media_limit.megapixels': ({ kind, max, actual }: PastLimit) =>
-    `A ${kind} can have at most ${max} megapixels. This one has ${actual}.`,
+  ...mediaLimits,
 };

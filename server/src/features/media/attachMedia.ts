@@ -23,12 +23,13 @@ import { addToTimeline } from '../idea/timeline.ts';
 import { type Keep, storageFailure, withNewFiles } from './files.ts';
 import { identify } from './identify.ts';
 import { preparePhoto } from './photo/preparePhoto.ts';
-import { findCover, findMedia, listMedia } from './queries.ts';
+import { findMedia, listMedia } from './queries.ts';
 import { refusePastQuota } from './quota.ts';
 import type { Upload } from './receiveUpload.ts';
 import { findFfmpeg } from './video/ffmpeg.ts';
 import { queueVideoJobs } from './video/jobs.ts';
 import { prepareVideo } from './video/prepareVideo.ts';
+import { findPictureColumns } from '../idea/pictures.ts';
 
 type FileColumns = Omit<
   Insertable<Tables['media']>,
@@ -88,7 +89,12 @@ export async function attachMedia(
         .executeTakeFirstOrThrow(idTaken);
       await queueVideoJobs(tx, row);
       await addToTimeline(tx, idea, { kind: 'media_added', step });
-      await recordActivity(tx, idea, 'media', await findCover(tx, ideaId));
+      await recordActivity(
+        tx,
+        idea,
+        'media',
+        await findPictureColumns(tx, ideaId),
+      );
       return { media: await findMedia(tx, idea, id), isNew: true };
     });
     if (!isNew) await discard();

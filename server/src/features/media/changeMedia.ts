@@ -13,7 +13,8 @@ import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
 import { rememberRemoval } from '../idea/removals.ts';
 import { addToTimeline } from '../idea/timeline.ts';
 import { discardFiles } from './files.ts';
-import { findCover, findMedia, KEY_COLUMNS, listMedia } from './queries.ts';
+import { findMedia, KEY_COLUMNS, listMedia } from './queries.ts';
+import { findPictureColumns } from '../idea/pictures.ts';
 
 interface Address {
   id: string;
@@ -83,7 +84,7 @@ export async function removeMedia(
       step,
       note: reason,
     });
-    await recordActivity(tx, idea, 'media', await findCover(tx, id));
+    await recordActivity(tx, idea, 'media', await findPictureColumns(tx, id));
     return Object.values(removed);
   });
   if (!keys) throw refusal('not_found.media');

@@ -5,7 +5,7 @@ import type { Tables } from '../../platform/database/tables/index.ts';
 import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope, Scope } from '../../platform/scope.ts';
 import type { IdeaHead } from '../idea/queries.ts';
-import type { IdeaColumns } from '../idea/row.ts';
+import { lookUpPeople } from '../directory/people.ts';
 import { findFfmpeg } from './video/ffmpeg.ts';
 
 export type MediaRow = Selectable<Tables['media']>;
@@ -32,15 +32,26 @@ const selectOfIdea = prepare(
 
 /** An idea's photos and videos, oldest first. */
 export async function listMedia(
-  { db, orgId, caller, services: { config, links } }: CallerScope,
+  scope: CallerScope,
   idea: IdeaHead,
 ): Promise<Media[]> {
+  const { db, orgId, caller } = scope;
+  const { config, links } = scope.services;
   const rows = await selectOfIdea(db, { orgId, ideaId: idea.id });
   const canConvert = (await findFfmpeg(config.ffmpeg)) !== undefined;
+  const people = await lookUpPeople(
+    scope,
+    rows.map(({ uploadedBy }) => uploadedBy),
+  );
   return rows.map((row) => ({
     id: row.id,
     ideaId: row.ideaId,
     step: row.step,
+    round: row.round,
+    parent:
+      row.parentType && row.parentId
+        ? { type: row.parentType, id: row.parentId }
+        : null,
     kind: row.kind,
     url: links.urlFor(row.copyKey ?? row.fileKey),
     thumbnailUrl: row.thumbnailKey && links.urlFor(row.thumbnailKey),
@@ -52,6 +63,7 @@ export async function listMedia(
     caption: row.caption,
     processing: row.needsCopy && canConvert,
     uploadedBy: row.uploadedBy,
+    uploader: people.person(row.uploadedBy),
     createdAt: row.createdAt,
     removable: mediaRemovability(caller, idea, row.isConfirmed),
   }));
@@ -77,25 +89,4 @@ export function findMediaRow(
     .where('orgId', '=', orgId)
     .where('id', '=', id)
     .executeTakeFirst();
-}
-
-/** What the idea's card shows: its first photo, or else its first video's poster. */
-export async function findCover(
-  { db, orgId }: Scope,
-  ideaId: string,
-): Promise<IdeaColumns> {
-  const cover = await db
-    .selectFrom('media')
-    .select(['thumbnailKey', 'blurhash'])
-    .where('orgId', '=', orgId)
-    .where('ideaId', '=', ideaId)
-    .where('thumbnailKey', 'is not', null)
-    .orderBy('kind')
-    .orderBy('createdAt')
-    .limit(1)
-    .executeTakeFirst();
-  return {
-    coverKey: cover?.thumbnailKey ?? null,
-    coverBlurhash: cover?.blurhash ?? null,
-  };
 }

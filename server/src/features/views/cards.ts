@@ -1,4 +1,9 @@
-import { isStalled, peopleOn, type IdeaCard } from '@frontline/core';
+import {
+  isStalled,
+  peopleOn,
+  percentChange,
+  type IdeaCard,
+} from '@frontline/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { CallerScope } from '../../platform/scope.ts';
 import type { Directory } from '../directory/people.ts';
@@ -13,6 +18,9 @@ export function lastSeenBy(viewer: Params<Viewer>): RawBuilder<string | null> {
 /** What a card needs beyond the row of `ideas` in the query that this is put in. */
 export function cardExtras(viewer: Params<Viewer>): RawBuilder<unknown> {
   return sql`(select name from teams where "orgId" = ideas."orgId" and id = ideas."teamId") as "teamName",
+    case when "waitingOnTeamId" is not null then (select json_build_object('type', 'team', 'id', id, 'name', name) from teams where "orgId" = ideas."orgId" and id = ideas."waitingOnTeamId")
+      when "waitingOnUserId" is not null then (select json_build_object('type', 'person', 'id', id, 'name', "displayName") from users where "orgId" = ideas."orgId" and id = ideas."waitingOnUserId")
+      end as "waitingOn",
     "lastActorId" <> ${viewer.userId} and "lastActivityAt" > coalesce(${lastSeenBy(viewer)}, '-infinity') as unread,
     ${inQueueOf(viewer)} as "needsMyVote"`;
 }
@@ -27,13 +35,19 @@ export const CARD_COLUMNS = [
   'coverKey',
   'coverBlurhash',
   'commentCount',
+  'supportCount',
   'helpWanted',
+  'sentBack',
+  'openConcernCount',
+  'beforeKey',
+  'afterKey',
+  'measurement',
   'updatedAt',
   'lastActivityAt',
 ] as const;
 
 export type CardRow = Pick<IdeaRow, (typeof CARD_COLUMNS)[number]> &
-  Pick<IdeaCard, 'teamName' | 'unread' | 'needsMyVote'>;
+  Pick<IdeaCard, 'teamName' | 'waitingOn' | 'unread' | 'needsMyVote'>;
 
 export function toCard(
   { caller, now, services }: CallerScope,
@@ -52,7 +66,20 @@ export function toCard(
     thumbnailUrl: row.coverKey && services.links.urlFor(row.coverKey),
     blurhash: row.coverBlurhash,
     commentCount: row.commentCount,
+    supportCount: row.supportCount,
     helpWanted: row.helpWanted,
+    sentBack: row.sentBack,
+    hasConcern: row.openConcernCount > 0,
+    waitingOn: row.waitingOn,
+    win:
+      row.step === 'done'
+        ? {
+            beforeUrl: row.beforeKey && services.links.urlFor(row.beforeKey),
+            afterUrl: row.afterKey && services.links.urlFor(row.afterKey),
+            what: row.measurement?.what ?? null,
+            percentChange: row.measurement && percentChange(row.measurement),
+          }
+        : null,
     stalled: isStalled(row, caller.stallDays, now),
     unread: row.unread,
     needsMyVote: row.needsMyVote,

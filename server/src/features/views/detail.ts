@@ -24,6 +24,9 @@ import type { IdeaRow } from '../idea/queries.ts';
 import { listMedia } from '../media/queries.ts';
 import { getPointRules } from '../points/pointRules.ts';
 import { listEarnings } from '../points/queries.ts';
+import { describePeerReview } from '../peerReview/queries.ts';
+import { describeReadings } from '../readings/queries.ts';
+import { describeSupport } from '../support/queries.ts';
 import { cardExtras, type CardRow, lastSeenBy, toCard } from './cards.ts';
 import { describeVerification } from './verificationView.ts';
 
@@ -66,11 +69,15 @@ export async function getIdea(
     getPointRules(scope),
   ]);
   if (!idea) throw refusal('not_found.idea');
-  const [media, earnings, { voting, attempts }] = await Promise.all([
-    listMedia(scope, idea),
-    idea.paidSteps.length > 0 ? listEarnings(scope, id) : [],
-    describeVerification(scope, idea, pointRules),
-  ]);
+  const [media, earnings, { voting, attempts }, peerReview, readings, support] =
+    await Promise.all([
+      listMedia(scope, idea),
+      idea.paidSteps.length > 0 ? listEarnings(scope, id) : [],
+      describeVerification(scope, idea, pointRules),
+      describePeerReview(scope, idea),
+      describeReadings(scope, idea),
+      describeSupport(scope, idea),
+    ]);
   const directory = await lookUpPeople(scope, [
     ...peopleOn(idea),
     ...idea.askerIds,
@@ -99,6 +106,9 @@ export async function getIdea(
     ...(Object.fromEntries(
       FIELDS.map((field) => [field, idea[field]]),
     ) as IdeaFields),
+    ...peerReview,
+    ...readings,
+    ...support,
     resultIsGenerated: idea.resultIsGenerated,
     orgId: idea.orgId,
     createdAt: idea.createdAt,

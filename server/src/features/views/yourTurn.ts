@@ -4,6 +4,7 @@ import { type Params, prepare } from '../../platform/database/prepare.ts';
 import type { CallerScope } from '../../platform/scope.ts';
 import { type Viewer, viewerOf } from '../idea/conditions.ts';
 import { countUnread } from '../inbox/queries.ts';
+import { listChecksOwed } from '../peerReview/queries.ts';
 import { listDueTasks } from '../tasks/queries.ts';
 import { countVotesOwed } from './feed.ts';
 
@@ -26,11 +27,13 @@ const selectReadyIdeas = prepare((db, params: Params<Viewer>) =>
 );
 
 export async function getYourTurn(scope: CallerScope): Promise<YourTurn> {
-  const [votesOwed, unreadCount, tasks, readyIdeas] = await Promise.all([
-    countVotesOwed(scope),
-    countUnread(scope),
-    listDueTasks(scope),
-    selectReadyIdeas(scope.db, viewerOf(scope)),
-  ]);
-  return { votesOwed, unreadCount, tasks, readyIdeas };
+  const [votesOwed, unreadCount, checksOwed, tasks, readyIdeas] =
+    await Promise.all([
+      countVotesOwed(scope),
+      countUnread(scope),
+      listChecksOwed(scope),
+      listDueTasks(scope),
+      selectReadyIdeas(scope.db, viewerOf(scope)),
+    ]);
+  return { votesOwed, unreadCount, checksOwed, tasks, readyIdeas };
 }

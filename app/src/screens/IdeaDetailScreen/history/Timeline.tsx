@@ -29,6 +29,14 @@ const looks: Record<TimelineEntry['kind'], [IconName, Tone]> = {
   copied: ['copy', 'teal'],
   archived: ['archive', 'neutral'],
   restored: ['rotate-ccw', 'neutral'],
+  result_sent: ['send', 'action'],
+  asked: ['help-circle', 'info'],
+  answered: ['message-circle', 'info'],
+  concern_raised: ['alert-triangle', 'danger'],
+  concern_closed: ['shield', 'success'],
+  held: ['check', 'success'],
+  slipped: ['trending-down', 'warning'],
+  savings_corrected: ['sliders', 'neutral'],
 };
 
 function Entry({

@@ -16,7 +16,7 @@ import { lockIdeaForJob } from '../../idea/lock.ts';
 import { updateIdea } from '../../idea/row.ts';
 import { type Keep, withNewFiles } from '../files.ts';
 import { makePreviews } from '../photo/previews.ts';
-import { findCover, findMediaRow, type MediaRow } from '../queries.ts';
+import { findMediaRow, type MediaRow } from '../queries.ts';
 import { withScratch } from '../scratch.ts';
 import {
   blamesFile,
@@ -24,6 +24,7 @@ import {
   type FfmpegTask,
   findFfmpeg,
 } from './ffmpeg.ts';
+import { findPictureColumns } from '../../idea/pictures.ts';
 
 type VideoId = Pick<MediaRow, 'orgId' | 'id'>;
 
@@ -172,7 +173,7 @@ function record(
       .where('id', '=', id)
       .execute();
     // Nobody did anything, so the idea keeps its place in the Feed.
-    await updateIdea(tx, ideaId, await findCover(tx, ideaId));
+    await updateIdea(tx, ideaId, await findPictureColumns(tx, ideaId));
     announce(tx, idea, 'media');
     return true;
   });

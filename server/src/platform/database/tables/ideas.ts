@@ -8,6 +8,7 @@ import type {
   Share,
   Step,
   TimelineEntry,
+  VoteBasis,
 } from '@frontline/core';
 import type { ColumnType, Generated } from 'kysely';
 
@@ -46,6 +47,18 @@ interface IdeasTable extends Omit<
   /** The storage key and placeholder of the card's thumbnail. */
   coverKey: string | null;
   coverBlurhash: string | null;
+  /** The thumbnails of its Before and After. */
+  beforeKey: string | null;
+  afterKey: string | null;
+  /** It was rejected, and no result has been sent since. */
+  sentBack: Generated<boolean>;
+  openConcernCount: Generated<number>;
+  supportCount: Generated<number>;
+  /** Who, outside the idea's people, holds its next open task. */
+  waitingOnTeamId: string | null;
+  waitingOnUserId: string | null;
+  /** When someone other than its author first did anything about it. */
+  answeredAt: string | null;
   commentCount: Generated<number>;
   createdAt: string;
   submittedAt: string | null;
@@ -102,6 +115,7 @@ export interface IdeaTables {
     verifierId: string;
     round: number;
     vote: 'confirm' | 'reject';
+    basis: VoteBasis | null;
     comment: string | null;
     pointsEarned: number;
     createdAt: string;

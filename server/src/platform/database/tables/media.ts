@@ -1,4 +1,4 @@
-import type { CycleStep, Media } from '@frontline/core';
+import type { CycleStep, Media, MediaParent } from '@frontline/core';
 import type { Generated } from 'kysely';
 
 export interface MediaTables {
@@ -7,6 +7,12 @@ export interface MediaTables {
     id: string;
     ideaId: string;
     step: CycleStep;
+    /** The attempt that it was attached in. */
+    round: Generated<number>;
+    /** Null for a step's own. */
+    parentType: MediaParent['type'] | null;
+    parentId: string | null;
+    position: Generated<number>;
     kind: Media['kind'];
     /** The upload, without its metadata. */
     fileKey: string;

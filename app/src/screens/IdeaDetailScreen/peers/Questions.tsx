@@ -1,0 +1,8 @@
+import type { Idea } from '@frontline/core';
+import type { ReactElement } from 'react';
+
+type Props = { idea: Idea };
+
+export function Questions(_props: Props): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function AlreadyFixedScreen(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,2 @@
+/** What this adds to an idea. */
+export const peerReviewShape = {};

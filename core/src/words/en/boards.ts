@@ -1,0 +1,2 @@
+/** Refusals about boards and wall links. */
+export const boards = {};

@@ -1,0 +1,2 @@
+/** Refusals about questions, safety concerns and later checks. */
+export const peerReview = {};

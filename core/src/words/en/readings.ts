@@ -1,0 +1,2 @@
+/** Refusals about readings. */
+export const readings = {};

@@ -1,0 +1,10 @@
+import type { Idea, supportShape } from '@frontline/core';
+import type { CallerScope } from '../../platform/scope.ts';
+import type { IdeaRow } from '../idea/queries.ts';
+
+export async function describeSupport(
+  _scope: CallerScope,
+  _idea: IdeaRow,
+): Promise<Pick<Idea, keyof typeof supportShape>> {
+  return {};
+}
