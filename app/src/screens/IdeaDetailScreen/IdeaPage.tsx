@@ -18,6 +18,8 @@ import type { Refetch } from './editing/useSeenVersion';
 import { Earnings } from './history/Earnings';
 import { Timeline } from './history/Timeline';
 import { IdeaHeading } from './IdeaHeading';
+import { ConcernBanner } from './peers/ConcernBanner';
+import { HoldCheckActions } from './peers/HoldCheckActions';
 import { AskToJoin } from './people/AskToJoin';
 import { PeoplePanel } from './people/PeoplePanel';
 import { PointsWon } from './PointsWon';
@@ -86,6 +88,7 @@ export function IdeaPage({
     <Screen scrollRef={scroll} footer={section === 'steps' && mainAction()}>
       {notice}
       <IdeaHeading idea={idea} />
+      <ConcernBanner idea={idea} />
       <Stepper
         step={idea.archived?.step ?? idea.step}
         muted={idea.archived !== null}
@@ -103,6 +106,7 @@ export function IdeaPage({
         idea.step === 'done' &&
         !idea.can.edit &&
         storyButton('secondary')}
+      {section === 'steps' && <HoldCheckActions idea={idea} />}
       {section === 'steps' && <Steps idea={idea} editor={editor} />}
       {section === 'comments' && (
         <CommentsPanel idea={idea} lastSeenAt={opened?.lastSeenAt} />

@@ -11,6 +11,7 @@ import { useMe } from '../../../hooks/useMe';
 import { useTeamChoices } from '../../../hooks/useTeamChoices';
 import { colors } from '../../../theme';
 import { FIELDS_OF_STEP, type FormField } from '../editing/formValues';
+import { ReadingsBehind } from '../readings/ReadingsBehind';
 
 type Props = { idea: Idea; step: CycleStep };
 
@@ -58,7 +59,12 @@ export function StepContent({ idea, step }: Props): ReactElement {
     case 'experiment':
       return <Trial of={idea} />;
     case 'verify':
-      return <Result of={idea} />;
+      return (
+        <>
+          <Result of={idea} />
+          <ReadingsBehind idea={idea} />
+        </>
+      );
     case 'expand':
       return (
         <>

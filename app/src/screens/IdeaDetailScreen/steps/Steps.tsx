@@ -13,6 +13,12 @@ import { formatRelativeTime } from '../../../helpers/format';
 import { ArchiveButton } from '../Archiving';
 import { LockedEdits } from '../editing/LockedEdits';
 import { CaptureHost } from '../media/CaptureHost';
+import { HoldCheck } from '../peers/HoldCheck';
+import { Questions } from '../peers/Questions';
+import { RaiseConcernButton } from '../peers/RaiseConcernButton';
+import { MeToo } from '../people/MeToo';
+import { ReadingsPanel } from '../readings/ReadingsPanel';
+import { NextTask } from '../tasks/NextTask';
 import { Attempts, RejectNotice } from './Attempts';
 import { CurrentStep } from './CurrentStep';
 import { EarlierStep } from './EarlierStep';
@@ -30,6 +36,8 @@ export function Steps({ idea, editor }: Props): ReactElement {
   );
   return (
     <CaptureHost>
+      <NextTask idea={idea} />
+      <HoldCheck idea={idea} />
       {editor.locked.length > 0 && <LockedEdits editor={editor} />}
       {idea.step === 'experiment' && <RejectNotice attempts={idea.attempts} />}
       {idea.stalled && idea.can.advance && (
@@ -49,6 +57,9 @@ export function Steps({ idea, editor }: Props): ReactElement {
           editor={editor}
         />
       )}
+      <Questions idea={idea} />
+      <MeToo idea={idea} />
+      <ReadingsPanel idea={idea} />
       <BeforeAfter media={idea.media} />
       {earlier.map((step) => (
         <EarlierStep key={step} idea={idea} step={step} editor={editor} />
@@ -63,6 +74,7 @@ export function Steps({ idea, editor }: Props): ReactElement {
         </Panel>
       )}
       <Spread idea={idea} />
+      <RaiseConcernButton idea={idea} />
       {idea.can.archive && <ArchiveButton idea={idea} />}
     </CaptureHost>
   );
