@@ -1,1 +1,6 @@
-export const steps = {} as const;
+export const steps = {
+  pair: {
+    origin: '{{name}} · {{date}} · {{step}}',
+    originOfAttempt: '{{name}} · {{date}} · {{step}}, attempt {{round}}',
+  },
+} as const;
