@@ -12,6 +12,8 @@ type Props<Value> = {
   options: readonly (Choice<Value> & { hasUnread?: boolean })[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Underlines the open view instead of filling it, where the page has a main action to stand out. */
+  quiet?: boolean;
 };
 
 /** Switches between two to four views of the same screen. */
@@ -20,10 +22,16 @@ export function Segmented<Value extends string | number>({
   options,
   value,
   onChange,
+  quiet = false,
 }: Props<Value>): ReactElement {
   const { t } = useTranslation();
+  const selectedColor = quiet ? colors.indigo : colors.onDark;
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, quiet ? styles.ruled : styles.tinted]}
+    >
       {options.map((option) => {
         const selected = option.value === value;
         const dotted = option.hasUnread && !selected;
@@ -38,13 +46,17 @@ export function Segmented<Value extends string | number>({
             }
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, selected && styles.selected]}
+            style={[
+              styles.segment,
+              quiet ? styles.tab : styles.pill,
+              selected && (quiet ? styles.underlined : styles.filled),
+            ]}
           >
             <View style={styles.label}>
               <Text
                 variant="label"
                 centered
-                color={selected ? colors.onDark : colors.text}
+                color={selected ? selectedColor : colors.textMuted}
               >
                 {option.label}
               </Text>
@@ -59,19 +71,17 @@ export function Segmented<Value extends string | number>({
 
 const styles = StyleSheet.create({
   // With large text a segment moves to a second row, rather than break a word.
-  track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderRadius: radii.card,
-    backgroundColor: colors.panel,
-  },
+  track: { flexDirection: 'row', flexWrap: 'wrap' },
+  tinted: { borderRadius: radii.card, backgroundColor: colors.panel },
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.border },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.card,
   },
+  pill: { borderRadius: radii.card },
+  tab: { borderBottomWidth: 3, borderBottomColor: colors.transparent },
   label: { maxWidth: '100%', alignSelf: 'center' },
   dot: {
     position: 'absolute',
@@ -82,5 +92,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.accent,
   },
-  selected: { backgroundColor: colors.indigo },
+  filled: { backgroundColor: colors.indigo },
+  underlined: { borderBottomColor: colors.indigo },
 });

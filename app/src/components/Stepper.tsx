@@ -7,15 +7,12 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, tones } from '../theme';
-import { Icon } from './Icon';
+import { colors, radii, spacing } from '../theme';
 import { StepperFill } from './StepperFill';
 import { Text } from './Text';
 import { useRuler } from './useRuler';
 
-const NODE = 30;
-const LINE = 4;
-const LINKS = CYCLE_STEPS.length - 1;
+const BAR = 6;
 
 /** Whether names of these widths, each centred in an equal column, keep clear of their neighbours. */
 function fitSideBySide(widths: number[], room: number): boolean {
@@ -28,12 +25,14 @@ function fitSideBySide(widths: number[], room: number): boolean {
 
 type Props = { step: Step; muted?: boolean };
 
+/** One bar in five parts, filled up to the end of the step that the idea is at. */
 export function Stepper({ step, muted }: Props): ReactElement {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const names = CYCLE_STEPS.map((each) => t(`steps.${each}`));
   const { ruler, widths } = useRuler(names, { variant: 'caption' });
   const passed = CYCLE_STEPS.filter((each) => hasPassed(step, each)).length;
+  const filled = isCycleStep(step) ? passed + 1 : passed;
   const active = step === 'done' ? colors.success : colors.action;
   const color = muted ? colors.textMuted : active;
   const label = isCycleStep(step)
@@ -49,40 +48,16 @@ export function Stepper({ step, muted }: Props): ReactElement {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {ruler}
-      <View style={styles.row}>
-        <View style={styles.track}>
-          <StepperFill
-            percent={(Math.min(passed, LINKS) / LINKS) * 100}
-            style={{ height: LINE, backgroundColor: color }}
-          />
+      <View style={styles.track}>
+        <StepperFill
+          percent={(filled / CYCLE_STEPS.length) * 100}
+          style={{ height: BAR, backgroundColor: color }}
+        />
+        <View style={styles.parts}>
+          {CYCLE_STEPS.slice(1).map((each) => (
+            <View key={each} style={styles.gap} />
+          ))}
         </View>
-        {CYCLE_STEPS.map((each, index) => (
-          <View key={each} style={styles.step}>
-            <View
-              style={[
-                styles.node,
-                index < passed && {
-                  borderColor: color,
-                  backgroundColor: color,
-                },
-                each === step && [styles.current, { borderColor: color }],
-              ]}
-            >
-              {index < passed ? (
-                <Icon name="check" size={16} color={colors.onDark} />
-              ) : (
-                <Text
-                  variant="label"
-                  allowFontScaling={false}
-                  color={each === step ? color : colors.textMuted}
-                  style={styles.number}
-                >
-                  {index + 1}
-                </Text>
-              )}
-            </View>
-          </View>
-        ))}
       </View>
       {fitSideBySide(widths, width) ? (
         <View style={styles.row}>
@@ -112,24 +87,16 @@ const styles = StyleSheet.create({
   stepper: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   track: {
-    position: 'absolute',
-    top: '50%',
-    left: '10%',
-    right: '10%',
-    marginTop: -LINE / 2,
+    overflow: 'hidden',
+    borderRadius: radii.round,
     backgroundColor: colors.border,
   },
-  step: { flex: 1, alignItems: 'center' },
-  node: {
-    minWidth: NODE,
-    minHeight: NODE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: colors.border,
-    borderRadius: radii.round,
-    backgroundColor: colors.page,
+  parts: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    justifyContent: 'space-evenly',
   },
-  current: { boxShadow: `0 0 0 4px ${tones.action.tint}` },
-  number: { lineHeight: 16 },
+  gap: { width: spacing.xs, backgroundColor: colors.page },
+  step: { flex: 1, alignItems: 'center' },
 });

@@ -59,6 +59,7 @@ export function SectionTabs({
 
   return (
     <Segmented
+      quiet
       label={t('idea.sections')}
       value={section}
       options={SECTIONS.map((value) =>
