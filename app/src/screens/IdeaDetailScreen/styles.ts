@@ -12,6 +12,23 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  byline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.xs,
+  },
+  fill: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  // The tabs have room of their own above their words.
+  underHeading: { marginTop: -spacing.md },
+  // A quiet button whose icon lines up with the text around it.
+  inline: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginLeft: -spacing.sm,
+    marginVertical: -spacing.sm,
+  },
   columns: { flexDirection: 'row', gap: spacing.md },
   grow: { flex: 1, minWidth: 0 },
   // A button is taller than the heading, and must not push the text down.
