@@ -6,6 +6,7 @@ type Target = { id: string; ideaId: string };
 const taskLists = (_reply: unknown, _error: unknown, { ideaId }: Target) => [
   { type: 'Tasks' as const, id: ideaId },
   'YourTurn' as const,
+  'Board' as const,
 ];
 
 const listApi = baseApi.injectEndpoints({

@@ -9,7 +9,9 @@ export const yourTurnSchema = z.object({
   unreadCount: z.int(),
   /** Done ideas that the caller is asked to check again. */
   checksOwed: z.array(ideaCardSchema.pick({ id: true, title: true })),
+  /** The caller's open tasks, and their teams' that nobody has taken: the soonest 200. */
   tasks: z.array(dueTaskSchema),
+  hasMoreTasks: z.boolean(),
   readyIdeas: z.array(
     ideaCardSchema.pick({ id: true, title: true, step: true }),
   ),

@@ -1,12 +1,15 @@
 import {
+  declineTaskBodySchema,
   idParamsSchema,
   newTaskBodySchema,
   okSchema,
   pageSchema,
+  takeTaskBodySchema,
   taskChangeBodySchema,
   taskSchema,
 } from '@frontline/core';
 import { OK, type Api } from '../../platform/http/api.ts';
+import { declineTask, takeTask } from './answerTask.ts';
 import { listTasks } from './queries.ts';
 import { addTask, changeTask, deleteTask } from './writeTasks.ts';
 
@@ -50,6 +53,32 @@ export function tasksRoutes(app: Api): void {
       },
     },
     ({ scope, params, body }) => changeTask(scope, params.id, body),
+  );
+
+  app.post(
+    '/tasks/:id/take',
+    {
+      schema: {
+        summary: 'Take a task that is asked of one, or promise it for a date',
+        params: idParamsSchema,
+        body: takeTaskBodySchema,
+        response: { 200: taskSchema },
+      },
+    },
+    ({ scope, params, body }) => takeTask(scope, params.id, body),
+  );
+
+  app.post(
+    '/tasks/:id/decline',
+    {
+      schema: {
+        summary: 'Decline a task that is asked of one',
+        params: idParamsSchema,
+        body: declineTaskBodySchema,
+        response: { 200: taskSchema },
+      },
+    },
+    ({ scope, params, body }) => declineTask(scope, params.id, body),
   );
 
   app.delete(

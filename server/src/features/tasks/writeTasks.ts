@@ -1,131 +1,146 @@
 import {
+  abilitiesOnTask,
+  isAskedOf,
   isOnIdea,
   MAX_TASKS_ON_IDEA,
+  mayGiveTask,
   type NewTaskBody,
   type Task,
   type TaskChangeBody,
 } from '@frontline/core';
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { checkedChange } from '../../platform/http/conflicts.ts';
 import { refusal } from '../../platform/http/errors.ts';
+import { lockKey } from '../../platform/lockKey.ts';
 import {
   type CallerScope,
   type CallerWrite,
   transact,
-  type Write,
 } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
-import { requirePeople } from '../directory/requirePeople.ts';
-import { activityTime, announce, recordActivity } from '../idea/activity.ts';
-import { lockIdeaHead } from '../idea/lock.ts';
+import { activityTime } from '../idea/activity.ts';
+import { lockIdea } from '../idea/lock.ts';
 import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
 import { refuseIfRemovedId, removeForGood } from '../idea/removals.ts';
 import { tell } from '../idea/tell.ts';
+import { handTo, type Holder, listHolderIds, UNTAKEN } from './holders.ts';
 import {
-  findTask,
-  presentTask,
-  TASK_COLUMNS,
-  type TaskRow,
-} from './queries.ts';
-import { lockKey } from '../../platform/lockKey.ts';
+  lockTask,
+  recordTaskChange,
+  saveTask,
+  tellAskers,
+} from './lockTask.ts';
+import { findTask, getTask, listTaskRows, type TaskRow } from './queries.ts';
 
-function authorise({ caller }: CallerWrite, idea: IdeaHead): void {
-  if (!isOnIdea(caller.id, idea)) throw refusal('forbidden.changeTasks');
-  refuseIfArchived(idea);
-}
-
-async function lockTask(
-  tx: CallerWrite,
-  id: string,
-): Promise<{ idea: IdeaHead; task: TaskRow }> {
-  const unlocked = await findTask(tx, id);
-  if (!unlocked) throw refusal('not_found.task');
-  const idea = await lockIdeaHead(tx, unlocked.ideaId);
-  const task = await findTask(tx, id);
-  if (!task) throw refusal('not_found.task');
-  authorise(tx, idea);
-  return { idea, task };
-}
-
-/** Checks the person who is given a task, and tells them. */
-async function assign(
+async function tellHolders(
   tx: CallerWrite,
   idea: IdeaHead,
-  { assigneeId, text, done }: Pick<TaskRow, 'assigneeId' | 'text' | 'done'>,
+  task: Holder & { text: string },
 ): Promise<void> {
-  if (assigneeId === null) return;
-  await requirePeople(tx, [assigneeId]);
-  const people = await lookUpPeople(tx, [assigneeId]);
-  if (!people.isActive(assigneeId) || !isOnIdea(assigneeId, idea))
-    throw refusal('assignee_not_on_idea');
-  if (!done)
-    await tell(tx, idea, 'task_assigned', [assigneeId], { detail: text });
+  await tell(tx, idea, 'task_assigned', await listHolderIds(tx, task), {
+    detail: task.text,
+  });
 }
 
 export function addTask(
   scope: CallerScope,
   ideaId: string,
-  { id = randomUUID(), text, assigneeId = null, dueDate = null }: NewTaskBody,
+  body: NewTaskBody,
 ): Promise<Task> {
+  const { id = randomUUID(), text, dueDate = null } = body;
+  const { assigneeId = null, teamId = null } = body;
   return transact(scope, async (tx) => {
-    const { db, orgId } = tx;
     await lockKey(tx, id);
-    const idea = await lockIdeaHead(tx, ideaId);
-    const tasks = await db
-      .selectFrom('tasks')
-      .select(TASK_COLUMNS)
-      .where('orgId', '=', orgId)
-      .where('ideaId', '=', ideaId)
-      .execute();
-    const earlier = tasks.find((task) => task.id === id);
-    if (earlier) return presentTask(tx, earlier);
+    const idea = await lockIdea(tx, ideaId);
+    const tasks = await listTaskRows(tx, ideaId);
+    if (tasks.some((task) => task.id === id)) return getTask(tx, idea, id);
     await refuseIfRemovedId(tx, id);
-    authorise(tx, idea);
+    refuseIfArchived(idea);
+    if (!mayGiveTask(tx.caller, idea)) throw refusal('forbidden.giveTask');
     if (tasks.length >= MAX_TASKS_ON_IDEA)
       throw refusal('too_many_tasks', { limit: MAX_TASKS_ON_IDEA });
 
     const task = {
+      ...(await handTo(tx, idea, { assigneeId, teamId })),
+      orgId: tx.orgId,
       id,
       ideaId,
       text,
-      assigneeId,
       dueDate,
-      done: false,
       createdAt: activityTime(tx, idea),
     };
-    await assign(tx, idea, task);
-    const { numInsertedOrUpdatedRows } = await db
+    const { numInsertedOrUpdatedRows } = await tx.db
       .insertInto('tasks')
-      .values({ ...task, orgId })
+      .values(task)
       .onConflict((clash) => clash.doNothing())
       .executeTakeFirstOrThrow();
     if (!numInsertedOrUpdatedRows) throw refusal('id_taken.task');
-    await recordActivity(tx, idea, 'tasks');
-    return presentTask(tx, task);
+    await recordTaskChange(tx, idea);
+    await tellHolders(tx, idea, task);
+    return getTask(tx, idea, id);
   });
 }
 
+/** Who has the task after this change, if that is someone else. */
+function newHolder(before: Holder, sent: Partial<Holder>): Holder | undefined {
+  const { assigneeId = before.assigneeId, teamId = before.teamId } = sent;
+  const isNewPerson = assigneeId !== before.assigneeId;
+  const isNewTeam = teamId !== before.teamId;
+  if (!isNewPerson && !isNewTeam) return undefined;
+  return {
+    assigneeId: isNewPerson || teamId === null ? assigneeId : null,
+    teamId: isNewTeam || assigneeId === null ? teamId : null,
+  };
+}
+
+/** Whoever finished a task may have left the idea, or the company, since. */
+async function hasLostAssignee(
+  tx: CallerWrite,
+  idea: IdeaHead,
+  { assigneeId, askedAsOutsider }: TaskRow,
+): Promise<boolean> {
+  if (assigneeId === null) return false;
+  if (!askedAsOutsider && !isOnIdea(assigneeId, idea)) return true;
+  return !(await lookUpPeople(tx, [assigneeId])).isActive(assigneeId);
+}
+
+/** Whoever was asked may send only `done`. */
 export function changeTask(
   scope: CallerScope,
   id: string,
-  change: TaskChangeBody,
+  body: TaskChangeBody,
 ): Promise<Task> {
   return transact(scope, async (tx) => {
     const { idea, task: before } = await lockTask(tx, id);
-    const task = { ...before, ...checkedChange(before, change) };
-    if (task.assigneeId !== before.assigneeId) await assign(tx, idea, task);
-    // Whoever finished it may have left the idea since.
-    else if (!task.done && task.assigneeId && !isOnIdea(task.assigneeId, idea))
-      task.assigneeId = null;
-    await tx.db
-      .updateTable('tasks')
-      .set(task)
-      .where('orgId', '=', tx.orgId)
-      .where('id', '=', id)
-      .execute();
-    await recordActivity(tx, idea, 'tasks');
-    return presentTask(tx, task);
+    refuseIfArchived(idea);
+    const can = abilitiesOnTask(tx.caller, idea, before);
+    const { expected, done, ...fields } = body;
+    if (!(Object.keys(fields).length > 0 ? can.edit : can.finish))
+      throw refusal('forbidden.changeTasks');
+
+    const change = checkedChange(before, body);
+    const holder = newHolder(before, change);
+    const task: TaskRow = {
+      ...before,
+      ...change,
+      ...(holder && (await handTo(tx, idea, holder))),
+    };
+    if (isDeepStrictEqual(task, before)) return getTask(tx, idea, id);
+    const isFinished = task.done && !before.done;
+    const isReopened = before.done && !task.done;
+    if (isReopened && (await hasLostAssignee(tx, idea, task)))
+      Object.assign(task, UNTAKEN);
+    if (isFinished && task.assigneeId === null && isAskedOf(tx.caller, task))
+      Object.assign(task, {
+        assigneeId: tx.caller.id,
+        askedAsOutsider: !isOnIdea(tx.caller.id, idea),
+      });
+
+    await saveTask(tx, idea, task);
+    if (isFinished) await tellAskers(tx, idea, 'task_done', task);
+    if (isReopened || (holder && !task.done)) await tellHolders(tx, idea, task);
+    return getTask(tx, idea, id);
   });
 }
 
@@ -134,30 +149,18 @@ export async function deleteTask(
   id: string,
 ): Promise<void> {
   const wasThere = await removeForGood(scope, id, findTask, async (tx) => {
-    const { idea } = await lockTask(tx, id);
+    const { idea, task } = await lockTask(tx, id);
+    refuseIfArchived(idea);
+    if (!abilitiesOnTask(tx.caller, idea, task).edit)
+      throw refusal('forbidden.changeTasks');
     await tx.db
       .deleteFrom('tasks')
       .where('orgId', '=', tx.orgId)
       .where('id', '=', id)
       .execute();
-    announce(tx, idea, 'tasks');
+    await recordTaskChange(tx, idea);
   });
   if (!wasThere) throw refusal('not_found.task');
 }
 
-/** Frees the open tasks of someone who leaves the locked idea. What they finished stays theirs. */
-export async function unassignTasks(
-  tx: Write,
-  idea: IdeaHead,
-  userId: string,
-): Promise<void> {
-  const { numUpdatedRows } = await tx.db
-    .updateTable('tasks')
-    .set({ assigneeId: null })
-    .where('orgId', '=', tx.orgId)
-    .where('ideaId', '=', idea.id)
-    .where('assigneeId', '=', userId)
-    .where(sql<boolean>`not done`)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows > 0) announce(tx, idea, 'tasks');
-}
+export { unassignTasks } from './waiting.ts';

@@ -35,5 +35,5 @@ export async function getYourTurn(scope: CallerScope): Promise<YourTurn> {
       listDueTasks(scope),
       selectReadyIdeas(scope.db, viewerOf(scope)),
     ]);
-  return { votesOwed, unreadCount, checksOwed, tasks, readyIdeas };
+  return { votesOwed, unreadCount, checksOwed, ...tasks, readyIdeas };
 }

@@ -49,6 +49,7 @@ export function useTaskForm(
           people.find(({ id }) => id === assigneeId)?.displayName ??
           t('tasks.nobody'),
       },
+      teamId: { label: t('tasks.assignee') },
       dueDate: {
         label: t('tasks.dueDate'),
         describe: (date) => (date ? formatCalendarDate(date) : ''),
@@ -69,6 +70,7 @@ export function useTaskForm(
     defaultValues: {
       text: typed?.text ?? start?.text ?? '',
       assigneeId: start?.assigneeId ?? null,
+      teamId: start?.teamId ?? null,
       dueDate: start?.dueDate ?? null,
     },
   });

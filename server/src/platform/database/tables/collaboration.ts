@@ -1,4 +1,4 @@
-import type { InboxKind, Reaction } from '@frontline/core';
+import type { InboxKind, Reaction, ReportBody } from '@frontline/core';
 import type { Generated } from 'kysely';
 
 export interface CollaborationTables {
@@ -8,6 +8,7 @@ export interface CollaborationTables {
     ideaId: string;
     authorId: string;
     text: string;
+    textIsGenerated: Generated<boolean>;
     mentionIds: Generated<string[]>;
     removedReason: string | null;
     createdAt: string;
@@ -27,9 +28,39 @@ export interface CollaborationTables {
     ideaId: string;
     text: string;
     assigneeId: string | null;
+    /** The team that was asked. It stays when one of its members takes the task. */
+    teamId: string | null;
+    /** Who last handed it to someone, or else who wrote it. Null for the oldest tasks. */
+    askedById: string | null;
+    askedAt: string | null;
+    /** The assignee was not on the idea when they got it. */
+    askedAsOutsider: Generated<boolean>;
+    taken: Generated<boolean>;
     dueDate: string | null;
+    promisedDate: string | null;
+    declinedById: string | null;
+    declineReason: string | null;
+    remindedAt: string | null;
     done: Generated<boolean>;
     createdAt: string;
+  };
+  supporters: {
+    orgId: string;
+    ideaId: string;
+    userId: string;
+    /** The row stays, so that the author hears of each supporter once. */
+    withdrawn: Generated<boolean>;
+    createdAt: string;
+  };
+  reports: {
+    orgId: string;
+    targetId: string;
+    targetType: ReportBody['targetType'];
+    reporterId: string;
+    ideaId: string;
+    reason: string | null;
+    createdAt: string;
+    dismissedAt: string | null;
   };
   /** A person has at most one unread entry per idea; later notices fold into it. */
   inbox_entries: {
