@@ -11,19 +11,28 @@ import { canAdminister, isOnIdea, type Actor } from './permissions.ts';
 const MB = 1_048_576;
 
 export const MEDIA_LIMITS = {
+  /** Also on one comment, vote or check. */
   perStep: 5,
   photoBytes: 10 * MB,
   videoBytes: 100 * MB,
+  /** A minute of uncompressed stereo fits. */
+  audioBytes: 20 * MB,
+  /** Also of a voice note. */
   videoSeconds: 60,
-  /** Of a photo, a video frame, or all the frames of an animation. Fits a 64 MP camera. */
+  /** Of a photo. Fits a 64 MP camera. */
   pixels: 65_000_000,
+  /** A JPEG shrinks as it is read, so it may come from a 200 MP camera. */
+  jpegPixels: 202_000_000,
+  /** Of a video's frame. Fits 8K. */
+  framePixels: 36_000_000,
 } as const;
 
 export interface MediaFacts {
-  kind: 'photo' | 'video';
+  kind: Media['kind'];
   sizeBytes?: number | null;
   durationSeconds?: number | null;
   pixels?: number;
+  isJpeg?: boolean;
 }
 
 /** Names the limit that a file is past, with the file's own figure. Unknown figures pass. */
@@ -32,9 +41,9 @@ export function exceededMediaLimit({
   sizeBytes,
   durationSeconds,
   pixels = 0,
+  isJpeg,
 }: MediaFacts): RulePhrase | null {
-  const maxBytes =
-    kind === 'photo' ? MEDIA_LIMITS.photoBytes : MEDIA_LIMITS.videoBytes;
+  const maxBytes = MEDIA_LIMITS[`${kind}Bytes`];
   if (sizeBytes != null && sizeBytes > maxBytes) {
     // Rounded up, so that a file just past the limit never reads as the limit itself.
     const size = Math.ceil((sizeBytes / MB) * 10) / 10;
@@ -47,15 +56,20 @@ export function exceededMediaLimit({
   const seconds = Math.round(durationSeconds ?? 0);
   if (seconds > MEDIA_LIMITS.videoSeconds) {
     return phrase('media_limit.seconds', {
+      kind,
       max: MEDIA_LIMITS.videoSeconds,
       actual: seconds,
     });
   }
-  if (pixels > MEDIA_LIMITS.pixels) {
+  const maxPixels =
+    kind === 'photo'
+      ? MEDIA_LIMITS[isJpeg ? 'jpegPixels' : 'pixels']
+      : MEDIA_LIMITS.framePixels;
+  if (pixels > maxPixels) {
     const megapixels = Math.ceil(pixels / 100_000) / 10;
     return phrase('media_limit.megapixels', {
       kind,
-      max: MEDIA_LIMITS.pixels / 1e6,
+      max: maxPixels / 1e6,
       actual: megapixels,
     });
   }
@@ -78,5 +92,15 @@ export function mediaRemovability(
 ): Media['removable'] {
   const isFixed = isConfirmed || idea.step === 'archived';
   if (isOnIdea(actor.id, idea) && !isFixed) return 'yes';
+  return canAdminister(actor.role) ? 'with_reason' : 'no';
+}
+
+/** A file on a comment, a vote or a check is its uploader's alone. */
+export function parentMediaRemovability(
+  actor: Pick<Actor, 'id' | 'role'>,
+  idea: { step: Step },
+  uploadedBy: string,
+): Media['removable'] {
+  if (actor.id === uploadedBy && idea.step !== 'archived') return 'yes';
   return canAdminister(actor.role) ? 'with_reason' : 'no';
 }

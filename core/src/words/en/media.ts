@@ -8,6 +8,13 @@ export const media = {
   'id_taken.upload': 'This id belongs to another upload',
   'forbidden.addMedia':
     'Only the people on this idea can add photos and videos',
+  'forbidden.addToParent':
+    'Only the person who wrote this can add photos and videos to it',
+  'not_found.parent': 'What this file belongs to was not found',
+  'not_found.upload': 'This upload was not found',
+  'step_full.parent': ({ limit }: { limit: number }) =>
+    `This can have at most ${limit} photos, videos and voice notes. Remove one first.`,
+  'forbidden.changeParentMedia': 'Only the person who added this can change it',
   step_not_reached: 'This idea has not reached that step yet',
   reason_required: 'Give a reason for removing this',
   media_confirmed:
@@ -24,7 +31,7 @@ export const media = {
     word: WordInner,
   ) => faults.map(({ code, phrase }) => `${code}: ${word(phrase)}`).join('. '),
   step_full: ({ limit }: { limit: number }) =>
-    `A step can have at most ${limit} photos and videos. Remove one first.`,
+    `A step can have at most ${limit} photos, videos and voice notes. Remove one first.`,
   empty_file: 'This file is empty.',
   'unsupported_media.format': ({ format }: { format: string | undefined }) =>
     `${format ? `${format} files cannot be attached` : 'This file is not a photo or a video'}. ${ACCEPTED_MEDIA}`,

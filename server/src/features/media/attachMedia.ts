@@ -1,63 +1,48 @@
-import {
-  type CycleStep,
-  isOnIdea,
-  type Media,
-  MEDIA_LIMITS,
-  stepsOpenToMedia,
-  type UploadFields,
-} from '@frontline/core';
-import type { Insertable } from 'kysely';
-import { stat } from 'node:fs/promises';
-import type { Tables } from '../../platform/database/tables/index.ts';
+import type { FileFields, Media, UploadFields } from '@frontline/core';
 import { HttpError, refusal } from '../../platform/http/errors.ts';
 import { type CallerScope, transact } from '../../platform/scope.ts';
-import { activityTime, recordActivity } from '../idea/activity.ts';
-import { lockIdeaHead } from '../idea/lock.ts';
-import {
-  findIdeaHead,
-  type IdeaHead,
-  refuseIfArchived,
-} from '../idea/queries.ts';
-import { refuseIfRemovedId } from '../idea/removals.ts';
+import { activityTime, announce, recordActivity } from '../idea/activity.ts';
+import { lockIdea } from '../idea/lock.ts';
+import { findPictureColumns } from '../idea/pictures.ts';
 import { addToTimeline } from '../idea/timeline.ts';
-import { type Keep, storageFailure, withNewFiles } from './files.ts';
-import { identify } from './identify.ts';
-import { preparePhoto } from './photo/preparePhoto.ts';
-import { findMedia, listMedia } from './queries.ts';
+import {
+  type Destination,
+  findEarlierResult,
+  findIdeaOf,
+  findPlace,
+} from './destination.ts';
+import { storageFailure, withNewFiles } from './files.ts';
+import { changeOf, presentMedia } from './queries.ts';
 import { refusePastQuota } from './quota.ts';
 import type { Upload } from './receiveUpload.ts';
-import { findFfmpeg } from './video/ffmpeg.ts';
+import { storeFile } from './storeFile.ts';
 import { queueVideoJobs } from './video/jobs.ts';
-import { prepareVideo } from './video/prepareVideo.ts';
-import { findPictureColumns } from '../idea/pictures.ts';
 
-type FileColumns = Omit<
-  Insertable<Tables['media']>,
-  'orgId' | 'id' | 'ideaId' | 'step' | 'uploadedBy' | 'createdAt'
->;
-
-/**
- * Adds a photo or a video to a step. Its files are durable before its row is
- * written, and the same `id` again gives the first result.
- */
-export async function attachMedia(
+/** Adds a file to one of an idea's steps. */
+export function attachMedia(
   scope: CallerScope,
   ideaId: string,
   upload: Upload,
-  { id = crypto.randomUUID(), step: named, caption }: UploadFields,
+  { step, round, ...fields }: UploadFields,
 ): Promise<Media> {
-  const step = named === 'draft' ? 'relate' : named;
+  return attachFile(scope, { ideaId, step, round }, upload, fields);
+}
+
+/** Its files are durable before its row is written, and the same `id` again gives the first result. */
+export async function attachFile(
+  scope: CallerScope,
+  destination: Destination,
+  upload: Upload,
+  { id = crypto.randomUUID(), caption, position, ...trim }: FileFields,
+): Promise<Media> {
   // Checked before the file is processed, to fail early, and again under the lock.
-  const earlier = await checkUpload(
-    scope,
-    await findIdeaHead(scope, ideaId),
-    id,
-    step,
-  );
+  const seen = await findIdeaOf(scope, destination);
+  const earlier = await findEarlierResult(scope, seen, id);
   if (earlier) return earlier;
+  const { round } = await findPlace(scope, seen, destination, id);
 
   return withNewFiles(scope, async (keep, discard) => {
-    const file = await storeFile(scope, upload, keep).catch(
+    const file = await storeFile(scope, upload, trim, keep).catch(
       (error: unknown) => {
         throw error instanceof HttpError ? error : storageFailure(error);
       },
@@ -66,103 +51,40 @@ export async function attachMedia(
     const now = scope.services.clock.now();
 
     const { media, isNew } = await transact({ ...scope, now }, async (tx) => {
-      const idea = await lockIdeaHead(tx, ideaId);
-      const duplicate = await checkUpload(tx, idea, id, step);
+      const idea = await lockIdea(tx, seen.id);
+      const duplicate = await findEarlierResult(tx, idea, id);
       if (duplicate) return { media: duplicate, isNew: false };
-
+      const place = await findPlace(tx, idea, { ...destination, round }, id);
       await refusePastQuota(tx, idea, file.sizeBytes);
 
+      const createdAt = activityTime(tx, idea);
       const row = await tx.db
         .insertInto('media')
         .values({
           ...file,
+          ...place,
           orgId: tx.orgId,
           id,
-          ideaId,
-          step,
+          ideaId: idea.id,
+          position: position ?? Date.parse(createdAt),
           caption,
           uploadedBy: tx.caller.id,
-          createdAt: activityTime(tx, idea),
+          createdAt,
         })
         .onConflict((clash) => clash.doNothing())
         .returningAll()
-        .executeTakeFirstOrThrow(idTaken);
+        .executeTakeFirstOrThrow(() => refusal('id_taken.upload'));
       await queueVideoJobs(tx, row);
-      await addToTimeline(tx, idea, { kind: 'media_added', step });
-      await recordActivity(
-        tx,
-        idea,
-        'media',
-        await findPictureColumns(tx, ideaId),
-      );
-      return { media: await findMedia(tx, idea, id), isNew: true };
+      if (row.parentId) {
+        announce(tx, idea, changeOf(row));
+      } else {
+        await addToTimeline(tx, idea, { kind: 'media_added', step: row.step });
+        const pictures = await findPictureColumns(tx, idea.id);
+        await recordActivity(tx, idea, 'media', pictures);
+      }
+      return { media: await presentMedia(tx, idea, row), isNew: true };
     });
     if (!isNew) await discard();
     return media;
   });
-}
-
-function idTaken(): HttpError {
-  return refusal('id_taken.upload');
-}
-
-/** Refuses what may not be attached. Gives the first result for an upload that is sent again. */
-async function checkUpload(
-  scope: CallerScope,
-  idea: IdeaHead,
-  id: string,
-  step: CycleStep,
-): Promise<Media | undefined> {
-  const attached = await listMedia(scope, idea);
-  const earlier = attached.find((media) => media.id === id);
-  if (earlier?.uploadedBy === scope.caller.id) return earlier;
-
-  await refuseIfRemovedId(scope, id);
-  if (!isOnIdea(scope.caller.id, idea)) {
-    throw refusal('forbidden.addMedia');
-  }
-  refuseIfArchived(idea);
-  if (!stepsOpenToMedia(idea.step).includes(step)) {
-    throw refusal('step_not_reached');
-  }
-  if (
-    attached.filter((media) => media.step === step).length >=
-    MEDIA_LIMITS.perStep
-  ) {
-    throw refusal('step_full', { limit: MEDIA_LIMITS.perStep });
-  }
-  return undefined;
-}
-
-async function storeFile(
-  { services }: CallerScope,
-  upload: Upload,
-  keep: Keep,
-): Promise<FileColumns> {
-  const kind = await identify(upload);
-  if (kind === 'photo') {
-    const { picture, extension, thumbnail, ...facts } = await preparePhoto(
-      upload.path,
-    );
-    return {
-      ...facts,
-      kind,
-      sizeBytes: picture.length,
-      fileKey: await keep(picture, extension),
-      thumbnailKey: await keep(thumbnail, 'webp'),
-    };
-  }
-
-  const ffmpeg = await findFfmpeg(services.config.ffmpeg);
-  const { path, extension, playsEverywhere, ...facts } = await prepareVideo(
-    upload.path,
-    ffmpeg,
-  );
-  return {
-    ...facts,
-    kind,
-    sizeBytes: (await stat(path)).size,
-    fileKey: await keep(path, extension),
-    needsCopy: !playsEverywhere,
-  };
 }

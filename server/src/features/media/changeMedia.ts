@@ -9,43 +9,59 @@ import {
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { announce, recordActivity } from '../idea/activity.ts';
 import { lockIdeaHead } from '../idea/lock.ts';
+import { findPictureColumns } from '../idea/pictures.ts';
 import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
 import { rememberRemoval } from '../idea/removals.ts';
+import { updateIdea } from '../idea/row.ts';
 import { addToTimeline } from '../idea/timeline.ts';
 import { discardFiles } from './files.ts';
-import { findMedia, KEY_COLUMNS, listMedia } from './queries.ts';
-import { findPictureColumns } from '../idea/pictures.ts';
+import {
+  changeOf,
+  findMediaRow,
+  KEY_COLUMNS,
+  presentMedia,
+} from './queries.ts';
 
 interface Address {
   id: string;
   mediaId: string;
 }
 
-/** A caption is part of the evidence, so it may change for as long as its picture may be removed. */
-export function captionMedia(
+/** A caption is part of the evidence, so it may change for as long as its file may be removed. The order is not. */
+export function editMedia(
   scope: CallerScope,
   { id, mediaId }: Address,
   body: CaptionBody,
 ): Promise<Media> {
   return transact(scope, async (tx) => {
     const idea = await lockIdeaHead(tx, id);
-    const media = await findMedia(tx, idea, mediaId);
+    const row = await findMediaRow(tx, mediaId);
+    if (row?.ideaId !== id) throw refusal('not_found.media');
+    const media = await presentMedia(tx, idea, row);
     refuseIfArchived(idea);
-    if (media.removable !== 'yes') throw whyNotEditable(tx, idea);
-    const { caption } = checkedChange(media, body);
+    const isTeamsMove =
+      body.caption === undefined &&
+      !media.parent &&
+      isOnIdea(tx.caller.id, idea);
+    if (media.removable !== 'yes' && !isTeamsMove)
+      throw whyNotEditable(tx, idea, media);
+    const { caption = media.caption, position = media.position } =
+      checkedChange(media, body);
 
     await tx.db
       .updateTable('media')
-      .set({ caption })
+      .set({ caption, position })
       .where('orgId', '=', tx.orgId)
       .where('id', '=', mediaId)
       .execute();
-    announce(tx, idea, 'media');
-    return { ...media, caption };
+    if (position !== media.position && !media.parent)
+      await updateIdea(tx, id, await findPictureColumns(tx, id));
+    announce(tx, idea, changeOf(row));
+    return { ...media, caption, position };
   });
 }
 
-/** Removes a photo or a video with its files. An admin's reason goes into the timeline. */
+/** Removes a file of a step or of a parent. An admin's reason goes into the timeline. */
 export async function removeMedia(
   scope: CallerScope,
   { id, mediaId }: Address,
@@ -53,16 +69,15 @@ export async function removeMedia(
 ): Promise<void> {
   const keys = await transact(scope, async (tx) => {
     const idea = await lockIdeaHead(tx, id);
-    const media = (await listMedia(tx, idea)).find(
-      (item) => item.id === mediaId,
-    );
+    const row = await findMediaRow(tx, mediaId);
     await rememberRemoval(tx, mediaId);
     // It is gone already, or is still on its way and will now be refused.
-    if (!media) return undefined;
-    const { removable, step, kind } = media;
+    if (row?.ideaId !== id) return undefined;
+    const media = await presentMedia(tx, idea, row);
+    const { removable, step, kind, parent } = media;
     if (removable === 'no') {
       refuseIfArchived(idea);
-      throw whyNotEditable(tx, idea);
+      throw whyNotEditable(tx, idea, media);
     }
     if (removable === 'with_reason') {
       if (!reason) throw refusal('reason_required');
@@ -73,28 +88,72 @@ export async function removeMedia(
       });
     }
 
-    const removed = await tx.db
+    await tx.db
       .deleteFrom('media')
       .where('orgId', '=', tx.orgId)
       .where('id', '=', mediaId)
-      .returning(KEY_COLUMNS)
-      .executeTakeFirstOrThrow();
-    await addToTimeline(tx, idea, {
-      kind: 'media_removed',
-      step,
-      note: reason,
-    });
-    await recordActivity(tx, idea, 'media', await findPictureColumns(tx, id));
-    return Object.values(removed);
+      .execute();
+    if (!parent || removable === 'with_reason') {
+      const entry = { kind: 'media_removed', step, note: reason } as const;
+      await addToTimeline(tx, idea, entry);
+      await recordActivity(tx, idea, 'media', await findPictureColumns(tx, id));
+    }
+    if (parent) announce(tx, idea, changeOf(row));
+    return KEY_COLUMNS.map((column) => row[column]);
   });
   if (!keys) throw refusal('not_found.media');
   await discardFiles(scope.services, keys);
 }
 
-function whyNotEditable({ caller }: CallerScope, idea: IdeaHead): HttpError {
+function whyNotEditable(
+  { caller }: CallerScope,
+  idea: IdeaHead,
+  { parent }: Media,
+): HttpError {
+  if (parent) return refusal('forbidden.changeParentMedia');
   return isOnIdea(caller.id, idea)
     ? refusal('media_confirmed')
     : refusal('forbidden.changeMedia');
+}
+
+/** Fixes the files that the locked idea's steps hold now, for a confirm, or frees them when its confirms are cleared. */
+export async function setMediaConfirmed(
+  { db, orgId }: Write,
+  ideaId: string,
+  isConfirmed: boolean,
+): Promise<void> {
+  await db
+    .updateTable('media')
+    .set({ isConfirmed })
+    .where('orgId', '=', orgId)
+    .where('ideaId', '=', ideaId)
+    .where('parentId', 'is', null)
+    .where('isConfirmed', '<>', isConfirmed)
+    .execute();
+}
+
+function discardAfterCommit(
+  tx: Write,
+  rows: Record<string, string | null>[],
+): void {
+  const keys = rows.flatMap((row) => Object.values(row));
+  tx.afterCommit(() => void discardFiles(tx.services, keys));
+}
+
+/** Call under the idea's lock when a comment, a vote or a check is erased. The caller announces the change. */
+export async function removeMediaOfParent(
+  tx: Write,
+  idea: IdeaHead,
+  parentId: string,
+): Promise<void> {
+  const rows = await tx.db
+    .deleteFrom('media')
+    .where('orgId', '=', tx.orgId)
+    .where('ideaId', '=', idea.id)
+    .where('parentId', '=', parentId)
+    .returning(KEY_COLUMNS)
+    .execute();
+  discardAfterCommit(tx, rows);
 }
 
 /** Call before deleting an idea. Its files go once that has committed. */
@@ -108,11 +167,5 @@ export async function deleteFilesOfIdea(
     .where('orgId', '=', tx.orgId)
     .where('ideaId', '=', ideaId)
     .execute();
-  tx.afterCommit(
-    () =>
-      void discardFiles(
-        tx.services,
-        rows.flatMap((row) => Object.values(row)),
-      ),
-  );
+  discardAfterCommit(tx, rows);
 }

@@ -1,8 +1,10 @@
 import multipart from '@fastify/multipart';
 import {
   captionBodySchema,
+  fileFieldsSchema,
   idParamsSchema,
   idSchema,
+  mediaParentSchema,
   mediaSchema,
   okSchema,
   removeMediaBodySchema,
@@ -11,8 +13,10 @@ import {
 import * as z from 'zod';
 import { type Api, OK } from '../../platform/http/api.ts';
 import { findIdeaHead } from '../idea/queries.ts';
-import { attachMedia } from './attachMedia.ts';
-import { captionMedia, removeMedia } from './changeMedia.ts';
+import { attachFile, attachMedia } from './attachMedia.ts';
+import { editMedia, removeMedia } from './changeMedia.ts';
+import { findIdeaOf } from './destination.ts';
+import { getMedia } from './queries.ts';
 import { describeForm, receiveUpload } from './receiveUpload.ts';
 import { serveFile } from './serveFile.ts';
 
@@ -44,17 +48,54 @@ export async function mediaRoutes(app: Api): Promise<void> {
     },
   );
 
+  for (const type of mediaParentSchema.shape.type.options) {
+    app.post(
+      `/${type}s/:id/media`,
+      {
+        schema: {
+          summary: `Attach a photo, a video or a voice note to one’s own ${type}`,
+          params: idParamsSchema,
+          ...describeForm(fileFieldsSchema),
+          response: { 201: mediaSchema },
+        },
+      },
+      async (request, reply) => {
+        const { scope, params } = request;
+        const destination = { parent: { type, id: params.id } };
+        await findIdeaOf(scope, destination);
+        const media = await receiveUpload(
+          request,
+          fileFieldsSchema,
+          (upload, fields) => attachFile(scope, destination, upload, fields),
+        );
+        return reply.code(201).send(media);
+      },
+    );
+  }
+
+  app.get(
+    '/ideas/:id/media/:mediaId',
+    {
+      schema: {
+        summary: 'One file of an idea, or of its comments, votes and checks',
+        params: mediaParamsSchema,
+        response: { 200: mediaSchema },
+      },
+    },
+    ({ scope, params }) => getMedia(scope, params.id, params.mediaId),
+  );
+
   app.patch(
     '/ideas/:id/media/:mediaId',
     {
       schema: {
-        summary: 'Change a caption',
+        summary: 'Change a file’s caption, or move it',
         params: mediaParamsSchema,
         body: captionBodySchema,
         response: { 200: mediaSchema },
       },
     },
-    ({ scope, params, body }) => captionMedia(scope, params, body),
+    ({ scope, params, body }) => editMedia(scope, params, body),
   );
 
   app.delete(

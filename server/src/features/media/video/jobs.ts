@@ -16,7 +16,7 @@ import { lockIdeaForJob } from '../../idea/lock.ts';
 import { updateIdea } from '../../idea/row.ts';
 import { type Keep, withNewFiles } from '../files.ts';
 import { makePreviews } from '../photo/previews.ts';
-import { findMediaRow, type MediaRow } from '../queries.ts';
+import { changeOf, findMediaRow, type MediaRow } from '../queries.ts';
 import { withScratch } from '../scratch.ts';
 import {
   blamesFile,
@@ -174,7 +174,7 @@ function record(
       .execute();
     // Nobody did anything, so the idea keeps its place in the Feed.
     await updateIdea(tx, ideaId, await findPictureColumns(tx, ideaId));
-    announce(tx, idea, 'media');
+    announce(tx, idea, changeOf(video));
     return true;
   });
 }
