@@ -71,7 +71,7 @@ const TABLES = {
   ],
   cycle: ['votes', 'attempts', 'join_requests', 'idea_reads'],
   boards: ['wall_links', 'huddles'],
-  peerReview: ['questions', 'passes', 'concerns', 'checks', 'check_requests'],
+  peerReview: ['questions', 'concerns', 'checks', 'check_requests'],
   readings: ['readings'],
   support: ['supporters'],
   reports: ['reports'],

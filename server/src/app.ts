@@ -24,6 +24,7 @@ import { supportRoutes } from './features/support/routes.ts';
 import { reportsRoutes } from './features/reports/routes.ts';
 import { boardsRoutes } from './features/boards/routes.ts';
 import { getIdea } from './features/views/detail.ts';
+import { openIdeasRoutes } from './features/views/openIdeas.ts';
 import { viewsRoutes } from './features/views/routes.ts';
 import { startJobs } from './jobs.ts';
 import { type Api, OK } from './platform/http/api.ts';
@@ -41,6 +42,7 @@ const FEATURES: ((app: Api) => void | Promise<void>)[] = [
   teamsRoutes,
   auditRoutes,
   viewsRoutes,
+  openIdeasRoutes,
   (app) => cycleRoutes(app, getIdea),
   pointsRoutes,
   rewardsRoutes,

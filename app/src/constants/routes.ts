@@ -44,13 +44,16 @@ export type RootParams = {
         camera?: boolean;
         teamId?: string;
         sourceIdeaId?: string;
+        followsIdeaId?: string;
       }
     | undefined;
-  AlreadyFixed: { draftId?: string } | undefined;
+  AlreadyFixed: { draftId?: string; teamId?: string } | undefined;
   Board: { teamId?: string } | undefined;
   Huddle: { teamId: string };
   IdeaDetail: {
     id: string;
+    /** It was submitted just now. */
+    thanks?: boolean;
     focus?: 'comments' | 'tasks' | 'people' | 'history';
   };
   VerificationQueue: undefined;

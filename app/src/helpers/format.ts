@@ -101,3 +101,8 @@ export function formatRelativeTime(isoTime: string, now = Date.now()): string {
   if (age < 7 * DAY) return t('common.daysAgo', whole(DAY));
   return date.format(new Date(isoTime));
 }
+
+/** With its sign: +5, or −37. */
+export function formatChange(value: number): string {
+  return `${value < 0 ? '−' : '+'}${formatNumber(Math.abs(value))}`;
+}

@@ -881,6 +881,7 @@ export const en = {
     notice: '{{event}}: {{title}}',
     updates: '{{count, number}} updates',
     earned: '+{{points}}',
+    lost: '−{{points}}',
     events: {
       added: '{{name}} added you',
       join_requested: '{{name}} asks to join',
@@ -977,6 +978,7 @@ export const en = {
       completed: 'Bonus for reaching Done',
       redemption: 'Redeemed',
       refund: 'Refunded',
+      adjustment: 'Adjusted by {{name}}',
     },
     noHistory: 'No points yet',
     noHistoryHint:
@@ -1079,7 +1081,7 @@ export const en = {
       AdminRewards: 'What points can buy',
       AdminRedemptions: 'Fulfil or refuse orders',
       AdminPointRules: 'What steps and votes pay',
-      AdminOrganization: 'Currency and hourly cost',
+      AdminOrganization: 'Currency, hourly cost and daily limits',
       AdminReports: 'Pictures and comments that people reported',
       AdminActions: 'Who changed what, and when',
     },
@@ -1108,6 +1110,24 @@ export const en = {
       reactivateTitle: 'Reactivate {{name}}?',
       reactivateMessage: 'They can sign in again, and use their points.',
       invitationRefused: 'Invitation refused',
+      openIdeas: 'Open ideas',
+      noOpenIdeas: 'They are on no idea that is under way.',
+      points: 'Points',
+      balance: 'Balance',
+      noPoints: 'They have no points yet.',
+    },
+    adjustment: {
+      open: 'Adjust',
+      title: 'Adjust the balance of {{name}}',
+      direction: 'Adjustment',
+      choices: { add: 'Add', take: 'Take' },
+      directions: { add: 'Add points', take: 'Take points' },
+      amount: 'Points',
+      reason: 'Reason',
+      reasonHint: 'They see it in their history. It is also logged.',
+      unanswered:
+        'Your last try got no answer. Sending it again moves the points only once.',
+      done: 'Balance adjusted',
     },
     invite: {
       addresses: 'E-mail addresses',
@@ -1187,7 +1207,12 @@ export const en = {
         verifiedIdeas: 'Ideas that peers verified',
         unverifiedIdeas: 'Unverified or archived ideas',
         votes: 'Votes',
+        adjustments: 'Adjustments by admins',
       },
+      pace: 'Earned before this order',
+      periods: { day: 'In 24 hours', week: 'In 7 days', month: 'In 30 days' },
+      confirmers: 'Who confirmed their latest ideas',
+      confirmed: '{{count, number}} of {{total, number}}',
       own: 'Another admin has to fulfil your own order.',
       actions: {
         fulfilled: 'Mark fulfilled',
@@ -1241,6 +1266,10 @@ export const en = {
       stallDays: 'Days until an idea stands still',
       stallDaysHint:
         'After this long without a change, its people are reminded.',
+      paidIdeasPerDay: 'Ideas that pay a person in 24 hours',
+      paidIdeasPerDayHint: 'Steps on further ideas go on, unpaid.',
+      paidVotesPerDay: 'Votes that pay a person in 24 hours',
+      paidVotesPerDayHint: 'Further votes count, unpaid.',
     },
     actions: {
       empty: 'Nothing recorded yet',

@@ -1,3 +1,4 @@
+import { isolated } from '@frontline/core';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
@@ -26,8 +27,8 @@ void i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
-  // React shows strings as text, so escaping them would show the entities.
-  interpolation: { escapeValue: false },
+  // React shows strings as text, so a value needs no HTML escaping.
+  interpolation: { escape: isolated },
 });
 for (const part of [steps, peers, floor, board, help, uploads])
   i18next.addResourceBundle('en', 'translation', part, true, true);

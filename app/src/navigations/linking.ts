@@ -42,7 +42,7 @@ export const linking: LinkingOptions<RootParams> = {
       AlreadyFixed: 'fixed',
       Board: 'board',
       Huddle: 'huddle',
-      IdeaDetail: 'ideas/:id',
+      IdeaDetail: { path: 'ideas/:id', parse: { thanks: flag } },
       Story: 'ideas/:id/story',
       VerificationQueue: 'verify',
       Inbox: 'inbox',

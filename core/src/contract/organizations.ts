@@ -19,6 +19,9 @@ export const organizationSchema = z.object({
   hourlyCost: z.number(),
   /** Days without a change after which an idea is marked as standing still. */
   stallDays: z.int(),
+  /** In 24 hours a person is paid for steps on this many ideas, and for this many votes. */
+  paidIdeasPerDay: z.int(),
+  paidVotesPerDay: z.int(),
   createdAt: timeSchema,
 });
 export type Organization = z.infer<typeof organizationSchema>;
@@ -82,6 +85,11 @@ export const hostedOrganizationSchema = organizationSchema.extend({
 });
 export type HostedOrganization = z.infer<typeof hostedOrganizationSchema>;
 
+const dailyLimitSchema = z
+  .int(says('input.limitOutOfRange'))
+  .min(1, says('input.limitOutOfRange'))
+  .max(1000, says('input.limitOutOfRange'));
+
 export const organizationSettingsSchema = z.object({
   currency: currencySchema,
   hourlyCost: hourlyCostSchema,
@@ -89,6 +97,8 @@ export const organizationSettingsSchema = z.object({
     .int(says('input.daysNotWhole'))
     .min(1, says('input.tooFewDays'))
     .max(365, says('input.tooManyDays')),
+  paidIdeasPerDay: dailyLimitSchema,
+  paidVotesPerDay: dailyLimitSchema,
 });
 
 /** PATCH /admin/organization */

@@ -1,7 +1,15 @@
 import * as z from 'zod';
 import { CYCLE_STEPS } from '../rules/cycle.ts';
+import { TEXT_LIMITS } from '../rules/text.ts';
 import { says } from '../words/issues.ts';
-import { expectedShape, idSchema, pageSchema, timeSchema } from './common.ts';
+import {
+  expectedShape,
+  idSchema,
+  pageSchema,
+  textSchema,
+  timeSchema,
+} from './common.ts';
+import { personSchema } from './person.ts';
 
 const ruleAmountSchema = z
   .int(says('input.pointsNotWhole'))
@@ -34,6 +42,7 @@ export const pointEntrySchema = z.object({
     'completed',
     'redemption',
     'refund',
+    'adjustment',
   ]),
   ideaId: idSchema.nullable(),
   ideaTitle: z.string().nullable(),
@@ -41,11 +50,27 @@ export const pointEntrySchema = z.object({
   step: z.enum(CYCLE_STEPS).nullable(),
   redemptionId: idSchema.nullable(),
   rewardName: z.string().nullable(),
+  /** An adjustment's reason, and the admin who made it. */
+  note: z.string().nullable(),
+  adjustedBy: personSchema.nullable(),
   createdAt: timeSchema,
 });
 export type PointEntry = z.infer<typeof pointEntrySchema>;
 
-/** GET /points, newest first. */
+/** POST /admin/point-adjustments. A negative amount takes points away. */
+export const adjustmentBodySchema = z.object({
+  id: idSchema.optional(),
+  userId: idSchema,
+  amount: z
+    .int(says('input.adjustmentOutOfRange'))
+    .min(-1_000_000, says('input.adjustmentOutOfRange'))
+    .max(1_000_000, says('input.adjustmentOutOfRange'))
+    .refine((amount) => amount !== 0, says('input.adjustmentOutOfRange')),
+  reason: textSchema('reason', 1, TEXT_LIMITS.reason),
+});
+export type AdjustmentBody = z.infer<typeof adjustmentBodySchema>;
+
+/** GET /points and GET /admin/people/{id}/points, newest first. */
 export const pointsPageSchema = pageSchema(pointEntrySchema).extend({
   balance: z.int(),
 });

@@ -83,6 +83,14 @@ export const orderSchema = redemptionSchema.extend({
     verifiedIdeas: z.int(),
     unverifiedIdeas: z.int(),
     votes: z.int(),
+    adjustments: z.int(),
+  }),
+  /** What they earned in the 24 hours, 7 days and 30 days before this order. */
+  pace: z.object({ day: z.int(), week: z.int(), month: z.int() }),
+  /** Of up to 50 ideas that last paid them for Verify, how many each of the three keenest confirmers confirmed. */
+  confirms: z.object({
+    ideaCount: z.int(),
+    by: z.array(z.object({ person: personSchema, count: z.int() })),
   }),
   /** False for an admin's own order while another admin is active. */
   canFulfil: z.boolean(),

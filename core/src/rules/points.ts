@@ -63,3 +63,14 @@ export function pointsForVote(
 ): number {
   return earlierVotesOnIdea < PAID_VOTES_PER_IDEA ? rules.verified_peer : 0;
 }
+
+/** The shares of those past their daily limit lapse; they do not go to the others. */
+export function withoutSharesOf(
+  payouts: Payout[],
+  userIds: string[],
+): Payout[] {
+  return payouts.map(({ reason, shares }) => ({
+    reason,
+    shares: shares.filter(({ userId }) => !userIds.includes(userId)),
+  }));
+}

@@ -92,12 +92,12 @@ export function EntryCard({ entry, onPress }: Props): ReactElement {
         ) : null}
         <View style={styles.facts}>
           {reached && <StepPill step={reached} />}
-          {points > 0 && (
+          {points !== 0 && (
             <Pill
-              tone="success"
+              tone={points > 0 ? 'success' : 'warning'}
               icon="award"
-              label={t('inbox.earned', {
-                points: t('common.points', { count: points }),
+              label={t(points > 0 ? 'inbox.earned' : 'inbox.lost', {
+                points: t('common.points', { count: Math.abs(points) }),
               })}
             />
           )}

@@ -27,6 +27,8 @@ const SETTINGS = {
   currency: 'the currency',
   hourlyCost: 'the hourly cost',
   stallDays: 'the days until an idea stands still',
+  paidIdeasPerDay: 'the ideas that pay a person in 24 hours',
+  paidVotesPerDay: 'the votes that pay a person in 24 hours',
 };
 
 /**
@@ -46,6 +48,15 @@ export const adminLog = {
     finish: number;
   }) =>
     `Set the points to ${points.step} a step, ${points.vote} a vote and ${points.finish} for finishing`,
+
+  'log.pointsAdjusted': (values: {
+    name: string;
+    amount: number;
+    reason: string;
+  }) =>
+    values.amount > 0
+      ? `Added ${values.amount} to the balance of ${values.name}: ${values.reason}`
+      : `Took ${-values.amount} from the balance of ${values.name}: ${values.reason}`,
 
   'log.peopleInvited': ({
     emails,
@@ -85,6 +96,10 @@ export const adminLog = {
 
   'log.ideaArchived': ({ title, reason }: { title: string; reason: string }) =>
     `Archived the idea "${title}": ${reason}`,
+  'log.savingsCorrected': (
+    values: Change<number | null> & { title: string; reason: string },
+  ) =>
+    `Corrected the savings of "${values.title}" from ${values.from ?? 'nothing'} to ${values.to ?? 'nothing'}: ${values.reason}`,
   'log.ideaRestored': ({ title }: { title: string }) =>
     `Restored the idea "${title}"`,
   'log.collaboratorAdded': ({ name, title }: { name: string; title: string }) =>
@@ -96,11 +111,11 @@ export const adminLog = {
   }) =>
     `Removed a comment by ${values.author} on “${values.title}”: ${values.reason}`,
   'log.mediaRemoved': (values: {
-    kind: 'photo' | 'video';
+    kind: 'photo' | 'video' | 'audio';
     title: string;
     reason: string;
   }) =>
-    `Removed a ${values.kind} from the idea "${values.title}": ${values.reason}`,
+    `Removed a ${values.kind === 'audio' ? 'voice note' : values.kind} from the idea "${values.title}": ${values.reason}`,
 
   'log.rewardAdded': (values: Reward) => `Added the reward ${reward(values)}`,
   'log.rewardEdited': (values: Reward) => `Edited the reward ${reward(values)}`,

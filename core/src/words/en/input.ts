@@ -91,6 +91,9 @@ export const input = {
   'input.daysNotWhole': 'Days are a whole number',
   'input.tooFewDays': 'Give at least 1 day',
   'input.tooManyDays': 'Give at most 365 days',
+  'input.limitOutOfRange': 'Enter a whole number from 1 to 1,000',
+  'input.adjustmentOutOfRange':
+    'Enter a whole number of points from 1 to 1,000,000',
   'input.pointsNotWhole': 'Points are whole numbers',
   'input.pointsNegative': 'Points cannot be negative',
   'input.tooManyPoints': 'A rule can pay at most 10,000 points',

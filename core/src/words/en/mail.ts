@@ -1,4 +1,5 @@
 import type { MailedKind } from '../../contract/inbox.ts';
+import { isolated } from '../../rules/text.ts';
 
 const HEADLINES: Record<MailedKind, (who: string, title: string) => string> = {
   added: (who, title) => `${who} added you to ${title}`,
@@ -37,7 +38,7 @@ export const mail = {
   }) =>
     [
       values.inviterName
-        ? `${values.inviterName} has invited you to Frontline Ideas at ${values.orgName}.`
+        ? `${isolated(values.inviterName)} has invited you to Frontline Ideas at ${isolated(values.orgName)}.`
         : `Frontline Ideas is set up for ${values.orgName}, and you are its admin.`,
       'It is where you and your colleagues suggest small improvements, try them out and earn points.',
       `Sign in with ${values.email} here:\n${values.url}`,
@@ -49,8 +50,8 @@ export const mail = {
     title: string;
   }) =>
     HEADLINES[values.kind](
-      values.actorName ?? 'A colleague',
-      `“${values.title}”`,
+      isolated(values.actorName ?? 'A colleague'),
+      `“${isolated(values.title)}”`,
     ),
   'mail.notice.text': (values: {
     subject: string;

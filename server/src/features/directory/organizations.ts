@@ -9,6 +9,8 @@ export const ORGANIZATION_FIELDS = [
   'currency',
   'hourlyCost',
   'stallDays',
+  'paidIdeasPerDay',
+  'paidVotesPerDay',
   'createdAt',
   sql<
     string[]

@@ -22,6 +22,7 @@ export interface Notification {
 
 /** Which notice leads an entry. Points have a place of their own, so they never hide their cause. */
 function weightOf(kind: InboxKind): number {
+  if (kind === 'concern_raised') return 3;
   if (needsAction(kind)) return 2;
   return kind === 'points_earned' ? 0 : 1;
 }

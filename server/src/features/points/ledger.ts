@@ -1,23 +1,29 @@
-import type { CycleStep, Payout } from '@frontline/core';
-import type { Insertable } from 'kysely';
+import {
+  type CycleStep,
+  type Payout,
+  type Share,
+  totalShares,
+  withoutSharesOf,
+} from '@frontline/core';
+import { type Insertable, sql } from 'kysely';
 import type { Tables } from '../../platform/database/tables/index.ts';
 import type { CallerWrite, Write } from '../../platform/scope.ts';
+import { findPastStepLimit, isPastVoteLimit } from './dailyLimits.ts';
+import { refusal } from '../../platform/http/errors.ts';
 
 type Entry = Omit<
   Insertable<Tables['point_entries']>,
   'orgId' | 'id' | 'createdAt'
->;
+> & { id?: string };
 
 /** The only writer of points. A trigger moves each balance, and constraints refuse a debt or a second payment. */
 async function append(tx: Write, entries: Entry[]): Promise<void> {
   const rows = entries
     .filter(({ amount }) => amount !== 0)
-    // Balances are locked in one order, so that two payouts never wait for each other.
-    .sort((a, b) => a.userId.localeCompare(b.userId))
     .map((entry) => ({
       ...entry,
       orgId: tx.orgId,
-      id: crypto.randomUUID(),
+      id: entry.id ?? crypto.randomUUID(),
       createdAt: tx.now.toISOString(),
     }));
   if (rows.length === 0) return;
@@ -27,31 +33,71 @@ async function append(tx: Write, entries: Entry[]): Promise<void> {
   ]);
 }
 
-export function payForStep(
+/** Holds these balances until the write ends. They are locked in one order, so that two payouts never wait for each other. */
+function lockBalances(
+  { db, orgId }: Write,
+  userIds: string[],
+): Promise<{ pointBalance: number }[]> {
+  return db
+    .selectFrom('users')
+    .select('pointBalance')
+    .where('orgId', '=', orgId)
+    .where('id', '=', sql<string>`any(${userIds})`)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export async function lockBalance(tx: Write, userId: string): Promise<number> {
+  const [owner] = await lockBalances(tx, [userId]);
+  if (!owner) throw refusal('not_found.person');
+  return owner.pointBalance;
+}
+
+/** Pays all but those past their daily limit, and returns what each person got. */
+export async function payForStep(
   tx: Write,
   ideaId: string,
   step: CycleStep,
   payouts: Payout[],
-): Promise<void> {
-  return append(
+): Promise<Share[]> {
+  const userIds = totalShares(payouts).map(({ userId }) => userId);
+  if (userIds.length === 0) return [];
+  // Before counting, so that advances on several ideas at once cannot each take the last place.
+  await lockBalances(tx, userIds);
+  const paid = withoutSharesOf(
+    payouts,
+    await findPastStepLimit(tx, ideaId, userIds),
+  );
+  await append(
     tx,
-    payouts.flatMap(({ reason, shares }) =>
-      shares.map((share, ordinal) => ({
-        ...share,
-        reason,
-        ideaId,
-        step,
-        ordinal,
-      })),
+    paid.flatMap(({ reason, shares }) =>
+      shares
+        .filter(({ amount }) => amount > 0)
+        .map((share, ordinal) => ({ ...share, reason, ideaId, step, ordinal })),
     ),
   );
+  return totalShares(paid).filter(({ amount }) => amount > 0);
 }
 
-export function payForVote(
+/** Returns what was paid, which is nothing past the voter's daily limit. */
+export async function payForVote(
   tx: Write,
   vote: { ideaId: string; userId: string; amount: number; ordinal: number },
+): Promise<number> {
+  await lockBalance(tx, vote.userId);
+  if (await isPastVoteLimit(tx, vote.userId)) return 0;
+  await append(tx, [{ ...vote, reason: 'verified_peer', step: 'verify' }]);
+  return vote.amount;
+}
+
+export function recordAdjustment(
+  tx: CallerWrite,
+  entry: { id: string; userId: string; amount: number; note: string },
 ): Promise<void> {
-  return append(tx, [{ ...vote, reason: 'verified_peer', step: 'verify' }]);
+  return append(tx, [
+    { ...entry, reason: 'adjustment', adjustedBy: tx.caller.id },
+  ]);
 }
 
 interface Order {
@@ -76,20 +122,4 @@ export function refundOrder(
   return append(tx, [
     { reason: 'refund', redemptionId: id, userId, amount: cost },
   ]);
-}
-
-/** Holds the caller's balance until the write ends. */
-export async function lockBalance({
-  db,
-  orgId,
-  caller,
-}: CallerWrite): Promise<number> {
-  const { pointBalance } = await db
-    .selectFrom('users')
-    .select('pointBalance')
-    .where('orgId', '=', orgId)
-    .where('id', '=', caller.id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  return pointBalance;
 }

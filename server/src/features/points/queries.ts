@@ -1,18 +1,20 @@
-import {
-  isVerified,
-  type Order,
-  type PointsPage,
-  STEPS,
-} from '@frontline/core';
+import { type PointEntry, type PointsPage } from '@frontline/core';
 import { sql } from 'kysely';
+import type { Db } from '../../platform/database/index.ts';
 import {
   PAGE_SIZE,
   readTimeCursor,
   type TimeKey,
   toPage,
 } from '../../platform/database/paging.ts';
-import { type Params, prepare } from '../../platform/database/prepare.ts';
-import type { CallerScope, Scope } from '../../platform/scope.ts';
+import {
+  type Params,
+  prepare,
+  type ValuesOrParams,
+} from '../../platform/database/prepare.ts';
+import { refusal } from '../../platform/http/errors.ts';
+import type { Scope } from '../../platform/scope.ts';
+import { lookUpPeople } from '../directory/people.ts';
 
 interface Owner {
   orgId: string;
@@ -27,8 +29,8 @@ const selectBalance = prepare((db, params: Params<Owner>) =>
     .where('id', '=', params.userId),
 );
 
-const selectHistory = prepare((db, params: Params<Owner & TimeKey>) =>
-  db
+function selectEntries(db: Db, orgId: ValuesOrParams<Owner>['orgId']) {
+  return db
     .selectFrom('point_entries as entry')
     .select([
       'id',
@@ -38,6 +40,8 @@ const selectHistory = prepare((db, params: Params<Owner & TimeKey>) =>
       'ideaId',
       'step',
       'redemptionId',
+      'note',
+      'adjustedBy',
       'createdAt',
     ])
     .select([
@@ -52,7 +56,11 @@ const selectHistory = prepare((db, params: Params<Owner & TimeKey>) =>
         'rewardName',
       ),
     ])
-    .where('orgId', '=', params.orgId)
+    .where('orgId', '=', orgId);
+}
+
+const selectHistory = prepare((db, params: Params<Owner & TimeKey>) =>
+  selectEntries(db, params.orgId)
     .where('userId', '=', params.userId)
     .where(sql<boolean>`("createdAt", id) < (${params.time}, ${params.id})`)
     .orderBy('createdAt', 'desc')
@@ -60,18 +68,49 @@ const selectHistory = prepare((db, params: Params<Owner & TimeKey>) =>
     .limit(sql.lit(PAGE_SIZE + 1)),
 );
 
+async function toEntries(
+  scope: Scope,
+  rows: Awaited<ReturnType<typeof selectHistory>>,
+): Promise<PointEntry[]> {
+  const directory = await lookUpPeople(
+    scope,
+    rows.map(({ adjustedBy }) => adjustedBy),
+  );
+  return rows.map((row) => ({
+    ...row,
+    adjustedBy:
+      row.adjustedBy === null ? null : directory.person(row.adjustedBy),
+  }));
+}
+
+export async function findEntry(
+  scope: Scope,
+  id: string,
+): Promise<PointEntry | undefined> {
+  const rows = await selectEntries(scope.db, scope.orgId)
+    .where('id', '=', id)
+    .execute();
+  return (await toEntries(scope, rows))[0];
+}
+
 export async function listPoints(
-  { db, orgId, caller }: CallerScope,
+  scope: Scope,
+  userId: string,
   cursor?: string,
 ): Promise<PointsPage> {
-  const params = { orgId, userId: caller.id, ...readTimeCursor(cursor) };
-  const [[owner], entries] = await Promise.all([
+  const { db, orgId } = scope;
+  const params = { orgId, userId, ...readTimeCursor(cursor) };
+  const [[owner], rows] = await Promise.all([
     selectBalance(db, params),
     selectHistory(db, params),
   ]);
+  if (!owner) throw refusal('not_found.person');
   return {
-    balance: owner?.pointBalance ?? 0,
-    ...toPage(entries, ({ createdAt, id }) => [createdAt, id]),
+    balance: owner.pointBalance,
+    ...toPage(await toEntries(scope, rows), ({ createdAt, id }) => [
+      createdAt,
+      id,
+    ]),
   };
 }
 
@@ -97,27 +136,4 @@ export function listEarnings(
   ideaId: string,
 ): ReturnType<typeof selectEarnings> {
   return selectEarnings(db, { orgId, ideaId });
-}
-
-/** Where each person's points came from. */
-export async function sumEarnedBySource(
-  { db, orgId }: Scope,
-  userIds: string[],
-): Promise<Map<string, Order['earned']>> {
-  const { rows } = await sql<Order['earned'] & { userId: string }>`
-    select "userId",
-      coalesce(sum(amount) filter (where source = 'verified'), 0) as "verifiedIdeas",
-      coalesce(sum(amount) filter (where source = 'unverified'), 0) as "unverifiedIdeas",
-      coalesce(sum(amount) filter (where source = 'vote'), 0) as votes
-    from (
-      select "userId", sum(amount) as amount, case
-        when reason = 'verified_peer' then 'vote'
-        when (select step from idea_index where "orgId" = ${orgId} and "ideaId" = entry."ideaId") = any(${STEPS.filter(isVerified)}) then 'verified'
-        else 'unverified' end as source
-      from point_entries entry
-      where "orgId" = ${orgId} and "userId" = any(${userIds}) and "ideaId" is not null
-      group by "userId", "ideaId", reason
-    ) earned
-    group by "userId"`.execute(db);
-  return new Map(rows.map(({ userId, ...earned }) => [userId, earned]));
 }

@@ -1,4 +1,5 @@
 import {
+  idParamsSchema,
   pageQuerySchema,
   pointRulesChangeBodySchema,
   pointRulesSchema,
@@ -18,7 +19,20 @@ export function pointsRoutes(app: Api): void {
         response: { 200: pointsPageSchema },
       },
     },
-    ({ scope, query }) => listPoints(scope, query.cursor),
+    ({ scope, query }) => listPoints(scope, scope.caller.id, query.cursor),
+  );
+
+  app.get(
+    '/admin/people/:id/points',
+    {
+      schema: {
+        summary: 'Someone’s balance and its history',
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: { 200: pointsPageSchema },
+      },
+    },
+    ({ scope, params, query }) => listPoints(scope, params.id, query.cursor),
   );
 
   app.get(

@@ -17,7 +17,11 @@ import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope, Scope } from '../../platform/scope.ts';
 import { hasOtherAdmin } from '../directory/accounts.ts';
 import { lookUpPeople } from '../directory/people.ts';
-import { sumEarnedBySource } from '../points/queries.ts';
+import {
+  countConfirmers,
+  measurePace,
+  sumEarnedBySource,
+} from './buyerRecords.ts';
 
 const CATALOG_PAGE_SIZE = 50;
 
@@ -80,12 +84,12 @@ export function getRedemption(
     .executeTakeFirstOrThrow(() => refusal('not_found.order'));
 }
 
-/** An admin fulfils their own order only where no other admin could. */
-export async function mayFulfilFor(
+/** An admin fulfils their own order, or adjusts their own balance, only where no other admin could. */
+export async function mayPayOutTo(
   scope: CallerScope,
-  buyerId: string,
+  userId: string,
 ): Promise<boolean> {
-  return buyerId !== scope.caller.id || !(await hasOtherAdmin(scope, buyerId));
+  return userId !== scope.caller.id || !(await hasOtherAdmin(scope, userId));
 }
 
 /** Adds what an admin weighs before a reward goes out. */
@@ -95,19 +99,31 @@ export async function toOrders(
 ): Promise<Order[]> {
   const { db, orgId } = scope;
   const buyerIds = [...new Set(redemptions.map(({ userId }) => userId))];
-  const [directory, earned, addresses, mayFulfilOwn] = await Promise.all([
-    lookUpPeople(scope, buyerIds),
-    sumEarnedBySource(scope, buyerIds),
-    db
-      .selectFrom('users')
-      .select(['id', 'email'])
-      .where('orgId', '=', orgId)
-      .where('id', '=', sql<string>`any(${buyerIds})`)
-      .execute(),
-    buyerIds.includes(scope.caller.id) && mayFulfilFor(scope, scope.caller.id),
+  const [earned, paces, confirmers, addresses, mayFulfilOwn] =
+    await Promise.all([
+      sumEarnedBySource(scope, buyerIds),
+      measurePace(
+        scope,
+        redemptions.map(({ id }) => id),
+      ),
+      countConfirmers(scope, buyerIds),
+      db
+        .selectFrom('users')
+        .select(['id', 'email'])
+        .where('orgId', '=', orgId)
+        .where('id', '=', sql<string>`any(${buyerIds})`)
+        .execute(),
+      buyerIds.includes(scope.caller.id) && mayPayOutTo(scope, scope.caller.id),
+    ]);
+  const directory = await lookUpPeople(scope, [
+    ...buyerIds,
+    ...[...confirmers.values()].flatMap(({ by }) =>
+      by.map(({ verifierId }) => verifierId),
+    ),
   ]);
   return redemptions.map((redemption) => {
     const { userId } = redemption;
+    const { ideaCount = 0, by = [] } = confirmers.get(userId) ?? {};
     return {
       ...redemption,
       person: {
@@ -119,6 +135,15 @@ export async function toOrders(
         verifiedIdeas: 0,
         unverifiedIdeas: 0,
         votes: 0,
+        adjustments: 0,
+      },
+      pace: paces.get(redemption.id) ?? { day: 0, week: 0, month: 0 },
+      confirms: {
+        ideaCount,
+        by: by.map(({ verifierId, count }) => ({
+          person: directory.person(verifierId),
+          count,
+        })),
       },
       canFulfil: userId !== scope.caller.id || mayFulfilOwn,
     };

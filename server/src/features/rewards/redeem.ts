@@ -20,7 +20,7 @@ export function redeem(
     const { db, orgId, caller } = tx;
     // The reward, then the balance: a refund locks them in the same order.
     const reward = await lockReward(tx, rewardId);
-    const balance = await lockBalance(tx);
+    const balance = await lockBalance(tx, caller.id);
     const earlier = await db
       .selectFrom('redemptions')
       .select(REDEMPTION_COLUMNS)
@@ -44,6 +44,7 @@ export function redeem(
         rewardId,
         rewardName: reward.name,
         cost: reward.cost,
+        tookStock: reward.stock !== null,
         status: 'pending',
         createdAt: tx.now.toISOString(),
       })

@@ -1,4 +1,6 @@
 import {
+  adjustmentBodySchema,
+  pointEntrySchema,
   idParamsSchema,
   newRewardBodySchema,
   orderSchema,
@@ -21,6 +23,7 @@ import {
 } from './queries.ts';
 import { redeem } from './redeem.ts';
 import { settleOrder } from './settleOrder.ts';
+import { adjustBalance } from './adjustBalance.ts';
 
 const catalog = {
   querystring: pageQuerySchema,
@@ -152,5 +155,18 @@ export function rewardsRoutes(app: Api): void {
       },
     },
     ({ scope, params, body }) => settleOrder(scope, params.id, body),
+  );
+
+  app.post(
+    '/admin/point-adjustments',
+    {
+      schema: {
+        summary: 'Add to or take from someone’s balance, with a reason',
+        body: adjustmentBodySchema,
+        response: { 201: pointEntrySchema },
+      },
+    },
+    async ({ scope, body }, reply) =>
+      reply.code(201).send(await adjustBalance(scope, body)),
   );
 }

@@ -7,10 +7,10 @@ import { lookUpPeople } from '../directory/people.ts';
 import { markOrderHandled } from '../inbox/markRead.ts';
 import { notify } from '../inbox/notify.ts';
 import { refundOrder } from '../points/ledger.ts';
-import { mayFulfilFor, REDEMPTION_COLUMNS } from './queries.ts';
+import { mayPayOutTo, REDEMPTION_COLUMNS } from './queries.ts';
 import { moveStock } from './stock.ts';
 
-/** An order leaves pending once. A refusal returns what was paid, and the item to stock. */
+/** An order leaves pending once. A refusal returns what was paid, and the item to the stock that it came from. */
 export function settleOrder(
   scope: CallerScope,
   id: string,
@@ -19,16 +19,16 @@ export function settleOrder(
   return transact(scope, async (tx) => {
     const { db, orgId, caller } = tx;
     // Locks are taken in one order: the order, the reward, then the balance.
-    const order = await db
+    const { tookStock, ...order } = await db
       .selectFrom('redemptions')
-      .select(REDEMPTION_COLUMNS)
+      .select([...REDEMPTION_COLUMNS, 'tookStock'])
       .where('orgId', '=', orgId)
       .where('id', '=', id)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => refusal('not_found.order'));
     if (order.status !== 'pending')
       throw refusal('already_settled', { status: order.status });
-    if (status === 'fulfilled' && !(await mayFulfilFor(tx, order.userId)))
+    if (status === 'fulfilled' && !(await mayPayOutTo(tx, order.userId)))
       throw refusal('forbidden.fulfilOwnOrder');
 
     const outcome = { status, note, settledAt: tx.now.toISOString() };
@@ -39,7 +39,7 @@ export function settleOrder(
       .where('id', '=', id)
       .execute();
     if (status === 'refused') {
-      await moveStock(tx, order.rewardId, 1);
+      if (tookStock) await moveStock(tx, order.rewardId, 1);
       await refundOrder(tx, order);
     }
     const buyer = (await lookUpPeople(tx, [order.userId])).person(order.userId);

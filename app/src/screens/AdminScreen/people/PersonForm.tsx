@@ -14,6 +14,7 @@ import { SubmitFooter } from '../SubmitFooter';
 import { AccountRow } from './AccountRow';
 import { ActivationButton } from './ActivationButton';
 import { InvitationPanel } from './InvitationPanel';
+import { PersonRecord } from './PersonRecord';
 import { RoleChips } from './RoleChips';
 
 type Placement = Pick<Account, 'role' | 'teamIds'>;
@@ -106,6 +107,7 @@ export function PersonForm({ account, teams, onDone }: Props): ReactElement {
         </View>
       </Field>
       <ActivationButton account={account} />
+      <PersonRecord account={account} />
       {twoVersions}
     </Screen>
   );

@@ -1,26 +1,25 @@
 import type { Order, SettleBody } from '@frontline/core';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
-import { FigureLine } from '../../../components/FigureLine';
 import { ListRow } from '../../../components/ListRow';
 import { OrderHeading } from '../../../components/OrderHeading';
 import { OrderStatusPill } from '../../../components/OrderStatusPill';
-import { Panel } from '../../../components/Panel';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
-import { formatNumber } from '../../../helpers/format';
-
-const SOURCES = ['verifiedIdeas', 'unverifiedIdeas', 'votes'] as const;
+import type { RootNavigation } from '../../../constants/routes';
+import { BuyerRecord } from './BuyerRecord';
 
 type Props = { order: Order; onSettle: (status: SettleBody['status']) => void };
 
 export function OrderCard({ order, onSettle }: Props): ReactElement {
   const { t } = useTranslation();
-  const { person, earned } = order;
+  const navigation = useNavigation<RootNavigation>();
+  const { person } = order;
   return (
     <Card>
       <OrderHeading order={order}>
@@ -37,17 +36,22 @@ export function OrderCard({ order, onSettle }: Props): ReactElement {
         leading={<Avatar person={person} />}
         title={person.displayName}
         subtitle={person.email}
+        onPress={() =>
+          navigation.navigate(
+            'Tabs',
+            {
+              screen: 'Admin',
+              params: {
+                screen: 'AdminPerson',
+                params: { id: person.id },
+                initial: false,
+              },
+            },
+            { pop: true },
+          )
+        }
       />
-      <Panel>
-        <Text variant="label">{t('admin.orders.earned')}</Text>
-        {SOURCES.map((source) => (
-          <FigureLine
-            key={source}
-            label={t(`admin.orders.sources.${source}`)}
-            figure={formatNumber(earned[source])}
-          />
-        ))}
-      </Panel>
+      <BuyerRecord order={order} />
       {order.note ? <Text selectable>{order.note}</Text> : null}
       {order.status === 'pending' && (
         <ButtonRow>

@@ -22,13 +22,19 @@ const { shape } = organizationSettingsSchema;
 const formSchema = organizationSettingsSchema.extend({
   hourlyCost: typedNumber.pipe(shape.hourlyCost),
   stallDays: typedNumber.pipe(shape.stallDays),
+  paidIdeasPerDay: typedNumber.pipe(shape.paidIdeasPerDay),
+  paidVotesPerDay: typedNumber.pipe(shape.paidVotesPerDay),
 });
+
+const COUNTS = ['stallDays', 'paidIdeasPerDay', 'paidVotesPerDay'] as const;
 
 function toTyped(settings: z.output<typeof formSchema>) {
   return {
     currency: settings.currency,
     hourlyCost: amountText(settings.hourlyCost),
     stallDays: amountText(settings.stallDays),
+    paidIdeasPerDay: amountText(settings.paidIdeasPerDay),
+    paidVotesPerDay: amountText(settings.paidVotesPerDay),
   };
 }
 
@@ -48,6 +54,8 @@ export function OrganizationScreen(): ReactElement {
         describe: (cost) => formatMoney(cost, organization.currency),
       },
       stallDays: { label: t('admin.organization.stallDays') },
+      paidIdeasPerDay: { label: t('admin.organization.paidIdeasPerDay') },
+      paidVotesPerDay: { label: t('admin.organization.paidVotesPerDay') },
     },
     send: (change) => changeOrganization(change).unwrap(),
     latest: async () => (await dispatch(latest.me())).organization,
@@ -90,13 +98,16 @@ export function OrganizationScreen(): ReactElement {
         error={fieldState.error?.message}
         onChangeText={onChange}
       />
-      <FormTextField
-        control={control}
-        name="stallDays"
-        label={t('admin.organization.stallDays')}
-        hint={t('admin.organization.stallDaysHint')}
-        inputMode="numeric"
-      />
+      {COUNTS.map((name) => (
+        <FormTextField
+          key={name}
+          control={control}
+          name={name}
+          label={t(`admin.organization.${name}`)}
+          hint={t(`admin.organization.${name}Hint`)}
+          inputMode="numeric"
+        />
+      ))}
       {twoVersions}
     </Screen>
   );

@@ -5,7 +5,13 @@ import { getOrganization } from '../../directory/organizations.ts';
 import { lockOrganization } from '../../../platform/lockOrganization.ts';
 import { checkedChange } from '../../../platform/http/conflicts.ts';
 
-const SETTINGS = ['currency', 'hourlyCost', 'stallDays'] as const;
+const SETTINGS = [
+  'currency',
+  'hourlyCost',
+  'stallDays',
+  'paidIdeasPerDay',
+  'paidVotesPerDay',
+] as const;
 
 export function changeOrganization(
   scope: CallerScope,

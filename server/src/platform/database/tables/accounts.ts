@@ -12,6 +12,8 @@ export interface AccountTables {
     currency: string;
     hourlyCost: number;
     stallDays: Generated<number>;
+    paidIdeasPerDay: Generated<number>;
+    paidVotesPerDay: Generated<number>;
     createdAt: string;
   };
   organization_domains: { domain: string; orgId: string };

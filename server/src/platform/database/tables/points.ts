@@ -5,6 +5,7 @@ import type {
   Redemption,
   Reward,
 } from '@frontline/core';
+import type { Generated } from 'kysely';
 
 export interface PointTables {
   point_rules: { orgId: string; reason: keyof PointRules; amount: number };
@@ -19,8 +20,16 @@ export interface PointTables {
     /** Which share of a payout, or which of a person's paid votes on the idea, from 0. */
     ordinal: number | null;
     redemptionId: string | null;
+    /** An adjustment's reason, and the admin who made it. */
+    note: string | null;
+    adjustedBy: string | null;
     createdAt: string;
   };
   rewards: Reward;
-  redemptions: Redemption & { orgId: string; settledBy: string | null };
+  redemptions: Redemption & {
+    orgId: string;
+    settledBy: string | null;
+    /** False where the stock was unlimited. */
+    tookStock: Generated<boolean>;
+  };
 }
