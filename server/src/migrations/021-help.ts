@@ -15,11 +15,6 @@ alter table tasks
   add foreign key ("orgId", "askedById") references users,
   add foreign key ("orgId", "declinedById") references users;
 create index tasks_open_of_team on tasks ("orgId", "teamId") where not done and "teamId" is not null;
-
-alter table ideas add "openTaskCount" integer not null default 0;
-update ideas set "openTaskCount" = open.count
-  from (select "orgId", "ideaId", count(*) from tasks where not done group by 1, 2) open
-  where ideas."orgId" = open."orgId" and id = open."ideaId";
 create index ideas_waiting on ideas ("orgId", id) where "waitingOnTeamId" is not null or "waitingOnUserId" is not null;
 
 alter table comments add "textIsGenerated" boolean not null default false;
