@@ -25,6 +25,11 @@ export const dashboardSchema = z.object({
   totalHours: z.number(),
   /** Done ideas that gave no savings or no hours, each counted as 0. */
   missingFiguresCount: z.int(),
+  /** The part of `totalSavings` whose ideas held at their latest check. */
+  heldSavings: z.number(),
+  /** How many of the done ideas held and slipped. The rest have not been checked. */
+  heldCount: z.int(),
+  slippedCount: z.int(),
   /** A ratio: 3 is 300%. Null where no hours were invested or hours cost nothing. */
   roi: z.number().nullable(),
   currency: z.string(),

@@ -21,6 +21,9 @@ interface SpanTotals {
   morale: number;
   customer: number;
   missingFigures: number;
+  heldCount: number;
+  slippedCount: number;
+  heldSavings: number;
 }
 
 interface Filter {
@@ -35,9 +38,10 @@ const selectSpans = prepare(
     params: Params<Filter & { since: string; spanStarts: string[] }>,
   ) => sql<SpanTotals>`
     select width_bucket(day, ${params.spanStarts}::date[]) - 1 as span, sum(count) as count, sum(savings) as savings,
-      sum(hours) as hours, sum(morale) as morale, sum(customer) as customer, sum("missingFigures") as "missingFigures"
+      sum(hours) as hours, sum(morale) as morale, sum(customer) as customer, sum("missingFigures") as "missingFigures",
+      sum("heldCount") as "heldCount", sum("slippedCount") as "slippedCount", sum("heldSavings") as "heldSavings"
     from (
-      select day, count, savings, hours, morale, customer, "missingFigures" from impact_days
+      select day, count, savings, hours, morale, customer, "missingFigures", "heldCount", "slippedCount", "heldSavings" from impact_days
       where "orgId" = ${params.orgId} and "teamId" = ${params.teamId} and day > ${params.since}::timestamptz::date
       union all
       select "listedAt"::date, ${IMPACT_SUMS}
@@ -114,6 +118,9 @@ export async function getDashboard(
     totalSavings: total('savings'),
     totalHours: total('hours'),
     missingFiguresCount: total('missingFigures'),
+    heldSavings: total('heldSavings'),
+    heldCount: total('heldCount'),
+    slippedCount: total('slippedCount'),
     roi: returnOnInvestment(
       total('savings'),
       total('hours'),

@@ -12,6 +12,7 @@ const TALLIED = [
   'hoursInvested',
   'moraleImpact',
   'customerImpact',
+  'holdOutcome',
 ] as const;
 type Tallied = Pick<Selectable<Tables['ideas']>, (typeof TALLIED)[number]>;
 
@@ -24,7 +25,10 @@ export const IMPACT_SUMS: RawBuilder<unknown> = sql`
   sum(sign * coalesce("hoursInvested", 0)) as hours,
   sum(sign * "moraleImpact") as morale,
   sum(sign * "customerImpact") as customer,
-  sum(sign * ("savingsEstimate" is null or "hoursInvested" is null)::int) as "missingFigures"`;
+  sum(sign * ("savingsEstimate" is null or "hoursInvested" is null)::int) as "missingFigures",
+  coalesce(sum(sign) filter (where "holdOutcome" = 'held'), 0) as "heldCount",
+  coalesce(sum(sign) filter (where "holdOutcome" = 'slipped'), 0) as "slippedCount",
+  coalesce(sum(sign * "savingsEstimate") filter (where "holdOutcome" = 'held'), 0) as "heldSavings"`;
 
 /** `changes` selects rows like those of `ideas`, each with a `sign` that adds it or takes it away. */
 async function addToTotals(
@@ -50,9 +54,10 @@ async function addToTotals(
       hours = total.hours + excluded.hours,
       morale = total.morale + excluded.morale,
       customer = total.customer + excluded.customer,
-      "missingFigures" = total."missingFigures" + excluded."missingFigures"`.execute(
-    db,
-  );
+      "missingFigures" = total."missingFigures" + excluded."missingFigures",
+      "heldCount" = total."heldCount" + excluded."heldCount",
+      "slippedCount" = total."slippedCount" + excluded."slippedCount",
+      "heldSavings" = total."heldSavings" + excluded."heldSavings"`.execute(db);
 }
 
 /** Moves the dashboard's running totals from an idea as it was to the idea as it is. */
