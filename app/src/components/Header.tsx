@@ -12,17 +12,27 @@ type Props = {
   /** Puts a back button in the place of the mark. */
   onBack?: () => void;
   actions?: ReactNode;
+  /** Heads a list beside the page, so it is not the page's banner. */
+  inPane?: boolean;
+  /** The screen uses the window's whole width. */
+  fullWidth?: boolean;
 };
 
-export function Header({ title, onBack, actions }: Props): ReactElement {
+export function Header({
+  title,
+  onBack,
+  actions,
+  inPane,
+  fullWidth,
+}: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <SafeAreaView
-      role="banner"
+      role={inPane ? undefined : 'banner'}
       edges={['top', 'left', 'right']}
       style={styles.band}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, !fullWidth && readableColumn]}>
         {onBack ? (
           <IconButton
             icon="arrow-left"
@@ -49,10 +59,18 @@ export function Header({ title, onBack, actions }: Props): ReactElement {
   );
 }
 
+/** Continues the band of a list's header, over the page that has nothing open yet. */
+export function BlankHeader(): ReactElement {
+  return (
+    <SafeAreaView edges={['top']} style={styles.band}>
+      <View style={styles.row} />
+    </SafeAreaView>
+  );
+}
+
 const styles = StyleSheet.create({
   band: { backgroundColor: colors.indigo },
   row: {
-    ...readableColumn,
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,35 +1,83 @@
-import type { IdeaCard } from '@frontline/core';
+import { isolated, type IdeaCard } from '@frontline/core';
 import { Image } from 'expo-image';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatRelativeTime } from '../helpers/format';
+import { formatNumber, formatRelativeTime } from '../helpers/format';
 import { serverUrl } from '../helpers/device/serverAddress';
 import { colors, radii, spacing } from '../theme';
 import { AvatarRow } from './AvatarRow';
-import { Icon } from './Icon';
-import { IdeaMarks } from './IdeaMarks';
-import { Pill } from './Pill';
+import { CardPictures } from './CardPictures';
+import { Icon, type IconName } from './Icon';
+import { IdeaNeeds } from './IdeaNeeds';
+import { IdeaWin } from './IdeaWin';
 import { StepPill } from './StepPill';
 import { Text } from './Text';
 
-type Props = { idea: IdeaCard };
+type Props = {
+  idea: IdeaCard;
+  /** With a small picture, for a list that is scanned for one idea. */
+  compact?: boolean;
+};
+
+function picturesOf({ win, thumbnailUrl }: IdeaCard, t: TFunction) {
+  if (win?.beforeUrl && win.afterUrl)
+    return [
+      { uri: serverUrl(win.beforeUrl), label: t('feed.before') },
+      { uri: serverUrl(win.afterUrl), label: t('feed.after') },
+    ];
+  const url = win?.afterUrl ?? thumbnailUrl;
+  return url ? [{ uri: serverUrl(url) }] : [];
+}
+
+function Count({
+  icon,
+  count,
+  label,
+}: {
+  icon: IconName;
+  count: number;
+  label: string;
+}) {
+  return (
+    count > 0 && (
+      <View accessible role="img" aria-label={label} style={styles.count}>
+        <Icon name={icon} size={16} />
+        <Text variant="meta">{formatNumber(count)}</Text>
+      </View>
+    )
+  );
+}
 
 /** What a card says about an idea, in the Feed and in Search. */
-export function IdeaSummary({ idea }: Props): ReactElement {
+export function IdeaSummary({ idea, compact }: Props): ReactElement {
   const { t } = useTranslation();
+  const { commentCount, supportCount } = idea;
   return (
     <View style={styles.summary}>
+      {!compact && (
+        <CardPictures ideaId={idea.id} pictures={picturesOf(idea, t)} />
+      )}
+      {idea.hasConcern && (
+        <View style={styles.concern}>
+          <Icon name="alert-triangle" size={18} color={colors.onDark} />
+          <Text variant="strong" color={colors.onDark} style={styles.words}>
+            {t('feed.concern')}
+          </Text>
+        </View>
+      )}
       <View style={styles.top}>
         <View style={styles.words}>
           <Text variant="title" numberOfLines={3}>
             {idea.title}
           </Text>
           <Text variant="meta" numberOfLines={2}>
-            {idea.teamName} · {formatRelativeTime(idea.lastActivityAt)}
+            {isolated(idea.teamName)} ·{' '}
+            {formatRelativeTime(idea.lastActivityAt)}
           </Text>
         </View>
-        {idea.thumbnailUrl ? (
+        {compact && idea.thumbnailUrl ? (
           <Image
             source={serverUrl(idea.thumbnailUrl)}
             recyclingKey={idea.id}
@@ -38,18 +86,8 @@ export function IdeaSummary({ idea }: Props): ReactElement {
           />
         ) : null}
       </View>
-      {(idea.needsMyVote || idea.helpWanted || idea.stalled) && (
-        <View style={styles.marks}>
-          {idea.needsMyVote && (
-            <Pill
-              tone="action"
-              icon="check-circle"
-              label={t('feed.needsVote')}
-            />
-          )}
-          <IdeaMarks idea={idea} />
-        </View>
-      )}
+      {idea.win && <IdeaWin win={idea.win} people={idea.people} />}
+      <IdeaNeeds idea={idea} />
       <View style={styles.marks}>
         <StepPill step={idea.step} />
         {idea.unread && (
@@ -60,17 +98,16 @@ export function IdeaSummary({ idea }: Props): ReactElement {
           </View>
         )}
         <View style={styles.people}>
-          {idea.commentCount > 0 && (
-            <View
-              accessible
-              role="img"
-              aria-label={t('feed.comments', { count: idea.commentCount })}
-              style={styles.comments}
-            >
-              <Icon name="message-circle" size={16} />
-              <Text variant="meta">{idea.commentCount}</Text>
-            </View>
-          )}
+          <Count
+            icon="users"
+            count={supportCount}
+            label={t('feed.supporters', { count: supportCount })}
+          />
+          <Count
+            icon="message-circle"
+            count={commentCount}
+            label={t('feed.comments', { count: commentCount })}
+          />
           <AvatarRow people={idea.people} max={3} />
         </View>
       </View>
@@ -106,5 +143,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  comments: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  concern: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.panel,
+    backgroundColor: colors.danger,
+  },
+  count: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -5,3 +5,8 @@ import { sizes } from '../theme';
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= sizes.wide;
 }
+
+/** Whether the window has room for a list beside the item that it opens. */
+export function useIsSplit(): boolean {
+  return useWindowDimensions().width >= sizes.split;
+}

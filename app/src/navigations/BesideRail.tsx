@@ -11,9 +11,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { useIsWide } from '../components/useIsWide';
+import { useIsSplit, useIsWide } from '../components/useIsWide';
 import { useMe } from '../hooks/useMe';
 import { colors, radii, spacing, tones } from '../theme';
+import { ListPane } from './ListPane';
 import { tabIcons, tabsOf } from './tabs';
 
 type Props = { state: NavigationState; children: ReactNode };
@@ -61,6 +62,7 @@ export function BesideRail({ state, children }: Props): ReactElement {
   return (
     <View style={styles.window}>
       {useIsWide() && <Rail state={state} />}
+      {useIsSplit() && <ListPane state={state} />}
       <View style={styles.stack}>{children}</View>
     </View>
   );

@@ -54,8 +54,9 @@ const tabOptions: BottomTabNavigationOptions = {
     ...typography.caption,
     ...(fontFamily && { fontFamily }),
   },
-  header: ({ options }) => (
+  header: ({ options, route }) => (
     <ScreenHeader
+      screen={route.name}
       title={options.title ?? ''}
       actions={options.headerRight?.({ canGoBack: false })}
     />

@@ -2,22 +2,32 @@ import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentProps, ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { Header } from '../components/Header';
+import { BlankHeader, Header } from '../components/Header';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { ScreenBoundary } from '../components/ScreenBoundary';
+import { useIsSplit } from '../components/useIsWide';
 import { useOnline } from '../hooks/useOnline';
 import { colors } from '../theme';
 import { WhileFocused } from './WhileFocused';
 
-export function ScreenHeader(
-  props: ComponentProps<typeof Header>,
-): ReactElement {
+const IN_LIST_PANE = ['Feed', 'Inbox'];
+const FULL_WIDTH = ['Board', 'Huddle', 'VerificationQueue'];
+
+export function ScreenHeader({
+  screen,
+  ...props
+}: ComponentProps<typeof Header> & { screen: string }): ReactElement {
   const online = useOnline();
+  const isSplit = useIsSplit();
   // Screens below the top one stay mounted, and must not each announce it.
   const focused = useIsFocused();
   return (
     <WhileFocused>
-      <Header {...props} />
+      {isSplit && IN_LIST_PANE.includes(screen) ? (
+        <BlankHeader />
+      ) : (
+        <Header {...props} fullWidth={isSplit && FULL_WIDTH.includes(screen)} />
+      )}
       {!online && focused && <OfflineBanner />}
     </WhileFocused>
   );
@@ -28,8 +38,9 @@ export const stackOptions: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: colors.page },
   // Otherwise a browser takes the screen below out of the layout, and its list loses its place.
   presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
-  header: ({ options, back, navigation }) => (
+  header: ({ options, back, navigation, route }) => (
     <ScreenHeader
+      screen={route.name}
       title={options.title ?? ''}
       onBack={back && navigation.goBack}
       actions={options.headerRight?.({ canGoBack: back !== undefined })}

@@ -22,6 +22,9 @@ export const sizes = {
   readable: 720,
   /** The window width from which the tabs become a side rail. */
   wide: 960,
+  /** The window width from which a list stays beside the item that it opens, and the list's own width. */
+  split: 1200,
+  listPane: 400,
 } as const;
 
 export const opacities = { pressed: 0.65, disabled: 0.45 } as const;

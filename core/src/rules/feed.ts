@@ -15,7 +15,10 @@ export function isInFeed(
   if (!canSee(viewer.id, idea)) return false;
   switch (filter) {
     case 'all':
-      return viewer.teamIds.includes(idea.teamId) && idea.step !== 'archived';
+      return (
+        (viewer.teamIds.includes(idea.teamId) || isOnIdea(viewer.id, idea)) &&
+        idea.step !== 'archived'
+      );
     case 'mine':
       return isOnIdea(viewer.id, idea);
     case 'verify':

@@ -20,7 +20,7 @@ export function CardFrame({
   children,
 }: Props): ReactElement {
   return (
-    <Card testID="feed-card">
+    <Card testID="feed-card" itemId={ideaId}>
       <Touchable onPress={onPress} style={styles.opener}>
         {children}
       </Touchable>

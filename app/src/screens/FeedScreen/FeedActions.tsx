@@ -11,7 +11,9 @@ export function FeedActions(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const { data: turn } = useGetYourTurnQuery();
-  const opens = (screen: 'Search' | 'VerificationQueue' | 'Inbox') => ({
+  const opens = (
+    screen: 'Search' | 'Board' | 'VerificationQueue' | 'Inbox',
+  ) => ({
     label: t(`titles.${screen}`),
     color: colors.onDark,
     onPress: () => navigation.navigate(screen),
@@ -19,6 +21,7 @@ export function FeedActions(): ReactElement {
   return (
     <>
       <IconButton icon="search" {...opens('Search')} />
+      <IconButton icon="trello" {...opens('Board')} />
       <IconButton
         icon="check-circle"
         count={turn?.votesOwed}

@@ -73,7 +73,11 @@ export function EntryCard({ entry, onPress }: Props): ReactElement {
     .filter((other) => other in APPEARANCE);
 
   return (
-    <Card onPress={onPress} style={[styles.card, !read && styles.unread]}>
+    <Card
+      onPress={onPress}
+      itemId={entry.ideaId ?? entry.orderId}
+      style={[styles.card, !read && styles.unread]}
+    >
       <IconBadge icon={icon} tone={read ? 'neutral' : tone} />
       <View style={styles.words}>
         <Text variant={read ? 'body' : 'strong'}>

@@ -43,7 +43,7 @@ export function SearchScreen({
   const renderIdea = useCallback(
     (idea: IdeaCard) => (
       <Card onPress={() => navigation.navigate('IdeaDetail', { id: idea.id })}>
-        <IdeaSummary idea={idea} />
+        <IdeaSummary idea={idea} compact />
       </Card>
     ),
     [navigation],

@@ -90,6 +90,10 @@ export const adminLog = {
     `Set the teams of ${account(values)} to ${values.teams.join(', ')}`,
   'log.deactivated': (values: Account) => `Deactivated ${account(values)}`,
   'log.reactivated': (values: Account) => `Reactivated ${account(values)}`,
+  'log.wallLinkMade': ({ team }: { team: string }) =>
+    `Made a wall link for the board of ${team}`,
+  'log.wallLinkRevoked': ({ team }: { team: string }) =>
+    `Revoked a wall link for the board of ${team}`,
   'log.teamCreated': ({ name }: { name: string }) => `Created the team ${name}`,
   'log.teamRenamed': ({ from, to }: Change<string>) =>
     `Renamed the team ${from} to ${to}`,

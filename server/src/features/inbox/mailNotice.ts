@@ -34,7 +34,20 @@ interface Addressee {
 export type Recipient = Addressee & { id: string; entryId: string };
 
 /** These are meant for someone who has not looked, so an unread entry holds them back only for a day. */
-const REMINDERS: MailedKind[] = ['vote_wanted', 'nudged', 'stalled'];
+const REMINDERS: MailedKind[] = [
+  'vote_wanted',
+  'nudged',
+  'stalled',
+  'check_wanted',
+];
+
+/** An unread entry is mailed again if its last mail is no later than this. */
+function mailsAgainIfBefore(kind: MailedKind, now: Date): string {
+  if (kind === 'concern_raised') return 'infinity';
+  return REMINDERS.includes(kind)
+    ? new Date(now.getTime() - DAY_MS).toISOString()
+    : '-infinity';
+}
 
 /** From a few seconds apart to an hour apart, for about three days. */
 export const MAIL_JOB: Job<MailOrder> = {
@@ -80,9 +93,7 @@ export async function mailOnce(
 ): Promise<void> {
   const willing = recipients.filter((person) => takesMail(person, notice.kind));
   if (willing.length === 0) return;
-  const againIfBefore = REMINDERS.includes(notice.kind)
-    ? new Date(tx.now.getTime() - DAY_MS).toISOString()
-    : '-infinity';
+  const againIfBefore = mailsAgainIfBefore(notice.kind, tx.now);
   const due = await tx.db
     .updateTable('inbox_entries')
     .set({ mailedAt: tx.now.toISOString() })

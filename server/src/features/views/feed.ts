@@ -10,7 +10,12 @@ import {
 import { prepare, type Params } from '../../platform/database/prepare.ts';
 import type { CallerScope } from '../../platform/scope.ts';
 import { prepareCardList } from './cardLists.ts';
-import { IN_FEED, viewerOf, type Viewer } from '../idea/conditions.ts';
+import {
+  ideaIdsOf,
+  IN_FEED,
+  viewerOf,
+  type Viewer,
+} from '../idea/conditions.ts';
 
 type FeedParams = Params<Viewer & TimeKey>;
 type Rows = RawBuilder<unknown>;
@@ -38,12 +43,18 @@ function newestOfMyTeams(
   return sql`(select found.* from unnest(${params.teamIds}::uuid[]) team(id_of), lateral ${ofTeam} found)`;
 }
 
+function mineInOtherTeams(params: FeedParams): Rows {
+  return sql`id = any(array(${ideaIdsOf(params)} and "teamId" <> all(${params.teamIds})))`;
+}
+
 /** Each finds the filter's newest `limit` ideas past the cursor, and maybe more, by the indexes that suit it. */
 const CANDIDATES: Record<
   FeedFilter,
   (params: FeedParams, limit: number) => Rows
 > = {
-  all: (params, limit) => newestOfMyTeams(params, IN_FEED.all(params), limit),
+  all: (params, limit) => sql`(
+    ${newestOfMyTeams(params, IN_FEED.all(params), limit)}
+    union all ${newest(params, sql`${mineInOtherTeams(params)} and ${IN_FEED.all(params)}`, limit)})`,
   mine: (params, limit) => newest(params, IN_FEED.mine(params), limit),
   verify: (params, limit) => sql`(
     ${newestOfMyTeams(params, sql`not "openToOrganization" and ${IN_FEED.verify(params)}`, limit)}
