@@ -31,6 +31,7 @@ export * from './rules/feed.ts';
 export * from './rules/impact.ts';
 export * from './rules/measurement.ts';
 export * from './rules/media.ts';
+export * from './rules/mentions.ts';
 export * from './rules/peerReview.ts';
 export * from './rules/permissions.ts';
 export * from './rules/points.ts';

@@ -15,6 +15,7 @@ import {
   queueEarlierVideos,
   VIDEO_PRODUCTS,
 } from './features/media/video/jobs.ts';
+import { callForChecks } from './features/peerReview/callForChecks.ts';
 import { rebuildIfOutdated } from './features/rebuild/rebuildDerivedData.ts';
 import { analyseGrownTables, vacuum } from './platform/database/upkeep.ts';
 import type { Services } from './platform/services.ts';
@@ -52,6 +53,7 @@ async function startSchedules(services: Services): Promise<void> {
   await jobs.every('waiting-ideas', '5 * * * *', () =>
     remindOfStalledIdeas(services),
   );
+  await jobs.every('checks-due', '15 * * * *', () => callForChecks(services));
   await jobs.every('old-removals', '25 3 * * *', () =>
     forgetOldRemovals(services),
   );

@@ -23,6 +23,9 @@ export const MAILED_KINDS = [
 ] as const;
 export type MailedKind = (typeof MAILED_KINDS)[number];
 
+/** The kinds that are hidden from someone who is no longer an admin. */
+export const ADMINS_KINDS: readonly MailedKind[] = ['order_placed', 'reported'];
+
 export const inboxKindSchema = z.enum([
   ...MAILED_KINDS,
   'commented',

@@ -73,5 +73,7 @@ export type AdjustmentBody = z.infer<typeof adjustmentBodySchema>;
 /** GET /points and GET /admin/people/{id}/points, newest first. */
 export const pointsPageSchema = pageSchema(pointEntrySchema).extend({
   balance: z.int(),
+  /** The steps of a further idea would pay them nothing just now. */
+  pastDailyLimit: z.boolean(),
 });
 export type PointsPage = z.infer<typeof pointsPageSchema>;

@@ -30,10 +30,10 @@ const PARTS_OF_IDEA: Record<IdeaChange, TagType[]> = {
 
 /** Where else that part shows: a title in the points history or in a copy, a comment in the inbox. */
 const QUOTED_IN: Record<IdeaChange, TagType[]> = {
-  idea: ['Similar', 'Idea', 'Points', 'YourTurn'],
-  media: ['Similar'],
-  comments: ['Similar', 'Inbox'],
-  tasks: ['Similar'],
+  idea: ['Similar', 'Idea', 'Points', 'YourTurn', 'Reports'],
+  media: ['Similar', 'Reports', 'Idea'],
+  comments: ['Similar', 'Inbox', 'Reports'],
+  tasks: ['Similar', 'YourTurn'],
   readings: ['Similar'],
   deleted: [],
 };
@@ -50,6 +50,8 @@ const SHOWING_PEOPLE: TagType[] = [
   'Reports',
   'WallLinks',
   'Inbox',
+  'YourTurn',
+  'Points',
   'Teams',
   'Redemptions',
   'Audit',
@@ -92,7 +94,7 @@ export function outdatedBy(event: LiveEvent, listener: Listener): Outdated {
     case 'rewards':
       return { fast: ['Rewards'] };
     case 'me':
-      return { fast: ['Me', 'Teams', 'Passkeys'] };
+      return { fast: ['Me', 'Teams', 'Passkeys', 'YourTurn', 'Tasks'] };
     case 'admin':
       return {
         fast: [
@@ -107,7 +109,15 @@ export function outdatedBy(event: LiveEvent, listener: Listener): Outdated {
     case 'organization':
       return {
         fast: ['PointRules', 'Dashboard', 'Idea'],
-        summary: ['Feed', 'Similar', 'People', 'Board', 'Tasks', 'WallLinks'],
+        summary: [
+          'Feed',
+          'Similar',
+          'People',
+          'Board',
+          'Tasks',
+          'WallLinks',
+          'YourTurn',
+        ],
       };
     case 'people':
       return {

@@ -1,4 +1,5 @@
 import {
+  ADMINS_KINDS,
   canAdminister,
   DAY_MS,
   type MailedKind,
@@ -162,7 +163,7 @@ async function send(
     .where('id', '=', userId)
     .executeTakeFirst();
   if (!user?.active || !takesMail(user, notice.kind)) return;
-  if (notice.kind === 'order_placed' && !canAdminister(user.role)) return;
+  if (ADMINS_KINDS.includes(notice.kind) && !canAdminister(user.role)) return;
 
   let { detail } = notice;
   if (notice.commentId) {

@@ -1,4 +1,4 @@
-import { canAdminister, type InboxPage } from '@frontline/core';
+import { ADMINS_KINDS, canAdminister, type InboxPage } from '@frontline/core';
 import { sql } from 'kysely';
 import {
   PAGE_SIZE,
@@ -21,7 +21,7 @@ function readerOf({ orgId, caller }: CallerScope): Reader {
 
 /** A former admin no longer sees what colleagues ordered. */
 const isVisibleTo = ({ orgId, userId, isAdmin }: Params<Reader>) =>
-  sql<boolean>`"orgId" = ${orgId} and "userId" = ${userId} and (kind <> 'order_placed' or ${isAdmin})`;
+  sql<boolean>`"orgId" = ${orgId} and "userId" = ${userId} and (kind not in (${sql.join(ADMINS_KINDS.map((kind) => sql.lit(kind)))}) or ${isAdmin})`;
 
 const selectUnreadCount = prepare(
   (_db, reader: Params<Reader>) => sql<{ count: number }>`

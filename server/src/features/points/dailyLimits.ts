@@ -13,21 +13,24 @@ function lastDay({ orgId, now }: Scope): Window {
 }
 
 const selectPastStepLimit = prepare(
-  (_db, params: Params<Window & { ideaId: string; userIds: string[] }>) => sql<{
+  (
+    _db,
+    params: Params<Window & { ideaId: string | null; userIds: string[] }>,
+  ) => sql<{
     userId: string;
   }>`
     select "userId" from point_entries
     where "orgId" = ${params.orgId} and "userId" = any(${params.userIds}) and "createdAt" > ${params.since}
       and reason in ('step_advanced', 'completed')
     group by "userId"
-    having not bool_or("ideaId" = ${params.ideaId})
+    having not bool_or("ideaId" is not distinct from ${params.ideaId})
       and count(distinct "ideaId") >= (select "paidIdeasPerDay" from organizations where id = ${params.orgId})`,
 );
 
-/** Those of `userIds` whom a step of this idea would not pay, since other ideas have filled their 24 hours. */
+/** Those of `userIds` whom a step of this idea, or with none of a new one, would not pay, since other ideas have filled their 24 hours. */
 export async function findPastStepLimit(
   scope: Scope,
-  ideaId: string,
+  ideaId: string | null,
   userIds: string[],
 ): Promise<string[]> {
   const rows = await selectPastStepLimit(scope.db, {

@@ -15,6 +15,7 @@ import {
 import { refusal } from '../../platform/http/errors.ts';
 import type { Scope } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
+import { findPastStepLimit } from './dailyLimits.ts';
 
 interface Owner {
   orgId: string;
@@ -100,13 +101,15 @@ export async function listPoints(
 ): Promise<PointsPage> {
   const { db, orgId } = scope;
   const params = { orgId, userId, ...readTimeCursor(cursor) };
-  const [[owner], rows] = await Promise.all([
+  const [[owner], rows, pastLimit] = await Promise.all([
     selectBalance(db, params),
     selectHistory(db, params),
+    findPastStepLimit(scope, null, [userId]),
   ]);
   if (!owner) throw refusal('not_found.person');
   return {
     balance: owner.pointBalance,
+    pastDailyLimit: pastLimit.length > 0,
     ...toPage(await toEntries(scope, rows), ({ createdAt, id }) => [
       createdAt,
       id,

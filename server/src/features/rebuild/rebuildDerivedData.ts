@@ -10,7 +10,7 @@ import { clearVocabulary, indexIdeas } from '../search/indexIdeas.ts';
  * Raise this with any change to how the search index, the tallies, the queue flags or people's
  * search names are made. Its test fails until you do.
  */
-export const DERIVED_VERSION = 1;
+export const DERIVED_VERSION = 2;
 
 const BATCH = 500;
 const BEFORE_ALL = '00000000-0000-0000-0000-000000000000';

@@ -7,6 +7,7 @@ import { endSessionsOf } from '../../sessions/sessions.ts';
 import { addPeople } from '../people/addPerson.ts';
 import { queueInvitations } from '../people/invitationMail.ts';
 import { withdrawInvitations } from '../people/unusedInvitation.ts';
+import { handOverWork } from '../people/handOverWork.ts';
 
 async function inviteAdmin(tx: Write, email: string): Promise<string> {
   const [admin] = await addPeople(
@@ -54,6 +55,10 @@ async function removeOtherAdmins(tx: Write, keptId: string): Promise<void> {
   if (others.length === 0) return;
   tx.publish(
     { type: 'peopleChanged' },
+    others.map(({ id }) => id),
+  );
+  await handOverWork(
+    tx,
     others.map(({ id }) => id),
   );
   await withdrawInvitations(

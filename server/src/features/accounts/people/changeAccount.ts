@@ -15,6 +15,7 @@ import { lockOrganization } from '../../../platform/lockOrganization.ts';
 import { checkedChange } from '../../../platform/http/conflicts.ts';
 import { putInTeams } from './addPerson.ts';
 import { correctAddress } from './unusedInvitation.ts';
+import { handOverWork } from './handOverWork.ts';
 
 function nameAndEmail({ displayName, email }: Account) {
   return { name: displayName, email };
@@ -93,6 +94,7 @@ function updateAccount(
     // Deactivation keeps the session rows, so that the next request gets 403 with the reason instead
     // of 401. Delete them on reactivation, or a lost phone would be signed in again.
     if (active && !before.active) await endSessionsOf(tx, userId);
+    if (!active && before.active) await handOverWork(tx, [userId]);
     if (teamIds) await setTeams(tx, before, teamIds);
 
     const after = await getAccount(tx, userId);

@@ -12,6 +12,7 @@ import { recordAdminAction } from '../../audit/recordAdminAction.ts';
 import { getAccount } from '../../directory/accounts.ts';
 import { findByAddress, nameFromAddress } from '../../directory/addresses.ts';
 import { queueInvitations } from './invitationMail.ts';
+import { handOverWork } from './handOverWork.ts';
 
 const UNIQUE_VIOLATION = '23505';
 /** Within this time, sending again is taken for the same request. */
@@ -108,6 +109,7 @@ export async function withdrawInvitations(
     .where('orgId', '=', tx.orgId)
     .where('id', '=', sql<string>`any(${userIds})`)
     .execute();
+  await handOverWork(tx, userIds);
   tx.publish({ type: 'peopleChanged' }, userIds);
 }
 

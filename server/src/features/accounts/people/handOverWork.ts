@@ -1,0 +1,12 @@
+import type { Write } from '../../../platform/scope.ts';
+import { unassignAllTasks } from '../../tasks/waiting.ts';
+
+/** Call it once these people are deactivated, so that nothing goes on waiting for them. */
+export async function handOverWork(
+  tx: Write,
+  userIds: string[],
+): Promise<void> {
+  for (const userId of userIds) {
+    await unassignAllTasks(tx, userId);
+  }
+}
