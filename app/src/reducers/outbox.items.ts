@@ -8,7 +8,7 @@ export type Stored<Value> = PayloadAction<{
 }>;
 
 export function isWithdrawal(item: OutboxItem): item is Withdrawal {
-  return ['discard', 'deleteComment', 'deleteMedia'].includes(item.kind);
+  return item.kind === 'discard' || 'targetId' in item;
 }
 
 /** Later than every queued item, even if the clock was set back. */

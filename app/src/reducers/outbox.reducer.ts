@@ -13,9 +13,14 @@ import {
   type CommentItem,
   type OutboxItem,
   type OutboxState,
+  type ReadingItem,
 } from './outbox.types';
 
 type CommentText = Pick<CommentItem, 'id' | 'text' | 'mentionIds'>;
+type TakenReading = Omit<
+  ReadingItem,
+  'kind' | 'position' | 'refusal' | 'refusalCode'
+>;
 type Target = { id: string; ideaId: string; reason?: string };
 
 const initialState: OutboxState = {
@@ -32,7 +37,7 @@ const initialState: OutboxState = {
 /** The same whether the thing is waiting, on its way or on the server: the device cannot always tell. */
 function withdraw(
   state: OutboxState,
-  kind: 'deleteComment' | 'deleteMedia',
+  kind: 'deleteComment' | 'deleteMedia' | 'deleteReading',
   { id: targetId, now, ...target }: Target & { now: number },
 ): void {
   const id = `${kind}:${targetId}`;
@@ -108,6 +113,19 @@ export const outboxSlice = createSlice({
       if (state.drafts[payload.ideaId]?.sent === null)
         state.withdrawnIds[payload.id] = true;
       else withdraw(state, 'deleteMedia', payload);
+    },
+
+    readingQueued(state, { payload }: Stamped<TakenReading>) {
+      const { now, ...reading } = payload;
+      state.items[reading.id] = {
+        ...reading,
+        kind: 'reading',
+        position: nextPosition(state, now),
+        refusal: null,
+      };
+    },
+    readingWithdrawn(state, { payload }: Stamped<Target>) {
+      withdraw(state, 'deleteReading', payload);
     },
 
     itemStored(state, { payload: { id, value } }: Stored<OutboxItem>) {

@@ -26,10 +26,13 @@ export const selectWithdrawals = createSelector([selectQueue], (queue) =>
 
 /**
  * Why an item is parked: its own refusal, or the first one before it on the same idea. An item that
- * the server fails on says nothing about its idea, and holds up no other.
+ * the server fails on says nothing about its idea, and holds up no other. Readings need no
+ * order, so they neither hold up nor wait.
  */
 export function refusalOf(queue: OutboxItem[], item: Writing): string | null {
+  if (item.kind === 'reading') return item.refusal;
   const holdsUp = (earlier: OutboxItem) =>
+    earlier.kind !== 'reading' &&
     earlier.ideaId === item.ideaId &&
     earlier.refusal !== null &&
     earlier.refusalCode !== KEEPS_FAILING &&
@@ -67,7 +70,7 @@ export function selectIsOnServer({ outbox }: DeviceState, id: string): boolean {
   return draft ? draft.sent !== null : outbox.closedDrafts[id] !== 'discarded';
 }
 
-/** How many comments and files that colleagues may be seeing wait to be removed. */
+/** How many comments, files and readings that colleagues may be seeing wait to be removed. */
 export function selectWithdrawingCount(state: DeviceState): number {
   const { drafts, closedDrafts } = state.outbox;
   const isDraft = (id: string) =>
@@ -77,11 +80,13 @@ export function selectWithdrawingCount(state: DeviceState): number {
   ).length;
 }
 
-/** Drafts with changes that the server lacks, and comments that it has not taken. */
+/** Drafts with changes that the server lacks, and comments and readings that it has not taken. */
 export function selectUnsentCount(state: DeviceState): number {
   const drafts = Object.keys(state.outbox.drafts).filter((id) =>
     selectHasUnsentWork(state, id),
   );
-  const comments = selectQueue(state).filter(({ kind }) => kind === 'comment');
-  return drafts.length + comments.length;
+  const others = selectQueue(state).filter(
+    ({ kind }) => kind === 'comment' || kind === 'reading',
+  );
+  return drafts.length + others.length;
 }

@@ -9,6 +9,8 @@ const draftFields = z.object({
   teamId: z.string().nullable(),
   /** The idea that this one tries in another team. */
   sourceIdeaId: z.string().nullable(),
+  /** The idea whose slip this one takes up. */
+  followUpOfId: z.string().nullable().optional(),
 });
 export type DraftFields = z.infer<typeof draftFields>;
 
@@ -39,6 +41,10 @@ export const storedDraft = z.object({
   clashes: z.partialRecord(z.enum(EDITED_FIELDS), z.string()).optional(),
   /** Why a Submit that was queued now waits for its author. */
   submitPause: submitPause.optional(),
+  /** Of a change that was made already. It stays on the device until Submit takes it to Verify. */
+  fix: z
+    .object({ trial: z.string(), result: z.string(), date: z.string() })
+    .optional(),
 });
 export type StoredDraft = z.infer<typeof storedDraft>;
 
@@ -56,7 +62,7 @@ export const outboxItem = z.discriminatedUnion('kind', [
   queued.extend({ kind: z.enum(['save', 'submit']) }),
   queued.extend({ kind: z.literal('discard') }),
   queued.extend({
-    kind: z.enum(['deleteComment', 'deleteMedia']),
+    kind: z.enum(['deleteComment', 'deleteMedia', 'deleteReading']),
     targetId: z.string(),
     /** An admin's, for removing what is not theirs to change. */
     reason: z.string().optional(),
@@ -68,12 +74,27 @@ export const outboxItem = z.discriminatedUnion('kind', [
     /** What it said before each edit. Any of these may have reached the server. */
     earlierTexts: z.array(z.string()).optional(),
   }),
+  queued.extend({
+    kind: z.literal('reading'),
+    phase: z.enum(['before', 'after']),
+    value: z.number(),
+    unit: z.string(),
+    method: z.enum(['counter', 'stopwatch', 'typed']).optional(),
+    clip: z
+      .object({ mediaId: z.string(), start: z.number(), end: z.number() })
+      .optional(),
+    /** The attempt that its taker saw, which may be over by the time that it arrives. */
+    round: z.number(),
+    takenAt: z.string(),
+    utcOffset: z.number(),
+  }),
 ]);
 export type OutboxItem = z.infer<typeof outboxItem>;
 export type CommentItem = Extract<OutboxItem, { kind: 'comment' }>;
+export type ReadingItem = Extract<OutboxItem, { kind: 'reading' }>;
 export type Withdrawal = Exclude<
   OutboxItem,
-  { kind: 'save' | 'submit' | 'comment' }
+  { kind: 'save' | 'submit' | 'comment' | 'reading' }
 >;
 export type Writing = Exclude<OutboxItem, Withdrawal>;
 
@@ -92,7 +113,7 @@ export type OutboxState = {
   closedFields: Record<string, DraftFields>;
   /** The new ids of drafts that were written on after they had been discarded. */
   movedDrafts: Record<string, string>;
-  /** The comments and files taken back since the app started, which a fetched list may still hold. */
+  /** The comments, files and readings taken back since the app started, which a fetched list may still hold. */
   withdrawnIds: Record<string, true>;
   /** The last try failed and the next one is some time away. */
   isBackingOff: boolean;

@@ -3,11 +3,12 @@ import { fetchProfile } from '../../api/session';
 import { isTemporary, toApiError, type ApiError } from '../../helpers/apiError';
 import { outboxActions } from '../../reducers/outbox.reducer';
 import { selectNextItem } from '../../reducers/outbox.selectors';
-import { KEEPS_FAILING } from '../../reducers/outbox.types';
+import { KEEPS_FAILING, type Writing } from '../../reducers/outbox.types';
 import type { SessionContext } from '../effect';
 import { park, refusal } from './park';
 import { sendComment } from './sendComment';
 import { sendDraft } from './sendDraft';
+import { sendReading } from './sendReading';
 
 const { backoffChanged } = outboxActions;
 
@@ -26,8 +27,14 @@ async function isFaultOfItem(
   );
 }
 
+function send(context: SessionContext, item: Writing): Promise<void> {
+  if (item.kind === 'comment') return sendComment(context, item);
+  if (item.kind === 'reading') return sendReading(context, item);
+  return sendDraft(context, item);
+}
+
 /**
- * Sends drafts and comments one at a time, oldest first. Browser tabs need no lock: each sends an
+ * Sends drafts, comments and readings one at a time, oldest first. Browser tabs need no lock: each sends an
  * item only after all earlier ones were acknowledged, and the server ignores an id that it has.
  */
 export function createWritingSender(
@@ -43,9 +50,7 @@ export function createWritingSender(
     faults.delete(item.id);
     dispatch(backoffChanged(false));
     try {
-      await (item.kind === 'comment'
-        ? sendComment(context, item)
-        : sendDraft(context, item));
+      await send(context, item);
     } catch (thrown) {
       const error = toApiError(thrown);
       if (!isTemporary(error)) {

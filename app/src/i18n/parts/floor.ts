@@ -1,1 +1,6 @@
-export const floor = {} as const;
+export const floor = {
+  sync: {
+    readingParked: 'Your reading was not sent',
+    notWithdrawn: { deleteReading: 'Your reading was not withdrawn' },
+  },
+} as const;
