@@ -10,7 +10,7 @@ const draftFields = z.object({
   /** The idea that this one tries in another team. */
   sourceIdeaId: z.string().nullable(),
   /** The idea whose slip this one takes up. */
-  followUpOfId: z.string().nullable().optional(),
+  followsIdeaId: z.string().optional(),
 });
 export type DraftFields = z.infer<typeof draftFields>;
 
@@ -42,9 +42,7 @@ export const storedDraft = z.object({
   /** Why a Submit that was queued now waits for its author. */
   submitPause: submitPause.optional(),
   /** Of a change that was made already. It stays on the device until Submit takes it to Verify. */
-  fix: z
-    .object({ trial: z.string(), result: z.string(), date: z.string() })
-    .optional(),
+  fix: z.object({ result: z.string() }).optional(),
 });
 export type StoredDraft = z.infer<typeof storedDraft>;
 

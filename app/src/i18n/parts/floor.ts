@@ -3,4 +3,5 @@ export const floor = {
     readingParked: 'Your reading was not sent',
     notWithdrawn: { deleteReading: 'Your reading was not withdrawn' },
   },
+  media: { viewer: { removeTitle: { audio: 'Remove this voice note?' } } },
 } as const;
