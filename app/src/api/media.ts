@@ -1,4 +1,5 @@
 import type { Media } from '@frontline/core';
+import type { Upload } from '../reducers/uploads.reducer';
 import type { ApiThunk } from './baseApi';
 import { request } from './client';
 import { feedApi } from './feed';
@@ -11,19 +12,16 @@ function mediaPath({ id, ideaId }: MediaKey): string {
 }
 
 export function uploadMedia(
-  {
-    id,
-    ideaId,
-    step,
-    caption,
-  }: MediaKey & Pick<Media, 'step'> & { caption: string },
+  { id, ideaId, step, parent, caption }: Upload,
   transfer: FileTransfer,
 ): ApiThunk<Media> {
   return sendFile({
     ...transfer,
     method: 'POST',
-    url: `/ideas/${ideaId}/media`,
-    fields: { id, step, ...(caption && { caption }) },
+    url: parent
+      ? `/${parent.type}s/${parent.id}/media`
+      : `/ideas/${ideaId}/media`,
+    fields: { id, ...(step && { step }), ...(caption && { caption }) },
   });
 }
 
@@ -32,10 +30,16 @@ export function deleteMedia(key: MediaKey, reason?: string): ApiThunk<unknown> {
   return request({ method: 'DELETE', url: mediaPath(key), data: { reason } });
 }
 
-/** Shows a file that has just arrived in its idea, without fetching the idea again. */
+/** Resolves once a file that has just arrived shows in its place. A step's needs no fetch for that. */
 export function cacheMedia(media: Media): ApiThunk<void> {
   const { util } = feedApi;
   return async (dispatch) => {
+    if (media.parent) {
+      const type = media.parent.type === 'comment' ? 'Comments' : 'Idea';
+      dispatch(util.invalidateTags([{ type, id: media.ideaId }]));
+      await Promise.all(dispatch(util.getRunningQueriesThunk()));
+      return;
+    }
     // Wait for a running request: its older reply would overwrite this.
     await dispatch(util.getRunningQueryThunk('getIdea', media.ideaId));
     dispatch(

@@ -27,7 +27,13 @@ export function usePickAvatar(): AvatarPicker {
 
   const { chooseSource, refusal, notes, overlay } = useCapture();
   return {
-    pick: () => chooseSource({ purpose: 'avatar', room: 1, onUse: upload }),
+    pick: () =>
+      chooseSource({
+        purpose: 'avatar',
+        accepts: 'avatar',
+        room: 1,
+        onUse: upload,
+      }),
     isUploading,
     error: refusal,
     sheet: (

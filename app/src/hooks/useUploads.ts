@@ -1,26 +1,29 @@
 import { shallowEqual } from 'react-redux';
-import type { UploadView } from '../components/media/UploadRow';
+import type { UploadStatus } from '../helpers/media/uploadStatus';
 import { outboxActions } from '../reducers/outbox.reducer';
-import { uploadActions } from '../reducers/uploads.reducer';
+import { uploadActions, type Upload } from '../reducers/uploads.reducer';
 import {
-  selectUploads,
+  selectStoredUploads,
   selectUploadStatus,
 } from '../reducers/uploads.selectors';
 import { useAppDispatch, useAppSelector } from './useStore';
 
+export type UnsentFile = Upload & { status: UploadStatus };
+
 type IdeaUploads = {
-  uploads: UploadView[];
+  uploads: UnsentFile[];
   retry: (id: string) => void;
   /** Takes a file back, whether it is waiting, on its way or already attached. */
   withdraw: (id: string, reason?: string) => void;
 };
 
-function areSame(a: UploadView[], b: UploadView[]): boolean {
+function areSame(a: UnsentFile[], b: UnsentFile[]): boolean {
   return (
     a.length === b.length &&
     a.every(
-      ({ id, status }, index) =>
-        id === b[index]?.id && shallowEqual(status, b[index].status),
+      (one, index) =>
+        shallowEqual({ ...one, status: null }, { ...b[index], status: null }) &&
+        shallowEqual(one.status, b[index]?.status),
     )
   );
 }
@@ -30,7 +33,7 @@ export function useUploads(ideaId: string): IdeaUploads {
   const dispatch = useAppDispatch();
   const uploads = useAppSelector(
     (state) =>
-      selectUploads(state)
+      selectStoredUploads(state)
         .filter((upload) => upload.ideaId === ideaId)
         .map((upload) => ({
           ...upload,
@@ -43,7 +46,14 @@ export function useUploads(ideaId: string): IdeaUploads {
     retry: (id) => dispatch(uploadActions.uploadRetried(id)),
     withdraw: (id, reason) =>
       dispatch(
-        outboxActions.mediaWithdrawn({ id, ideaId, reason, now: Date.now() }),
+        uploads.some((upload) => upload.id === id && upload.form !== undefined)
+          ? uploadActions.uploadEnded(id)
+          : outboxActions.mediaWithdrawn({
+              id,
+              ideaId,
+              reason,
+              now: Date.now(),
+            }),
       ),
   };
 }

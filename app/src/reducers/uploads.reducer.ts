@@ -1,4 +1,8 @@
-import { CYCLE_STEPS } from '@frontline/core';
+import {
+  CYCLE_STEPS,
+  mediaParentSchema,
+  type MediaParent,
+} from '@frontline/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 import { successorOf } from './draftRules';
@@ -9,14 +13,21 @@ export const storedUpload = z.object({
   /** Becomes the id of the media, so that a second try makes no second copy. */
   id: z.string(),
   ideaId: z.string(),
-  step: z.enum(CYCLE_STEPS),
+  /** It has exactly one of `step`, `parent` and `form`. */
+  step: z.enum(CYCLE_STEPS).optional(),
+  parent: mediaParentSchema.optional(),
+  /** The form that holds it until its parent has been made. */
+  form: z.string().optional(),
   kind: z.enum(['photo', 'video']),
   mimeType: z.string(),
   durationSeconds: z.number().nullable(),
+  /** What it was called when it was picked. */
+  name: z.string().optional(),
   caption: z.string(),
   position: z.number(),
   /** The server's reason. A refused file is sent again only by Retry. */
   refusal: z.string().nullable(),
+  refusalCode: z.string().optional(),
 });
 export type Upload = z.infer<typeof storedUpload>;
 
@@ -38,6 +49,11 @@ function forget(state: UploadsState, id: string): void {
   delete state.faults[id];
 }
 
+function clearRefusal(upload: Upload): void {
+  upload.refusal = null;
+  delete upload.refusalCode;
+}
+
 export const uploadsSlice = createSlice({
   name: 'uploads',
   initialState,
@@ -53,16 +69,31 @@ export const uploadsSlice = createSlice({
       delete state.progress[payload.id];
       if (state.items[payload.id]) state.faults[payload.id] = payload.message;
     },
-    uploadRefused(state, { payload }: About<{ message: string }>) {
+    uploadRefused(
+      state,
+      { payload }: About<{ code: string; message: string }>,
+    ) {
       delete state.progress[payload.id];
       const upload = state.items[payload.id];
-      if (upload) upload.refusal = payload.message;
+      if (!upload) return;
+      upload.refusal = payload.message;
+      upload.refusalCode = payload.code;
     },
     uploadRetried(state, { payload: id }: PayloadAction<string>) {
       delete state.progress[id];
       delete state.faults[id];
       const upload = state.items[id];
-      if (upload) upload.refusal = null;
+      if (upload) clearRefusal(upload);
+    },
+    formSent(
+      state,
+      { payload }: PayloadAction<{ form: string; parent: MediaParent }>,
+    ) {
+      for (const upload of Object.values(state.items)) {
+        if (upload.form !== payload.form) continue;
+        upload.parent = payload.parent;
+        delete upload.form;
+      }
     },
     uploadsResumed(state) {
       state.faults = {};
@@ -76,7 +107,7 @@ export const uploadsSlice = createSlice({
       for (const upload of Object.values(state.items)) {
         if (upload.ideaId !== id) continue;
         upload.ideaId = successorOf(id);
-        upload.refusal = null;
+        clearRefusal(upload);
       }
     }),
 });

@@ -1,8 +1,6 @@
-import type { CycleStep } from '@frontline/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { findKeptFile } from '../../helpers/device/media/files';
 import type { MediaKind } from '../../helpers/media/localMedia';
 import {
   describeUpload,
@@ -14,11 +12,12 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
 import { Thumbnail } from './Thumbnail';
+import { useKeptFile } from './useKeptFile';
 
 export type UploadView = {
   id: string;
-  step: CycleStep;
   kind: MediaKind;
+  name?: string;
   caption: string;
   status: UploadStatus;
 };
@@ -31,19 +30,6 @@ type Props = {
   onCancel?: (id: string) => void;
 };
 
-function usePreview({ id, kind }: UploadView): string | null {
-  const [found, setFound] = useState<{ id: string; uri: string | null }>();
-  useEffect(() => {
-    if (kind === 'video') return;
-    // Without a preview the row shows an icon, and the queue reports a file that is gone.
-    findKeptFile(id).then(
-      (uri) => setFound({ id, uri }),
-      () => undefined,
-    );
-  }, [id, kind]);
-  return found?.id === id ? found.uri : null;
-}
-
 /** A file on its way to the server. */
 export function UploadRow({
   upload,
@@ -52,13 +38,14 @@ export function UploadRow({
   onCancel,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const preview = usePreview(upload);
+  const preview = useKeptFile(upload.kind === 'photo' ? upload.id : undefined);
   const { id, kind, caption, status } = upload;
-  const name = title ?? (caption || t(`media.kinds.${kind}`));
+  const hasFailed = 'reason' in status;
+  const fileName = hasFailed ? upload.name : undefined;
+  const name = title ?? (caption || fileName || t(`media.kinds.${kind}`));
   const percent = status.is === 'sending' ? Math.floor(status.share * 100) : 0;
   useAnnouncement(
-    status.is === 'failed' &&
-      `${name}: ${describeUpload(status)}. ${status.reason}`,
+    hasFailed && `${name}: ${describeUpload(status)}. ${status.reason}`,
   );
 
   return (
@@ -69,7 +56,7 @@ export function UploadRow({
           <Text variant="strong" numberOfLines={1}>
             {name}
           </Text>
-          {status.is === 'failed' ? (
+          {hasFailed ? (
             <Text variant="label" role="alert" color={colors.danger}>
               {describeUpload(status)}
             </Text>
@@ -93,23 +80,29 @@ export function UploadRow({
         {onCancel && (
           <IconButton
             icon="x"
-            label={t('media.upload.cancel')}
+            label={t(
+              status.is === 'held' || status.is === 'unusable'
+                ? 'media.upload.remove'
+                : 'media.upload.cancel',
+            )}
             color={colors.textMuted}
             onPress={() => onCancel(id)}
           />
         )}
       </View>
-      {status.is === 'failed' && (
+      {hasFailed && (
         <View style={styles.failure}>
           <Text variant="meta" style={styles.reason}>
             {status.reason}
           </Text>
-          <Button
-            variant="secondary"
-            icon="refresh-cw"
-            label={t('common.retry')}
-            onPress={() => onRetry(id)}
-          />
+          {status.is === 'failed' && (
+            <Button
+              variant="secondary"
+              icon="refresh-cw"
+              label={t('common.retry')}
+              onPress={() => onRetry(id)}
+            />
+          )}
         </View>
       )}
     </View>

@@ -48,7 +48,10 @@ async function sendWithdrawal(context: SessionContext, item: Withdrawal) {
       item.kind === 'deleteComment'
         ? [{ type: 'Comments', id }]
         : item.kind === 'deleteMedia'
-          ? [{ type: 'Idea', id }]
+          ? [
+              { type: 'Idea', id },
+              { type: 'Comments', id },
+            ]
           : ['Feed'],
     ),
   );

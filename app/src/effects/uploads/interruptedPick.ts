@@ -1,21 +1,14 @@
-import { CYCLE_STEPS, MEDIA_LIMITS } from '@frontline/core';
+import { MEDIA_LIMITS } from '@frontline/core';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import * as z from 'zod';
 import { prepareBatch } from '../../helpers/device/media/prepare';
 import { interruptedPick } from '../../helpers/device/media/sources';
 import { parseJson } from '../../helpers/parseJson';
 import { showToast } from '../../helpers/toast';
 import { fieldsSaved } from '../../reducers/savedFields.reducer';
 import type { SessionContext } from '../effect';
-import { queueUpload, type UploadTarget } from './queueUpload';
+import { queueUpload, uploadTarget, type UploadTarget } from './queueUpload';
 
 const PICK_TARGET_ID = 'pickingFor';
-
-const storedTarget = z.object({
-  ideaId: z.string(),
-  step: z.enum(CYCLE_STEPS),
-  isDraft: z.boolean(),
-});
 
 /** Notes on the device where the files go while the library is open. Null when it has closed. */
 export function pickingFor(target: UploadTarget | null): UnknownAction {
@@ -30,7 +23,7 @@ export function finishInterruptedPick({
   run,
 }: SessionContext): void {
   const note = getState().savedFields[PICK_TARGET_ID]?.target ?? null;
-  const target = parseJson(storedTarget, note);
+  const target = parseJson(uploadTarget, note);
   if (!target) return;
   dispatch(pickingFor(null));
   run(async () => {

@@ -1,6 +1,7 @@
-import type { CycleStep } from '@frontline/core';
+import { CYCLE_STEPS, mediaParentSchema } from '@frontline/core';
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { t } from 'i18next';
+import * as z from 'zod';
 import { deviceRecords } from '../../helpers/device/records';
 import {
   keepFile,
@@ -16,39 +17,56 @@ import {
   uploadActions,
   type Upload,
 } from '../../reducers/uploads.reducer';
-import { selectUploads } from '../../reducers/uploads.selectors';
+import { selectStoredUploads } from '../../reducers/uploads.selectors';
 import type { RootState } from '../effect';
 
 export const uploadRecords = deviceRecords('upload', storedUpload);
 
-/** `isDraft` also creates the draft, if nothing has been typed into it yet. */
-export type UploadTarget = {
-  ideaId: string;
-  step: CycleStep;
-  isDraft: boolean;
-};
+const ideaId = z.string();
 
-/** Resolves once the file is safe on the device. If it rejects, the caller still has the file. */
+/** `isDraft` also creates the draft, if nothing has been typed into it yet. */
+const stepTarget = z.object({
+  ideaId,
+  step: z.enum(CYCLE_STEPS),
+  isDraft: z.boolean(),
+});
+export type StepTarget = z.infer<typeof stepTarget>;
+
+export const uploadTarget = z.union([
+  stepTarget,
+  z.object({ ideaId, parent: mediaParentSchema }),
+  z.object({ ideaId, form: z.string() }),
+]);
+export type UploadTarget = z.infer<typeof uploadTarget>;
+
+function placeOf(
+  target: UploadTarget,
+): Pick<Upload, 'step' | 'parent' | 'form'> {
+  if ('step' in target) return { step: target.step };
+  return 'parent' in target ? { parent: target.parent } : { form: target.form };
+}
+
+/** Gives the file's id once the file is safe on the device. If it rejects, the caller still has the file. */
 export function queueUpload(
-  { ideaId, step, isDraft }: UploadTarget,
+  target: UploadTarget,
   { uri, ...media }: CaptionedMedia,
-): ThunkAction<Promise<void>, RootState, unknown, UnknownAction> {
+): ThunkAction<Promise<string>, RootState, unknown, UnknownAction> {
   return async (dispatch, getState) => {
     const { server, user } = getState().session;
-    if (server === null || user === null) return;
-    if (isDraft) {
-      const draft = { id: ideaId, changes: {}, now: Date.now() };
+    if (server === null || user === null) throw new Error(t('sync.failed'));
+    if ('isDraft' in target && target.isDraft) {
+      const draft = { id: target.ideaId, changes: {}, now: Date.now() };
       dispatch(outboxActions.draftEdited(draft));
     }
 
     const id = newId();
-    const last = selectUploads(getState()).at(-1)?.position ?? 0;
+    const last = selectStoredUploads(getState()).at(-1)?.position ?? 0;
     const position = Math.max(Date.now(), last + 1);
     const upload: Upload = {
       ...media,
       id,
-      ideaId: currentDraftId(getState().outbox, ideaId),
-      step,
+      ideaId: currentDraftId(getState().outbox, target.ideaId),
+      ...placeOf(target),
       position,
       refusal: null,
     };
@@ -65,5 +83,6 @@ export function queueUpload(
     if (getState().session.user?.id === user.id) {
       dispatch(uploadActions.uploadStored({ id, value: upload }));
     }
+    return id;
   };
 }

@@ -7,7 +7,7 @@ import { selectDraftItem } from '../../reducers/outbox.selectors';
 import { uploadActions, type Upload } from '../../reducers/uploads.reducer';
 import {
   selectNextUpload,
-  selectUploads,
+  selectStoredUploads,
 } from '../../reducers/uploads.selectors';
 import type { SessionContext } from '../effect';
 import { mirrorToDevice } from '../storage/mirrorToDevice';
@@ -27,6 +27,7 @@ const {
 const MAX_TRIES = 6;
 /** Skips the shortest pauses of the backoff, in which nobody could read why it failed. */
 const SKIPPED_BACKOFF_STEPS = 2;
+const HELD_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Sends the files of one kind, one at a time: several at once would all stall on poor Wi-Fi. */
 function sendOneByOne(context: SessionContext, kind: MediaKind): void {
@@ -48,7 +49,7 @@ function sendOneByOne(context: SessionContext, kind: MediaKind): void {
     }
     // After a 401 the session is over, so `dispatch` throws and the file waits for its owner.
     if (!isTemporary(error)) {
-      dispatch(uploadRefused({ id, message: error.message }));
+      dispatch(uploadRefused({ id, code: error.code, message: error.message }));
       // Its draft may have been discarded on another device, and a save finds that out.
       const isDraft = ideaId in getState().outbox.drafts;
       if (
@@ -106,16 +107,27 @@ function sendOneByOne(context: SessionContext, kind: MediaKind): void {
 function dropWithdrawn({ dispatch, getState, onChange }: SessionContext): void {
   function drop() {
     const { withdrawnIds, closedDrafts } = getState().outbox;
-    for (const { id, ideaId } of selectUploads(getState())) {
+    for (const { id, ideaId, parent } of selectStoredUploads(getState())) {
       if (id in withdrawnIds) dispatch(uploadEnded(id));
       // The draft may turn out to have been submitted, and its files must not arrive even then.
-      else if (closedDrafts[ideaId] === 'discarded')
+      else if (
+        closedDrafts[ideaId] === 'discarded' ||
+        (parent && parent.id in withdrawnIds)
+      )
         dispatch(outboxActions.mediaWithdrawn({ id, ideaId, now: Date.now() }));
     }
   }
   onChange((state) => state.outbox.withdrawnIds, drop);
   onChange((state) => state.outbox.closedDrafts, drop);
   drop();
+}
+
+/** A form that is never opened again must not keep its files for ever. */
+function dropAbandoned({ dispatch, getState }: SessionContext): void {
+  for (const { id, form, position } of selectStoredUploads(getState())) {
+    if (form !== undefined && Date.now() - position > HELD_MS)
+      dispatch(uploadEnded(id));
+  }
 }
 
 /** The queue of photos and videos. It is apart from the outbox, so that text never waits for it. */
@@ -131,6 +143,7 @@ export async function runUploads(context: SessionContext): Promise<void> {
     run(() => removeKeptFile(id)),
   );
   dropWithdrawn(context);
+  dropAbandoned(context);
   onChange(
     (state) => state.connection.online,
     (online) => online && dispatch(uploadsResumed()),

@@ -4,7 +4,7 @@ import { findKeptFile } from '../../helpers/device/media/files';
 import { uploadActions, type Upload } from '../../reducers/uploads.reducer';
 import type { SessionContext } from '../effect';
 
-const { uploadEnded, uploadFailed, uploadProgressed } = uploadActions;
+const { uploadEnded, uploadProgressed, uploadRefused } = uploadActions;
 
 export type Transfer = {
   id: string;
@@ -26,7 +26,13 @@ export function sendUpload(
     dispatch(uploadProgressed({ id, share: 0 }));
     const uri = await findKeptFile(id);
     if (uri === null) {
-      dispatch(uploadFailed({ id, message: t('media.upload.gone') }));
+      dispatch(
+        uploadRefused({
+          id,
+          code: 'file_gone',
+          message: t('media.upload.gone'),
+        }),
+      );
       return;
     }
     const media = await dispatch(

@@ -15,11 +15,17 @@ export type PickedFile = {
 };
 
 /** A file that is within the limits and ready to upload. */
-export type LocalMedia = Omit<PickedFile, 'name' | 'durationSeconds'> & {
+export type LocalMedia = Omit<PickedFile, 'durationSeconds'> & {
   durationSeconds: number | null;
 };
 
 export type CaptionedMedia = LocalMedia & { caption: string };
+
+/** What a place takes. `pictures` are photos and videos, and `all` adds voice notes. */
+export type Accepts = 'avatar' | 'photos' | 'pictures' | 'all';
+
+export const isPhotosOnly = (accepts: Accepts): boolean =>
+  accepts === 'avatar' || accepts === 'photos';
 
 export type PickOptions = { limit: number; photosOnly: boolean };
 

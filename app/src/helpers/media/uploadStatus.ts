@@ -1,10 +1,13 @@
 import { t } from 'i18next';
 
-/** `draft`: its idea has not reached the server yet. */
+/**
+ * `held`: its form has not been sent. `draft`: its idea or comment has not reached the server yet.
+ * `unusable`: it has failed, and always will.
+ */
 export type UploadStatus =
-  | { is: 'draft' | 'offline' | 'queued' }
+  | { is: 'held' | 'draft' | 'offline' | 'queued' }
   | { is: 'sending'; share: number }
-  | { is: 'failed'; reason: string };
+  | { is: 'failed' | 'unusable'; reason: string };
 
 export function describeUpload(status: UploadStatus): string {
   if (status.is !== 'sending') return t(`media.upload.${status.is}`);

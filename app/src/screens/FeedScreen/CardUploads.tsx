@@ -11,8 +11,9 @@ export function CardUploads({ ideaId }: Props): ReactElement {
   const { t } = useTranslation();
   const { uploads, retry, withdraw } = useUploads(ideaId);
   const [cancelling, setCancelling] = useState<string>();
-  const failed = uploads.filter(({ status }) => status.is === 'failed');
-  const underway = uploads.filter(({ status }) => status.is !== 'failed');
+  const asked = uploads.filter(({ status }) => status.is !== 'held');
+  const failed = asked.filter(({ status }) => 'reason' in status);
+  const underway = asked.filter(({ status }) => !('reason' in status));
   const leading =
     underway.find(({ status }) => status.is === 'sending') ?? underway[0];
   const count = underway.length;

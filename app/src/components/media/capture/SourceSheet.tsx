@@ -2,22 +2,33 @@ import { MEDIA_LIMITS } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { MediaKind } from '../../../helpers/media/localMedia';
+import {
+  isPhotosOnly,
+  type Accepts,
+  type MediaKind,
+} from '../../../helpers/media/localMedia';
 import { ListRow } from '../../ListRow';
 import { Sheet } from '../../Sheet';
 
 export type Source = MediaKind | 'library';
 
+const TITLES = {
+  avatar: 'media.sources.avatarTitle',
+  photos: 'media.addPhoto',
+  pictures: 'media.add',
+  all: 'media.add',
+} as const;
+
 type Props = {
   visible: boolean;
-  photosOnly: boolean;
+  accepts: Accepts;
   onChoose: (source: Source) => void;
   onClose: () => void;
 };
 
 export function SourceSheet({
   visible,
-  photosOnly,
+  accepts,
   onChoose,
   onClose,
 }: Props): ReactElement {
@@ -27,18 +38,14 @@ export function SourceSheet({
     onChoose(source);
   };
   return (
-    <Sheet
-      visible={visible}
-      title={t(photosOnly ? 'media.sources.avatarTitle' : 'media.add')}
-      onClose={onClose}
-    >
+    <Sheet visible={visible} title={t(TITLES[accepts])} onClose={onClose}>
       <View>
         <ListRow
           icon="camera"
           title={t('media.sources.photo')}
           onPress={choose('photo')}
         />
-        {!photosOnly && (
+        {!isPhotosOnly(accepts) && (
           <ListRow
             icon="video"
             title={t('media.sources.video')}

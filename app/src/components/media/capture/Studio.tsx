@@ -7,10 +7,12 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { releaseFile } from '../../../helpers/device/media/files';
-import type {
-  CaptionedMedia,
-  LocalMedia,
-  MediaKind,
+import {
+  isPhotosOnly,
+  type Accepts,
+  type CaptionedMedia,
+  type LocalMedia,
+  type MediaKind,
 } from '../../../helpers/media/localMedia';
 import { ConfirmSheet } from '../../ConfirmSheet';
 import type { BlockedReason } from './BlockedNotice';
@@ -26,11 +28,11 @@ type Props = {
   start: StudioStart;
   /** Is given what the system's Back should do. */
   back: Ref<() => void>;
-  isAvatar: boolean;
+  accepts: Accepts;
   beforePhotoUri?: string;
   /** About files that were picked with these and turned down. */
   notice?: string;
-  onUse: (media: CaptionedMedia) => Promise<void>;
+  onUse: (media: CaptionedMedia) => Promise<unknown>;
   onBlocked: (obstacle: BlockedReason) => void;
   onClose: () => void;
 };
@@ -39,7 +41,7 @@ type Props = {
 export function Studio({
   start,
   back,
-  isAvatar,
+  accepts,
   beforePhotoUri,
   notice,
   onUse,
@@ -47,6 +49,7 @@ export function Studio({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const isAvatar = accepts === 'avatar';
   const isCamera = 'camera' in start;
   const [mode, setMode] = useState(isCamera ? start.camera : 'photo');
   const [facing, setFacing] = useState<Facing>(isAvatar ? 'front' : 'back');
@@ -124,7 +127,7 @@ export function Studio({
       <Camera
         {...{ mode, facing, beforePhotoUri, onBlocked, onClose }}
         back={stageBack}
-        onModeChange={isAvatar ? undefined : setMode}
+        onModeChange={isPhotosOnly(accepts) ? undefined : setMode}
         onFlip={() => setFacing(facing === 'back' ? 'front' : 'back')}
         onShot={(media) => setShots([newShot(media)])}
       />

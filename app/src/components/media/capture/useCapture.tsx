@@ -1,10 +1,12 @@
-import { MEDIA_LIMITS, type CycleStep } from '@frontline/core';
+import { MEDIA_LIMITS } from '@frontline/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type {
-  CaptionedMedia,
-  PickedFile,
+import {
+  isPhotosOnly,
+  type Accepts,
+  type CaptionedMedia,
+  type PickedFile,
 } from '../../../helpers/media/localMedia';
 import { prepareBatch } from '../../../helpers/device/media/prepare';
 import {
@@ -21,14 +23,15 @@ import type { StudioStart } from './Studio';
 import { Studio } from './studioChunk';
 
 export type CaptureRequest = {
-  /** What the files are for: `avatar`, or a step. */
-  purpose: 'avatar' | CycleStep;
+  /** Tells apart the places that share one camera, such as the steps of an idea. */
+  purpose: string;
+  accepts: Accepts;
   /** How many more files fit. */
   room: number;
   /** The "before" photo, to line the camera up with. */
   beforePhotoUri?: string;
   /** Takes over the file. If it rejects, the message shows and the person can try again. */
-  onUse: (media: CaptionedMedia) => Promise<void>;
+  onUse: (media: CaptionedMedia) => Promise<unknown>;
   /** The app is behind the system's library, or is back. */
   onPicking?: (isPicking: boolean) => void;
 };
@@ -83,11 +86,11 @@ export function useCapture(): Capture {
   }
 
   async function openLibrary(request: CaptureRequest) {
-    const { purpose, room, onPicking } = request;
+    const { accepts, room, onPicking } = request;
     onPicking?.(true);
     const picked = await pickFromLibrary({
       limit: room,
-      photosOnly: purpose === 'avatar',
+      photosOnly: isPhotosOnly(accepts),
     }).finally(() => onPicking?.(false));
     if (picked === 'denied') setProgress({ request, obstacle: 'library' });
     else await takeFiles(request, picked);
@@ -126,7 +129,6 @@ export function useCapture(): Capture {
     refusal,
     studio,
   } = progress;
-  const isAvatar = request.purpose === 'avatar';
   const close = () => setProgress({ request, refusal });
 
   const notes = (
@@ -155,7 +157,7 @@ export function useCapture(): Capture {
       <Studio
         start={studio}
         back={back}
-        isAvatar={isAvatar}
+        accepts={request.accepts}
         beforePhotoUri={request.beforePhotoUri}
         notice={refusal}
         onUse={request.onUse}
@@ -166,7 +168,7 @@ export function useCapture(): Capture {
   ) : (
     <SourceSheet
       visible={isChoosing}
-      photosOnly={isAvatar}
+      accepts={request.accepts}
       onChoose={(source) => openSource(request, source)}
       onClose={close}
     />

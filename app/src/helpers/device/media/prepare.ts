@@ -65,7 +65,7 @@ export async function prepareMedia(picked: PickedFile): Promise<Prepared> {
 
   const isShrunk = picked.kind === 'photo' && !shouldKeepOriginal(picked);
   const file = isShrunk ? await shrink(picked) : picked;
-  const { kind, uri, mimeType, durationSeconds = null } = file;
+  const { kind, uri, mimeType, name, durationSeconds = null } = file;
   const pastLimit = whyMediaIsRefused({
     kind,
     durationSeconds,
@@ -73,7 +73,7 @@ export async function prepareMedia(picked: PickedFile): Promise<Prepared> {
   });
   return pastLimit
     ? refuse(file, pastLimit)
-    : { media: { kind, uri, mimeType, durationSeconds } };
+    : { media: { kind, uri, mimeType, name, durationSeconds } };
 }
 
 export type Batch = { ready: LocalMedia[]; refusals: string[] };

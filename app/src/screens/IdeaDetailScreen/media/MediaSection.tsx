@@ -5,28 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
-import { CancelUploadSheet } from '../../../components/media/CancelUploadSheet';
 import { preloadStudio } from '../../../components/media/capture/studioChunk';
 import type { CaptureRequest } from '../../../components/media/capture/useCapture';
-import { Gallery } from '../../../components/media/Gallery';
-import { UploadRow } from '../../../components/media/UploadRow';
 import { useIncomingFiles } from '../../../components/media/useIncomingFiles';
 import { Text } from '../../../components/Text';
-import { pickingFor } from '../../../effects/uploads/interruptedPick';
-import {
-  queueUpload,
-  type UploadTarget,
-} from '../../../effects/uploads/queueUpload';
+import type { StepTarget } from '../../../effects/uploads/queueUpload';
 import { beforePhoto } from '../../../helpers/media/pairing';
-import { useOnline } from '../../../hooks/useOnline';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { useUploads } from '../../../hooks/useUploads';
 import { colors, radii, spacing, tones } from '../../../theme';
 import { useHostedCapture } from './CaptureHost';
-import { useCaptionEdit } from './useCaptionEdit';
+import { PlaceFiles } from './PlaceFiles';
+import { usePlace } from './usePlace';
 
 type Props = {
-  target: UploadTarget;
+  target: StepTarget;
   /** Of the whole idea. */
   media: Media[];
   canAdd: boolean;
@@ -47,33 +38,18 @@ export function MediaSection({
   startWithCamera = false,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const online = useOnline();
-  const { ideaId, step, isDraft } = target;
-  const captionEdit = useCaptionEdit(ideaId);
-  const { uploads, retry, withdraw } = useUploads(ideaId);
-  const withdrawnIds = useAppSelector((state) => state.outbox.withdrawnIds);
-  const [cancelling, setCancelling] = useState<string>();
-
-  const attached = media.filter(
-    (item) => item.step === step && !(item.id in withdrawnIds),
-  );
-  // The server may have a file whose reply was lost.
-  const unsent = uploads.filter(
-    (upload) =>
-      upload.step === step && !attached.some(({ id }) => id === upload.id),
-  );
-  const count = attached.length + unsent.length;
+  const { step, isDraft } = target;
+  const place = usePlace(target, media);
+  const { count } = place;
   const max = MEDIA_LIMITS.perStep;
-  const room = canAdd ? Math.max(0, max - count) : 0;
+  const room = canAdd ? place.adding.room : 0;
 
   const capture = useHostedCapture();
   const request: CaptureRequest = {
+    ...place.adding,
     purpose: step,
-    room,
+    accepts: 'all',
     beforePhotoUri: step === 'relate' ? undefined : beforePhoto(media)?.url,
-    onUse: (file) => dispatch(queueUpload(target, file)),
-    onPicking: (isPicking) => dispatch(pickingFor(isPicking ? target : null)),
   };
   const { zoneRef, isDraggedOver } = useIncomingFiles({
     enabled: useIsFocused() && canAdd,
@@ -91,7 +67,7 @@ export function MediaSection({
     if (opensCamera) void openCamera();
   }, [opensCamera]);
 
-  if (!canAdd && count === 0) return null;
+  if (!canAdd && count + place.unsent.length === 0) return null;
   return (
     <View ref={zoneRef} testID={`media-${step}`} style={styles.section}>
       {(isDraft || count > 0) && (
@@ -111,28 +87,7 @@ export function MediaSection({
           )}
         </View>
       )}
-      <Gallery
-        media={attached}
-        edits={{
-          online,
-          ...captionEdit,
-          remove: async ({ id }, reason) => withdraw(id, reason),
-        }}
-      />
-      {unsent.map((upload) => (
-        <UploadRow
-          key={upload.id}
-          upload={upload}
-          onRetry={retry}
-          onCancel={setCancelling}
-        />
-      ))}
-      {cancelling && (
-        <CancelUploadSheet
-          onDiscard={() => withdraw(cancelling)}
-          onClose={() => setCancelling(undefined)}
-        />
-      )}
+      <PlaceFiles place={place} />
       {capture.purpose === step && (
         <>
           <ErrorNotice error={capture.refusal} />
