@@ -30,7 +30,7 @@ test('VoiceOver hears why an upload or a comment failed', async () => {
   await renderWithStore(
     <>
       <UploadRow
-        upload={{ id: 'a', step: 'relate', kind: 'video', caption: '', status }}
+        upload={{ id: 'a', kind: 'video', caption: '', status }}
         onRetry={jest.fn()}
       />
       <UnsentItem
