@@ -114,6 +114,11 @@ export const adminLog = {
     reason: string;
   }) =>
     `Removed a comment by ${values.author} on “${values.title}”: ${values.reason}`,
+  'log.reportDismissed': (values: {
+    targetType: 'comment' | 'media';
+    title: string;
+  }) =>
+    `Dismissed the reports of a ${values.targetType === 'comment' ? 'comment' : 'file'} on “${values.title}”`,
   'log.mediaRemoved': (values: {
     kind: 'photo' | 'video' | 'audio';
     title: string;
