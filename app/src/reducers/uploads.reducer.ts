@@ -18,7 +18,7 @@ export const storedUpload = z.object({
   parent: mediaParentSchema.optional(),
   /** The form that holds it until its parent has been made. */
   form: z.string().optional(),
-  kind: z.enum(['photo', 'video']),
+  kind: z.enum(['photo', 'video', 'audio']),
   mimeType: z.string(),
   durationSeconds: z.number().nullable(),
   /** What it was called when it was picked. */

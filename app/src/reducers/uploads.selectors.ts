@@ -26,11 +26,9 @@ const FINAL_CODES = [
 ];
 
 /** Whether its idea, and its comment if it has one, have reached the server. */
-function selectHasHome(state: DeviceState, { ideaId, step, parent }: Upload) {
-  const { drafts, items, withdrawnIds } = state.outbox;
+function selectHasHome(state: DeviceState, { ideaId, parent }: Upload) {
+  const { items, withdrawnIds } = state.outbox;
   if (parent && (parent.id in items || parent.id in withdrawnIds)) return false;
-  // A draft has only Relate. The After of something already fixed waits for its Submit.
-  if (step !== 'relate' && ideaId in drafts) return false;
   return selectIsOnServer(state, ideaId);
 }
 

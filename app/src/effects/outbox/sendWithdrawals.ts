@@ -1,8 +1,9 @@
 import { t } from 'i18next';
-import { baseApi, type ApiThunk } from '../../api/baseApi';
+import { baseApi, type ApiThunk, type TagType } from '../../api/baseApi';
 import { deleteComment } from '../../api/comments';
 import { deleteDraft } from '../../api/drafts';
 import { deleteMedia } from '../../api/media';
+import { deleteReading } from '../../api/readings';
 import { isTemporary, toApiError } from '../../helpers/apiError';
 import { outboxActions } from '../../reducers/outbox.reducer';
 import { selectWithdrawals } from '../../reducers/outbox.selectors';
@@ -14,12 +15,21 @@ import { park, refusal } from './park';
 /** It is gone already, or never arrived and now never will. */
 const DONE_CODES = ['not_found', 'removed', 'comment_removed'];
 
+const OUTDATES: Record<Withdrawal['kind'], TagType[]> = {
+  discard: ['Feed'],
+  deleteComment: ['Comments'],
+  deleteMedia: ['Idea', 'Comments'],
+  deleteReading: ['Idea', 'Readings'],
+};
+
 function requestFor(item: Withdrawal): ApiThunk<unknown> {
   switch (item.kind) {
     case 'discard':
       return deleteDraft(item.ideaId);
     case 'deleteComment':
       return deleteComment(item.targetId);
+    case 'deleteReading':
+      return deleteReading(item.targetId);
     case 'deleteMedia':
       return deleteMedia(
         { id: item.targetId, ideaId: item.ideaId },
@@ -43,18 +53,10 @@ async function sendWithdrawal(context: SessionContext, item: Withdrawal) {
       park(context, item, refusal(error.code, t('sync.wasSubmitted')));
     else park(context, item, error);
   }
-  dispatch(
-    baseApi.util.invalidateTags(
-      item.kind === 'deleteComment'
-        ? [{ type: 'Comments', id }]
-        : item.kind === 'deleteMedia'
-          ? [
-              { type: 'Idea', id },
-              { type: 'Comments', id },
-            ]
-          : ['Feed'],
-    ),
+  const tags = OUTDATES[item.kind].map((type) =>
+    type === 'Feed' ? type : { type, id },
   );
+  dispatch(baseApi.util.invalidateTags(tags));
 }
 
 /**

@@ -152,4 +152,5 @@ export async function runUploads(context: SessionContext): Promise<void> {
   // One queue for each kind, so that a photo does not wait behind a video.
   sendOneByOne(context, 'photo');
   sendOneByOne(context, 'video');
+  sendOneByOne(context, 'audio');
 }

@@ -2,6 +2,8 @@ import type { Media } from '@frontline/core';
 
 export type MediaKind = Media['kind'];
 
+export type CameraMode = 'photo' | 'video';
+
 export type Size = { width: number; height: number };
 
 /** A file as the camera, the library or the browser hands it over. */

@@ -3,6 +3,8 @@ export const uploads = {
     addPhoto: 'Add photo',
     attach: 'Add photo, video or voice',
     allAttached: 'There is room for {{max}} files. Remove one to add another.',
+    kinds: { audio: 'Voice note' },
+    review: { audio: 'Use voice note' },
     slot: {
       add: '{{label}}: add photo or video',
       replace: '{{label}}: replace',

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { LocalMedia, MediaKind } from '../../../helpers/media/localMedia';
+import type { LocalMedia, CameraMode } from '../../../helpers/media/localMedia';
 import { prepareMedia } from '../../../helpers/device/media/prepare';
 import { serverUrl } from '../../../helpers/device/serverAddress';
 import { colors, radii, sizes, spacing } from '../../../theme';
@@ -32,7 +32,7 @@ type Props = Pick<ViewfinderProps, 'mode' | 'facing' | 'onBlocked'> & {
   back: Ref<() => void>;
   beforePhotoUri?: string;
   /** Without it the camera takes photos only. */
-  onModeChange?: (mode: MediaKind) => void;
+  onModeChange?: (mode: CameraMode) => void;
   onFlip: () => void;
   onShot: (media: LocalMedia) => void;
   onClose: () => void;

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import {
   isPhotosOnly,
   type Accepts,
-  type MediaKind,
+  type CameraMode,
 } from '../../../helpers/media/localMedia';
 import { ListRow } from '../../ListRow';
 import { Sheet } from '../../Sheet';
 
-export type Source = MediaKind | 'library';
+export type Source = CameraMode | 'library';
 
 const TITLES = {
   avatar: 'media.sources.avatarTitle',

@@ -12,7 +12,7 @@ import {
   type Accepts,
   type CaptionedMedia,
   type LocalMedia,
-  type MediaKind,
+  type CameraMode,
 } from '../../../helpers/media/localMedia';
 import { ConfirmSheet } from '../../ConfirmSheet';
 import type { BlockedReason } from './BlockedNotice';
@@ -22,7 +22,7 @@ import { Review } from './Review';
 import { isAnnotated, newShot, releaseShot, type Shot } from './shot';
 import type { Facing } from './Viewfinder.types';
 
-export type StudioStart = { camera: MediaKind } | { picked: LocalMedia[] };
+export type StudioStart = { camera: CameraMode } | { picked: LocalMedia[] };
 
 type Props = {
   start: StudioStart;

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import type { MediaKind, PickedFile } from '../../../helpers/media/localMedia';
+import type { CameraMode, PickedFile } from '../../../helpers/media/localMedia';
 
 export type Facing = 'back' | 'front';
 
@@ -19,7 +19,7 @@ export type CameraAbilities = {
 /** A viewfinder keeps its `mode` and `facing`: to change them, give it a new key. */
 export type ViewfinderProps = {
   ref: Ref<CameraControls>;
-  mode: MediaKind;
+  mode: CameraMode;
   facing: Facing;
   torch: boolean;
   onReady: (abilities: CameraAbilities) => void;

@@ -2,7 +2,7 @@ import { MEDIA_LIMITS } from '@frontline/core';
 import { uriOfBlob } from './blobs';
 import {
   VIDEO_BITS_PER_SECOND,
-  type MediaKind,
+  type CameraMode,
   type PickedFile,
 } from '../../media/localMedia';
 
@@ -27,7 +27,7 @@ const LONGEST_MS = MEDIA_LIMITS.videoSeconds * 1000 - 600;
 
 /** Asks for the microphone separately, so that refusing it only takes the sound away. */
 export async function openStream(
-  mode: MediaKind,
+  mode: CameraMode,
   facingMode: 'user' | 'environment',
 ): Promise<MediaStream> {
   const { mediaDevices } = navigator;

@@ -8,7 +8,7 @@ import {
 } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import type {
-  MediaKind,
+  CameraMode,
   PickedFile,
   PickOptions,
 } from '../../media/localMedia';
@@ -28,7 +28,7 @@ function toPickedFile(asset: ImagePickerAsset): PickedFile {
 
 /** Gives `inApp` when the app's own camera may open, or what the device's camera took in its place. */
 export async function askForCamera(
-  _kind: MediaKind,
+  _kind: CameraMode,
 ): Promise<'inApp' | 'denied' | PickedFile[]> {
   const { granted } = await Camera.requestCameraPermissionsAsync();
   return granted ? 'inApp' : 'denied';

@@ -1,6 +1,6 @@
 import { describeFiles } from './browserFiles';
 import type {
-  MediaKind,
+  CameraMode,
   PickedFile,
   PickOptions,
 } from '../../media/localMedia';
@@ -35,7 +35,7 @@ function chooseFiles(
 
 /** On plain HTTP a page gets no camera, but a file input can still open the phone's own. */
 export async function askForCamera(
-  kind: MediaKind,
+  kind: CameraMode,
 ): Promise<'inApp' | PickedFile[]> {
   const isOffered =
     navigator.mediaDevices !== undefined &&
