@@ -8,6 +8,7 @@ import {
   textSchema,
   timeSchema,
 } from './common.ts';
+import { mediaSchema } from './media.ts';
 import { personSchema } from './person.ts';
 
 export const REACTIONS = ['👍', '❤️', '🎉', '💡', '👀'] as const;
@@ -23,6 +24,8 @@ export const commentSchema = z.object({
   /** Empty once an admin has removed it. */
   text: z.string(),
   mentions: z.array(personSchema),
+  /** Its author adds these with POST /comments/{id}/media. */
+  media: z.array(mediaSchema),
   reactions: z.array(
     z.object({ emoji: z.enum(REACTIONS), count: z.int(), mine: z.boolean() }),
   ),
@@ -41,6 +44,7 @@ export const commentsQuerySchema = pageQuerySchema.extend({
 export const newCommentBodySchema = z.object({
   id: idSchema.optional(),
   text: textSchema('comment', 1, TEXT_LIMITS.comment),
+  /** Besides these, a name written in full after an @ mentions the one person who has it. */
   mentionIds: z
     .array(idSchema)
     .max(MAX_MENTIONS, says('input.tooManyMentions', { limit: MAX_MENTIONS }))

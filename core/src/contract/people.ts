@@ -49,10 +49,13 @@ export const peopleQuerySchema = pageQuerySchema.extend({
 });
 export type PeopleQuery = z.infer<typeof peopleQuerySchema>;
 
-/** GET /people?q= pages through everyone active, teammates first. */
+/** GET /people?q= pages through everyone active, teammates first, and last those who have never signed in. */
 export const colleagueSchema = personSchema.extend({
   teamNames: z.array(z.string()),
   isTeammate: z.boolean(),
+  hasSignedIn: z.boolean(),
+  /** Given only where another active colleague has the same name. */
+  email: z.string().nullable(),
 });
 export type Colleague = z.infer<typeof colleagueSchema>;
 

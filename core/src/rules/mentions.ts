@@ -6,6 +6,8 @@ const UNSPACED =
 const IN_WORD = /[\p{L}\p{N}\p{M}_]/u;
 /** What stands before the @ of a mail address. */
 const IN_ADDRESS = /[\w.+\-\u00C0-\u024F@＠]/;
+/** Bounds the work on a text that is full of them. */
+const MAX_READ = 50;
 
 /** A stretch of text from an `@` to the end of a name, and that name without case or accents. */
 export interface MentionSpan {
@@ -18,7 +20,8 @@ export interface MentionSpan {
 export function mentionStarts(text: string): number[] {
   return [...text.matchAll(/[@＠]/g)]
     .map(({ index }) => index)
-    .filter((index) => !IN_ADDRESS.test(text.charAt(index - 1)));
+    .filter((index) => !IN_ADDRESS.test(text.charAt(index - 1)))
+    .slice(0, MAX_READ);
 }
 
 function mayEndName(last: string, next: string | undefined): boolean {
@@ -29,7 +32,7 @@ function mayEndName(last: string, next: string | undefined): boolean {
 
 /** Every name that the mention at `start` could be, longest first. */
 export function possibleNames(text: string, start: number): MentionSpan[] {
-  const [line = ''] = text.slice(start + 1).split('\n', 1);
+  const [line = ''] = /^\S.*/.exec(text.slice(start + 1)) ?? [];
   const letters = [...line];
   const spans: MentionSpan[] = [];
   let name = '';

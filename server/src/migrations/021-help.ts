@@ -17,8 +17,6 @@ alter table tasks
 create index tasks_open_of_team on tasks ("orgId", "teamId") where not done and "teamId" is not null;
 create index ideas_waiting on ideas ("orgId", id) where "waitingOnTeamId" is not null or "waitingOnUserId" is not null;
 
-alter table comments add "textIsGenerated" boolean not null default false;
-
 create table supporters (
   "orgId" uuid not null,
   "ideaId" uuid not null,

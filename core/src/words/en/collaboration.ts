@@ -23,7 +23,7 @@ export const collaboration = {
     `An idea holds at most ${limit} tasks. Delete a finished one first.`,
   'forbidden.support': 'You are already on this idea',
   'forbidden.reportDraft': 'Nobody else can see a draft',
-  'not_found.report': 'This report was not found',
+  'not_found.report': 'Nobody has reported this',
   'too_many_requests.reports': ({ limit }: { limit: number }) =>
     `You can send ${limit} reports a day. If there is more, tell an admin directly.`,
 };

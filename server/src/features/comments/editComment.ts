@@ -7,6 +7,7 @@ import { refuseIfArchived } from '../idea/queries.ts';
 import { tell } from '../idea/tell.ts';
 import { lockComment } from './lockComment.ts';
 import { presentComment, refuseIfRemoved } from './queries.ts';
+import { withTypedMentions } from './typedMentions.ts';
 import { checkedChange } from '../../platform/http/conflicts.ts';
 
 /** Only people whom the edit newly mentions are told. */
@@ -21,13 +22,13 @@ export function editComment(
       throw refusal('forbidden.editComment');
     refuseIfArchived(idea);
     refuseIfRemoved(comment);
-    const mentionIds = [...new Set(body.mentionIds ?? comment.mentionIds)];
-    const addedIds = mentionIds.filter(
-      (userId) => !comment.mentionIds.includes(userId),
-    );
-    await requirePeople(tx, addedIds);
+    const isNew = (userId: string) => !comment.mentionIds.includes(userId);
+    const pickedIds = [...new Set(body.mentionIds ?? comment.mentionIds)];
+    await requirePeople(tx, pickedIds.filter(isNew));
 
     const { text } = checkedChange(comment, body);
+    const mentionIds = await withTypedMentions(tx, text, pickedIds);
+    const addedIds = mentionIds.filter(isNew);
     const editedAt =
       text === comment.text ? comment.editedAt : tx.now.toISOString();
     await tx.db
@@ -38,6 +39,6 @@ export function editComment(
       .execute();
     await tell(tx, idea, 'mentioned', addedIds, { commentId: id });
     announce(tx, idea, 'comments');
-    return presentComment(tx, { ...comment, text, mentionIds, editedAt });
+    return presentComment(tx, idea, { ...comment, text, mentionIds, editedAt });
   });
 }

@@ -8,17 +8,21 @@ import {
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { lookUpPeople } from '../directory/people.ts';
 import { announce } from '../idea/activity.ts';
-import { refuseIfArchived } from '../idea/queries.ts';
+import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
 import { removeForGood } from '../idea/removals.ts';
 import { updateIdea } from '../idea/row.ts';
+import { removeMediaOfParent } from '../media/changeMedia.ts';
 import { lockComment } from './lockComment.ts';
 import { findComment, refuseIfRemoved } from './queries.ts';
 
 async function erase(
-  { db, orgId }: CallerWrite,
+  tx: CallerWrite,
+  idea: IdeaHead,
   id: string,
   mark: { deleted: true } | { removedReason: string },
 ): Promise<void> {
+  const { db, orgId } = tx;
+  await removeMediaOfParent(tx, idea, id);
   await db
     .updateTable('comments')
     .set({ ...mark, text: '', mentionIds: [], editedAt: null })
@@ -43,7 +47,7 @@ export async function deleteComment(
       throw refusal('forbidden.deleteComment');
     refuseIfArchived(idea);
     refuseIfRemoved(comment);
-    await erase(tx, id, { deleted: true });
+    await erase(tx, idea, id, { deleted: true });
     await updateIdea(tx, idea.id, { commentCount: sql`"commentCount" - 1` });
     announce(tx, idea, 'comments');
   });
@@ -59,7 +63,7 @@ export function removeComment(
   return transact(scope, async (tx) => {
     const { idea, comment } = await lockComment(tx, id);
     if (comment.removedReason !== null) return;
-    await erase(tx, id, { removedReason: reason });
+    await erase(tx, idea, id, { removedReason: reason });
     const people = await lookUpPeople(tx, [comment.authorId]);
     const { displayName } = people.person(comment.authorId);
     await recordAdminAction(tx, 'log.commentRemoved', {

@@ -10,10 +10,11 @@ import {
 import { requirePeople } from '../directory/requirePeople.ts';
 import { activityTime, recordActivity } from '../idea/activity.ts';
 import { lockIdeaHead } from '../idea/lock.ts';
-import { refuseIfArchived } from '../idea/queries.ts';
+import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
 import { refuseIfRemovedId } from '../idea/removals.ts';
 import { tell } from '../idea/tell.ts';
-import { type CommentRow, findComment, presentComment } from './queries.ts';
+import { type CommentRow, findComment, presentComment, presentNewComment } from './queries.ts';
+import { withTypedMentions } from './typedMentions.ts';
 import { lockKey } from '../../platform/lockKey.ts';
 
 type NewComment = Pick<
@@ -59,15 +60,16 @@ async function storeComment(
   tx: CallerWrite,
   ideaId: string,
   body: NewCommentBody,
-): Promise<CommentRow> {
+): Promise<{ idea: IdeaHead; row: CommentRow; isNew: boolean }> {
   if (body.id) await lockKey(tx, body.id);
   const idea = await lockIdeaHead(tx, ideaId);
   const replayed = body.id && (await findReplayed(tx, ideaId, body.id));
-  if (replayed) return replayed;
+  if (replayed) return { idea, row: replayed, isNew: false };
   const { id = crypto.randomUUID(), text } = body;
-  const mentionIds = [...new Set(body.mentionIds)];
-  await requirePeople(tx, mentionIds);
+  const pickedIds = [...new Set(body.mentionIds)];
+  await requirePeople(tx, pickedIds);
   refuseIfArchived(idea);
+  const mentionIds = await withTypedMentions(tx, text, pickedIds);
 
   const comment = {
     id,
@@ -86,7 +88,8 @@ async function storeComment(
   );
   await tell(tx, idea, 'commented', unmentioned, { commentId: id });
   await tell(tx, idea, 'mentioned', mentionIds, { commentId: id });
-  return { ...comment, reactions: null, removedReason: null, editedAt: null };
+  const row = { ...comment, reactions: null, removedReason: null, editedAt: null };
+  return { idea, row, isNew: true };
 }
 
 /** Sending the same id again gives the first result, even on an idea that was archived since. */
@@ -95,8 +98,8 @@ export async function postComment(
   ideaId: string,
   body: NewCommentBody,
 ): Promise<Comment> {
-  return presentComment(
-    scope,
-    await transact(scope, (tx) => storeComment(tx, ideaId, body)),
+  const { idea, row, isNew } = await transact(scope, (tx) =>
+    storeComment(tx, ideaId, body),
   );
+  return isNew ? presentNewComment(scope, row) : presentComment(scope, idea, row);
 }

@@ -8,13 +8,14 @@ import {
 } from '../../platform/database/paging.ts';
 import { type Params, prepare } from '../../platform/database/prepare.ts';
 import { refusal } from '../../platform/http/errors.ts';
-import type { CallerScope, Scope } from '../../platform/scope.ts';
+import type { CallerScope } from '../../platform/scope.ts';
 import { type Directory, lookUpPeople } from '../directory/people.ts';
-import { findIdeaHead } from '../idea/queries.ts';
+import { findIdeaHead, type IdeaHead } from '../idea/queries.ts';
+import { listMediaOfParents } from '../media/queries.ts';
 
 export interface CommentRow extends Omit<
   Comment,
-  'author' | 'mentions' | 'reactions'
+  'author' | 'mentions' | 'media' | 'reactions'
 > {
   mentionIds: string[];
   reactions: Comment['reactions'] | null;
@@ -54,9 +55,11 @@ function peopleIn({ authorId, mentionIds }: CommentRow): string[] {
 function toComment(
   { mentionIds, reactions, ...row }: CommentRow,
   people: Directory,
+  media: Comment['media'] = [],
 ): Comment {
   return {
     ...row,
+    media,
     author: people.person(row.authorId),
     mentions: mentionIds.map((id) => people.person(id)),
     reactions: (reactions ?? []).sort(
@@ -65,8 +68,28 @@ function toComment(
   };
 }
 
+async function presentComments(
+  scope: CallerScope,
+  idea: IdeaHead,
+  rows: CommentRow[],
+): Promise<Comment[]> {
+  const ids = rows.map(({ id }) => id);
+  const media = await listMediaOfParents(scope, idea, ids);
+  const people = await lookUpPeople(scope, rows.flatMap(peopleIn));
+  return rows.map((row) => toComment(row, people, media.get(row.id)));
+}
+
 export async function presentComment(
-  scope: Scope,
+  scope: CallerScope,
+  idea: IdeaHead,
+  row: CommentRow,
+): Promise<Comment> {
+  return (await presentComments(scope, idea, [row]))[0]!;
+}
+
+/** A comment that was stored this moment has no files to look for. */
+export async function presentNewComment(
+  scope: CallerScope,
   row: CommentRow,
 ): Promise<Comment> {
   return toComment(row, await lookUpPeople(scope, peopleIn(row)));
@@ -100,7 +123,7 @@ export async function listComments(
   const { db, orgId, caller } = scope;
   const start = readTimeCursor(cursor);
   if (order === 'oldest' && !cursor) start.time = '-infinity';
-  await findIdeaHead(scope, ideaId);
+  const idea = await findIdeaHead(scope, ideaId);
   const rows = await selectPage[order](db, {
     orgId,
     userId: caller.id,
@@ -108,8 +131,7 @@ export async function listComments(
     ...start,
   });
   const { items, nextCursor } = toPage(rows, (row) => [row.createdAt, row.id]);
-  const people = await lookUpPeople(scope, items.flatMap(peopleIn));
-  return { items: items.map((row) => toComment(row, people)), nextCursor };
+  return { items: await presentComments(scope, idea, items), nextCursor };
 }
 
 const selectComment = prepare((db, params: Params<Reader & { id: string }>) =>

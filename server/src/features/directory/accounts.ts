@@ -150,44 +150,46 @@ export async function listAccounts(
   );
 }
 
-const colleagueCursorSchema = z.tuple([z.boolean(), idSchema]);
+const addressOfNamesake = sql<string | null>`case when exists (
+  select from users other where other."orgId" = users."orgId" and other."searchName" = users."searchName"
+    and other.id <> users.id and other.active) then email end`.as('email');
 
-/** Teammates and the others are read apart, so that each part can use its own index. */
+const colleagueCursorSchema = z.tuple([z.literal([0, 1, 2]), idSchema]);
+
+/** Teammates, the others, and those who never signed in are read apart, so that each rank can use its own index. */
 export async function listColleagues(
   scope: CallerScope,
   { q, cursor }: PeopleQuery,
 ): Promise<Page<Colleague>> {
   const { orgId, teamIds } = scope.caller;
-  async function read(
-    isTeammate: boolean,
-    afterId?: string,
-  ): Promise<Colleague[]> {
-    const rows = await selectByName(scope, q, afterId)
+  const ranks = [
+    sql<boolean>`"firstSignedInAt" is not null and ${isInAnyOf(orgId, teamIds)}`,
+    sql<boolean>`"firstSignedInAt" is not null and id not in (${membersOf(orgId, teamIds)})`,
+    sql<boolean>`"firstSignedInAt" is null`,
+  ];
+  const [firstRank, afterId] = readCursor(cursor, colleagueCursorSchema) ?? [0];
+  const found: { rank: number; colleague: Colleague }[] = [];
+  for (const [rank, isOfRank] of ranks.entries()) {
+    if (rank < firstRank || found.length > PAGE_SIZE) continue;
+    const start = rank === firstRank ? afterId : undefined;
+    const rows = await selectByName(scope, q, start)
       .select(['id', 'displayName', 'avatarKey', teamsOfUser])
-      .where(sql<boolean>`active`)
-      .where(
-        isTeammate
-          ? isInAnyOf(orgId, teamIds)
-          : sql<boolean>`id not in (${membersOf(orgId, teamIds)})`,
-      )
+      .select([hasSignedIn, addressOfNamesake])
+      .where(sql<boolean>`active and ${isOfRank}`)
       .execute();
-    return rows.map(({ id, displayName, avatarKey, teams }) => ({
-      id,
-      displayName,
-      avatarUrl: avatarUrlOf(scope, avatarKey),
-      teamNames: teams.map(({ name }) => name),
-      isTeammate,
-    }));
+    for (const { avatarKey, teams, ...person } of rows)
+      found.push({
+        rank,
+        colleague: {
+          ...person,
+          avatarUrl: avatarUrlOf(scope, avatarKey),
+          teamNames: teams.map(({ name }) => name),
+          isTeammate: teams.some(({ id }) => teamIds.includes(id)),
+        },
+      });
   }
-
-  const [amongTeammates, afterId] = readCursor(
-    cursor,
-    colleagueCursorSchema,
-  ) ?? [true];
-  const people = await read(amongTeammates, afterId);
-  if (amongTeammates && people.length <= PAGE_SIZE)
-    people.push(...(await read(false)));
-  return toPage(people, ({ isTeammate, id }) => [isTeammate, id]);
+  const page = toPage(found, ({ rank, colleague }) => [rank, colleague.id]);
+  return { ...page, items: page.items.map(({ colleague }) => colleague) };
 }
 
 /** Whether the organization has an active admin besides this person, if one is given. An unused invitation is none. */

@@ -8,7 +8,6 @@ export interface CollaborationTables {
     ideaId: string;
     authorId: string;
     text: string;
-    textIsGenerated: Generated<boolean>;
     mentionIds: Generated<string[]>;
     removedReason: string | null;
     createdAt: string;
