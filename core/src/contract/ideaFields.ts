@@ -14,16 +14,20 @@ const readingSchema = z
   .min(-1e12)
   .max(1e12);
 
+const periodSchema = z.enum(['day', 'week', 'month', 'year']);
+
 export const measurementSchema = z.object({
   what: textSchema('measured', 1, TEXT_LIMITS.title),
   before: readingSchema,
   after: readingSchema,
   unit: textSchema('unit', 0, 30),
+  /** Which way is an improvement. Left out, it is `lower`. */
+  better: z.enum(['lower', 'higher']).optional(),
   /** How often the measured thing happens. */
   frequency: z
     .object({
       times: z.number().positive().max(1e6),
-      per: z.enum(['day', 'week', 'month', 'year']),
+      per: periodSchema,
     })
     .nullable()
     .optional(),
@@ -31,6 +35,27 @@ export const measurementSchema = z.object({
   unitCost: z.number().min(0).max(1e9).nullable().optional(),
 });
 export type Measurement = z.infer<typeof measurementSchema>;
+
+/** The sum behind suggested yearly savings: gain × price × times × periods = total. */
+export const savingsSumSchema = z.object({
+  /** By how many of the measurement's units it improved. */
+  gain: z.number(),
+  /** What one unit is worth. */
+  price: z.number(),
+  times: z.number(),
+  per: periodSchema,
+  /** How many of `per` a year has. */
+  periods: z.int(),
+  total: z.number(),
+});
+export type SavingsSum = z.infer<typeof savingsSumSchema>;
+
+/** An attempt's Before and After: a photo or video each, from Relate, Experiment or Verify. */
+export const pairSchema = z.object({
+  beforeMediaId: idSchema.nullable(),
+  afterMediaId: idSchema.nullable(),
+});
+export type Pair = z.infer<typeof pairSchema>;
 
 export const MAX_PLACES = 20;
 
@@ -59,6 +84,8 @@ export const ideaFieldsSchema = z.object({
   /** Left empty beside a measurement, it becomes that measurement's sentence. */
   verifyResult: optionalTextSchema('result', TEXT_LIMITS.step),
   measurement: measurementSchema.nullable(),
+  // Each follows the default until the team sends another. Null chooses none.
+  ...pairSchema.shape,
   expandText: optionalTextSchema('expansion', TEXT_LIMITS.step),
   places: z
     .array(placeSchema)

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { CYCLE_STEPS, STEPS } from '../rules/cycle.ts';
 import { TEXT_LIMITS } from '../rules/text.ts';
 import {
+  expectedShape,
   idSchema,
   optionalTextSchema,
   pageQuerySchema,
@@ -9,7 +10,7 @@ import {
   timeSchema,
   unmetSchema,
 } from './common.ts';
-import { ideaFieldsSchema } from './ideaFields.ts';
+import { ideaFieldsSchema, savingsSumSchema } from './ideaFields.ts';
 import { mediaSchema } from './media.ts';
 import { personSchema } from './person.ts';
 import { pointRulesSchema, shareSchema } from './points.ts';
@@ -35,6 +36,7 @@ export const ideaCardSchema = z.object({
   blurhash: z.string().nullable(),
   commentCount: z.int(),
   supportCount: z.int(),
+  supportedByMe: z.boolean().optional(),
   helpWanted: z.boolean(),
   /** It was rejected, and no result has been sent since. */
   sentBack: z.boolean(),
@@ -54,6 +56,7 @@ export const ideaCardSchema = z.object({
       afterUrl: z.string().nullable(),
       what: z.string().nullable(),
       percentChange: z.number().nullable(),
+      isWorse: z.boolean().optional(),
     })
     .nullable(),
   stalled: z.boolean(),
@@ -76,8 +79,12 @@ export const abilitiesSchema = z.object({
   reject: z.boolean(),
   comment: z.boolean(),
   attachTo: z.array(z.enum(CYCLE_STEPS)),
-  /** Also accepts and declines requests to join. */
+  /** May choose Before and After. */
+  choosePair: z.boolean(),
+  /** Also accepts requests to join. */
   invite: z.boolean(),
+  /** Sees the requests to join and may decline them, on a full idea too. */
+  answerRequests: z.boolean(),
   removePeople: z.boolean(),
   leave: z.boolean(),
   askToJoin: z.boolean(),
@@ -87,6 +94,7 @@ export const abilitiesSchema = z.object({
   archive: z.boolean(),
   archiveNeedsReason: z.boolean(),
   restore: z.boolean(),
+  correctSavings: z.boolean(),
   /** May remove others' comments and media, with a reason. */
   moderate: z.boolean(),
 });
@@ -101,6 +109,21 @@ export const linkedIdeaSchema = ideaCardSchema.pick({
 });
 export type LinkedIdea = z.infer<typeof linkedIdeaSchema>;
 
+/** What a copy shows of its original: the trial that peers confirmed, its pictures and its lessons. */
+export const sourceIdeaSchema = linkedIdeaSchema.extend({
+  ...ideaFieldsSchema.pick({
+    experimentText: true,
+    verifyResult: true,
+    measurement: true,
+    reviewText: true,
+  }).shape,
+  resultIsGenerated: z.boolean(),
+  hasConcern: z.boolean(),
+  before: mediaSchema.nullable(),
+  after: mediaSchema.nullable(),
+});
+export type SourceIdea = z.infer<typeof sourceIdeaSchema>;
+
 /** GET /ideas/{id}, and the reply of every write to an idea except a vote. */
 export const ideaSchema = ideaCardSchema.extend({
   ...ideaFieldsSchema.shape,
@@ -109,6 +132,18 @@ export const ideaSchema = ideaCardSchema.extend({
   ...supportShape,
   /** `verifyResult` is the measurement's sentence, and follows it until someone writes their own. */
   resultIsGenerated: z.boolean(),
+  /** Null where the measurement gives none, as for a result that is no better. */
+  suggestedSavings: z.number().nullable(),
+  savingsSum: savingsSumSchema.nullable(),
+  /** An admin's latest correction of `savingsEstimate`. From then on only an admin changes it. */
+  savingsCorrection: z
+    .object({
+      by: personSchema,
+      reason: z.string(),
+      from: z.number().nullable(),
+      at: timeSchema,
+    })
+    .nullable(),
   orgId: idSchema,
   createdAt: timeSchema,
   stepChangedAt: timeSchema,
@@ -116,7 +151,7 @@ export const ideaSchema = ideaCardSchema.extend({
   /** When the caller last sent POST /ideas/{id}/seen. */
   lastSeenAt: timeSchema.nullable(),
   people: z.array(personSchema.extend({ active: z.boolean() })),
-  /** Who has asked to join: everyone for those who may invite, otherwise only the caller. */
+  /** Who has asked to join: everyone for those who may answer, otherwise only the caller. */
   joinRequests: z.array(personSchema),
   media: z.array(mediaSchema),
   can: abilitiesSchema,
@@ -124,6 +159,8 @@ export const ideaSchema = ideaCardSchema.extend({
   unmet: z.array(unmetSchema),
   /** The round of voting, from 1. */
   round: z.int(),
+  /** The latest round that ended in a reject, or 0. */
+  rejectedRound: z.int(),
   voting: votingSchema,
   /** The five latest earlier rounds and the latest reject, newest first. GET /ideas/{id}/attempts pages through them all. */
   attempts: z.array(attemptSchema),
@@ -131,6 +168,8 @@ export const ideaSchema = ideaCardSchema.extend({
   paidSteps: z.array(z.enum(CYCLE_STEPS)),
   /** What the next advance pays. Empty where this step has paid before. */
   nextPayout: z.array(shareSchema),
+  /** For the idea's people: those of them whom the next advance will not pay, since they have reached the daily limit. */
+  pastDailyLimit: z.array(idSchema),
   /** Who has earned what so far, verifiers included. */
   earnings: z.array(
     z.object({
@@ -147,7 +186,7 @@ export const ideaSchema = ideaCardSchema.extend({
     })
     .nullable(),
   /** The idea that this one copies, and the submitted copies of this one. */
-  source: linkedIdeaSchema.nullable(),
+  source: sourceIdeaSchema.nullable(),
   copies: z.array(linkedIdeaSchema),
 });
 export type Idea = z.infer<typeof ideaSchema>;
@@ -159,28 +198,45 @@ export const newIdeaBodySchema = z.object({
   relateText: textSchema('problem', 1, TEXT_LIMITS.step),
   proposal: ideaFieldsSchema.shape.proposal.optional(),
   teamId: idSchema.optional(),
-  /** The verified idea that this one tries in another team. */
+  /** The verified idea that this one tries in another team. A `proposal` that is left out is then its confirmed trial. */
   sourceIdeaId: idSchema.optional(),
+  /** The idea whose slip this one takes up. */
+  followsIdeaId: idSchema.optional(),
 });
 export type NewIdeaBody = z.infer<typeof newIdeaBodySchema>;
 
 /**
  * POST /ideas/{id}/advance gives 409 `idea_updated` after any change since `expectedUpdatedAt`.
  * PATCH /ideas/{id} gives 409 `edit_conflict` only for a field that it sends and that has
- * changed since, and names each such field in `unmet`.
+ * changed since, and names each such field in `unmet`. After a reject, either sends a result to
+ * peers again by carrying `verifyResult` or `measurement`, changed or not.
  */
 export const ideaChangeBodySchema = ideaFieldsSchema
   .partial()
   .extend({ expectedUpdatedAt: timeSchema });
 export type IdeaChangeBody = z.infer<typeof ideaChangeBodySchema>;
 
+/** A change that is already made. The date defaults to today, and the result to the trial's text. */
+export const fixedSchema = ideaFieldsSchema
+  .pick({ experimentDate: true, verifyResult: true, measurement: true })
+  .partial()
+  .extend({ experimentText: textSchema('trial', 1, TEXT_LIMITS.step) });
+export type Fixed = z.infer<typeof fixedSchema>;
+
 /** POST /ideas/{id}/submit gives 409 `idea_updated` if the draft has changed since this version. */
 export const submitBodySchema = z.object({
   expectedUpdatedAt: timeSchema.optional(),
+  /** Takes the idea on through its steps to Verify, paying for each, or does nothing at all. */
+  fixed: fixedSchema.optional(),
 });
+export type SubmitBody = z.infer<typeof submitBodySchema>;
 
 export const advancedIdeaSchema = ideaSchema.extend({
   awarded: z.array(shareSchema),
+  /** The step had been left before, and pays only once. */
+  paidBefore: z.boolean(),
+  /** Who got no share, since they had reached the daily limit. */
+  unpaidUserIds: z.array(idSchema),
 });
 export type AdvancedIdea = z.infer<typeof advancedIdeaSchema>;
 
@@ -188,6 +244,14 @@ export type AdvancedIdea = z.infer<typeof advancedIdeaSchema>;
 export const archiveBodySchema = z.object({
   reason: optionalTextSchema('reason', TEXT_LIMITS.reason).optional(),
 });
+
+/** POST /admin/ideas/{id}/savings */
+export const savingsCorrectionBodySchema = z.object({
+  savingsEstimate: ideaFieldsSchema.shape.savingsEstimate.unwrap(),
+  reason: textSchema('reason', 1, TEXT_LIMITS.reason),
+  ...expectedShape,
+});
+export type SavingsCorrectionBody = z.infer<typeof savingsCorrectionBodySchema>;
 
 /**
  * POST /ideas/{id}/collaborators, which also accepts a request to join, and POST /ideas/{id}/nudges.

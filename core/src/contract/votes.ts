@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { TEXT_LIMITS } from '../rules/text.ts';
 import { idSchema, optionalTextSchema, timeSchema } from './common.ts';
-import { ideaFieldsSchema } from './ideaFields.ts';
+import { ideaFieldsSchema, pairSchema } from './ideaFields.ts';
+import { mediaSchema } from './media.ts';
 import { personSchema } from './person.ts';
 
 const voteSchema = z.enum(['confirm', 'reject']);
@@ -10,12 +11,16 @@ const voteSchema = z.enum(['confirm', 'reject']);
 export const voteBasisSchema = z.enum(['saw', 'tried', 'read']);
 export type VoteBasis = z.infer<typeof voteBasisSchema>;
 
-/** POST /ideas/{id}/votes. Naming the round and the version read keeps a vote from landing on a result that the voter has not read. */
+/** POST /ideas/{id}/votes. Naming the round, the version and the pair that were read keeps a vote from landing on evidence that the voter has not seen. */
 export const voteBodySchema = z.object({
   id: idSchema.optional(),
   vote: voteSchema,
   comment: optionalTextSchema('voteComment', TEXT_LIMITS.comment).optional(),
+  basis: voteBasisSchema.optional(),
+  /** With a reject, this also raises a safety concern. */
+  unsafe: z.boolean().optional(),
   round: z.int().min(1).optional(),
+  pair: pairSchema.optional(),
   expectedUpdatedAt: timeSchema.optional(),
 });
 export type VoteBody = z.infer<typeof voteBodySchema>;
@@ -26,7 +31,10 @@ export const verificationSchema = z.object({
   verifierId: idSchema,
   verifier: personSchema,
   vote: voteSchema,
+  basis: voteBasisSchema.nullable(),
   comment: z.string().nullable(),
+  /** The verifier's own photos. */
+  media: z.array(mediaSchema),
   round: z.int(),
   pointsEarned: z.int(),
   createdAt: timeSchema,
@@ -45,6 +53,8 @@ export const votingSchema = z.object({
   candidates: z.array(personSchema.extend({ nudgedToday: z.boolean() })),
   /** What a vote would pay the caller. */
   pointsForVote: z.int(),
+  /** At Verify: the caller has been paid for as many votes as a day allows. */
+  pastDailyLimit: z.boolean(),
 });
 export type Voting = z.infer<typeof votingSchema>;
 
@@ -55,6 +65,8 @@ export const attemptSchema = ideaFieldsSchema
     experimentDate: true,
     verifyResult: true,
     measurement: true,
+    beforeMediaId: true,
+    afterMediaId: true,
   })
   .extend({
     resultIsGenerated: z.boolean(),

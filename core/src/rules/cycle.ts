@@ -1,6 +1,6 @@
 import type { Unmet } from '../contract/common.ts';
 import type { IdeaField, IdeaFields } from '../contract/ideaFields.ts';
-import { codeOf, phrase, toUnmet } from '../words/phrase.ts';
+import { codeOf, phrase, toUnmet, word } from '../words/phrase.ts';
 import {
   sharedEnglish,
   type RulePhrase,
@@ -112,6 +112,8 @@ export const EVIDENCE_FIELDS: readonly IdeaField[] = [
   'experimentDate',
   'verifyResult',
   'measurement',
+  'beforeMediaId',
+  'afterMediaId',
 ];
 
 /** Why `changes` may not be made to an idea at `step`. */
@@ -144,6 +146,20 @@ export function refusedEdits(
 }
 
 export const DAY_MS = 86_400_000;
+
+const FAR_AHEAD_DAYS = 30;
+
+/** A question to show beside a trial's date that looks like a slip. The date is accepted all the same. */
+export function queryTrialDate(
+  date: string,
+  today: string,
+  words: SharedCatalog = sharedEnglish,
+): string | null {
+  const days = (Date.parse(date) - Date.parse(today)) / DAY_MS;
+  return days > FAR_AHEAD_DAYS
+    ? word(words, phrase('query.trialFarAhead', { days }))
+    : null;
+}
 
 /** An idea stands still when its content, step and people have not changed for `stallDays`. */
 export function isStalled(

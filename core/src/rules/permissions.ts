@@ -35,7 +35,10 @@ export interface IdeaState extends VotingPeople {
   step: Step;
   teamId: string;
   verifyResult: string | null;
+  sentBack: boolean;
   archivedBy: string | null;
+  openConcernCount: number;
+  savingsEstimate: number | null;
 }
 
 type People = Pick<VotingPeople, 'authorId' | 'collaboratorIds'>;
@@ -71,24 +74,27 @@ export function hasRoom(idea: People): boolean {
   return peopleOn(idea).length < MAX_PEOPLE_ON_IDEA;
 }
 
-/** Whether the idea takes a request to join from this person. A card holds all that this needs. */
+/** Whether the idea takes a request to join from this person. A full one does, since room can be made. A card holds all that this needs. */
 export function mayAskToJoin(
   userId: string,
   idea: People & { step: Step },
 ): boolean {
-  return isCycleStep(idea.step) && !isOnIdea(userId, idea) && hasRoom(idea);
+  return isCycleStep(idea.step) && !isOnIdea(userId, idea);
 }
 
-/** The current step and those before it. A draft's pictures belong to Relate. */
+/** The current step and those before it. A draft has pictures of the problem, and of the change if that is already made. */
 export function stepsOpenToMedia(step: Step): CycleStep[] {
   if (step === 'archived') return [];
-  if (step === 'draft') return ['relate'];
+  if (step === 'draft') return ['relate', 'experiment'];
   return CYCLE_STEPS.filter(
     (earlier) => earlier === step || hasPassed(step, earlier),
   );
 }
 
-type VotedOn = Omit<IdeaState, 'archivedBy'>;
+type VotedOn = Omit<
+  IdeaState,
+  'archivedBy' | 'openConcernCount' | 'savingsEstimate'
+>;
 
 interface IntendedVote {
   vote: VoteBody['vote'];
@@ -115,11 +121,12 @@ export function whyNotVote(
   return null;
 }
 
-/** Whether the idea has a result that still lacks confirms. */
+/** Whether the team has sent a result that still lacks confirms. */
 export function awaitsVotes(idea: VotedOn): boolean {
   return (
     idea.step === 'verify' &&
     idea.verifyResult !== null &&
+    !idea.sentBack &&
     countConfirms(idea) < CONFIRMS_NEEDED
   );
 }
@@ -132,8 +139,28 @@ export function isInQueueOf(
 ): boolean {
   return (
     awaitsVotes(idea) &&
+    !idea.passerIds?.includes(actor.id) &&
     whyNotVote(actor, idea, { vote: 'confirm', openToOrganization }) === null
   );
+}
+
+/** The first reason why no other team may try the idea now. */
+export function whyNotCopy(
+  idea: Pick<IdeaState, 'step' | 'openConcernCount'>,
+): Phrase<RefusalKey> | null {
+  if (idea.step === 'archived') return phrase('archived.copy');
+  if (idea.openConcernCount > 0) return phrase('concern_open.copy');
+  return isVerified(idea.step) ? null : phrase('not_verified');
+}
+
+/** Whether its own people cannot take anyone in: none is active, or it is full and its author, who would make room, is not. */
+export function needsAdminForPeople(
+  idea: People,
+  isActive: (userId: string) => boolean,
+): boolean {
+  return hasRoom(idea)
+    ? !peopleOn(idea).some((id) => isActive(id))
+    : !isActive(idea.authorId);
 }
 
 export interface AbilityContext {
@@ -153,8 +180,7 @@ export function abilitiesOn(
   const isOn = isOnIdea(actor.id, idea);
   const isOpen = idea.step !== 'archived';
   const isUnderway = isCycleStep(idea.step);
-  const isAdminOfOrphan =
-    isAdmin && !peopleOn(idea).some((id) => context.isActive(id));
+  const standsIn = isAdmin && needsAdminForPeople(idea, context.isActive);
   const { archivedBy } = idea;
   const { openToOrganization } = context;
   const mayVote = (vote: VoteBody['vote']): boolean =>
@@ -167,21 +193,30 @@ export function abilitiesOn(
     reject: mayVote('reject'),
     comment: isOpen,
     attachTo: isOn ? stepsOpenToMedia(idea.step) : [],
+    choosePair: isOn && !hasPassed(idea.step, 'verify'),
     invite:
-      (isOn || isAdminOfOrphan) &&
+      (isOn || standsIn) &&
       hasRoom(idea) &&
       (isUnderway || idea.step === 'draft'),
+    answerRequests: (isOn || standsIn) && isUnderway,
     removePeople:
-      (isAuthor || isAdminOfOrphan) && (isUnderway || idea.step === 'draft'),
+      (isAuthor || standsIn) && (isUnderway || idea.step === 'draft'),
     leave: isOn && !isAuthor && isUnderway,
     askToJoin: mayAskToJoin(actor.id, idea) && !context.hasAskedToJoin,
     nudge: isOn && awaitsVotes(idea),
-    copy: isVerified(idea.step),
+    copy: whyNotCopy(idea) === null,
     archive: (isAuthor || isAdmin) && isOpen && idea.step !== 'draft',
     archiveNeedsReason: !isAuthor,
     restore:
       archivedBy !== null &&
       (archivedBy === actor.id || (isAdmin && !context.isActive(archivedBy))),
+    correctSavings:
+      isAdmin &&
+      isOpen &&
+      idea.step !== 'draft' &&
+      idea.savingsEstimate !== null,
     moderate: isAdmin,
   };
 }
+
+export * from './evidence.ts';

@@ -10,6 +10,8 @@ export interface VotingPeople {
   paidUserIds: string[];
   /** Everyone who confirmed in the current round. */
   confirmerIds: string[];
+  /** Everyone who passed this round on as not their area. They may vote, but are not asked to. */
+  passerIds?: string[];
 }
 
 export function peopleOn(
@@ -28,6 +30,11 @@ export function countConfirms(idea: VotingPeople): number {
   return idea.confirmerIds.filter((id) => !barred.includes(id)).length;
 }
 
+/** Those whom the idea cannot count on for a confirm. */
+export function unavailableToVote(idea: VotingPeople): string[] {
+  return [...barredFromVoting(idea), ...(idea.passerIds ?? [])];
+}
+
 export interface Teammate {
   id: string;
   role: Role;
@@ -42,10 +49,10 @@ export function isOpenToOrganization(
   idea: VotingPeople,
   activeTeammates: Teammate[],
 ): boolean {
-  const barred = barredFromVoting(idea);
+  const unavailable = unavailableToVote(idea);
   const peers = activeTeammates.filter(
     ({ id, role, hasSignedIn }) =>
-      role === 'member' && hasSignedIn && !barred.includes(id),
+      role === 'member' && hasSignedIn && !unavailable.includes(id),
   );
   return peers.length < CONFIRMS_NEEDED;
 }

@@ -1,7 +1,10 @@
+import { grouped } from './format.ts';
+
 interface Reading {
   what: string;
   after: number;
   unit: string;
+  locale?: string;
 }
 
 interface Change extends Reading {
@@ -9,16 +12,32 @@ interface Change extends Reading {
   percent: number | null;
 }
 
-const withUnit = ({ after, unit }: Reading): string =>
-  `${after} ${unit}`.trim();
+const written = (number: number, locale?: string): string =>
+  locale
+    ? number.toLocaleString(locale, { maximumSignificantDigits: 15 })
+    : String(number);
+
+const withUnit = ({ after, unit, locale }: Reading): string =>
+  `${written(after, locale)} ${unit}`.trim();
 
 export const measurement = {
   'measurement.unchanged': (reading: Reading) =>
     `${reading.what} stayed at ${withUnit(reading)}.`,
   'measurement.changed': (change: Change) => {
-    const { what, before, after, percent } = change;
+    const { what, before, after, percent, locale } = change;
     const share =
-      percent === null ? '' : ` (${percent > 0 ? '+' : ''}${percent}%)`;
-    return `${what} ${after > before ? 'rose' : 'fell'} from ${before} to ${withUnit(change)}${share}.`;
+      percent === null
+        ? ''
+        : ` (${percent > 0 ? '+' : ''}${written(percent || 0, locale)}%)`;
+    return `${what} ${after > before ? 'rose' : 'fell'} from ${written(before, locale)} to ${withUnit(change)}${share}.`;
   },
+
+  'query.trialFarAhead': ({ days }: { days: number }) =>
+    `That is ${grouped(days)} days from now. Is the date right?`,
+  'query.savingsOfWorseResult':
+    'The measurement got worse. Are there really savings?',
+  'query.savingsFarAbove': ({ factor }: { factor: number }) =>
+    `That is ${grouped(factor)} times what the measurement suggests. Is it right?`,
+  'query.savingsLarge': ({ hours }: { hours: number }) =>
+    `That is more than ${grouped(hours)} hours of work cost. Is it right?`,
 };

@@ -140,6 +140,16 @@ export const refusals = {
   'id_taken.idea': 'Another idea has this id',
   not_verified:
     'An idea can be tried in another team once peers have verified it',
+  'archived.copy':
+    'This idea is archived, so it cannot be tried in another team',
+  already_submitted:
+    'This idea was submitted already. Open it to add what you did.',
+  'pair.notCandidate':
+    'Before and After are photos or videos of this idea, from Relate, Experiment or Verify',
+  'pair.same': 'Before and After cannot be the same picture',
+  savings_corrected:
+    'An admin corrected the savings, so only an admin can change them',
+  no_savings: 'This idea has no savings to correct',
   'forbidden.submit': 'Only the author can submit an idea',
   'submitted.discard':
     'Only a draft can be discarded. Archive this idea instead.',

@@ -14,7 +14,7 @@ export const rules = {
   'customerImpact.missing': 'Rate the effect on customers',
 
   evidence_locked:
-    'Peers confirmed the trial and its result, so they cannot change',
+    'Peers confirmed the trial, its result and its Before and After, so they cannot change',
   team_locked: 'The team cannot change after Relate',
   own_idea:
     'You cannot vote on an idea that you are on or have earned points from',

@@ -1,11 +1,29 @@
+import { peopleOn } from '@frontline/core';
 import { refusal } from '../../platform/http/errors.ts';
-import { type CallerScope, transact } from '../../platform/scope.ts';
+import {
+  type CallerScope,
+  type Scope,
+  transact,
+} from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { abilitiesOf } from '../idea/authorise.ts';
 import { lockIdea } from '../idea/lock.ts';
-import { refuseIfArchived } from '../idea/queries.ts';
+import { type IdeaRow, refuseIfArchived } from '../idea/queries.ts';
+import { tell } from '../idea/tell.ts';
 import { addToTimeline } from '../idea/timeline.ts';
+import { listVoterIds } from '../idea/votes.ts';
+import { listFollowerIds } from '../support/queries.ts';
 import { revised, saveIdea } from './saveIdea.ts';
+
+/** Its people, and unless they have heard that it is done, its verifiers and followers. */
+async function whoAwaitsIt(tx: Scope, idea: IdeaRow): Promise<string[]> {
+  if (idea.step === 'done') return peopleOn(idea);
+  return [
+    ...peopleOn(idea),
+    ...(await listVoterIds(tx, idea.id)),
+    ...(await listFollowerIds(tx, idea)),
+  ];
+}
 
 /** Makes the idea read-only. Points already paid stay. */
 export function archiveIdea(
@@ -37,6 +55,9 @@ export function archiveIdea(
       }),
     );
     await addToTimeline(tx, idea, { kind: 'archived', note: reason });
+    await tell(tx, idea, 'archived', await whoAwaitsIt(tx, idea), {
+      detail: reason,
+    });
   });
 }
 

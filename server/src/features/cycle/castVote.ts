@@ -1,6 +1,10 @@
 import {
+  CONFIRMS_NEEDED,
+  countConfirms,
   EVIDENCE_FIELDS,
+  filesFixedByConfirm,
   isOpenToOrganization,
+  PAIR_FIELDS,
   peopleOn,
   pointsForVote,
   type Verification,
@@ -15,7 +19,8 @@ import {
 } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
 import { lockIdea } from '../idea/lock.ts';
-import { type IdeaRow } from '../idea/queries.ts';
+import { listStepFiles } from '../idea/pictures.ts';
+import type { IdeaRow } from '../idea/queries.ts';
 import { tell } from '../idea/tell.ts';
 import { addToTimeline } from '../idea/timeline.ts';
 import { listPeers } from '../idea/verifiers.ts';
@@ -25,16 +30,23 @@ import {
   toVerification,
   type VoteRow,
 } from '../idea/votes.ts';
+import { listMediaOfParents } from '../media/queries.ts';
+import { raiseConcernOfReject } from '../peerReview/concerns.ts';
 import { payForVote } from '../points/ledger.ts';
 import { getPointRules } from '../points/pointRules.ts';
 import { changedSince } from './effectiveEdits.ts';
-import { closeRound } from './rounds.ts';
+import { sendBack } from './rounds.ts';
 import { revised, saveIdea } from './saveIdea.ts';
 
 async function checkVote(
   tx: CallerWrite,
   idea: IdeaRow,
-  { vote, round = idea.round, expectedUpdatedAt = idea.updatedAt }: VoteBody,
+  {
+    vote,
+    round = idea.round,
+    pair = idea,
+    expectedUpdatedAt = idea.updatedAt,
+  }: VoteBody,
 ): Promise<void> {
   const peers = await listPeers(tx, idea.teamId);
   const reason = whyNotVote(tx.caller, idea, {
@@ -42,25 +54,42 @@ async function checkVote(
     openToOrganization: isOpenToOrganization(idea, peers),
     isOutdated:
       round !== idea.round ||
+      // Adding or removing a file can change the pair without a new version.
+      PAIR_FIELDS.some((side) => pair[side] !== idea[side]) ||
       changedSince(idea, expectedUpdatedAt, EVIDENCE_FIELDS).length > 0,
   });
   if (reason) throw new HttpError(reason);
 }
 
+async function withConfirm(tx: CallerWrite, idea: IdeaRow): Promise<IdeaRow> {
+  const confirmerIds = [...idea.confirmerIds, tx.caller.id];
+  const isEnough = countConfirms({ ...idea, confirmerIds }) >= CONFIRMS_NEEDED;
+  return {
+    ...idea,
+    confirmerIds,
+    passerIds: idea.passerIds.filter((id) => id !== tx.caller.id),
+    fixedMediaIds: filesFixedByConfirm(idea, await listStepFiles(tx, idea.id)),
+    sentBack: idea.sentBack && !isEnough,
+  };
+}
+
 async function recordVote(
   tx: CallerWrite,
-  ideaId: string,
+  idea: IdeaRow,
   body: VoteBody,
 ): Promise<VoteRow> {
   const { db, orgId, caller } = tx;
-  const idea = await lockIdea(tx, ideaId);
-  const replayed = body.id && (await findCallersVote(tx, ideaId, body.id));
-  if (replayed) return replayed;
+  const ideaId = idea.id;
   await checkVote(tx, idea, body);
 
   const { id = crypto.randomUUID(), vote, comment = null } = body;
   const earlierVotes = await countCallersVotes(tx, ideaId);
-  const amount = pointsForVote(earlierVotes, await getPointRules(tx));
+  const amount = await payForVote(tx, {
+    ideaId,
+    userId: caller.id,
+    amount: pointsForVote(earlierVotes, await getPointRules(tx)),
+    ordinal: earlierVotes,
+  });
   const row = await db
     .insertInto('votes')
     .values({
@@ -70,6 +99,7 @@ async function recordVote(
       verifierId: caller.id,
       round: idea.round,
       vote,
+      basis: body.basis ?? null,
       comment,
       pointsEarned: amount,
       createdAt: tx.now.toISOString(),
@@ -77,20 +107,11 @@ async function recordVote(
     .onConflict((clash) => clash.columns(['orgId', 'id']).doNothing())
     .returningAll()
     .executeTakeFirstOrThrow(() => refusal('id_taken.vote'));
-  await payForVote(tx, {
-    ideaId,
-    userId: caller.id,
-    amount,
-    ordinal: earlierVotes,
-  });
 
   const voted =
     vote === 'confirm'
-      ? { ...idea, confirmerIds: [...idea.confirmerIds, caller.id] }
-      : revised(tx, idea, {
-          step: 'experiment',
-          ...(await closeRound(tx, idea, 'rejected')),
-        });
+      ? await withConfirm(tx, idea)
+      : revised(tx, idea, await sendBack(tx, idea));
   await saveIdea(tx, idea, voted);
   const kind = vote === 'confirm' ? 'confirmed' : 'rejected';
   await addToTimeline(tx, idea, {
@@ -99,15 +120,27 @@ async function recordVote(
     points: [{ userId: caller.id, amount }],
   });
   await tell(tx, idea, kind, peopleOn(idea), { detail: comment });
+  if (countConfirms(voted) === CONFIRMS_NEEDED)
+    await tell(tx, idea, 'enough_confirms', peopleOn(idea));
+  if (vote === 'reject' && body.unsafe)
+    await raiseConcernOfReject(tx, ideaId, comment);
   return row;
 }
 
 /** Counts a confirm, or with a reject sends the idea back to Experiment. Either pays the voter. */
-export async function castVote(
+export function castVote(
   scope: CallerScope,
   ideaId: string,
   body: VoteBody,
 ): Promise<Verification> {
-  const row = await transact(scope, (tx) => recordVote(tx, ideaId, body));
-  return toVerification(row, await lookUpPeople(scope, [row.verifierId]));
+  return transact(scope, async (tx) => {
+    const idea = await lockIdea(tx, ideaId);
+    const replayed = body.id && (await findCallersVote(tx, ideaId, body.id));
+    const row = replayed || (await recordVote(tx, idea, body));
+    return toVerification(
+      row,
+      await lookUpPeople(tx, [row.verifierId]),
+      await listMediaOfParents(tx, idea, replayed ? [row.id] : []),
+    );
+  });
 }

@@ -1,23 +1,20 @@
-import { type NewIdeaBody, peopleOn, unmetRules } from '@frontline/core';
+import { type NewIdeaBody, whyNotCopy } from '@frontline/core';
 import { sql } from 'kysely';
-import { refusal, refuseUnmet } from '../../platform/http/errors.ts';
+import { HttpError, refusal } from '../../platform/http/errors.ts';
+import { lockKey } from '../../platform/lockKey.ts';
 import {
   type CallerScope,
   type CallerWrite,
   transact,
 } from '../../platform/scope.ts';
 import { resolveTeams } from '../directory/teams.ts';
-import { announce, recordActivity } from '../idea/activity.ts';
-import { abilitiesOf } from '../idea/authorise.ts';
-import { lockIdea, lockIdeaHead } from '../idea/lock.ts';
-import { findIdea, type IdeaRow, refuseIfUpdated } from '../idea/queries.ts';
+import { announce } from '../idea/activity.ts';
+import { lockIdeaHead } from '../idea/lock.ts';
+import { findIdea } from '../idea/queries.ts';
 import { refuseIfRemovedId, removeForGood } from '../idea/removals.ts';
 import { deleteIdea, insertDraft } from '../idea/row.ts';
-import { tell } from '../idea/tell.ts';
-import { addToTimeline } from '../idea/timeline.ts';
 import { deleteFilesOfIdea } from '../media/changeMedia.ts';
-import { revised, saveIdea } from './saveIdea.ts';
-import { lockKey } from '../../platform/lockKey.ts';
+import { requireSlip } from '../peerReview/followUps.ts';
 
 const MAX_DRAFTS = 100;
 
@@ -65,56 +62,19 @@ export function createDraft(
       teamId ? [teamId] : tx.caller.teamIds,
     );
     if (!team) throw refusal('not_found.team');
-    if (
-      fields.sourceIdeaId &&
-      !(await abilitiesOf(tx, await findIdea(tx, fields.sourceIdeaId))).copy
-    ) {
-      throw refusal('not_verified');
-    }
-    const draft = await insertDraft(tx, { ...fields, id, teamId: team.id });
+    if (fields.followsIdeaId) await requireSlip(tx, fields.followsIdeaId);
+    const source =
+      fields.sourceIdeaId && (await findIdea(tx, fields.sourceIdeaId));
+    const reason = source && whyNotCopy(source);
+    if (reason) throw new HttpError(reason);
+    const draft = await insertDraft(tx, {
+      ...(source && { proposal: source.experimentText }),
+      ...fields,
+      id,
+      teamId: team.id,
+    });
     announce(tx, draft, 'idea');
     return id;
-  });
-}
-
-async function creditSource(
-  tx: CallerWrite,
-  copy: IdeaRow,
-  sourceId: string,
-): Promise<void> {
-  const source = await lockIdeaHead(tx, sourceId);
-  if (source.step === 'archived') return;
-  const team = await tx.db
-    .selectFrom('teams')
-    .select('name')
-    .where('orgId', '=', tx.orgId)
-    .where('id', '=', copy.teamId)
-    .executeTakeFirstOrThrow();
-  await addToTimeline(tx, source, { kind: 'copied', note: team.name });
-  await recordActivity(tx, source, 'idea');
-  await tell(tx, source, 'copied', peopleOn(source), { detail: team.name });
-}
-
-/** Moves a draft to Relate, which pays nothing. Submitting again changes nothing. */
-export function submitDraft(
-  scope: CallerScope,
-  id: string,
-  expectedUpdatedAt?: string,
-): Promise<void> {
-  return transact(scope, async (tx) => {
-    const draft = await lockIdea(tx, id);
-    if (draft.authorId !== tx.caller.id) throw refusal('forbidden.submit');
-    if (draft.step !== 'draft') return;
-    if (expectedUpdatedAt) refuseIfUpdated(draft, expectedUpdatedAt);
-    refuseUnmet(unmetRules('relate', draft, 0));
-    const idea = revised(tx, draft, {
-      step: 'relate',
-      submittedAt: tx.now.toISOString(),
-    });
-    if (idea.sourceIdeaId) await creditSource(tx, idea, idea.sourceIdeaId);
-    await saveIdea(tx, draft, idea);
-    await addToTimeline(tx, idea, { kind: 'submitted' });
-    await tell(tx, idea, 'added', idea.collaboratorIds);
   });
 }
 
@@ -131,3 +91,5 @@ export async function discardDraft(
   });
   if (!wasThere) throw refusal('not_found.idea');
 }
+
+export { submitDraft } from './submitDraft.ts';

@@ -8,17 +8,21 @@ import type { IdeaRow } from '../idea/queries.ts';
 
 export type Edits = Partial<IdeaFields>;
 
-/** Within a measurement or a place, a null and an absent part mean the same. */
-const withoutNulls = (value: unknown): unknown =>
-  JSON.parse(JSON.stringify([value], (_, part: unknown) => part ?? undefined));
+/** Within a measurement or a place, a null, an absent part and the default direction mean the same. */
+const withoutDefaults = (value: unknown): unknown =>
+  JSON.parse(
+    JSON.stringify([value], (name, part: unknown) =>
+      name === 'better' && part === 'lower' ? undefined : (part ?? undefined),
+    ),
+  );
 
 function onlyChanges(idea: IdeaRow, edits: Edits): Edits {
   return Object.fromEntries(
     Object.entries(edits).filter(
       ([field, value]) =>
         !isDeepStrictEqual(
-          withoutNulls(idea[field as IdeaField]),
-          withoutNulls(value),
+          withoutDefaults(idea[field as IdeaField]),
+          withoutDefaults(value),
         ),
     ),
   );
@@ -26,15 +30,9 @@ function onlyChanges(idea: IdeaRow, edits: Edits): Edits {
 
 /** After a reject, a new trial needs a new result. The rejected one stays with its attempt. */
 function withoutRejectedResult(idea: IdeaRow, edits: Edits): Edits {
-  const { verifyResult = '', measurement = '' } = idea.fieldChangedAt;
-  const isRejected =
-    idea.step === 'experiment' &&
-    idea.round > 1 &&
-    verifyResult < idea.stepChangedAt &&
-    measurement < idea.stepChangedAt;
   const changes = onlyChanges(idea, edits);
   const isNewTrial = 'experimentText' in changes || 'experimentDate' in changes;
-  return isRejected && isNewTrial
+  return idea.sentBack && isNewTrial
     ? { verifyResult: null, measurement: null, ...edits }
     : edits;
 }

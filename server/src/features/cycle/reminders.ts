@@ -8,6 +8,13 @@ import type { IdeaRow } from '../idea/queries.ts';
 import { updateIdea } from '../idea/row.ts';
 import { tell } from '../idea/tell.ts';
 import { findVerifiers } from '../idea/verifiers.ts';
+import { remindTaskHolders } from '../tasks/remindHolders.ts';
+
+/** Those who hold a task that it waits on get a reminder of their own. */
+async function whoCanMove(tx: Write, idea: IdeaRow): Promise<string[]> {
+  if (idea.awaitingVotes) return (await findVerifiers(tx, idea)).candidateIds;
+  return idea.waitingOnTeamId || idea.waitingOnUserId ? [] : peopleOn(idea);
+}
 
 /** Does nothing if the idea has moved, or another run has reminded of it, since it was listed. */
 async function remind(
@@ -21,14 +28,7 @@ async function remind(
   )
     return;
   await updateIdea(tx, idea.id, { remindedAt: tx.now.toISOString() });
-  await tell(
-    tx,
-    idea,
-    'stalled',
-    idea.awaitingVotes
-      ? (await findVerifiers(tx, idea)).candidateIds
-      : peopleOn(idea),
-  );
+  await tell(tx, idea, 'stalled', await whoCanMove(tx, idea));
 }
 
 /** Reminds whoever can move each idea that stands still, once for each standstill. */
@@ -42,4 +42,5 @@ export async function remindOfStalledIdeas(services: Services): Promise<void> {
     .execute();
   for (const idea of stalled)
     await transact(scopeOf(services, idea.orgId), (tx) => remind(tx, idea));
+  await remindTaskHolders(services);
 }

@@ -8,6 +8,7 @@ import {
   idSchema,
   newIdeaBodySchema,
   okSchema,
+  savingsCorrectionBodySchema,
   submitBodySchema,
   userIdBodySchema,
   verificationSchema,
@@ -21,16 +22,14 @@ import type { CallerScope } from '../../platform/scope.ts';
 import { advanceIdea } from './advanceIdea.ts';
 import { archiveIdea, restoreIdea } from './archive.ts';
 import { castVote } from './castVote.ts';
-import {
-  addCollaborator,
-  askToJoin,
-  endJoinRequest,
-  removeCollaborator,
-} from './collaborators.ts';
-import { createDraft, discardDraft, submitDraft } from './drafts.ts';
+import { addCollaborator, removeCollaborator } from './collaborators.ts';
+import { correctSavings } from './correctSavings.ts';
+import { createDraft, discardDraft } from './drafts.ts';
 import { editIdea } from './editIdea.ts';
+import { askToJoin, endJoinRequest } from './joinRequests.ts';
 import { markSeen } from './markSeen.ts';
 import { nudgeVerifier } from './nudges.ts';
+import { submitDraft } from './submitDraft.ts';
 
 const onIdea = { params: idParamsSchema, response: { 200: ideaSchema } };
 const onPerson = {
@@ -94,12 +93,12 @@ function stepRoutes(app: Api, showIdea: ShowIdea): void {
     {
       schema: {
         ...onIdea,
-        summary: 'Move my draft to Relate',
+        summary:
+          'Move my draft to Relate, or if it is already fixed, to Verify',
         body: submitBodySchema,
       },
     },
-    (request) =>
-      afterWrite(request, submitDraft, request.body.expectedUpdatedAt),
+    (request) => afterWrite(request, submitDraft, request.body),
   );
 
   app.patch(
@@ -126,10 +125,10 @@ function stepRoutes(app: Api, showIdea: ShowIdea): void {
     },
     async (request) => {
       const { scope, params, body } = request;
-      const awarded = await advanceIdea(scope, params.id, body);
+      const payment = await advanceIdea(scope, params.id, body);
       return {
         ...(await showIdea(scope, params.id, wordsFor(request))),
-        awarded,
+        ...payment,
       };
     },
   );
@@ -176,6 +175,18 @@ function stepRoutes(app: Api, showIdea: ShowIdea): void {
     '/ideas/:id/restore',
     { schema: { ...onIdea, summary: 'Restore an idea that I archived' } },
     (request) => afterWrite(request, restoreIdea),
+  );
+
+  app.post(
+    '/admin/ideas/:id/savings',
+    {
+      schema: {
+        ...onIdea,
+        summary: "Correct an idea's savings",
+        body: savingsCorrectionBodySchema,
+      },
+    },
+    (request) => afterWrite(request, correctSavings, request.body),
   );
 }
 

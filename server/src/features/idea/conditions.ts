@@ -31,7 +31,7 @@ export function ideaIdsOf(viewer: ValuesOrParams<Viewer>): RawBuilder<string> {
 /** `isInQueueOf` */
 export function inQueueOf(viewer: ValuesOrParams<Viewer>): Condition {
   return sql`("awaitingVotes" and ("openToOrganization" or ideas."teamId" = any(${viewer.teamIds}))
-    and ${viewer.userId} <> all("authorId" || "collaboratorIds" || "paidUserIds" || "confirmerIds"))`;
+    and ${viewer.userId} <> all("authorId" || "collaboratorIds" || "paidUserIds" || "confirmerIds" || "passerIds"))`;
 }
 
 /** `isInFeed` */
@@ -41,7 +41,8 @@ export const IN_FEED: Record<
 > = {
   // Not `= any`, which the planner would add to the scan of each team and so lose the index's order.
   all: (viewer) =>
-    sql`(array_position(${viewer.teamIds}, ideas."teamId") is not null and step <> 'archived' and ${visibleTo(viewer)})`,
+    sql`((array_position(${viewer.teamIds}, ideas."teamId") is not null or ${viewer.userId} = any("authorId" || "collaboratorIds"))
+      and step <> 'archived' and ${visibleTo(viewer)})`,
   mine: (viewer) =>
     sql`(id = any(array(${ideaIdsOf(viewer)})) and ${visibleTo(viewer)})`,
   verify: inQueueOf,

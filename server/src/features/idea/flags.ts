@@ -30,6 +30,7 @@ export function flagsOf(idea: IdeaRow, peers: Teammate[]): Flags {
     openToOrganization: awaitingVotes && isOpenToOrganization(idea, peers),
     readyToAdvance:
       isCycleStep(idea.step) &&
+      !idea.sentBack &&
       unmetRules(idea.step, idea, countConfirms(idea)).length === 0,
   };
 }
@@ -59,6 +60,7 @@ const selectWaiting = prepare(
           'collaboratorIds',
           'paidUserIds',
           'confirmerIds',
+          'passerIds',
           'openToOrganization',
         ])
         .where('orgId', '=', params.orgId)

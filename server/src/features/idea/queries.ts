@@ -15,6 +15,8 @@ export const HEAD_COLUMNS = [
   'teamId',
   'authorId',
   'collaboratorIds',
+  'round',
+  'fixedMediaIds',
   'lastActivityAt',
 ] as const;
 

@@ -7,7 +7,13 @@ export type IdeaColumns = UpdateObject<Tables, 'ideas'>;
 
 type DraftFields = Pick<
   Insertable<Tables['ideas']>,
-  'id' | 'teamId' | 'title' | 'relateText' | 'proposal' | 'sourceIdeaId'
+  | 'id'
+  | 'teamId'
+  | 'title'
+  | 'relateText'
+  | 'proposal'
+  | 'sourceIdeaId'
+  | 'followsIdeaId'
 >;
 
 export function insertDraft(

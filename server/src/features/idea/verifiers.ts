@@ -1,13 +1,17 @@
 import {
   barredFromVoting,
+  CONFIRMS_NEEDED,
+  countConfirms,
   isOpenToOrganization,
   MAX_PEERS_TO_COUNT,
   type VotingPeople,
   type Teammate,
+  unavailableToVote,
 } from '@frontline/core';
 import { sql, type RawBuilder } from 'kysely';
 import { prepare, type Params } from '../../platform/database/prepare.ts';
 import type { Scope } from '../../platform/scope.ts';
+import { lookUpPeople } from '../directory/people.ts';
 import { IS_PEER } from './conditions.ts';
 
 /** From other teams, only this many are named and asked. Everyone still finds the idea in their queue. */
@@ -69,7 +73,7 @@ const selectOutsiders = prepare(
 
 export interface Verifiers {
   openToOrganization: boolean;
-  /** Who could still confirm: teammates who have signed in, then the other teammates, then outsiders. */
+  /** Who could still confirm: teammates who have signed in, then the other teammates, then outsiders. Those who passed come last, and only if too few are left. */
   candidateIds: string[];
 }
 
@@ -79,7 +83,7 @@ export async function findVerifiers(
 ): Promise<Verifiers> {
   const { db, orgId } = scope;
   const query = { orgId, teamId: idea.teamId, ideaId: idea.id };
-  const except = [...barredFromVoting(idea), ...idea.confirmerIds];
+  const except = [...unavailableToVote(idea), ...idea.confirmerIds];
   const [peers, teammates] = await Promise.all([
     listPeers(scope, idea.teamId),
     selectTeammates(db, { ...query, except }),
@@ -92,6 +96,14 @@ export async function findVerifiers(
       except: [...except, ...candidateIds],
     });
     candidateIds.push(...outsiders.map(({ id }) => id));
+  }
+  if (countConfirms(idea) + candidateIds.length < CONFIRMS_NEEDED) {
+    const barred = barredFromVoting(idea);
+    const { passerIds = [] } = idea;
+    const { isActive } = await lookUpPeople(scope, passerIds);
+    candidateIds.push(
+      ...passerIds.filter((id) => isActive(id) && !barred.includes(id)),
+    );
   }
   return { openToOrganization, candidateIds: candidateIds.slice(0, MAX_ASKED) };
 }

@@ -1,4 +1,4 @@
-import type { Verification } from '@frontline/core';
+import type { Media, Verification } from '@frontline/core';
 import { sql, type Selectable } from 'kysely';
 import { type Params, prepare } from '../../platform/database/prepare.ts';
 import type { Tables } from '../../platform/database/tables/index.ts';
@@ -52,29 +52,28 @@ export function findCallersVote(
     .executeTakeFirst();
 }
 
+/** Everyone who has voted on the idea, in any round. */
+export async function listVoterIds(
+  { db, orgId }: Scope,
+  ideaId: string,
+): Promise<string[]> {
+  const voters = await db
+    .selectFrom('votes')
+    .select('verifierId')
+    .distinct()
+    .where((eb) => eb.and({ orgId, ideaId }))
+    .execute();
+  return voters.map(({ verifierId }) => verifierId);
+}
+
 export function toVerification(
-  row: VoteRow,
+  { orgId: _, ...vote }: VoteRow,
   directory: Directory,
+  mediaByVote: Map<string, Media[]>,
 ): Verification {
-  const {
-    id,
-    ideaId,
-    verifierId,
-    vote,
-    comment,
-    round,
-    pointsEarned,
-    createdAt,
-  } = row;
   return {
-    id,
-    ideaId,
-    verifierId,
-    verifier: directory.person(verifierId),
-    vote,
-    comment,
-    round,
-    pointsEarned,
-    createdAt,
+    ...vote,
+    verifier: directory.person(vote.verifierId),
+    media: mediaByVote.get(vote.id) ?? [],
   };
 }

@@ -1,15 +1,14 @@
 import {
   abilitiesOn,
+  type Costs,
+  explainYearlySavings,
   type Idea,
   type IdeaField,
   type IdeaFields,
   ideaFieldsSchema,
   isCycleStep,
-  isOnIdea,
   type LinkedIdea,
-  payoutsForLeaving,
   peopleOn,
-  totalShares,
   toUnmet,
   unmetRules,
 } from '@frontline/core';
@@ -28,6 +27,8 @@ import { describePeerReview } from '../peerReview/queries.ts';
 import { describeReadings } from '../readings/queries.ts';
 import { describeSupport } from '../support/queries.ts';
 import { cardExtras, type CardRow, lastSeenBy, toCard } from './cards.ts';
+import { describeNextPayout } from './payoutView.ts';
+import { describeSource } from './sourceView.ts';
 import { describeVerification } from './verificationView.ts';
 
 const FIELDS = Object.keys(ideaFieldsSchema.shape) as IdeaField[];
@@ -38,6 +39,8 @@ type DetailRow = IdeaRow &
   Pick<Idea, 'lastSeenAt' | 'copies'> & {
     askerIds: string[];
     sources: LinkedIdea[];
+    /** Only beside a measurement. */
+    costs: Costs | null;
   };
 
 function linkedIdeas(condition: RawBuilder<unknown>): RawBuilder<unknown> {
@@ -52,6 +55,8 @@ const selectDetail = prepare(
   (_db, params: Params<Viewer & { id: string }>) => sql<DetailRow>`
     select ideas.*, ${cardExtras(params)}, ${lastSeenBy(params)} as "lastSeenAt",
       array(select "userId" from join_requests where "orgId" = ideas."orgId" and "ideaId" = ideas.id order by "createdAt") as "askerIds",
+      case when measurement is not null then (
+        select json_build_object('currency', currency, 'hourlyCost', "hourlyCost") from organizations where id = ideas."orgId") end as costs,
       ${linkedIdeas(sql`linked.id = ideas."sourceIdeaId"`)} as sources,
       ${linkedIdeas(sql`linked."sourceIdeaId" = ideas.id`)} as copies
     from ideas where "orgId" = ${params.orgId} and id = ${params.id} and ${visibleTo(params)}`,
@@ -69,19 +74,28 @@ export async function getIdea(
     getPointRules(scope),
   ]);
   if (!idea) throw refusal('not_found.idea');
-  const [media, earnings, { voting, attempts }, peerReview, readings, support] =
-    await Promise.all([
-      listMedia(scope, idea),
-      idea.paidSteps.length > 0 ? listEarnings(scope, id) : [],
-      describeVerification(scope, idea, pointRules),
-      describePeerReview(scope, idea),
-      describeReadings(scope, idea),
-      describeSupport(scope, idea),
-    ]);
+  const [
+    media,
+    earnings,
+    { voting, attempts },
+    peerReview,
+    readings,
+    support,
+    source,
+  ] = await Promise.all([
+    listMedia(scope, idea),
+    idea.paidSteps.length > 0 ? listEarnings(scope, id) : [],
+    describeVerification(scope, idea, pointRules),
+    describePeerReview(scope, idea),
+    describeReadings(scope, idea),
+    describeSupport(scope, idea),
+    idea.sources[0] ? describeSource(scope, idea.sources[0]) : null,
+  ]);
   const directory = await lookUpPeople(scope, [
     ...peopleOn(idea),
     ...idea.askerIds,
     idea.archivedBy,
+    idea.savingsCorrection?.by ?? null,
     ...earnings.map(({ userId }) => userId),
   ]);
   const activeIds = peopleOn(idea).filter((userId) =>
@@ -92,13 +106,21 @@ export async function getIdea(
     isActive: directory.isActive,
     hasAskedToJoin: idea.askerIds.includes(caller.id),
   });
-  const { step, archivedBy, archivedStep } = idea;
-  const seesAskers = can.invite || isOnIdea(caller.id, idea);
+  const {
+    step,
+    archivedBy,
+    archivedStep,
+    measurement,
+    costs,
+    savingsCorrection,
+  } = idea;
+  const savingsSum =
+    measurement && costs && explainYearlySavings(measurement, costs);
   const askerIds = idea.askerIds.filter(
     (userId) =>
       isCycleStep(step) &&
       directory.isActive(userId) &&
-      (seesAskers || userId === caller.id),
+      (can.answerRequests || userId === caller.id),
   );
   const card = toCard(scope, idea, directory);
   return {
@@ -110,6 +132,12 @@ export async function getIdea(
     ...readings,
     ...support,
     resultIsGenerated: idea.resultIsGenerated,
+    suggestedSavings: savingsSum?.total ?? null,
+    savingsSum,
+    savingsCorrection: savingsCorrection && {
+      ...savingsCorrection,
+      by: directory.person(savingsCorrection.by),
+    },
     orgId: idea.orgId,
     createdAt: idea.createdAt,
     stepChangedAt: idea.stepChangedAt,
@@ -128,15 +156,12 @@ export async function getIdea(
         )
       : [],
     round: idea.round,
+    rejectedRound: idea.rejectedRound,
     voting,
     attempts,
     pointRules,
     paidSteps: idea.paidSteps,
-    nextPayout: isCycleStep(step)
-      ? totalShares(
-          payoutsForLeaving(step, idea.paidSteps, activeIds, pointRules),
-        )
-      : [],
+    ...(await describeNextPayout(scope, idea, activeIds, pointRules)),
     earnings: earnings.map(({ userId, ...earning }) => ({
       ...earning,
       person: directory.person(userId),
@@ -149,7 +174,7 @@ export async function getIdea(
             reason: idea.archivedReason,
           }
         : null,
-    source: idea.sources[0] ?? null,
+    source,
     copies: idea.copies,
   };
 }

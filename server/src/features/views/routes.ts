@@ -102,10 +102,8 @@ export function viewsRoutes(app: Api): void {
         response: { 200: pageSchema(attemptSchema) },
       },
     },
-    async ({ scope, params: { id }, query }) => {
-      await findIdeaHead(scope, id);
-      return listAttempts(scope, id, query.cursor);
-    },
+    async ({ scope, params: { id }, query }) =>
+      listAttempts(scope, await findIdeaHead(scope, id), query.cursor),
   );
 
   app.get(

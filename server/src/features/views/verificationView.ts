@@ -11,8 +11,10 @@ import { lookUpPeople } from '../directory/people.ts';
 import type { IdeaRow } from '../idea/queries.ts';
 import { listNudgedIds } from '../idea/timeline.ts';
 import { findVerifiers } from '../idea/verifiers.ts';
-import { countCallersVotes, listVotes, toVerification } from '../idea/votes.ts';
+import { countCallersVotes } from '../idea/votes.ts';
+import { isPastVoteLimit } from '../points/dailyLimits.ts';
 import { listLatestAttempts } from './attempts.ts';
+import { listVerifications } from './verifications.ts';
 
 const CANDIDATES_SHOWN = 20;
 
@@ -23,27 +25,26 @@ export async function describeVerification(
   rules: PointRules,
 ): Promise<Pick<Idea, 'voting' | 'attempts'>> {
   const isAtVerify = idea.step === 'verify';
+  const barred = barredFromVoting(idea);
+  const mayVote = isAtVerify && !barred.includes(scope.caller.id);
   const hasConfirms = idea.confirmerIds.length > 0;
   const hasAttempts = idea.round > 1;
-  const [votes, attempts, ownVoteCount, verifiers, nudgedIds] =
+  const [votes, attempts, ownVoteCount, verifiers, nudgedIds, pastDailyLimit] =
     await Promise.all([
-      hasConfirms ? listVotes(scope, idea.id, [idea.round]) : [],
-      hasAttempts ? listLatestAttempts(scope, idea.id) : [],
+      hasConfirms ? listVerifications(scope, idea, [idea.round]) : [],
+      hasAttempts ? listLatestAttempts(scope, idea) : [],
       hasConfirms || hasAttempts ? countCallersVotes(scope, idea.id) : 0,
       isAtVerify ? findVerifiers(scope, idea) : undefined,
       isAtVerify ? listNudgedIds(scope, idea.id) : undefined,
+      mayVote && isPastVoteLimit(scope, scope.caller.id),
     ]);
   const candidateIds = verifiers?.candidateIds.slice(0, CANDIDATES_SHOWN) ?? [];
-  const directory = await lookUpPeople(scope, [
-    ...candidateIds,
-    ...votes.map(({ verifierId }) => verifierId),
-  ]);
-  const barred = barredFromVoting(idea);
+  const directory = await lookUpPeople(scope, candidateIds);
   const confirmCount = countConfirms(idea);
   return {
     voting: {
       votes: votes.map((vote) => ({
-        ...toVerification(vote, directory),
+        ...vote,
         counts: !barred.includes(vote.verifierId),
       })),
       confirmCount,
@@ -54,7 +55,8 @@ export async function describeVerification(
         ...directory.person(id),
         nudgedToday: nudgedIds?.includes(id) ?? false,
       })),
-      pointsForVote: pointsForVote(ownVoteCount, rules),
+      pointsForVote: pastDailyLimit ? 0 : pointsForVote(ownVoteCount, rules),
+      pastDailyLimit,
     },
     attempts,
   };

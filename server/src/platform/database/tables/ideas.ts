@@ -4,6 +4,7 @@ import type {
   IdeaField,
   IdeaFields,
   Measurement,
+  PairField,
   Place,
   Share,
   Step,
@@ -11,14 +12,22 @@ import type {
   VoteBasis,
 } from '@frontline/core';
 import type { ColumnType, Generated } from 'kysely';
+import type { PeerReviewColumns } from './peerReview.ts';
 
 /** Written as JSON text: the driver would turn an array into a PostgreSQL array. */
 type Json<Value> = ColumnType<Value, string | null | undefined, string | null>;
 
-interface IdeasTable extends Omit<
-  IdeaFields,
-  'measurement' | 'places' | 'helpWanted'
-> {
+interface SavingsCorrection {
+  by: string;
+  reason: string;
+  from: number | null;
+  at: string;
+}
+
+interface IdeasTable
+  extends
+    PeerReviewColumns,
+    Omit<IdeaFields, 'measurement' | 'places' | 'helpWanted'> {
   orgId: string;
   id: string;
   authorId: string;
@@ -34,6 +43,15 @@ interface IdeasTable extends Omit<
   fieldChangedAt: Json<Partial<Record<IdeaField, string>>>;
   round: Generated<number>;
   confirmerIds: Generated<string[]>;
+  /** The latest round that ended in a reject, or 0. */
+  rejectedRound: Generated<number>;
+  /** The sides of the pair that the team chose. The others follow the default. */
+  chosenPair: Generated<PairField[]>;
+  /** The files that were there when a confirm that still stands was given. */
+  fixedMediaIds: Generated<string[]>;
+  /** It went from a draft to Verify in one request, which may be sent again. */
+  submittedAsFixed: Generated<boolean>;
+  savingsCorrection: Json<SavingsCorrection | null>;
   paidSteps: Generated<CycleStep[]>;
   paidUserIds: Generated<string[]>;
   /** Stored so that the queue is an index scan. A vote itself is judged afresh. */
@@ -60,6 +78,7 @@ interface IdeasTable extends Omit<
   /** When someone other than its author first did anything about it. */
   answeredAt: string | null;
   commentCount: Generated<number>;
+  readingCount: Generated<number>;
   createdAt: string;
   submittedAt: string | null;
   updatedAt: string;
@@ -73,7 +92,12 @@ interface IdeasTable extends Omit<
 export interface IdeaTables {
   ideas: IdeasTable;
   /** Mirrors the author and collaborators, by trigger. */
-  idea_people: { orgId: string; ideaId: string; userId: string };
+  idea_people: {
+    orgId: string;
+    ideaId: string;
+    userId: string;
+    teamId: string;
+  };
   /** Submitted ideas, for search. Apart from `ideas`, so that a comment rewrites none of its indexes. */
   idea_index: {
     orgId: string;
@@ -98,6 +122,9 @@ export interface IdeaTables {
     morale: number;
     customer: number;
     missingFigures: number;
+    heldCount: number;
+    slippedCount: number;
+    heldSavings: number;
   };
   /** Ids of drafts, comments, tasks and media that were withdrawn, which a late request must not bring back. */
   removed_ids: { orgId: string; id: string; removedAt: string };
