@@ -27,6 +27,7 @@ export * from './contract/yourTurn.ts';
 export * from './rules/amount.ts';
 export * from './rules/boards.ts';
 export * from './rules/cycle.ts';
+export * from './rules/evidence.ts';
 export * from './rules/feed.ts';
 export * from './rules/impact.ts';
 export * from './rules/measurement.ts';

@@ -1,5 +1,6 @@
 import {
   isStalled,
+  isWorse,
   peopleOn,
   percentChange,
   type IdeaCard,
@@ -22,6 +23,7 @@ export function cardExtras(viewer: Params<Viewer>): RawBuilder<unknown> {
       when "waitingOnUserId" is not null then (select json_build_object('type', 'person', 'id', id, 'name', "displayName") from users where "orgId" = ideas."orgId" and id = ideas."waitingOnUserId")
       end as "waitingOn",
     "lastActorId" <> ${viewer.userId} and "lastActivityAt" > coalesce(${lastSeenBy(viewer)}, '-infinity') as unread,
+    "supportCount" > 0 and exists (select from supporters where "orgId" = ideas."orgId" and "ideaId" = ideas.id and "userId" = ${viewer.userId} and not withdrawn) as "supportedByMe",
     ${inQueueOf(viewer)} as "needsMyVote"`;
 }
 
@@ -47,7 +49,10 @@ export const CARD_COLUMNS = [
 ] as const;
 
 export type CardRow = Pick<IdeaRow, (typeof CARD_COLUMNS)[number]> &
-  Pick<IdeaCard, 'teamName' | 'waitingOn' | 'unread' | 'needsMyVote'>;
+  Pick<
+    IdeaCard,
+    'teamName' | 'waitingOn' | 'unread' | 'supportedByMe' | 'needsMyVote'
+  >;
 
 export function toCard(
   { caller, now, services }: CallerScope,
@@ -67,6 +72,7 @@ export function toCard(
     blurhash: row.coverBlurhash,
     commentCount: row.commentCount,
     supportCount: row.supportCount,
+    supportedByMe: row.supportedByMe,
     helpWanted: row.helpWanted,
     sentBack: row.sentBack,
     hasConcern: row.openConcernCount > 0,
@@ -78,6 +84,7 @@ export function toCard(
             afterUrl: row.afterKey && services.links.urlFor(row.afterKey),
             what: row.measurement?.what ?? null,
             percentChange: row.measurement && percentChange(row.measurement),
+            isWorse: row.measurement !== null && isWorse(row.measurement),
           }
         : null,
     stalled: isStalled(row, caller.stallDays, now),

@@ -52,6 +52,8 @@ function Entry({
   const labels: Record<string, string> = {
     ...t('idea.fields', { returnObjects: true }),
     helpWanted: t('people.helpWanted'),
+    beforeMediaId: t('feed.before'),
+    afterMediaId: t('feed.after'),
   };
   const fields = entry.fields.map((name) => labels[name]).join(', ');
   return (

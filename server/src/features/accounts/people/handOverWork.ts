@@ -1,4 +1,5 @@
 import type { Write } from '../../../platform/scope.ts';
+import { forwardJoinRequests } from '../../cycle/joinRequests.ts';
 import { unassignAllTasks } from '../../tasks/waiting.ts';
 
 /** Call it once these people are deactivated, so that nothing goes on waiting for them. */
@@ -8,5 +9,6 @@ export async function handOverWork(
 ): Promise<void> {
   for (const userId of userIds) {
     await unassignAllTasks(tx, userId);
+    await forwardJoinRequests(tx, userId);
   }
 }
