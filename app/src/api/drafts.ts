@@ -1,4 +1,4 @@
-import type { Idea, NewIdeaBody } from '@frontline/core';
+import type { Idea, NewIdeaBody, SubmitBody } from '@frontline/core';
 import type { ApiThunk } from './baseApi';
 import { request } from './client';
 
@@ -16,14 +16,11 @@ export function updateDraft(
   return request({ method: 'PATCH', url: `/ideas/${id}`, data });
 }
 
-export function submitDraft(
-  id: string,
-  expectedUpdatedAt: string,
-): ApiThunk<Idea> {
+export function submitDraft(id: string, data: SubmitBody): ApiThunk<Idea> {
   return request({
     method: 'POST',
     url: `/ideas/${id}/submit`,
-    data: { expectedUpdatedAt },
+    data,
   });
 }
 

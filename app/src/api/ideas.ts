@@ -3,6 +3,7 @@ import type {
   Idea,
   IdeaChangeBody,
   Page,
+  SavingsCorrectionBody,
   TimelineEntry,
   Verification,
   VoteBody,
@@ -79,6 +80,7 @@ export const {
   useAdvanceIdeaMutation,
   useArchiveIdeaMutation,
   useRestoreIdeaMutation,
+  useCorrectSavingsMutation,
   useNudgeVerifierMutation,
   useVoteMutation,
   useMarkIdeaSeenMutation,
@@ -110,11 +112,19 @@ export const {
       ...ideaWrite,
       query: post('restore'),
     }),
+    correctSavings: build.mutation<Idea, OnIdea<SavingsCorrectionBody>>({
+      ...ideaWrite,
+      query: ({ ideaId, ...data }) => ({
+        method: 'POST',
+        url: `/admin/ideas/${ideaId}/savings`,
+        data,
+      }),
+    }),
     nudgeVerifier: build.mutation<Idea, OnIdea<{ userId: string }>>({
       ...ideaWrite,
       query: post('nudges'),
     }),
-    vote: build.mutation<Verification, OnIdea<Required<VoteBody>>>({
+    vote: build.mutation<Verification, OnIdea<VoteBody>>({
       query: post('votes'),
       // Also after a refusal, which means that the cached idea is out of date.
       invalidatesTags: (_vote, _error, { ideaId }) => [

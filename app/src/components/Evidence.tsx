@@ -1,12 +1,16 @@
-import type { IdeaFields } from '@frontline/core';
+import { describeResult, type Idea, type IdeaFields } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatCalendarDate } from '../helpers/format';
+import { formatCalendarDate, locale } from '../helpers/format';
 import { LabelledText } from './LabelledText';
 import { MeasuredResult } from './MeasuredResult';
 
 type TrialProps = { of: Pick<IdeaFields, 'experimentText' | 'experimentDate'> };
-type ResultProps = { of: Pick<IdeaFields, 'verifyResult' | 'measurement'> };
+type ResultProps = {
+  of: Pick<Idea, 'verifyResult' | 'resultIsGenerated' | 'measurement'>;
+  /** Leaves out the chart. */
+  inWords?: boolean;
+};
 
 export function Trial({
   of: { experimentText, experimentDate },
@@ -23,14 +27,17 @@ export function Trial({
   );
 }
 
-export function Result({
-  of: { verifyResult, measurement },
-}: ResultProps): ReactElement {
+export function Result({ of, inWords }: ResultProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <LabelledText label={t('idea.fields.verifyResult')} text={verifyResult} />
-      {measurement && <MeasuredResult measurement={measurement} />}
+      <LabelledText
+        label={t('idea.fields.verifyResult')}
+        text={describeResult(of, locale)}
+      />
+      {of.measurement && !inWords && (
+        <MeasuredResult measurement={of.measurement} />
+      )}
     </>
   );
 }

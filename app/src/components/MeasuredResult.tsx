@@ -1,4 +1,4 @@
-import type { Measurement } from '@frontline/core';
+import { isWorse, type Measurement } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,11 +9,21 @@ import { Text } from './Text';
 
 type Props = { measurement: Measurement };
 
-/** Before and after as two bars. Their colour is neutral, since less is not always better. */
+/** Before and after as two bars. It judges them only if the measurement says which way is better. */
 export function MeasuredResult({ measurement }: Props): ReactElement {
   const { t } = useTranslation();
   const { change, bars } = measurementChart(measurement);
-  const { what, frequency } = measurement;
+  const { what, better, frequency } = measurement;
+  const hasWorsened = better !== undefined && isWorse(measurement);
+  const notes = [
+    hasWorsened && t('measuring.worse'),
+    better && t(`measuring.better.${better}`),
+    frequency &&
+      t('measuring.frequency', {
+        times: formatNumber(frequency.times),
+        period: t(`measuring.per.${frequency.per}`),
+      }),
+  ].filter(Boolean);
   return (
     <View style={styles.chart}>
       <View style={styles.line}>
@@ -21,7 +31,10 @@ export function MeasuredResult({ measurement }: Props): ReactElement {
           {what}
         </Text>
         {change ? (
-          <Text variant="title" color={colors.action}>
+          <Text
+            variant="title"
+            color={hasWorsened ? colors.warning : colors.action}
+          >
             {change}
           </Text>
         ) : null}
@@ -37,14 +50,7 @@ export function MeasuredResult({ measurement }: Props): ReactElement {
           <View style={[styles.bar, styles[side], { width: `${percent}%` }]} />
         </View>
       ))}
-      {frequency ? (
-        <Text variant="meta">
-          {t('measuring.frequency', {
-            times: formatNumber(frequency.times),
-            period: t(`measuring.per.${frequency.per}`),
-          })}
-        </Text>
-      ) : null}
+      {notes.length > 0 && <Text variant="meta">{notes.join(' · ')}</Text>}
     </View>
   );
 }

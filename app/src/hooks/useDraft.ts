@@ -5,6 +5,7 @@ import {
   clashingFields,
   hasUnsentChanges,
   isComplete,
+  type Fix,
 } from '../reducers/draftRules';
 import { currentDraftId } from '../reducers/outbox.items';
 import { outboxActions } from '../reducers/outbox.reducer';
@@ -25,6 +26,7 @@ const {
   clashSettled,
   draftDiscarded,
   draftEdited,
+  fixEdited,
   ideaRetried,
   submitCancelled,
   submitQueued,
@@ -35,6 +37,8 @@ export type SubmitOutcome = 'submitted' | 'waiting' | 'attention';
 type DraftActions = {
   /** Call on each keystroke. The first call creates the draft; a change pauses a queued submit. */
   save: (changes: Partial<DraftFields>) => void;
+  /** Marks the draft as a change that is made already, which Submit takes on to Verify. */
+  saveFix: (fix: Fix) => void;
   /** Queues the submit, and resolves once it has arrived, was refused or has to wait. */
   submit: () => Promise<SubmitOutcome>;
   cancelSubmit: () => void;
@@ -57,6 +61,7 @@ export type Draft = DraftActions & {
   /** False before the first `save`, and after a submit or a discard. */
   exists: boolean;
   fields: DraftFields;
+  fix: Fix | undefined;
   status: DraftStatus;
   /** Submit was pressed, and the server has not taken it yet. */
   isSubmitQueued: boolean;
@@ -112,6 +117,7 @@ export function useDraft(formId: string): Draft {
     () => ({
       save: (changes) =>
         store.dispatch(draftEdited({ id, changes, now: Date.now() })),
+      saveFix: (fix) => store.dispatch(fixEdited({ id, fix, now: Date.now() })),
       settle: (field, value) =>
         store.dispatch(clashSettled({ id, field, value })),
       retry: () => store.dispatch(ideaRetried(id)),
@@ -139,6 +145,7 @@ export function useDraft(formId: string): Draft {
     id,
     exists: draft !== undefined,
     fields: draft?.fields ?? closedFields ?? blankFields,
+    fix: draft?.fix,
     status,
     isSubmitQueued: item?.kind === 'submit',
     isSubmitted,

@@ -1,4 +1,5 @@
 import { newIdeaBodySchema, type NewIdeaBody } from '@frontline/core';
+import { pickFields } from '../helpers/changedFields';
 import {
   EDITED_FIELDS,
   type DraftField,
@@ -42,7 +43,8 @@ export function mergeDraft(
     ...draft.fields,
     teamId: draft.fields.teamId ?? theirs.teamId,
   };
-  const seen = { ...theirs, sourceIdeaId: fields.sourceIdeaId };
+  // The ideas that it is linked to are set once, so they are never a change to send.
+  const seen = { ...fields, ...pickFields(theirs, [...EDITED_FIELDS]) };
   const known = sent ? [sent.fields, ...unanswered] : unanswered;
   // A server that was restored from a backup has nothing newer to offer.
   const isOlder = sent !== null && updatedAt < sent.updatedAt;

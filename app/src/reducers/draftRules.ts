@@ -11,6 +11,8 @@ import {
   type StoredDraft,
 } from './outbox.types';
 
+export type Fix = NonNullable<StoredDraft['fix']>;
+
 /** The draft as the server takes it. Without a team, the server picks the author's. */
 export function toIdeaInput(fields: DraftFields): NewIdeaBody {
   return {
@@ -33,6 +35,7 @@ export function fieldsOf(idea: Idea): DraftFields {
     proposal: proposal ?? '',
     teamId,
     sourceIdeaId: idea.source?.id ?? null,
+    ...(idea.follows && { followsIdeaId: idea.follows.id }),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { mergeDraft, type ServerVersion } from './draftMerge';
-import { clashingFields, successorOf } from './draftRules';
+import { clashingFields, successorOf, type Fix } from './draftRules';
 import {
   closeDraft,
   currentDraftId,
@@ -93,6 +93,15 @@ export const draftReducers = {
     if (save?.refusal && save.refusalCode !== ALREADY_SUBMITTED)
       delete state.items[save.id];
   },
+  fixEdited(
+    state: OutboxState,
+    { payload: { id, fix, now } }: Stamped<{ id: string; fix: Fix }>,
+  ): void {
+    const draft = openDraft(state, id, now);
+    if (shallowEqual(fix, draft.fix)) return;
+    draft.fix = fix;
+    pauseSubmit(state, draft, 'edited');
+  },
   clashSettled(
     state: OutboxState,
     { payload }: About<{ field: DraftField; value: string }>,
@@ -176,6 +185,7 @@ export const draftReducers = {
       fields: sent.fields,
       sent,
       submitPause,
+      fix: state.drafts[id]?.fix,
     };
   },
   /** Another device has discarded this draft, and what was typed here goes on under a new id. */
@@ -186,12 +196,12 @@ export const draftReducers = {
     const draft = state.drafts[oldId];
     if (!draft) return;
     pauseSubmit(state, draft, 'discardedElsewhere');
-    const { fields, createdAt, submitPause } = draft;
+    const { fields, createdAt, submitPause, fix } = draft;
     const id = successorOf(oldId);
     closeDraft(state, oldId, 'discarded');
     state.movedDrafts[oldId] = id;
     delete state.closedDrafts[id];
-    state.drafts[id] = { id, fields, createdAt, submitPause, sent: null };
+    state.drafts[id] = { id, fields, createdAt, submitPause, fix, sent: null };
   },
   draftClosed(
     state: OutboxState,

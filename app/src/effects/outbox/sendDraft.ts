@@ -1,9 +1,10 @@
-import type { Idea } from '@frontline/core';
+import { ideaFieldsSchema, type Fixed, type Idea } from '@frontline/core';
 import { t } from 'i18next';
 import { baseApi } from '../../api/baseApi';
 import { createDraft, submitDraft, updateDraft } from '../../api/drafts';
 import { feedApi } from '../../api/feed';
 import { toApiError } from '../../helpers/apiError';
+import { toCalendarDate } from '../../helpers/format';
 import { showToast } from '../../helpers/toast';
 import { mergeDraft, unsentFields } from '../../reducers/draftMerge';
 import {
@@ -30,6 +31,24 @@ const versionOf = (idea: Idea) => ({
   fields: fieldsOf(idea),
   updatedAt: idea.updatedAt,
 });
+
+/** The change was made on the day that it was written down, however long the draft then waits. */
+function fixedOf({ fields, fix, createdAt }: StoredDraft): Fixed | undefined {
+  return (
+    fix && {
+      experimentText: fields.proposal,
+      experimentDate: toCalendarDate(new Date(createdAt)),
+      verifyResult: fix.result.trim() || undefined,
+    }
+  );
+}
+
+/** Whether the idea was submitted without being taken to Verify, or without the result that the draft has by now. */
+function lacksFix({ fix }: StoredDraft, idea: Idea): boolean {
+  if (!fix) return false;
+  const result = ideaFieldsSchema.shape.verifyResult.safeParse(fix.result).data;
+  return result ? result !== idea.verifyResult : idea.step === 'relate';
+}
 
 /** Sends the fields that differ from `seen`. The server refuses them if it has a later version. */
 function sendChanges(
@@ -58,6 +77,8 @@ async function closeSubmitted(
   const { draft } = mergeDraft(drafts[id], versionOf(idea));
   const isAsked = `submit:${id}` in items;
 
+  if (lacksFix(draft, idea))
+    throw refusal(ALREADY_SUBMITTED, t('sync.alreadySubmitted'));
   if (hasUnsentChanges(draft)) {
     if (idea.step !== 'relate' || clashingFields(draft).length > 0)
       throw refusal(ALREADY_SUBMITTED, t('sync.alreadySubmitted'));
@@ -72,6 +93,7 @@ async function closeSubmitted(
   );
   dispatch(draftClosed({ id, how: 'submitted' }));
   dispatch(baseApi.util.invalidateTags(['Feed', 'YourTurn']));
+  if (draft.fix) dispatch(baseApi.util.invalidateTags(['Me', 'Points']));
   if (!isAsked) showToast(t('sync.wasSubmitted'), 'info');
 }
 
@@ -83,14 +105,8 @@ async function reconcile(
 ) {
   const { dispatch, getState } = context;
   const current = () => getState().outbox.drafts[id];
-  const isSubmitDue = () => {
-    const draft = current();
-    return (
-      `submit:${id}` in getState().outbox.items &&
-      draft !== undefined &&
-      !hasUnsentChanges(draft)
-    );
-  };
+  const isSubmitDue = (draft: StoredDraft) =>
+    `submit:${id}` in getState().outbox.items && !hasUnsentChanges(draft);
 
   if (!sent) dispatch(draftSending({ id, fields }));
   let idea = await dispatch(createDraft({ id, ...toIdeaInput(fields) }));
@@ -115,11 +131,10 @@ async function reconcile(
 
   // A photo that was taken back must be gone before colleagues can open the idea.
   if (item.kind === 'submit') await sendWithdrawals(context, id);
-  if (item.kind === 'submit' && isSubmitDue()) {
-    await closeSubmitted(
-      context,
-      await dispatch(submitDraft(id, idea.updatedAt)),
-    );
+  const due = current();
+  if (item.kind === 'submit' && due && isSubmitDue(due)) {
+    const body = { expectedUpdatedAt: idea.updatedAt, fixed: fixedOf(due) };
+    await closeSubmitted(context, await dispatch(submitDraft(id, body)));
   }
 }
 

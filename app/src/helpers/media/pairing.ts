@@ -1,22 +1,27 @@
-import { CYCLE_STEPS, type Media } from '@frontline/core';
+import type { Media, Pair } from '@frontline/core';
 
-function photosInOrder(media: Media[]): Media[] {
-  return media
-    .filter(({ kind }) => kind === 'photo')
-    .sort(
-      (a, b) =>
-        CYCLE_STEPS.indexOf(a.step) - CYCLE_STEPS.indexOf(b.step) ||
-        a.createdAt.localeCompare(b.createdAt),
-    );
+export const SIDES = ['before', 'after'] as const;
+export type Side = (typeof SIDES)[number];
+export type PairedMedia = Record<Side, Media | undefined>;
+
+/** The files that an idea or an attempt names as its Before and After. */
+export function pairOf({
+  media,
+  beforeMediaId,
+  afterMediaId,
+}: Pair & { media: Media[] }): PairedMedia {
+  return {
+    before: media.find(({ id }) => id === beforeMediaId),
+    after: media.find(({ id }) => id === afterMediaId),
+  };
 }
 
-/** The first photo of the problem. */
-export function beforePhoto(media: Media[]): Media | undefined {
-  return photosInOrder(media).find(({ step }) => step === 'relate');
+/** An uncropped picture of a file, large enough for a screen. A video has none until its poster is made. */
+export function stillOf(media: Media): string | null {
+  return media.kind === 'photo'
+    ? (media.smallUrl ?? media.url)
+    : media.thumbnailUrl;
 }
 
-/** The newest photo of the furthest later step. Expand shows other places, so it counts last. */
-export function afterPhoto(media: Media[]): Media | undefined {
-  const later = photosInOrder(media).filter(({ step }) => step !== 'relate');
-  return later.filter(({ step }) => step !== 'expand').at(-1) ?? later.at(-1);
-}
+export const beforePhoto = (media: Media[]): Media | undefined =>
+  media.find(({ step, kind }) => step === 'relate' && kind === 'photo');

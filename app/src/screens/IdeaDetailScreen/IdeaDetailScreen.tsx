@@ -16,9 +16,14 @@ import { UnsubmittedIdea } from './UnsubmittedIdea';
 
 type Props = ScreenProps<'IdeaDetail'>;
 
-function ServerIdea({ route }: Props): ReactElement {
+function ServerIdea({ route, navigation }: Props): ReactElement {
   const { t } = useTranslation();
-  const { id, focus } = route.params;
+  const { id, focus, thanks } = route.params;
+  const [isNew] = useState(Boolean(thanks));
+  // The address may be shared or reloaded, and the thanks are for this visit only.
+  useEffect(() => {
+    if (thanks) navigation.setParams({ thanks: undefined });
+  }, [thanks, navigation]);
   const online = useOnline();
   const toFeed = useBackToFeedAction();
   const { data: idea, error, isFetching, refetch } = useGetIdeaQuery(id);
@@ -53,6 +58,7 @@ function ServerIdea({ route }: Props): ReactElement {
       idea={idea}
       opened={opened}
       focus={focus}
+      isNew={isNew}
       refetch={refetch}
       notice={online && <ErrorNotice error={failure} onRetry={refetch} />}
     />

@@ -1,16 +1,10 @@
 import type { AdvancedIdea, Idea } from '@frontline/core';
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { View } from 'react-native';
 import type { ScrollRef } from '../../components/keyboard.types';
 import { Screen } from '../../components/Screen';
-
-import { Stepper } from '../../components/Stepper';
-import type { RootNavigation } from '../../constants/routes';
 import { useMe } from '../../hooks/useMe';
-import { VoteActions } from '../VerificationQueueScreen/VoteActions';
-import { ArchivedNotice, RestoreButton } from './Archiving';
+import { ArchivedNotice } from './Archiving';
 import { CommentsPanel } from './comments/CommentsPanel';
 import { ConflictSheet } from './editing/ConflictSheet';
 import { useIdeaEditor } from './editing/useIdeaEditor';
@@ -18,16 +12,16 @@ import type { Refetch } from './editing/useSeenVersion';
 import { Earnings } from './history/Earnings';
 import { Timeline } from './history/Timeline';
 import { IdeaHeading } from './IdeaHeading';
+import { MainAction, mainActionOf } from './MainAction';
+import { CaptureHost } from './media/CaptureHost';
 import { ConcernBanner } from './peers/ConcernBanner';
-import { HoldCheckActions } from './peers/HoldCheckActions';
-import { AskToJoin } from './people/AskToJoin';
 import { PeoplePanel } from './people/PeoplePanel';
 import { PointsWon } from './PointsWon';
 import { sectionOf, SectionTabs, type Focus } from './SectionTabs';
-import { StepActions } from './StepActions';
-import { TryInMyTeam } from './steps/Spread';
 import { Steps } from './steps/Steps';
+import { styles } from './styles';
 import { TasksPanel } from './tasks/TasksPanel';
+import { Thanks } from './Thanks';
 import { useMarkSeen } from './useMarkSeen';
 
 type Props = {
@@ -35,6 +29,8 @@ type Props = {
   /** The server's first answer after the screen opened. */
   opened: Idea | undefined;
   focus: Focus;
+  /** Its author has come straight from Submit. */
+  isNew: boolean;
   refetch: Refetch;
   notice: ReactNode;
 };
@@ -43,14 +39,14 @@ export function IdeaPage({
   idea,
   opened,
   focus,
+  isNew,
   refetch,
   notice,
 }: Props): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation<RootNavigation>();
   const me = useMe();
   const scroll = useRef<ScrollRef>(null);
   const [advanced, setAdvanced] = useState<AdvancedIdea>();
+  const [openedAtStep] = useState(idea.stepChangedAt);
   const section = sectionOf(focus);
   const editor = useIdeaEditor({
     idea,
@@ -63,51 +59,40 @@ export function IdeaPage({
   });
   useMarkSeen(idea, opened !== undefined);
 
-  function mainAction(): ReactNode {
-    const { can } = idea;
-    if (can.advance || editor.unsaved.length > 0)
-      return <StepActions idea={idea} editor={editor} />;
-    if (can.reject) return <VoteActions idea={idea} />;
-    if (can.restore) return <RestoreButton idea={idea} />;
-    if (can.copy && !can.edit)
-      return <TryInMyTeam idea={idea} variant="primary" />;
-    if (can.askToJoin || idea.joinRequests.some(({ id }) => id === me.id))
-      return <AskToJoin idea={idea} />;
-    return idea.step === 'done' && storyButton('primary');
-  }
-  const storyButton = (variant: 'primary' | 'secondary') => (
-    <Button
-      variant={variant}
-      icon="printer"
-      label={t('idea.printStory')}
-      onPress={() => navigation.navigate('Story', { id: idea.id })}
-    />
-  );
+  const mainAction = mainActionOf(idea, me.id, editor.unsaved.length > 0);
 
-  return (
-    <Screen scrollRef={scroll} footer={section === 'steps' && mainAction()}>
+  const page = (
+    <Screen
+      scrollRef={scroll}
+      footer={
+        section === 'steps' &&
+        mainAction && (
+          <MainAction kind={mainAction} idea={idea} editor={editor} />
+        )
+      }
+    >
       {notice}
-      <IdeaHeading idea={idea} />
       <ConcernBanner idea={idea} />
-      <Stepper
-        step={idea.archived?.step ?? idea.step}
-        muted={idea.archived !== null}
-      />
+      <IdeaHeading idea={idea} />
+      <View style={styles.underHeading}>
+        <SectionTabs
+          idea={idea}
+          section={section}
+          lastSeenAt={opened?.lastSeenAt}
+        />
+      </View>
       {idea.archived && <ArchivedNotice archived={idea.archived} />}
-      {advanced?.stepChangedAt === idea.stepChangedAt && (
-        <PointsWon key={idea.stepChangedAt} advanced={advanced} />
+      {section === 'steps' && (
+        <>
+          {isNew && openedAtStep === idea.stepChangedAt && (
+            <Thanks idea={idea} />
+          )}
+          {advanced?.stepChangedAt === idea.stepChangedAt && (
+            <PointsWon key={idea.stepChangedAt} advanced={advanced} />
+          )}
+          <Steps idea={idea} editor={editor} mainAction={mainAction} />
+        </>
       )}
-      <SectionTabs
-        idea={idea}
-        section={section}
-        lastSeenAt={opened?.lastSeenAt}
-      />
-      {section === 'steps' &&
-        idea.step === 'done' &&
-        !idea.can.edit &&
-        storyButton('secondary')}
-      {section === 'steps' && <HoldCheckActions idea={idea} />}
-      {section === 'steps' && <Steps idea={idea} editor={editor} />}
       {section === 'comments' && (
         <CommentsPanel idea={idea} lastSeenAt={opened?.lastSeenAt} />
       )}
@@ -127,4 +112,5 @@ export function IdeaPage({
       {editor.isChoosing && <ConflictSheet idea={idea} editor={editor} />}
     </Screen>
   );
+  return <CaptureHost>{page}</CaptureHost>;
 }

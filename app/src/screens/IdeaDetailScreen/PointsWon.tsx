@@ -26,7 +26,7 @@ function useCountUp(target: number, atOnce: boolean): number {
 
 /** What the advance that was just made has paid. */
 export function PointsWon({
-  advanced: { step, awarded, people },
+  advanced: { step, awarded, people, paidBefore, pointRules, unpaidUserIds },
 }: Props): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
@@ -72,7 +72,12 @@ export function PointsWon({
             {others.join(' · ')}
           </Text>
         )}
-        {awarded.length === 0 && (
+        {unpaidUserIds.includes(me.id) && (
+          <Text variant="meta" centered={isDone}>
+            {t('idea.wasPastLimit')}
+          </Text>
+        )}
+        {paidBefore && pointRules.step_advanced > 0 && (
           <Text variant="meta">{t('idea.paidEarlier')}</Text>
         )}
       </View>

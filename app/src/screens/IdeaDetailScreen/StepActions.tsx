@@ -11,36 +11,43 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Text } from '../../components/Text';
+import { useMe } from '../../hooks/useMe';
 import { useOnline } from '../../hooks/useOnline';
-import { changesEvidence } from './editing/edits';
+import { changesEvidence, isResultDue } from './editing/edits';
 import type { IdeaEditor } from './editing/useIdeaEditor';
 import { styles } from './styles';
 
 type Props = { idea: Idea; editor: IdeaEditor };
 
-/** Save and Advance. Advance stays pressable while a rule is unmet, and then says which. */
+/** The team's one main action. Advance stays pressable while a rule is unmet, and then says which. */
 export function StepActions({ idea, editor }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
+  const me = useMe();
   const { busy } = editor;
   const { confirmCount } = idea.voting;
   const hasUnsaved = editor.unsaved.length > 0;
-  const next = isCycleStep(idea.step)
-    ? t(`steps.${stepAfter(idea.step)}`)
-    : null;
+  const sends = isResultDue(idea, editor);
   const hasNewEvidence = idea.step === 'verify' && changesEvidence(editor);
   const isWaiting = idea.step === 'verify' && confirmCount < CONFIRMS_NEEDED;
-  const isSavePrimary = hasNewEvidence || !next;
+  // Beside another button, an Advance that cannot succeed would only compete with it.
+  const hidesAdvance = sends || hasNewEvidence || (isWaiting && hasUnsaved);
+  const next =
+    isCycleStep(idea.step) && !hidesAdvance
+      ? t(`steps.${stepAfter(idea.step)}`)
+      : null;
 
   function note(): string | null {
     if (!online)
       return t(hasUnsaved ? 'idea.unsavedOffline' : 'common.needsConnection');
     if (hasNewEvidence && confirmCount > 0)
       return t('idea.clearsVotes', { count: confirmCount });
-    if (hasUnsaved) return t('idea.unsaved');
-    return isWaiting && idea.verifyResult !== null
-      ? t('idea.waiting', { count: CONFIRMS_NEEDED - confirmCount })
-      : null;
+    if (sends) return null;
+    if (next && isWaiting)
+      return t('idea.waiting', { count: CONFIRMS_NEEDED - confirmCount });
+    if (next && idea.pastDailyLimit.includes(me.id))
+      return t('idea.pastLimit', { count: me.organization.paidIdeasPerDay });
+    return hasUnsaved ? t('idea.unsaved') : null;
   }
 
   return (
@@ -64,28 +71,24 @@ export function StepActions({ idea, editor }: Props): ReactElement {
         </Text>
       )}
       <View style={styles.columns}>
-        {hasUnsaved && (
+        {(sends || hasUnsaved) && (
           <Button
-            variant={isSavePrimary ? 'primary' : 'secondary'}
-            label={t(hasNewEvidence ? 'idea.sendToPeers' : 'common.save')}
-            busy={busy === 'save'}
+            variant={next ? 'quiet' : 'primary'}
+            label={t(sends ? 'idea.sendToPeers' : 'common.save')}
+            busy={busy === 'save' || busy === 'send'}
             disabled={!online || busy === 'advance'}
-            onPress={editor.save}
-            style={isSavePrimary && styles.grow}
+            onPress={sends ? editor.sendResult : editor.save}
+            style={!next && styles.grow}
           />
         )}
         {next && (
           <Button
-            variant={hasNewEvidence || isWaiting ? 'secondary' : 'primary'}
-            label={
-              hasNewEvidence
-                ? t('idea.advance')
-                : t('idea.advanceTo', { step: next })
-            }
+            variant={isWaiting ? 'secondary' : 'primary'}
+            label={t('idea.advanceTo', { step: next })}
             busy={busy === 'advance'}
             disabled={!online || busy === 'save'}
             onPress={editor.advance}
-            style={!hasNewEvidence && styles.grow}
+            style={styles.grow}
           />
         )}
       </View>

@@ -45,7 +45,7 @@ export function UnsubmittedIdea({ id, texts }: Props): ReactElement {
         )
       }
     >
-      <Text variant="page">{texts.title.trim() || t('feed.untitled')}</Text>
+      <Text variant="heading">{texts.title.trim() || t('feed.untitled')}</Text>
       <Stepper step="draft" />
       <ErrorNotice error={refusal} />
       {submitPause && (

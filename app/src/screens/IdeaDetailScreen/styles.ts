@@ -29,6 +29,8 @@ export const styles = StyleSheet.create({
     marginLeft: -spacing.sm,
     marginVertical: -spacing.sm,
   },
+  numbers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  number: { flexGrow: 1, flexShrink: 1, flexBasis: 84, minWidth: 0 },
   columns: { flexDirection: 'row', gap: spacing.md },
   grow: { flex: 1, minWidth: 0 },
   // A button is taller than the heading, and must not push the text down.

@@ -1,24 +1,19 @@
 import { newIdeaBodySchema } from '@frontline/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { DiscardSheet } from '../../components/DiscardSheet';
 import { FormTextField } from '../../components/FormTextField';
-import { Screen } from '../../components/Screen';
 import { SelectField } from '../../components/SelectField';
-import { Text } from '../../components/Text';
-import type { ScreenProps } from '../../constants/routes';
-import { showToast } from '../../helpers/toast';
-import { useDraft } from '../../hooks/useDraft';
-import { useTeamChoices } from '../../hooks/useTeamChoices';
+import type { RootNavigation } from '../../constants/routes';
+import { styles } from '../IdeaDetailScreen/styles';
+import { DraftFrame } from './DraftFrame';
 import { DraftMedia } from './DraftMedia';
-import { DraftNotice } from './DraftNotice';
-import { DraftVersions } from './DraftVersions';
+import { DraftOrigin } from './DraftOrigin';
 import { SimilarIdeas } from './SimilarIdeas';
+import { useDraftForm, type Seed } from './useDraftForm';
 
 const textsSchema = newIdeaBodySchema.pick({
   title: true,
@@ -26,23 +21,19 @@ const textsSchema = newIdeaBodySchema.pick({
   proposal: true,
 });
 
-type Props = { id: string; startWithCamera: boolean };
+type Props = { id: string; seed: Seed; startWithCamera: boolean };
 
 export function DraftForm({
   id: formId,
+  seed,
   startWithCamera,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation<ScreenProps<'NewIdea'>['navigation']>();
-  const draft = useDraft(formId);
-  const { id } = draft;
-  const { title, relateText, proposal } = draft.fields;
-  const teams = useTeamChoices();
-  const teamId = draft.fields.teamId ?? teams[0]?.value ?? null;
-  const [discarding, setDiscarding] = useState(false);
-  const hasClashes = draft.clashes.length > 0;
-  const [comparing, setComparing] = useState(hasClashes);
-  const hasSubmit = draft.isSubmitQueued || draft.submitPause !== undefined;
+  const navigation = useNavigation<RootNavigation>();
+  const { draft, teams } = useDraftForm(formId, seed);
+  const { id, fields } = draft;
+  const { title, relateText, proposal, teamId } = fields;
+  const isLinked = Boolean(fields.sourceIdeaId ?? fields.followsIdeaId);
   const { control, handleSubmit, setFocus, getValues, setValue, formState } =
     useForm({
       resolver: zodResolver(textsSchema),
@@ -57,76 +48,57 @@ export function DraftForm({
     }
   }, [title, relateText, proposal, getValues, setValue]);
 
-  // From the first save on, a reload comes back to this draft.
-  useEffect(() => {
-    if (draft.exists) navigation.setParams({ draftId: id, camera: undefined });
-  }, [draft.exists, id, navigation]);
-
   const textField = (name: 'title' | 'relateText' | 'proposal') => ({
     control,
     name,
     readOnly: formState.isSubmitting,
-    onChangeText: (text: string) => draft.save({ [name]: text, teamId }),
+    onChangeText: (text: string) => draft.save({ [name]: text }),
   });
 
-  const openIdea = () => navigation.replace('IdeaDetail', { id });
-  const submit = handleSubmit(async () => {
-    if (hasClashes) return setComparing(true);
-    const outcome = await draft.submit();
-    // The person may have left this screen during the request.
-    if (!navigation.isFocused()) return;
-    if (outcome === 'submitted') openIdea();
-    if (outcome === 'waiting') {
-      showToast(t('newIdea.queued'), 'info');
-      navigation.goBack();
-    }
-  });
-  const keep = () => {
-    if (hasSubmit) draft.cancelSubmit();
-    showToast(t(hasSubmit ? 'newIdea.keptAsDraft' : 'newIdea.draftSaved'));
-    navigation.goBack();
-  };
-  const discard = () => {
-    draft.discard();
-    navigation.goBack();
-  };
+  function switchToFix() {
+    // That form has no title of its own, so a typed one leads what was done.
+    if (draft.exists)
+      draft.save({ proposal: [title, proposal].filter(Boolean).join('\n') });
+    navigation.replace(
+      'AlreadyFixed',
+      draft.exists ? { draftId: id } : { teamId: seed.teamId ?? undefined },
+    );
+  }
+
+  const teamField = (
+    <SelectField
+      label={t('newIdea.team')}
+      options={teams}
+      value={teamId ?? ''}
+      onChange={(chosen) => draft.save({ teamId: chosen })}
+    />
+  );
+  // Whoever scanned a team's code sees at once whose idea it will be.
+  const leadsWithTeam = Boolean(seed.teamId) && !isLinked;
 
   return (
-    <Screen
-      footer={
-        <>
-          {!formState.isSubmitting && (
-            <DraftNotice
-              draft={draft}
-              onCompare={() => setComparing(true)}
-              onOpenIdea={openIdea}
-            />
-          )}
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={t(
-                hasSubmit && !formState.isSubmitting
-                  ? 'newIdea.keepAsDraft'
-                  : 'newIdea.saveDraft',
-              )}
-              disabled={!draft.exists || formState.isSubmitting}
-              onPress={keep}
-            />
-            <Button
-              label={t('newIdea.submit')}
-              busy={formState.isSubmitting}
-              onPress={submit}
-            />
-          </ButtonRow>
-        </>
-      }
+    <DraftFrame
+      draft={draft}
+      handleSubmit={handleSubmit}
+      isSubmitting={formState.isSubmitting}
     >
+      <DraftOrigin fields={fields} />
+      {!isLinked && !draft.isSubmitted && !draft.isSubmitQueued && (
+        <Button
+          variant="quiet"
+          icon="zap"
+          label={t('fix.offer')}
+          style={styles.inline}
+          onPress={switchToFix}
+        />
+      )}
+      {leadsWithTeam && teamField}
+      <DraftMedia draftId={id} startWithCamera={startWithCamera} />
       <FormTextField
         {...textField('title')}
         label={t('newIdea.title')}
         placeholder={t('newIdea.titleExample')}
-        autoFocus={!startWithCamera && !draft.exists}
+        autoFocus={!startWithCamera && !draft.exists && !isLinked}
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('relateText')}
       />
@@ -136,8 +108,7 @@ export function DraftForm({
         label={t('newIdea.problem')}
         placeholder={t('newIdea.problemExample')}
       />
-      <DraftMedia draftId={id} startWithCamera={startWithCamera} />
-      {!draft.fields.sourceIdeaId && (
+      {!isLinked && (
         <SimilarIdeas draftId={id} text={`${title} ${relateText}`} />
       )}
       <FormTextField
@@ -148,35 +119,7 @@ export function DraftForm({
         label={t('newIdea.proposal')}
         placeholder={t('newIdea.proposalExample')}
       />
-      <SelectField
-        label={t('newIdea.team')}
-        options={teams}
-        value={teamId ?? ''}
-        onChange={(chosen) => draft.save({ teamId: chosen })}
-      />
-      {!draft.isSubmitted && (
-        <Text variant="meta" centered>
-          {t('newIdea.savedAsYouType')}
-        </Text>
-      )}
-      {draft.exists && (
-        <Button
-          variant="quiet"
-          icon="trash-2"
-          label={t('newIdea.discardDraft')}
-          disabled={formState.isSubmitting}
-          onPress={() => setDiscarding(true)}
-        />
-      )}
-      {comparing && hasClashes && (
-        <DraftVersions draft={draft} onClose={() => setComparing(false)} />
-      )}
-      <DiscardSheet
-        what="draft"
-        visible={discarding}
-        onDiscard={discard}
-        onClose={() => setDiscarding(false)}
-      />
-    </Screen>
+      {!leadsWithTeam && teamField}
+    </DraftFrame>
   );
 }

@@ -40,8 +40,17 @@ export function StoryScreen({
       <Screen>
         <EmptyState
           icon="file-text"
-          title={t('story.notDone')}
-          hint={t('story.notDoneHint')}
+          title={t(idea.archived ? 'story.archived' : 'story.notDone')}
+          hint={
+            idea.archived
+              ? t(
+                  idea.archived.step === 'done'
+                    ? 'story.archivedDone'
+                    : 'story.archivedEarly',
+                  { name: idea.archived.by.displayName },
+                )
+              : t('story.notDoneHint')
+          }
           action={{
             label: t('queue.open'),
             onPress: () => navigation.popTo('IdeaDetail', { id }),

@@ -19,14 +19,23 @@ export const sheetStyle: Markup = {
 .clamp { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 1; overflow: hidden; }
 header { padding: 18px 24px; border-radius: 10px; color: ${colors.onDark}; background: ${colors.indigo}; }
 header p { color: ${colors.onDarkMuted}; font-weight: 600; }
+header b { flex: none; padding: 0 10px; border-radius: 99px; color: ${tones.success.text}; background: ${tones.success.tint}; }
+.dates { display: flex; justify-content: space-between; align-items: center; gap: 12px; }
+aside { padding: 10px 16px; border: 2px solid; border-radius: 10px; }
+aside p { color: ${colors.text}; }
+.concern { color: ${tones.danger.text}; background: ${tones.danger.tint}; }
+.slip { color: ${tones.warning.text}; background: ${tones.warning.tint}; }
+small { margin-top: 4px; font-size: 13px; color: ${colors.textMuted}; }
 h1.clamp { margin-top: 4px; line-height: 1.2; -webkit-line-clamp: 3; }
 h2 { margin-bottom: 2px; font-size: 13px; letter-spacing: 0.06em; text-transform: uppercase; color: ${tones.accent.text}; }
 .body { flex: 1; min-height: 0; display: flex; flex-direction: column; justify-content: space-evenly; gap: 12px; overflow: hidden; }
 .body p { white-space: pre-line; }
-.pictures { flex: 1; min-height: 140px; max-height: 300px; display: flex; gap: 16px; }
-figure { flex: 1; position: relative; overflow: hidden; border-radius: 10px; background: ${colors.panel}; }
+.pictures { flex: 1; min-height: 160px; max-height: 320px; display: flex; gap: 16px; }
+figure { flex: 1; min-width: 0; display: flex; flex-direction: column; gap: 3px; }
+figcaption { font-size: 12px; color: ${colors.textMuted}; }
+figure div { flex: 1; position: relative; overflow: hidden; border-radius: 10px; background: ${colors.panel}; }
 figure img { position: absolute; width: 100%; height: 100%; object-fit: contain; }
-figcaption { position: absolute; top: 8px; left: 8px; padding: 2px 12px; border-radius: 99px; font-weight: 700; color: ${colors.onDark}; background: ${colors.indigo}; }
+figure b { position: absolute; top: 8px; left: 8px; padding: 2px 12px; border-radius: 99px; font-weight: 700; color: ${colors.onDark}; background: ${colors.indigo}; }
 .chart { display: grid; grid-template-columns: auto 1fr auto; align-items: center; gap: 4px 12px; margin-top: 8px; }
 .chart b { max-width: 220px; }
 .bar { min-width: 3px; height: 14px; border-radius: 7px; }

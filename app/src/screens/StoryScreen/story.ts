@@ -1,59 +1,40 @@
-import type { Idea, Measurement } from '@frontline/core';
+import {
+  countOf,
+  describeResult,
+  seriesBehind,
+  type Idea,
+  type Measurement,
+} from '@frontline/core';
 import { t } from 'i18next';
 import { create as createQrCode } from 'qrcode';
 import { ideaPageUrl } from '../../api/pages';
 import {
   formatCalendarDate,
   formatMoney,
+  locale,
   toCalendarDate,
 } from '../../helpers/format';
 import { measurementChart } from '../../helpers/measurementChart';
-import { afterPhoto, beforePhoto } from '../../helpers/media/pairing';
+import { pairOf, SIDES, stillOf } from '../../helpers/media/pairing';
+import { describeOrigin } from '../../helpers/media/provenance';
 import { RATED_FIELDS } from '../../helpers/ratings';
 import { serverUrl } from '../../helpers/device/serverAddress';
+import { fitText } from './fitText';
 import { markup, type Markup } from './markup';
-import { LINE_HEIGHT, SHEET, sheetStyle } from './sheetStyle';
+import { sheetStyle } from './sheetStyle';
 
 /** The height that is left for the passages' text, and what each extra takes from it. */
-const HEIGHTS = { text: 445, pictures: 166, chart: 50 };
-const TYPE_SIZES = [20, 18, 16, 14, 13];
-/** A generous width of a letter, as a share of the type size. */
-const LETTER_WIDTH = 0.56;
+const HEIGHTS = {
+  text: 445,
+  pictures: 186,
+  chart: 50,
+  readings: 24,
+  notice: 78,
+};
 const QR_MARGIN = 4;
 
-/** The largest type that the texts fit in. Where none does, the longest ones lose lines. */
-function fitText(
-  texts: string[],
-  room: number,
-): { size: number; lines: number[] } {
-  const linesAt = (size: number) =>
-    texts.map((text) =>
-      text
-        .split('\n')
-        .reduce(
-          (sum, line) =>
-            sum +
-            Math.max(
-              1,
-              Math.ceil((line.length * size * LETTER_WIDTH) / SHEET.width),
-            ),
-          0,
-        ),
-    );
-  const total = (lines: number[]) =>
-    lines.reduce((sum, count) => sum + count, 0);
-  const capacity = (size: number) => Math.floor(room / (size * LINE_HEIGHT));
-  const size =
-    TYPE_SIZES.find((each) => total(linesAt(each)) <= capacity(each)) ??
-    Math.min(...TYPE_SIZES);
-
-  const needed = linesAt(size);
-  let most = capacity(size);
-  const capped = () => needed.map((count) => Math.min(count, most));
-  while (total(capped()) > capacity(size)) most -= 1;
-  const spare = Math.floor((capacity(size) - total(capped())) / texts.length);
-  return { size, lines: capped().map((count) => count + spare) };
-}
+const dayOf = (time: string) =>
+  formatCalendarDate(toCalendarDate(new Date(time)));
 
 function qrCode(address: string): Markup {
   const { size, data } = createQrCode(address).modules;
@@ -75,16 +56,57 @@ function chart(measurement: Measurement): Markup {
   </div>`;
 }
 
-function picturesOf({ media }: Idea): Markup[] {
-  const pair = { before: beforePhoto(media), after: afterPhoto(media) };
-  return (['before', 'after'] as const).flatMap((side) => {
+/** Only the pair that the confirms fixed, since the sheet says who verified it. */
+function picturesOf(idea: Idea): Markup[] {
+  const pair = pairOf(idea);
+  return SIDES.flatMap((side) => {
     const item = pair[side];
-
+    const still = item && stillOf(item);
     const label = t(`measuring.${side}`);
-    return item
-      ? markup`<figure><img src="${serverUrl(item.url)}" alt="${item.caption ?? label}" /><figcaption>${label}</figcaption></figure>`
+    return still
+      ? markup`<figure><div><img src="${serverUrl(still)}" alt="${item.caption ?? label}" /><b>${label}</b></div><figcaption class="clamp">${describeOrigin(item)}</figcaption></figure>`
       : [];
   });
+}
+
+/** What a reader must know before copying it: an open concern, and a slip. */
+function noticesOf({ concerns, hold }: Idea): Markup[] {
+  const [concern] = concerns;
+  const [check] = hold?.checks ?? [];
+  const notice = (kind: string, title: string, text: string | null) =>
+    markup`<aside class="${kind}"><b class="clamp">${title}</b><p class="clamp">${text}</p></aside>`;
+  return [
+    concern &&
+      notice(
+        'concern',
+        t('story.concern', {
+          count: concerns.length,
+          name: concern.author.displayName,
+        }),
+        concern.text ?? t('story.concernWithoutText'),
+      ),
+    check?.outcome === 'slipped' &&
+      notice(
+        'slip',
+        t('story.slipped', {
+          name: check.author.displayName,
+          date: dayOf(check.createdAt),
+        }),
+        check.comment,
+      ),
+  ].flatMap((part) => part || []);
+}
+
+function readingsOf({ readings, measurement }: Idea): string | undefined {
+  const series = seriesBehind(readings.series, measurement?.unit);
+  return (
+    series &&
+    t('story.readings', {
+      readings: t('story.readingCount', { count: countOf(series) }),
+      days: t('story.dayCount', { count: series.days }),
+      people: t('story.peopleCount', { count: series.people }),
+    })
+  );
 }
 
 function figuresOf(idea: Idea, currency: string): Markup[] {
@@ -110,31 +132,41 @@ function figuresOf(idea: Idea, currency: string): Markup[] {
 /** A done idea on one sheet, whatever the length of its texts. The phone and the browser print the same markup. */
 export function storyMarkup(idea: Idea, currency: string): string {
   const pictures = picturesOf(idea);
+  const notices = noticesOf(idea);
+  const readings = readingsOf(idea);
+  const [check] = idea.hold?.checks ?? [];
+  const texts = { ...idea, verifyResult: describeResult(idea, locale) };
   const passages = (
     ['relateText', 'experimentText', 'verifyResult', 'reviewText'] as const
   ).map((name) => ({
     name,
-    text: (idea[name] ?? '').replace(/\n\s*\n/g, '\n'),
+    text: (texts[name] ?? '').replace(/\n\s*\n/g, '\n'),
   }));
   const { size, lines } = fitText(
     passages.map(({ text }) => text),
     HEIGHTS.text -
       (pictures.length > 0 ? HEIGHTS.pictures : 0) -
-      (idea.measurement ? HEIGHTS.chart : 0),
+      (idea.measurement ? HEIGHTS.chart : 0) -
+      (readings ? HEIGHTS.readings : 0) -
+      notices.length * HEIGHTS.notice,
   );
   const names = (people: { displayName: string }[]) =>
     people.map(({ displayName }) => displayName).join(', ');
   const verifiers = idea.voting.votes
     .filter(({ counts }) => counts)
-    .map(({ verifier }) => verifier);
-  const finished = formatCalendarDate(
-    toCalendarDate(new Date(idea.completedAt ?? idea.stepChangedAt)),
-  );
+    .map(({ verifier: { displayName: name }, basis }) =>
+      basis ? t(`story.basis.${basis}`, { name }) : name,
+    );
+  const finished = dayOf(idea.completedAt ?? idea.stepChangedAt);
 
   return markup`<style>${sheetStyle}</style>
     <article class="sheet">
+      ${notices}
       <header>
-        <p class="clamp">${t('story.byline', { team: idea.teamName, date: finished })}</p>
+        <div class="dates">
+          <p class="clamp">${t('story.byline', { team: idea.teamName, date: finished })}</p>
+          ${check?.outcome === 'held' && markup`<b>${t('story.held', { date: dayOf(check.createdAt) })}</b>`}
+        </div>
         <h1 class="clamp" style="font-size: ${idea.title.length > 70 ? 22 : 30}px">${idea.title}</h1>
       </header>
       <div class="body">
@@ -145,6 +177,7 @@ export function storyMarkup(idea: Idea, currency: string): string {
               <h2>${t(`idea.fields.${name}`)}</h2>
               <p class="clamp" style="font-size: ${size}px; -webkit-line-clamp: ${lines[index]}">${text}</p>
               ${name === 'verifyResult' && idea.measurement && chart(idea.measurement)}
+              ${name === 'verifyResult' && readings && markup`<small class="clamp">${readings}</small>`}
             </section>`,
         )}
       </div>
@@ -153,9 +186,9 @@ export function storyMarkup(idea: Idea, currency: string): string {
         <section>
           <h2>${t('story.people')}</h2>
           <b class="clamp">${names(idea.people)}</b>
-          ${verifiers.length > 0 && markup`<p class="clamp">${t('story.verifiedBy', { names: names(verifiers) })}</p>`}
+          ${verifiers.length > 0 && markup`<p class="clamp">${t('story.verifiedBy', { names: verifiers.join(', ') })}</p>`}
         </section>
-        <p class="scan">${t('story.scan')}</p>
+        <p class="scan">${t(idea.hasConcern ? 'story.scanToRead' : 'story.scan')}</p>
         ${qrCode(ideaPageUrl(idea.id))}
       </footer>
     </article>`.source;

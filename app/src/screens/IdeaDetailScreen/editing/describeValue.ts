@@ -13,10 +13,11 @@ export function describeValue(
   switch (name) {
     case 'measurement': {
       if (!values.measurement) return '';
-      const { what, before, after, unit, times, per, unitCost } =
+      const { what, before, after, unit, better, times, per, unitCost } =
         values.measurement;
       return [
         `${what}: ${before} → ${after} ${unit}`,
+        t(`measuring.better.${better ?? 'lower'}`),
         times &&
           t('measuring.frequency', {
             times,

@@ -9,6 +9,7 @@ import { fieldNames, isSameValue } from '../../../helpers/changedFields';
 import { mergeText } from '../../../helpers/mergeText';
 import {
   FIELDS_OF_STEP,
+  hasResult,
   readFields,
   toFormValues,
   type FormErrors,
@@ -45,6 +46,7 @@ export function isLocked(idea: Idea, field: FormField): boolean {
   // The field's present value breaks no rule, so only a lock can refuse it.
   return (
     !idea.can.edit ||
+    (field === 'savingsEstimate' && idea.savingsCorrection !== null) ||
     refusedEdits(idea.step, { [field]: idea[field] }).length > 0
   );
 }
@@ -54,13 +56,9 @@ function hasNoFormYet(idea: Idea, field: FormField): boolean {
   return idea.step === 'experiment' && FIELDS_OF_STEP.verify.includes(field);
 }
 
-/** A new trial clears a rejected result. No colleague wrote that change, so it is not a conflict. */
-function isClearedResult(idea: Idea, field: FormField): boolean {
-  return (
-    FIELDS_OF_STEP.verify.includes(field) &&
-    idea.verifyResult === null &&
-    idea.attempts[0]?.outcome === 'rejected'
-  );
+/** Until a result is sent again, the server holds the rejected one or none, and neither is a colleague's new work. */
+function replacesRejected(idea: Idea, field: FormField): boolean {
+  return idea.sentBack && FIELDS_OF_STEP.verify.includes(field);
 }
 
 /** Lays the edits over the server's idea. */
@@ -86,7 +84,7 @@ export function editState(idea: Idea, edits: Edits): EditState {
     conflicts: unsaved.filter(
       (name) =>
         !isSameValue(edits[name]?.base, saved[name]) &&
-        !isClearedResult(idea, name),
+        !replacesRejected(idea, name),
     ),
     heldBack: differing.filter((name) => !unsaved.includes(name)),
     locked: differing.filter((name) => isLocked(idea, name)),
@@ -170,4 +168,17 @@ export function resolved(
 /** Whether saving would change what verifiers judge. */
 export function changesEvidence({ unsaved }: EditState): boolean {
   return unsaved.some((name) => EVIDENCE_FIELDS.includes(name));
+}
+
+/** Whether the next thing to do is to send a result to peers. Taking one away is only a save. */
+export function isResultDue(idea: Idea, state: EditState): boolean {
+  if (idea.step !== 'verify') return false;
+  const isSent = idea.verifyResult !== null && !idea.sentBack;
+  if (state.unsaved.length === 0) return !isSent;
+  const hasNewResult = FIELDS_OF_STEP.verify.some((name) =>
+    state.unsaved.includes(name),
+  );
+  return (
+    hasResult(state.values) && (isSent ? changesEvidence(state) : hasNewResult)
+  );
 }

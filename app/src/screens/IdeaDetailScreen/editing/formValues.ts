@@ -5,17 +5,20 @@ import {
   type IdeaField,
   type IdeaFields,
   type Measurement,
+  type PairField,
 } from '@frontline/core';
 import { t } from 'i18next';
 import { amountText, readAmount } from '../../../helpers/format';
 
-export type FormField = Exclude<IdeaField, 'helpWanted'>;
+export type FormField = Exclude<IdeaField, 'helpWanted' | PairField>;
 
 export type TypedMeasurement = Record<
   'what' | 'before' | 'after' | 'unit' | 'times' | 'unitCost',
   string
 > & {
   per: NonNullable<Measurement['frequency']>['per'];
+  /** Left out where lower is better, as it is in edits that an earlier release stored. */
+  better?: 'higher';
 };
 export type TypedPlace = { name: string; teamId: string };
 export type TextualField = Exclude<FormField, 'measurement' | 'places'>;
@@ -53,6 +56,13 @@ export const BLANK_MEASUREMENT: TypedMeasurement = {
   unitCost: '',
 };
 
+export function withBetter(
+  { better: _earlier, ...typed }: TypedMeasurement,
+  better: Measurement['better'],
+): TypedMeasurement {
+  return better === 'higher' ? { ...typed, better } : typed;
+}
+
 export function toFormValues(idea: Idea): FormValues {
   const { measurement } = idea;
   return {
@@ -72,6 +82,7 @@ export function toFormValues(idea: Idea): FormValues {
       times: amountText(measurement.frequency?.times),
       per: measurement.frequency?.per ?? BLANK_MEASUREMENT.per,
       unitCost: amountText(measurement.unitCost),
+      ...(measurement.better === 'higher' && { better: 'higher' }),
     },
     expandText: idea.expandText ?? '',
     places: idea.places.map(({ name, teamId }) => ({
@@ -94,7 +105,7 @@ function numberIn(typed: string): number | null {
 
 function measurementIn(typed: TypedMeasurement | null): unknown {
   if (!typed) return null;
-  const { per, ...texts } = typed;
+  const { per, better = 'lower', ...texts } = typed;
   if (Object.values(texts).every((text) => text.trim() === '')) return null;
   const times = numberIn(typed.times);
   return {
@@ -102,9 +113,15 @@ function measurementIn(typed: TypedMeasurement | null): unknown {
     before: numberIn(typed.before),
     after: numberIn(typed.after),
     unit: typed.unit,
+    better,
     frequency: times === null ? null : { times, per },
     unitCost: numberIn(typed.unitCost),
   };
+}
+
+/** Whether the form holds a result, in words or in numbers, however incomplete. */
+export function hasResult({ verifyResult, measurement }: FormValues): boolean {
+  return verifyResult.trim() !== '' || measurementIn(measurement) !== null;
 }
 
 const isBlankPlace = ({ name, teamId }: TypedPlace) =>

@@ -1,4 +1,9 @@
-import type { AdvancedIdea, Idea } from '@frontline/core';
+import {
+  checklist,
+  CONFIRMS_NEEDED,
+  type AdvancedIdea,
+  type Idea,
+} from '@frontline/core';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -12,24 +17,32 @@ import { showToast } from '../../../helpers/toast';
 import {
   afterSaving,
   editState,
+  isResultDue,
   resolved,
   without,
   withTyped,
   type Edits,
   type EditState,
 } from './edits';
-import type { FormErrors, FormField, FormValues } from './formValues';
+import {
+  hasResult,
+  type FormErrors,
+  type FormField,
+  type FormValues,
+} from './formValues';
 import { markedAsRefused, markedAsSent } from './unanswered';
 import { useIdeaWrites } from './useIdeaWrites';
 import { useSeenVersion, type Refetch } from './useSeenVersion';
 import { useSettledEdits } from './useSettledEdits';
 
-type Action = 'save' | 'advance';
+type Action = 'save' | 'send' | 'advance';
 
 export type IdeaEditor = EditState & {
   set: <Name extends FormField>(name: Name, typed: FormValues[Name]) => void;
   discard: (names: FormField[]) => void;
   save: () => void;
+  /** Saves, and asks peers to verify the result. */
+  sendResult: () => void;
   advance: () => void;
   reload: () => void;
   busy: Action | null;
@@ -65,6 +78,22 @@ type Options = {
 const messagesOf = ({ message, unmet }: ApiError) =>
   unmet.length > 0 ? unmet.map((rule) => rule.message).join('\n') : message;
 
+/** What the form lacks for there to be anything to send, in the server's own words. */
+const NO_RESULT: FormErrors = Object.fromEntries(
+  checklist('verify', {}, CONFIRMS_NEEDED)
+    .filter(({ met }) => !met)
+    .map(({ code, message }) => [code, message]),
+);
+
+function newsOf(action: Action, before: Idea, reply: Idea): string {
+  if (reply.step !== 'verify') return t('idea.saved');
+  if (reply.verifyResult === null && before.verifyResult !== null)
+    return t('idea.resultRemoved');
+  const isAsking =
+    action === 'send' && !reply.sentBack && !reply.voting.tooFewVerifiers;
+  return t(isAsking ? 'idea.sentToPeers' : 'idea.saved');
+}
+
 /** Typing, saving and advancing. An edit is dropped only once it is saved or the person discards it. */
 export function useIdeaEditor({
   idea,
@@ -77,7 +106,7 @@ export function useIdeaEditor({
   const writes = useIdeaWrites();
   const [busy, setBusy] = useState<Action | null>(null);
   const [failure, setFailure] = useState<Failure | null>(null);
-  const [showsErrors, setShowsErrors] = useState(false);
+  const [invalid, setInvalid] = useState<Action | null>(null);
   const [isChoosing, setIsChoosing] = useState(false);
   const [saveCount, setSaveCount] = useState(0);
   const state = editState(idea, edits);
@@ -88,21 +117,22 @@ export function useIdeaEditor({
     if (error.status === 422) return at.ideaVersion === ideaVersion;
     if (!isTemporary(error)) return true;
     // A live update can show that a request without a reply did arrive.
-    return action === 'advance'
-      ? at.step === idea.step
-      : state.unsaved.length > 0;
+    if (action === 'advance') return at.step === idea.step;
+    return state.unsaved.length > 0 || (action === 'send' && idea.sentBack);
   }
 
   async function send(action: Action, sending: Edits, over = idea) {
-    const { changes, errors, conflicts, heldBack, unsaved } = editState(
+    const { changes, errors, conflicts, heldBack, unsaved, values } = editState(
       over,
       sending,
     );
-    const isInvalid = Object.keys(errors).length > 0;
-    const isCurrent = action === 'save' || seen.updatedAt === idea.updatedAt;
+    const isInvalid =
+      Object.keys(errors).length > 0 ||
+      (action === 'send' && !hasResult(values));
+    const isCurrent = action !== 'advance' || seen.updatedAt === idea.updatedAt;
     Keyboard.dismiss();
     setFailure(null);
-    setShowsErrors(isInvalid);
+    setInvalid(isInvalid ? action : null);
     setIsChoosing(isCurrent && conflicts.length > 0);
     if (isInvalid || (isCurrent && conflicts.length > 0)) return;
     if (action === 'save' && unsaved.length === 0) return;
@@ -125,15 +155,11 @@ export function useIdeaEditor({
         else await settle(reply);
         onAdvanced(reply);
       } else {
-        const reply = await writes.save(over, sending);
+        const reply = await (
+          action === 'send' ? writes.sendResult : writes.save
+        )(over, sending);
         applyReply(reply);
-        showToast(
-          t(
-            reply.step === 'verify' && 'verifyResult' in changes
-              ? 'idea.sentToPeers'
-              : 'idea.saved',
-          ),
-        );
+        showToast(newsOf(action, over, reply));
       }
     } catch (thrown) {
       const error = toApiError(thrown);
@@ -143,7 +169,11 @@ export function useIdeaEditor({
         error.code === 'edit_conflict' ? (await refetch()).data : undefined;
       // What was in the way may be the writer's own earlier try.
       if (newer && newer.updatedAt !== over.updatedAt)
-        await send('save', await settle(newer), newer);
+        await send(
+          action === 'send' ? action : 'save',
+          await settle(newer),
+          newer,
+        );
       else setFailure({ error, action, step: over.step, ideaVersion });
     }
     setBusy(null);
@@ -151,7 +181,12 @@ export function useIdeaEditor({
 
   const error = failure && isStillTrue(failure) ? failure.error : null;
   const isOutdated = error?.code === 'idea_updated';
-  const errors: FormErrors = showsErrors ? state.errors : {};
+  const lacksResult =
+    invalid === 'send' && idea.step === 'verify' && !hasResult(state.values);
+  const errors: FormErrors = {
+    ...(invalid && state.errors),
+    ...(lacksResult && NO_RESULT),
+  };
   const unmet = Object.fromEntries(
     error?.unmet.map(({ code, message }) => [code, message]) ?? [],
   );
@@ -181,6 +216,7 @@ export function useIdeaEditor({
       setFailure(null);
     },
     save: () => void send('save', edits),
+    sendResult: () => void send('send', edits),
     advance: () => void send('advance', edits),
     reload: async () => {
       if (!(await reload())) return;
@@ -190,7 +226,7 @@ export function useIdeaEditor({
     resolve: (choices) => {
       accept();
       void send(
-        'save',
+        isResultDue(idea, state) ? 'send' : 'save',
         updateEdits((latest) =>
           state.conflicts.reduce(
             (chosen, name) =>

@@ -15,6 +15,7 @@ import { afterLostReply } from '../../../helpers/afterLostReply';
 import { useMe } from '../../../hooks/useMe';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { editState, type Edits } from './edits';
+import { FIELDS_OF_STEP, readFields } from './formValues';
 
 type Advance = {
   reply: AdvancedIdea;
@@ -24,6 +25,8 @@ type Advance = {
 
 type IdeaWrites = {
   save: (idea: Idea, edits: Edits) => Promise<Idea>;
+  /** A save that also asks peers about the result, even if it is the one that they rejected. */
+  sendResult: (idea: Idea, edits: Edits) => Promise<Idea>;
   advance: (idea: Idea, body: IdeaChangeBody) => Promise<Advance>;
 };
 
@@ -34,7 +37,10 @@ export function useIdeaWrites(): IdeaWrites {
   const [editIdea] = useEditIdeaMutation();
   const [advanceIdea] = useAdvanceIdeaMutation();
 
-  async function findAdvance({ id, step }: Idea, after: string) {
+  async function findAdvance(
+    { id, step, paidSteps, pastDailyLimit }: Idea,
+    after: string,
+  ) {
     const entry = await dispatch(
       latest.timelineEntry(
         id,
@@ -52,28 +58,43 @@ export function useIdeaWrites(): IdeaWrites {
       userId: person.id,
       amount,
     }));
-    return { reply: { ...idea, awarded }, isAnswered: false };
+    const paidBefore = paidSteps.some((paid) => paid === step);
+    const unpaidUserIds = pastDailyLimit.filter(
+      (userId) => !awarded.some((share) => share.userId === userId),
+    );
+    return {
+      reply: { ...idea, awarded, paidBefore, unpaidUserIds },
+      isAnswered: false,
+    };
+  }
+
+  function save(idea: Idea, edits: Edits, resends: boolean) {
+    const { changes, values, unsaved } = editState(idea, edits);
+    return afterLostReply(
+      editIdea({
+        ideaId: idea.id,
+        ...(resends && readFields(FIELDS_OF_STEP.verify, values).fields),
+        ...changes,
+        // No field has changed between the start of its edit and this version, or it would be a conflict.
+        expectedUpdatedAt: idea.updatedAt,
+      }).unwrap(),
+      () =>
+        dispatch(
+          findWritten(idea.id, (found) => {
+            const left = editState(found, edits);
+            const open = [...left.unsaved, ...left.heldBack];
+            return (
+              !(resends && found.sentBack) &&
+              unsaved.every((name) => !open.includes(name))
+            );
+          }),
+        ),
+    );
   }
 
   return {
-    save: (idea, edits) =>
-      afterLostReply(
-        editIdea({
-          ideaId: idea.id,
-          ...editState(idea, edits).changes,
-          // No field has changed between the start of its edit and this version, or it would be a conflict.
-          expectedUpdatedAt: idea.updatedAt,
-        }).unwrap(),
-        () =>
-          dispatch(
-            findWritten(idea.id, (found) => {
-              const { unsaved, heldBack } = editState(found, edits);
-              return editState(idea, edits).unsaved.every(
-                (name) => ![...unsaved, ...heldBack].includes(name),
-              );
-            }),
-          ),
-      ),
+    save: (idea, edits) => save(idea, edits, false),
+    sendResult: (idea, edits) => save(idea, edits, idea.sentBack),
     advance: (idea, body) =>
       afterLostReply<Advance>(
         advanceIdea({ ideaId: idea.id, ...body })

@@ -1,4 +1,4 @@
-import type { Attempt, Idea } from '@frontline/core';
+import { isOfRejectedAttempt, type Attempt, type Idea } from '@frontline/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,11 +6,19 @@ import { useGetAttemptsInfiniteQuery } from '../../../api/attempts';
 import { Banner } from '../../../components/Banner';
 import { Result, Trial } from '../../../components/Evidence';
 import { Icon } from '../../../components/Icon';
+import { SideBySide } from '../../../components/media/BeforeAfter';
+import { Gallery } from '../../../components/media/Gallery';
+import type { MediaEdits } from '../../../components/media/viewer/MediaActions';
 import { Panel } from '../../../components/Panel';
 import { ShowMore } from '../../../components/ShowMore';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatRelativeTime } from '../../../helpers/format';
+import { pairOf } from '../../../helpers/media/pairing';
+import { useOnline } from '../../../hooks/useOnline';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useUploads } from '../../../hooks/useUploads';
+import { useCaptionEdit } from '../media/useCaptionEdit';
 import { styles } from '../styles';
 import { VoteList } from './VoteList';
 
@@ -33,7 +41,34 @@ export function RejectNotice({ attempts }: Props): ReactElement | null {
   );
 }
 
-function EarlierAttempt({ attempt }: { attempt: Attempt }): ReactElement {
+type AttemptProps = { idea: Idea; attempt: Attempt };
+
+/** The pair that its verifiers saw, and the other files that a reject left with it. */
+function AttemptPictures({ idea, attempt }: AttemptProps): ReactElement {
+  const { withdraw } = useUploads(idea.id);
+  const edits: MediaEdits = {
+    online: useOnline(),
+    ...useCaptionEdit(idea.id),
+    remove: async ({ id }, reason) => withdraw(id, reason),
+  };
+  const withdrawnIds = useAppSelector((state) => state.outbox.withdrawnIds);
+  const media = idea.media.filter(({ id }) => !(id in withdrawnIds));
+  const pair = pairOf({ ...attempt, media });
+  const others = media.filter(
+    (file) =>
+      file.round === attempt.round &&
+      isOfRejectedAttempt(file, idea) &&
+      !Object.values(pair).includes(file),
+  );
+  return (
+    <>
+      <SideBySide {...pair} edits={edits} />
+      <Gallery media={others} edits={edits} />
+    </>
+  );
+}
+
+function EarlierAttempt({ idea, attempt }: AttemptProps): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
@@ -57,6 +92,7 @@ function EarlierAttempt({ attempt }: { attempt: Attempt }): ReactElement {
       </Touchable>
       {open && (
         <>
+          <AttemptPictures idea={idea} attempt={attempt} />
           <Trial of={attempt} />
           <Result of={attempt} />
           <VoteList votes={attempt.votes} />
@@ -87,7 +123,7 @@ export function Attempts({ idea }: { idea: Idea }): ReactElement | null {
   return (
     <Panel testID="attempts" title={t('voting.attempts')}>
       {attempts.map((attempt) => (
-        <EarlierAttempt key={attempt.round} attempt={attempt} />
+        <EarlierAttempt key={attempt.round} idea={idea} attempt={attempt} />
       ))}
       {attempts.length < idea.round - 1 && (
         <ShowMore

@@ -1,44 +1,46 @@
-import type { CycleStep, Idea } from '@frontline/core';
+import { type CycleStep, type Idea } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
-import { Card } from '../../../components/Card';
 import { Trial } from '../../../components/Evidence';
 import { Text } from '../../../components/Text';
 import { StepMedia } from '../media/StepMedia';
 import { styles } from '../styles';
-import { Checklist } from './Checklist';
 import { StartEditing, StopEditing } from './EditControls';
-import { TrialFields, type EditorProps } from './fields';
+import type { EditorProps } from './fields';
+import { Payout } from './Payout';
+import { Pictures } from './Pictures';
+import { PlannedTrial } from './PlannedTrial';
 import { StepContent } from './StepContent';
 import { StepForm } from './StepForm';
 import { useStepEditing } from './useStepEditing';
-import { Verifiers } from './Verifiers';
 
 type Props = EditorProps & { idea: Idea; step: CycleStep };
 
+/** Whoever writes gets the camera first, and whoever reads gets Before and After. */
 export function CurrentStep({ idea, step, editor }: Props): ReactElement {
   const { t } = useTranslation();
   const editing = useStepEditing(idea, step, editor);
-  const [latest] = idea.attempts;
-  const isSentBack =
-    step === 'verify' &&
-    latest?.outcome === 'rejected' &&
-    latest.verifyResult !== null &&
-    latest.verifyResult === idea.verifyResult &&
-    idea.voting.confirmCount === 0;
-  // The problem, and a result that peers are voting on, show as text until Edit is pressed.
-  const isWritten =
-    step === 'relate' ||
-    (step === 'verify' && idea.verifyResult !== null && !isSentBack);
+  const hasSentResult = idea.verifyResult !== null && !idea.sentBack;
+  // The problem, and a result that was sent to peers, show as text until Edit is pressed.
+  const isWritten = step === 'relate' || (step === 'verify' && hasSentResult);
   const showsForm = editing.canEdit && (!isWritten || editing.isEditing);
+  const hasPair = idea.beforeMediaId !== null && idea.afterMediaId !== null;
+  const leadsWithPair = hasPair && !showsForm && step !== 'relate';
+  const isSentBack = step === 'verify' && idea.sentBack;
+  const media = <StepMedia idea={idea} step={step} />;
 
   return (
-    <Card testID="current-step">
-      <View style={styles.tight}>
+    <View testID="current-step" style={styles.form}>
+      <View>
         <View style={styles.row}>
-          <Text variant="heading" aria-level={2} style={styles.grow}>
+          <Text
+            variant="title"
+            role="heading"
+            aria-level={2}
+            style={styles.grow}
+          >
             {t(`steps.${step}`)}
           </Text>
           {isWritten && editing.canStart && (
@@ -47,14 +49,12 @@ export function CurrentStep({ idea, step, editor }: Props): ReactElement {
             </View>
           )}
         </View>
-        {idea.can.advance && <Text>{t(`idea.guide.${step}.purpose`)}</Text>}
         {showsForm && (
-          <Text variant="meta">
-            {t('idea.example', { example: t(`idea.guide.${step}.example`) })}
-          </Text>
+          <Text variant="meta">{t(`idea.guide.${step}.purpose`)}</Text>
         )}
       </View>
-      {isSentBack && showsForm && (
+      {leadsWithPair ? <Pictures idea={idea} /> : media}
+      {isSentBack && showsForm && idea.verifyResult !== null && (
         <Banner
           tone="warning"
           icon="corner-up-left"
@@ -68,20 +68,11 @@ export function CurrentStep({ idea, step, editor }: Props): ReactElement {
         <StepContent idea={idea} step={step} />
       )}
       {showsForm && isWritten && <StopEditing editing={editing} />}
-      <StepMedia idea={idea} step={step} />
-      {step === 'relate' && editing.canEdit && (
-        <View style={styles.divided}>
-          <View>
-            <Text variant="title">{t('idea.planTrial')}</Text>
-            <Text variant="meta">{t('idea.planTrialHint')}</Text>
-          </View>
-          <TrialFields editor={editor} optional />
-        </View>
+      {step === 'relate' && editing.canEdit && <PlannedTrial editor={editor} />}
+      {leadsWithPair ? media : <Pictures idea={idea} />}
+      {idea.can.advance && (step !== 'verify' || idea.unmet.length === 0) && (
+        <Payout idea={idea} step={step} />
       )}
-      {step === 'verify' && <Verifiers idea={idea} />}
-      {idea.can.advance && (
-        <Checklist idea={idea} step={step} editor={editor} />
-      )}
-    </Card>
+    </View>
   );
 }

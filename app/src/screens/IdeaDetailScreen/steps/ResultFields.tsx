@@ -1,103 +1,54 @@
 import {
-  costOfUnit,
   describeMeasurement,
-  PERIODS_PER_YEAR,
+  hasBothPhases,
+  roundMean,
+  type Idea,
+  type Series,
 } from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
-import { AmountField } from '../../../components/AmountField';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { ChoiceChips } from '../../../components/ChoiceChips';
 import { DiscardSheet } from '../../../components/DiscardSheet';
 import { MeasuredResult } from '../../../components/MeasuredResult';
-import { TextField } from '../../../components/TextField';
 import { isSameValue } from '../../../helpers/changedFields';
-import { useMe } from '../../../hooks/useMe';
-import {
-  BLANK_MEASUREMENT,
-  readFields,
-  type TypedMeasurement,
-} from '../editing/formValues';
+import { amountText, formatNumber, locale } from '../../../helpers/format';
+import { BLANK_MEASUREMENT, readFields } from '../editing/formValues';
 import { styles } from '../styles';
 import { IdeaTextField, type EditorProps } from './fields';
+import { MeasurementFields } from './MeasurementFields';
+import { OnRequest } from './OnRequest';
 
-const PERIODS = Object.keys(PERIODS_PER_YEAR) as TypedMeasurement['per'][];
-// A reading can be below zero, and the decimal keypad has no minus sign.
-const SIGNED_KEYPAD = Platform.select({
-  ios: 'numbers-and-punctuation',
-  android: 'numeric',
-  default: 'decimal-pad',
-} as const);
-
-function MeasurementFields({
-  editor,
-  typed,
-}: EditorProps & { typed: TypedMeasurement }): ReactElement {
+/** Offers the means of the team's readings, until the form holds them. */
+function MeansOffer({ editor, series }: EditorProps & { series: Series }) {
   const { t } = useTranslation();
-  const { organization } = useMe();
-  const part = (name: Exclude<keyof TypedMeasurement, 'per'>) => ({
-    label: t(`measuring.${name}`),
-    value: typed[name],
-    error: editor.errors[`measurement.${name}`],
-    onChangeText: (text: string) =>
-      editor.set('measurement', { ...typed, [name]: text }),
-  });
-  const hasFrequency = typed.times.trim() !== '';
-  const needsPrice =
-    hasFrequency && costOfUnit(typed.unit.trim(), organization) === null;
-
+  const typed = editor.values.measurement ?? BLANK_MEASUREMENT;
+  const { unit } = series;
+  const before = roundMean(series.before.mean ?? 0);
+  const after = roundMean(series.after.mean ?? 0);
+  const means = { before: amountText(before), after: amountText(after) };
+  if (typed.before === means.before && typed.after === means.after) return null;
+  const withUnit = (mean: number) => `${formatNumber(mean)} ${unit}`.trim();
   return (
-    <>
-      <TextField {...part('what')} placeholder={t('measuring.whatExample')} />
-      <View style={styles.columns}>
-        {(['before', 'after'] as const).map((side) => (
-          <View key={side} style={styles.grow}>
-            <AmountField
-              {...part(side)}
-              inputMode={undefined}
-              keyboardType={SIGNED_KEYPAD}
-            />
-          </View>
-        ))}
-      </View>
-      <TextField
-        {...part('unit')}
-        optional
-        autoCapitalize="none"
-        placeholder={t('measuring.unitExample')}
-      />
-      <AmountField
-        {...part('times')}
-        optional
-        unit={t('measuring.timesUnit')}
-        hint={t('measuring.timesHint')}
-      />
-      {hasFrequency && (
-        <ChoiceChips
-          hideLabel
-          label={t('measuring.period')}
-          options={PERIODS.map((per) => ({
-            value: per,
-            label: t(`measuring.per.${per}`),
-          }))}
-          value={typed.per}
-          onChange={(per) => editor.set('measurement', { ...typed, per })}
-        />
-      )}
-      {(needsPrice || typed.unitCost !== '') && (
-        <AmountField
-          {...part('unitCost')}
-          optional
-          currency={organization.currency}
-        />
-      )}
-    </>
+    <Banner
+      tone="action"
+      icon="activity"
+      message={t('measuring.means', {
+        before: withUnit(before),
+        after: withUnit(after),
+      })}
+      action={{
+        label: t('measuring.useMeans'),
+        onPress: () => editor.set('measurement', { ...typed, ...means, unit }),
+      }}
+    />
   );
 }
 
+type Props = EditorProps & { idea: Idea };
+
 /** The result in words, in numbers, or both. */
-export function ResultFields({ editor }: EditorProps): ReactElement {
+export function ResultFields({ idea, editor }: Props): ReactElement {
   const { t } = useTranslation();
   const typed = editor.values.measurement;
   const { measurement } = readFields(['measurement'], editor.values).fields;
@@ -110,21 +61,41 @@ export function ResultFields({ editor }: EditorProps): ReactElement {
     else setAsking(true);
   }
 
+  const words = (
+    <IdeaTextField
+      editor={editor}
+      name="verifyResult"
+      minLines={2}
+      placeholder={
+        measurement
+          ? describeMeasurement(measurement, undefined, locale)
+          : t('idea.example', { example: t('idea.guide.verify.example') })
+      }
+      hint={typed ? t('measuring.sentenceHint') : undefined}
+    />
+  );
   return (
     <>
+      {idea.readings.series.filter(hasBothPhases).map((series) => (
+        <MeansOffer key={series.unit} editor={editor} series={series} />
+      ))}
       {typed && <MeasurementFields editor={editor} typed={typed} />}
       {measurement && <MeasuredResult measurement={measurement} />}
-      <IdeaTextField
-        editor={editor}
-        name="verifyResult"
-        minLines={2}
-        placeholder={measurement ? describeMeasurement(measurement) : undefined}
-        hint={typed ? t('measuring.sentenceHint') : undefined}
-      />
+      {typed ? (
+        <OnRequest
+          label={t('measuring.addWords')}
+          isNeeded={editor.values.verifyResult !== ''}
+        >
+          {words}
+        </OnRequest>
+      ) : (
+        words
+      )}
       <Button
-        variant={typed ? 'quiet' : 'secondary'}
+        variant="quiet"
         icon={typed ? 'x' : 'bar-chart-2'}
         label={t(typed ? 'measuring.remove' : 'measuring.add')}
+        style={styles.inline}
         onPress={toggle}
       />
       <DiscardSheet

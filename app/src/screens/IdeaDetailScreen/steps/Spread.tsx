@@ -1,6 +1,6 @@
 import type { Idea, LinkedIdea } from '@frontline/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
@@ -8,9 +8,6 @@ import { Panel } from '../../../components/Panel';
 import { StepPill } from '../../../components/StepPill';
 import { Text } from '../../../components/Text';
 import type { RootNavigation } from '../../../constants/routes';
-import { newId } from '../../../helpers/newId';
-import { useDraft } from '../../../hooks/useDraft';
-import { useMe } from '../../../hooks/useMe';
 
 type Props = { idea: Idea };
 
@@ -32,38 +29,42 @@ export function LinkedIdeaRow({
   );
 }
 
-/** Starts a draft that is linked to this idea. */
 export function TryInMyTeam({
   idea,
   variant,
 }: Props & { variant: 'primary' | 'secondary' }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const { teamIds } = useMe();
-  const [draftId, setDraftId] = useState(newId);
-  const draft = useDraft(draftId);
-  const start = () => {
-    draft.save({
-      title: idea.title,
-      relateText: idea.relateText,
-      proposal: idea.proposal ?? idea.experimentText ?? '',
-      teamId: teamIds.find((id) => id !== idea.teamId) ?? teamIds[0] ?? null,
-      sourceIdeaId: idea.id,
-    });
-    navigation.push('NewIdea', { draftId });
-    setDraftId(newId());
-  };
   return (
     <Button
       variant={variant}
       icon="copy"
       label={t('spreading.tryIt')}
-      onPress={start}
+      onPress={() => navigation.push('NewIdea', { sourceIdeaId: idea.id })}
     />
   );
 }
 
-export function Spread({ idea }: Props): ReactElement | null {
+export function StoryButton({
+  idea,
+  variant,
+}: Props & { variant: 'primary' | 'quiet' }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  return (
+    <Button
+      variant={variant}
+      icon="printer"
+      label={t('idea.printStory')}
+      onPress={() => navigation.navigate('Story', { id: idea.id })}
+    />
+  );
+}
+
+export function Spread({
+  idea,
+  offersCopy,
+}: Props & { offersCopy: boolean }): ReactElement | null {
   const { t } = useTranslation();
   if (!idea.can.copy && idea.copies.length === 0) return null;
   return (
@@ -74,8 +75,7 @@ export function Spread({ idea }: Props): ReactElement | null {
       {idea.copies.map((copy) => (
         <LinkedIdeaRow key={copy.id} linked={copy} title={copy.teamName} />
       ))}
-      {/* Everyone else has it as the page's main action. */}
-      {idea.can.copy && idea.can.edit && (
+      {idea.can.copy && offersCopy && (
         <TryInMyTeam idea={idea} variant="secondary" />
       )}
     </Panel>

@@ -5,13 +5,13 @@ import { Result, Trial } from '../../../components/Evidence';
 import { LabelledText } from '../../../components/LabelledText';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import { formatMoney, formatNumber } from '../../../helpers/format';
+import { formatNumber } from '../../../helpers/format';
 import { describeRating, RATED_FIELDS } from '../../../helpers/ratings';
-import { useMe } from '../../../hooks/useMe';
 import { useTeamChoices } from '../../../hooks/useTeamChoices';
 import { colors } from '../../../theme';
 import { FIELDS_OF_STEP, type FormField } from '../editing/formValues';
 import { ReadingsBehind } from '../readings/ReadingsBehind';
+import { Savings } from './Savings';
 
 type Props = { idea: Idea; step: CycleStep };
 
@@ -31,15 +31,15 @@ function Places({ places }: Pick<Idea, 'places'>): ReactElement[] {
 /** What a step holds on the server, for reading. */
 export function StepContent({ idea, step }: Props): ReactElement {
   const { t } = useTranslation();
-  const { currency } = useMe().organization;
-  const { savingsEstimate: savings, hoursInvested: hours } = idea;
+  const { hoursInvested: hours } = idea;
   const show = (name: FormField, text: string | null) => (
     <LabelledText key={name} label={t(`idea.fields.${name}`)} text={text} />
   );
   const isEmpty = FIELDS_OF_STEP[step].every((name) =>
     name === 'places' ? idea.places.length === 0 : idea[name] === null,
   );
-  if (isEmpty) {
+  // A rejected result is read with its attempt, where it says so.
+  if (isEmpty || (step === 'verify' && idea.sentBack)) {
     const isAwaited = step === idea.step;
     return (
       <Text color={colors.textMuted}>
@@ -53,7 +53,8 @@ export function StepContent({ idea, step }: Props): ReactElement {
       return (
         <>
           {show('relateText', idea.relateText)}
-          {show('proposal', idea.proposal)}
+          {idea.proposal !== idea.experimentText &&
+            show('proposal', idea.proposal)}
         </>
       );
     case 'experiment':
@@ -82,10 +83,7 @@ export function StepContent({ idea, step }: Props): ReactElement {
               idea[name] === null ? null : describeRating(name, idea[name]),
             ),
           )}
-          {show(
-            'savingsEstimate',
-            savings === null ? null : formatMoney(savings, currency),
-          )}
+          <Savings idea={idea} />
           {show('hoursInvested', hours === null ? null : formatNumber(hours))}
         </>
       );

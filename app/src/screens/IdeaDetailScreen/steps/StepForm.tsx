@@ -1,5 +1,6 @@
 import type { CycleStep, Idea } from '@frontline/core';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isLocked } from '../editing/edits';
 import { styles } from '../styles';
@@ -16,6 +17,7 @@ import { ReviewFields } from './ReviewFields';
 type Props = EditorProps & { idea: Idea; step: CycleStep };
 
 export function StepForm({ idea, step, editor }: Props): ReactElement {
+  const { t } = useTranslation();
   return (
     <View style={styles.form}>
       {step === 'relate' && (
@@ -32,13 +34,16 @@ export function StepForm({ idea, step, editor }: Props): ReactElement {
         </>
       )}
       {step === 'experiment' && <TrialFields editor={editor} />}
-      {step === 'verify' && <ResultFields editor={editor} />}
+      {step === 'verify' && <ResultFields idea={idea} editor={editor} />}
       {step === 'expand' && (
         <>
           <PlacesField editor={editor} />
           <IdeaTextField
             editor={editor}
             name="expandText"
+            placeholder={t('idea.example', {
+              example: t('idea.guide.expand.example'),
+            })}
             optional
             minLines={2}
           />

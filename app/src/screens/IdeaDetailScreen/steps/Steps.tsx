@@ -5,77 +5,72 @@ import {
   type Idea,
 } from '@frontline/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/Banner';
-import { BeforeAfter } from '../../../components/media/BeforeAfter';
-import { Panel } from '../../../components/Panel';
-import { formatRelativeTime } from '../../../helpers/format';
+import { View } from 'react-native';
 import { ArchiveButton } from '../Archiving';
+import { CorrectSavingsButton } from '../CorrectSavings';
 import { LockedEdits } from '../editing/LockedEdits';
-import { CaptureHost } from '../media/CaptureHost';
+import type { MainActionKind } from '../MainAction';
+import { MeToo } from '../people/MeToo';
 import { HoldCheck } from '../peers/HoldCheck';
 import { Questions } from '../peers/Questions';
 import { RaiseConcernButton } from '../peers/RaiseConcernButton';
-import { MeToo } from '../people/MeToo';
 import { ReadingsPanel } from '../readings/ReadingsPanel';
 import { NextTask } from '../tasks/NextTask';
 import { Attempts, RejectNotice } from './Attempts';
 import { CurrentStep } from './CurrentStep';
 import { EarlierStep } from './EarlierStep';
 import type { EditorProps } from './fields';
-import { LinkedIdeaRow, Spread } from './Spread';
+import { Original } from './Original';
+import { Pictures } from './Pictures';
+import { Spread, StoryButton } from './Spread';
+import { Verifiers } from './Verifiers';
 
-type Props = EditorProps & { idea: Idea };
+type Props = EditorProps & { idea: Idea; mainAction: MainActionKind | null };
 
-/** The current step first, then the earlier ones. */
-export function Steps({ idea, editor }: Props): ReactElement {
-  const { t } = useTranslation();
-  const reached = idea.archived?.step ?? idea.step;
+/** What is to be done now, then what happened before, then the rare actions. */
+export function Steps({ idea, editor, mainAction }: Props): ReactElement {
+  const { step, archived, voting } = idea;
+  const reached = archived?.step ?? step;
   const earlier = CYCLE_STEPS.filter(
-    (step) => hasPassed(reached, step) || (idea.archived && step === reached),
+    (each) => hasPassed(reached, each) || (archived && each === reached),
   );
+  const isWithPeers = idea.verifyResult !== null && !idea.sentBack;
   return (
-    <CaptureHost>
-      <NextTask idea={idea} />
-      <HoldCheck idea={idea} />
+    <>
       {editor.locked.length > 0 && <LockedEdits editor={editor} />}
-      {idea.step === 'experiment' && <RejectNotice attempts={idea.attempts} />}
-      {idea.stalled && idea.can.advance && (
-        <Banner
-          tone="warning"
-          icon="clock"
-          message={t('idea.stalledHint', {
-            when: formatRelativeTime(idea.updatedAt),
-          })}
-        />
+      <NextTask idea={idea} />
+      {step === 'experiment' && <RejectNotice attempts={idea.attempts} />}
+      {isCycleStep(step) ? (
+        <CurrentStep key={step} idea={idea} step={step} editor={editor} />
+      ) : (
+        <Pictures idea={idea} />
       )}
-      {isCycleStep(idea.step) && (
-        <CurrentStep
-          key={idea.step}
-          idea={idea}
-          step={idea.step}
-          editor={editor}
-        />
+      {step === 'done' && mainAction !== 'story' && (
+        <StoryButton idea={idea} variant="quiet" />
       )}
+      <HoldCheck idea={idea} />
       <Questions idea={idea} />
+      {step === 'verify' && (isWithPeers || voting.tooFewVerifiers) && (
+        <Verifiers idea={idea} />
+      )}
       <MeToo idea={idea} />
       <ReadingsPanel idea={idea} />
-      <BeforeAfter media={idea.media} />
-      {earlier.map((step) => (
-        <EarlierStep key={step} idea={idea} step={step} editor={editor} />
+      {idea.source && (
+        <Original
+          source={idea.source}
+          isBrief={hasPassed(reached, 'experiment')}
+        />
+      )}
+      {earlier.map((each) => (
+        <EarlierStep key={each} idea={idea} step={each} editor={editor} />
       ))}
       <Attempts idea={idea} />
-      {idea.source && (
-        <Panel>
-          <LinkedIdeaRow
-            linked={idea.source}
-            title={t('spreading.source', { team: idea.source.teamName })}
-          />
-        </Panel>
-      )}
-      <Spread idea={idea} />
-      <RaiseConcernButton idea={idea} />
-      {idea.can.archive && <ArchiveButton idea={idea} />}
-    </CaptureHost>
+      <Spread idea={idea} offersCopy={mainAction !== 'copy'} />
+      <View>
+        <RaiseConcernButton idea={idea} />
+        {idea.can.correctSavings && <CorrectSavingsButton idea={idea} />}
+        {idea.can.archive && <ArchiveButton idea={idea} />}
+      </View>
+    </>
   );
 }

@@ -1,6 +1,8 @@
+import { queryTrialDate } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Banner } from '../../../components/Banner';
 import { Chip } from '../../../components/Chip';
 import { DateField } from '../../../components/DateField';
 import { SelectField } from '../../../components/SelectField';
@@ -44,6 +46,7 @@ export function TrialFields({
 }: EditorProps & { optional?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { experimentDate } = editor.values;
+  const query = queryTrialDate(experimentDate, daysAgo(0));
   return (
     <>
       <IdeaTextField
@@ -51,6 +54,9 @@ export function TrialFields({
         name="experimentText"
         optional={optional}
         minLines={optional ? 2 : 3}
+        placeholder={t('idea.example', {
+          example: t('idea.guide.experiment.example'),
+        })}
       />
       <DateField
         label={t('idea.fields.experimentDate')}
@@ -59,7 +65,8 @@ export function TrialFields({
         error={editor.errors.experimentDate}
         onChange={(date) => editor.set('experimentDate', date ?? '')}
       />
-      {experimentDate === '' && (
+      {query && <Banner tone="warning" icon="help-circle" message={query} />}
+      {(experimentDate === '' || query) && (
         <View style={styles.wrap}>
           {(['today', 'yesterday'] as const).map((day, days) => (
             <Chip
