@@ -77,7 +77,10 @@ export const commentsApi = baseApi.injectEndpoints({
         url: `/admin/comments/${id}/removal`,
         data: { reason },
       }),
-      invalidatesTags: commentsOfIdea,
+      invalidatesTags: (_reply, _error, { ideaId }) => [
+        { type: 'Comments', id: ideaId },
+        'Reports',
+      ],
     }),
     react: build.mutation<unknown, Target & ReactionBody>({
       query: ({ id, emoji, mine }) => ({

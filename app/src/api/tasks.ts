@@ -1,10 +1,18 @@
-import type { NewTaskBody, Page, Task, TaskChangeBody } from '@frontline/core';
+import type {
+  DeclineTaskBody,
+  TakeTaskBody,
+  NewTaskBody,
+  Page,
+  Task,
+  TaskChangeBody,
+} from '@frontline/core';
 import { baseApi } from './baseApi';
 
 type Target = { id: string; ideaId: string };
 
 const taskLists = (_reply: unknown, _error: unknown, { ideaId }: Target) => [
   { type: 'Tasks' as const, id: ideaId },
+  { type: 'Idea' as const, id: ideaId },
   'YourTurn' as const,
   'Board' as const,
 ];
@@ -24,6 +32,8 @@ export const {
   useAddTaskMutation,
   useChangeTaskMutation,
   useDeleteTaskMutation,
+  useTakeTaskMutation,
+  useDeclineTaskMutation,
 } = listApi.injectEndpoints({
   endpoints: (build) => ({
     addTask: build.mutation<Task, Target & NewTaskBody>({
@@ -53,6 +63,22 @@ export const {
         );
         queryFulfilled.catch(undo);
       },
+      invalidatesTags: taskLists,
+    }),
+    takeTask: build.mutation<Task, Target & TakeTaskBody>({
+      query: ({ id, promisedDate }) => ({
+        method: 'POST',
+        url: `/tasks/${id}/take`,
+        data: { promisedDate },
+      }),
+      invalidatesTags: taskLists,
+    }),
+    declineTask: build.mutation<Task, Target & DeclineTaskBody>({
+      query: ({ id, reason }) => ({
+        method: 'POST',
+        url: `/tasks/${id}/decline`,
+        data: { reason },
+      }),
       invalidatesTags: taskLists,
     }),
     deleteTask: build.mutation<unknown, Target>({

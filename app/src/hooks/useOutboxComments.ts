@@ -24,7 +24,8 @@ export type UnsentComment = {
 };
 
 type CommentActions = {
-  send: (text: string, mentionIds?: string[]) => void;
+  /** Gives the new comment's id. */
+  send: (text: string, mentionIds?: string[]) => string;
   edit: (id: string, text: string, mentionIds?: string[]) => void;
   retry: () => void;
   /** Takes a comment back, whether or not it has been sent. */
@@ -80,16 +81,13 @@ export function useOutboxComments(
 
   const actions = useMemo<CommentActions>(
     () => ({
-      send: (text, mentionIds = []) =>
+      send(text, mentionIds = []) {
+        const id = newId();
         dispatch(
-          commentQueued({
-            id: newId(),
-            ideaId,
-            text,
-            mentionIds,
-            now: Date.now(),
-          }),
-        ),
+          commentQueued({ id, ideaId, text, mentionIds, now: Date.now() }),
+        );
+        return id;
+      },
       edit: (id, text, mentionIds = []) =>
         dispatch(commentEdited({ id, text, mentionIds })),
       retry: () => dispatch(ideaRetried(ideaId)),

@@ -6,14 +6,15 @@ import { useGetYourTurnQuery } from '../../api/discovery';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
+import { Text } from '../../components/Text';
 import type { RootNavigation } from '../../constants/routes';
-import { formatDay } from '../../helpers/format';
 import { spacing } from '../../theme';
+import { DueTaskRow } from '../IdeaDetailScreen/tasks/DueTaskRow';
 
 // More would push the Feed itself off a phone's screen.
 const SHOWN_AT_FIRST = 2;
 
-/** What is waiting for this person: votes, tasks, and ideas that can advance. */
+/** What is waiting for this person: tasks, checks of done ideas, and ideas that can advance. */
 export function YourTurn(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
@@ -22,31 +23,29 @@ export function YourTurn(): ReactElement | null {
   if (!turn) return null;
 
   const rows = [
-    turn.votesOwed > 0 && (
-      <ListRow
-        key="votes"
-        icon="check-circle"
-        tone="accent"
-        title={t('feed.votesOwed', { count: turn.votesOwed })}
-        subtitle={t('feed.votesOwedHint')}
-        onPress={() => navigation.navigate('VerificationQueue')}
-      />
-    ),
-    ...turn.tasks.map(({ id, text, dueDate, ideaId, ideaTitle }) => (
-      <ListRow
-        key={id}
-        icon="check-square"
-        tone="warning"
-        title={text}
-        subtitleLines={1}
-        subtitle={
-          dueDate
-            ? t('feed.taskDue', { date: formatDay(dueDate), idea: ideaTitle })
-            : ideaTitle
+    ...turn.tasks.map((task) => (
+      <DueTaskRow
+        key={task.id}
+        task={task}
+        holder={
+          task.team && !task.assignee
+            ? t('tasks.askedOf', { team: task.team.name })
+            : undefined
         }
         onPress={() =>
-          navigation.navigate('IdeaDetail', { id: ideaId, focus: 'tasks' })
+          navigation.navigate('IdeaDetail', { id: task.ideaId, focus: 'tasks' })
         }
+      />
+    )),
+    ...turn.checksOwed.map(({ id, title }) => (
+      <ListRow
+        key={id}
+        icon="eye"
+        tone="accent"
+        title={t('feed.checkOwed')}
+        subtitle={title}
+        subtitleLines={1}
+        onPress={() => navigation.navigate('IdeaDetail', { id })}
       />
     )),
     ...turn.readyIdeas.map(({ id, title }) => (
@@ -59,7 +58,7 @@ export function YourTurn(): ReactElement | null {
         onPress={() => navigation.navigate('IdeaDetail', { id })}
       />
     )),
-  ].filter(Boolean);
+  ];
   if (rows.length === 0) return null;
 
   const hidden = rows.length - SHOWN_AT_FIRST;
@@ -82,6 +81,9 @@ export function YourTurn(): ReactElement | null {
       }
     >
       <View>{expanded ? rows : rows.slice(0, SHOWN_AT_FIRST)}</View>
+      {expanded && turn.hasMoreTasks && (
+        <Text variant="meta">{t('tasks.moreToCome')}</Text>
+      )}
     </Panel>
   );
 }

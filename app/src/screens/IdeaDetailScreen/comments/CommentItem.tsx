@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
+import { ReportSheet } from '../../../components/Report';
 import { Text } from '../../../components/Text';
 import { formatRelativeTime } from '../../../helpers/format';
 import { useMe } from '../../../hooks/useMe';
 import { useOnline } from '../../../hooks/useOnline';
 import { colors } from '../../../theme';
+import { Attachments } from '../media/Attachments';
 import { CommentEditor } from './CommentEditor';
 import { CommentFrame } from './CommentFrame';
-import { splitAtMentions } from './mentions';
+import { CommentText } from './CommentText';
 import { Reactions } from './Reactions';
 import { RemovalSheet } from './RemovalSheet';
 import { styles } from './styles';
@@ -25,7 +27,7 @@ type Props = {
   onReply: (author: Person) => void;
 };
 
-type Mode = 'reading' | 'choosing' | 'removing';
+type Mode = 'reading' | 'choosing' | 'removing' | 'reporting';
 
 export function CommentItem({
   idea,
@@ -54,6 +56,15 @@ export function CommentItem({
       </CommentFrame>
     );
   }
+  const files = (
+    <Attachments
+      ideaId={idea.id}
+      parent={{ type: 'comment', id }}
+      media={comment.media}
+      canAdd={can.comment && editing.original !== undefined}
+      addLabel={t('comments.attach')}
+    />
+  );
   if (editing.original !== undefined) {
     return (
       <CommentFrame author={author} when={when}>
@@ -63,6 +74,7 @@ export function CommentItem({
           original={editing.original}
           onClose={editing.stop}
         />
+        {files}
       </CommentFrame>
     );
   }
@@ -73,14 +85,13 @@ export function CommentItem({
     close();
     act();
   };
-  const names = mentions.map(({ displayName }) => displayName);
   return (
     <CommentFrame
       author={author}
       when={when}
       isNew={isNew}
       corner={
-        (can.comment || can.moderate) && (
+        (can.comment || can.moderate || !isMine) && (
           <IconButton
             icon={isChoosing ? 'chevron-up' : 'more-horizontal'}
             color={colors.textMuted}
@@ -90,17 +101,8 @@ export function CommentItem({
         )
       }
     >
-      <Text selectable>
-        {splitAtMentions(text, names).map((part, place) =>
-          place % 2 === 0 ? (
-            part
-          ) : (
-            <Text key={place} variant="strong" color={colors.action}>
-              {part}
-            </Text>
-          ),
-        )}
-      </Text>
+      <CommentText text={text} mentions={mentions} />
+      {files}
       <Reactions
         comment={comment}
         showAll={isChoosing && can.comment && online}
@@ -143,7 +145,19 @@ export function CommentItem({
               onPress={() => setMode('removing')}
             />
           )}
+          {!isMine && !can.moderate && (
+            <Button
+              icon="flag"
+              label={t('reports.report')}
+              variant="quiet"
+              disabled={!online}
+              onPress={() => setMode('reporting')}
+            />
+          )}
         </View>
+      )}
+      {mode === 'reporting' && (
+        <ReportSheet targetType="comment" targetId={id} onClose={close} />
       )}
       {mode === 'removing' && (
         <RemovalSheet comment={comment} onClose={close} />

@@ -12,7 +12,8 @@ import { useOutboxComments } from '../../../hooks/useOutboxComments';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { colors } from '../../../theme';
 import { CommentItem } from './CommentItem';
-import { Composer, type ComposerRef } from './Composer';
+import type { ComposerRef } from './Composer';
+import { NewComment } from './NewComment';
 import { styles } from './styles';
 import { UnsentItem } from './UnsentItem';
 import { WithdrawSheet } from './WithdrawSheet';
@@ -45,14 +46,7 @@ export function CommentsPanel({ idea, lastSeenAt }: Props): ReactElement {
 
   return (
     <View style={styles.thread}>
-      {idea.can.comment && (
-        <Composer
-          ref={composer}
-          id={idea.id}
-          people={idea.people}
-          onSubmit={outbox.send}
-        />
-      )}
+      <NewComment ref={composer} idea={idea} onSend={outbox.send} />
       {[...outbox.unsent].reverse().map((comment) => (
         <UnsentItem
           key={comment.id}

@@ -22,9 +22,11 @@ import { useSavedFields } from '../../../hooks/useSavedFields';
 import { spacing } from '../../../theme';
 import {
   completeMention,
+  directionOf,
   idsMentionedIn,
   mentionOf,
   queryAfterEdit,
+  splitAtMentions,
   type Mentioned,
   type MentionQuery,
 } from './mentions';
@@ -41,6 +43,9 @@ type Props = {
   /** Throws to keep the text and show why. */
   onSubmit: (text: string, mentionIds: string[]) => unknown;
   editing?: { text: string; mentioned: Mentioned; onClose: () => void };
+  attachButton?: ReactElement;
+  /** Sent when nothing is typed. Given while there are files, which say enough. */
+  inPlaceOfText?: string;
   ref?: Ref<ComposerRef>;
 };
 
@@ -49,6 +54,8 @@ export function Composer({
   people,
   onSubmit,
   editing,
+  attachButton,
+  inPlaceOfText,
   ref,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -95,7 +102,10 @@ export function Composer({
 
   async function submit() {
     const mentionIds = idsMentionedIn(text, mentioned);
-    const body = commentEditBodySchema.safeParse({ text, mentionIds });
+    const body = commentEditBodySchema.safeParse({
+      text: length > 0 ? text : inPlaceOfText,
+      mentionIds,
+    });
     if (!body.success) return setError(body.error.issues[0]?.message);
     setBusy(true);
     try {
@@ -108,10 +118,15 @@ export function Composer({
     }
   }
 
+  // A browser would otherwise take the direction from a name at the head of the text.
+  const direction = {
+    dir: directionOf(splitAtMentions(text, Object.values(mentioned))),
+  };
   const label = t(editing ? 'comments.editLabel' : 'comments.write');
   return (
     <View style={styles.composer}>
       <TextField
+        {...direction}
         ref={input}
         multiline
         minLines={2}
@@ -138,6 +153,7 @@ export function Composer({
         />
       )}
       <View style={styles.buttons}>
+        {attachButton}
         <IconButton
           icon="at-sign"
           label={t('comments.mention')}
@@ -153,7 +169,7 @@ export function Composer({
         <Button
           icon={editing ? undefined : 'send'}
           label={t(editing ? 'common.save' : 'comments.send')}
-          disabled={length === 0}
+          disabled={length === 0 && !inPlaceOfText}
           busy={busy}
           onPress={submit}
         />

@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useMe } from '../../../hooks/useMe';
 import { colors, radii, shadow, spacing } from '../../../theme';
+import { describeColleague } from '../people/describeColleague';
 
 const SHOWN = 3;
 
@@ -17,7 +18,7 @@ type Props = {
   onPick: (person: Person) => void;
 };
 
-/** The idea's own people come first, and are there offline too. */
+/** The idea's own people come first, and are there offline too. Whoever has never signed in comes last. */
 export function MentionSuggestions({
   people,
   words,
@@ -26,15 +27,27 @@ export function MentionSuggestions({
   const { t } = useTranslation();
   const me = useMe();
   const { data } = useFindColleaguesQuery(useDebounced(words.trim()));
-  const others = (data?.items ?? []).filter(
-    ({ id }) => !people.some((person) => person.id === id),
-  );
-  const matches = [
-    ...people
-      .filter(({ active }) => active)
-      .map((person) => ({ person, where: t('comments.onIdea') })),
-    ...others.map((person) => ({ person, where: person.teamNames.join(', ') })),
-  ]
+  const found = data?.items ?? [];
+  const own = people
+    .filter(({ active }) => active)
+    .map((person) => {
+      const known = found.find(({ id }) => id === person.id);
+      const where = t('comments.onIdea');
+      return {
+        person,
+        where: known ? describeColleague(known, where) : where,
+        isAbsent: known?.hasSignedIn === false,
+      };
+    });
+  const others = found
+    .filter(({ id }) => !people.some((person) => person.id === id))
+    .map((person) => ({
+      person,
+      where: describeColleague(person),
+      isAbsent: !person.hasSignedIn,
+    }));
+  const matches = [...own, ...others]
+    .sort((a, b) => Number(a.isAbsent) - Number(b.isAbsent))
     .filter(
       ({ person }) =>
         person.id !== me.id &&

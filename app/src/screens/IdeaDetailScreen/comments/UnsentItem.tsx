@@ -10,7 +10,9 @@ import { formatRelativeTime } from '../../../helpers/format';
 import { useMe } from '../../../hooks/useMe';
 import type { UnsentComment } from '../../../hooks/useOutboxComments';
 import { colors } from '../../../theme';
+import { Attachments } from '../media/Attachments';
 import { CommentFrame } from './CommentFrame';
+import { CommentText } from './CommentText';
 import { Composer } from './Composer';
 import { styles } from './styles';
 import { useCommentEditing } from './useCommentEditing';
@@ -45,7 +47,7 @@ export function UnsentItem({
   useAnnouncement(refusal ?? undefined);
   // The outbox has ids but no names, so an edit keeps the mentions unless it drops every `@`.
   const keptIn = (edited: string) =>
-    edited.includes('@') ? comment.mentionIds : [];
+    /[@＠]/.test(edited) ? comment.mentionIds : [];
 
   return (
     <CommentFrame author={me} when={formatRelativeTime(comment.createdAt)}>
@@ -59,8 +61,14 @@ export function UnsentItem({
           }
         />
       ) : (
-        <Text selectable>{text}</Text>
+        <CommentText
+          text={text}
+          mentions={idea.people.filter((person) =>
+            comment.mentionIds.includes(person.id),
+          )}
+        />
       )}
+      <Attachments ideaId={idea.id} parent={{ type: 'comment', id }} />
       <View style={styles.actions}>
         <Pill label={t(`comments.status.${status}`)} {...APPEARANCE[status]} />
       </View>

@@ -10,10 +10,22 @@ import { SearchField } from '../../../components/SearchField';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useDebounced } from '../../../hooks/useDebounced';
+import { describeColleague } from './describeColleague';
 
-type Props = { except: Person[]; onChoose: (person: Person) => void };
+type Props = {
+  label?: string;
+  except: Person[];
+  /** Other matches for the same words, such as teams. */
+  rowsBefore?: (words: string) => ReactElement[];
+  onChoose: (person: Person) => void;
+};
 
-export function ColleagueSearch({ except, onChoose }: Props): ReactElement {
+export function ColleagueSearch({
+  label,
+  except,
+  rowsBefore,
+  onChoose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const words = useDebounced(text.trim());
@@ -23,15 +35,17 @@ export function ColleagueSearch({ except, onChoose }: Props): ReactElement {
   const found = data?.items.filter(
     ({ id }) => !except.some((person) => person.id === id),
   );
+  const otherRows = rowsBefore?.(text.trim()) ?? [];
 
   return (
     <>
       <SearchField
-        label={t('people.search')}
+        label={label ?? t('people.search')}
         value={text}
         onChangeText={setText}
       />
       <View style={styles.results}>
+        {otherRows}
         <ErrorNotice error={error} onRetry={refetch} />
         {!found && !error && <Skeleton count={2} />}
         {found?.map((colleague) => (
@@ -39,11 +53,11 @@ export function ColleagueSearch({ except, onChoose }: Props): ReactElement {
             key={colleague.id}
             leading={<Avatar person={colleague} size={40} />}
             title={colleague.displayName}
-            subtitle={colleague.teamNames.join(', ')}
+            subtitle={describeColleague(colleague)}
             onPress={() => onChoose(colleague)}
           />
         ))}
-        {found?.length === 0 && (
+        {found?.length === 0 && otherRows.length === 0 && (
           <Text variant="meta">
             {t(words ? 'common.noMatches' : 'people.nobodyElse')}
           </Text>

@@ -2,80 +2,99 @@ import type { Task } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useChangeTaskMutation } from '../../../api/tasks';
 import { Checkbox } from '../../../components/Checkbox';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
-import { formatCalendarDate, toCalendarDate } from '../../../helpers/format';
-import { useMe } from '../../../hooks/useMe';
+import { errorMessage } from '../../../helpers/errorMessage';
+import { showToast } from '../../../helpers/toast';
+import { useOnline } from '../../../hooks/useOnline';
 import { colors, spacing } from '../../../theme';
+import { TaskAnswers } from './TaskAnswers';
+import { useTaskWords } from './useTaskWords';
 
-type Props = {
-  task: Task;
-  disabled: boolean;
-  onTick: (done: boolean) => void;
-  onEdit?: () => void;
-};
+type Props = { task: Task; onEdit: (task: Task) => void };
 
-function urgencyOf(dueDate: string) {
-  const today = toCalendarDate(new Date());
-  if (dueDate === today)
-    return { words: 'tasks.dueToday', color: colors.warning } as const;
-  if (dueDate < today)
-    return { words: 'tasks.overdue', color: colors.danger } as const;
-  return { words: 'tasks.due', color: colors.textMuted } as const;
-}
-
-export function TaskRow({
-  task,
-  disabled,
-  onTick,
-  onEdit,
-}: Props): ReactElement {
+export function TaskRow({ task, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
-  const { text, assignee, dueDate, done } = task;
-  const isMine = useMe().id === assignee?.id;
-  const owner = isMine
-    ? t('tasks.you')
-    : (assignee?.displayName ?? t('tasks.nobody'));
-  const urgency = dueDate && !done ? urgencyOf(dueDate) : undefined;
-  const due =
-    urgency &&
-    dueDate &&
-    t(urgency.words, { date: formatCalendarDate(dueDate) });
+  const online = useOnline();
+  const words = useTaskWords();
+  const [changeTask] = useChangeTaskMutation();
+  const { id, ideaId, text, done, can, askedBy, declined } = task;
+  const holder =
+    done && task.team && !task.assignee ? task.team.name : words.holder(task);
+  const day = done ? undefined : words.day(task);
+  // Someone who can edit their own task needs no second set of buttons for it.
+  const showsAnswers = can.answer && (!can.edit || task.team !== null);
+
+  function remark(): string | false {
+    if (done) return false;
+    if (declined) {
+      const { by, reason } = declined;
+      return reason
+        ? t('tasks.declinedBecause', { name: by.displayName, reason })
+        : t('tasks.declinedBy', { name: by.displayName });
+    }
+    if (showsAnswers && askedBy)
+      return t('tasks.askedBy', { name: askedBy.displayName });
+    const isTakenByOther =
+      task.taken && !can.answer && askedBy?.id !== task.assigneeId;
+    return isTakenByOther && !task.promisedDate && t('tasks.taken');
+  }
+  const note = remark();
+
+  // A ticked task may leave the screen before the server answers, so a refusal is a toast.
+  async function tick(isDone: boolean) {
+    const { error } = await changeTask({
+      id,
+      ideaId,
+      change: { done: isDone },
+    });
+    if (error) showToast(errorMessage(error), 'error');
+  }
 
   return (
-    <View style={styles.row}>
-      <Checkbox
-        label={[text, owner, due].filter(Boolean).join(', ')}
-        checked={done}
-        disabled={disabled}
-        onChange={onTick}
-        style={styles.box}
-      >
-        <Text style={done && styles.done}>{text}</Text>
-        <Text variant="meta">
-          {owner}
-          {due ? (
-            <Text variant="meta" color={urgency?.color}>
-              {` · ${due}`}
+    <View style={showsAnswers && styles.asked}>
+      <View style={styles.row}>
+        <Checkbox
+          label={[text, holder, day?.text, note].filter(Boolean).join(', ')}
+          checked={done}
+          disabled={!can.finish || !online}
+          onChange={tick}
+          style={styles.box}
+        >
+          <Text style={done && styles.done}>{text}</Text>
+          <Text variant="meta">
+            {holder}
+            {day && (
+              <Text variant="meta" color={day.color}>
+                {` · ${day.text}`}
+              </Text>
+            )}
+          </Text>
+          {note && (
+            <Text variant="meta" color={declined ? colors.danger : undefined}>
+              {note}
             </Text>
-          ) : null}
-        </Text>
-      </Checkbox>
-      {onEdit && (
-        <IconButton
-          icon="edit-2"
-          color={colors.textMuted}
-          label={t('tasks.edit', { text })}
-          disabled={disabled}
-          onPress={onEdit}
-        />
-      )}
+          )}
+        </Checkbox>
+        {can.edit && (
+          <IconButton
+            icon="edit-2"
+            color={colors.textMuted}
+            label={t('tasks.edit', { text })}
+            disabled={!online}
+            onPress={() => onEdit(task)}
+          />
+        )}
+      </View>
+      {showsAnswers && <TaskAnswers task={task} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  asked: { paddingBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   box: { flex: 1, paddingVertical: spacing.sm },
   done: { color: colors.textMuted, textDecorationLine: 'line-through' },

@@ -1,37 +1,29 @@
-import type { Idea, Task } from '@frontline/core';
+import type { Task } from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDeleteTaskMutation } from '../../../api/tasks';
 import { Button } from '../../../components/Button';
-import { ChoiceChips } from '../../../components/ChoiceChips';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { DateField } from '../../../components/DateField';
 import { FormTextField } from '../../../components/FormTextField';
 import { RequestSheet } from '../../../components/RequestSheet';
 import { UnansweredNotice } from '../../../components/UnansweredNotice';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
-import { useTaskForm } from './useTaskForm';
+import { HolderField } from './HolderField';
+import { useTaskForm, type TaskIdea } from './useTaskForm';
 
-const NOBODY = 'nobody';
-
-type Props = { idea: Idea; task?: Task; onClose: () => void };
+type Props = { idea: TaskIdea; task?: Task; onClose: () => void };
 
 /** Adds a task, or changes or deletes the given one. */
 export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { control, keepText, save, request, creation, twoVersions } =
+  const { control, holder, keepText, save, request, creation, twoVersions } =
     useTaskForm(idea, task, onClose);
   const { isDirty } = useFormState({ control });
   const offlineReason = useOfflineReason();
   const [deleteTask] = useDeleteTaskMutation();
   const [isAsking, setIsAsking] = useState(false);
-  const assignees = [
-    ...idea.people
-      .filter(({ active }) => active)
-      .map(({ id, displayName }) => ({ value: id, label: displayName })),
-    { value: NOBODY, label: t('tasks.nobody') },
-  ];
 
   // Keep a new task's text. Drop an abandoned edit, which would hide a colleague's later change.
   const close = () => {
@@ -64,17 +56,10 @@ export function TaskSheet({ idea, task, onClose }: Props): ReactElement {
         autoFocus={!task}
         onChangeText={keepText}
       />
-      <Controller
-        control={control}
-        name="assigneeId"
-        render={({ field }) => (
-          <ChoiceChips
-            label={t('tasks.assignee')}
-            options={assignees}
-            value={field.value ?? NOBODY}
-            onChange={(id) => field.onChange(id === NOBODY ? null : id)}
-          />
-        )}
+      <HolderField
+        {...holder}
+        people={idea.people.filter(({ active }) => active !== false)}
+        mayAskOthers={idea.step !== 'draft'}
       />
       <Controller
         control={control}

@@ -1,13 +1,14 @@
-import type { Idea, Task } from '@frontline/core';
+import { mayGiveTask, type Idea, type Task } from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useChangeTaskMutation, useGetTasksQuery } from '../../../api/tasks';
+import { useGetTasksQuery } from '../../../api/tasks';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Panel } from '../../../components/Panel';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
+import { useMe } from '../../../hooks/useMe';
 import { useOnline } from '../../../hooks/useOnline';
 import { TaskRow } from './TaskRow';
 import { TaskSheet } from './TaskSheet';
@@ -18,17 +19,16 @@ export function TasksPanel({ idea }: Props): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();
   const { currentData, error, refetch } = useGetTasksQuery(idea.id);
-  const [changeTask, changing] = useChangeTaskMutation();
   const [editing, setEditing] = useState<{ task?: Task }>();
   const tasks = currentData?.items;
-  const canEdit = idea.can.edit;
-  if (!canEdit && !tasks?.length) return null;
+  const mayGive = mayGiveTask(useMe(), idea);
+  if (!mayGive && !tasks?.length) return null;
 
   return (
     <Panel
       title={t('tasks.title')}
       action={
-        canEdit && (
+        mayGive && (
           <Button
             variant="quiet"
             icon="plus"
@@ -58,16 +58,11 @@ export function TasksPanel({ idea }: Props): ReactElement | null {
             <TaskRow
               key={task.id}
               task={task}
-              disabled={!canEdit || !online}
-              onTick={(done) =>
-                changeTask({ id: task.id, ideaId: idea.id, change: { done } })
-              }
-              onEdit={canEdit ? () => setEditing({ task }) : undefined}
+              onEdit={() => setEditing({ task })}
             />
           ))}
         </View>
       )}
-      <ErrorNotice error={changing.error} />
       {editing && (
         <TaskSheet
           idea={idea}

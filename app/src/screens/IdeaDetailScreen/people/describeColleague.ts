@@ -1,0 +1,12 @@
+import { isolated, type Colleague } from '@frontline/core';
+import { t } from 'i18next';
+
+/** What tells a colleague from a namesake, and whether anyone is there to read a notice. */
+export function describeColleague(
+  { teamNames, email, hasSignedIn }: Colleague,
+  where: string = teamNames.map(isolated).join(', '),
+): string {
+  return [where, email, !hasSignedIn && t('people.neverSignedIn')]
+    .filter(Boolean)
+    .join(' · ');
+}
