@@ -1,6 +1,7 @@
 import {
   completeMention,
   idsMentionedIn,
+  keepDirections,
   queryAfterEdit,
   splitAtMentions,
 } from '../src/screens/IdeaDetailScreen/comments/mentions';
@@ -12,6 +13,9 @@ test.each([
   ['Hi @An, thanks', 'Hi @Ana, thanks', 'Ana'],
   ['Hi @Ana', 'Hi @An', 'An'],
   ['ana', 'ana@', undefined],
+  ['', '＠', ''],
+  ['確認して@', '確認して@田中', '田中'],
+  ['＠田中　', '＠田中　太', '田中　太'],
   ['Meet @', 'Meet @ ', undefined],
   ['@Ana Ruiz', '@Ana Ruiz ', undefined],
 ])('changing %j to %j searches for %j', (before, after, words) => {
@@ -37,4 +41,14 @@ test('a name is text, never a pattern', () => {
     '@J. (night)',
     ' or @Jo',
   ]);
+});
+
+test.each([
+  ['@محمد please check', ['\u200E', '\u2068@محمد\u2069', ' please check']],
+  ['@John شكرا', ['\u200F', '\u2068@John\u2069', ' شكرا']],
+  ['@John thanks', ['', '@John', ' thanks']],
+])('%j runs in the direction of its own words', (text, parts) => {
+  expect(keepDirections(splitAtMentions(text, ['محمد', 'John']))).toEqual(
+    parts,
+  );
 });

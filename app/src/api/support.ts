@@ -1,6 +1,6 @@
 import type { Support } from '@frontline/core';
 import { toApiError } from '../helpers/apiError';
-import { baseApi, type ApiThunk } from './baseApi';
+import { baseApi, type ApiState, type ApiThunk } from './baseApi';
 import { refreshCard } from './cards';
 import { request } from './client';
 import { feedApi } from './feed';
@@ -27,11 +27,16 @@ function sendSupport({ ideaId, mine }: Choice): ApiThunk<Support> {
 export const { useSetSupportMutation } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     setSupport: build.mutation<Support, Choice>({
-      queryFn: (choice, { dispatch }) =>
-        dispatch(sendSupport(choice)).then(
-          (data: Support) => ({ data }),
-          (error: unknown) => ({ error: toApiError(error) }),
-        ),
+      async queryFn(choice, { dispatch, getState }) {
+        const state = getState as () => ApiState;
+        try {
+          return {
+            data: await sendSupport(choice)(dispatch, state, undefined),
+          };
+        } catch (error) {
+          return { error: toApiError(error) };
+        }
+      },
       invalidatesTags: (_reply, _error, { ideaId }) => [
         { type: 'Idea', id: ideaId },
       ],

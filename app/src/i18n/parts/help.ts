@@ -1,6 +1,6 @@
 export const help = {
   tasks: {
-    empty:
+    noneYet:
       'Share out the small jobs, or ask another team. Tasks never hold up a step, and move no points.',
     next: 'Next task',
     more_one: '{{count}} more',
@@ -48,8 +48,14 @@ export const help = {
   },
   people: {
     neverSignedIn: 'Has not signed in yet',
-    makeRoom:
-      'This idea is full. Someone has to leave before another can join.',
+    makeRoom: 'This idea is full. To accept, remove someone first.',
+    authorMakesRoom:
+      'This idea is full. Someone has to leave, or be removed by the author.',
+    askedAdmins:
+      'You have asked to join. Nobody on this idea is active, so an admin will answer.',
+    askedWhileFull:
+      'You have asked to join. The idea is full, so its people have to make room first.',
+    declineTold: 'They are told, and can ask again.',
   },
   support: {
     meToo: 'Me too',

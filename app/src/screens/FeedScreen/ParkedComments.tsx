@@ -12,22 +12,24 @@ export function ParkedComments(): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
   const parked = useAppSelector((state) =>
     selectQueue(state).find(
-      ({ kind, refusal }) => kind === 'comment' && refusal !== null,
+      ({ kind, refusal }) =>
+        (kind === 'comment' || kind === 'reading') && refusal !== null,
     ),
   );
   if (!parked?.refusal) return null;
+  const isComment = parked.kind === 'comment';
   return (
     <Banner
       tone="danger"
       icon="alert-circle"
-      title={t('sync.commentParked')}
+      title={t(isComment ? 'sync.commentParked' : 'sync.readingParked')}
       message={parked.refusal}
       action={{
         label: t('sync.open'),
         onPress: () =>
           navigation.navigate('IdeaDetail', {
             id: parked.ideaId,
-            focus: 'comments',
+            focus: isComment ? 'comments' : undefined,
           }),
       }}
     />

@@ -24,3 +24,29 @@ test("a change to one person empties that person's cached entries, and nobody el
   await bo.patch('/me', { displayName: 'Bo Berg' });
   expect(await namesOnCard()).toEqual(['Ana', 'Bo Berg']);
 });
+
+test('namesakes show their addresses, and whoever has never signed in comes last on any page', async () => {
+  const org = await server.newOrganization();
+  const teamIds = [await org.addTeam('Stores')];
+  const me = await org.addPerson('Me');
+  await org.addPerson('Aaron', { signedIn: false });
+  const namesakes = [
+    await org.addPerson('Zoe Lee'),
+    await org.addPerson('Zoé Lee', { teamIds }),
+  ];
+  for (let place = 10; place < 30; place++)
+    await org.addPerson(`Other ${place}`, { teamIds });
+
+  const first = await me.get('/people');
+  const rest = await me.get(`/people?cursor=${first.nextCursor}`);
+  const people = [...first.items, ...rest.items];
+  expect(people).toHaveLength(24);
+  expect(people.at(-1)).toMatchObject({
+    displayName: 'Aaron',
+    hasSignedIn: false,
+    isTeammate: true,
+  });
+  expect(people.flatMap(({ email }) => email ?? [])).toEqual(
+    namesakes.map(({ email }) => email),
+  );
+});

@@ -60,22 +60,24 @@ test('"Your turn" has open tasks, soonest first, and none of an archived idea', 
   expect((await ana.request('POST', url, { text: 'More' })).status).toBe(422);
 });
 
-test('tasks are changed by, and given to, only the people on the idea', async () => {
-  const { ana, cy, url } = await setUp();
+test('a task is changed by the people on the idea and whoever gave it', async () => {
+  const { ana, cy, di, url } = await setUp();
   const eve = await (await server.newOrganization()).addPerson('Eve');
   const path = `/tasks/${(await ana.post(url, { text: 'Measure' })).id}`;
+  const given = `/tasks/${(await cy.post(url, { text: 'Ask around' })).id}`;
   const replies = await Promise.all([
-    cy.request('POST', url, { text: 'Mine' }),
     cy.request('PATCH', path, { done: true }),
     cy.request('DELETE', path),
-    ana.request('PATCH', path, { assigneeId: cy.id }),
+    cy.request('PATCH', given, { text: 'Ask the night shift' }),
+    ana.request('PATCH', given, { dueDate: '2026-03-01' }),
+    di.request('PATCH', given, { text: 'Mine' }),
     ana.request('PATCH', path, { assigneeId: eve.id }),
     ana.request('PATCH', path, { dueDate: '2026-02-30' }),
     eve.request('GET', url),
     eve.request('DELETE', path),
   ]);
   expect(replies.map(({ status }) => status)).toEqual([
-    403, 403, 403, 422, 404, 400, 404, 404,
+    403, 403, 200, 200, 403, 404, 400, 404, 404,
   ]);
 });
 

@@ -1,4 +1,4 @@
-import type { Idea } from '@frontline/core';
+import { hasRoom, type Idea } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,6 +14,11 @@ import { useOfflineReason } from '../../../hooks/useOfflineReason';
 
 type Props = { idea: Idea };
 
+function whoAnswers(idea: Idea) {
+  if (!idea.people.some(({ active }) => active)) return 'people.askedAdmins';
+  return hasRoom(idea) ? 'people.asked' : 'people.askedWhileFull';
+}
+
 /** For someone not on the idea: the Ask to join button, or their pending request. */
 export function AskToJoin({ idea }: Props): ReactElement | null {
   const { t } = useTranslation();
@@ -27,7 +32,7 @@ export function AskToJoin({ idea }: Props): ReactElement | null {
       <>
         <Banner
           icon="clock"
-          message={t('people.asked')}
+          message={t(whoAnswers(idea))}
           action={{
             label: t('people.withdraw'),
             busy: withdrawing.isLoading,

@@ -8,14 +8,22 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { ListRow } from '../../../components/ListRow';
 import { RequestSheet } from '../../../components/RequestSheet';
+import { Text } from '../../../components/Text';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { colors, spacing } from '../../../theme';
 
-type Props = { ideaId: string; applicant: Person; onAccept: () => void };
+type Props = {
+  ideaId: string;
+  applicant: Person;
+  /** Given while the idea is full. */
+  whyNotAccept: string | false;
+  onAccept: () => void;
+};
 
 export function JoinRequest({
   ideaId,
   applicant,
+  whyNotAccept,
   onAccept,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -41,15 +49,16 @@ export function JoinRequest({
         <Button
           label={t('people.accept')}
           accessibilityLabel={t('people.acceptName', { name })}
-          disabled={Boolean(offlineReason)}
+          disabled={Boolean(offlineReason || whyNotAccept)}
           onPress={onAccept}
         />
       </ButtonRow>
+      {whyNotAccept && <Text variant="meta">{whyNotAccept}</Text>}
       {isDeclining && (
         <RequestSheet
           danger
           title={t('people.declineTitle', { name })}
-          message={t('people.declineHint')}
+          message={t('people.declineTold')}
           confirmLabel={t('people.decline')}
           disabledReason={offlineReason}
           onSubmit={() => decline({ ideaId, userId: applicant.id }).unwrap()}

@@ -31,6 +31,9 @@ export function PeoplePanel({ idea }: Props): ReactElement {
   const [inviting, setInviting] = useState<{ applicant?: Person }>();
   const [removing, setRemoving] = useState<Person>();
   const { can } = idea;
+  const whyNotAccept =
+    !can.invite &&
+    t(can.removePeople ? 'people.makeRoom' : 'people.authorMakesRoom');
 
   function removeButtonFor(person: Person) {
     const buttonProps = {
@@ -76,12 +79,13 @@ export function PeoplePanel({ idea }: Props): ReactElement {
         )
       }
     >
-      {can.invite &&
+      {can.answerRequests &&
         idea.joinRequests.map((applicant) => (
           <JoinRequest
             key={applicant.id}
             ideaId={idea.id}
             applicant={applicant}
+            whyNotAccept={whyNotAccept}
             onAccept={() => setInviting({ applicant })}
           />
         ))}

@@ -45,7 +45,7 @@ export function TasksPanel({ idea }: Props): ReactElement | null {
         ) : (
           <Skeleton count={1} />
         ))}
-      {tasks?.length === 0 && <Text variant="meta">{t('tasks.empty')}</Text>}
+      {tasks?.length === 0 && <Text variant="meta">{t('tasks.noneYet')}</Text>}
       {tasks && tasks.length > 0 && (
         <View>
           <Text variant="meta">
