@@ -30,6 +30,31 @@ test('one tap signs in as each role, to a plant with ideas at every step', async
   expect(Date.parse(latest.lastActivityAt)).toBeLessThan(Date.now());
 });
 
+test('the plant has a win, a request to another team, a concern, support and checks', async () => {
+  const manager = await signIn('manager');
+  const { items } = await manager.get('/ideas');
+  expect(items).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({
+        win: expect.objectContaining({
+          percentChange: -37.5,
+          afterUrl: expect.any(String),
+        }),
+      }),
+      expect.objectContaining({
+        waitingOn: expect.objectContaining({ name: 'Maintenance' }),
+        supportCount: 2,
+      }),
+      expect.objectContaining({ hasConcern: true }),
+      expect.objectContaining({ sentBack: true }),
+    ]),
+  );
+  expect((await manager.get('/dashboard?days=365')).heldSavings).toBe(5500);
+  expect(
+    (await (await signIn('member')).get('/your-turn')).checksOwed,
+  ).toHaveLength(1);
+});
+
 test('a real server has none of the shortcuts', async () => {
   expect(await real.stranger.get('/demo')).toEqual({ people: [] });
   expect(

@@ -1,12 +1,20 @@
 import { DAY_MS } from '@frontline/core';
 import { expect, test } from 'vitest';
-import { addCrew, edit, ideaAt, idsIn } from '../../../test/ideas.ts';
+import {
+  addCrew,
+  advance,
+  edit,
+  FIELDS_FOR,
+  ideaAt,
+  idsIn,
+  vote,
+} from '../../../test/ideas.ts';
 import { startTestServer } from '../../../test/server.ts';
 import { remindOfStalledIdeas } from '../cycle/reminders.ts';
 
 const server = await startTestServer();
 
-test('All is my teams, newest activity first, in pages; Mine is my ideas in any team', async () => {
+test('All is my teams and the ideas that I am on, newest activity first, in pages; Mine is my ideas in any team', async () => {
   const org = await server.newOrganization();
   const teams = [
     await org.addTeam('A'),
@@ -26,6 +34,7 @@ test('All is my teams, newest activity first, in pages; Mine is my ideas in any 
     collaborators: [ana],
     fields: { teamId: teams[2] },
   });
+  await ideaAt('relate', bo, { fields: { teamId: teams[2] } });
   const oldest = inMyTeams.pop();
   await bo.post(`/ideas/${oldest}/comments`, { text: 'Still a problem' });
 
@@ -33,11 +42,39 @@ test('All is my teams, newest activity first, in pages; Mine is my ideas in any 
   const second = await ana.get(`/ideas?cursor=${first.nextCursor}`);
   expect([...first.items, ...second.items].map(({ id }) => id)).toEqual([
     oldest,
+    elsewhere.id,
     ...inMyTeams,
   ]);
   expect([first.items.length, second.nextCursor]).toEqual([20, null]);
   expect(await idsIn(ana, '/ideas?filter=mine')).toEqual([elsewhere.id]);
   expect((await ana.request('GET', '/ideas?cursor=nonsense')).status).toBe(400);
+});
+
+test('an idea of mine is listed once, whichever team it moves to', async () => {
+  const org = await server.newOrganization();
+  const ana = await org.addPerson('Ana');
+  const { id } = await ideaAt('relate', ana);
+  for (const teamId of [await org.addTeam('Other'), org.generalTeamId]) {
+    expect((await edit(ana, id, { teamId })).status).toBe(200);
+    expect(await idsIn(ana, '/ideas')).toEqual([id]);
+  }
+});
+
+test("a done idea's card has its win, and says when the result was worse", async () => {
+  const { ana, bo, cy } = await addCrew(await server.newOrganization());
+  const { id } = await ideaAt('verify', ana);
+  await edit(ana, id, {
+    measurement: { what: 'Scrap', before: 2, after: 5, unit: 'kg' },
+  });
+  expect((await bo.get(`/ideas/${id}/card`)).win).toBeNull();
+  for (const peer of [bo, cy]) await vote(peer, id);
+  for (const fields of [{}, {}, FIELDS_FOR.review])
+    await advance(ana, id, fields);
+  expect((await bo.get(`/ideas/${id}/card`)).win).toMatchObject({
+    what: 'Scrap',
+    percentChange: 150,
+    isWorse: true,
+  });
 });
 
 test("a card is new until I look, and again after someone else's change", async () => {
