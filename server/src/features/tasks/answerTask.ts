@@ -14,7 +14,7 @@ import {
 import { lookUpPeople } from '../directory/people.ts';
 import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
 import { UNTAKEN } from './holders.ts';
-import { lockTask, saveTask, tellAskers } from './lockTask.ts';
+import { lockTask, saveTask, tellOfTask } from './lockTask.ts';
 import { getTask, type TaskRow } from './queries.ts';
 
 async function requireAsked(
@@ -52,7 +52,7 @@ export function takeTask(
         promisedDate,
         remindedAt: promisedDate ? null : task.remindedAt,
       });
-      await tellAskers(tx, idea, 'task_taken', task);
+      await tellOfTask(tx, idea, 'task_taken', task);
     }
     return getTask(tx, idea, id);
   });
@@ -75,7 +75,7 @@ export function declineTask(
         declinedById: tx.caller.id,
         declineReason: reason,
       });
-      await tellAskers(tx, idea, 'task_declined', task);
+      await tellOfTask(tx, idea, 'task_declined', task);
     }
     return getTask(tx, idea, id);
   });

@@ -83,6 +83,7 @@ test('of two who take a task at once, one has it, and the other may still finish
   const other = replies[0].status === 409 ? max : mia;
   expect((await other.request('POST', `${task}/decline`, {})).status).toBe(409);
   expect(await other.patch(task, { done: true })).toMatchObject({ done: true });
+  expect(await news(other === max ? mia : max)).toContain('task_done');
 });
 
 test('a declined task goes back with its reason, and can be given again', async () => {

@@ -49,15 +49,15 @@ export async function saveTask(
   await recordTaskChange(tx, idea);
 }
 
-/** Whoever asked hears what became of a task. So do the idea's people, unless it was one of their own who acted. */
-export function tellAskers(
+/** Whoever asked and whoever has it hear what became of a task. So do the idea's people, unless it was one of their own who acted. */
+export function tellOfTask(
   tx: CallerWrite,
   idea: IdeaRow,
   kind: InboxKind,
-  { askedById, text }: TaskRow,
+  { askedById, assigneeId, text }: TaskRow,
 ): Promise<void> {
   const people = peopleOn(idea);
   const recipientIds = people.includes(tx.caller.id) ? [] : people;
-  if (askedById) recipientIds.push(askedById);
+  for (const id of [askedById, assigneeId]) if (id) recipientIds.push(id);
   return tell(tx, idea, kind, recipientIds, { detail: text });
 }

@@ -32,7 +32,9 @@ test('a task is added once, tells its assignee, and never blocks a step', async 
     assignee: { displayName: 'Bo' },
   });
   expect(replay).toEqual(task);
-  expect((await cy.get(url)).items).toEqual([task]);
+  expect((await cy.get(url)).items).toEqual([
+    { ...task, can: { edit: false, finish: false, answer: false } },
+  ]);
   expect((await bo.get('/inbox')).items).toMatchObject([
     {
       kind: 'task_assigned',

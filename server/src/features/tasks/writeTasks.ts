@@ -29,7 +29,7 @@ import {
   lockTask,
   recordTaskChange,
   saveTask,
-  tellAskers,
+  tellOfTask,
 } from './lockTask.ts';
 import { findTask, getTask, listTaskRows, type TaskRow } from './queries.ts';
 
@@ -138,7 +138,7 @@ export function changeTask(
       });
 
     await saveTask(tx, idea, task);
-    if (isFinished) await tellAskers(tx, idea, 'task_done', task);
+    if (isFinished) await tellOfTask(tx, idea, 'task_done', task);
     if (isReopened || (holder && !task.done)) await tellHolders(tx, idea, task);
     return getTask(tx, idea, id);
   });
