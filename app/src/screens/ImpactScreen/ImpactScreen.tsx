@@ -12,6 +12,7 @@ import { Skeleton } from '../../components/Skeleton';
 import type { RootNavigation, RootParams } from '../../constants/routes';
 import { useTeamChoices } from '../../hooks/useTeamChoices';
 import { Figures } from './Figures';
+import { HeldSavings } from './HeldSavings';
 import { IdeasByStep } from './IdeasByStep';
 import { Trend } from './Trend';
 
@@ -62,6 +63,7 @@ export function ImpactScreen(): ReactElement {
             dashboard={dashboard}
             onOpen={() => openIdeas({ doneWithinDays: days })}
           />
+          <HeldSavings dashboard={dashboard} days={days} />
           <Trend dashboard={dashboard} days={days} />
         </>
       )}

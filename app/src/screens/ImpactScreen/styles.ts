@@ -22,5 +22,8 @@ export const styles = StyleSheet.create({
   },
   track: { flexGrow: 1, flexBasis: 48 },
   stepCount: { minWidth: 28, textAlign: 'right' },
+  held: { gap: spacing.sm },
+  whole: { backgroundColor: tones.neutral.tint },
+  part: { backgroundColor: colors.success },
   bar: { height: 12, borderRadius: radii.round },
 });

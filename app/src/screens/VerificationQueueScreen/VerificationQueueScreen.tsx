@@ -1,6 +1,7 @@
 import type { IdeaCard } from '@frontline/core';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useGetFeedInfiniteQuery, useGetIdeaQuery } from '../../api/feed';
 import { usePrefetch } from '../../api/ideas';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,12 +12,20 @@ import { Screen } from '../../components/Screen';
 import { ShowMore } from '../../components/ShowMore';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { useIsSplit } from '../../components/useIsWide';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useBackToFeedAction } from '../../hooks/useBackToFeedAction';
+import { Questions } from '../IdeaDetailScreen/peers/Questions';
+import { QueueList } from './QueueList';
+import { styles } from './styles';
 import { VerifierCard } from './VerifierCard';
 import { VoteActions } from './VoteActions';
 
-type VotePageProps = { card: IdeaCard; header: ReactNode; children: ReactNode };
+type VotePageProps = {
+  card: IdeaCard;
+  header?: ReactNode;
+  children?: ReactNode;
+};
 
 function VotePage({ card, header, children }: VotePageProps): ReactElement {
   const { data: idea, error, refetch } = useGetIdeaQuery(card.id);
@@ -24,6 +33,7 @@ function VotePage({ card, header, children }: VotePageProps): ReactElement {
     <Screen footer={idea?.can.reject && <VoteActions idea={idea} />}>
       {header}
       {idea && <VerifierCard idea={idea} />}
+      {idea && <Questions idea={idea} />}
       {!idea &&
         (error ? (
           <ErrorNotice error={error} onRetry={refetch} />
@@ -38,6 +48,7 @@ function VotePage({ card, header, children }: VotePageProps): ReactElement {
 export function VerificationQueueScreen(): ReactElement {
   const { t } = useTranslation();
   const toFeed = useBackToFeedAction();
+  const isSplit = useIsSplit();
   const queue = usePagedList(useGetFeedInfiniteQuery('verify'));
   const { items, error, onRefresh, onLoadMore } = queue;
   const prefetch = usePrefetch('getIdea');
@@ -75,16 +86,26 @@ export function VerificationQueueScreen(): ReactElement {
   }
 
   const count = others.length + 1;
+  const position = (
+    <Text variant="meta">
+      {t(onLoadMore ? 'queue.positionMore' : 'queue.position', { count })}
+    </Text>
+  );
+  if (isSplit)
+    return (
+      <View style={styles.split}>
+        <QueueList
+          cards={items ?? []}
+          openId={current.id}
+          onOpen={setChosenId}
+          header={position}
+          footer={<ShowMore list={queue} />}
+        />
+        <VotePage key={current.id} card={current} />
+      </View>
+    );
   return (
-    <VotePage
-      key={current.id}
-      card={current}
-      header={
-        <Text variant="meta">
-          {t(onLoadMore ? 'queue.positionMore' : 'queue.position', { count })}
-        </Text>
-      }
-    >
+    <VotePage key={current.id} card={current} header={position}>
       {others.length > 0 && (
         <Panel title={t('queue.upNext')}>
           {others.map(({ id, title, teamName }) => (

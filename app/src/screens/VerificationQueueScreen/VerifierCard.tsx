@@ -12,17 +12,23 @@ import { BeforeAfter } from '../../components/media/BeforeAfter';
 import { Gallery } from '../../components/media/Gallery';
 import { Text } from '../../components/Text';
 import type { RootNavigation } from '../../constants/routes';
+import { ConcernBanner } from '../IdeaDetailScreen/peers/ConcernBanner';
+import { ReadingsBehind } from '../IdeaDetailScreen/readings/ReadingsBehind';
 import { styles } from './styles';
 
 type Props = { idea: Idea };
 
-/** All that a verifier has to judge. */
+/** All that a verifier has to judge, pictures and result first. */
 export function VerifierCard({ idea }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const reject = idea.attempts
     .flatMap(({ votes }) => votes)
     .find(({ vote }) => vote === 'reject');
+  const pair = [idea.beforeMediaId, idea.afterMediaId];
+  const others = idea.media.filter(
+    ({ id }) => pair.includes(null) || !pair.includes(id),
+  );
   return (
     <Card testID="verifier-card">
       <View style={styles.heading}>
@@ -39,14 +45,16 @@ export function VerifierCard({ idea }: Props): ReactElement {
           </Text>
         </View>
       </View>
+      <ConcernBanner idea={idea} />
+      <BeforeAfter idea={idea} />
+      <Result of={idea} />
+      <ReadingsBehind idea={idea} />
       <LabelledText
         label={t('idea.fields.relateText')}
         text={idea.relateText}
       />
       <Trial of={idea} />
-      <Result of={idea} />
-      <BeforeAfter media={idea.media} />
-      <Gallery media={idea.media} />
+      <Gallery media={others} />
       {reject && (
         <LabelledText
           label={t('queue.sentBackBefore', {

@@ -10,12 +10,15 @@ import { useMe } from '../../hooks/useMe';
 import { useOutboxComments } from '../../hooks/useOutboxComments';
 import { useAppDispatch } from '../../hooks/useStore';
 
-export type Ballot = { vote: VoteBody['vote']; comment: string };
+export type Ballot = Pick<VoteBody, 'vote' | 'basis'> & {
+  comment: string;
+  unsafe: boolean;
+};
 
 type Options = {
   /** What the open sheet holds. */
   typed: Ballot | null;
-  onCounted: () => void;
+  onCounted: (counted: Verification) => void;
 };
 
 function describeOutcome({ vote, pointsEarned }: Verification): string {
@@ -51,7 +54,7 @@ export function useVote(
 
   function report(counted: Verification, meant: Ballot) {
     unanswered.current = undefined;
-    onCounted();
+    onCounted(counted);
     const comment = meant.comment.trim();
     const isSameComment = comment === (counted.comment ?? '');
     if (isSameComment && meant.vote === counted.vote)
@@ -78,14 +81,17 @@ export function useVote(
   useEffect(() => () => void reportUnanswered(), []);
 
   return async (ballot) => {
-    const { round, updatedAt } = idea;
+    const { round, updatedAt, beforeMediaId, afterMediaId } = idea;
     const earlier = unanswered.current;
     unanswered.current = undefined;
     const counted = await castVote({
       ideaId: idea.id,
       id: newId(),
       vote: ballot.vote,
+      basis: ballot.basis,
+      unsafe: ballot.unsafe,
       round,
+      pair: { beforeMediaId, afterMediaId },
       expectedUpdatedAt: updatedAt,
       comment: ballot.comment.trim() || null,
     })

@@ -40,7 +40,6 @@ function Candidates({ idea }: Props): ReactElement {
             ) : (
               <Button
                 variant="quiet"
-
                 label={t('voting.nudge')}
                 accessibilityLabel={t('voting.nudgeName', {
                   name: person.displayName,
@@ -95,10 +94,16 @@ export function Verifiers({ idea }: Props): ReactElement {
           <Banner tone="warning" icon="clock" message={t('voting.tooFew')} />
         ) : (
           <Text variant="meta">
-            {idea.verifyResult === null && `${t('voting.awaitsResult')} `}
-            {t(openToOrganization ? 'voting.openToAll' : 'voting.openToTeam', {
-              team: idea.teamName,
-            })}
+            {(idea.verifyResult === null || idea.sentBack) &&
+              `${t('voting.awaitsResult')} `}
+            {t(
+              openToOrganization
+                ? 'voting.openToEveryone'
+                : 'voting.openToTeam',
+              {
+                team: idea.teamName,
+              },
+            )}
           </Text>
         ))}
       <VoteList votes={votes} />
