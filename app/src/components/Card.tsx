@@ -1,6 +1,6 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, radii, spacing } from '../theme';
+import { colors, radii, spacing, tones } from '../theme';
 import { OpenItemContext } from './openItem';
 import { Touchable } from './Touchable';
 
@@ -37,5 +37,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.page,
   },
-  open: { borderColor: colors.action, boxShadow: `0 0 0 1px ${colors.action}` },
+  open: {
+    borderColor: colors.action,
+    boxShadow: `0 0 0 1px ${colors.action}`,
+    backgroundColor: tones.action.tint,
+  },
 });

@@ -14,7 +14,10 @@ type Props = {
 export function CardPictures({ ideaId, pictures }: Props): ReactElement | null {
   if (pictures.length === 0) return null;
   return (
-    <View testID="card-pictures" style={styles.strip}>
+    <View
+      testID="card-pictures"
+      style={[styles.strip, pictures.length > 1 && styles.pair]}
+    >
       {pictures.map(({ uri, label }, place) => (
         <View key={place} style={styles.frame}>
           <Image
@@ -46,6 +49,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.card - 1,
     borderTopRightRadius: radii.card - 1,
   },
+  pair: { aspectRatio: 7 / 3 },
   frame: {
     flex: 1,
     alignItems: 'flex-start',

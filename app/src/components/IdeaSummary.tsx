@@ -19,6 +19,8 @@ type Props = {
   idea: IdeaCard;
   /** With a small picture, for a list that is scanned for one idea. */
   compact?: boolean;
+  /** The card has a Me too button, which says the count. */
+  hidesSupport?: boolean;
 };
 
 function picturesOf({ win, thumbnailUrl }: IdeaCard, t: TFunction) {
@@ -51,7 +53,11 @@ function Count({
 }
 
 /** What a card says about an idea, in the Feed and in Search. */
-export function IdeaSummary({ idea, compact }: Props): ReactElement {
+export function IdeaSummary({
+  idea,
+  compact,
+  hidesSupport,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { commentCount, supportCount } = idea;
   return (
@@ -99,8 +105,8 @@ export function IdeaSummary({ idea, compact }: Props): ReactElement {
         )}
         <View style={styles.people}>
           <Count
-            icon="users"
-            count={supportCount}
+            icon="thumbs-up"
+            count={hidesSupport ? 0 : supportCount}
             label={t('feed.supporters', { count: supportCount })}
           />
           <Count

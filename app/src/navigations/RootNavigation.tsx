@@ -15,6 +15,7 @@ import { BesideRail } from './BesideRail';
 import { containerOptions } from './containerOptions';
 import { linking } from './linking';
 import { PushNotices } from './PushNotices';
+import { ReporterProvider } from './ReporterProvider';
 import { screenLayout, stackOptions } from './screenOptions';
 import { TabNavigation } from './TabNavigation';
 
@@ -37,35 +38,37 @@ const Stack = createNativeStackNavigator<RootParams>();
 export function RootNavigation(): ReactElement {
   const { t } = useTranslation();
   return (
-    <NavigationContainer linking={linking} {...containerOptions}>
-      <Stack.Navigator
-        layout={({ state, children }) => (
-          <BesideRail state={state}>{children}</BesideRail>
-        )}
-        screenLayout={screenLayout}
-        screenOptions={({ route: { name } }) =>
-          name === 'Tabs'
-            ? { ...stackOptions, headerShown: false }
-            : { ...stackOptions, title: t(`titles.${name}`) }
-        }
-      >
-        <Stack.Screen name="Tabs" component={TabNavigation} />
-        <Stack.Screen name="NewIdea" component={NewIdeaScreen} />
-        <Stack.Screen name="AlreadyFixed" component={AlreadyFixedScreen} />
-        <Stack.Screen name="IdeaDetail" component={IdeaDetailScreen} />
-        <Stack.Screen name="Story" component={StoryScreen} />
-        <Stack.Screen
-          name="VerificationQueue"
-          component={VerificationQueueScreen}
-        />
-        <Stack.Screen name="Board" component={BoardScreen} />
-        <Stack.Screen name="Huddle" component={HuddleScreen} />
-        <Stack.Screen name="Inbox" component={InboxScreen} />
-        <Stack.Screen name="Order" component={OrderScreen} />
-        <Stack.Screen name="OrderToSettle" component={OrderToSettleScreen} />
-        <Stack.Screen name="Search" component={SearchScreen} />
-      </Stack.Navigator>
-      <PushNotices channel={streamPushChannel} />
-    </NavigationContainer>
+    <ReporterProvider>
+      <NavigationContainer linking={linking} {...containerOptions}>
+        <Stack.Navigator
+          layout={({ state, children }) => (
+            <BesideRail state={state}>{children}</BesideRail>
+          )}
+          screenLayout={screenLayout}
+          screenOptions={({ route: { name } }) =>
+            name === 'Tabs'
+              ? { ...stackOptions, headerShown: false }
+              : { ...stackOptions, title: t(`titles.${name}`) }
+          }
+        >
+          <Stack.Screen name="Tabs" component={TabNavigation} />
+          <Stack.Screen name="NewIdea" component={NewIdeaScreen} />
+          <Stack.Screen name="AlreadyFixed" component={AlreadyFixedScreen} />
+          <Stack.Screen name="IdeaDetail" component={IdeaDetailScreen} />
+          <Stack.Screen name="Story" component={StoryScreen} />
+          <Stack.Screen
+            name="VerificationQueue"
+            component={VerificationQueueScreen}
+          />
+          <Stack.Screen name="Board" component={BoardScreen} />
+          <Stack.Screen name="Huddle" component={HuddleScreen} />
+          <Stack.Screen name="Inbox" component={InboxScreen} />
+          <Stack.Screen name="Order" component={OrderScreen} />
+          <Stack.Screen name="OrderToSettle" component={OrderToSettleScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
+        </Stack.Navigator>
+        <PushNotices channel={streamPushChannel} />
+      </NavigationContainer>
+    </ReporterProvider>
   );
 }

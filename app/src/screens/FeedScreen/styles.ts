@@ -21,6 +21,7 @@ export const styles = StyleSheet.create({
     padding: spacing.lg,
     pointerEvents: 'box-none',
   },
+  support: { alignSelf: 'flex-start' },
   camera: {
     ...shadow,
     width: sizes.floating,

@@ -95,12 +95,12 @@ function Ledger({ account }: Props): ReactElement {
   );
 }
 
-/** What a person has earned, and what they are working on. */
+/** What a person is working on, and what they have earned. */
 export function PersonRecord({ account }: Props): ReactElement {
   return (
     <>
-      <Ledger account={account} />
       <OpenIdeas account={account} />
+      <Ledger account={account} />
     </>
   );
 }
