@@ -5,13 +5,16 @@ test('a wide window opens ideas beside the Feed, which keeps its place, and besi
   org,
   open,
 }) => {
-  const [ana, bo] = [await org.addPerson('Ana'), await org.addPerson('Bo')];
+  const [ana, bo] = [await org.add('Ana'), await org.add('Bo')];
   const ideas = [];
   for (let count = 0; count < 8; count++)
     ideas.push(
-      await ideaAt('relate', bo, { fields: { title: `Problem ${count}` } }),
+      await ideaAt('relate', {
+        author: bo,
+        fields: { title: `Problem ${count}` },
+      }),
     );
-  await bo.post(`/ideas/${ideas[5].id}/collaborators`, { userId: ana.id });
+  await bo.api.post(`/ideas/${ideas[5].id}/collaborators`, { userId: ana.id });
   const page = await open(ana, '/app/', {
     viewport: { width: 1280, height: 700 },
   });
@@ -25,7 +28,7 @@ test('a wide window opens ideas beside the Feed, which keeps its place, and besi
   await expect(page).toHaveURL(new RegExp(ideas[3].id));
   await button(card, 'Me too').click();
   await expect
-    .poll(async () => (await bo.get(`/ideas/${ideas[3].id}`)).supportCount)
+    .poll(async () => (await bo.api.get(`/ideas/${ideas[3].id}`)).supportCount)
     .toBe(1);
 
   await list.getByText('Problem 2').click();
