@@ -38,6 +38,7 @@ async function openIdeaAt(step: 'relate' | 'experiment' | 'verify') {
 
 test('advancing carries the typed fields and shows the points', async () => {
   const { onServer } = await openIdeaAt('relate');
+  await userEvent.press(await button('Add the trial now'));
   await type('Trial', '  A week at station 4. ');
   await userEvent.press(await button('Today'));
   await userEvent.press(await button('Advance to Experiment'));
@@ -129,6 +130,7 @@ test('what is typed while a save travels is kept, and is no conflict', async () 
 
 test('an advance whose reply is lost shows its points and no failure', async () => {
   const { ana, onServer } = await openIdeaAt('relate');
+  await userEvent.press(await button('Add the trial now'));
   await type('Trial', 'A week at station 4.');
   await userEvent.press(await button('Today'));
   network.intercept(async (request, send) => {

@@ -1,4 +1,10 @@
-import { advanceTo, balances, field, ideaPath } from '../support/cycle.ts';
+import {
+  advanceTo,
+  balances,
+  button,
+  field,
+  ideaPath,
+} from '../support/cycle.ts';
 import { expect, ideaAt, test } from '../support/index.ts';
 
 test('Check 3: advancing from Relate pays the author and the collaborator 5 each', async ({
@@ -13,6 +19,7 @@ test('Check 3: advancing from Relate pays the author and the collaborator 5 each
     /You \+5.*Ben Okafor \+5/,
   );
 
+  await button(page, 'Add the trial now').click();
   await field(page, 'Trial').fill('A shadow board at station 4.');
   await field(page, 'Date of the trial').fill('2026-03-01');
   await advanceTo(page, 'Experiment');

@@ -21,7 +21,7 @@ export async function advanceTo(page: Page, step: string) {
 
 export async function confirm(page: Page) {
   await button(page, 'Confirm').click();
-  await button(page, 'Yes, confirm').click();
+  await button(page, 'I saw it').click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
