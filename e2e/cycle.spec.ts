@@ -53,7 +53,7 @@ test('three people take an idea from a draft to done', async ({
 
   const bensPage = await open(ben, '/app/verify');
   await expect(bensPage.getByTestId('verifier-card')).toContainText(
-    /far rack.*bench 2.*fell from 4 to 3/,
+    /fell from 4 to 3.*far rack.*bench 2/,
   );
   await confirm(bensPage);
   await confirm(await open(caro, page.url()));

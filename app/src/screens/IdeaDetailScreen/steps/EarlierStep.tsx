@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Panel } from '../../../components/Panel';
 import { useTranslation } from 'react-i18next';
 import { StepMedia } from '../media/StepMedia';
+import { HowConfirmed } from '../peers/HowConfirmed';
 import { StartEditing, StopEditing } from './EditControls';
 import type { EditorProps } from './fields';
 import { StepContent } from './StepContent';
@@ -32,7 +33,12 @@ export function EarlierStep({ idea, step, editor }: Props): ReactElement {
         <StepContent idea={idea} step={step} />
       )}
       <StepMedia idea={idea} step={step} />
-      {step === 'verify' && <VoteList votes={idea.voting.votes} />}
+      {step === 'verify' && (
+        <>
+          <HowConfirmed idea={idea} />
+          <VoteList votes={idea.voting.votes} />
+        </>
+      )}
     </Panel>
   );
 }
