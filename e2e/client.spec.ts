@@ -109,7 +109,7 @@ test('the footers of a screen and of a sheet stay above a keyboard that covers t
   await button(page, 'Confirm').click();
   await expectAboveKeyboard(
     page.getByRole('dialog').getByRole('textbox'),
-    button(page, 'Yes, confirm'),
+    button(page, 'I saw it'),
   );
 });
 

@@ -147,7 +147,7 @@ test('a double tap does not answer the sheet that it opens', async ({
   await ideaAt('verify', { author: await org.add('Ana Ruiz') });
   const page = await open(org.admin, '/app/verify', GLOVED);
   await tapRepeatedly(button(page, 'Confirm'), () =>
-    expect(button(page, 'Yes, confirm')).toBeEnabled(),
+    expect(button(page, 'I saw it')).toBeEnabled(),
   );
 });
 

@@ -73,7 +73,7 @@ test('an idea goes from the Feed to done by keyboard alone, with the focus in si
     });
     await press(button(queue, /^1 result to verify/));
     await press(button(queue, 'Confirm'));
-    await press(button(queue, 'Yes, confirm'));
+    await press(button(queue, 'I saw it'));
     await expect(queue.getByText('Nothing to verify')).toBeVisible();
   }
 

@@ -23,7 +23,7 @@ test("a comment, a vote and an advance arrive in a colleague's browser", async (
     await page.getByRole('tab', { name: 'Steps' }).click();
   await expect(author.getByText(/1 of 2/).first()).toBeVisible();
   await peer.getByRole('button', { name: 'Confirm', exact: true }).click();
-  await peer.getByRole('button', { name: 'Yes, confirm' }).click();
+  await peer.getByRole('button', { name: 'I saw it' }).click();
   await expect(author.getByText(/2 of 2/).first()).toBeVisible();
 
   await author.getByRole('button', { name: /^Advance/ }).click();

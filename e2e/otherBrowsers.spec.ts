@@ -66,7 +66,7 @@ for (const [engine, start] of [
 
     await session.go(site.url + ideaPath(theirs));
     await ana.presses('Confirm');
-    await ana.presses('Yes, confirm');
+    await ana.presses('I saw it');
     await expect
       .poll(
         async () =>

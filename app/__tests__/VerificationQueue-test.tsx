@@ -24,7 +24,12 @@ async function openQueue() {
   });
   await renderScreen(VerificationQueueScreen, { as: ben });
   await button('Confirm');
-  return { ana, ben, onServer: () => ana.api.get(`/ideas/${idea.id}`) };
+  return {
+    admin: org.admin,
+    ana,
+    ben,
+    onServer: () => ana.api.get(`/ideas/${idea.id}`),
+  };
 }
 
 test('a reject carries the chosen reasons and the comment', async () => {
@@ -60,7 +65,7 @@ test("a cancelled reject's reason is kept for Reject, and not sent with Confirm"
 
   await press('Confirm');
   expect(screen.getByLabelText('Comment')).toHaveDisplayValue('');
-  await press('Yes, confirm');
+  await press('I saw it');
   await screen.findByText('Nothing to verify');
   expect((await onServer()).voting.votes).toMatchObject([{ comment: null }]);
 });
@@ -111,9 +116,9 @@ describe('after a lost reply', () => {
       if (isVote) await send();
       throw lostConnection();
     });
-    await press('Yes, confirm');
+    await press('I saw it');
     await screen.findAllByText(/out of reach/);
-    await press('Cancel');
+    await press('Close');
     await press('Reject');
     await press('Yes, reject');
     await screen.findByText(/went through, as Confirm/);
@@ -127,7 +132,7 @@ test('an idea that joins the queue waits behind the one being read', async () =>
   expect(screen.getByTestId('verifier-card')).toHaveTextContent(/Tape holder/);
 
   await userEvent.press(await button('Confirm'));
-  await userEvent.press(await button('Yes, confirm'));
+  await userEvent.press(await button('I saw it'));
   await waitFor(() =>
     expect(screen.getByTestId('verifier-card')).toHaveTextContent(
       /Floor marks/,
@@ -145,7 +150,7 @@ test('a result that changes behind the open sheet has to be read again', async (
   });
 
   await screen.findByText(/Read it again/);
-  expect(screen.queryByRole('button', { name: 'Yes, confirm' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'I saw it' })).toBeNull();
 });
 
 test('voting is disabled offline', async () => {
@@ -154,4 +159,46 @@ test('voting is disabled offline', async () => {
   await screen.findByText('This needs a connection.');
   expect(await button('Confirm')).toBeDisabled();
   expect(await button('Reject')).toBeDisabled();
+});
+
+test('a reject as unsafe raises a concern, however its sentence is reworded', async () => {
+  const { onServer } = await openQueue();
+  await press('Reject');
+  await userEvent.press(
+    screen.getByRole('checkbox', { name: 'It is not safe.' }),
+  );
+  await fill('Comment', 'The blade is bare.');
+  await press('Yes, reject');
+  await screen.findByText('Nothing to verify');
+  expect((await onServer()).concerns).toMatchObject([
+    { text: 'The blade is bare.' },
+  ]);
+});
+
+test('a question is stored once after a lost reply, and a pass empties the queue', async () => {
+  const { onServer } = await openQueue();
+  await press('Ask a question');
+  await fill('Your question', 'On nights too?');
+  const lost = network.loseReply(/questions$/);
+  await press('Send');
+  await lost;
+  await screen.findByText(/out of reach/);
+  await press('Send');
+  await screen.findByText('Question sent');
+
+  await press('Not my area');
+  await screen.findByText('Nothing to verify');
+  expect((await onServer()).questions).toMatchObject([
+    { text: 'On nights too?' },
+  ]);
+});
+
+test('a vote past the daily limit says beforehand that it is unpaid', async () => {
+  const { admin, ana } = await openQueue();
+  await admin.api.patch('/admin/organization', { paidVotesPerDay: 1 });
+  await ideaAt('verify', { author: ana, fields: { title: 'Floor marks' } });
+  await screen.findByText('2 ideas await your vote');
+  await press('Confirm');
+  await press('I tried it');
+  await screen.findByText(/counts, but earns no points/);
 });

@@ -138,7 +138,12 @@ test('the savings that held follow checks, corrections and archiving, and move n
   });
   expect(await heldSavings(`&teamId=${await org.addTeam('Night')}`)).toBe(0);
 
-  await edit(ana, id, { savingsEstimate: 900 });
+  await edit(ana, id, { savingsEstimate: 5000 });
+  expect(await heldSavings()).toBe(5000);
+  await admin.post(`/admin${url}/savings`, {
+    savingsEstimate: 900,
+    reason: 'Counted twice',
+  });
   expect(await heldSavings()).toBe(900);
   await ana.post(`${url}/archive`, {});
   expect(await heldSavings()).toBe(0);
