@@ -76,6 +76,7 @@ export const help = {
       audio_other: 'Left voice notes',
       mixed: 'Shared some files',
     },
+    notSent: 'Not sent',
     unsendable: 'Your comment was not sent',
     unsendableHint:
       'This idea is archived. Your comment stays on this device, and can be sent if the idea is restored.',

@@ -20,15 +20,15 @@ type DueRow = NamedRow & { ideaTitle: string };
 const MAX_DUE_TASKS = 200;
 const MAX_TASKS_ON_BOARD = 50;
 
-export const teamName = sql<string | null>`(
+const teamName = sql<string | null>`(
   select name from teams where "orgId" = tasks."orgId" and id = tasks."teamId")`.as(
   'teamName',
 );
 
 /** The order of `openTasksInOrder`. */
-export const SOONEST_FIRST = sql`coalesce("promisedDate", "dueDate"), tasks."createdAt", tasks.id`;
+const SOONEST_FIRST = sql`coalesce("promisedDate", "dueDate"), tasks."createdAt", tasks.id`;
 
-export function toSummary(row: NamedRow, people: Directory): TaskSummary {
+function toSummary(row: NamedRow, people: Directory): TaskSummary {
   return {
     id: row.id,
     ideaId: row.ideaId,
@@ -44,11 +44,11 @@ export function toSummary(row: NamedRow, people: Directory): TaskSummary {
   };
 }
 
-export function peopleIn(row: TaskRow): (string | null)[] {
+function peopleIn(row: TaskRow): (string | null)[] {
   return [row.assigneeId, row.askedById, row.declinedById];
 }
 
-export function toTask(
+function toTask(
   { caller }: CallerScope,
   idea: IdeaHead,
   row: NamedRow,

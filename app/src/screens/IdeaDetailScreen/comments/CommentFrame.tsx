@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  names: { flex: 1 },
+  // A right-to-left name stays beside its face.
+  names: { flex: 1, alignItems: 'flex-start' },
 });

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFindColleaguesQuery } from '../../../api/collaborators';
 import { Avatar } from '../../../components/Avatar';
-import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useMe } from '../../../hooks/useMe';
 import { colors, radii, shadow, spacing } from '../../../theme';
@@ -59,14 +60,21 @@ export function MentionSuggestions({
   return (
     <View role="group" aria-label={t('comments.mention')} style={styles.list}>
       {matches.map(({ person, where }) => (
-        <ListRow
+        <Touchable
           key={person.id}
-          leading={<Avatar person={person} size={32} />}
-          title={person.displayName}
-          subtitle={where}
-          trailing={null}
+          style={styles.row}
           onPress={() => onPick(person)}
-        />
+        >
+          <Avatar person={person} size={32} />
+          <View style={styles.words}>
+            <Text variant="strong" numberOfLines={1} style={styles.line}>
+              {person.displayName}
+            </Text>
+            <Text variant="meta" numberOfLines={1}>
+              {where}
+            </Text>
+          </View>
+        </Touchable>
       ))}
     </View>
   );
@@ -87,4 +95,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.page,
   },
+  // Lower than a list's rows, so that all of them fit between the header and the field.
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  words: { flex: 1 },
+  line: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Text } from '../../../components/Text';
 import { useHeldFiles } from '../../../hooks/useHeldFiles';
+import { useMe } from '../../../hooks/useMe';
 import { useSavedFields } from '../../../hooks/useSavedFields';
 import { useUploads } from '../../../hooks/useUploads';
 import { Attachments } from '../media/Attachments';
+import { CommentFrame } from './CommentFrame';
 import { Composer, type ComposerRef } from './Composer';
 import { WithdrawSheet } from './WithdrawSheet';
 
@@ -20,6 +22,7 @@ type Props = {
 /** The field above the thread, with its files. What it holds outlasts the idea's archiving. */
 export function NewComment({ idea, onSend, ref }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const me = useMe();
   const name = `comment:${idea.id}`;
   const files = useHeldFiles(idea.id, name);
   const [typed, keep] = useSavedFields(name);
@@ -72,8 +75,10 @@ export function NewComment({ idea, onSend, ref }: Props): ReactElement | null {
           onPress: () => setIsDiscarding(true),
         }}
       />
-      {typed?.text ? <Text selectable>{typed.text}</Text> : null}
-      <Attachments ideaId={idea.id} form={files.form} />
+      <CommentFrame author={me} when={t('comments.notSent')}>
+        {typed?.text ? <Text selectable>{typed.text}</Text> : null}
+        <Attachments ideaId={idea.id} form={files.form} />
+      </CommentFrame>
       {isDiscarding && (
         <WithdrawSheet
           isSent={false}

@@ -6,7 +6,7 @@ export function describeColleague(
   { teamNames, email, hasSignedIn }: Colleague,
   where: string = teamNames.map(isolated).join(', '),
 ): string {
-  return [where, email, !hasSignedIn && t('people.neverSignedIn')]
+  return [!hasSignedIn && t('people.neverSignedIn'), where, email]
     .filter(Boolean)
     .join(' · ');
 }

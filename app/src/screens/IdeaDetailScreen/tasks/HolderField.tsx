@@ -8,6 +8,7 @@ import { ChoiceChips } from '../../../components/ChoiceChips';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useMe } from '../../../hooks/useMe';
 import { useTeamChoices } from '../../../hooks/useTeamChoices';
 import { spacing } from '../../../theme';
 import { ColleagueSearch } from '../people/ColleagueSearch';
@@ -45,7 +46,12 @@ export function HolderField({
   onChange,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const teams = useTeamChoices();
+  const { teamIds } = useMe();
+  // Help is mostly asked of other teams, so one's own come last.
+  const teams = [...useTeamChoices()].sort(
+    (a, b) =>
+      Number(teamIds.includes(a.value)) - Number(teamIds.includes(b.value)),
+  );
   const labelOf = useLabels(people);
   const [isSearching, setIsSearching] = useState(false);
   const chosenId = value.teamId ?? value.assigneeId;

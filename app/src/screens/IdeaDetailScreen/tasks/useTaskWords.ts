@@ -1,60 +1,6 @@
-import { dayOfTask, isolated, type TaskSummary } from '@frontline/core';
-import { useTranslation } from 'react-i18next';
-import {
-  formatCalendarDate,
-  formatDay,
-  toCalendarDate,
-} from '../../../helpers/format';
-import { useAppSelector } from '../../../hooks/useStore';
-import { colors } from '../../../theme';
-
-export type TaskDay = { text: string; color: string; isOverdue: boolean };
-
-type TaskWords = {
-  holder: (task: TaskSummary) => string;
-  /** When an open task is expected. Undefined if nobody has said. */
-  day: (task: TaskSummary) => TaskDay | undefined;
-};
+import { useMe } from '../../../hooks/useMe';
+import { taskWords, type TaskWords } from './taskWords';
 
 export function useTaskWords(): TaskWords {
-  const { t } = useTranslation();
-  // A wall screen is signed in as nobody.
-  const userId = useAppSelector((state) => state.session.user?.id);
-
-  function holder({ assignee, team }: TaskSummary): string {
-    if (!assignee)
-      return team
-        ? t('tasks.waitingOn', { name: team.name })
-        : t('tasks.nobody');
-    const name = assignee.id === userId ? t('tasks.you') : assignee.displayName;
-    return team
-      ? t('tasks.forTeam', { name, team: team.name })
-      : isolated(name);
-  }
-
-  function day(task: TaskSummary): TaskDay | undefined {
-    const expected = dayOfTask(task);
-    if (expected === null) return undefined;
-    const today = toCalendarDate(new Date());
-    const isThisYear = expected.slice(0, 4) === today.slice(0, 4);
-    const date = (isThisYear ? formatDay : formatCalendarDate)(expected);
-    const kind = task.promisedDate === null ? 'due' : 'promised';
-    if (expected < today) {
-      const text = t('tasks.overdue', { date });
-      return { text, color: colors.danger, isOverdue: true };
-    }
-    return expected === today
-      ? {
-          text: t(`tasks.${kind}Today`),
-          color: colors.warning,
-          isOverdue: false,
-        }
-      : {
-          text: t(`tasks.${kind}`, { date }),
-          color: colors.textMuted,
-          isOverdue: false,
-        };
-  }
-
-  return { holder, day };
+  return taskWords(useMe().id);
 }
