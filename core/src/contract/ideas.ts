@@ -36,7 +36,7 @@ export const ideaCardSchema = z.object({
   blurhash: z.string().nullable(),
   commentCount: z.int(),
   supportCount: z.int(),
-  supportedByMe: z.boolean().optional(),
+  supportedByMe: z.boolean(),
   helpWanted: z.boolean(),
   /** It was rejected, and no result has been sent since. */
   sentBack: z.boolean(),
@@ -56,7 +56,7 @@ export const ideaCardSchema = z.object({
       afterUrl: z.string().nullable(),
       what: z.string().nullable(),
       percentChange: z.number().nullable(),
-      isWorse: z.boolean().optional(),
+      isWorse: z.boolean(),
     })
     .nullable(),
   stalled: z.boolean(),

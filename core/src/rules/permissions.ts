@@ -218,5 +218,3 @@ export function abilitiesOn(
     moderate: isAdmin,
   };
 }
-
-export * from './evidence.ts';

@@ -1,28 +1,18 @@
-const STEP_ORDER = `array_position(array['relate', 'experiment', 'verify', 'expand', 'review'], step), position, "createdAt", id`;
+const STEP = `array_position(array['relate', 'experiment', 'verify', 'expand', 'review'], step)`;
+const IN_ORDER = `${STEP}, position, "createdAt", id`;
+/** How the app used to pick After: the newest photo of the furthest step. */
+const AS_SHOWN = `kind, ${STEP} desc, "createdAt" desc`;
 
 const OF_IDEA = `"orgId" = ideas."orgId" and "ideaId" = ideas.id`;
+const OF_ATTEMPT = `"orgId" = attempts."orgId" and "ideaId" = attempts."ideaId"`;
+const IS_CURRENT = `(step = 'relate' or round > ideas."rejectedRound")`;
 
-/** Until now a confirm held the files that were older than it. */
-const lastConfirm = (owner: string, ideaId: string): string => `(
-  select max("createdAt") from votes
-  where "orgId" = ${owner}."orgId" and "ideaId" = ${ideaId} and round = ${owner}.round and vote = 'confirm')`;
+const confirmedAt = (which: 'min' | 'max'): string =>
+  `(select ${which}("createdAt") from votes where ${OF_IDEA} and round = ideas.round and vote = 'confirm')`;
 
-/** The default pair of a round, among the files that were there by `seenAt`. */
-const pairOf = (
-  owner: string,
-  ideaId: string,
-  rejectedRound: string,
-  seenAt: string,
-): string => {
-  const first = (condition: string, order: string): string => `(
-    select id from media
-    where "orgId" = ${owner}."orgId" and "ideaId" = ${ideaId} and "parentId" is null and round <= ${owner}.round
-      and "createdAt" <= coalesce(${seenAt}, 'infinity') and ${condition}
-    order by ${order} limit 1)`;
-  return `
-  "beforeMediaId" = ${first(`step = 'relate'`, `kind, ${STEP_ORDER}`)},
-  "afterMediaId" = ${first(`step in ('experiment', 'verify') and round > ${rejectedRound}`, STEP_ORDER)}`;
-};
+const pairAmong = (files: string, afterOrder: string): string => `
+  "beforeMediaId" = (select id from media where ${files} and step = 'relate' order by kind, ${IN_ORDER} limit 1),
+  "afterMediaId" = (select id from media where ${files} and step in ('experiment', 'verify') order by ${afterOrder} limit 1)`;
 
 export const evidence = `
 alter table ideas
@@ -45,12 +35,11 @@ update media set round = 1 + (
   where "orgId" = media."orgId" and "ideaId" = media."ideaId" and "endedAt" < media."createdAt")
 where ("orgId", "ideaId") in (select "orgId", "ideaId" from attempts);
 
-update attempts set ${pairOf(
-  'attempts',
-  'attempts."ideaId"',
-  `(select coalesce(max(round), 0) from attempts earlier
-    where "orgId" = attempts."orgId" and "ideaId" = attempts."ideaId" and round < attempts.round and outcome = 'rejected')`,
-  'null::timestamptz',
+-- Where peers have voted, the pair is the one that they were shown, but never with a rejected attempt's file.
+update attempts set ${pairAmong(
+  `${OF_ATTEMPT} and round <= attempts.round and (step = 'relate' or round > (
+    select coalesce(max(round), 0) from attempts earlier where ${OF_ATTEMPT} and round < attempts.round and outcome = 'rejected'))`,
+  AS_SHOWN,
 )};
 
 -- At Experiment, a result that differs from the rejected one is the team's new one. At Verify, peers have been asked about it.
@@ -63,21 +52,21 @@ from (
 ) rejected
 where rejected."orgId" = ideas."orgId" and rejected."ideaId" = ideas.id;
 
-update ideas set ${pairOf('ideas', 'ideas.id', 'ideas."rejectedRound"', lastConfirm('ideas', 'ideas.id'))},
+update ideas set ${pairAmong(`${OF_IDEA} and ${IS_CURRENT} and "createdAt" <= ${confirmedAt('min')}`, AS_SHOWN)},
   "fixedMediaIds" = array(
-    select id from media
-    where ${OF_IDEA} and "parentId" is null and (step = 'relate' or round > ideas."rejectedRound")
-      and "createdAt" <= ${lastConfirm('ideas', 'ideas.id')}
-    order by ${STEP_ORDER})
-where exists (select from media where ${OF_IDEA});
+    select id from media where ${OF_IDEA} and ${IS_CURRENT} and "createdAt" <= ${confirmedAt('max')} order by ${IN_ORDER})
+where "confirmerIds" <> '{}' and exists (select from media where ${OF_IDEA});
+
+update ideas set ${pairAmong(`${OF_IDEA} and ${IS_CURRENT}`, IN_ORDER)}
+where "confirmerIds" = '{}' and exists (select from media where ${OF_IDEA});
 
 update ideas set
   "beforeKey" = (select "thumbnailKey" from media where "orgId" = ideas."orgId" and id = ideas."beforeMediaId"),
   "afterKey" = (select "thumbnailKey" from media where "orgId" = ideas."orgId" and id = ideas."afterMediaId"),
   ("coverKey", "coverBlurhash") = (
     select "thumbnailKey", blurhash from media
-    where ${OF_IDEA} and "parentId" is null and "thumbnailKey" is not null and (step = 'relate' or round > ideas."rejectedRound")
-    order by kind, id is distinct from ideas."beforeMediaId", ${STEP_ORDER} limit 1)
+    where ${OF_IDEA} and "thumbnailKey" is not null and ${IS_CURRENT}
+    order by kind, id is distinct from ideas."beforeMediaId", ${IN_ORDER} limit 1)
 where exists (select from media where ${OF_IDEA});
 
 update ideas set "answeredAt" = answers.first

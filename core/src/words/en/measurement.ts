@@ -39,5 +39,5 @@ export const measurement = {
   'query.savingsFarAbove': ({ factor }: { factor: number }) =>
     `That is ${grouped(factor)} times what the measurement suggests. Is it right?`,
   'query.savingsLarge': ({ hours }: { hours: number }) =>
-    `That is more than ${grouped(hours)} hours of work cost. Is it right?`,
+    `That is more than ${grouped(hours)} hours of work would cost. Is it right?`,
 };

@@ -91,5 +91,3 @@ export async function discardDraft(
   });
   if (!wasThere) throw refusal('not_found.idea');
 }
-
-export { submitDraft } from './submitDraft.ts';

@@ -37,6 +37,8 @@ const plants = fc.record({
       collaborators: someOf(2),
       paid: someOf(1),
       confirmers: someOf(2),
+      passers: someOf(2),
+      sentBack: fc.constantFrom(false, false, false, true),
       verifyResult: fc.constantFrom('Better', 'Better', null),
       ageMs: fc
         .tuple(
@@ -77,6 +79,8 @@ async function build(plant, now: Date) {
       ),
       paidUserIds: idsOf(idea.paid),
       confirmerIds: idsOf(idea.confirmers),
+      passerIds: idsOf(idea.passers),
+      sentBack: idea.sentBack,
       ...(idea.step === 'done' && {
         completedAt: time,
         moraleImpact: 3,
