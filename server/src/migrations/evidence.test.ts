@@ -1,16 +1,39 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
-import { signIn } from '../../../e2e/support/organization.ts';
-import { scratchFolder, scratchServer } from '../../../e2e/support/scratch.ts';
+import { afterAll, expect, test } from 'vitest';
 import { succeed } from '../../test/backupCommands.ts';
-import { emptyDatabase } from '../../test/server.ts';
+import { emptyDatabase, startTestServer } from '../../test/server.ts';
+import { rebuildIfOutdated } from '../features/rebuild/rebuildDerivedData.ts';
+import { createSession } from '../features/sessions/sessions.ts';
+import { scopeOf, transact } from '../platform/scope.ts';
 
 /** Written by the last release without migration 017. Each photo's caption says what it shows. */
 const BACKUP = join(
   import.meta.dirname,
   '../../test/fixtures/evidence-before-017.tar',
 );
-const AUTHOR = 'olga.admin@plant-790b52b0.test';
+
+const dataDir = await mkdtemp(join(tmpdir(), 'frontline-test-'));
+afterAll(() => rm(dataDir, { recursive: true }));
+const databaseUrl = await emptyDatabase();
+await succeed('restore', BACKUP, {
+  dataDir,
+  env: { DATABASE_URL: databaseUrl ?? '' },
+});
+const { services, clientFor } = await startTestServer({ dataDir, databaseUrl });
+await rebuildIfOutdated(services);
+
+const rows = await services.database.system
+  .selectFrom('ideas')
+  .selectAll()
+  .execute();
+const [{ orgId, authorId }] = rows;
+const api = clientFor(
+  await transact(scopeOf(services, orgId), (tx) => createSession(tx, authorId)),
+);
+const ideas = {};
+for (const { id, title } of rows) ideas[title] = await api.get(`/ideas/${id}`);
 
 function evidenceOf(idea) {
   const pairOf = ({ beforeMediaId, afterMediaId }) =>
@@ -30,17 +53,7 @@ function evidenceOf(idea) {
   };
 }
 
-test('evidence that was stored without its attempt is assigned to one', async () => {
-  const site = {
-    dataDir: scratchFolder(),
-    env: { DATABASE_URL: (await emptyDatabase()) ?? '' },
-  };
-  await succeed('restore', BACKUP, site);
-  const { api } = await signIn(await scratchServer(site), AUTHOR);
-  const ideas = {};
-  for (const { id, title } of (await api.get('/ideas?filter=mine')).items)
-    ideas[title] = await api.get(`/ideas/${id}`);
-
+test('pictures are assigned to their attempts, and a pair is what its verifiers saw', () => {
   const done = ideas['Done at the second attempt'];
   expect(evidenceOf(done)).toEqual({
     pair: ['problem', 'second trial'],
@@ -82,6 +95,9 @@ test('evidence that was stored without its attempt is assigned to one', async ()
     fixed: [],
   });
   expect(ideas['Sent back'].thumbnailUrl).toBeNull();
+});
+
+test('an idea that still has its rejected result is sent back, and not ready to advance', async () => {
   expect(
     Object.keys(ideas)
       .filter((title) => ideas[title].sentBack)
@@ -90,4 +106,10 @@ test('evidence that was stored without its attempt is assigned to one', async ()
   expect(
     (await api.get('/your-turn')).readyIdeas.map(({ title }) => title),
   ).toEqual(['Commented on', 'Has a new result']);
+});
+
+test('an idea that anyone else has acted on counts as answered', () => {
+  expect(
+    rows.filter(({ answeredAt }) => !answeredAt).map(({ title }) => title),
+  ).toEqual(['Waiting for votes']);
 });

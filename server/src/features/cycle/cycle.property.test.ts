@@ -1,4 +1,9 @@
-import { CYCLE_STEPS, DEFAULT_POINT_RULES } from '@frontline/core';
+import {
+  CYCLE_STEPS,
+  DAY_MS,
+  DEFAULT_POINT_RULES,
+  PAIR_FIELDS,
+} from '@frontline/core';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
@@ -6,13 +11,28 @@ import {
   edit,
   FIELDS_FOR,
   ideaAt,
+  idsIn,
   vote,
 } from '../../../test/ideas.ts';
+import { samplePhoto } from '../../../test/sampleMedia.ts';
 import { startTestServer } from '../../../test/server.ts';
+import { mediaClient } from '../../../test/uploads.ts';
 
 const server = await startTestServer();
+const { upload } = mediaClient(server);
+const photo = await samplePhoto();
 const PEOPLE = 6;
 const ORDER = [...CYCLE_STEPS, 'done'];
+
+const FIXED = { fixed: { experimentText: 'Moved the labels' } };
+
+const oneOf = (items, pick: number) => items[pick % items.length];
+const idAmong = (items, pick: number) =>
+  oneOf(items, pick)?.id ?? crypto.randomUUID();
+const post =
+  (path: string, body = {}) =>
+  ({ by, idea }) =>
+    by.request('POST', `/ideas/${idea.id}/${path}`, body);
 
 const ACTIONS = {
   advance: ({ by, idea }) =>
@@ -24,6 +44,7 @@ const ACTIONS = {
         : {
             ...FIELDS_FOR[idea.step],
             ...(idea.step === 'experiment' && FIELDS_FOR.verify),
+            ...(idea.step === 'expand' && { savingsEstimate: 500 }),
           },
     ),
   advanceEmpty: ({ by, idea }) => advance(by, idea.id),
@@ -35,8 +56,44 @@ const ACTIONS = {
     by.request('POST', `/ideas/${idea.id}/collaborators`, { userId: other.id }),
   remove: ({ by, idea, other }) =>
     by.request('DELETE', `/ideas/${idea.id}/collaborators/${other.id}`),
-  archive: ({ by, idea }) => by.request('POST', `/ideas/${idea.id}/archive`),
-  restore: ({ by, idea }) => by.request('POST', `/ideas/${idea.id}/restore`),
+  archive: post('archive'),
+  restore: post('restore'),
+  submitAgain: post('submit', FIXED),
+  rejectAsUnsafe: post('votes', { vote: 'reject', unsafe: true }),
+  attach: ({ by, idea, pick }) =>
+    upload(by, idea.id, photo, { step: oneOf(CYCLE_STEPS.slice(0, 4), pick) }),
+  detach: ({ by, idea, pick }) =>
+    by.request(
+      'DELETE',
+      `/ideas/${idea.id}/media/${idAmong(idea.media, pick)}`,
+    ),
+  choose: ({ by, idea, pick }) =>
+    edit(by, idea.id, {
+      [oneOf(PAIR_FIELDS, pick)]: idAmong(idea.media, pick >> 1),
+    }),
+  reading: ({ by, idea, pick }) =>
+    post('readings', { phase: oneOf(['before', 'after'], pick), value: pick })({
+      by,
+      idea,
+    }),
+  ask: post('questions', { text: 'On which shift?' }),
+  answer: ({ by, idea, pick }) =>
+    by.request('POST', `/questions/${idAmong(idea.questions, pick)}/answer`, {
+      text: 'Nights',
+    }),
+  pass: post('passes'),
+  concern: post('concerns', { text: 'A sharp edge' }),
+  closeConcern: ({ admin, idea, pick }) =>
+    admin.request('POST', `/concerns/${idAmong(idea.concerns, pick)}/close`, {
+      note: 'Filed down',
+    }),
+  check: ({ by, idea, pick }) =>
+    post('checks', { outcome: oneOf(['held', 'slipped'], pick) })({ by, idea }),
+  correctSavings: ({ admin, idea, pick }) =>
+    admin.request('POST', `/admin/ideas/${idea.id}/savings`, {
+      savingsEstimate: pick,
+      reason: 'Counted again',
+    }),
   redeem: ({ by, rewardId }) =>
     by.request('POST', '/redemptions', { rewardId }),
 };
@@ -51,7 +108,22 @@ const WEIGHTS = {
   archive: 1,
   restore: 6,
   redeem: 2,
+  submitAgain: 1,
+  rejectAsUnsafe: 1,
+  attach: 9,
+  detach: 4,
+  choose: 4,
+  reading: 2,
+  ask: 4,
+  answer: 3,
+  pass: 3,
+  concern: 1,
+  closeConcern: 1,
+  check: 2,
+  correctSavings: 1,
 };
+/** No other move may change a balance. */
+const MOVES_POINTS = /^(advance|confirm|reject|redeem)/;
 
 // Half the moves are by the author, or few ideas would ever get far.
 const person = fc.nat(PEOPLE - 1);
@@ -64,14 +136,15 @@ const moves = fc.array(
     ),
     by: fc.oneof(fc.constant(0), person),
     other: person,
+    pick: fc.nat(99),
   }),
-  { minLength: 80, maxLength: 80 },
+  { minLength: 110, maxLength: 110 },
 );
 
 function legalSteps(action, before) {
   if (action.startsWith('advance'))
     return [ORDER[ORDER.indexOf(before.step) + 1]];
-  if (action === 'reject')
+  if (action.startsWith('reject'))
     return before.step === 'verify' ? ['experiment'] : [];
   return [
     { archive: 'archived', restore: before.archived?.step }[action] ??
@@ -79,10 +152,37 @@ function legalSteps(action, before) {
   ];
 }
 
-test('random moves by random people keep steps in order and every point accounted for', async () => {
+const pairOf = (evidence) => PAIR_FIELDS.map((side) => evidence[side]);
+
+/** `chosen` has every file that the team ever named for the pair. */
+function expectSoundEvidence(action, before, idea, chosen: Set<string>) {
+  const files = pairOf(idea)
+    .filter((id) => id !== null)
+    .map((id) => idea.media.find((file) => file.id === id));
+  expect(new Set(files).size).toBe(files.length);
+  for (const { id, step, round } of files) {
+    expect(['relate', 'experiment', 'verify']).toContain(step);
+    if (step !== 'relate' && !chosen.has(id))
+      expect(round).toBeGreaterThan(idea.rejectedRound);
+  }
+  const isConfirmed = idea.voting.votes.length > 0;
+  if (isConfirmed) expect(pairOf(idea)).toEqual(pairOf(before));
+  if (idea.round > before.round) {
+    expect(isConfirmed).toBe(false);
+    expect(pairOf(idea.attempts[0])).toEqual(pairOf(before));
+  }
+  if (action.startsWith('reject')) expect(idea.sentBack).toBe(true);
+  else if (idea.sentBack !== before.sentBack) {
+    expect(idea.sentBack).toBe(false);
+    expect(action).toMatch(/^(result|advance|confirm)$/);
+  }
+}
+
+test('random moves by random people keep steps in order, the pair as peers saw it, and every point accounted for', async () => {
   const reached = new Set();
+  const accepted = new Set();
   await fc.assert(
-    fc.asyncProperty(fc.noBias(moves), async (play) => {
+    fc.asyncProperty(fc.noBias(moves), fc.boolean(), async (play, isFixed) => {
       const org = await server.newOrganization();
       const admin = await org.addPerson('Admin', { role: 'admin' });
       const people = await Promise.all(
@@ -96,23 +196,49 @@ test('random moves by random people keep steps in order and every point accounte
         cost: 7,
         kind: 'benefit',
       });
-      let idea = await admin.get(
-        `/ideas/${(await ideaAt('relate', people[0])).id}`,
-      );
+      const { id } = await ideaAt('draft', people[0]);
+      await people[0].post(`/ideas/${id}/submit`, isFixed ? FIXED : {});
+      let idea = await admin.get(`/ideas/${id}`);
+      const chosen = new Set<string>();
+      const readLedger = () =>
+        org.scope().db.selectFrom('point_entries').selectAll().execute();
+      let entries = await readLedger();
 
-      for (const { action, by, other } of play) {
+      for (const { action, by, other, pick } of play) {
         const before = idea;
         const { status } = await ACTIONS[action]({
           by: people[by],
           other: people[other],
+          admin,
+          pick,
           idea,
           rewardId,
         });
         idea = await admin.get(`/ideas/${idea.id}`);
         reached.add(idea.step);
         expect(status).toBeLessThan(500);
-        if (status >= 400) expect(idea).toEqual(before);
-        else expect(legalSteps(action, before)).toContain(idea.step);
+        const entryCount = entries.length;
+        entries = await readLedger();
+        if (status >= 400 || !MOVES_POINTS.test(action))
+          expect(entries).toHaveLength(entryCount);
+        if (status >= 400) {
+          expect(idea).toEqual(before);
+          continue;
+        }
+        accepted.add(action);
+        expect(legalSteps(action, before)).toContain(idea.step);
+        if (action === 'choose') chosen.add(idAmong(before.media, pick >> 1));
+        expectSoundEvidence(action, before, idea, chosen);
+        if (idea.sentBack)
+          expect(await idsIn(people[other], '/ideas?filter=verify')).toEqual(
+            [],
+          );
+        if (idea.hasConcern) expect(idea.can.copy).toBe(false);
+        if (before.step === 'review' && idea.step === 'done') {
+          // So that a check is due.
+          server.clock.advance(31 * DAY_MS);
+          idea = await admin.get(`/ideas/${id}`);
+        }
         if (before.step === 'verify' && idea.step === 'expand') {
           const outsiders = before.voting.votes.filter(({ verifierId }) =>
             before.people.every(({ id }) => id !== verifierId),
@@ -121,11 +247,6 @@ test('random moves by random people keep steps in order and every point accounte
         }
       }
 
-      const entries = await org
-        .scope()
-        .db.selectFrom('point_entries')
-        .selectAll()
-        .execute();
       const sum = (matching) =>
         entries
           .filter(matching)
@@ -155,4 +276,5 @@ test('random moves by random people keep steps in order and every point accounte
     { seed: 2027, numRuns: 8, endOnFailure: true },
   );
   expect([...reached].sort()).toEqual([...ORDER, 'archived'].sort());
+  expect([...accepted].sort()).toEqual(Object.keys(ACTIONS).sort());
 });
