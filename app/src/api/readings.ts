@@ -1,10 +1,10 @@
 import type { Reading, ReadingsPage } from '@frontline/core';
-import type { ReadingItem } from '../reducers/outbox.types';
+import type { ChoiceItem, ReadingItem } from '../reducers/outbox.types';
 import { baseApi, type ApiThunk } from './baseApi';
 import { request } from './client';
 import { byCursor, type Cursor } from './paging';
 
-// Only the outbox sends these two, so they have no hook.
+// Only the outbox sends these three, so they have no hook.
 
 export function postReading(item: ReadingItem): ApiThunk<Reading> {
   const { id, phase, value, unit, method, clip, round, takenAt, utcOffset } =
@@ -18,6 +18,15 @@ export function postReading(item: ReadingItem): ApiThunk<Reading> {
 
 export function deleteReading(id: string): ApiThunk<unknown> {
   return request({ method: 'DELETE', url: `/readings/${id}` });
+}
+
+export function choosePicture(choice: ChoiceItem): ApiThunk<unknown> {
+  const { ideaId, side, mediaId, expectedUpdatedAt } = choice;
+  return request({
+    method: 'PATCH',
+    url: `/ideas/${ideaId}`,
+    data: { [side]: mediaId, expectedUpdatedAt },
+  });
 }
 
 export const readingsApi = baseApi.injectEndpoints({

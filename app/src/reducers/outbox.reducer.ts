@@ -10,6 +10,7 @@ import {
 } from './outbox.items';
 import {
   KEEPS_FAILING,
+  type ChoiceItem,
   type CommentItem,
   type OutboxItem,
   type OutboxState,
@@ -17,8 +18,8 @@ import {
 } from './outbox.types';
 
 type CommentText = Pick<CommentItem, 'id' | 'text' | 'mentionIds'>;
-type TakenReading = Omit<
-  ReadingItem,
+type Unqueued<Item> = Omit<
+  Item,
   'kind' | 'position' | 'refusal' | 'refusalCode'
 >;
 type Target = { id: string; ideaId: string; reason?: string };
@@ -115,7 +116,7 @@ export const outboxSlice = createSlice({
       else withdraw(state, 'deleteMedia', payload);
     },
 
-    readingQueued(state, { payload }: Stamped<TakenReading>) {
+    readingQueued(state, { payload }: Stamped<Unqueued<ReadingItem>>) {
       const { now, ...reading } = payload;
       state.items[reading.id] = {
         ...reading,
@@ -126,6 +127,21 @@ export const outboxSlice = createSlice({
     },
     readingWithdrawn(state, { payload }: Stamped<Target>) {
       withdraw(state, 'deleteReading', payload);
+    },
+    pictureChosen(
+      state,
+      { payload }: Stamped<Omit<Unqueued<ChoiceItem>, 'id'>>,
+    ) {
+      const { now, ...choice } = payload;
+      const id = `${choice.side}:${choice.ideaId}`;
+      const position = nextPosition(state, now);
+      state.items[id] = {
+        ...choice,
+        id,
+        kind: 'choice',
+        position,
+        refusal: null,
+      };
     },
 
     itemStored(state, { payload: { id, value } }: Stored<OutboxItem>) {

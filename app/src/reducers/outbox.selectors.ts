@@ -24,15 +24,18 @@ export const selectWithdrawals = createSelector([selectQueue], (queue) =>
   queue.filter(isWithdrawal),
 );
 
+const standsAlone = ({ kind }: OutboxItem) =>
+  kind === 'reading' || kind === 'choice';
+
 /**
  * Why an item is parked: its own refusal, or the first one before it on the same idea. An item that
- * the server fails on says nothing about its idea, and holds up no other. Readings need no
- * order, so they neither hold up nor wait.
+ * the server fails on says nothing about its idea, and holds up no other. Readings and
+ * choices need no order, so they neither hold up nor wait.
  */
 export function refusalOf(queue: OutboxItem[], item: Writing): string | null {
-  if (item.kind === 'reading') return item.refusal;
+  if (standsAlone(item)) return item.refusal;
   const holdsUp = (earlier: OutboxItem) =>
-    earlier.kind !== 'reading' &&
+    !standsAlone(earlier) &&
     earlier.ideaId === item.ideaId &&
     earlier.refusal !== null &&
     earlier.refusalCode !== KEEPS_FAILING &&
@@ -44,9 +47,13 @@ export function refusalOf(queue: OutboxItem[], item: Writing): string | null {
 
 export function selectNextItem(state: DeviceState): Writing | undefined {
   const queue = selectQueue(state);
+  const awaitsPhoto = (item: Writing) =>
+    item.kind === 'choice' && item.mediaId in state.uploads.items;
   return queue.find(
     (item): item is Writing =>
-      !isWithdrawal(item) && refusalOf(queue, item) === null,
+      !isWithdrawal(item) &&
+      !awaitsPhoto(item) &&
+      refusalOf(queue, item) === null,
   );
 }
 

@@ -86,13 +86,21 @@ export const outboxItem = z.discriminatedUnion('kind', [
     takenAt: z.string(),
     utcOffset: z.number(),
   }),
+  queued.extend({
+    /** Of a photo as the Before or the After, made while the photo was still on this device. */
+    kind: z.literal('choice'),
+    side: z.enum(['beforeMediaId', 'afterMediaId']),
+    mediaId: z.string(),
+    expectedUpdatedAt: z.string(),
+  }),
 ]);
 export type OutboxItem = z.infer<typeof outboxItem>;
 export type CommentItem = Extract<OutboxItem, { kind: 'comment' }>;
 export type ReadingItem = Extract<OutboxItem, { kind: 'reading' }>;
+export type ChoiceItem = Extract<OutboxItem, { kind: 'choice' }>;
 export type Withdrawal = Exclude<
   OutboxItem,
-  { kind: 'save' | 'submit' | 'comment' | 'reading' }
+  { kind: 'save' | 'submit' | 'comment' | 'reading' | 'choice' }
 >;
 export type Writing = Exclude<OutboxItem, Withdrawal>;
 

@@ -113,3 +113,22 @@ export function seriesBehind(
     resultUnit === undefined ? undefined : seriesUnit(resultUnit, units);
   return series.find((one) => one.unit === unit) ?? series[0];
 }
+
+/** A result may round its means, by up to this share. */
+const ROUNDING = 0.05;
+
+/** Whether a result in the series' unit claims other figures than its readings give. */
+export function differsFromMeans(
+  result: { before: number; after: number; unit: string },
+  series: Series,
+): boolean {
+  const differs = (phase: Phase): boolean => {
+    const mean = series[phase].mean ?? 0;
+    return Math.abs(result[phase] - mean) > Math.abs(mean) * ROUNDING;
+  };
+  return (
+    hasBothPhases(series) &&
+    seriesUnit(result.unit, [series.unit]) === series.unit &&
+    (differs('before') || differs('after'))
+  );
+}

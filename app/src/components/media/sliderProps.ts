@@ -6,16 +6,17 @@ type Slider = {
   share: number;
   valueText: string;
   onChange: (share: number) => void;
+  /** The share that one key or swipe moves it by. */
+  step?: number;
 };
 
-const STEP = 0.1;
 const KEY_STEPS: Record<string, number> = {
-  ArrowLeft: -STEP,
-  ArrowDown: -STEP,
-  ArrowRight: STEP,
-  ArrowUp: STEP,
-  Home: -1,
-  End: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  Home: -Infinity,
+  End: Infinity,
 };
 
 export function clampShare(share: number): number {
@@ -28,8 +29,9 @@ export function sliderProps({
   share,
   valueText,
   onChange,
+  step = 0.1,
 }: Slider): ViewProps {
-  const move = (by: number) => onChange(clampShare(share + by));
+  const move = (steps: number) => onChange(clampShare(share + steps * step));
   return {
     accessible: true,
     // iOS lets VoiceOver move only an `adjustable`, and any `role` would override this.
@@ -42,7 +44,7 @@ export function sliderProps({
     'aria-valuetext': valueText,
     accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
     onAccessibilityAction: ({ nativeEvent }) =>
-      move(nativeEvent.actionName === 'increment' ? STEP : -STEP),
+      move(nativeEvent.actionName === 'increment' ? 1 : -1),
     onKeyDown(event) {
       const by = KEY_STEPS[event.nativeEvent.key];
       if (by === undefined) return;

@@ -5,7 +5,10 @@ import {
   isComplete,
 } from '../../reducers/draftRules';
 import { outboxActions } from '../../reducers/outbox.reducer';
-import { selectDraftItem } from '../../reducers/outbox.selectors';
+import {
+  selectDraftItem,
+  selectNextItem,
+} from '../../reducers/outbox.selectors';
 import { outboxItem, storedDraft } from '../../reducers/outbox.types';
 import type { SessionContext } from '../effect';
 import { keepTrying } from '../keepTrying';
@@ -81,6 +84,11 @@ function runLine(context: SessionContext, sendNext: () => Promise<boolean>) {
   onChange(
     (state) => state.connection.online,
     () => start(),
+  );
+  // A choice of Before or After waits for its photo.
+  onChange(
+    (state) => selectNextItem(state)?.kind === 'choice',
+    (isDue) => isDue && start(),
   );
   start();
 }

@@ -6,6 +6,7 @@ import { selectNextItem } from '../../reducers/outbox.selectors';
 import { KEEPS_FAILING, type Writing } from '../../reducers/outbox.types';
 import type { SessionContext } from '../effect';
 import { park, refusal } from './park';
+import { sendChoice } from './sendChoice';
 import { sendComment } from './sendComment';
 import { sendDraft } from './sendDraft';
 import { sendReading } from './sendReading';
@@ -30,6 +31,7 @@ async function isFaultOfItem(
 function send(context: SessionContext, item: Writing): Promise<void> {
   if (item.kind === 'comment') return sendComment(context, item);
   if (item.kind === 'reading') return sendReading(context, item);
+  if (item.kind === 'choice') return sendChoice(context, item);
   return sendDraft(context, item);
 }
 

@@ -24,8 +24,6 @@ const READINGS_PER_PAGE = 100;
 
 export type ReadingRow = Selectable<Tables['readings']> & {
   hasVideo: boolean;
-  /** Peers rejected its round or a later one. A round that ends by an edit goes on with the same trial. */
-  wasRejected: boolean;
 };
 
 const selectOfIdea = prepare(
@@ -33,16 +31,12 @@ const selectOfIdea = prepare(
     db
       .selectFrom('readings')
       .selectAll()
-      .select([
+      .select(
         sql<boolean>`"mediaId" is not null and exists (
           select from media where media."orgId" = readings."orgId" and media.id = readings."mediaId")`.as(
           'hasVideo',
         ),
-        sql<boolean>`round <= (select coalesce(max(attempts.round), 0) from attempts
-          where attempts."orgId" = ${params.orgId} and attempts."ideaId" = ${params.ideaId} and outcome = 'rejected')`.as(
-          'wasRejected',
-        ),
-      ])
+      )
       .where('orgId', '=', params.orgId)
       .where('ideaId', '=', params.ideaId)
       .orderBy('takenAt', 'desc')
@@ -75,7 +69,9 @@ export function isConfirmed(idea: IdeaRow): boolean {
 }
 
 function standingOf(row: ReadingRow, idea: IdeaRow): Reading['standing'] {
-  if (row.phase === 'after' && row.wasRejected) return 'rejected';
+  // A round that ends by an edit goes on with the same trial, so only a reject drops its readings.
+  if (row.phase === 'after' && row.round <= idea.rejectedRound)
+    return 'rejected';
   return row.missedRound === idea.round ? 'since_confirm' : 'counts';
 }
 

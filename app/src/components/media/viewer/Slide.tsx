@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { serverUrl } from '../../../helpers/device/serverAddress';
 import { Button } from '../../Button';
-import { Player } from '../Player';
+import { StoredVideo } from '../playback/StoredVideo';
 import { StageNote } from '../Stage';
 import { Zoomable, type Zoom } from './Zoomable';
 
@@ -21,7 +21,7 @@ export function Slide({ item, zoom, onSwipe }: Props): ReactElement {
   const [attempt, setAttempt] = useState(0);
   const source = `${attempt} ${item.url}`;
   const [failed, setFailed] = useState<string>();
-  const retry = () => setAttempt(attempt + 1);
+  const [hasSmall, setHasSmall] = useState(false);
 
   const zoomable = (picture: ReactElement) => (
     <Zoomable
@@ -33,42 +33,44 @@ export function Slide({ item, zoom, onSwipe }: Props): ReactElement {
     </Zoomable>
   );
 
-  if (item.kind === 'video') {
-    return (
-      <Player
-        key={source}
-        autoPlay
-        uri={serverUrl(item.url)}
-        durationSeconds={item.durationSeconds}
-        whenUnplayable={t(
-          item.processing
-            ? 'media.viewer.processing'
-            : 'media.viewer.videoFailed',
-        )}
-        onRetry={item.processing ? undefined : retry}
-        frame={zoomable}
-      />
-    );
-  }
+  if (item.kind === 'video')
+    return <StoredVideo item={item} frame={zoomable} />;
 
   return (
     <View style={styles.fill}>
       {zoomable(
-        <Image
-          key={attempt}
-          source={serverUrl(item.url)}
-          placeholder={item.thumbnailUrl && serverUrl(item.thumbnailUrl)}
-          contentFit="contain"
-          placeholderContentFit="contain"
-          allowDownscaling={false}
-          accessibilityLabel={item.caption ?? t('media.kinds.photo')}
-          onError={() => setFailed(source)}
-          style={styles.fill}
-        />,
+        <View key={attempt} style={styles.fill}>
+          <Image
+            source={serverUrl(item.smallUrl ?? item.url)}
+            placeholder={item.thumbnailUrl && serverUrl(item.thumbnailUrl)}
+            contentFit="contain"
+            placeholderContentFit="contain"
+            allowDownscaling={false}
+            accessibilityLabel={item.caption ?? t('media.kinds.photo')}
+            onLoad={() => setHasSmall(item.smallUrl !== null)}
+            onError={() => setFailed(source)}
+            style={styles.fill}
+          />
+          {/* Only now, so that the two do not share a slow link. */}
+          {hasSmall && (
+            <View aria-hidden style={StyleSheet.absoluteFill}>
+              <Image
+                source={serverUrl(item.url)}
+                contentFit="contain"
+                allowDownscaling={false}
+                accessibilityLabel=""
+                style={styles.fill}
+              />
+            </View>
+          )}
+        </View>,
       )}
       {failed === source && (
         <StageNote message={t('media.viewer.photoFailed')}>
-          <Button label={t('common.retry')} onPress={retry} />
+          <Button
+            label={t('common.retry')}
+            onPress={() => setAttempt(attempt + 1)}
+          />
         </StageNote>
       )}
     </View>

@@ -1,15 +1,18 @@
 import type { Media } from '@frontline/core';
-import { useRef, type ReactElement } from 'react';
+import { use, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { describeOrigin } from '../../../helpers/media/provenance';
 import { colors, sizes, spacing } from '../../../theme';
 import type { IconName } from '../../Icon';
 import { IconButton } from '../../IconButton';
+import { ReportButton } from '../../Report';
 import { Text } from '../../Text';
-import { BottomBar, TopBar } from '../Stage';
+import { BottomBar, PillButton, TopBar } from '../Stage';
 import { MediaActions, type MediaEdits } from './MediaActions';
 import { Slide } from './Slide';
+import { StudyContext } from './studyContext';
 import { useArrowKeys } from './useArrowKeys';
 import type { Zoom } from './Zoomable';
 
@@ -34,6 +37,7 @@ export function Viewer({
   const { t } = useTranslation();
   const zoom = useRef<Zoom>(null);
   const index = media.indexOf(item);
+  const study = use(StudyContext)(item);
 
   function step(direction: 1 | -1) {
     const neighbour = media[index + direction];
@@ -62,6 +66,7 @@ export function Viewer({
           count: media.length,
         })}
       >
+        <ReportButton item={item} />
         {edits && <MediaActions key={item.id} item={item} edits={edits} />}
       </TopBar>
       <Slide key={item.id} item={item} zoom={zoom} onSwipe={step} />
@@ -71,6 +76,19 @@ export function Viewer({
             {item.caption}
           </Text>
         ) : null}
+        <Text variant="meta" color={colors.onDarkMuted} centered>
+          {describeOrigin(item)}
+        </Text>
+        {study && (
+          <PillButton
+            icon="watch"
+            label={study.label}
+            onPress={() => {
+              onClose();
+              study.open();
+            }}
+          />
+        )}
         <View style={styles.controls}>
           <IconButton
             {...control('chevron-left', 'previous')}
