@@ -6,6 +6,7 @@ export * from './contract/common.ts';
 export * from './contract/dashboard.ts';
 export * from './contract/ideaFields.ts';
 export * from './contract/ideas.ts';
+export * from './contract/ideaWrites.ts';
 export * from './contract/inbox.ts';
 export * from './contract/live.ts';
 export * from './contract/media.ts';
