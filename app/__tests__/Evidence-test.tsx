@@ -89,8 +89,8 @@ test('the means of the readings become a result that says which way is better', 
   });
 });
 
-test('a worse result suggests no savings and queries any, which an admin can correct', async () => {
-  const { admin, ana, ben, caro } = await team();
+test('a worse result suggests no savings and queries any', async () => {
+  const { ana, ben, caro } = await team();
   const idea = await ideaAt('verify', { author: ana });
   const frequency = { times: 1, per: 'day' };
   await change(ana, idea, {
@@ -115,8 +115,11 @@ test('a worse result suggests no savings and queries any, which an admin can cor
   await press('Save');
   await screen.findByText(/^Saved/);
   expect(screen.queryByText('Correct the savings')).toBeNull();
-  await screen.unmount();
+});
 
+test('an admin corrects savings, with a reason that the idea shows', async () => {
+  const { admin, ana, ben, caro } = await team();
+  const idea = await ideaAt('done', { author: ana, verifiers: [ben, caro] });
   await show(admin, idea);
   await press('Correct the savings');
   await fill('The right savings a year', '0');

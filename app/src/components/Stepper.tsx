@@ -48,17 +48,6 @@ export function Stepper({ step, muted }: Props): ReactElement {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {ruler}
-      <View style={styles.track}>
-        <StepperFill
-          percent={(filled / CYCLE_STEPS.length) * 100}
-          style={{ height: BAR, backgroundColor: color }}
-        />
-        <View style={styles.parts}>
-          {CYCLE_STEPS.slice(1).map((each) => (
-            <View key={each} style={styles.gap} />
-          ))}
-        </View>
-      </View>
       {fitSideBySide(widths, width) ? (
         <View style={styles.row}>
           {CYCLE_STEPS.map((each, index) => (
@@ -67,7 +56,10 @@ export function Stepper({ step, muted }: Props): ReactElement {
                 variant="caption"
                 centered
                 color={each === step ? color : undefined}
-                style={{ minWidth: (widths[index] ?? 0) + spacing.xs }}
+                style={[
+                  { minWidth: (widths[index] ?? 0) + spacing.xs },
+                  each !== step && styles.other,
+                ]}
               >
                 {names[index]}
               </Text>
@@ -79,6 +71,17 @@ export function Stepper({ step, muted }: Props): ReactElement {
           {label}
         </Text>
       )}
+      <View style={styles.track}>
+        <StepperFill
+          percent={(filled / CYCLE_STEPS.length) * 100}
+          style={{ height: BAR, backgroundColor: color }}
+        />
+        <View style={styles.parts}>
+          {CYCLE_STEPS.slice(1).map((each) => (
+            <View key={each} style={styles.gap} />
+          ))}
+        </View>
+      </View>
     </View>
   );
 }
@@ -98,5 +101,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
   },
   gap: { width: spacing.xs, backgroundColor: colors.page },
+  other: { fontWeight: '400' },
   step: { flex: 1, alignItems: 'center' },
 });

@@ -17,6 +17,7 @@ import { CaptureHost } from './media/CaptureHost';
 import { ConcernBanner } from './peers/ConcernBanner';
 import { PeoplePanel } from './people/PeoplePanel';
 import { PointsWon } from './PointsWon';
+import { StudyProvider } from './readings/StudyProvider';
 import { sectionOf, SectionTabs, type Focus } from './SectionTabs';
 import { Steps } from './steps/Steps';
 import { styles } from './styles';
@@ -112,5 +113,9 @@ export function IdeaPage({
       {editor.isChoosing && <ConflictSheet idea={idea} editor={editor} />}
     </Screen>
   );
-  return <CaptureHost>{page}</CaptureHost>;
+  return (
+    <CaptureHost>
+      <StudyProvider idea={idea}>{page}</StudyProvider>
+    </CaptureHost>
+  );
 }

@@ -31,6 +31,7 @@ export const styles = StyleSheet.create({
   },
   numbers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   number: { flexGrow: 1, flexShrink: 1, flexBasis: 84, minWidth: 0 },
+  rare: { marginTop: 'auto', paddingTop: spacing.lg },
   columns: { flexDirection: 'row', gap: spacing.md },
   grow: { flex: 1, minWidth: 0 },
   // A button is taller than the heading, and must not push the text down.

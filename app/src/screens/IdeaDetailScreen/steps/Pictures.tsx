@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { BeforeAfter } from '../../../components/media/BeforeAfter';
+import { CompareVideosButton } from '../readings/CompareVideosButton';
 import { styles } from '../styles';
 import { PairSheet } from './PairSheet';
 
@@ -28,7 +29,15 @@ export function Pictures({ idea }: Props): ReactElement {
   );
   return (
     <>
-      {hasBoth ? <BeforeAfter idea={idea}>{choose}</BeforeAfter> : choose}
+      {hasBoth ? (
+        <BeforeAfter idea={idea}>
+          {/* At Verify the result, just below, offers it. */}
+          {idea.step !== 'verify' && <CompareVideosButton idea={idea} />}
+          {choose}
+        </BeforeAfter>
+      ) : (
+        choose
+      )}
       {isChoosing && idea.can.choosePair && (
         <PairSheet idea={idea} onClose={() => setChoosing(false)} />
       )}

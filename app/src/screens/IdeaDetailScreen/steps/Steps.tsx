@@ -15,6 +15,7 @@ import { HoldCheck } from '../peers/HoldCheck';
 import { Questions } from '../peers/Questions';
 import { RaiseConcernButton } from '../peers/RaiseConcernButton';
 import { ReadingsPanel } from '../readings/ReadingsPanel';
+import { styles } from '../styles';
 import { NextTask } from '../tasks/NextTask';
 import { Attempts, RejectNotice } from './Attempts';
 import { CurrentStep } from './CurrentStep';
@@ -66,7 +67,7 @@ export function Steps({ idea, editor, mainAction }: Props): ReactElement {
       ))}
       <Attempts idea={idea} />
       <Spread idea={idea} offersCopy={mainAction !== 'copy'} />
-      <View>
+      <View style={styles.rare}>
         <RaiseConcernButton idea={idea} />
         {idea.can.correctSavings && <CorrectSavingsButton idea={idea} />}
         {idea.can.archive && <ArchiveButton idea={idea} />}
