@@ -136,3 +136,39 @@ test('an inbox entry opens its place and becomes read', async () => {
   ]);
   await until(() => screen.queryByText('1 unread') === null);
 });
+
+test('a half-typed comment stays when its idea is archived, and can be sent after a restore', async () => {
+  const { ana, id, open, thread } = await setUp();
+  await open('comments');
+  await type('Write a comment', 'The bracket is');
+  await ana.api.post(`/ideas/${id}/archive`);
+  await screen.findByText('Your comment was not sent');
+  expect(screen.getByText('The bracket is')).toBeOnTheScreen();
+
+  await ana.api.post(`/ideas/${id}/restore`);
+  await press('Send');
+  await screen.findByRole('button', { name: /^Actions for/ });
+  expect(await thread()).toMatchObject([{ text: 'The bracket is' }]);
+});
+
+test('a colleague says "Me too", and declines the task at the top with a reason', async () => {
+  const org = await newOrganization();
+  const [ana, max] = [await org.add('Ana Lima'), await org.add('Max Weber')];
+  const { id } = await ideaAt('relate', { author: ana });
+  const tasks = `/ideas/${id}/tasks`;
+  await ana.api.post(tasks, { text: 'Weld it', assigneeId: max.id });
+  await renderScreen(IdeaDetailScreen, { as: max, params: { id } });
+
+  await fireEvent.press(
+    await screen.findByRole('checkbox', { name: 'Me too' }),
+  );
+  await screen.findByText('You will hear how this idea goes.');
+  await press('Decline: Weld it');
+  await type('Why, or who could help', 'No welder');
+  await press('Decline');
+  await screen.findByText('Declined by Max Weber: No welder');
+  expect(await ana.api.get(`/ideas/${id}`)).toMatchObject({
+    supportCount: 1,
+    waitingOn: null,
+  });
+});
