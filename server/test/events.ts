@@ -5,12 +5,13 @@ import { expect, onTestFinished } from 'vitest';
 
 export const PATIENTLY = { timeout: 20_000, interval: 20 };
 
-/** Opens GET /events for the rest of the test, and waits for its first event. */
+/** Opens a stream of events for the rest of the test, and waits for its first event. */
 export async function listen(
   server: { url: string },
   { headers }: { headers: object },
+  path = '/events',
 ) {
-  const request = get(`${server.url}/events`, { headers: { ...headers } });
+  const request = get(`${server.url}${path}`, { headers: { ...headers } });
   onTestFinished(() => void request.destroy());
   const [response] = (await once(request, 'response')) as [IncomingMessage];
   const events: LiveEvent[] = [];

@@ -37,6 +37,11 @@ export async function serveClient(app: Api, webDir: string): Promise<void> {
     );
   }
 
+  // Outside /app, so that a wall screen gets its page from here and never from the service worker.
+  app.get('/wall', OPEN_TO_ALL, (_request, reply) =>
+    reply.sendFile('index.html'),
+  );
+
   app.get<{ Params: { '*': string } }>(
     '/app/*',
     OPEN_TO_ALL,

@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import { timingSafeEqual } from 'node:crypto';
 import type { Access, Api } from '../../platform/http/api.ts';
 import type { Services } from '../../platform/services.ts';
+import { isWallToken, scopeOfWall } from '../boards/wallAccess.ts';
 import { scopeOfSession } from '../sessions/callers.ts';
 import { signInRequired } from '../sessions/queries.ts';
 import { hashToken } from '../sessions/sessions.ts';
@@ -25,6 +26,14 @@ async function authenticate(
     const expected = hashToken(services.config.operatorToken);
     if (!timingSafeEqual(Buffer.from(tokenHash), Buffer.from(expected)))
       throw signInRequired();
+    return;
+  }
+  if (
+    access === 'wall' ||
+    (isWallToken(token) && request.routeOptions.config.openToWall)
+  ) {
+    const { id } = request.params as { id: string };
+    request.scope = await scopeOfWall(services, tokenHash, id);
     return;
   }
   request.scope = await scopeOfSession(services, tokenHash, access);

@@ -1,10 +1,8 @@
 import { fastifySSE } from '@fastify/sse';
 import type { Api } from '../../platform/http/api.ts';
 import { Audience } from './audience.ts';
-import { Stream } from './stream.ts';
+import { HEARTBEAT_MS, openStream } from './stream.ts';
 
-/** Under the time after which proxies, and the app, give up on a silent connection. */
-const HEARTBEAT_MS = 20_000;
 /** Catches sessions that expire, which no event announces. */
 const VERIFY_MS = 5 * 60_000;
 
@@ -40,16 +38,12 @@ export async function liveRoutes(app: Api): Promise<void> {
       exposeHeadRoute: false,
       schema: { summary: 'Server-sent events that say what has changed' },
     },
-    ({ scope: { orgId, caller }, socket }, reply) => {
-      // The stream ends with its connection, so no event needs a chunk header of its own.
-      reply.raw.removeHeader('transfer-encoding');
-      reply.header('connection', 'close').sse.sendHeaders();
-      if (isClosing || socket.destroyed) return;
-      reply.sse.keepAlive();
+    ({ scope: { orgId, caller } }, reply) => {
+      const stream = openStream(caller, reply, isClosing);
+      if (!stream) return;
 
       const audience = audiences.get(orgId) ?? new Audience(services, orgId);
       audiences.set(orgId, audience);
-      const stream = new Stream(caller, reply);
       reply.sse.onClose(() => {
         audience.remove(stream);
         if (audience.isEmpty) audiences.delete(orgId);

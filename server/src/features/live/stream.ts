@@ -2,6 +2,9 @@ import type { LiveEvent } from '@frontline/core';
 import type { FastifyReply } from 'fastify';
 import type { Caller } from '../../platform/scope.ts';
 
+/** Under the time after which proxies, and the app, give up on a silent connection. */
+export const HEARTBEAT_MS = 20_000;
+
 /** Beyond what the system buffers. A reader this far behind does better to reconnect and resync. */
 const MAX_BACKLOG = 64 * 1024;
 
@@ -9,7 +12,21 @@ export function frameOf(event: LiveEvent): string {
   return `data: ${JSON.stringify(event)}\n\n`;
 }
 
-/** One open GET /events. */
+/** Sends the headers, and keeps the reply open unless the server is closing or the reader has gone. */
+export function openStream(
+  caller: Caller,
+  reply: FastifyReply,
+  isClosing: boolean,
+): Stream | undefined {
+  // The stream ends with its connection, so no event needs a chunk header of its own.
+  reply.raw.removeHeader('transfer-encoding');
+  reply.header('connection', 'close').sse.sendHeaders();
+  if (isClosing || reply.request.socket.destroyed) return undefined;
+  reply.sse.keepAlive();
+  return new Stream(caller, reply);
+}
+
+/** One open stream of events. */
 export class Stream {
   readonly caller: Caller;
   readonly #reply: FastifyReply;

@@ -9,8 +9,9 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { CallerScope } from '../scope.ts';
 import type { Services } from '../services.ts';
 
-/** Who may call a route. Each role includes those above it. */
-export type Access = 'public' | 'member' | 'manager' | 'admin' | 'operator';
+/** Who may call a route. Each role includes those above it. `wall` is a wall link of the team `:id`. */
+export type Access =
+  'public' | 'member' | 'manager' | 'admin' | 'operator' | 'wall';
 
 export interface RouteEntry {
   method: string;
@@ -22,6 +23,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Without it: `operator` under /operator, `admin` under /admin, otherwise `member`. */
     access?: Access;
+    /** A wall link of the team `:id` may call it too. Only for what the team's board shows. */
+    openToWall?: true;
   }
   interface FastifyInstance {
     services: Services;
