@@ -10,18 +10,24 @@ import { askToKeepStorage } from './src/helpers/device/page';
 import { Root } from './src/Root';
 import { createStore } from './src/store';
 
-const store = createStore();
+function startStore() {
+  const store = createStore();
+  // Not before someone has work to lose, because Firefox puts the question to them.
+  const stopWaiting = store.subscribe(() => {
+    if (store.getState().session.status !== 'signedIn') return;
+    stopWaiting();
+    askToKeepStorage();
+  });
+  return store;
+}
 
-// Not before someone has work to lose, because Firefox puts the question to them.
-const stopWaiting = store.subscribe(() => {
-  if (store.getState().session.status !== 'signedIn') return;
-  stopWaiting();
-  askToKeepStorage();
-});
+/** Android may mount the app again within one run, and there must be only one store. */
+let onlyStore: ReturnType<typeof startStore> | undefined;
+const getStore = () => (onlyStore ??= startStore());
 
 export function App(): ReactElement {
   return (
-    <Provider store={store}>
+    <Provider store={getStore()}>
       <SafeAreaProvider>
         <InputRoot>
           <StatusBar style="light" />

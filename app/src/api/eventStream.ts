@@ -6,11 +6,12 @@ import type { OpenSession } from '../reducers/session.reducer';
 /** The server sends a heartbeat well within this. A dead Wi-Fi link gives no other sign. */
 const IDLE_TIMEOUT_MS = 60_000;
 
-/** Reads GET /events until it ends, fails, falls silent or `signal` aborts. Never rejects. */
+/** Reads a stream of events until it ends, fails, falls silent or `signal` aborts. Never rejects. */
 export async function readEventStream(
-  { server, token }: OpenSession,
+  { server, token }: Pick<OpenSession, 'server' | 'token'>,
   onEvent: (event: LiveEvent) => void,
   signal: AbortSignal,
+  path = '/events',
 ): Promise<void> {
   const connection = new AbortController();
   const disconnect = () => {
@@ -22,7 +23,7 @@ export async function readEventStream(
 
   try {
     // A phone's own fetch cannot stream, and EventSource cannot send a header.
-    const response = await fetch(`${server}/events`, {
+    const response = await fetch(`${server}${path}`, {
       headers: {
         Authorization: `Bearer ${token}`,
         Accept: 'text/event-stream',

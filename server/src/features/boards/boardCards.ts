@@ -29,7 +29,6 @@ const BOARD_COLUMNS = [
   'awaitingVotes',
   'confirmerIds',
   'paidUserIds',
-  'openTaskCount',
 ] as const;
 
 type BoardRow = CardRow & Pick<IdeaRow, (typeof BOARD_COLUMNS)[number]>;
@@ -82,14 +81,10 @@ export function prepareCardLists<Values extends object, List extends string>(
   return async (scope, values) => {
     const rows = await select(scope.db, { ...viewerOf(scope), ...values });
     const directory = await lookUpPeople(scope, rows.flatMap(peopleOn));
-    const withTasks = rows.filter(({ openTaskCount }) => openTaskCount > 0);
-    const nextTasks =
-      withTasks.length > 0
-        ? await findNextTasks(
-            scope,
-            withTasks.map(({ id }) => id),
-          )
-        : undefined;
+    const nextTasks = await findNextTasks(
+      scope,
+      rows.map(({ id }) => id),
+    );
 
     function toBoardCard(row: BoardRow): BoardCard {
       const { unread, needsMyVote, ...card } = toCard(scope, row, directory);
@@ -101,7 +96,7 @@ export function prepareCardLists<Values extends object, List extends string>(
         confirmsMissing: row.awaitingVotes
           ? CONFIRMS_NEEDED - countConfirms(row)
           : 0,
-        nextTask: nextTasks?.get(row.id) ?? null,
+        nextTask: nextTasks.get(row.id) ?? null,
       };
     }
     return (list) => rows.filter((row) => row.list === list).map(toBoardCard);

@@ -1,0 +1,105 @@
+import { isolated, type BoardCard } from '@frontline/core';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AvatarRow } from '../../components/AvatarRow';
+import { Icon } from '../../components/Icon';
+import { colors, radii, spacing, tones } from '../../theme';
+import { changeOf, marksOf, picturesOf } from '../BoardScreen/cardFacts';
+import { WallText } from './WallText';
+
+const FACES_SHOWN = 3;
+
+type Props = { card: BoardCard };
+
+/** A win, or a new idea, with its pictures large. */
+export function LargeCard({ card }: Props): ReactElement {
+  const pictures = picturesOf(card);
+  const change = changeOf(card);
+  const [mark] = marksOf(card);
+  const { text, tint } = tones[card.win ? 'success' : 'info'];
+  return (
+    <View style={[styles.card, { backgroundColor: tint }]}>
+      <View style={styles.pictures}>
+        {pictures.map(({ uri, label }, place) => (
+          <View key={place} style={styles.frame}>
+            <Image
+              source={uri}
+              accessibilityLabel=""
+              style={StyleSheet.absoluteFill}
+            />
+            {label && (
+              <WallText color={colors.onDark} style={styles.label}>
+                {label}
+              </WallText>
+            )}
+          </View>
+        ))}
+        {pictures.length === 0 && (
+          <View style={[styles.badge, { backgroundColor: text }]}>
+            <Icon
+              name={card.win ? 'award' : 'zap'}
+              size={140}
+              color={colors.onDark}
+            />
+          </View>
+        )}
+      </View>
+      <View style={styles.words}>
+        {mark && (
+          <WallText color={tones[mark.tone].text}>{mark.label}</WallText>
+        )}
+        {change && (
+          <View style={styles.row}>
+            <WallText size="figure" color={change.color}>
+              {change.text}
+            </WallText>
+            <WallText numberOfLines={3} style={styles.rest}>
+              {card.win?.what}
+            </WallText>
+          </View>
+        )}
+        <WallText size="heading" color={colors.indigo} numberOfLines={3}>
+          {card.title}
+        </WallText>
+        <View style={styles.row}>
+          <AvatarRow people={card.people.slice(0, FACES_SHOWN)} size={64} />
+          <WallText numberOfLines={2} style={styles.rest}>
+            {card.people
+              .map(({ displayName }) => isolated(displayName))
+              .join(', ')}
+          </WallText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    width: '100%',
+    maxWidth: 1200,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.sheet,
+  },
+  pictures: { flex: 1, flexDirection: 'row', gap: spacing.xs },
+  frame: {
+    flex: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    padding: spacing.md,
+    backgroundColor: colors.skeleton,
+  },
+  label: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.panel,
+    backgroundColor: colors.overPicture,
+  },
+  badge: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  words: { gap: spacing.md, padding: spacing.xl },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  rest: { flex: 1 },
+});
