@@ -1,5 +1,5 @@
-import { openTasksInOrder, type BoardCard } from '@frontline/core';
-import type { ReactElement } from 'react';
+import { openTasksInOrder, type BoardCard, type Task } from '@frontline/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGetCommentsInfiniteQuery } from '../../api/comments';
@@ -10,26 +10,42 @@ import { Panel } from '../../components/Panel';
 import { useMe } from '../../hooks/useMe';
 import { useOutboxComments } from '../../hooks/useOutboxComments';
 import { AskedTask } from '../IdeaDetailScreen/tasks/AskedTask';
+import { TaskRow } from '../IdeaDetailScreen/tasks/TaskRow';
+import { TaskSheet } from '../IdeaDetailScreen/tasks/TaskSheet';
 
 const COMMENTS_SHOWN = 2;
 
 type Props = { card: BoardCard };
 
-export function OpenTasks({ card }: Props): ReactElement | null {
+export function OpenTasks({ card }: Props): ReactElement {
   const { t } = useTranslation();
   const { currentData } = useGetTasksQuery(card.id);
-  const tasks = currentData
-    ? openTasksInOrder(currentData.items)
-    : [card.nextTask ?? []].flat();
-  if (tasks.length === 0) return null;
+  const [edited, setEdited] = useState<Task>();
+  const tasks = openTasksInOrder(currentData?.items ?? []);
+  // Without a connection, the agenda still knows the next one.
+  const planned = currentData ? null : card.nextTask;
   return (
-    <Panel title={t('huddle.tasks')}>
-      <View>
-        {tasks.map((task) => (
-          <AskedTask key={task.id} task={{ ...task, ideaTitle: card.title }} />
-        ))}
-      </View>
-    </Panel>
+    <>
+      {(tasks.length > 0 || planned) && (
+        <Panel title={t('huddle.tasks')}>
+          <View>
+            {planned && (
+              <AskedTask task={{ ...planned, ideaTitle: card.title }} />
+            )}
+            {tasks.map((task) => (
+              <TaskRow key={task.id} task={task} onEdit={setEdited} />
+            ))}
+          </View>
+        </Panel>
+      )}
+      {edited && (
+        <TaskSheet
+          idea={card}
+          task={edited}
+          onClose={() => setEdited(undefined)}
+        />
+      )}
+    </>
   );
 }
 

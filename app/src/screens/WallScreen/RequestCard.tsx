@@ -2,13 +2,13 @@ import type { DueTask } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
-import { useTaskWords } from '../IdeaDetailScreen/tasks/useTaskWords';
+import { taskWords } from '../IdeaDetailScreen/tasks/taskWords';
 import { WallText } from './WallText';
 
 type Props = { task: DueTask; isNarrow: boolean };
 
 export function RequestCard({ task, isNarrow }: Props): ReactElement {
-  const words = useTaskWords();
+  const words = taskWords();
   const day = words.day(task);
   return (
     <View style={[styles.card, !isNarrow && styles.wide]}>
