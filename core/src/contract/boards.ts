@@ -15,7 +15,7 @@ import { dueTaskSchema, taskSummarySchema } from './tasks.ts';
 
 /** A card that reads the same to everyone. */
 export const boardCardSchema = ideaCardSchema
-  .omit({ unread: true, needsMyVote: true })
+  .omit({ unread: true, needsMyVote: true, supportedByMe: true })
   .extend({
     completedAt: timeSchema.nullable(),
     daysInStep: z.int(),

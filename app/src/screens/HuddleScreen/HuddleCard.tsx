@@ -1,4 +1,9 @@
-import { mayGiveTask, type BoardCard } from '@frontline/core';
+import {
+  CONFIRMS_NEEDED,
+  mayGiveTask,
+  type BoardCard,
+  type Idea,
+} from '@frontline/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +29,18 @@ import { NoteSheet } from './NoteSheet';
 
 type Props = { card: BoardCard };
 
+function asItStands(planned: BoardCard, idea: Idea): BoardCard {
+  const hasResult = idea.step === 'verify' && idea.verifyResult !== null;
+  return {
+    ...planned,
+    ...idea,
+    confirmsMissing: hasResult
+      ? Math.max(0, CONFIRMS_NEEDED - idea.voting.confirmCount)
+      : 0,
+    daysInStep: idea.step === planned.step ? planned.daysInStep : 0,
+  };
+}
+
 /** One idea before the team. The agenda's card shows at once, and then follows the idea live. */
 export function HuddleCard({ card: planned }: Props): ReactElement {
   const { t } = useTranslation();
@@ -33,12 +50,7 @@ export function HuddleCard({ card: planned }: Props): ReactElement {
   const { currentData: idea } = useGetIdeaQuery(planned.id);
   const [sheet, setSheet] = useState<'task' | 'note'>();
   const close = () => setSheet(undefined);
-  const hasMoved = idea !== undefined && idea.step !== planned.step;
-  const card: BoardCard = {
-    ...planned,
-    ...idea,
-    ...(hasMoved && { daysInStep: 0, confirmsMissing: 0, unanswered: false }),
-  };
+  const card = idea ? asItStands(planned, idea) : planned;
 
   return (
     <View style={[styles.parts, wide && styles.beside]}>

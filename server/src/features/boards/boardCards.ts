@@ -87,7 +87,11 @@ export function prepareCardLists<Values extends object, List extends string>(
     );
 
     function toBoardCard(row: BoardRow): BoardCard {
-      const { unread, needsMyVote, ...card } = toCard(scope, row, directory);
+      const { unread, needsMyVote, supportedByMe, ...card } = toCard(
+        scope,
+        row,
+        directory,
+      );
       return {
         ...card,
         completedAt: row.completedAt,
