@@ -109,6 +109,8 @@ export const peerReviewShape = {
     .object({
       /** Peers can check it from this time on. */
       dueAt: timeSchema,
+      /** The caller is one of those who are asked. Any other peer may check it too. */
+      askedOfMe: z.boolean(),
       /** What the latest check found. */
       outcome: checkOutcomeSchema.nullable(),
       /** The ten latest, newest first. */

@@ -79,6 +79,7 @@ export const peers = {
     title: 'Did it hold?',
     notDue: 'From {{date}}, a peer can check that it still works.',
     yourTurn: 'Go and see whether it still works as it did when it was done.',
+    check: 'Check that it still works',
     question: 'Does it still work? Checking earns no points.',
     outcome: { held: 'It held', slipped: 'It slipped' },
     sheetTitle: { held: 'It still works', slipped: 'It has slipped' },

@@ -49,6 +49,7 @@ test('thirty days after done peers are asked once, and one unpaid answer ends it
   ]);
   expect(await entryOf(bo, id)).toMatchObject({ count: 1 });
   expect(await owedBy(cy)).toEqual([id]);
+  expect((await cy.get(url)).hold.askedOfMe).toBe(true);
   expect(await outcomeOf(di, checking, held)).toBe('403 own_idea');
 
   const balance = await balanceOf(bo);

@@ -21,5 +21,8 @@ test('nobody is asked about an idea that was done before there were checks', asy
   expect((await bo.get('/your-turn')).checksOwed).toMatchObject([
     { id: underway.id },
   ]);
-  expect((await bo.get(`/ideas/${earlier.id}`)).peerCan.check).toBe(true);
+  expect(await bo.get(`/ideas/${earlier.id}`)).toMatchObject({
+    hold: { askedOfMe: false },
+    peerCan: { check: true },
+  });
 });

@@ -28,7 +28,10 @@ test('whoever passed is unpaid, leaves the queue, and is not nudged or reminded'
   await bo.post(passing, {});
   await bo.post(passing, {});
   expect(await idsIn(bo, QUEUE)).toEqual([]);
-  expect((await bo.get('/your-turn')).votesOwed).toBe(0);
+  expect(await bo.get('/your-turn')).toMatchObject({
+    votesOwed: 0,
+    unreadCount: 0,
+  });
   expect(await balanceOf(bo)).toBe(0);
   expect(await bo.get(url)).toMatchObject({
     passedByMe: true,

@@ -7,6 +7,7 @@ import { lockIdea } from '../idea/lock.ts';
 import { updateIdea } from '../idea/row.ts';
 import { tell } from '../idea/tell.ts';
 import { findVerifiers } from '../idea/verifiers.ts';
+import { markIdeaRead } from '../inbox/markRead.ts';
 
 /** Takes the idea out of the caller's queue for this round, unpaid, and asks others in their place. */
 export function passIdea(
@@ -31,6 +32,7 @@ export function passIdea(
     await updateIdea(tx, ideaId, { passerIds });
     await refreshFlags(tx, [idea]);
     announce(tx, idea, 'idea');
+    await markIdeaRead(tx, ideaId);
     if (!awaitsVotes(idea)) return;
     const { candidateIds } = await findVerifiers(tx, idea);
     const known = [...asked.candidateIds, ...passerIds];

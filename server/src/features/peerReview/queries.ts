@@ -6,7 +6,6 @@ import {
   isInQueueOf,
   mayFollowUp,
   type peerReviewShape,
-  type RelatedIdea,
   takesConcerns,
   whyNotCheck,
   whyNotVote,
@@ -42,19 +41,43 @@ const selectFollowUps = prepare((db, key: IdeaKey) =>
     .limit(sql.lit(FOLLOW_UPS_SHOWN)),
 );
 
+type RequestsOf = Params<{ orgId: string; userId: string; since: string }>;
+
+/** A request that nobody answers lapses after 30 days. */
+function requestsOfCaller({ orgId, caller, now }: CallerScope) {
+  const since = new Date(now.getTime() - DAYS_UNTIL_CHECK * DAY_MS);
+  return { orgId, userId: caller.id, since: since.toISOString() };
+}
+
+const selectRequest = prepare(
+  (db, params: RequestsOf & Params<{ ideaId: string }>) =>
+    db
+      .selectFrom('check_requests')
+      .select('askedAt')
+      .where('orgId', '=', params.orgId)
+      .where('ideaId', '=', params.ideaId)
+      .where('userId', '=', params.userId)
+      .where('askedAt', '>', params.since),
+);
+
 async function describeHold(
   scope: CallerScope,
   idea: IdeaRow,
 ): Promise<Idea['hold']> {
+  const { db, orgId, now } = scope;
   const { id, completedAt, holdOutcome: outcome } = idea;
   if (completedAt === null) return null;
-  const [checks, followUps] = outcome
-    ? await Promise.all([
-        listLatestChecks(scope, idea),
-        selectFollowUps(scope.db, { orgId: scope.orgId, id }),
-      ])
-    : [[], []];
-  return { dueAt: checkDueAfter(completedAt), outcome, checks, followUps };
+  const dueAt = checkDueAfter(completedAt);
+  const mayBeAsked =
+    idea.step === 'done' && !outcome && dueAt <= now.toISOString();
+  const [requests, checks, followUps] = await Promise.all([
+    mayBeAsked
+      ? selectRequest(db, { ...requestsOfCaller(scope), ideaId: id })
+      : [],
+    outcome ? listLatestChecks(scope, idea) : [],
+    outcome ? selectFollowUps(db, { orgId, id }) : [],
+  ]);
+  return { dueAt, askedOfMe: requests.length > 0, outcome, checks, followUps };
 }
 
 /** An idea with none of this costs no query. */
@@ -64,14 +87,13 @@ export async function describePeerReview(
 ): Promise<Pick<Idea, keyof typeof peerReviewShape>> {
   const { db, orgId, caller, now } = scope;
   const { id, sourceIdeaId, followsIdeaId, openToOrganization } = idea;
-  const none: RelatedIdea[] = [];
   const [questions, concerns, sources, hold, followed, ownLastCheckAt] =
     await Promise.all([
       idea.questionCount > 0 ? listQuestions(scope, idea) : [],
       idea.openConcernCount > 0 ? listOpenConcerns(scope, id) : [],
       sourceIdeaId ? selectConcernCount(db, { orgId, id: sourceIdeaId }) : [],
       describeHold(scope, idea),
-      followsIdeaId ? selectRelated(db, { orgId, id: followsIdeaId }) : none,
+      followsIdeaId ? selectRelated(db, { orgId, id: followsIdeaId }) : [],
       idea.holdOutcome ? findOwnLastCheckAt(scope, id) : undefined,
     ]);
   return {
@@ -92,27 +114,16 @@ export async function describePeerReview(
 }
 
 const selectChecksOwed = prepare(
-  (
-    _db,
-    params: Params<{ orgId: string; userId: string; since: string }>,
-  ) => sql<YourTurn['checksOwed'][number]>`
+  (_db, params: RequestsOf) => sql<YourTurn['checksOwed'][number]>`
     select idea.* from check_requests request, lateral (
       select id, title from ideas where "orgId" = request."orgId" and id = request."ideaId" and step = 'done' limit 1) idea
     where "orgId" = ${params.orgId} and "userId" = ${params.userId} and "askedAt" > ${params.since}
     order by "askedAt" limit ${sql.lit(CHECKS_OWED_SHOWN)}`,
 );
 
-/** Oldest first. A request that nobody answers lapses after 30 days. */
-export function listChecksOwed({
-  db,
-  orgId,
-  caller,
-  now,
-}: CallerScope): Promise<YourTurn['checksOwed']> {
-  const since = new Date(now.getTime() - DAYS_UNTIL_CHECK * DAY_MS);
-  return selectChecksOwed(db, {
-    orgId,
-    userId: caller.id,
-    since: since.toISOString(),
-  });
+/** Oldest first. */
+export function listChecksOwed(
+  scope: CallerScope,
+): Promise<YourTurn['checksOwed']> {
+  return selectChecksOwed(scope.db, requestsOfCaller(scope));
 }

@@ -30,7 +30,6 @@ test('a verifier asks, hears the answer, is paid nothing, and can still vote', a
   expect((await ana.get(url)).questions).toMatchObject([{ canAnswer: true }]);
   expect((await bo.get(url)).questions).toMatchObject([{ canAnswer: false }]);
 
-  await bo.post('/inbox/read');
   await di.post(`/questions/${id}/answer`, { text: 'Both shifts.' });
   expect(await entryOf(bo, idea.id)).toMatchObject({
     kind: 'answered',

@@ -21,6 +21,7 @@ import { type IdeaRow, refuseIfArchived } from '../idea/queries.ts';
 import { tell } from '../idea/tell.ts';
 import { addToTimeline } from '../idea/timeline.ts';
 import { listPeers } from '../idea/verifiers.ts';
+import { markIdeaRead } from '../inbox/markRead.ts';
 import { findQuestion, getQuestion } from './questionViews.ts';
 import { lockIdeaUnlessReplayed } from './replays.ts';
 
@@ -79,6 +80,8 @@ export async function askQuestion(
     });
     await addToTimeline(tx, idea, { kind: 'asked', note: text });
     await tell(tx, idea, 'asked', peopleOn(idea), { detail: text });
+    // Left unread, the call for their vote would hide the answer.
+    await markIdeaRead(tx, ideaId);
   });
   return getQuestion(scope, id);
 }

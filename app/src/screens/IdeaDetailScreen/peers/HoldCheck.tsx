@@ -1,6 +1,6 @@
 import type { Check, Idea, RelatedIdea } from '@frontline/core';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
@@ -17,6 +17,7 @@ import {
   toCalendarDate,
 } from '../../../helpers/format';
 import { Attachments } from '../media/Attachments';
+import { HoldCheckActions } from './HoldCheckActions';
 import { styles } from './styles';
 import { useCheckForm } from './useCheckForm';
 
@@ -67,20 +68,39 @@ function CheckRow({ check }: { check: Check }): ReactElement {
   );
 }
 
+function CheckUnasked({ idea }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return isOpen ? (
+    <View style={styles.statement}>
+      <HoldCheckActions idea={idea} />
+    </View>
+  ) : (
+    <Button
+      variant="quiet"
+      icon="eye"
+      label={t('hold.check')}
+      onPress={() => setIsOpen(true)}
+    />
+  );
+}
+
 function Hold({ idea }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   if (!idea.hold) return null;
-  const { dueAt, outcome, checks, followUps } = idea.hold;
+  const { dueAt, askedOfMe, outcome, checks, followUps } = idea.hold;
 
+  // Whoever is asked has the two answers as the page's main action.
+  if (askedOfMe)
+    return (
+      <Panel testID="hold" title={t('hold.title')}>
+        <Text>{t('hold.yourTurn')}</Text>
+      </Panel>
+    );
   if (!outcome) {
+    if (idea.peerCan.check) return <CheckUnasked idea={idea} />;
     if (idea.archived) return null;
-    if (idea.peerCan.check)
-      return (
-        <Panel testID="hold" title={t('hold.title')}>
-          <Text>{t('hold.yourTurn')}</Text>
-        </Panel>
-      );
     const date = formatCalendarDate(toCalendarDate(new Date(dueAt)));
     return <Text variant="meta">{t('hold.notDue', { date })}</Text>;
   }
@@ -112,6 +132,7 @@ function Hold({ idea }: Props): ReactElement | null {
           onPress={() => navigation.push('NewIdea', { followsIdeaId: idea.id })}
         />
       )}
+      {idea.peerCan.check && <CheckUnasked idea={idea} />}
     </Panel>
   );
 }
