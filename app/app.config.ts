@@ -6,7 +6,7 @@ const brandColor = '#2819B3';
 const cameraPermission =
   'Frontline Ideas uses the camera to take photos and videos for your ideas.';
 const microphonePermission =
-  'Frontline Ideas uses the microphone for the sound of your videos.';
+  'Frontline Ideas uses the microphone for voice notes and the sound of your videos.';
 const photosPermission =
   'Frontline Ideas attaches the photos and videos that you choose to your ideas.';
 
@@ -56,6 +56,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       { cameraPermission, microphonePermission, photosPermission },
     ],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

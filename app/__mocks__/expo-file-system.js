@@ -33,6 +33,18 @@ class File extends Entry {
   get size() {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
+  open() {
+    const descriptor = fs.openSync(this.path);
+    return {
+      offset: 0,
+      async readBytes(length) {
+        const bytes = new Uint8Array(length);
+        const read = fs.readSync(descriptor, bytes, 0, length, this.offset);
+        return bytes.slice(0, read);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
+  }
   copy(destination) {
     return fs.promises.copyFile(this.path, destination.path);
   }
@@ -43,4 +55,4 @@ const Paths = {
   document: new Directory(home, 'documents'),
 };
 
-module.exports = { Directory, File, Paths };
+module.exports = { Directory, File, FileMode: { ReadOnly: 'r' }, Paths };

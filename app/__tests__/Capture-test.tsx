@@ -1,19 +1,30 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
 import {
+  getPendingResultAsync,
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import type { Account } from '../../e2e/support/organization.ts';
+import { sampleVideo, sampleVoice } from '../../server/test/sampleMedia.ts';
 import { useGetIdeaQuery } from '../src/api/feed';
+import { pickingFor } from '../src/effects/uploads/interruptedPick';
+import { InterruptedPick } from '../src/screens/FeedScreen/InterruptedPick';
 import { CaptureHost } from '../src/screens/IdeaDetailScreen/media/CaptureHost';
 import { StepMedia } from '../src/screens/IdeaDetailScreen/media/StepMedia';
 import { NewIdeaScreen } from '../src/screens/NewIdeaScreen/NewIdeaScreen';
-import { until } from './support/app';
-import { network } from './support/network';
+import { startApp, until } from './support/app';
 import {
   cachedFile,
   cachedFiles,
@@ -27,10 +38,16 @@ import { newOrganization } from './support/server';
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 const { lens } = require('expo-camera');
+const { recorder } = require('expo-audio');
+const choose = (...assets: object[]) =>
+  (launchImageLibraryAsync as jest.Mock).mockResolvedValue({ assets });
 const answer = (ask: unknown, granted: boolean) =>
   (ask as jest.Mock).mockResolvedValue({ granted });
 const press = async (name: string | RegExp, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+
+const hidden = { includeHiddenElements: true };
+const fullSize = () => screen.getByTestId('full-size', hidden);
 
 let ana: Account;
 
@@ -153,42 +170,91 @@ test('records without sound when the microphone is denied, for 60 s at most', as
   await screen.findByRole('button', { name: 'Start recording' });
 });
 
-test('refuses a 63 s clip from the library, naming the limit', async () => {
-  const clip = {
-    uri: cachedFile('video'),
+test('offers to keep a part of a 63 s clip from the library', async () => {
+  choose({
+    uri: cachedFile(await sampleVideo({ seconds: 63 })),
     type: 'video',
     duration: 63_000,
-    width: 1,
-    height: 1,
-  } as const;
-  jest
-    .mocked(launchImageLibraryAsync)
-    .mockResolvedValue({ canceled: false, assets: [clip] });
-  await openSource(/Choose from library/);
-  await screen.findByText(
-    'A video can be at most 60 s long. This one is 63 s.',
-  );
-  expect(network.requests.join()).not.toContain('/media');
+  });
+  const media = await openSource(/Choose from library/);
+  await screen.findByText('0:00 to 1:00 of 1:03 is kept.');
+  await press('End a second later');
+  await press('Start a second later');
+  await screen.findByText('0:02 to 1:01 of 1:03 is kept.');
+  await press('Use this part');
+  await screen.findByRole('button', { name: 'Video 1 of 1' });
+  expect((await media())[0].durationSeconds).toBeCloseTo(59, 0);
 });
 
-test('sends the marked picture in place of the photo, and shows it in the viewer', async () => {
+test('records a voice note with one button, once the microphone is allowed', async () => {
+  answer(requestRecordingPermissionsAsync, false);
+  recorder.uri = cachedFile(await sampleVoice());
+  const media = await openSource(/Record a voice note/);
+  await press('Start recording');
+  await screen.findByText('Microphone access is off');
+
+  answer(requestRecordingPermissionsAsync, true);
+  await press(/^Add photo or video/);
+  await press(/Record a voice note/);
+  await press('Start recording');
+  await press('Stop recording');
+  await press('Use voice note');
+  await press('Play: Voice note 1 of 1');
+  await screen.findByRole('button', { name: 'Pause: Voice note 1 of 1' });
+  expect(await media()).toMatchObject([{ kind: 'audio' }]);
+});
+
+test('keeps a long screenshot readable, and the order of picking until it is changed', async () => {
+  choose(
+    { uri: await cachedPhoto(1080, 14_000) },
+    { uri: cachedFile('%PDF-1.7'), fileName: 'plan.jpg' },
+    { uri: await cachedPhoto(400, 300) },
+  );
+  const media = await openSource(/Choose from library/);
+  await screen.findByText('plan.jpg: This file is not a photo or a video.');
+  await press('Use all 2');
+  await screen.findByRole('button', { name: 'Photo 2 of 2' });
+  expect(await media()).toMatchObject([{ width: 720 }, { width: 400 }]);
+
+  await press('Reorder');
+  await press('Move earlier: Photo 2 of 2');
+  await until(async () => (await media())[0].width === 400);
+});
+
+test('opens for review what was chosen while Android had ended the app', async () => {
+  const { id: ideaId } = await ideaAt('relate', { author: ana });
+  const store = await startApp({ as: ana });
+  store.dispatch(pickingFor({ ideaId, step: 'relate', isDraft: false }));
+  const assets = [{ uri: await cachedPhoto(), width: 400, height: 300 }];
+  jest
+    .mocked(getPendingResultAsync)
+    .mockResolvedValue({ canceled: false, assets });
+  await renderScreen(InterruptedPick);
+  await press('Use photo');
+  await until(
+    async () => (await ana.api.get(`/ideas/${ideaId}`)).media.length === 1,
+  );
+});
+
+test('sends the blurred picture at full size in place of the photo, and shows it in the viewer', async () => {
   const photo = {
-    uri: await cachedPhoto(400, 300),
-    type: 'image',
-    width: 400,
-    height: 300,
-  } as const;
-  jest
-    .mocked(launchImageLibraryAsync)
-    .mockResolvedValue({ canceled: false, assets: [photo] });
-  jest
-    .mocked(captureRef)
-    .mockResolvedValue(pathOf(await cachedPhoto(800, 600)));
+    uri: await cachedPhoto(1600, 1200),
+    width: 1600,
+    height: 1200,
+  };
+  choose(photo);
+  // Like a phone, it captures the pixels that the view is laid out with.
+  jest.mocked(captureRef).mockImplementation(async () => {
+    const { width, height } = StyleSheet.flatten(fullSize().props.style);
+    const scale = PixelRatio.get();
+    return pathOf(await cachedPhoto(width * scale, height * scale));
+  });
   const media = await openSource(/Choose from library/);
   await fireEvent(await screen.findByLabelText('Photo'), 'load', {
     nativeEvent: { source: photo },
   });
   await press('Mark up');
+  await press('Blur', 'radio');
   const nativeEvent = { locationX: 9, locationY: 9, pageX: 9, pageY: 9 };
   await fireEvent(screen.getByLabelText('Drawing area'), 'responderGrant', {
     nativeEvent,
@@ -197,6 +263,14 @@ test('sends the marked picture in place of the photo, and shows it in the viewer
   await screen.findByText('Discard your marks?');
   await press('Cancel');
   await press('Done');
+  const layers = await waitFor(() =>
+    within(fullSize()).getAllByLabelText('', hidden),
+  );
+  expect(layers).toHaveLength(2);
+  for (const layer of layers) {
+    expect(captureRef).not.toHaveBeenCalled();
+    await fireEvent(layer, 'load', { nativeEvent: {} });
+  }
   await fireEvent.changeText(
     await screen.findByLabelText('Caption'),
     'The leak',
@@ -204,7 +278,8 @@ test('sends the marked picture in place of the photo, and shows it in the viewer
   await press('Use photo');
 
   await press('Photo 1 of 1: The leak');
-  expect(await media()).toMatchObject([{ width: 800, caption: 'The leak' }]);
+  expect(await media()).toMatchObject([{ width: 1600, caption: 'The leak' }]);
+  expect(cachedFiles()).toEqual([]);
   await press('Zoom in');
   await press('Close');
   expect(screen.queryByLabelText('Zoom in')).toBeNull();

@@ -13,7 +13,6 @@ import {
   type RootState,
   type SessionEffect,
 } from './effects/effect';
-import { finishInterruptedPick } from './effects/uploads/interruptedPick';
 import { followLiveEvents } from './effects/live/followLiveEvents';
 import { runOutbox } from './effects/outbox/runOutbox';
 import { keepProfile } from './effects/session/profile';
@@ -35,7 +34,6 @@ const sessionEffects: SessionEffect[] = [
   keepReadCache,
   runOutbox,
   runUploads,
-  finishInterruptedPick,
   followServerDrafts,
   keepProfile,
   followLiveEvents,

@@ -1,25 +1,7 @@
 import type { CaptionBody, Media } from '@frontline/core';
-import { t } from 'i18next';
-import type { ApiError } from '../helpers/apiError';
-import { baseApi, type ApiThunk } from './baseApi';
-import { latest } from './latest';
+import { baseApi } from './baseApi';
 
 type MediaKey = Pick<Media, 'id' | 'ideaId'>;
-
-/** Asks the server, not the cache. */
-export function fetchMedia({ id, ideaId }: MediaKey): ApiThunk<Media> {
-  return async (dispatch) => {
-    const idea = await dispatch(latest.idea(ideaId));
-    const item = idea.media.find((media) => media.id === id);
-    if (item) return item;
-    throw {
-      status: 404,
-      code: 'not_found',
-      message: t('conflict.gone'),
-      unmet: [],
-    } satisfies ApiError;
-  };
-}
 
 export const { useEditCaptionMutation } = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -31,6 +13,7 @@ export const { useEditCaptionMutation } = baseApi.injectEndpoints({
       }),
       invalidatesTags: (_reply, _error, { ideaId }) => [
         { type: 'Idea', id: ideaId },
+        { type: 'Comments', id: ideaId },
       ],
     }),
   }),

@@ -6,8 +6,9 @@ import type { RootState } from '../effects/effect';
 import { usePagedList, type PagedListState } from './usePagedList';
 import { useAppSelector } from './useStore';
 
-/** A draft on this device is only an id, so that typing re-renders its own card and no list. */
-export type FeedRow = IdeaCard | { id: string; onDevice: true };
+/** A draft on this device is only an id and a picture, so that typing re-renders its own card and no list. */
+export type FeedRow =
+  IdeaCard | { id: string; onDevice: true; thumbnailUrl?: string | null };
 
 function selectDraftIds({ outbox }: RootState): string[] {
   return Object.values(outbox.drafts)
@@ -27,7 +28,11 @@ export function useFeed(filter: FeedFilter): PagedListState<FeedRow> {
     const isReplaced = ({ id, step }: IdeaCard) =>
       draftIds.includes(id) || (step === 'draft' && id in closed);
     return [
-      ...draftIds.map((id) => ({ id, onDevice: true as const })),
+      ...draftIds.map((id) => ({
+        id,
+        onDevice: true as const,
+        thumbnailUrl: cards?.find((card) => card.id === id)?.thumbnailUrl,
+      })),
       ...(cards ?? []).filter((card) => !isReplaced(card)),
     ];
   }, [filter, cards, draftIds, closed]);

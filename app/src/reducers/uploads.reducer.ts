@@ -15,12 +15,15 @@ export const storedUpload = z.object({
   ideaId: z.string(),
   /** It has exactly one of `step`, `parent` and `form`. */
   step: z.enum(CYCLE_STEPS).optional(),
+  /** The idea's attempt when it was added to that step. */
+  round: z.number().optional(),
   parent: mediaParentSchema.optional(),
   /** The form that holds it until its parent has been made. */
   form: z.string().optional(),
   kind: z.enum(['photo', 'video', 'audio']),
   mimeType: z.string(),
   durationSeconds: z.number().nullable(),
+  trim: z.object({ start: z.number(), end: z.number() }).optional(),
   /** What it was called when it was picked. */
   name: z.string().optional(),
   caption: z.string(),
@@ -84,6 +87,10 @@ export const uploadsSlice = createSlice({
       delete state.faults[id];
       const upload = state.items[id];
       if (upload) clearRefusal(upload);
+    },
+    uploadMoved(state, { payload }: About<{ position: number }>) {
+      const upload = state.items[payload.id];
+      if (upload) upload.position = payload.position;
     },
     formSent(
       state,

@@ -8,6 +8,8 @@ import { colors, radii, spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
+const ICONS = { photo: 'image', video: 'video', audio: 'mic' } as const;
+
 type Props = {
   /** Without one, or until it has loaded, an icon shows the kind. */
   uri: string | null;
@@ -27,7 +29,7 @@ export function Thumbnail({
 }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.frame, { width: size }]}>
-      <Icon name={kind === 'video' ? 'video' : 'image'} size={24} />
+      <Icon name={ICONS[kind]} size={24} />
       {uri !== null && (
         <Image
           source={serverUrl(uri)}

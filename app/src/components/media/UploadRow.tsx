@@ -13,12 +13,14 @@ import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
 import { Thumbnail } from './Thumbnail';
 import { useKeptFile } from './useKeptFile';
+import { VoicePlayer } from './voice/VoicePlayer';
 
 export type UploadView = {
   id: string;
   kind: MediaKind;
   name?: string;
   caption: string;
+  durationSeconds?: number | null;
   status: UploadStatus;
 };
 
@@ -38,7 +40,7 @@ export function UploadRow({
   onCancel,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const preview = useKeptFile(upload.kind === 'photo' ? upload.id : undefined);
+  const kept = useKeptFile(upload.kind === 'video' ? undefined : upload.id);
   const { id, kind, caption, status } = upload;
   const hasFailed = 'reason' in status;
   const fileName = hasFailed ? upload.name : undefined;
@@ -51,7 +53,7 @@ export function UploadRow({
   return (
     <View testID="upload" style={styles.frame}>
       <View style={styles.row}>
-        <Thumbnail uri={preview} size={64} kind={kind} />
+        <Thumbnail uri={kind === 'photo' ? kept : null} size={64} kind={kind} />
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={1}>
             {name}
@@ -90,6 +92,13 @@ export function UploadRow({
           />
         )}
       </View>
+      {kind === 'audio' && kept && !title && (
+        <VoicePlayer
+          uri={kept}
+          durationSeconds={upload.durationSeconds ?? null}
+          label={name}
+        />
+      )}
       {hasFailed && (
         <View style={styles.failure}>
           <Text variant="meta" style={styles.reason}>

@@ -1,12 +1,8 @@
-import { MEDIA_LIMITS } from '@frontline/core';
-import type { UnknownAction } from '@reduxjs/toolkit';
-import { prepareBatch } from '../../helpers/device/media/prepare';
-import { interruptedPick } from '../../helpers/device/media/sources';
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { parseJson } from '../../helpers/parseJson';
-import { showToast } from '../../helpers/toast';
 import { fieldsSaved } from '../../reducers/savedFields.reducer';
-import type { SessionContext } from '../effect';
-import { queueUpload, uploadTarget, type UploadTarget } from './queueUpload';
+import type { RootState } from '../effect';
+import { uploadTarget, type UploadTarget } from './queueUpload';
 
 const PICK_TARGET_ID = 'pickingFor';
 
@@ -16,22 +12,16 @@ export function pickingFor(target: UploadTarget | null): UnknownAction {
   return fieldsSaved({ id: PICK_TARGET_ID, value });
 }
 
-/** Android may end the app behind its picker. What was chosen is attached at the next start. */
-export function finishInterruptedPick({
-  dispatch,
-  getState,
-  run,
-}: SessionContext): void {
-  const note = getState().savedFields[PICK_TARGET_ID]?.target ?? null;
-  const target = parseJson(uploadTarget, note);
-  if (!target) return;
-  dispatch(pickingFor(null));
-  run(async () => {
-    const files = await interruptedPick();
-    const { ready, refusals } = await prepareBatch(files, MEDIA_LIMITS.perStep);
-    for (const media of ready) {
-      await dispatch(queueUpload(target, { ...media, caption: '' }));
-    }
-    if (refusals.length > 0) showToast(refusals.join('\n'), 'error');
-  });
+/** Where the files were to go if the app ended while the library was open. It answers once. */
+export function takePickTarget(): ThunkAction<
+  UploadTarget | undefined,
+  RootState,
+  unknown,
+  UnknownAction
+> {
+  return (dispatch, getState) => {
+    const note = getState().savedFields[PICK_TARGET_ID]?.target ?? null;
+    if (note !== null) dispatch(pickingFor(null));
+    return parseJson(uploadTarget, note);
+  };
 }

@@ -29,6 +29,8 @@ const stepTarget = z.object({
   ideaId,
   step: z.enum(CYCLE_STEPS),
   isDraft: z.boolean(),
+  /** So that a file which arrives after a reject stays with its attempt. */
+  round: z.number().optional(),
 });
 export type StepTarget = z.infer<typeof stepTarget>;
 
@@ -41,8 +43,8 @@ export type UploadTarget = z.infer<typeof uploadTarget>;
 
 function placeOf(
   target: UploadTarget,
-): Pick<Upload, 'step' | 'parent' | 'form'> {
-  if ('step' in target) return { step: target.step };
+): Pick<Upload, 'step' | 'round' | 'parent' | 'form'> {
+  if ('step' in target) return { step: target.step, round: target.round };
   return 'parent' in target ? { parent: target.parent } : { form: target.form };
 }
 
@@ -50,6 +52,8 @@ function placeOf(
 export function queueUpload(
   target: UploadTarget,
   { uri, ...media }: CaptionedMedia,
+  /** The position of a file that it must follow, whatever this device's clock says. */
+  after = 0,
 ): ThunkAction<Promise<string>, RootState, unknown, UnknownAction> {
   return async (dispatch, getState) => {
     const { server, user } = getState().session;
@@ -61,7 +65,7 @@ export function queueUpload(
 
     const id = newId();
     const last = selectStoredUploads(getState()).at(-1)?.position ?? 0;
-    const position = Math.max(Date.now(), last + 1);
+    const position = Math.max(Date.now(), last + 1, after + 1);
     const upload: Upload = {
       ...media,
       id,

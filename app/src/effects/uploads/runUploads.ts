@@ -23,7 +23,7 @@ const {
   uploadStored,
 } = uploadActions;
 
-/** Each try starts from the first byte, so after these it waits for Retry or a new connection. */
+/** After this many in a row that get no further, it waits for Retry or a new connection. */
 const MAX_TRIES = 6;
 /** Skips the shortest pauses of the backoff, in which nobody could read why it failed. */
 const SKIPPED_BACKOFF_STEPS = 2;
@@ -33,6 +33,7 @@ const HELD_MS = 7 * 24 * 60 * 60 * 1000;
 function sendOneByOne(context: SessionContext, kind: MediaKind): void {
   const { dispatch, getState, onChange, run, signal } = context;
   const failures = new Map<string, number>();
+  const furthest = new Map<string, number>();
   let transfer: Transfer | undefined;
   let isSending = false;
 
@@ -59,6 +60,11 @@ function sendOneByOne(context: SessionContext, kind: MediaKind): void {
       )
         dispatch(outboxActions.saveQueued({ id: ideaId, now: Date.now() }));
       return;
+    }
+    const share = getState().uploads.progress[id] ?? 0;
+    if (share > (furthest.get(id) ?? 0)) {
+      furthest.set(id, share);
+      failures.delete(id);
     }
     dispatch(uploadFailed({ id, message: error.message }));
     const count = (failures.get(id) ?? 0) + 1;
@@ -130,7 +136,7 @@ function dropAbandoned({ dispatch, getState }: SessionContext): void {
   }
 }
 
-/** The queue of photos and videos. It is apart from the outbox, so that text never waits for it. */
+/** The queue of photos, videos and voice notes. It is apart from the outbox, so that text never waits for it. */
 export async function runUploads(context: SessionContext): Promise<void> {
   const { dispatch, onAction, onChange, run } = context;
   await mirrorToDevice(context, {

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { cacheMedia, uploadMedia } from '../../api/media';
+import { cacheMedia, moveMedia, uploadMedia } from '../../api/media';
 import { findKeptFile } from '../../helpers/device/media/files';
 import { uploadActions, type Upload } from '../../reducers/uploads.reducer';
 import type { SessionContext } from '../effect';
@@ -16,7 +16,7 @@ export type Transfer = {
 
 /** One try at one file. */
 export function sendUpload(
-  { dispatch }: SessionContext,
+  { dispatch, getState }: SessionContext,
   upload: Upload,
 ): Transfer {
   const { id, mimeType } = upload;
@@ -35,13 +35,18 @@ export function sendUpload(
       );
       return;
     }
-    const media = await dispatch(
+    let media = await dispatch(
       uploadMedia(upload, {
         file: { uri, mimeType },
-        control,
+        signal: control.signal,
         onProgress: (share) => dispatch(uploadProgressed({ id, share })),
       }),
     );
+    // It was reordered after its first bytes had left.
+    const position = getState().uploads.items[id]?.position ?? media.position;
+    if (position !== media.position) {
+      media = await dispatch(moveMedia(media, position)).catch(() => media);
+    }
     if (!control.signal.aborted) await dispatch(cacheMedia(media));
     dispatch(uploadEnded(id));
   }

@@ -1,4 +1,5 @@
-import type { Media } from '@frontline/core';
+import { MEDIA_LIMITS, type Media } from '@frontline/core';
+import type { Trim } from './trim';
 
 export type MediaKind = Media['kind'];
 
@@ -19,6 +20,8 @@ export type PickedFile = {
 /** A file that is within the limits and ready to upload. */
 export type LocalMedia = Omit<PickedFile, 'durationSeconds'> & {
   durationSeconds: number | null;
+  /** Of a clip that is too long to keep whole. */
+  trim?: Trim;
 };
 
 export type CaptionedMedia = LocalMedia & { caption: string };
@@ -31,20 +34,43 @@ export const isPhotosOnly = (accepts: Accepts): boolean =>
 
 export type PickOptions = { limit: number; photosOnly: boolean };
 
-export type PhotoFormat = { longEdge: number; quality: number };
+export type Area = Size & { x: number; y: number };
 
 /** A decoded photo, upright, which can be saved as a JPEG several times. */
 export type OpenPhoto = {
-  save: (format: PhotoFormat) => Promise<string>;
+  size: Size;
+  save: (format: { size: Size; quality: number }) => Promise<string>;
+  /** A small picture of a few of these pixels' colours, as a data URI. */
+  blur: (pixels: Area) => Promise<string>;
   close: () => void;
 };
 
 /** 720p at this rate is about 12 MB a minute, which poor Wi-Fi can carry. */
 export const VIDEO_BITS_PER_SECOND = 1_500_000;
+/** Enough for speech. A minute still goes in one request. */
+export const SOUND_BITS_PER_SECOND = 64_000;
+/** A hidden tab's timers run up to a second late, and a recording must still round to the limit. */
+export const LONGEST_RECORDING_MS = MEDIA_LIMITS.videoSeconds * 1000 - 600;
 
-/** Scales down, never up. */
-export function withLongEdge({ width, height }: Size, longEdge: number): Size {
-  const scale = Math.min(1, longEdge / Math.max(width, height));
+export const PHOTO_PIXELS = 2048 * 1536;
+/** Keeps the text of a long screenshot readable. */
+const SHORTEST_EDGE = 720;
+/** The most that a canvas holds on an iPhone, and a texture's longest side. */
+const MOST_PIXELS = 16_000_000;
+const LONGEST_EDGE = 16_000;
+
+/** Scales down to about this many pixels, never up. A long picture keeps more. */
+export function sizeToSend(
+  { width, height }: Size,
+  pixels = PHOTO_PIXELS,
+): Size {
+  const scaleFor = (area: number) => Math.sqrt(area / (width * height));
+  const scale = Math.min(
+    1,
+    Math.max(scaleFor(pixels), SHORTEST_EDGE / Math.min(width, height)),
+    scaleFor(MOST_PIXELS),
+    LONGEST_EDGE / Math.max(width, height),
+  );
   return {
     width: Math.max(1, Math.round(width * scale)),
     height: Math.max(1, Math.round(height * scale)),

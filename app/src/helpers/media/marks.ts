@@ -1,14 +1,30 @@
-export type Tool = 'arrow' | 'circle' | 'pen';
+import type { Area, Size } from './localMedia';
+
+export type Tool = 'arrow' | 'circle' | 'pen' | 'blur';
 
 /** In units of which the photo's long edge has `MARK_SPAN`, at whatever size it is shown. */
 export type Point = { x: number; y: number };
 
-export type Mark = { tool: Tool; color: string; points: [Point, ...Point[]] };
+export type Mark = {
+  tool: Tool;
+  color: string;
+  points: [Point, ...Point[]];
+  /** What a blur shows in place of the photo, once that has been made. */
+  patch?: string;
+};
 
 export const MARK_SPAN = 1000;
 /** Each line lies on a wider dark one, so that it shows on any background. */
 export const LINE_WIDTH = 11;
 export const OUTLINE_WIDTH = 17;
+
+/**
+ * A blur scales its part of the photo to these sides in turn. However large the part, nine colours
+ * are all that is left of it, and no face or text can be worked out from those.
+ */
+export const BLUR_SIDES = [24, 3, 48];
+/** So that a stroke along a line of text covers that line. */
+const THINNEST_BLUR = 50;
 
 /** A shorter drag is a tap, which places a mark of the usual size. */
 const MAX_TAP_DISTANCE = 20;
@@ -45,7 +61,28 @@ function circle(from: Point, to: Point): string {
   return `M${left}${half}${right}${half}${left}`;
 }
 
-/** The mark as SVG path data, which the screen and the saved picture both draw. */
+export const isBlur = ({ tool }: Mark): boolean => tool === 'blur';
+
+/** What a blur covers on a photo of this size, in whole units of that size and never outside it. */
+export function areaOf({ points }: Mark, size: Size): Area {
+  const [from] = points;
+  const to = points.at(-1) ?? from;
+  const scale = Math.max(size.width, size.height) / MARK_SPAN;
+  const thinnest = isTap(from, to) ? 1.5 * DEFAULT_SIZE : THINNEST_BLUR;
+
+  function span(a: number, b: number, limit: number): [number, number] {
+    const middle = (a + b) / 2;
+    const half = Math.max(Math.abs(b - a), thinnest) / 2;
+    const start = Math.max(0, Math.floor((middle - half) * scale));
+    const end = Math.min(limit, Math.ceil((middle + half) * scale));
+    return [start, end - start];
+  }
+  const [x, width] = span(from.x, to.x, size.width);
+  const [y, height] = span(from.y, to.y, size.height);
+  return { x, y, width, height };
+}
+
+/** A line as SVG path data, which the screen and the saved picture both draw. */
 export function pathOf({ tool, points }: Mark): string {
   const [first] = points;
   const last = points.at(-1) ?? first;

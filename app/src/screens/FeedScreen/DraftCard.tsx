@@ -15,6 +15,7 @@ import { useDraft, type Draft } from '../../hooks/useDraft';
 import { isComplete } from '../../reducers/draftRules';
 import { spacing } from '../../theme';
 import { CardFrame } from './CardFrame';
+import { DraftPicture } from './DraftPicture';
 
 const looks = {
   local: { tone: 'neutral', icon: 'smartphone' },
@@ -49,10 +50,13 @@ function DraftQuestion({
   );
 }
 
-type Props = { id: string };
+type Props = { id: string; thumbnailUrl?: string | null };
 
 /** A draft on this device, and how far it has come on its way to the server. */
-export const DraftCard = memo(function DraftCard({ id }: Props): ReactElement {
+export const DraftCard = memo(function DraftCard({
+  id,
+  thumbnailUrl,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const draft = useDraft(id);
@@ -99,6 +103,7 @@ export const DraftCard = memo(function DraftCard({ id }: Props): ReactElement {
         )
       }
     >
+      <DraftPicture id={id} thumbnailUrl={thumbnailUrl} />
       <View style={styles.words}>
         <Text variant="title" numberOfLines={3}>
           {title.trim() || t('feed.untitled')}

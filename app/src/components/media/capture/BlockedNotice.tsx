@@ -5,26 +5,42 @@ import { Banner } from '../../Banner';
 import { Button } from '../../Button';
 import { Sheet } from '../../Sheet';
 import { Text } from '../../Text';
+import type { Source } from './SourceSheet';
 
-/** A permission that was denied, or a camera that is unavailable. */
-export type BlockedReason = 'camera' | 'library' | 'noCamera';
+/** A permission that was denied, or a camera or microphone that is unavailable. */
+export type BlockedReason = keyof typeof ICONS;
 
-type Props = {
-  obstacle: BlockedReason;
-  onTryCamera: () => void;
-  onUseLibrary: () => void;
-};
+const ICONS = {
+  camera: 'camera-off',
+  noCamera: 'camera-off',
+  library: 'image',
+  microphone: 'mic-off',
+  noMicrophone: 'mic-off',
+} as const;
 
-export function BlockedNotice({
-  obstacle,
-  onTryCamera,
-  onUseLibrary,
-}: Props): ReactElement {
+const BROWSER_STEPS = {
+  photo: {
+    title: 'media.blocked.browserTitle',
+    steps: 'media.blocked.browserSteps',
+    tryAgain: 'media.blocked.tryAgain',
+  },
+  audio: {
+    title: 'media.blocked.microphoneInBrowser.title',
+    steps: 'media.blocked.microphoneInBrowser.steps',
+    tryAgain: 'media.blocked.microphoneInBrowser.tryAgain',
+  },
+} as const;
+
+type Props = { obstacle: BlockedReason; onOpen: (source: Source) => void };
+
+export function BlockedNotice({ obstacle, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const [showsSteps, setShowsSteps] = useState(false);
+  const source = obstacle === 'microphone' ? 'audio' : 'photo';
+  const words = BROWSER_STEPS[source];
   const action =
     obstacle === 'noCamera'
-      ? { label: t('media.sources.library'), onPress: onUseLibrary }
+      ? { label: t('media.sources.library'), onPress: () => onOpen('library') }
       : {
           label: t('media.blocked.settings'),
           // No page may open the browser's settings, so it says where they are.
@@ -34,20 +50,20 @@ export function BlockedNotice({
     <>
       <Banner
         tone="warning"
-        icon={obstacle === 'library' ? 'image' : 'camera-off'}
+        icon={ICONS[obstacle]}
         title={t(`media.blocked.${obstacle}.title`)}
         message={t(`media.blocked.${obstacle}.message`)}
-        action={action}
+        action={obstacle === 'noMicrophone' ? undefined : action}
       />
       <Sheet
         visible={showsSteps}
-        title={t('media.blocked.browserTitle')}
+        title={t(words.title)}
         onClose={() => setShowsSteps(false)}
         footer={
-          <Button label={t('media.blocked.tryAgain')} onPress={onTryCamera} />
+          <Button label={t(words.tryAgain)} onPress={() => onOpen(source)} />
         }
       >
-        <Text>{t('media.blocked.browserSteps')}</Text>
+        <Text>{t(words.steps)}</Text>
       </Sheet>
     </>
   );

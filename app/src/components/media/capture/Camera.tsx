@@ -9,7 +9,10 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LocalMedia, CameraMode } from '../../../helpers/media/localMedia';
-import { prepareMedia } from '../../../helpers/device/media/prepare';
+import {
+  prepareMedia,
+  withinLimits,
+} from '../../../helpers/device/media/prepare';
 import { serverUrl } from '../../../helpers/device/serverAddress';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { ErrorNotice } from '../../ErrorNotice';
@@ -82,9 +85,11 @@ export function Camera({
     const { takePhoto, record } = lens.current;
     setError(undefined);
     setActivity(mode === 'video' ? 'recording' : 'saving');
-    const prepared = await (mode === 'video' ? record() : takePhoto())
-      .then(prepareMedia)
-      .catch(() => ({ refusal: t('media.camera.failed') }));
+    const prepared = await (
+      mode === 'video'
+        ? record().then(withinLimits)
+        : takePhoto().then(prepareMedia)
+    ).catch(() => ({ refusal: t('media.camera.failed') }));
     setActivity('idle');
     if ('media' in prepared) onShot(prepared.media);
     else setError(prepared.refusal);

@@ -1,38 +1,30 @@
-import { Image } from 'expo-image';
-import type { ComponentRef, ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
 import type { Size } from '../../../helpers/media/localMedia';
-import {
-  LINE_WIDTH,
-  MARK_SPAN,
-  OUTLINE_WIDTH,
-  pathOf,
-  type Mark,
-  type Point,
-} from '../../../helpers/media/marks';
+import { MARK_SPAN, type Mark, type Point } from '../../../helpers/media/marks';
 import { colors } from '../../../theme';
 import { dragSurface } from '../dragSurface';
 import { useDrag } from '../useDrag';
+import { MarkLayers } from './MarkLayers';
 
 type Props = {
-  ref: Ref<ComponentRef<typeof View>>;
   uri: string;
   size: Size;
   marks: Mark[];
   onStart: (point: Point) => void;
   onMove: (point: Point) => void;
+  onEnd: () => void;
 };
 
 /** A photo to draw on. */
 export function MarkedPhoto({
-  ref,
   uri,
   size,
   marks,
   onStart,
   onMove,
+  onEnd,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, height } = size;
@@ -47,38 +39,11 @@ export function MarkedPhoto({
   });
 
   return (
-    <View ref={ref} collapsable={false} style={[styles.paper, size]}>
-      <Image
-        source={uri}
-        cachePolicy="none"
-        accessibilityLabel=""
-        style={StyleSheet.absoluteFill}
-      />
-      <View style={StyleSheet.absoluteFill}>
-        <Svg {...size} viewBox={`0 0 ${width * scale} ${height * scale}`}>
-          {marks.map((mark, index) => (
-            <G
-              key={index}
-              fill="none"
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            >
-              <Path
-                d={pathOf(mark)}
-                stroke={colors.scrim}
-                strokeWidth={OUTLINE_WIDTH}
-              />
-              <Path
-                d={pathOf(mark)}
-                stroke={mark.color}
-                strokeWidth={LINE_WIDTH}
-              />
-            </G>
-          ))}
-        </Svg>
-      </View>
+    <View style={[styles.paper, size]}>
+      <MarkLayers {...{ uri, size, marks }} />
       <View
         {...drag}
+        onResponderRelease={onEnd}
         accessible
         role="img"
         aria-label={t('media.markup.canvas')}

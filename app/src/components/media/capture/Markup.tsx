@@ -1,14 +1,11 @@
 import {
   useImperativeHandle,
-  useRef,
   useState,
-  type ComponentRef,
   type ReactElement,
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { burnMarks } from '../../../helpers/device/media/burnMarks';
 import type { Point, Tool } from '../../../helpers/media/marks';
 import { prepareMedia } from '../../../helpers/device/media/prepare';
 import { colors, inks, radii, spacing } from '../../../theme';
@@ -18,13 +15,16 @@ import { ErrorNotice } from '../../ErrorNotice';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
 import { BottomBar, Fitted, PillButton, TopBar } from '../Stage';
+import { withPatches } from './blurMarks';
 import { MarkedPhoto } from './MarkedPhoto';
 import type { Shot } from './shot';
+import { useBurner } from './useBurner';
 
 const TOOLS = [
   { tool: 'arrow', icon: 'arrow-up-right' },
   { tool: 'circle', icon: 'circle' },
   { tool: 'pen', icon: 'edit-3' },
+  { tool: 'blur', icon: 'eye-off' },
 ] as const;
 const MARK_COLORS = ['magenta', 'yellow', 'cyan'] as const;
 
@@ -45,7 +45,7 @@ export function Markup({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const picture = useRef<ComponentRef<typeof View>>(null);
+  const { burn, workspace } = useBurner();
   const [marks, setMarks] = useState(shot.marks);
   const [tool, setTool] = useState<Tool>('arrow');
   const [color, setColor] = useState<string>(inks.magenta);
@@ -74,19 +74,32 @@ export function Markup({
       ),
     );
 
+  // If this fails, a plain cover stays, and saving tries again.
+  async function showBlur() {
+    const drawn = marks.at(-1);
+    if (drawn?.tool !== 'blur') return;
+    const made = await withPatches(uri, [drawn]).catch(() => null);
+    const patched = made?.marks[0] ?? drawn;
+    setMarks((all) => all.map((mark) => (mark === drawn ? patched : mark)));
+  }
+
   async function finish() {
     if (marks.length === 0)
       return onDone({ ...shot, marks, marked: undefined });
-    if (!picture.current) return;
     setSaving(true);
-    const prepared = await burnMarks({ uri, marks, view: picture.current })
+    const prepared = await withPatches(uri, marks)
+      .then(burn)
       .then((burned) =>
         prepareMedia({ kind: 'photo', uri: burned, mimeType: 'image/jpeg' }),
       )
       .catch(() => null);
     setSaving(false);
     if (prepared && 'media' in prepared) {
-      onDone({ ...shot, marks, marked: prepared.media });
+      onDone({
+        ...shot,
+        marks,
+        marked: { ...prepared.media, name: shot.media.name },
+      });
     } else {
       setFailed(true);
     }
@@ -94,23 +107,24 @@ export function Markup({
 
   return (
     <>
+      {workspace}
       <TopBar onClose={leave} title={t('media.review.markUp')}>
         <Button label={t('common.done')} busy={isSaving} onPress={finish} />
       </TopBar>
       <Fitted aspectRatio={aspectRatio}>
         {(size) => (
           <MarkedPhoto
-            ref={picture}
             {...{ uri, size, marks }}
             onStart={begin}
             onMove={extend}
+            onEnd={showBlur}
           />
         )}
       </Fitted>
       <BottomBar>
         <ErrorNotice error={hasFailed && t('media.markup.failed')} />
         <Text variant="meta" color={colors.onDark} centered>
-          {t('media.markup.hint')}
+          {t(tool === 'blur' ? 'media.markup.blurHint' : 'media.markup.hint')}
         </Text>
         <View
           role="radiogroup"

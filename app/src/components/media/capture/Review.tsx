@@ -10,11 +10,12 @@ import { ButtonRow } from '../../ButtonRow';
 import { ErrorNotice } from '../../ErrorNotice';
 import { IconButton } from '../../IconButton';
 import { TextField } from '../../TextField';
-import { Touchable } from '../../Touchable';
 import { Player } from '../Player';
 import { PillButton, StageNote, TopBar } from '../Stage';
-import { Thumbnail } from '../Thumbnail';
+import { VoicePlayer } from '../voice/VoicePlayer';
 import type { Shot } from './shot';
+import { ShotTabs } from './ShotTabs';
+import { TrimFields } from './TrimFields';
 
 type Props = {
   shots: [Shot, ...Shot[]];
@@ -54,6 +55,7 @@ export function Review({
   const { bottom } = useSafeAreaInsets();
   /** Each photo's shape once it shows, or null if this device cannot show it. */
   const [shapes, setShapes] = useState<Record<string, number | null>>({});
+  const [seen, setSeen] = useState<Shot['media'][]>([]);
   const [isBusy, setBusy] = useState(false);
   const [error, setError] = useState<unknown>();
   const shot = shots[Math.min(index, shots.length - 1)] ?? shots[0];
@@ -61,9 +63,19 @@ export function Review({
   const shape = shapes[uri];
   const isSeveral = shots.length > 1;
 
+  function show(place: number) {
+    setSeen([...seen, shot.media]);
+    onShow(place);
+  }
+
   async function confirm() {
     const invalid = shots.findIndex(captionError);
-    if (invalid >= 0) return onShow(invalid);
+    if (invalid >= 0) return show(invalid);
+    // Nobody should lose the end of a clip without having been asked.
+    const unasked = shots.findIndex(
+      (other) => other.trim && other !== shot && !seen.includes(other.media),
+    );
+    if (unasked >= 0) return show(unasked);
     setBusy(true);
     setError(undefined);
     await onUse().catch(setError);
@@ -91,7 +103,14 @@ export function Review({
           />
         ) : null}
       </TopBar>
-      {kind === 'video' ? (
+      {kind === 'audio' ? (
+        <View style={styles.voice}>
+          <VoicePlayer
+            {...{ uri, durationSeconds }}
+            label={t('media.kinds.audio')}
+          />
+        </View>
+      ) : kind === 'video' ? (
         <Player
           key={uri}
           uri={uri}
@@ -128,33 +147,14 @@ export function Review({
           contentContainerStyle={styles.form}
         >
           <ErrorNotice error={error ?? notice} />
-          {isSeveral && (
-            <View role="tablist" style={styles.strip}>
-              {shots.map((other, place) => {
-                const media = other.marked ?? other.media;
-                return (
-                  <Touchable
-                    key={other.media.uri}
-                    role="tab"
-                    aria-selected={other === shot}
-                    aria-label={t('media.place', {
-                      kind: t(`media.kinds.${media.kind}`),
-                      index: place + 1,
-                      count: shots.length,
-                    })}
-                    onPress={() => onShow(place)}
-                    style={[styles.tab, other === shot && styles.current]}
-                  >
-                    <Thumbnail
-                      uri={media.kind === 'photo' ? media.uri : null}
-                      kind={media.kind}
-                      size={44}
-                    />
-                  </Touchable>
-                );
-              })}
-            </View>
-          )}
+          {isSeveral && <ShotTabs shots={shots} current={shot} onShow={show} />}
+          {kind === 'video' && shot.trim && durationSeconds ? (
+            <TrimFields
+              trim={shot.trim}
+              duration={durationSeconds}
+              onChange={(trim) => onChange({ ...shot, trim })}
+            />
+          ) : null}
           {!isPlain && (
             <TextField
               hideLabel
@@ -181,7 +181,7 @@ export function Review({
             label={
               isSeveral
                 ? t('media.review.all', { count: shots.length })
-                : t(`media.review.${kind}`)
+                : t(`media.review.${shot.trim ? 'part' : kind}`)
             }
             busy={isBusy}
             onPress={confirm}
@@ -206,12 +206,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   form: { gap: spacing.md },
-  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
-  tab: {
-    padding: 2,
-    borderWidth: 2,
-    borderColor: colors.transparent,
-    borderRadius: radii.card + 2,
+  voice: {
+    ...readableColumn,
+    flex: 1,
+    justifyContent: 'center',
+    maxWidth: 420 + 2 * spacing.lg,
+    padding: spacing.lg,
   },
-  current: { borderColor: colors.action },
 });

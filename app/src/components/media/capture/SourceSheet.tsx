@@ -5,18 +5,18 @@ import { View } from 'react-native';
 import {
   isPhotosOnly,
   type Accepts,
-  type CameraMode,
+  type MediaKind,
 } from '../../../helpers/media/localMedia';
 import { ListRow } from '../../ListRow';
 import { Sheet } from '../../Sheet';
 
-export type Source = CameraMode | 'library';
+export type Source = MediaKind | 'library';
 
 const TITLES = {
   avatar: 'media.sources.avatarTitle',
   photos: 'media.addPhoto',
   pictures: 'media.add',
-  all: 'media.add',
+  all: 'media.attach',
 } as const;
 
 type Props = {
@@ -53,6 +53,16 @@ export function SourceSheet({
               seconds: MEDIA_LIMITS.videoSeconds,
             })}
             onPress={choose('video')}
+          />
+        )}
+        {accepts === 'all' && (
+          <ListRow
+            icon="mic"
+            title={t('media.sources.voice')}
+            subtitle={t('media.sources.videoHint', {
+              seconds: MEDIA_LIMITS.videoSeconds,
+            })}
+            onPress={choose('audio')}
           />
         )}
         <ListRow

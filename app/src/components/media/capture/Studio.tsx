@@ -12,9 +12,10 @@ import {
   type Accepts,
   type CaptionedMedia,
   type LocalMedia,
-  type CameraMode,
+  type MediaKind,
 } from '../../../helpers/media/localMedia';
 import { ConfirmSheet } from '../../ConfirmSheet';
+import { Recorder } from '../voice/Recorder';
 import type { BlockedReason } from './BlockedNotice';
 import { Camera } from './Camera';
 import { Markup } from './Markup';
@@ -22,7 +23,7 @@ import { Review } from './Review';
 import { isAnnotated, newShot, releaseShot, type Shot } from './shot';
 import type { Facing } from './Viewfinder.types';
 
-export type StudioStart = { camera: CameraMode } | { picked: LocalMedia[] };
+export type StudioStart = { record: MediaKind } | { picked: LocalMedia[] };
 
 type Props = {
   start: StudioStart;
@@ -37,7 +38,7 @@ type Props = {
   onClose: () => void;
 };
 
-/** The camera, then the review of what it took or the library gave, and the mark-up from there. */
+/** The camera or the microphone, then the review of what it took or the library gave, and the mark-up from there. */
 export function Studio({
   start,
   back,
@@ -50,10 +51,12 @@ export function Studio({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const isAvatar = accepts === 'avatar';
-  const isCamera = 'camera' in start;
-  const [mode, setMode] = useState(isCamera ? start.camera : 'photo');
+  const isRecorded = 'record' in start;
+  const [mode, setMode] = useState(isRecorded ? start.record : 'photo');
   const [facing, setFacing] = useState<Facing>(isAvatar ? 'front' : 'back');
-  const [shots, setShots] = useState(isCamera ? [] : start.picked.map(newShot));
+  const [shots, setShots] = useState(
+    isRecorded ? [] : start.picked.map(newShot),
+  );
   const [index, setIndex] = useState(0);
   const [marking, setMarking] = useState<{ shot: Shot; aspectRatio: number }>();
   const [isLeaving, setLeaving] = useState(false);
@@ -78,7 +81,7 @@ export function Studio({
 
   // A bare photo is taken again in a moment, and a picked file is still in the library.
   function askToDiscard(shot: Shot) {
-    const isRecording = isCamera && shot.media.kind === 'video';
+    const isRecording = isRecorded && shot.media.kind !== 'photo';
     if (isRecording || isAnnotated(shot)) setDropping(shot);
     else discard(shot);
   }
@@ -89,7 +92,7 @@ export function Studio({
   }
 
   function goBack() {
-    const hasWork = shots.some((shot) => isCamera || isAnnotated(shot));
+    const hasWork = shots.some((shot) => isRecorded || isAnnotated(shot));
     if (stageBack.current) stageBack.current();
     else if (hasWork) setLeaving(true);
     else leave();
@@ -98,8 +101,8 @@ export function Studio({
 
   async function attachAll() {
     for (const shot of shots) {
-      const { media, marked, caption } = shot;
-      await onUse({ ...(marked ?? media), caption: caption.trim() });
+      const { media, marked, caption, trim } = shot;
+      await onUse({ ...(marked ?? media), trim, caption: caption.trim() });
       if (marked) releaseFile(media.uri);
       if (shot !== shots.at(-1)) drop(shot);
     }
@@ -123,13 +126,16 @@ export function Studio({
 
   const [first, ...others] = shots;
   if (!first) {
+    const onShot = (media: LocalMedia) => setShots([newShot(media)]);
+    if (mode === 'audio')
+      return <Recorder back={stageBack} {...{ onShot, onBlocked, onClose }} />;
     return (
       <Camera
         {...{ mode, facing, beforePhotoUri, onBlocked, onClose }}
         back={stageBack}
         onModeChange={isPhotosOnly(accepts) ? undefined : setMode}
         onFlip={() => setFacing(facing === 'back' ? 'front' : 'back')}
-        onShot={(media) => setShots([newShot(media)])}
+        onShot={onShot}
       />
     );
   }
@@ -142,7 +148,7 @@ export function Studio({
         notice={notice}
         onShow={setIndex}
         isPlain={isAvatar}
-        canRetake={isCamera}
+        canRetake={isRecorded}
         onChange={change}
         onMarkUp={(shot, aspectRatio) => setMarking({ shot, aspectRatio })}
         onDrop={askToDiscard}
@@ -162,7 +168,7 @@ export function Studio({
         <ConfirmSheet
           danger
           visible
-          title={t(`media.review.${isCamera ? 'retake' : 'leaveOut'}Title`)}
+          title={t(`media.review.${isRecorded ? 'retake' : 'leaveOut'}Title`)}
           message={t('media.review.discardMessage')}
           confirmLabel={t('common.discard')}
           onConfirm={() => discard(dropping)}

@@ -9,16 +9,13 @@ import {
 import {
   closeStream,
   hasSeveralCameras,
+  isDenial,
   openStream,
   startRecording,
   type Recording,
 } from '../../../helpers/device/media/browserCamera';
 import { paintJpeg } from '../../../helpers/device/media/canvas';
 import type { ViewfinderProps } from './Viewfinder.types';
-
-const isDenial = (error: unknown) =>
-  error instanceof DOMException &&
-  ['NotAllowedError', 'SecurityError'].includes(error.name);
 
 // expo-camera cannot record in a browser.
 export function Viewfinder({
@@ -74,8 +71,8 @@ export function Viewfinder({
     },
     async record() {
       if (!stream) throw new Error('The camera is closed');
-      recording.current = startRecording(stream);
-      return recording.current.video;
+      recording.current = startRecording(stream, 'video');
+      return recording.current.file;
     },
     stop: () => recording.current?.stop(),
   }));

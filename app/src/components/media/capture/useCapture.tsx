@@ -1,4 +1,3 @@
-import { MEDIA_LIMITS } from '@frontline/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -60,6 +59,11 @@ export type Capture = {
   overlay: ReactElement | null;
 };
 
+function titleOf(start: StudioStart) {
+  if ('picked' in start) return 'media.title';
+  return start.record === 'audio' ? 'media.kinds.audio' : 'media.camera.title';
+}
+
 /** From the sheet of sources, through the camera or the library, to files that are ready to send. */
 export function useCapture(): Capture {
   const { t } = useTranslation();
@@ -70,14 +74,7 @@ export function useCapture(): Capture {
   async function takeFiles(request: CaptureRequest, files: PickedFile[]) {
     if (files.length === 0) return;
     setProgress({ request, isPreparing: true });
-    const { ready, refusals, leftOut } = await prepareBatch(
-      files,
-      request.room,
-    );
-    if (leftOut > 0) {
-      const max = MEDIA_LIMITS.perStep;
-      refusals.push(t('media.leftOut', { count: leftOut, max }));
-    }
+    const { ready, refusals } = await prepareBatch(files, request);
     setProgress({
       request,
       refusal: refusals.join('\n') || undefined,
@@ -100,9 +97,11 @@ export function useCapture(): Capture {
     setProgress({ request });
     try {
       if (source === 'library') return await openLibrary(request);
+      if (source === 'audio')
+        return setProgress({ request, studio: { record: source } });
       const answer = await askForCamera(source);
       if (answer === 'inApp')
-        setProgress({ request, studio: { camera: source } });
+        setProgress({ request, studio: { record: source } });
       else if (answer === 'denied')
         setProgress({ request, obstacle: 'camera' });
       else await takeFiles(request, answer);
@@ -142,8 +141,7 @@ export function useCapture(): Capture {
       {obstacle && (
         <BlockedNotice
           obstacle={obstacle}
-          onTryCamera={() => openSource(request, 'photo')}
-          onUseLibrary={() => openSource(request, 'library')}
+          onOpen={(source) => openSource(request, source)}
         />
       )}
     </>
@@ -151,7 +149,7 @@ export function useCapture(): Capture {
 
   const overlay = studio ? (
     <FullScreen
-      label={t('camera' in studio ? 'media.camera.title' : 'media.title')}
+      label={t(titleOf(studio))}
       onBack={() => (back.current ?? close)()}
     >
       <Studio

@@ -1,6 +1,7 @@
-import { MEDIA_LIMITS } from '@frontline/core';
 import { uriOfBlob } from './blobs';
 import {
+  LONGEST_RECORDING_MS,
+  SOUND_BITS_PER_SECOND,
   VIDEO_BITS_PER_SECOND,
   type CameraMode,
   type PickedFile,
@@ -20,10 +21,15 @@ const SIZES = {
   video: { width: { ideal: 1280 }, height: { ideal: 720 } },
 };
 
-/** Plays everywhere as it is. A browser without it records in its own format. */
-const PORTABLE_FORMAT = 'video/mp4;codecs=avc1.42E01F,mp4a.40.2';
-/** A hidden tab's timers run up to a second late, and the video must still round to the limit. */
-const LONGEST_MS = MEDIA_LIMITS.videoSeconds * 1000 - 600;
+/** These play everywhere as they are. A browser without them records in its own format. */
+const PORTABLE_FORMATS = {
+  video: 'video/mp4;codecs=avc1.42E01F,mp4a.40.2',
+  audio: 'audio/mp4;codecs=mp4a.40.2',
+};
+
+export const isDenial = (error: unknown): boolean =>
+  error instanceof DOMException &&
+  ['NotAllowedError', 'SecurityError'].includes(error.name);
 
 /** Asks for the microphone separately, so that refusing it only takes the sound away. */
 export async function openStream(
@@ -52,14 +58,18 @@ export async function hasSeveralCameras(): Promise<boolean> {
   return devices.filter(({ kind }) => kind === 'videoinput').length > 1;
 }
 
-export type Recording = { video: Promise<PickedFile>; stop: () => void };
+export type Recording = { file: Promise<PickedFile>; stop: () => void };
 
-export function startRecording(stream: MediaStream): Recording {
+export function startRecording(
+  stream: MediaStream,
+  kind: 'video' | 'audio',
+): Recording {
+  const portable = PORTABLE_FORMATS[kind];
   const recorder = new MediaRecorder(stream, {
     videoBitsPerSecond: VIDEO_BITS_PER_SECOND,
-    audioBitsPerSecond: 64_000,
-    ...(MediaRecorder.isTypeSupported(PORTABLE_FORMAT) && {
-      mimeType: PORTABLE_FORMAT,
+    audioBitsPerSecond: SOUND_BITS_PER_SECOND,
+    ...(MediaRecorder.isTypeSupported(portable) && {
+      mimeType: portable,
     }),
   });
   const stop = () => recorder.stop();
@@ -67,21 +77,24 @@ export function startRecording(stream: MediaStream): Recording {
   recorder.ondataavailable = ({ data }) => parts.push(data);
   recorder.start();
   const startedAt = performance.now();
-  const timer = setTimeout(stop, LONGEST_MS);
+  const timer = setTimeout(stop, LONGEST_RECORDING_MS);
 
-  const video = new Promise<PickedFile>((resolve) => {
+  const file = new Promise<PickedFile>((resolve) => {
     // An error stops it too, and what was recorded until then is kept.
     recorder.onstop = () => {
       clearTimeout(timer);
       const mimeType = parts[0]?.type.split(';')[0] ?? '';
-      const elapsed = Math.min(performance.now() - startedAt, LONGEST_MS);
+      const elapsed = Math.min(
+        performance.now() - startedAt,
+        LONGEST_RECORDING_MS,
+      );
       resolve({
-        kind: 'video',
+        kind,
         uri: uriOfBlob(new Blob(parts, { type: mimeType })),
         mimeType,
         durationSeconds: elapsed / 1000,
       });
     };
   });
-  return { video, stop };
+  return { file, stop };
 }

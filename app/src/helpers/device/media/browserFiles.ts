@@ -1,7 +1,6 @@
 import { uriOfBlob } from './blobs';
 import type { PickedFile } from '../../media/localMedia';
 
-const VIDEO_NAME = /\.(mp4|m4v|mov|webm|mkv|3gp|3g2)$/i;
 const METADATA_WAIT_MS = 5000;
 
 /** Null if the file does not say, or this browser cannot read it. The server measures it too. */
@@ -25,7 +24,8 @@ function durationOf(uri: string): Promise<number | null> {
 async function describe(file: File): Promise<PickedFile> {
   const { name, type: mimeType } = file;
   const uri = uriOfBlob(file);
-  if (!mimeType.startsWith('video/') && !VIDEO_NAME.test(name)) {
+  // `prepareMedia` settles the kind, by the content.
+  if (mimeType.startsWith('image/')) {
     return { kind: 'photo', uri, mimeType, name };
   }
   const durationSeconds = await durationOf(uri);

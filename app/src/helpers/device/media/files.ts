@@ -1,13 +1,38 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 // The system purges its cache when it likes. The folder's own path changes with an iOS update, so
 // only ids are stored.
 const folder = () => new Directory(Paths.document, 'uploads');
-const keptFile = (id: string) => new File(folder(), id);
+
+/** iOS tells the format of a sound by its name, so a voice note keeps this ending. */
+const VOICE_ENDING = '.m4a';
+
+function keptFile(id: string): File {
+  const voice = new File(folder(), id + VOICE_ENDING);
+  return voice.exists ? voice : new File(folder(), id);
+}
 
 export function sizeOf(uri: string): number {
   return new File(uri).size;
 }
+
+/** Reads only this range. `File.slice()` would load the whole file. */
+export async function readBytes(
+  uri: string,
+  start: number,
+  end: number,
+): Promise<Uint8Array> {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    return await handle.readBytes(end - start);
+  } finally {
+    handle.close();
+  }
+}
+
+/** A range of a file, as the body of a request. */
+export const sliceOf: (...range: Parameters<typeof readBytes>) => Promise<Uint8Array | Blob> = readBytes;
 
 /** Frees a temporary file. Anything outside the app's cache is not ours to delete. */
 export function releaseFile(uri: string): void {
@@ -18,7 +43,8 @@ export function releaseFile(uri: string): void {
 /** Copies a file to where it outlasts the app and its cache. */
 export async function keepFile(id: string, uri: string): Promise<void> {
   folder().create({ idempotent: true, intermediates: true });
-  await new File(uri).copy(keptFile(id));
+  const name = uri.endsWith(VOICE_ENDING) ? id + VOICE_ENDING : id;
+  await new File(uri).copy(new File(folder(), name));
 }
 
 export async function findKeptFile(id: string): Promise<string | null> {

@@ -5,8 +5,9 @@ import type {
   PickOptions,
 } from '../../media/localMedia';
 
-// Windows knows no type for HEIC, and would hide these files.
-const PHOTOS = 'image/*,.heic,.heif';
+// Some systems know no type for these endings, and would hide such files.
+const PHOTOS = 'image/*,.heic,.heif,.avif,.tif,.tiff';
+const VIDEOS = 'video/*,.mts,.m2ts,.ts,.mkv,.avi,.mod,.wmv,.flv';
 
 export const openAppSettings = null;
 
@@ -52,11 +53,7 @@ export function pickFromLibrary({
   photosOnly,
 }: PickOptions): Promise<PickedFile[]> {
   return chooseFiles({
-    accept: photosOnly ? PHOTOS : `${PHOTOS},video/*`,
+    accept: photosOnly ? PHOTOS : `${PHOTOS},${VIDEOS}`,
     ...(limit > 1 && { multiple: '' }),
   });
-}
-
-export async function interruptedPick(): Promise<PickedFile[]> {
-  return [];
 }

@@ -10,6 +10,7 @@ import { useCapture } from '../../../components/media/capture/useCapture';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme';
 import { PlaceFiles } from './PlaceFiles';
+import { ReorderButton } from './ReorderButton';
 import { usePlace } from './usePlace';
 
 /** A parent that is queued or on the server, or the `form` of `useHeldFiles` before there is one. */
@@ -63,6 +64,7 @@ export function Attachments({
   return (
     <View testID="attachments" style={styles.files}>
       {hasFiles && <PlaceFiles place={place} />}
+      {canAdd && <ReorderButton place={place} />}
       <ErrorNotice error={capture.refusal} />
       {capture.notes}
       {canAdd && isFull && (

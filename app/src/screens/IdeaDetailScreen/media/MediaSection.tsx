@@ -10,16 +10,20 @@ import type { CaptureRequest } from '../../../components/media/capture/useCaptur
 import { useIncomingFiles } from '../../../components/media/useIncomingFiles';
 import { Text } from '../../../components/Text';
 import type { StepTarget } from '../../../effects/uploads/queueUpload';
-import { beforePhoto } from '../../../helpers/media/pairing';
 import { colors, radii, spacing, tones } from '../../../theme';
 import { useHostedCapture } from './CaptureHost';
 import { PlaceFiles } from './PlaceFiles';
+import { ReorderButton } from './ReorderButton';
 import { usePlace } from './usePlace';
 
 type Props = {
   target: StepTarget;
   /** Of the whole idea. */
   media: Media[];
+  /** Such files show with their own attempt, but keep their places here. */
+  isRejected?: (file: Media) => boolean;
+  /** The Before, to line the camera up with. */
+  ghostUri?: string;
   canAdd: boolean;
   /** Takes the files that are pasted, or dropped elsewhere on the page. */
   isMain: boolean;
@@ -32,6 +36,8 @@ type Props = {
 export function MediaSection({
   target,
   media,
+  isRejected = () => false,
+  ghostUri,
   canAdd,
   isMain,
   isPassed = false,
@@ -41,6 +47,11 @@ export function MediaSection({
   const { step, isDraft } = target;
   const place = usePlace(target, media);
   const { count } = place;
+  const rejectedCount = place.attached.filter(isRejected).length;
+  const current = {
+    ...place,
+    attached: place.attached.filter((file) => !isRejected(file)),
+  };
   const max = MEDIA_LIMITS.perStep;
   const room = canAdd ? place.adding.room : 0;
 
@@ -49,7 +60,7 @@ export function MediaSection({
     ...place.adding,
     purpose: step,
     accepts: 'all',
-    beforePhotoUri: step === 'relate' ? undefined : beforePhoto(media)?.url,
+    beforePhotoUri: ghostUri,
   };
   const { zoneRef, isDraggedOver } = useIncomingFiles({
     enabled: useIsFocused() && canAdd,
@@ -67,7 +78,8 @@ export function MediaSection({
     if (opensCamera) void openCamera();
   }, [opensCamera]);
 
-  if (!canAdd && count + place.unsent.length === 0) return null;
+  if (!canAdd && current.attached.length + place.unsent.length === 0)
+    return null;
   return (
     <View ref={zoneRef} testID={`media-${step}`} style={styles.section}>
       {(isDraft || count > 0) && (
@@ -75,9 +87,11 @@ export function MediaSection({
           <Text
             variant={isDraft ? 'strong' : 'label'}
             color={isDraft ? undefined : colors.textMuted}
+            style={styles.title}
           >
             {t('media.title')}
           </Text>
+          {canAdd && <ReorderButton place={current} />}
           {canAdd && (
             <Text variant="meta">
               {count > 0
@@ -87,7 +101,7 @@ export function MediaSection({
           )}
         </View>
       )}
-      <PlaceFiles place={place} />
+      <PlaceFiles place={current} />
       {capture.purpose === step && (
         <>
           <ErrorNotice error={capture.refusal} />
@@ -109,6 +123,11 @@ export function MediaSection({
       {canAdd && room === 0 && (
         <Text variant="meta">{t('media.full', { max })}</Text>
       )}
+      {canAdd && rejectedCount > 0 && (
+        <Text variant="meta">
+          {t('media.rejected', { count: rejectedCount })}
+        </Text>
+      )}
       {isDraggedOver && (
         <View style={styles.drop}>
           <Text variant="strong" color={colors.action}>
@@ -122,6 +141,7 @@ export function MediaSection({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
+  title: { flex: 1 },
   quietAdd: {
     alignSelf: 'flex-start',
     marginLeft: -spacing.sm,
@@ -129,8 +149,7 @@ const styles = StyleSheet.create({
   },
   heading: {
     flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
+    alignItems: 'center',
     gap: spacing.sm,
   },
   drop: {

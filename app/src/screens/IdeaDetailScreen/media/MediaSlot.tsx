@@ -14,6 +14,7 @@ import {
   queueUpload,
   type StepTarget,
 } from '../../../effects/uploads/queueUpload';
+import { ghostOf } from '../../../helpers/media/ghost';
 import { describeUpload } from '../../../helpers/media/uploadStatus';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { colors, radii, spacing, tones } from '../../../theme';
@@ -26,7 +27,7 @@ type Props = {
   /** Of the whole idea. */
   media: Media[];
   fileId: string | undefined;
-  onChange: (fileId: string | undefined) => void;
+  onChange?: (fileId: string | undefined) => void;
   /** Another slot's photo, to line the camera up with. */
   ghostFileId?: string;
 };
@@ -50,8 +51,6 @@ export function MediaSlot({
   const preview = useKeptFile(waiting?.kind === 'photo' ? fileId : undefined);
   const sentGhost = media.find(({ id }) => id === ghostFileId);
   const keptGhost = useKeptFile(sentGhost ? undefined : ghostFileId);
-  const ghost =
-    sentGhost?.kind === 'photo' ? sentGhost.url : sentGhost?.thumbnailUrl;
   const status = waiting?.status;
   const purpose = `slot ${label}`;
 
@@ -59,7 +58,7 @@ export function MediaSlot({
 
   function fill(id: string | undefined) {
     if (fileId) withdraw(fileId);
-    onChange(id);
+    onChange?.(id);
   }
 
   const choose = () =>
@@ -67,7 +66,7 @@ export function MediaSlot({
       purpose,
       accepts: 'pictures',
       room: 1,
-      beforePhotoUri: ghost ?? keptGhost ?? undefined,
+      beforePhotoUri: ghostOf(sentGhost) ?? keptGhost ?? undefined,
       onUse: (taken) => dispatch(queueUpload(target, taken)).then(fill),
     });
 

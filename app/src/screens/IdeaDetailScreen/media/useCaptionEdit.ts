@@ -1,6 +1,7 @@
 import type { Media } from '@frontline/core';
 import { useTranslation } from 'react-i18next';
-import { fetchMedia, useEditCaptionMutation } from '../../../api/captions';
+import { useEditCaptionMutation } from '../../../api/captions';
+import { fetchMedia } from '../../../api/media';
 import type { MediaEdits } from '../../../components/media/viewer/MediaActions';
 import { mergeLine } from '../../../helpers/mergeText';
 import { useEdit } from '../../../hooks/useEdit';

@@ -16,7 +16,9 @@ export type OpenFrame = (
 ) => void;
 
 /** Opens a frame of a video for review and mark-up, and attaches it to a step as a photo. */
-export function useFrameStudio(idea: Pick<Idea, 'id' | 'media'>): OpenFrame {
+export function useFrameStudio(
+  idea: Pick<Idea, 'id' | 'round' | 'media'>,
+): OpenFrame {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const capture = useHostedCapture();
@@ -24,7 +26,7 @@ export function useFrameStudio(idea: Pick<Idea, 'id' | 'media'>): OpenFrame {
   const max = MEDIA_LIMITS.perStep;
 
   return (frame, step, onQueued) => {
-    const target = { ideaId: idea.id, step, isDraft: false };
+    const target = { ideaId: idea.id, step, round: idea.round, isDraft: false };
     if (placeOf(target).count >= max) {
       releaseFile(frame.uri);
       showToast(t('media.full', { max }), 'error');

@@ -59,7 +59,7 @@ export function usePlaces(
       count,
       adding: {
         room: MEDIA_LIMITS.perStep - count,
-        onUse: (file) => dispatch(queueUpload(target, file)),
+        onUse: (file) => dispatch(queueUpload(target, file, attached.at(-1)?.position)),
         onPicking: (isPicking) =>
           dispatch(pickingFor(isPicking ? target : null)),
       },
