@@ -17,7 +17,7 @@ import { PixelRatio, StyleSheet } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import type { Account } from '../../e2e/support/organization.ts';
-import { sampleVideo, sampleVoice } from '../../server/test/sampleMedia.ts';
+import { ffmpeg, sampleVideo } from '../../server/test/sampleMedia.ts';
 import { useGetIdeaQuery } from '../src/api/feed';
 import { pickingFor } from '../src/effects/uploads/interruptedPick';
 import { InterruptedPick } from '../src/screens/FeedScreen/InterruptedPick';
@@ -188,7 +188,7 @@ test('offers to keep a part of a 63 s clip from the library', async () => {
 
 test('records a voice note with one button, once the microphone is allowed', async () => {
   answer(requestRecordingPermissionsAsync, false);
-  recorder.uri = cachedFile(await sampleVoice());
+  recorder.uri = cachedFile(await ffmpeg('-f lavfi -i sine -t 2', 'out.m4a'));
   const media = await openSource(/Record a voice note/);
   await press('Start recording');
   await screen.findByText('Microphone access is off');

@@ -10,7 +10,7 @@ export const uploads = {
     damaged: 'This file is damaged or incomplete, and cannot be read.',
     rejected_one: '1 place is taken by a file of an earlier attempt.',
     rejected_other: '{{count}} places are taken by files of earlier attempts.',
-    full: 'A step holds {{max}} files. Remove one to add another.',
+    stepFull: 'A step holds {{max}} files. Remove one to add another.',
     kinds: { audio: 'Voice note' },
     sources: { voice: 'Record a voice note' },
     review: { audio: 'Use voice note', part: 'Use this part' },

@@ -115,6 +115,7 @@ export function Review({
           key={uri}
           uri={uri}
           durationSeconds={durationSeconds}
+          range={shot.trim}
           whenUnplayable={t('media.review.noPreview')}
         />
       ) : (

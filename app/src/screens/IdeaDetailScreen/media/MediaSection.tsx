@@ -121,7 +121,7 @@ export function MediaSection({
         />
       )}
       {canAdd && room === 0 && (
-        <Text variant="meta">{t('media.full', { max })}</Text>
+        <Text variant="meta">{t('media.stepFull', { max })}</Text>
       )}
       {canAdd && rejectedCount > 0 && (
         <Text variant="meta">

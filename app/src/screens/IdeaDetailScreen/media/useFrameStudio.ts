@@ -29,7 +29,7 @@ export function useFrameStudio(
     const target = { ideaId: idea.id, step, round: idea.round, isDraft: false };
     if (placeOf(target).count >= max) {
       releaseFile(frame.uri);
-      showToast(t('media.full', { max }), 'error');
+      showToast(t('media.stepFull', { max }), 'error');
       return;
     }
     void capture.takeFiles(
