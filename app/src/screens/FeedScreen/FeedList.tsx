@@ -12,13 +12,15 @@ import type { RootNavigation } from '../../constants/routes';
 import { useFeed, type FeedRow } from '../../hooks/useFeed';
 import { DraftCard } from './DraftCard';
 import { FeedCard } from './FeedCard';
+import { InterruptedPick } from './InterruptedPick';
 import { ParkedComments } from './ParkedComments';
+import { StrandedUploads } from './StrandedUploads';
 import { FLOATING_SPACE, styles } from './styles';
 import { Withdrawals } from './Withdrawals';
 
 function renderRow(row: FeedRow): ReactElement {
   return 'onDevice' in row ? (
-    <DraftCard key={row.id} id={row.id} />
+    <DraftCard key={row.id} id={row.id} thumbnailUrl={row.thumbnailUrl} />
   ) : (
     <FeedCard idea={row} />
   );
@@ -63,6 +65,8 @@ export function FeedList({ lead }: Props): ReactElement {
           <>
             <ParkedComments />
             <Withdrawals />
+            <StrandedUploads listed={feed.items} />
+            <InterruptedPick />
             {lead}
             <Segmented
               label={t('feed.filter')}
