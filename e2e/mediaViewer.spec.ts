@@ -152,6 +152,7 @@ test('a verifier compares before and after by dragging, by key and by button', a
   await addPhoto(ana, idea.id, 'relate');
   await addPhoto(ana, idea.id, 'verify');
   const page = await open(ben, '/app/verify');
+  await button(page, 'Overlay').click();
   const slider = page.getByRole('slider', { name: /before and after/ });
   const share = async () => Number(await slider.getAttribute('aria-valuenow'));
 

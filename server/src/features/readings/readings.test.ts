@@ -209,7 +209,8 @@ test('a reading is withdrawn for good by its taker, or by the others once the ta
       'removed',
     ]);
 
-  await org.admin.patch(`/admin/users/${bo.id}`, { active: false });
+  const admin = await org.addPerson('Ada', { role: 'admin' });
+  await admin.patch(`/admin/people/${bo.id}`, { active: false });
   expect(await withdraw(cy, left.id)).toBe(403);
   expect(await withdraw(ana, left.id)).toBe(200);
   expect((await ana.get(path)).readings).toMatchObject({
