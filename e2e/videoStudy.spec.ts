@@ -55,13 +55,13 @@ test('a before and an after video are timed, and a verifier sees those stretches
   const page = await open(ana, ideaPath(idea));
   const study = page.getByRole('dialog', { name: 'Video study' });
 
-  await timeCycle(page, button(page, /^Before/), 3, 15);
+  await timeCycle(page, page.getByTestId('pair-before'), 3, 15);
   await expect(
     study.getByRole('radio', { name: 'Cycle 1: 1.2 s' }),
   ).toBeVisible();
   await expectAccessible(page);
   await button(study, 'Close').click();
-  await timeCycle(page, button(page, /^After/), 5, 11);
+  await timeCycle(page, page.getByTestId('pair-after'), 5, 11);
 
   await button(page, 'Save this frame as a photo').click();
   await button(page, /As the After/).click();
@@ -78,7 +78,7 @@ test('a before and an after video are timed, and a verifier sees those stretches
 
   await button(page, /^Edit/).first().click();
   await button(page, 'Use these numbers').click();
-  await field(page, 'What did you measure?').fill('One pick');
+  await field(page, 'What you measured').fill('One pick');
   await button(page, /^(Save|Send to peers)$/).click();
   await expect
     .poll(async () => (await ana.api.get(path)).measurement)
