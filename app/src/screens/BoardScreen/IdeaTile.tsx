@@ -17,18 +17,22 @@ import { MarkLine } from './MarkLine';
 
 type Props = { card: BoardCard };
 
-function NextTask({ task }: { task: TaskSummary }): ReactElement {
+function NextTask({ card, task }: Props & { task: TaskSummary }): ReactElement {
   const { t } = useTranslation();
   const words = useTaskWords();
   const day = words.day(task);
+  const holder = task.assignee ?? task.team;
+  const isNamedAbove = holder !== null && holder.id === card.waitingOn?.id;
   return (
     <View style={styles.task}>
       <Text variant="label" numberOfLines={2}>
         {t('board.next', { task: isolated(task.text) })}
       </Text>
-      <Text variant="meta" numberOfLines={1}>
-        {words.holder(task)}
-      </Text>
+      {!isNamedAbove && (
+        <Text variant="meta" numberOfLines={1}>
+          {words.holder(task)}
+        </Text>
+      )}
       {day && (
         <Text variant="meta" color={day.color}>
           {day.text}
@@ -49,7 +53,7 @@ function Progress({ card }: Props): ReactElement {
           <MarkLine key={mark.icon} {...mark} />
         ))}
         {card.nextTask ? (
-          <NextTask task={card.nextTask} />
+          <NextTask card={card} task={card.nextTask} />
         ) : (
           waits.length === 0 && <Text variant="meta">{t('board.noTask')}</Text>
         )}

@@ -24,7 +24,6 @@ export function LaneTabs({ board, lane: open, onChange }: Props): ReactElement {
             key={lane}
             role="tab"
             aria-selected={selected}
-            aria-label={`${laneName(lane)}, ${laneCount(board, lane)}`}
             onPress={() => onChange(lane)}
             style={[
               styles.tab,

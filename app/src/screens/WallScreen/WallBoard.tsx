@@ -65,7 +65,7 @@ export function WallBoard({
     board: t('wall.board'),
     newest: t('wall.newest'),
     requests: t('board.requests'),
-    wins: t('board.wins'),
+    wins: t('wall.wins'),
   };
 
   useEffect(() => {

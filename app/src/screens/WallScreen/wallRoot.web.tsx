@@ -4,7 +4,7 @@ import { reloadWhenServed } from './reloading';
 
 // Nobody stands at a wall to press Reload.
 const WallScreen = lazy(() =>
-  import('./WallScreen').then(
+  import('../qrScreens.web').then(
     (loaded) => ({ default: loaded.WallScreen }),
     () => reloadWhenServed().then(() => ({ default: Splash })),
   ),
