@@ -13,7 +13,7 @@ import { setOffline, untilStored } from './support/offline.ts';
 
 async function fillSlot(page: Page, side: string, colour: string) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, new RegExp(`^Add .*${side}`)).click();
+  await button(page, `${side}: add photo or video`).click();
   await button(page.getByRole('dialog'), /Choose from library/).click();
   await (await chooser).setFiles(await plainPhoto(colour));
   await button(page, /^Use /).click();
@@ -37,6 +37,9 @@ test('a fix written offline from a team’s code reaches Verify, and its second 
 
   await button(page, 'Already fixed it?').click();
   await field(page, 'What I did').fill('Hung a holder. It took a minute.');
+  await button(page, 'It is not fixed yet').click();
+  await expect(field(page, 'Title')).toHaveValue('Hung a holder');
+  await button(page, 'Already fixed it?').click();
   await field(page, 'What is better now').fill('Nobody walks for tape.');
   await untilStored(page, 'Nobody walks for tape.');
   await page.reload();
@@ -60,6 +63,7 @@ test('a fix written offline from a team’s code reaches Verify, and its second 
   const files = await mediaOn(ana, id, 2);
   const idAt = (at: string) => files.find(({ step }: any) => step === at).id;
   expect(await ana.api.get(path)).toMatchObject({
+    experimentText: 'Hung a holder. It took a minute.',
     verifyResult: 'Nobody walks for tape.',
     beforeMediaId: idAt('relate'),
     afterMediaId: idAt('experiment'),

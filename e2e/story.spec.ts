@@ -70,7 +70,7 @@ test('a story without photos is one page, with a QR code that scans to the idea'
   await expect(page).toHaveTitle('Printed');
 });
 
-test('a story with the longest texts, a chart and photos is still one page', async ({
+test('a story with the longest texts, a chart, photos and a concern is still one page', async ({
   open,
 }) => {
   const long =
@@ -100,8 +100,9 @@ test('a story with the longest texts, a chart and photos is still one page', asy
       `${path}/media`,
       mediaForm(await samplePhoto(), { step }),
     );
+  await author.api.post(`${path}/readings`, { phase: 'after', value: 4.5 });
   for (const { api } of verifiers)
-    await api.post(`${path}/votes`, { vote: 'confirm' });
+    await api.post(`${path}/votes`, { vote: 'confirm', basis: 'tried' });
   for (const fields of [
     {},
     {},
@@ -119,7 +120,16 @@ test('a story with the longest texts, a chart and photos is still one page', asy
     });
   }
 
+  await author.api.post(`${path}/concerns`, { text: long.slice(0, 1000) });
+  await author.api.post(
+    `${path}/media`,
+    mediaForm(await samplePhoto(320), { step: 'review' }),
+  );
+
   const page = await open(author, `${ideaPath(idea)}/story`);
+  await expect(page.getByTestId('story').locator('article')).toContainText(
+    /^\s*Do not copy.*1 reading.*Ben Okafor \(tried it\)/s,
+  );
   for (const name of ['Before', 'After']) {
     await expect(
       page.getByTestId('story').getByRole('img', { name }),

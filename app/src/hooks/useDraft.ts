@@ -38,7 +38,7 @@ type DraftActions = {
   /** Call on each keystroke. The first call creates the draft; a change pauses a queued submit. */
   save: (changes: Partial<DraftFields>) => void;
   /** Marks the draft as a change that is made already, which Submit takes on to Verify. */
-  saveFix: (fix: Fix) => void;
+  saveFix: (fix: Fix | undefined) => void;
   /** Queues the submit, and resolves once it has arrived, was refused or has to wait. */
   submit: () => Promise<SubmitOutcome>;
   cancelSubmit: () => void;

@@ -95,7 +95,9 @@ export const draftReducers = {
   },
   fixEdited(
     state: OutboxState,
-    { payload: { id, fix, now } }: Stamped<{ id: string; fix: Fix }>,
+    {
+      payload: { id, fix, now },
+    }: Stamped<{ id: string; fix: Fix | undefined }>,
   ): void {
     const draft = openDraft(state, id, now);
     if (shallowEqual(fix, draft.fix)) return;

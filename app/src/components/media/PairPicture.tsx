@@ -12,12 +12,14 @@ import { Text } from '../Text';
 const TALLEST = 3 / 4;
 const WIDEST = 16 / 9;
 
-/** The shape of a frame that wastes least around these pictures. */
+/** One shape for the frames of these pictures, halfway between their own. */
 export function frameRatio(pictures: Media[]): number {
-  const narrowest = Math.min(
-    ...pictures.map(({ width, height }) => width / height),
+  const product = pictures.reduce(
+    (ratio, { width, height }) => (ratio * width) / height,
+    1,
   );
-  return Math.min(WIDEST, Math.max(TALLEST, narrowest));
+  const mean = product ** (1 / pictures.length);
+  return Math.min(WIDEST, Math.max(TALLEST, mean));
 }
 
 type Props = { media: Media; side: Side };

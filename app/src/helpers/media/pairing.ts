@@ -22,6 +22,3 @@ export function stillOf(media: Media): string | null {
     ? (media.smallUrl ?? media.url)
     : media.thumbnailUrl;
 }
-
-export const beforePhoto = (media: Media[]): Media | undefined =>
-  media.find(({ step, kind }) => step === 'relate' && kind === 'photo');

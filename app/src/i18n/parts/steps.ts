@@ -27,6 +27,7 @@ export const steps = {
   },
   fix: {
     offer: 'Already fixed it?',
+    notYet: 'It is not fixed yet',
     wrong: 'What was wrong',
     wrongExample: 'We walked to the far rack for tape.',
     did: 'What I did',

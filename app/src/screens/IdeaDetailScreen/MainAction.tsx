@@ -20,9 +20,9 @@ export function mainActionOf(
   const { can } = idea;
   if (can.advance || hasUnsaved) return 'step';
   if (can.reject) return 'vote';
-  if (idea.peerCan.check) return 'check';
+  if (idea.hold?.askedOfMe) return 'check';
   if (can.restore) return 'restore';
-  if (can.copy && !can.edit) return 'copy';
+  if (can.copy && !can.edit && idea.hold?.outcome !== 'slipped') return 'copy';
   if (can.askToJoin || idea.joinRequests.some(({ id }) => id === myId))
     return 'join';
   return idea.step === 'done' ? 'story' : null;

@@ -13,6 +13,7 @@ import { DraftFrame } from './DraftFrame';
 import { DraftMedia } from './DraftMedia';
 import { DraftOrigin } from './DraftOrigin';
 import { SimilarIdeas } from './SimilarIdeas';
+import { titleOf } from './titleOf';
 import { useDraftForm, type Seed } from './useDraftForm';
 
 const textsSchema = newIdeaBodySchema.pick({
@@ -57,7 +58,7 @@ export function DraftForm({
 
   function switchToFix() {
     // That form has no title of its own, so a typed one leads what was done.
-    if (draft.exists)
+    if (draft.exists && titleOf(proposal) !== title)
       draft.save({ proposal: [title, proposal].filter(Boolean).join('\n') });
     navigation.replace(
       'AlreadyFixed',

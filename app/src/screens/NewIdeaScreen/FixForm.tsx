@@ -4,17 +4,20 @@ import {
   newIdeaBodySchema,
 } from '@frontline/core';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { t as translate } from 'i18next';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { useGetPointsInfiniteQuery } from '../../api/rewards';
+import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { SelectField } from '../../components/SelectField';
+import type { RootNavigation } from '../../constants/routes';
 import { useMe } from '../../hooks/useMe';
 import { DraftFrame } from './DraftFrame';
-import { FixPictures } from './FixPictures';
+import { FixPictures, useFixPictures } from './FixPictures';
 import { titleOf } from './titleOf';
 import { useDraftForm, type Seed } from './useDraftForm';
 
@@ -37,9 +40,11 @@ type Props = { id: string; seed: Seed };
 /** An improvement that is made already. What was done is the draft's proposal, and gives it its title. */
 export function FixForm({ id, seed }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
   const { organization } = useMe();
   const { draft, teams } = useDraftForm(id, seed);
   const { relateText, proposal, teamId } = draft.fields;
+  const pictures = useFixPictures(draft.id);
   const result = draft.fix?.result ?? '';
   const isPastLimit = useGetPointsInfiniteQuery(undefined, {
     refetchOnMountOrArgChange: true,
@@ -57,14 +62,31 @@ export function FixForm({ id, seed }: Props): ReactElement {
     }
   }, [relateText, proposal, result, getValues, setValue]);
 
-  const isUnmarked = draft.exists && draft.fix === undefined;
-  const mark = useEffectEvent(() => {
+  // The draft may have begun as an ordinary one, or with a picture.
+  const markAsFix = useEffectEvent(() => {
+    if (draft.fix) return;
     draft.save({ title: titleOf(proposal) });
     draft.saveFix({ result });
   });
   useEffect(() => {
-    if (isUnmarked) mark();
-  }, [isUnmarked]);
+    if (draft.exists) markAsFix();
+  }, [draft.exists]);
+
+  // An ordinary draft has no place for an After or a result, which would be carried along unseen.
+  const canSwitchBack =
+    !pictures.afterId &&
+    result === '' &&
+    !draft.isSubmitQueued &&
+    !draft.isSubmitted;
+  function switchBack() {
+    if (draft.exists) draft.saveFix(undefined);
+    navigation.replace(
+      'NewIdea',
+      draft.exists
+        ? { draftId: draft.id }
+        : { teamId: seed.teamId ?? undefined },
+    );
+  }
 
   const field = {
     control,
@@ -82,7 +104,7 @@ export function FixForm({ id, seed }: Props): ReactElement {
         t('idea.pastLimit', { count: organization.paidIdeasPerDay })
       }
     >
-      <FixPictures draftId={draft.id} />
+      <FixPictures {...pictures} />
       <FormTextField
         {...field}
         name="relateText"
@@ -113,6 +135,9 @@ export function FixForm({ id, seed }: Props): ReactElement {
         value={teamId ?? ''}
         onChange={(chosen) => draft.save({ teamId: chosen })}
       />
+      {canSwitchBack && (
+        <Button variant="quiet" label={t('fix.notYet')} onPress={switchBack} />
+      )}
     </DraftFrame>
   );
 }

@@ -1,49 +1,70 @@
-import type { CycleStep } from '@frontline/core';
+import type { CycleStep, Media } from '@frontline/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGetIdeaQuery } from '../../api/feed';
 import { useAppSelector } from '../../hooks/useStore';
-import { useUploads } from '../../hooks/useUploads';
 import { CaptureHost } from '../IdeaDetailScreen/media/CaptureHost';
 import { MediaSlot } from '../IdeaDetailScreen/media/MediaSlot';
+import { usePlaces } from '../IdeaDetailScreen/media/usePlace';
 import { styles } from '../IdeaDetailScreen/styles';
 
-type Props = { draftId: string };
+const targetOf = (ideaId: string, step: CycleStep) => ({
+  ideaId,
+  step,
+  isDraft: true,
+});
+
+type Pictures = {
+  draftId: string;
+  media: Media[];
+  beforeId: string | undefined;
+  afterId: string | undefined;
+};
 
 /** Before is the first picture of Relate and After the first of Experiment, which is how the server pairs them. */
-export function FixPictures({ draftId }: Props): ReactElement {
-  const { t } = useTranslation();
+export function useFixPictures(draftId: string): Pictures {
   const isOnServer = useAppSelector((state) =>
     Boolean(state.outbox.drafts[draftId]?.sent),
   );
-  const withdrawnIds = useAppSelector((state) => state.outbox.withdrawnIds);
   const { media = [] } =
     useGetIdeaQuery(isOnServer ? draftId : skipToken).currentData ?? {};
-  const { uploads } = useUploads(draftId);
-  const firstOf = (step: CycleStep) =>
-    [...media, ...uploads].find(
-      (file) =>
-        file.step === step &&
-        file.kind !== 'audio' &&
-        !(file.id in withdrawnIds),
-    )?.id;
-  const slot = (step: CycleStep) => ({
-    target: { ideaId: draftId, step, isDraft: true },
+  const placeOf = usePlaces(draftId, media);
+  function firstOf(step: CycleStep) {
+    const { attached, unsent } = placeOf(targetOf(draftId, step));
+    return [...attached, ...unsent].find(({ kind }) => kind !== 'audio')?.id;
+  }
+  return {
+    draftId,
     media,
-    fileId: firstOf(step),
-    onChange: () => undefined,
-  });
+    beforeId: firstOf('relate'),
+    afterId: firstOf('experiment'),
+  };
+}
 
+export function FixPictures({
+  draftId,
+  media,
+  beforeId,
+  afterId,
+}: Pictures): ReactElement {
+  const { t } = useTranslation();
   return (
     <CaptureHost>
       <View style={styles.columns}>
-        <MediaSlot {...slot('relate')} label={t('media.compare.before')} />
         <MediaSlot
-          {...slot('experiment')}
+          target={targetOf(draftId, 'relate')}
+          label={t('media.compare.before')}
+          media={media}
+          fileId={beforeId}
+        />
+        <MediaSlot
+          target={targetOf(draftId, 'experiment')}
           label={t('media.compare.after')}
-          ghostFileId={firstOf('relate')}
+          media={media}
+          fileId={afterId}
+          ghostFileId={beforeId}
         />
       </View>
     </CaptureHost>

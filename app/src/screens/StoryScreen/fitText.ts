@@ -31,9 +31,11 @@ export function fitText(
     Math.min(...TYPE_SIZES);
 
   const needed = linesAt(size);
-  let most = capacity(size);
+  let most = Math.max(1, capacity(size));
   const capped = () => needed.map((count) => Math.min(count, most));
-  while (total(capped()) > capacity(size)) most -= 1;
-  const spare = Math.floor((capacity(size) - total(capped())) / texts.length);
+  while (most > 1 && total(capped()) > capacity(size)) most -= 1;
+  const spare = Math.floor(
+    Math.max(0, capacity(size) - total(capped())) / texts.length,
+  );
   return { size, lines: capped().map((count) => count + spare) };
 }

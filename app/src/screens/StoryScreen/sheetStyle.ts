@@ -30,7 +30,7 @@ h1.clamp { margin-top: 4px; line-height: 1.2; -webkit-line-clamp: 3; }
 h2 { margin-bottom: 2px; font-size: 13px; letter-spacing: 0.06em; text-transform: uppercase; color: ${tones.accent.text}; }
 .body { flex: 1; min-height: 0; display: flex; flex-direction: column; justify-content: space-evenly; gap: 12px; overflow: hidden; }
 .body p { white-space: pre-line; }
-.pictures { flex: 1; min-height: 160px; max-height: 320px; display: flex; gap: 16px; }
+.pictures { flex: 1; min-height: 100px; max-height: 320px; display: flex; gap: 16px; }
 figure { flex: 1; min-width: 0; display: flex; flex-direction: column; gap: 3px; }
 figcaption { font-size: 12px; color: ${colors.textMuted}; }
 figure div { flex: 1; position: relative; overflow: hidden; border-radius: 10px; background: ${colors.panel}; }

@@ -170,10 +170,14 @@ export function changesEvidence({ unsaved }: EditState): boolean {
   return unsaved.some((name) => EVIDENCE_FIELDS.includes(name));
 }
 
+export function hasSentResult({ verifyResult, sentBack }: Idea): boolean {
+  return verifyResult !== null && !sentBack;
+}
+
 /** Whether the next thing to do is to send a result to peers. Taking one away is only a save. */
 export function isResultDue(idea: Idea, state: EditState): boolean {
   if (idea.step !== 'verify') return false;
-  const isSent = idea.verifyResult !== null && !idea.sentBack;
+  const isSent = hasSentResult(idea);
   if (state.unsaved.length === 0) return !isSent;
   const hasNewResult = FIELDS_OF_STEP.verify.some((name) =>
     state.unsaved.includes(name),

@@ -1,10 +1,11 @@
-import { type CycleStep, type Idea } from '@frontline/core';
+import { PAIR_FIELDS, type CycleStep, type Idea } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Trial } from '../../../components/Evidence';
 import { Text } from '../../../components/Text';
+import { hasSentResult } from '../editing/edits';
 import { StepMedia } from '../media/StepMedia';
 import { styles } from '../styles';
 import { StartEditing, StopEditing } from './EditControls';
@@ -22,14 +23,21 @@ type Props = EditorProps & { idea: Idea; step: CycleStep };
 export function CurrentStep({ idea, step, editor }: Props): ReactElement {
   const { t } = useTranslation();
   const editing = useStepEditing(idea, step, editor);
-  const hasSentResult = idea.verifyResult !== null && !idea.sentBack;
   // The problem, and a result that was sent to peers, show as text until Edit is pressed.
-  const isWritten = step === 'relate' || (step === 'verify' && hasSentResult);
+  const isWritten =
+    step === 'relate' || (step === 'verify' && hasSentResult(idea));
   const showsForm = editing.canEdit && (!isWritten || editing.isEditing);
   const hasPair = idea.beforeMediaId !== null && idea.afterMediaId !== null;
   const leadsWithPair = hasPair && !showsForm && step !== 'relate';
   const isSentBack = step === 'verify' && idea.sentBack;
   const media = <StepMedia idea={idea} step={step} />;
+  const hasMoreThanPair =
+    idea.can.attachTo.includes(step) ||
+    idea.media.some(
+      (file) =>
+        file.step === step &&
+        PAIR_FIELDS.every((side) => idea[side] !== file.id),
+    );
 
   return (
     <View testID="current-step" style={styles.form}>
@@ -61,15 +69,19 @@ export function CurrentStep({ idea, step, editor }: Props): ReactElement {
           message={t('voting.oldResult')}
         />
       )}
-      {step === 'verify' && idea.can.reject && <Trial of={idea} />}
       {showsForm ? (
         <StepForm idea={idea} step={step} editor={editor} />
       ) : (
         <StepContent idea={idea} step={step} />
       )}
+      {step === 'verify' && idea.can.reject && <Trial of={idea} />}
       {showsForm && isWritten && <StopEditing editing={editing} />}
       {step === 'relate' && editing.canEdit && <PlannedTrial editor={editor} />}
-      {leadsWithPair ? media : <Pictures idea={idea} />}
+      {leadsWithPair ? (
+        (hasMoreThanPair || idea.can.moderate) && media
+      ) : (
+        <Pictures idea={idea} />
+      )}
       {idea.can.advance && (step !== 'verify' || idea.unmet.length === 0) && (
         <Payout idea={idea} step={step} />
       )}

@@ -6,8 +6,10 @@ import {
 } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MeasuredResult } from '../../../components/MeasuredResult';
 import { ArchiveButton } from '../Archiving';
 import { CorrectSavingsButton } from '../CorrectSavings';
+import { hasSentResult } from '../editing/edits';
 import { LockedEdits } from '../editing/LockedEdits';
 import type { MainActionKind } from '../MainAction';
 import { MeToo } from '../people/MeToo';
@@ -35,27 +37,36 @@ export function Steps({ idea, editor, mainAction }: Props): ReactElement {
   const earlier = CYCLE_STEPS.filter(
     (each) => hasPassed(reached, each) || (archived && each === reached),
   );
-  const isWithPeers = idea.verifyResult !== null && !idea.sentBack;
+  const hasResult = hasSentResult(idea) && hasPassed(reached, 'experiment');
+  const isVoting = mainAction === 'vote';
+  const owesAnswer = idea.questions.some(({ canAnswer }) => canAnswer);
+  // A result links to its readings, so from then on only whoever can add to them needs the chart.
+  const readings = <ReadingsPanel idea={idea} />;
   return (
     <>
       {editor.locked.length > 0 && <LockedEdits editor={editor} />}
-      <NextTask idea={idea} />
+      {!isVoting && <NextTask idea={idea} />}
+      {owesAnswer && <Questions idea={idea} />}
       {step === 'experiment' && <RejectNotice attempts={idea.attempts} />}
       {isCycleStep(step) ? (
         <CurrentStep key={step} idea={idea} step={step} editor={editor} />
       ) : (
         <Pictures idea={idea} />
       )}
+      {step === 'done' && idea.measurement && (
+        <MeasuredResult measurement={idea.measurement} />
+      )}
       {step === 'done' && mainAction !== 'story' && (
         <StoryButton idea={idea} variant="quiet" />
       )}
       <HoldCheck idea={idea} />
-      <Questions idea={idea} />
-      {step === 'verify' && (isWithPeers || voting.tooFewVerifiers) && (
+      {!owesAnswer && <Questions idea={idea} />}
+      {step === 'verify' && (hasResult || voting.tooFewVerifiers) && (
         <Verifiers idea={idea} />
       )}
+      {isVoting && <NextTask idea={idea} />}
       <MeToo idea={idea} />
-      <ReadingsPanel idea={idea} />
+      {!hasResult && readings}
       {idea.source && (
         <Original
           source={idea.source}
@@ -65,6 +76,7 @@ export function Steps({ idea, editor, mainAction }: Props): ReactElement {
       {earlier.map((each) => (
         <EarlierStep key={each} idea={idea} step={each} editor={editor} />
       ))}
+      {hasResult && idea.readings.canLog && readings}
       <Attempts idea={idea} />
       <Spread idea={idea} offersCopy={mainAction !== 'copy'} />
       <View style={styles.rare}>
