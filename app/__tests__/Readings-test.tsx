@@ -31,7 +31,7 @@ test('a count taken offline outlives the app, and arrives once with the time it 
   const first = await renderScreen(Panel, { as: ana });
   await goOffline(first.store);
   await press(/Measure it/);
-  for (let count = 0; count < 3; count++) await press(/^Count one/);
+  for (let count = 0; count < 3; count++) await press(/Tap to count/);
   await press('Take one off');
   await screen.unmount();
 

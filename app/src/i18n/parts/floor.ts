@@ -72,7 +72,6 @@ export const floor = {
       tool: 'How to measure',
       tools: { counter: 'Counter', stopwatch: 'Stopwatch', typed: 'Number' },
       tapToCount: 'Tap to count',
-      countedSoFar: 'Count one. {{count, number}} so far',
       takeOneOff: 'Take one off',
       reset: 'Reset',
       counting: 'What you count',

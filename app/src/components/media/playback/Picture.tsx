@@ -17,7 +17,7 @@ type Props = {
 
 /** Fills the free space with a video, or with why it does not show. */
 export function Picture({
-  playback: { player, attach, state },
+  playback: { player, viewRef, state },
   whenUnplayable,
   onRetry,
   frame = (picture) => picture,
@@ -28,7 +28,7 @@ export function Picture({
       {frame(
         <View style={styles.picture}>
           <VideoView
-            ref={attach}
+            ref={viewRef}
             player={player}
             nativeControls={false}
             playsInline

@@ -48,7 +48,6 @@ export type PlaybackOptions = {
 
 export type Playback = Range &
   ShownVideo & {
-    attach: (view: VideoView | null) => void;
     state: 'idle' | 'loading' | 'readyToPlay' | 'unplayable';
     isPlaying: boolean;
     isOver: boolean;
@@ -81,7 +80,7 @@ export function usePlayback({
   const player = useVideoPlayer(uri, (created) => {
     created.muted = startsMuted;
   });
-  const [view, attach] = useState<VideoView | null>(null);
+  const viewRef = useRef<VideoView>(null);
   const status = useEvent(player, 'statusChange')?.status ?? player.status;
   const isPlaying = useEvent(player, 'playingChange')?.isPlaying ?? false;
   const [isBlack, setBlack] = useState(false);
@@ -140,7 +139,7 @@ export function usePlayback({
   }
 
   const begin = useEffectEvent(() => {
-    if (lacksPicture({ player, view })) {
+    if (lacksPicture({ player, viewRef })) {
       player.pause();
       return setBlack(true);
     }
@@ -183,7 +182,7 @@ export function usePlayback({
   }, [isWaiting]);
 
   return {
-    ...{ player, view, attach, start, end, isPlaying, rate },
+    ...{ player, viewRef, start, end, isPlaying, rate },
     ...{ play, pause, seek, setRate, now },
     time: within(time),
     state: status === 'error' || isBlack ? 'unplayable' : status,

@@ -1,9 +1,13 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { VideoPlayer, VideoView } from 'expo-video';
+import type { RefObject } from 'react';
 
 const QUALITY = 0.92;
 
-export type ShownVideo = { player: VideoPlayer; view: VideoView | null };
+export type ShownVideo = {
+  player: VideoPlayer;
+  viewRef: RefObject<VideoView | null>;
+};
 
 /** A phone cannot be asked beforehand. `lacksPicture` tells once the video is open. */
 export function mayPlayType(_mimeType: string): boolean {

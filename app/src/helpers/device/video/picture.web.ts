@@ -3,8 +3,8 @@ import type { ShownVideo } from './picture';
 
 const QUALITY = 0.92;
 
-function elementOf({ view }: ShownVideo): HTMLVideoElement | undefined {
-  return view?.nativeRef.current ?? undefined;
+function elementOf({ viewRef }: ShownVideo): HTMLVideoElement | undefined {
+  return viewRef.current?.nativeRef.current ?? undefined;
 }
 
 export function mayPlayType(mimeType: string): boolean {

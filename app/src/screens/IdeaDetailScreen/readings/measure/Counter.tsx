@@ -17,7 +17,6 @@ export function Counter({ count, onChange }: Props): ReactElement {
           repeats
           figure={formatNumber(count)}
           caption={t('readings.measure.tapToCount')}
-          label={t('readings.measure.countedSoFar', { count })}
           onPress={() => onChange(count + 1)}
         />
       </View>

@@ -7,7 +7,8 @@ import { colors, radii, spacing } from '../../../../theme';
 type Props = {
   figure: string;
   caption: string;
-  label: string;
+  /** A screen reader would never finish saying it. */
+  isTicking?: boolean;
   color?: string;
   repeats?: boolean;
   onPress: () => void;
@@ -17,20 +18,20 @@ type Props = {
 export function Pad({
   figure,
   caption,
-  label,
+  isTicking,
   color = colors.action,
   repeats,
   onPress,
 }: Props): ReactElement {
   return (
     <Touchable
-      aria-label={label}
       repeats={repeats}
       onPress={() => onPress()}
       style={[styles.pad, { backgroundColor: color }]}
     >
       <Text
         color={colors.onDark}
+        aria-hidden={isTicking}
         allowFontScaling={false}
         style={styles.figure}
       >

@@ -40,13 +40,12 @@ export function Stopwatch({
     onChange(0);
   }
 
-  const action = t(`readings.measure.${isRunning ? 'stop' : 'start'}`);
   return (
     <>
       <Pad
         figure={formatStopwatch(isRunning ? (now - startedAt) / 1000 : 0)}
-        caption={action}
-        label={action}
+        caption={t(`readings.measure.${isRunning ? 'stop' : 'start'}`)}
+        isTicking
         color={isRunning ? colors.accent : undefined}
         onPress={() => (isRunning ? stop(false) : onChange(Date.now()))}
       />
