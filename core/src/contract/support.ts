@@ -5,7 +5,6 @@ import { personSchema } from './person.ts';
 
 /** What an idea's reply says about "Me too". */
 export const supportShape = {
-  supportedByMe: z.boolean(),
   /** Up to twenty of those who said so: the caller, then the earliest. */
   supporters: z.array(personSchema),
 };

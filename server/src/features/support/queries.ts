@@ -9,7 +9,6 @@ const SUPPORTERS_SHOWN = 20;
 
 type Supported = Pick<IdeaRow, 'id' | 'supportCount'>;
 
-// The caller sorts first, so that one query also says whether they are among them.
 const selectSupporters = prepare(
   (db, params: Params<{ orgId: string; ideaId: string; userId: string }>) =>
     db
@@ -26,13 +25,12 @@ export async function describeSupport(
   scope: CallerScope,
   { id: ideaId, supportCount }: Supported,
 ): Promise<Pick<Idea, keyof typeof supportShape>> {
-  if (supportCount === 0) return { supportedByMe: false, supporters: [] };
+  if (supportCount === 0) return { supporters: [] };
   const { db, orgId, caller } = scope;
   const rows = await selectSupporters(db, { orgId, ideaId, userId: caller.id });
   const ids = rows.map(({ userId }) => userId);
   const people = await lookUpPeople(scope, ids);
   return {
-    supportedByMe: ids[0] === caller.id,
     supporters: ids.map((id) => people.person(id)),
   };
 }
