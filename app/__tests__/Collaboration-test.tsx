@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import { IdeaDetailScreen } from '../src/screens/IdeaDetailScreen/IdeaDetailScreen';
 import { InboxScreen } from '../src/screens/InboxScreen/InboxScreen';
@@ -171,4 +171,27 @@ test('a colleague says "Me too", and declines the task at the top with a reason'
     supportCount: 1,
     waitingOn: null,
   });
+});
+
+test('a request to join a full idea can be accepted once there is room', async () => {
+  const org = await newOrganization();
+  const [ana, max] = [await org.add('Ana Lima'), await org.add('Max Weber')];
+  const { id } = await ideaAt('relate', { author: ana });
+  const emails = [...'abcdefghi'].map((name) => `${name}@${org.domain}`);
+  const { items } = await org.admin.api.post('/admin/people', { emails });
+  const url = `/ideas/${id}/collaborators`;
+  for (const { person } of items)
+    await ana.api.post(url, { userId: person.id });
+  await max.api.post(`/ideas/${id}/join-requests`);
+  await renderScreen(IdeaDetailScreen, {
+    as: ana,
+    params: { id, focus: 'people' },
+  });
+
+  await screen.findByText(/To accept, remove someone first/);
+  const accept = () => screen.getByRole('button', { name: 'Accept Max Weber' });
+  expect(accept()).toBeDisabled();
+  await press('Remove A');
+  await press('Remove');
+  await waitFor(() => expect(accept()).toBeEnabled());
 });
