@@ -122,19 +122,21 @@ test('a wall turns its pages, outlasts a restart, and takes up a new release', a
     await expect(page.getByRole('alert')).toContainText('Out of date');
     await expect(page.getByText(/of three/).first()).toBeVisible();
 
+    server = await startFrontline(['serve', '--data', dataDir, '--port', port]);
+    await add('After the restart');
+    await page.clock.fastForward(60_000);
+    await expect(page.getByRole('alert')).toHaveCount(0);
+    await expect(page.getByTestId('column-relate')).toContainText('Relate4');
+
+    const html = await (await fetch(`${url}/wall`)).text();
+    const body = html.replace('/app/start.js', '/app/start.js?release=2');
     await page.route(
       ({ pathname }) => pathname === '/wall',
-      async (route) => {
-        const html = await (await route.fetch()).text();
-        const body = html.replace('/app/start.js', '/app/start.js?release=2');
-        await route.fulfill({ body, contentType: 'text/html' });
-      },
+      (route) => route.fulfill({ body, contentType: 'text/html' }),
     );
-    server = await startFrontline(['serve', '--data', dataDir, '--port', port]);
     await page.clock.fastForward(60_000);
     await expect(page.locator('script[src$="release=2"]')).toBeAttached();
     await expect(page.getByText('First of three')).toBeVisible();
-    await expect(page.getByRole('alert')).toHaveCount(0);
   } finally {
     await server.stop();
   }

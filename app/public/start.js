@@ -7,6 +7,11 @@
     if (getComputedStyle(notice).display === 'none') return;
     notice.querySelector('h1').textContent = 'Frontline Ideas could not start';
     notice.setAttribute('role', 'alert');
+    // Nobody stands at a wall screen to press Reload.
+    if (location.pathname === '/wall') {
+      setTimeout(location.reload.bind(location), 30000);
+      return;
+    }
     // The app lets a new release take over, which a broken release never gets to do.
     if (!navigator.serviceWorker) return;
     navigator.serviceWorker.ready.then(function (workers) {

@@ -22,8 +22,11 @@ function closeWhenOverdue(request: FastifyRequest): void {
   const timer = setInterval(() => {
     const isUploading =
       request.scope !== undefined &&
-      request.routeOptions.schema?.consumes?.includes('multipart/form-data') &&
-      request.headers['content-type']?.startsWith('multipart/') &&
+      request.routeOptions.schema?.consumes?.some(
+        (type) =>
+          type !== 'application/json' &&
+          request.headers['content-type']?.toLowerCase().startsWith(type),
+      ) &&
       socket.bytesRead - bytesBefore >= UPLOAD_PROGRESS_BYTES;
     bytesBefore = socket.bytesRead;
     if (isUploading && !raw.complete) return;

@@ -15,15 +15,16 @@ import { Text } from '../../components/Text';
 import { colors, radii, spacing } from '../../theme';
 import { IdeaTile } from './IdeaTile';
 import { LaneHeading } from './LaneHeading';
-import { laneName, type Lane } from './lanes';
+import { laneName } from './lanes';
 import { Requests } from './Requests';
 import { useColumn } from './useColumn';
 import { WinRow } from './WinRow';
 
-/** From this window width, the wins are a sixth column. */
-const ROOM_FOR_WINS = 1600;
-const ROWS_ABOVE = 2;
+/** From this window width, requests and wins stand beside the steps instead of above them. */
+const ROOM_FOR_SIX = 1600;
+const REQUESTS_IN_COLUMN = 3;
 
+type Aside = 'requests' | 'done';
 type Props = { board: Board; teamPicker: ReactNode; mainAction: ReactNode };
 type CardsProps = { board: Board; step: BoardStep };
 
@@ -45,33 +46,34 @@ function Cards({ board, step }: CardsProps): ReactElement {
   );
 }
 
-/** The five steps side by side, below what is asked of the team and what it has won. */
+/** The five steps side by side, with what is asked of the team and what it has won. */
 export function WideBoard({
   board,
   teamPicker,
   mainAction,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [opened, setOpened] = useState<'requests' | 'done'>();
-  const hasWinsColumn = useWindowDimensions().width >= ROOM_FOR_WINS;
-  const steps: readonly BoardStep[] = hasWinsColumn
-    ? [...CYCLE_STEPS, 'done']
-    : CYCLE_STEPS;
+  const [opened, setOpened] = useState<Aside>();
+  const hasSixthColumn = useWindowDimensions().width >= ROOM_FOR_SIX;
   const { requests, wins } = board;
+  const [latestWin] = wins.items;
 
-  const panel = (lane: Lane & typeof opened, count: number, rows: ReactNode) =>
+  const seeAll = (lane: Aside) => (
+    <Button
+      variant="quiet"
+      label={t('board.seeAll')}
+      accessibilityLabel={t('board.seeAllOf', { name: laneName(lane) })}
+      onPress={() => setOpened(lane)}
+    />
+  );
+  const panel = (lane: Aside, count: number, first: ReactNode) =>
     count > 0 && (
       <View style={styles.panel}>
         <LaneHeading board={board} lane={lane} />
-        <View style={styles.rows}>{rows}</View>
-        {count > ROWS_ABOVE && (
-          <Button
-            variant="quiet"
-            label={t('board.seeAll')}
-            accessibilityLabel={t('board.seeAllOf', { name: laneName(lane) })}
-            onPress={() => setOpened(lane)}
-          />
-        )}
+        <View style={styles.glimpse}>
+          <View style={styles.first}>{first}</View>
+          {count > 1 && seeAll(lane)}
+        </View>
       </View>
     );
 
@@ -82,28 +84,43 @@ export function WideBoard({
           <View style={styles.picker}>{teamPicker}</View>
           {mainAction}
         </View>
-        <View style={styles.row}>
-          {panel(
-            'requests',
-            requests.items.length,
-            <Requests board={board} limit={ROWS_ABOVE} />,
-          )}
-          {!hasWinsColumn &&
-            panel(
+        {!hasSixthColumn && (
+          <View style={styles.row}>
+            {panel(
+              'requests',
+              requests.items.length,
+              <Requests board={board} limit={1} />,
+            )}
+            {panel(
               'done',
               wins.count,
-              wins.items
-                .slice(0, ROWS_ABOVE)
-                .map((card) => <WinRow key={card.id} card={card} />),
+              latestWin && <WinRow card={latestWin} />,
             )}
-        </View>
+          </View>
+        )}
         <View style={[styles.row, styles.columns]}>
-          {steps.map((step) => (
+          {CYCLE_STEPS.map((step) => (
             <View key={step} testID={`column-${step}`} style={styles.column}>
               <LaneHeading board={board} lane={step} />
               <Cards board={board} step={step} />
             </View>
           ))}
+          {hasSixthColumn && (
+            <View style={[styles.column, styles.sixth]}>
+              {requests.items.length > 0 && (
+                <>
+                  <LaneHeading board={board} lane="requests" />
+                  <View style={styles.inset}>
+                    <Requests board={board} limit={REQUESTS_IN_COLUMN} />
+                  </View>
+                  {requests.items.length > REQUESTS_IN_COLUMN &&
+                    seeAll('requests')}
+                </>
+              )}
+              <LaneHeading board={board} lane="done" />
+              <Cards board={board} step="done" />
+            </View>
+          )}
         </View>
       </ScrollView>
       {opened && (
@@ -140,7 +157,10 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radii.card,
   },
-  rows: { paddingHorizontal: spacing.md },
+  glimpse: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  first: { flex: 1, paddingHorizontal: spacing.md },
+  inset: { paddingHorizontal: spacing.sm },
+  sixth: { flex: 1.3 },
   columns: { flexGrow: 1 },
   column: {
     flex: 1,

@@ -9,18 +9,31 @@ import { changeOf, marksOf, picturesOf } from '../BoardScreen/cardFacts';
 import { WallText } from './WallText';
 
 const FACES_SHOWN = 3;
+/** In a row, this leaves a photo its usual shape. */
+const PICTURE_WIDTH = 570;
 
-type Props = { card: BoardCard };
+type Props = { card: BoardCard; isRow: boolean };
 
 /** A win, or a new idea, with its pictures large. */
-export function LargeCard({ card }: Props): ReactElement {
+export function LargeCard({ card, isRow }: Props): ReactElement {
   const pictures = picturesOf(card);
   const change = changeOf(card);
   const [mark] = marksOf(card);
   const { text, tint } = tones[card.win ? 'success' : 'info'];
   return (
-    <View style={[styles.card, { backgroundColor: tint }]}>
-      <View style={styles.pictures}>
+    <View
+      style={[
+        styles.card,
+        isRow ? styles.cardAsRow : styles.upright,
+        { backgroundColor: tint },
+      ]}
+    >
+      <View
+        style={[
+          styles.pictures,
+          isRow && { maxWidth: PICTURE_WIDTH * Math.max(1, pictures.length) },
+        ]}
+      >
         {pictures.map(({ uri, label }, place) => (
           <View key={place} style={styles.frame}>
             <Image
@@ -45,7 +58,7 @@ export function LargeCard({ card }: Props): ReactElement {
           </View>
         )}
       </View>
-      <View style={styles.words}>
+      <View style={[styles.words, isRow && styles.beside]}>
         {mark && (
           <WallText color={tones[mark.tone].text}>{mark.label}</WallText>
         )}
@@ -76,14 +89,9 @@ export function LargeCard({ card }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    width: '100%',
-    maxWidth: 1200,
-    alignSelf: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.sheet,
-  },
+  card: { flex: 1, overflow: 'hidden', borderRadius: radii.sheet },
+  cardAsRow: { flexDirection: 'row' },
+  upright: { width: '100%', maxWidth: 1400, alignSelf: 'center' },
   pictures: { flex: 1, flexDirection: 'row', gap: spacing.xs },
   frame: {
     flex: 1,
@@ -100,6 +108,7 @@ const styles = StyleSheet.create({
   },
   badge: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   words: { gap: spacing.md, padding: spacing.xl },
+  beside: { flex: 0.6, justifyContent: 'center', paddingVertical: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   rest: { flex: 1 },
 });

@@ -85,9 +85,13 @@ export function PageView({ page, room, isPortrait }: Props): ReactElement {
     case 'newest':
     case 'wins':
       return (
-        <Slots across={!isPortrait} count={page.cards.length}>
+        <Slots count={page.cards.length}>
           {page.cards.map((card) => (
-            <LargeCard key={card.id} card={card} />
+            <LargeCard
+              key={card.id}
+              card={card}
+              isRow={!isPortrait && page.cards.length > 1}
+            />
           ))}
         </Slots>
       );

@@ -1,5 +1,6 @@
 import type { DueTask } from '@frontline/core';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { taskWords } from '../IdeaDetailScreen/tasks/taskWords';
@@ -8,8 +9,8 @@ import { WallText } from './WallText';
 type Props = { task: DueTask; isNarrow: boolean };
 
 export function RequestCard({ task, isNarrow }: Props): ReactElement {
-  const words = taskWords();
-  const day = words.day(task);
+  const { t } = useTranslation();
+  const day = taskWords().day(task);
   return (
     <View style={[styles.card, !isNarrow && styles.wide]}>
       <View style={!isNarrow && styles.what}>
@@ -26,7 +27,7 @@ export function RequestCard({ task, isNarrow }: Props): ReactElement {
       </View>
       <View style={!isNarrow && styles.who}>
         <WallText size={isNarrow ? 'body' : 'title'} numberOfLines={1}>
-          {words.holder(task)}
+          {task.assignee?.displayName ?? t('tasks.notTaken')}
         </WallText>
         {day && (
           <WallText size={isNarrow ? 'body' : 'title'} color={day.color}>

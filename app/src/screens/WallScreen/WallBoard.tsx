@@ -53,9 +53,7 @@ export function WallBoard({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const rows = Math.floor((height - ABOVE_CARDS) / LEAST_CARD_HEIGHT);
-  const room = isPortrait
-    ? { columns: 2, rows, large: 2 }
-    : { columns: 5, rows, large: 3 };
+  const room = { columns: isPortrait ? 2 : 5, rows };
   const pages = pagesOf(board, room);
   const number = usePageNumber(pages.length);
   const page = pages[number];

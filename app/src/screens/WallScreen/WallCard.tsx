@@ -3,15 +3,18 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AvatarRow } from '../../components/AvatarRow';
 import { Icon } from '../../components/Icon';
 import { colors, radii, spacing, tones } from '../../theme';
 import { marksOf, picturesOf, waitsOf } from '../BoardScreen/cardFacts';
 import { WallText } from './WallText';
 
-const FACES_SHOWN = 3;
-
 type Props = { card: BoardCard };
+
+/** Such as "Ana +2". Faces this small could not be told apart. */
+function namesOf({ people }: BoardCard): string {
+  const [name = ''] = people[0]?.displayName.split(' ') ?? [];
+  return isolated(name) + (people.length > 1 ? ` +${people.length - 1}` : '');
+}
 
 /** From across a room there is space for one mark and one next move, so each is the gravest. */
 export function WallCard({ card }: Props): ReactElement {
@@ -53,7 +56,13 @@ export function WallCard({ card }: Props): ReactElement {
           </WallText>
         )}
         <View style={styles.foot}>
-          <AvatarRow people={card.people.slice(0, FACES_SHOWN)} size={40} />
+          <WallText
+            color={colors.textMuted}
+            numberOfLines={1}
+            style={styles.people}
+          >
+            {namesOf(card)}
+          </WallText>
           {card.supportCount > 0 && (
             <View style={styles.support}>
               <Icon name="thumbs-up" size={26} />
@@ -97,8 +106,8 @@ const styles = StyleSheet.create({
     marginTop: 'auto',
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+    gap: spacing.md,
   },
+  people: { flex: 1 },
   support: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

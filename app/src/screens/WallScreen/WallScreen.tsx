@@ -13,7 +13,7 @@ import { wallStage } from '../../theme/wall';
 import { followWall, type WallState } from './followWall';
 import { keepAwake } from './keepAwake';
 import { Notice } from './Notice';
-import { reloadIfReleased, reloadWhenServed } from './reloading';
+import { followReleases, reloadWhenServed } from './reloading';
 import { WallBoard } from './WallBoard';
 
 function readAddress(): WallAddress {
@@ -53,11 +53,8 @@ export function WallScreen(): ReactElement {
 
   useEffect(() => {
     const stop = new AbortController();
-    const onState = (next: WallState) => {
-      setState(next);
-      void reloadIfReleased();
-    };
-    followWall(wall, onState, stop.signal);
+    followWall(wall, setState, stop.signal);
+    followReleases(stop.signal);
     keepAwake(stop.signal);
     return () => stop.abort();
   }, [wall]);

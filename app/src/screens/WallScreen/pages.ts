@@ -12,7 +12,9 @@ export type WallPage =
   | { kind: 'requests'; tasks: DueTask[] };
 
 /** How much fits on one page. */
-export type Room = { columns: number; rows: number; large: number };
+export type Room = { columns: number; rows: number };
+
+const LARGE_CARDS_ON_PAGE = 2;
 
 function inGroups<Item>(items: Item[], size: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
@@ -39,7 +41,10 @@ export function pagesOf(board: Board, room: Room): WallPage[] {
   const onColumns = columns.flatMap(({ items }) => items.map(({ id }) => id));
   const hidesNewest = newest.some(({ id }) => !onColumns.includes(id));
   const large = (kind: 'newest' | 'wins', cards: BoardCard[]) =>
-    inGroups(cards, room.large).map((group) => ({ kind, cards: group }));
+    inGroups(cards, LARGE_CARDS_ON_PAGE).map((group) => ({
+      kind,
+      cards: group,
+    }));
   return [
     ...inGroups(columns, room.columns).flatMap((group) =>
       boardPages(group, room.rows),

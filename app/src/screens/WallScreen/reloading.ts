@@ -1,7 +1,7 @@
 import { fetchWallPage } from '../../api/wall';
 import { wait } from '../../helpers/wait';
 
-const RETRY_MS = 30_000;
+const CHECK_MS = 60_000;
 
 /** Every release names its scripts by their content. */
 function scriptsOfServedPage(html: string): string[] {
@@ -18,15 +18,19 @@ async function fetchScripts(): Promise<string[]> {
   return scriptsOfServedPage(await fetchWallPage(location.origin));
 }
 
-export async function reloadIfReleased(): Promise<void> {
+/** Loads the page again once the server has another release. */
+export function followReleases(signal: AbortSignal): void {
   const running = scriptsOf(document);
-  const served = await fetchScripts();
-  if (served.some((script) => !running.includes(script))) location.reload();
+  const timer = setInterval(async () => {
+    const served = await fetchScripts();
+    if (served.some((script) => !running.includes(script))) location.reload();
+  }, CHECK_MS);
+  signal.addEventListener('abort', () => clearInterval(timer));
 }
 
 /** A reload without a server would leave the browser's error page on the wall. */
 export async function reloadWhenServed(): Promise<void> {
-  do await wait(RETRY_MS);
+  do await wait(CHECK_MS);
   while ((await fetchScripts()).length === 0);
   location.reload();
 }
