@@ -3,10 +3,7 @@ export const help = {
     noneYet:
       'Share out the small jobs, or ask another team. Tasks never hold up a step, and move no points.',
     next: 'Next task',
-    more_one: '{{count}} more',
-    more_other: '{{count}} more',
-    moreLabel_one: 'Show {{count}} more task',
-    moreLabel_other: 'Show {{count}} more tasks',
+    yours: 'Your task',
     team: 'Team asked',
     askOthers: 'Ask another team or person',
     askTitle: 'Ask for help',

@@ -13,9 +13,14 @@ import { colors, spacing } from '../../../theme';
 import { TaskAnswers } from './TaskAnswers';
 import { useTaskWords } from './useTaskWords';
 
-type Props = { task: Task; onEdit: (task: Task) => void };
+type Props = {
+  task: Task;
+  /** Says why the task is shown, where no heading does. */
+  tag?: string;
+  onEdit: (task: Task) => void;
+};
 
-export function TaskRow({ task, onEdit }: Props): ReactElement {
+export function TaskRow({ task, tag, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const words = useTaskWords();
@@ -57,7 +62,9 @@ export function TaskRow({ task, onEdit }: Props): ReactElement {
     <View style={showsAnswers && styles.asked}>
       <View style={styles.row}>
         <Checkbox
-          label={[text, holder, day?.text, note].filter(Boolean).join(', ')}
+          label={[tag, text, holder, day?.text, note]
+            .filter(Boolean)
+            .join(', ')}
           checked={done}
           disabled={!can.finish || !online}
           onChange={tick}
@@ -65,6 +72,9 @@ export function TaskRow({ task, onEdit }: Props): ReactElement {
         >
           <Text style={done && styles.done}>{text}</Text>
           <Text variant="meta">
+            {tag && (
+              <Text variant="label" color={colors.indigo}>{`${tag} · `}</Text>
+            )}
             {holder}
             {day && (
               <Text variant="meta" color={day.color}>
