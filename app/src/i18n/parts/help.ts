@@ -3,7 +3,7 @@ export const help = {
     noneYet:
       'Share out the small jobs, or ask another team. Tasks never hold up a step, and move no points.',
     next: 'Next task',
-    yours: 'Your task',
+    alsoOpen: 'Also open',
     team: 'Team asked',
     askOthers: 'Ask another team or person',
     askTitle: 'Ask for help',

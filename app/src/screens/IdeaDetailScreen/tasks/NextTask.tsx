@@ -27,7 +27,7 @@ export function NextTask({ idea }: Props): ReactElement | null {
         <TaskRow
           key={task.id}
           task={task}
-          tag={t(place === 0 ? 'tasks.next' : 'tasks.yours')}
+          tag={t(place === 0 ? 'tasks.next' : 'tasks.alsoOpen')}
           onEdit={setEditing}
         />
       ))}
