@@ -183,6 +183,7 @@ test('an idea is rejected, tried again, finished and copied by another team', as
     /Dev Rao confirmed the result.*Dev Rao \+5/,
     /Caro Lind rejected the result.*too short.*Caro Lind \+5/,
     /advanced it to Verify[^+]*$/,
+    /Ana Ruiz sent the result to peers/,
     /Caro Lind confirmed the result.*Caro Lind \+5/,
     /Dev Rao confirmed the result.*Dev Rao \+5/,
     /advanced it to Expand.*\+5.*\+5/,
