@@ -219,5 +219,3 @@ export type IdeasQuery = z.input<typeof ideasQuerySchema>;
 export const similarQuerySchema = z.object({
   q: textSchema('text', 0, 500),
 });
-
-export * from './ideaWrites.ts';
