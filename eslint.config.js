@@ -28,7 +28,7 @@ const FLOORS = {
       ['demo', 'rebuild'],
       ['auth'],
       ['accounts'],
-      ['boards'],
+      ['boards', 'exports'],
       ['views'],
       ['cycle'],
       ['peerReview', 'readings', 'support', 'reports'],
@@ -117,7 +117,7 @@ const houseRules = [
   },
   {
     files: [
-      'server/src/features/{views,directory}/**/*.ts',
+      'server/src/features/{views,directory,exports}/**/*.ts',
       'server/src/features/**/queries.ts',
     ],
     ignores: TESTS,

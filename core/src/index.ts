@@ -4,6 +4,7 @@ export * from './contract/boards.ts';
 export * from './contract/comments.ts';
 export * from './contract/common.ts';
 export * from './contract/dashboard.ts';
+export * from './contract/exports.ts';
 export * from './contract/ideaFields.ts';
 export * from './contract/ideas.ts';
 export * from './contract/ideaWrites.ts';

@@ -12,6 +12,7 @@ import { commentsRoutes } from './features/comments/routes.ts';
 import { cycleRoutes } from './features/cycle/routes.ts';
 import { dashboardRoutes } from './features/dashboard/routes.ts';
 import { demoRoutes } from './features/demo/routes.ts';
+import { exportsRoutes } from './features/exports/routes.ts';
 import { inboxRoutes } from './features/inbox/routes.ts';
 import { liveRoutes } from './features/live/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
@@ -25,6 +26,7 @@ import { reportsRoutes } from './features/reports/routes.ts';
 import { boardsRoutes } from './features/boards/routes.ts';
 import { getIdea } from './features/views/detail.ts';
 import { openIdeasRoutes } from './features/views/openIdeas.ts';
+import { setupRoutes } from './features/views/setup.ts';
 import { viewsRoutes } from './features/views/routes.ts';
 import { startJobs } from './jobs.ts';
 import { type Api, OK } from './platform/http/api.ts';
@@ -43,6 +45,8 @@ const FEATURES: ((app: Api) => void | Promise<void>)[] = [
   auditRoutes,
   viewsRoutes,
   openIdeasRoutes,
+  setupRoutes,
+  exportsRoutes,
   (app) => cycleRoutes(app, getIdea),
   pointsRoutes,
   rewardsRoutes,

@@ -11,6 +11,7 @@ import type {
   Reward,
   RewardChangeBody,
   SettleBody,
+  Setup,
 } from '@frontline/core';
 import { baseApi } from './baseApi';
 import { byCursor, type Cursor } from './paging';
@@ -25,6 +26,7 @@ export const {
   useChangePointRulesMutation,
   useChangeOrganizationMutation,
   useGetAdminActionsInfiniteQuery,
+  useGetSetupQuery,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getAllRewards: build.infiniteQuery<Page<Reward>, void, Cursor>({
@@ -74,6 +76,10 @@ export const {
     changeOrganization: build.mutation<Organization, OrganizationChangeBody>({
       query: (data) => ({ method: 'PATCH', url: '/admin/organization', data }),
       invalidatesTags: ['Me', 'Dashboard'],
+    }),
+    getSetup: build.query<Setup, void>({
+      query: () => '/admin/setup',
+      providesTags: ['Teams', 'People', 'Rewards'],
     }),
     getAdminActions: build.infiniteQuery<Page<AdminAction>, void, Cursor>({
       infiniteQueryOptions: byCursor,

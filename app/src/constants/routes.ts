@@ -23,6 +23,7 @@ export type AdminParams = {
   AdminOrganization: undefined;
   AdminActions: undefined;
   AdminReports: undefined;
+  AdminExports: undefined;
 };
 
 export type AdminScreenProps<Name extends keyof AdminParams> =

@@ -32,7 +32,9 @@ const dateTime = new Intl.DateTimeFormat(locale, {
   minute: '2-digit',
 });
 
-const decimalSeparator = device?.decimalSeparator ?? '.';
+export const timeZone: string = day.resolvedOptions().timeZone;
+
+export const decimalSeparator: string = device?.decimalSeparator ?? '.';
 
 /** Reads a typed number the way that this device writes numbers. */
 export function readAmount(typed: string): ParsedAmount {

@@ -1087,6 +1087,7 @@ export const en = {
       AdminOrganization: 'Organization',
       AdminActions: 'Admin actions',
       AdminReports: 'Reports',
+      AdminExports: 'Exports',
     },
     hints: {
       AdminPeople: 'Invite, set roles, deactivate',
@@ -1095,6 +1096,7 @@ export const en = {
       AdminRedemptions: 'Fulfil or refuse orders',
       AdminPointRules: 'What steps and votes pay',
       AdminOrganization: 'Currency, hourly cost and daily limits',
+      AdminExports: 'Orders, ideas and people, as CSV',
       AdminReports: 'Pictures and comments that people reported',
       AdminActions: 'Who changed what, and when',
     },
@@ -1128,6 +1130,36 @@ export const en = {
       points: 'Points',
       balance: 'Balance',
       noPoints: 'They have no points yet.',
+    },
+    setup: {
+      title: 'Left to set up',
+      steps: {
+        teams: 'Create your teams',
+        people: 'Bring in your people',
+        rewards: 'Add a reward',
+      },
+      hints: {
+        teams: 'A team shares a board and verifies its ideas',
+        people: 'Two colleagues must confirm each result',
+        rewards: 'Points need something to buy',
+      },
+    },
+    exports: {
+      what: 'What',
+      kinds: { orders: 'Orders', ideas: 'Ideas', people: 'People' },
+      hints: {
+        orders:
+          'Orders that were fulfilled or refused on these days, and those placed on them that are still pending.',
+        ideas: 'Ideas that were submitted or done on these days.',
+        people: 'Everyone, with the ideas and points of these days.',
+      },
+      from: 'First day',
+      to: 'Last day',
+      use: 'For',
+      uses: { spreadsheet: 'A spreadsheet', program: 'A payroll program' },
+      download: 'Download',
+      noViewer:
+        'No app on this device opens CSV files. Download it in a browser.',
     },
     adjustment: {
       open: 'Adjust',
@@ -1198,6 +1230,8 @@ export const en = {
       kind: 'Kind',
       cost: 'Cost in points',
       stock: 'Stock',
+      cashValue: 'Cash value',
+      cashValueHint: 'For payroll. It goes into the export of orders.',
       stockHint: 'Leave it empty for no limit.',
       unlimited: 'No limit',
       left: '{{count, number}} left',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { AdminParams } from '../constants/routes';
 import { ActionsScreen } from '../screens/AdminScreen/ActionsScreen';
 import { AdminScreen } from '../screens/AdminScreen/AdminScreen';
+import { ExportsScreen } from '../screens/AdminScreen/ExportsScreen';
 import { InviteScreen } from '../screens/AdminScreen/people/InviteScreen';
 import { PeopleScreen } from '../screens/AdminScreen/people/PeopleScreen';
 import { PersonScreen } from '../screens/AdminScreen/people/PersonScreen';
@@ -39,6 +40,7 @@ export function AdminNavigation(): ReactElement {
       <Stack.Screen name="AdminPointRules" component={PointRulesScreen} />
       <Stack.Screen name="AdminOrganization" component={OrganizationScreen} />
       <Stack.Screen name="AdminReports" component={ReportsScreen} />
+      <Stack.Screen name="AdminExports" component={ExportsScreen} />
       <Stack.Screen name="AdminActions" component={ActionsScreen} />
     </Stack.Navigator>
   );

@@ -33,6 +33,7 @@ export const linking: LinkingOptions<RootParams> = {
               AdminOrganization: 'organization',
               AdminActions: 'actions',
               AdminReports: 'reports',
+              AdminExports: 'exports',
             },
           },
           Profile: 'profile',

@@ -67,6 +67,23 @@ export const calendarDateSchema = z.iso
   .date(says('input.dateMalformed'))
   .refine((date) => date >= '1900', says('input.dateTooEarly'));
 
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+/** A name such as `Europe/Madrid`. Not an offset, whose sign PostgreSQL reads the other way round. */
+export const timeZoneSchema = z
+  .string()
+  .regex(/^[a-z][\w/+-]{0,50}$/i, {
+    ...says('input.timeZoneUnknown'),
+    abort: true,
+  })
+  .refine(isTimeZone, says('input.timeZoneUnknown'));
+
 /** Money or hours, to two decimals. */
 export function amountSchema(field: FieldName, max: number): z.ZodNumber {
   return z

@@ -129,3 +129,11 @@ export const accessRequestSchema = z.object({
   createdAt: timeSchema,
 });
 export type AccessRequest = z.infer<typeof accessRequestSchema>;
+
+export const SETUP_STEPS = ['teams', 'people', 'rewards'] as const;
+
+/** GET /admin/setup */
+export const setupSchema = z.object({
+  stepsLeft: z.array(z.enum(SETUP_STEPS)),
+});
+export type Setup = z.infer<typeof setupSchema>;

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { TEXT_LIMITS } from '../rules/text.ts';
 import { says } from '../words/issues.ts';
 import {
+  amountSchema,
   expectedShape,
   idSchema,
   optionalTextSchema,
@@ -25,6 +26,8 @@ const rewardFieldsSchema = z.object({
     .min(0, says('input.stockNegative'))
     .max(1_000_000, says('input.stockTooHigh'))
     .nullable(),
+  /** What it is worth in the organization's currency, for payroll. */
+  cashValue: amountSchema('cashValue', 1_000_000_000).nullable(),
   active: z.boolean(),
 });
 
@@ -38,7 +41,7 @@ export type Reward = z.infer<typeof rewardSchema>;
 /** POST /admin/rewards */
 export const newRewardBodySchema = rewardFieldsSchema
   .omit({ active: true })
-  .partial({ stock: true })
+  .partial({ stock: true, cashValue: true })
   .extend({ id: idSchema.optional() });
 export type NewRewardBody = z.infer<typeof newRewardBodySchema>;
 

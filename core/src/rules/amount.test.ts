@@ -17,6 +17,16 @@ test.each([
   ['١٬٢٣٤٫٥', 1234.5],
   ['१२.५', 12.5],
   ['-3', -3],
+  ['1.200 kr', 1200],
+  ['kr. 1.200,50', 1200.5],
+  ['USD 500', 500],
+  ['500 eur', 500],
+  ['$500 MXN', 500],
+  ['R$ 1.200,00', 1200],
+  ['12000円', 12000],
+  ['$.50', 0.5],
+  ['-$4', -4],
+  ['+5', 5],
   [' ', null],
 ])('%s reads the same on any phone', (typed, value) => {
   expect([parseAmount(typed, '.'), parseAmount(typed, ',')]).toEqual([
@@ -32,15 +42,25 @@ test("the phone's own separator decides what 1,234 means", () => {
   ]);
 });
 
-test.each(['ten', '1,2,3', '1.234,567.890', '1e3', '-', '5k'])(
-  '%s is refused by name',
-  (typed) => {
-    expect(parseAmount(typed, '.')).toEqual({
-      ok: false,
-      message: expect.stringContaining(`"${typed}"`),
-    });
-  },
-);
+test.each([
+  'ten',
+  '1,2,3',
+  '1.234,567.890',
+  '1e3',
+  '-',
+  '5k',
+  '10³',
+  '1½',
+  '5 mil',
+  '$',
+  '+-5',
+  '5$5',
+])('%s is refused by name', (typed) => {
+  expect(parseAmount(typed, '.')).toEqual({
+    ok: false,
+    message: expect.stringContaining(`"${typed}"`),
+  });
+});
 
 test('an amount reads back as its locale writes it', () => {
   fc.assert(

@@ -1,16 +1,43 @@
+import { isCurrency } from './currency.ts';
 import { phrase, word } from '../words/phrase.ts';
 import { sharedEnglish, type SharedCatalog } from '../words/shared.ts';
 
 export type ParsedAmount =
   { ok: true; value: number | null } | { ok: false; message: string };
 
-// Arabic and Persian digits start at a multiple of 16; Devanagari and Bengali ones start 6 later.
-const LOCAL_DIGITS = /[٠-٩۰-۹०-९০-৯]/g;
+// Arabic, Persian and full-width digits start at a multiple of 16; Devanagari and Bengali ones start 6 later.
+const LOCAL_DIGITS = /[٠-٩۰-۹०-९০-৯０-９]/g;
 
 const MAX_TYPED = 60;
 
+/** Arabic, Persian, Devanagari, Bengali and full-width digits as 0 to 9. */
+export function westernDigits(text: string): string {
+  return text.replace(LOCAL_DIGITS, (digit) =>
+    String(
+      (digit.charCodeAt(0) % 16) -
+        (digit > '\u0900' && digit < '\uff00' ? 6 : 0),
+    ),
+  );
+}
+
+/** Where these are written, the point groups thousands whatever the device says. */
+const COMMA_CURRENCY = /^(kr|r\$|zł|kč|ft|lei|rp|₽|руб|₺|₫|₴)$/;
+const CURRENCY_WORD =
+  /^([a-z]{0,3}[$€£¥₹₩₪₱₦฿]|円|元|원|fr|rs|rm|s\/|euros?|pesos?|dollars?|d[oó]lar(es)?)$/;
+/** What stands before and after the number. A sign may come before the currency or after it. */
+const PARTS =
+  /^([+-]?)((?:kr|fr|rs|rp)\.|[^\d.,+-]+)?([+-]?)([\d.,]*?)([^\d.,+-]+\.?)?$/;
+
+function isMoneySign(sign: string): boolean {
+  return (
+    COMMA_CURRENCY.test(sign) ||
+    CURRENCY_WORD.test(sign) ||
+    isCurrency(sign.toUpperCase())
+  );
+}
+
 /**
- * Reads a number as people type it: `1234,50`, `1 234.50`, `1.234,50`, `€ 1'234`.
+ * Reads a number as people type it: `1234,50`, `1 234.50`, `1.234,50`, `€ 1'234`, `USD 500`.
  * A lone separator before exactly three digits could be either kind, so there the
  * device's own decimal separator decides. Empty text is `null`.
  */
@@ -31,15 +58,33 @@ export function parseAmount(
   });
   if (typed.trim().length > MAX_TYPED) return malformed();
 
-  const compact = typed
-    .normalize('NFKC')
-    .replace(LOCAL_DIGITS, (digit) =>
-      String((digit.charCodeAt(0) % 16) - (digit > '\u0900' ? 6 : 0)),
-    )
-    .replace(/[\s'’٬$€£¥₹]/g, '')
+  // Normalizing would turn 10³ into 103, and ½ into 1⁄2.
+  if (/[²³¹¼-¾\u2070-\u209f\u2150-\u218f\u2460-\u24ff]/.test(typed))
+    return malformed();
+
+  const written = westernDigits(typed.normalize('NFKC'))
+    .replace(/[\s'’٬]/g, '')
     .replace('٫', '.')
-    .replace('−', '-');
-  if (compact === '') return { ok: true, value: null };
+    .replace('−', '-')
+    .toLowerCase();
+  if (written === '') return { ok: true, value: null };
+
+  const [
+    ,
+    outerSign = '',
+    before = '',
+    innerSign = '',
+    digits = '',
+    after = '',
+  ] = PARTS.exec(written) ?? [];
+  const signs = [before, after]
+    .filter(Boolean)
+    .map((sign) => sign.replace(/\.$/, ''));
+  if (!signs.every(isMoneySign) || (outerSign && innerSign)) return malformed();
+  const compact = (outerSign + innerSign).replace('+', '') + digits;
+  const ownSeparator = signs.some((sign) => COMMA_CURRENCY.test(sign))
+    ? ','
+    : decimalSeparator;
 
   const separators = compact.replace(/[^.,]/g, '');
   const last = separators.at(-1);
@@ -47,7 +92,7 @@ export function parseAmount(
   const hasFraction =
     last !== undefined &&
     separators.indexOf(last) === separators.length - 1 &&
-    (!looksGrouped || last === decimalSeparator || typed.includes('٫'));
+    (!looksGrouped || last === ownSeparator || typed.includes('٫'));
 
   const point = hasFraction ? compact.lastIndexOf(last) : compact.length;
   const whole = compact.slice(0, point);

@@ -6,6 +6,7 @@ import { media } from './en/media.ts';
 import { peerReview } from './en/peerReview.ts';
 import { points } from './en/points.ts';
 import { readings } from './en/readings.ts';
+import { exportWords } from './en/exports.ts';
 import { limits } from './en/limits.ts';
 import { mail } from './en/mail.ts';
 import { refusals } from './en/refusals.ts';
@@ -28,10 +29,12 @@ export const english = {
   ...allRefusals,
   ...mail,
   ...adminLog,
+  ...exportWords,
 } satisfies Record<string, Entry>;
 
 /** Every language is one object of this type. */
 export type Catalog = typeof english;
 
 export type RefusalKey = keyof typeof allRefusals | RulePhrase['key'];
+export type { ExportColumn } from './en/exports.ts';
 export type AdminLogKey = keyof typeof adminLog;

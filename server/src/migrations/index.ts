@@ -20,6 +20,7 @@ import { readings } from './019-readings.ts';
 import { pointLimits } from './020-point-limits.ts';
 import { help } from './021-help.ts';
 import { boards } from './022-boards.ts';
+import { monthEnd } from './023-month-end.ts';
 
 /** The SQL of each migration, by name. A released one never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -45,4 +46,5 @@ export const MIGRATIONS: Record<string, string> = {
   '020-point-limits': pointLimits,
   '021-help': help,
   '022-boards': boards,
+  '023-month-end': monthEnd,
 };

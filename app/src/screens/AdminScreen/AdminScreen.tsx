@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import type { AdminScreenProps } from '../../constants/routes';
+import { SetupSteps } from './SetupSteps';
 
 const SECTIONS = [
   ['AdminPeople', 'user-plus'],
@@ -15,6 +16,7 @@ const SECTIONS = [
   ['AdminPointRules', 'award'],
   ['AdminOrganization', 'briefcase'],
   ['AdminReports', 'flag'],
+  ['AdminExports', 'download'],
   ['AdminActions', 'list'],
 ] as const;
 
@@ -34,6 +36,7 @@ export function AdminScreen({
 
   return (
     <Screen>
+      <SetupSteps onOpen={(screen) => navigation.navigate(screen)} />
       <View>
         {SECTIONS.map(([name, icon]) => (
           <ListRow

@@ -8,6 +8,7 @@ interface Reward {
   name: string;
   cost: number;
   stock: number | null;
+  cashValue?: number;
 }
 interface Order {
   reward: string;
@@ -20,8 +21,8 @@ interface Change<Value> {
 
 const account = ({ name, email }: Account): string => `${name} (${email})`;
 
-const reward = ({ name, cost, stock }: Reward): string =>
-  `"${name}" (${cost} points, ${stock === null ? 'unlimited' : `${stock} in stock`})`;
+const reward = ({ name, cost, stock, cashValue }: Reward): string =>
+  `"${name}" (${cost} points, ${stock === null ? 'unlimited' : `${stock} in stock`}${cashValue === undefined ? '' : `, worth ${cashValue}`})`;
 
 const SETTINGS = {
   currency: 'the currency',

@@ -3,6 +3,7 @@ import { grouped } from './format.ts';
 const FIELDS = {
   answer: 'The answer',
   caption: 'The caption',
+  cashValue: 'The cash value',
   comment: 'A comment',
   concern: 'The concern',
   contact: 'The contact',
@@ -91,6 +92,8 @@ export const input = {
   'input.daysNotWhole': 'Days are a whole number',
   'input.tooFewDays': 'Give at least 1 day',
   'input.tooManyDays': 'Give at most 365 days',
+  'input.rangeBackwards': 'The last day cannot be before the first',
+  'input.timeZoneUnknown': 'Give a time zone like America/Chicago',
   'input.limitOutOfRange': 'Enter a whole number from 1 to 1,000',
   'input.adjustmentOutOfRange':
     'Enter a whole number of points from 1 to 1,000,000',

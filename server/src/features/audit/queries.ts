@@ -20,6 +20,7 @@ export async function listAdminActions(
       'position',
       'id',
       'actorId',
+      'actorName',
       'code',
       'details',
       'summary',
@@ -40,14 +41,16 @@ export async function listAdminActions(
     items.map((row) => row.actorId),
   );
   return {
-    items: items.map(({ id, actorId, code, details, summary, createdAt }) => ({
-      id,
-      actor: people.person(actorId),
-      summary: code
-        ? word(words, { key: code, values: details ?? undefined })
-        : (summary ?? ''),
-      createdAt,
-    })),
+    items: items.map(
+      ({ id, actorId, actorName, code, details, summary, createdAt }) => ({
+        id,
+        actor: { ...people.person(actorId), displayName: actorName },
+        summary: code
+          ? word(words, { key: code, values: details ?? undefined })
+          : (summary ?? ''),
+        createdAt,
+      }),
+    ),
     nextCursor,
   };
 }

@@ -16,6 +16,7 @@ export async function recordAdminAction<Key extends AdminLogKey>(
       orgId,
       id: crypto.randomUUID(),
       actorId: caller.id,
+      actorName: caller.displayName,
       code,
       details: JSON.stringify(values),
       createdAt: now.toISOString(),

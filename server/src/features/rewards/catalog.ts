@@ -5,8 +5,8 @@ import { recordAdminAction } from '../audit/recordAdminAction.ts';
 import { lockReward } from './stock.ts';
 import { checkedChange } from '../../platform/http/conflicts.ts';
 
-function termsOf({ name, cost, stock }: Reward) {
-  return { name, cost, stock };
+function termsOf({ name, cost, stock, cashValue }: Reward) {
+  return { name, cost, stock, ...(cashValue !== null && { cashValue }) };
 }
 
 export function createReward(

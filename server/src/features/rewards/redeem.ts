@@ -44,6 +44,7 @@ export function redeem(
         rewardId,
         rewardName: reward.name,
         cost: reward.cost,
+        cashValue: reward.cashValue,
         tookStock: reward.stock !== null,
         status: 'pending',
         createdAt: tx.now.toISOString(),

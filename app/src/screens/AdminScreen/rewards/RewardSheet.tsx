@@ -4,11 +4,13 @@ import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
+import { AmountField } from '../../../components/AmountField';
 import { ChoiceChips } from '../../../components/ChoiceChips';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { FormTextField } from '../../../components/FormTextField';
 import { UnansweredNotice } from '../../../components/UnansweredNotice';
 import { amountText } from '../../../helpers/format';
+import { useMe } from '../../../hooks/useMe';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useSavedFields } from '../../../hooks/useSavedFields';
 import { useSubmit } from '../../../hooks/useSubmit';
@@ -20,6 +22,7 @@ const formSchema = rewardSchema
   .extend({
     cost: typedNumber.pipe(rewardSchema.shape.cost),
     stock: typedNumber.pipe(rewardSchema.shape.stock),
+    cashValue: typedNumber.pipe(rewardSchema.shape.cashValue),
   });
 
 type FormText = z.input<typeof formSchema>;
@@ -30,15 +33,24 @@ const BLANK: FormText = {
   kind: 'gift_card',
   cost: '',
   stock: '',
+  cashValue: '',
 };
 
-function toText({ name, description, kind, cost, stock }: Reward): FormText {
+function toText({
+  name,
+  description,
+  kind,
+  cost,
+  stock,
+  cashValue,
+}: Reward): FormText {
   return {
     name,
     description,
     kind,
     cost: amountText(cost),
     stock: amountText(stock),
+    cashValue: amountText(cashValue),
   };
 }
 
@@ -61,6 +73,8 @@ export function RewardSheet({ reward, onClose }: Props): ReactElement {
     control,
     name: 'kind',
   }).field;
+  const cash = useController({ control, name: 'cashValue' });
+  const { organization } = useMe();
 
   useEffect(() => {
     if (reward) return undefined;
@@ -127,6 +141,15 @@ export function RewardSheet({ reward, onClose }: Props): ReactElement {
         optional
         multiline
         minLines={2}
+      />
+      <AmountField
+        label={t('admin.rewards.cashValue')}
+        hint={t('admin.rewards.cashValueHint')}
+        optional
+        currency={organization.currency}
+        value={cash.field.value}
+        error={cash.fieldState.error?.message}
+        onChangeText={cash.field.onChange}
       />
       {edit.twoVersions}
     </ConfirmSheet>

@@ -38,6 +38,7 @@ export function useRewardWrites(): {
             ? t('admin.rewards.unlimited')
             : t('admin.rewards.left', { count }),
       },
+      cashValue: { label: t('admin.rewards.cashValue') },
       description: { label: t('admin.rewards.description'), merge: mergeText },
     },
     send: (change, id) => changeReward({ id, ...change }).unwrap(),

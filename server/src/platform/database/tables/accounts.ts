@@ -21,6 +21,8 @@ export interface AccountTables {
     orgId: string;
     id: string;
     email: string;
+    /** Unique in the organization, whatever its case. */
+    employeeNumber: string | null;
     addressReleased: Generated<boolean>;
     displayName: string;
     /** `foldText(displayName)` */
@@ -75,6 +77,8 @@ export interface AccountTables {
     position: Generated<number>;
     id: string;
     actorId: string;
+    /** As it was then. */
+    actorName: string;
     /** Null where the entry has a `summary` instead. */
     code: AdminLogKey | null;
     details: ColumnType<object | null, string | undefined, never>;

@@ -29,6 +29,8 @@ export interface PointTables {
   redemptions: Redemption & {
     orgId: string;
     settledBy: string | null;
+    /** The reward's when it was ordered. */
+    cashValue: number | null;
     /** False where the stock was unlimited. */
     tookStock: Generated<boolean>;
   };

@@ -1,0 +1,43 @@
+const COLUMNS = {
+  id: 'ID',
+  orderedAt: 'Ordered',
+  settledAt: 'Settled',
+  status: 'Status',
+  employeeNumber: 'Employee number',
+  name: 'Name',
+  email: 'E-mail',
+  reward: 'Reward',
+  cost: 'Points',
+  cashValue: 'Cash value',
+  currency: 'Currency',
+  settledBy: 'Settled by',
+  title: 'Title',
+  step: 'Step',
+  team: 'Team',
+  author: 'Author',
+  collaborators: 'Collaborators',
+  submittedAt: 'Submitted',
+  completedAt: 'Done',
+  problem: 'Problem',
+  trial: 'Trial',
+  result: 'Result',
+  savings: 'Savings',
+  hours: 'Hours',
+  morale: 'Morale',
+  customers: 'Customers',
+  hold: 'Latest check',
+  role: 'Role',
+  teams: 'Teams',
+  state: 'Account',
+  ideas: 'Ideas submitted',
+  earned: 'Points earned',
+  adjusted: 'Points adjusted',
+  spent: 'Points spent',
+  balance: 'Balance now',
+};
+
+export type ExportColumn = keyof typeof COLUMNS;
+
+export const exportWords = {
+  'export.heading': ({ column }: { column: ExportColumn }) => COLUMNS[column],
+};

@@ -1,0 +1,71 @@
+import { pipeline } from 'node:stream';
+import {
+  EXPORT_KINDS,
+  type ExportQuery,
+  exportQuerySchema,
+  phrase,
+  word,
+} from '@frontline/core';
+import type { ExportColumn } from '@frontline/core/catalog';
+import { type Options, stringify } from 'csv-stringify';
+import type { Api } from '../../platform/http/api.ts';
+import { wordsFor } from '../../platform/http/language.ts';
+import { listIds, listingOf, readRows } from './queries.ts';
+
+/** Text that a spreadsheet would turn into a number or a date. It holds no quote, so it is safe inside ="…". */
+const LOOKS_NUMERIC = /^\d[\d.,/eE-]{0,100}$/;
+
+function csvOptions({ decimal, for: use }: ExportQuery): Options {
+  return {
+    // Without the mark, Excel reads UTF-8 as its own code page.
+    bom: true,
+    record_delimiter: 'windows',
+    delimiter: decimal === ',' ? ';' : ',',
+    escape_formulas: true,
+    // Also those that a spreadsheet in another country takes for the end of a cell.
+    quoted_match: /[,;\t\r\n]/,
+    cast: {
+      number: (value) => ({
+        value: String(value).replace('.', decimal),
+        quoted_match: null,
+      }),
+      string: (value) =>
+        use === 'spreadsheet' && LOOKS_NUMERIC.test(value)
+          ? { value: `="${value}"`, escape_formulas: false }
+          : value,
+    },
+  };
+}
+
+export function exportsRoutes(app: Api): void {
+  for (const kind of EXPORT_KINDS)
+    app.get(
+      `/admin/exports/${kind}.csv`,
+      {
+        schema: {
+          summary: `The ${kind} of a range of days, as CSV`,
+          querystring: exportQuerySchema,
+        },
+      },
+      async (request, reply) => {
+        const { scope, query } = request;
+        const listing = listingOf(kind, query);
+        const ids = await listIds(scope, listing);
+        const columns = (Object.keys(listing.columns) as ExportColumn[]).map(
+          (column) =>
+            word(wordsFor(request), phrase('export.heading', { column })),
+        );
+        const csv = pipeline(
+          readRows(scope, listing, ids),
+          stringify({ ...csvOptions(query), header: true, columns }),
+          // A failure destroys `csv`, on which Fastify breaks the reply off.
+          () => undefined,
+        );
+        const name = [kind, query.from, query.to].filter(Boolean).join('_');
+        return reply
+          .type('text/csv; charset=utf-8')
+          .header('content-disposition', `attachment; filename="${name}.csv"`)
+          .send(csv);
+      },
+    );
+}
