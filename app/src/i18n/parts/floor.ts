@@ -20,7 +20,7 @@ export const floor = {
     title: 'Readings',
     start: 'Measure it',
     startHint: 'Count or time it, before and after',
-    add: 'Add a reading',
+    add: 'Measure',
     resume: 'Go on measuring',
     running: {
       counter: 'Your count is at {{count, number}}',
@@ -77,14 +77,14 @@ export const floor = {
       counting: 'What you count',
       start: 'Start',
       stop: 'Stop and save',
-      lap: 'Save and go on',
+      lap: 'Next cycle',
       value: 'Reading',
       saveAs: { before: 'Save as Before', after: 'Save as After' },
       saved: {
         before: '{{value}} saved as Before',
         after: '{{value}} saved as After',
       },
-      keptHint: 'You can close this and come back. Nothing is lost.',
+      keptHint: 'Nothing is lost if you close this.',
       undo: 'Undo',
       clockChanged: 'The clock of this device was changed. Start again.',
       fixed:

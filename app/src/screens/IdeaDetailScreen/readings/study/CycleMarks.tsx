@@ -23,6 +23,7 @@ export function CycleMarks({ cycles, playback, canMark }: Props): ReactElement {
   const [pickedId, setPickedId] = useState<string>();
   const { marked, start, phase } = cycles;
   const picked = marked.find(({ id }) => id === pickedId);
+  const standing = (picked ?? marked.at(-1))?.standing ?? 'counts';
   const soFar = start === undefined ? 0 : playback.time - start;
   const canEnd = soFar > SHORTEST_SECONDS;
 
@@ -66,6 +67,11 @@ export function CycleMarks({ cycles, playback, canMark }: Props): ReactElement {
             />
           )}
         </View>
+      )}
+      {standing !== 'counts' && (
+        <Text variant="meta" color={colors.onDarkMuted} centered>
+          {t(`readings.standing.${standing}`)}
+        </Text>
       )}
       {canMark && marked.length === 0 && (
         <View style={styles.hint}>

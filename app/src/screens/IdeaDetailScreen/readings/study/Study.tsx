@@ -1,7 +1,12 @@
 import type { Idea, Media } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { IconButton } from '../../../../components/IconButton';
 import {
   PlayButton,
@@ -28,6 +33,9 @@ import { Clock } from './Clock';
 import { CycleMarks } from './CycleMarks';
 import { LiftFrame } from './LiftFrame';
 import { useCycles, type Cycles } from './useCycles';
+
+/** On a phone on its side, the controls would leave no room for the picture above them. */
+const LOW_WINDOW = 500;
 
 type Props = { idea: Idea; video: Media; onClose: () => void };
 
@@ -75,6 +83,8 @@ function Desk({
   const playback = usePlayback({ ...source, uri, place });
   const { time, state } = playback;
   const { start } = cycles;
+  const { width, height } = useWindowDimensions();
+  const isLow = width > height && height < LOW_WINDOW;
   const isPlayable = state !== 'unplayable';
 
   const frameButton = (direction: 1 | -1) => (
@@ -96,45 +106,53 @@ function Desk({
       <TopBar onClose={onClose} title={t('study.title')}>
         {isPlayable && <LiftFrame {...{ idea, video, playback }} />}
       </TopBar>
-      <Picture
-        playback={playback}
-        whenUnplayable={source.whenUnplayable}
-        onRetry={source.onRetry}
-      />
-      {isPlayable && (
-        <BottomBar>
-          <View style={styles.line}>
-            <Scrubber
-              {...playback}
-              valueText={formatStopwatch(time)}
-              marks={[
-                ...cycles.marked.map(({ clip }) => clip),
-                ...(start === undefined
-                  ? []
-                  : [{ start, end: Math.max(start, time), isOpen: true }]),
-              ]}
-            />
-            <Clock seconds={time} />
-          </View>
-          <View style={styles.transport}>
-            <SpeedButton {...playback} />
-            {frameButton(-1)}
-            <PlayButton {...playback} />
-            {frameButton(1)}
-            <View style={styles.balance} />
-          </View>
-          <CycleMarks
-            cycles={cycles}
-            playback={playback}
-            canMark={idea.readings.canLog}
-          />
-        </BottomBar>
-      )}
+      <View style={[styles.desk, isLow && styles.low]}>
+        <Picture
+          playback={playback}
+          whenUnplayable={source.whenUnplayable}
+          onRetry={source.onRetry}
+        />
+        {isPlayable && (
+          <ScrollView style={isLow ? styles.beside : styles.below}>
+            <BottomBar>
+              <View style={styles.line}>
+                <Scrubber
+                  {...playback}
+                  valueText={formatStopwatch(time)}
+                  marks={[
+                    ...cycles.marked.map(({ clip }) => clip),
+                    ...(start === undefined
+                      ? []
+                      : [{ start, end: Math.max(start, time), isOpen: true }]),
+                  ]}
+                />
+                <Clock seconds={time} />
+              </View>
+              <View style={styles.transport}>
+                <SpeedButton {...playback} />
+                {frameButton(-1)}
+                <PlayButton {...playback} />
+                {frameButton(1)}
+                <View style={styles.balance} />
+              </View>
+              <CycleMarks
+                cycles={cycles}
+                playback={playback}
+                canMark={idea.readings.canLog}
+              />
+            </BottomBar>
+          </ScrollView>
+        )}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  desk: { flex: 1 },
+  low: { flexDirection: 'row' },
+  below: { flexGrow: 0, maxHeight: '70%' },
+  beside: { flexGrow: 0, width: 320 },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
