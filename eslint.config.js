@@ -60,7 +60,14 @@ const FLOORS = {
 /** The one feature that writes each table. */
 const TABLES = {
   rebuild: ['derived_version'],
-  auth: ['sign_in_codes', 'passkeys', 'passkey_challenges'],
+  auth: [
+    'sign_in_codes',
+    'passkeys',
+    'passkey_challenges',
+    'sign_in_cards',
+    'shared_devices',
+    'pins',
+  ],
   accounts: [
     'organizations',
     'organization_domains',

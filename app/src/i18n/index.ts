@@ -5,6 +5,8 @@ import { en } from './en';
 import { steps } from './parts/steps';
 import { peers } from './parts/peers';
 import { floor } from './parts/floor';
+import { roster } from './parts/roster';
+import { access } from './parts/access';
 import { board } from './parts/board';
 import { help } from './parts/help';
 import { uploads } from './parts/uploads';
@@ -13,6 +15,8 @@ declare module 'i18next' {
   interface CustomTypeOptions {
     resources: {
       translation: typeof en &
+        typeof roster &
+        typeof access &
         typeof steps &
         typeof peers &
         typeof floor &
@@ -30,5 +34,5 @@ void i18next.use(initReactI18next).init({
   // React shows strings as text, so a value needs no HTML escaping.
   interpolation: { escape: isolated },
 });
-for (const part of [steps, peers, floor, board, help, uploads])
+for (const part of [roster, access, steps, peers, floor, board, help, uploads])
   i18next.addResourceBundle('en', 'translation', part, true, true);

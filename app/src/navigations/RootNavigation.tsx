@@ -20,7 +20,7 @@ import { screenLayout, stackOptions } from './screenOptions';
 import { TabNavigation } from './TabNavigation';
 
 const StoryScreen = lazy(async () => ({
-  default: (await import('../screens/StoryScreen/StoryScreen')).StoryScreen,
+  default: (await import('../screens/qrScreens')).StoryScreen,
 }));
 const BoardScreen = lazy(async () => ({
   default: (await import('../screens/BoardScreen/BoardScreen')).BoardScreen,

@@ -7,6 +7,8 @@ import { peerReview } from './en/peerReview.ts';
 import { points } from './en/points.ts';
 import { readings } from './en/readings.ts';
 import { exportWords } from './en/exports.ts';
+import { roster, rosterLog } from './en/roster.ts';
+import { access, accessLog } from './en/access.ts';
 import { limits } from './en/limits.ts';
 import { mail } from './en/mail.ts';
 import { refusals } from './en/refusals.ts';
@@ -16,6 +18,8 @@ import { sharedEnglish, type RulePhrase } from './shared.ts';
 const allRefusals = {
   ...refusals,
   ...limits,
+  ...access,
+  ...roster,
   ...boards,
   ...collaboration,
   ...media,
@@ -29,6 +33,8 @@ export const english = {
   ...allRefusals,
   ...mail,
   ...adminLog,
+  ...accessLog,
+  ...rosterLog,
   ...exportWords,
 } satisfies Record<string, Entry>;
 
@@ -37,4 +43,5 @@ export type Catalog = typeof english;
 
 export type RefusalKey = keyof typeof allRefusals | RulePhrase['key'];
 export type { ExportColumn } from './en/exports.ts';
-export type AdminLogKey = keyof typeof adminLog;
+export type AdminLogKey =
+  keyof typeof adminLog | keyof typeof accessLog | keyof typeof rosterLog;

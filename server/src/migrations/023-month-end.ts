@@ -1,5 +1,5 @@
 export const monthEnd = `
-alter table users add "employeeNumber" text;
+alter table users add "employeeNumber" text, add locale text;
 create unique index on users ("orgId", lower("employeeNumber"));
 
 alter table rewards add "cashValue" numeric(12, 2) check ("cashValue" >= 0);

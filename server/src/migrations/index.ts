@@ -21,6 +21,8 @@ import { pointLimits } from './020-point-limits.ts';
 import { help } from './021-help.ts';
 import { boards } from './022-boards.ts';
 import { monthEnd } from './023-month-end.ts';
+import { roster } from './024-roster.ts';
+import { signInCards } from './025-sign-in-cards.ts';
 
 /** The SQL of each migration, by name. A released one never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -47,4 +49,6 @@ export const MIGRATIONS: Record<string, string> = {
   '021-help': help,
   '022-boards': boards,
   '023-month-end': monthEnd,
+  '024-roster': roster,
+  '025-sign-in-cards': signInCards,
 };

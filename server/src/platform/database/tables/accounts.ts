@@ -1,6 +1,7 @@
 import type { NotificationSettings, Role } from '@frontline/core';
 import type { AdminLogKey } from '@frontline/core/catalog';
 import type { ColumnType, Generated } from 'kysely';
+import type { Language } from '@frontline/core';
 
 /** Milliseconds since 1970, written as JSON. */
 type Moments = ColumnType<number[], never, string>;
@@ -23,6 +24,8 @@ export interface AccountTables {
     email: string;
     /** Unique in the organization, whatever its case. */
     employeeNumber: string | null;
+    /** Null follows the device. */
+    locale: Language | null;
     addressReleased: Generated<boolean>;
     displayName: string;
     /** `foldText(displayName)` */

@@ -6,10 +6,12 @@ import type { PointTables } from './points.ts';
 import type { PeerReviewTables } from './peerReview.ts';
 import type { ReadingTables } from './readings.ts';
 import type { BoardTables } from './boards.ts';
+import type { AccessTables } from './access.ts';
 
 /** Times are ISO 8601 strings, dates are `YYYY-MM-DD`, and counts and decimals are numbers. */
 export interface Tables
   extends
+    AccessTables,
     AccountTables,
     BoardTables,
     ReadingTables,

@@ -1,0 +1,3 @@
+export const access = {};
+
+export const accessLog = {};

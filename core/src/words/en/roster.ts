@@ -1,0 +1,3 @@
+export const roster = {};
+
+export const rosterLog = {};
