@@ -138,7 +138,8 @@ export function usePlayback({
     if (isPlaying) assign(player, { playbackRate });
   }
 
-  const begin = useEffectEvent(() => {
+  useEventListener(player, 'statusChange', (change) => {
+    if (change.status !== 'readyToPlay') return;
     if (lacksPicture({ player, viewRef })) {
       player.pause();
       return setBlack(true);
@@ -148,9 +149,6 @@ export function usePlayback({
     isPlaced.current = true;
     if (time > 0) seek(time);
   });
-  useEffect(() => {
-    if (status === 'readyToPlay') begin();
-  }, [status]);
 
   const follow = useEffectEvent(() => {
     const seconds = now();
