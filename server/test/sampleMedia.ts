@@ -29,6 +29,11 @@ export async function ffmpeg(
   }
 }
 
+/** One of the small files in fixtures/media, each of which stands for a kind that devices write. */
+export function fixture(name: string): Promise<Buffer> {
+  return readFile(new URL(`fixtures/media/${name}`, import.meta.url));
+}
+
 /** Blue, with a red top-left quarter, so that any turn or flip shows. */
 export function marked(width = 120, height = 80): Sharp {
   const pixels = Buffer.alloc(width * height * 3);

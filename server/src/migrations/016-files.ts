@@ -6,12 +6,7 @@ alter table media
   add "smallKey" text,
   add "needsSmall" boolean not null default false,
   add "frameRate" double precision,
-  add "mimeType" text,
-  add "isConfirmed" boolean not null default false;
-update media set "isConfirmed" = true where exists (
-  select from votes join ideas on ideas."orgId" = votes."orgId" and ideas.id = votes."ideaId"
-  where votes."orgId" = media."orgId" and votes."ideaId" = media."ideaId" and votes.round = ideas.round
-    and votes.vote = 'confirm' and votes."createdAt" >= media."createdAt");
+  add "mimeType" text;
 update media set "needsSmall" = true where kind = 'video';
 create index on media ("orgId", "parentId") where "parentId" is not null;
 create index on media ("orgId") where "needsSmall";
@@ -24,6 +19,8 @@ create table uploads (
   metadata jsonb not null,
   "sizeBytes" integer not null,
   "receivedBytes" integer not null default 0 check ("receivedBytes" <= "sizeBytes"),
+  "partCount" integer not null default 0,
+  "isFinished" boolean not null default false,
   refusal jsonb,
   "lockedBy" uuid,
   "lockedUntil" timestamptz(3),

@@ -13,6 +13,8 @@ export interface Job<Data extends object> {
   name: string;
   /** Retries and time limits. */
   options?: QueueOptions;
+  /** How many an instance runs at once, each of a different `group`. Left out, one. */
+  workers?: number;
   /** Never set: ties the name to the type of its data. */
   data?: Data;
 }
@@ -46,7 +48,7 @@ export class Jobs {
   readonly #boss: PgBoss;
   readonly #database: Database;
   readonly #log: FastifyBaseLogger;
-  readonly #workerIds = new Map<string, string>();
+  readonly #workerIds = new Map<string, string[]>();
 
   constructor(database: Database, log: FastifyBaseLogger) {
     this.#database = database;
@@ -76,22 +78,26 @@ export class Jobs {
     if (job.options) await this.#boss.updateQueue(job.name, job.options);
     // Fills pg-boss's cache of queues. A miss inside a write would wait for a second connection.
     await this.#boss.findJobs(job.name, { id: crypto.randomUUID() });
-    const polling = { pollingIntervalSeconds, burstWhenBatchFull: true };
-    const workerId = await this.#boss.work<Data>(
-      job.name,
-      polling,
-      async (batch) => {
-        try {
-          for (const { data } of batch) await handle(data);
-        } catch (error) {
-          this.#log.warn({ err: error, job: job.name }, 'A job failed');
-          throw error;
-        }
-        // More may be waiting behind this one.
-        this.wake(job);
-      },
-    );
-    this.#workerIds.set(job.name, workerId);
+    const polling = {
+      pollingIntervalSeconds,
+      burstWhenBatchFull: true,
+      ...(job.workers && { localGroupConcurrency: 1 }),
+    };
+    const runBatch = async (batch: { data: Data }[]): Promise<void> => {
+      try {
+        for (const { data } of batch) await handle(data);
+      } catch (error) {
+        this.#log.warn({ err: error, job: job.name }, 'A job failed');
+        throw error;
+      }
+      // More may be waiting behind this one.
+      this.wake(job);
+    };
+    // pg-boss can start several workers in one call, but then lets only the first be woken.
+    const workerIds: string[] = [];
+    while (workerIds.length < (job.workers ?? 1))
+      workerIds.push(await this.#boss.work<Data>(job.name, polling, runBatch));
+    this.#workerIds.set(job.name, workerIds);
   }
 
   /** Runs `task` on a cron schedule, in UTC. */
@@ -118,7 +124,7 @@ export class Jobs {
   async enqueueMany<Data extends object>(
     db: Db,
     job: Job<Data>,
-    orders: { data: Data; priority?: number }[],
+    orders: { data: Data; priority?: number; group?: { id: string } }[],
   ): Promise<void> {
     if (orders.length === 0) return;
     await this.#boss.insert(job.name, orders, { db: fromKysely(db) });
@@ -126,8 +132,8 @@ export class Jobs {
 
   /** Makes this instance look for the job now, not at its next poll. */
   wake({ name }: { name: string }): void {
-    const workerId = this.#workerIds.get(name);
-    if (workerId) this.#boss.notifyWorker(workerId);
+    for (const workerId of this.#workerIds.get(name) ?? [])
+      this.#boss.notifyWorker(workerId);
   }
 
   async stop(): Promise<void> {

@@ -1,7 +1,8 @@
 import type { InnerPhrase, WordInner } from '../entry.ts';
+import { MEDIA_KIND_NAMES } from './mediaLimits.ts';
 
 const ACCEPTED_MEDIA =
-  'Send a JPEG, HEIC, PNG, WebP, AVIF or GIF photo, or an MP4, MOV or WebM video.';
+  'Send a JPEG, HEIC, PNG, WebP, AVIF, GIF, TIFF or BMP photo, a video, or a voice note.';
 
 /** Refusals about photos, videos and voice notes. */
 export const media = {
@@ -35,14 +36,28 @@ export const media = {
   empty_file: 'This file is empty.',
   'unsupported_media.format': ({ format }: { format: string | undefined }) =>
     `${format ? `${format} files cannot be attached` : 'This file is not a photo or a video'}. ${ACCEPTED_MEDIA}`,
-  'unsupported_media.codec': ({ codec }: { codec: string }) =>
-    `This server cannot convert a video made with ${codec}. Send one in H.264 (MP4).`,
-  'unsupported_media.avatar': 'A profile photo cannot be a video.',
-  'unsupported_media.noPicture': `This file has no picture. ${ACCEPTED_MEDIA}`,
-  'unsupported_media.spliced':
-    'This video has cuts or speed changes that only some players show. Export it as a new video and send that.',
-  damaged_media: ({ kind }: { kind: 'photo' | 'video' }) =>
-    `This ${kind} is damaged or incomplete, and cannot be read.`,
+  'unsupported_media.unknownCodec':
+    'This was recorded in a format that the server cannot read. Export it as an MP4 and send that.',
+  'unsupported_media.needsFfmpeg':
+    'This file must be converted or cut, and the server has no ffmpeg to do that. Send a JPEG, or a whole MP4 video, or ask whoever runs the server to install ffmpeg.',
+  'unsupported_media.avatar': 'A profile photo must be a photo.',
+  damaged_media: ({ kind }: { kind: keyof typeof MEDIA_KIND_NAMES }) =>
+    `This ${MEDIA_KIND_NAMES[kind]} is damaged or incomplete, and cannot be read.`,
+  'media_limit.nothingKept': 'The part to keep is empty, or lies past the end.',
+  'media_limit.heic': ({ megapixels }: { megapixels: number }) =>
+    `This HEIC photo has ${megapixels} megapixels, which is more than the server can open. Send it as a JPEG, or set the camera to 24 megapixels or fewer.`,
+  'media_limit.photoWork': ({ megapixels }: { megapixels: number }) =>
+    `This photo has ${megapixels} megapixels, which is more than the server can open in its format. Make it smaller and send it again.`,
+  'media_limit.animation': ({ frames }: { frames: number }) =>
+    `This animation has ${frames} frames, which is too many at its size. Send a shorter one, or a video.`,
+  'media_limit.videoWork':
+    'This video has too much detail to convert. Keep a shorter part, or record at 4K and 30 frames a second or less.',
+  'invalid_input.uploadTarget':
+    'Upload-Metadata must name an ideaId and a step, or else one commentId, voteId or checkId',
+  'invalid_input.uploadPieces':
+    'This upload came in too many pieces. Delete it and send it in larger ones.',
+  'too_many_requests.unfinishedUploads': ({ limit }: { limit: number }) =>
+    `You have ${limit} unfinished uploads. Let them finish, or remove some.`,
   bad_range: ({ size }: { size: number }) => `This file has ${size} bytes`,
   'storage_unavailable.full':
     'The server has no room for photos and videos just now. Try again later.',

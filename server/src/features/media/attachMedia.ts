@@ -13,7 +13,7 @@ import {
 } from './destination.ts';
 import { storageFailure, withNewFiles } from './files.ts';
 import { changeOf, presentMedia } from './queries.ts';
-import { refusePastQuota } from './quota.ts';
+import { lockQuota, refusePastQuota } from './quota.ts';
 import type { Upload } from './receiveUpload.ts';
 import { storeFile } from './storeFile.ts';
 import { queueVideoJobs } from './video/jobs.ts';
@@ -55,7 +55,8 @@ export async function attachFile(
       const duplicate = await findEarlierResult(tx, idea, id);
       if (duplicate) return { media: duplicate, isNew: false };
       const place = await findPlace(tx, idea, { ...destination, round }, id);
-      await refusePastQuota(tx, idea, file.sizeBytes);
+      await lockQuota(tx);
+      await refusePastQuota(tx, idea, { id, sizeBytes: file.sizeBytes });
 
       const createdAt = activityTime(tx, idea);
       const row = await tx.db

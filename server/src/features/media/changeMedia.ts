@@ -21,6 +21,7 @@ import {
   KEY_COLUMNS,
   presentMedia,
 } from './queries.ts';
+import { deleteUploads } from './resumable/uploads.ts';
 
 interface Address {
   id: string;
@@ -71,6 +72,7 @@ export async function removeMedia(
     const idea = await lockIdeaHead(tx, id);
     const row = await findMediaRow(tx, mediaId);
     await rememberRemoval(tx, mediaId);
+    await deleteUploads(tx, { id: mediaId, ideaId: id });
     // It is gone already, or is still on its way and will now be refused.
     if (row?.ideaId !== id) return undefined;
     const media = await presentMedia(tx, idea, row);
@@ -116,22 +118,6 @@ function whyNotEditable(
     : refusal('forbidden.changeMedia');
 }
 
-/** Fixes the files that the locked idea's steps hold now, for a confirm, or frees them when its confirms are cleared. */
-export async function setMediaConfirmed(
-  { db, orgId }: Write,
-  ideaId: string,
-  isConfirmed: boolean,
-): Promise<void> {
-  await db
-    .updateTable('media')
-    .set({ isConfirmed })
-    .where('orgId', '=', orgId)
-    .where('ideaId', '=', ideaId)
-    .where('parentId', 'is', null)
-    .where('isConfirmed', '<>', isConfirmed)
-    .execute();
-}
-
 function discardAfterCommit(
   tx: Write,
   rows: Record<string, string | null>[],
@@ -161,6 +147,7 @@ export async function deleteFilesOfIdea(
   tx: Write,
   ideaId: string,
 ): Promise<void> {
+  await deleteUploads(tx, { ideaId });
   const rows = await tx.db
     .selectFrom('media')
     .select(KEY_COLUMNS)

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Db } from '../../platform/database/index.ts';
 import type { Storage } from '../../platform/storage/index.ts';
 import { KEY_COLUMNS } from './queries.ts';
@@ -10,7 +11,15 @@ export interface FileCount {
 
 /** The files that rows name: one organization's, or with the owner's rights everyone's. */
 export async function namedKeys(db: Db): Promise<Set<string>> {
-  const media = await db.selectFrom('media').select(KEY_COLUMNS).execute();
+  // A backup also reads a database that has not been upgraded yet.
+  const { rows } = await sql<{ name: string }>`
+    select attname::text as name from pg_attribute where attrelid = 'media'::regclass`.execute(
+    db,
+  );
+  const columns = KEY_COLUMNS.filter((column) =>
+    rows.some(({ name }) => name === column),
+  );
+  const media = await db.selectFrom('media').select(columns).execute();
   const people = await db.selectFrom('users').select('avatarKey').execute();
   return new Set(
     [...media, ...people]

@@ -173,3 +173,15 @@ export async function findPlace(
   }
   return place;
 }
+
+/** Refuses a file before its bytes are looked at. Gives the first result for one that is sent again. */
+export async function checkDestination(
+  scope: CallerScope,
+  destination: Destination,
+  id: string,
+): Promise<Media | undefined> {
+  const idea = await findIdeaOf(scope, destination);
+  const earlier = await findEarlierResult(scope, idea, id);
+  if (!earlier) await findPlace(scope, idea, destination, id);
+  return earlier;
+}

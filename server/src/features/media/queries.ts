@@ -86,7 +86,7 @@ async function present(
     createdAt: row.createdAt,
     removable: row.parentId
       ? parentMediaRemovability(caller, idea, row.uploadedBy)
-      : mediaRemovability(caller, idea, row.isConfirmed),
+      : mediaRemovability(caller, idea, idea.fixedMediaIds.includes(row.id)),
   }));
 }
 

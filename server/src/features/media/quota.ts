@@ -1,36 +1,43 @@
 import { DAY_MS } from '@frontline/core';
 import { sql } from 'kysely';
 import { refusal } from '../../platform/http/errors.ts';
-import type { CallerWrite } from '../../platform/scope.ts';
-import type { IdeaHead } from '../idea/queries.ts';
 import { lockKey } from '../../platform/lockKey.ts';
+import type { CallerScope, CallerWrite } from '../../platform/scope.ts';
+import type { IdeaHead } from '../idea/queries.ts';
 
 const MB = 2 ** 20;
 /** Nobody else sees a draft, so no admin could free what it takes. */
 const DRAFTS_MB = 250;
 const DAILY_MB = 3000;
 
-/** Refuses a file that would take its uploader past their share of the store. */
+/** One person's uploads to different ideas must each count the others. */
+export function lockQuota(tx: CallerWrite): Promise<void> {
+  return lockKey(tx, `uploads of ${tx.caller.id}`);
+}
+
+/** Refuses a file that would take its uploader past their share of the store. An unfinished upload counts whole. */
 export async function refusePastQuota(
-  tx: CallerWrite,
+  { db, orgId, caller, now }: CallerScope,
   idea: IdeaHead,
-  sizeBytes: number,
+  { id, sizeBytes }: { id: string; sizeBytes: number },
 ): Promise<void> {
-  const { db, orgId, caller, now } = tx;
-  // One person's uploads to different ideas must each count the others.
-  await lockKey(tx, `uploads of ${caller.id}`);
   const dayAgo = new Date(now.getTime() - DAY_MS).toISOString();
   const { rows } = await sql<{
     today: number;
     drafts: number;
     otherDrafts: number;
   }>`
-    select (
+    with unfinished as (
+      select "ideaId", "sizeBytes" from uploads
+      where "orgId" = ${orgId} and "userId" = ${caller.id} and not "isFinished" and id <> ${id})
+    select (select coalesce(sum("sizeBytes"), 0) from unfinished) + (
       select coalesce(sum("sizeBytes"), 0) from media
       where "orgId" = ${orgId} and "uploadedBy" = ${caller.id} and "createdAt" > ${dayAgo}) as today,
       coalesce(sum("sizeBytes"), 0) as drafts,
       coalesce(sum("sizeBytes") filter (where ideas.id <> ${idea.id}), 0) as "otherDrafts"
-    from ideas join media on media."orgId" = ideas."orgId" and "ideaId" = ideas.id
+    from ideas, lateral (
+      select "sizeBytes" from media where media."orgId" = ideas."orgId" and "ideaId" = ideas.id
+      union all select "sizeBytes" from unfinished where "ideaId" = ideas.id) files
     where ideas."orgId" = ${orgId} and "authorId" = ${caller.id} and ideas.step = 'draft'`.execute(
     db,
   );

@@ -12,38 +12,31 @@ import {
 } from '@frontline/core';
 import * as z from 'zod';
 import { type Api, OK } from '../../platform/http/api.ts';
-import { findIdeaHead } from '../idea/queries.ts';
-import { attachFile, attachMedia } from './attachMedia.ts';
 import { editMedia, removeMedia } from './changeMedia.ts';
-import { findIdeaOf } from './destination.ts';
 import { getMedia } from './queries.ts';
-import { describeForm, receiveUpload } from './receiveUpload.ts';
+import { attachFormToParent, attachFormToStep } from './receiveForm.ts';
+import { describeForm } from './receiveUpload.ts';
+import { resumableRoutes } from './resumable/routes.ts';
 import { serveFile } from './serveFile.ts';
 
 const mediaParamsSchema = idParamsSchema.extend({ mediaId: idSchema });
 
 export async function mediaRoutes(app: Api): Promise<void> {
+  await app.register(async (context: Api) => resumableRoutes(context));
   await app.register(multipart);
 
   app.post(
     '/ideas/:id/media',
     {
       schema: {
-        summary: 'Attach a photo or a video to a step',
+        summary: 'Attach a photo, a video or a voice note to a step',
         params: idParamsSchema,
         ...describeForm(uploadFieldsSchema),
         response: { 201: mediaSchema },
       },
     },
     async (request, reply) => {
-      const { scope, params } = request;
-      // Nothing is written to disk for an idea that the caller cannot see.
-      await findIdeaHead(scope, params.id);
-      const media = await receiveUpload(
-        request,
-        uploadFieldsSchema,
-        (upload, fields) => attachMedia(scope, params.id, upload, fields),
-      );
+      const media = await attachFormToStep(request, request.params.id);
       return reply.code(201).send(media);
     },
   );
@@ -60,14 +53,8 @@ export async function mediaRoutes(app: Api): Promise<void> {
         },
       },
       async (request, reply) => {
-        const { scope, params } = request;
-        const destination = { parent: { type, id: params.id } };
-        await findIdeaOf(scope, destination);
-        const media = await receiveUpload(
-          request,
-          fileFieldsSchema,
-          (upload, fields) => attachFile(scope, destination, upload, fields),
-        );
+        const parent = { type, id: request.params.id };
+        const media = await attachFormToParent(request, parent);
         return reply.code(201).send(media);
       },
     );

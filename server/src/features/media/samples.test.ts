@@ -48,7 +48,7 @@ test.skipIf(!existsSync(manifest))(
         kind,
         width,
         height,
-        durationSeconds,
+        durationSeconds: durationSeconds && expect.closeTo(durationSeconds, 1),
       });
 
       const finished = await vi.waitFor(

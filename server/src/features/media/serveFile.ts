@@ -11,6 +11,7 @@ const CONTENT_TYPES: Record<string, string> = {
   '.gif': 'image/gif',
   '.webp': 'image/webp',
   '.mp4': 'video/mp4',
+  '.m4a': 'audio/mp4',
   '.mov': 'video/quicktime',
   '.webm': 'video/webm',
 };

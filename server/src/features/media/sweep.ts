@@ -2,13 +2,15 @@ import { DAY_MS, idSchema } from '@frontline/core';
 import { scopeOf } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
 import { namedKeys } from './compareFiles.ts';
+import { removeAbandonedUploads } from './resumable/uploads.ts';
 
 /**
- * Deletes the files that no row refers to, which a crash or an outage leaves.
+ * Deletes abandoned uploads, and the files that no row refers to, which a crash or an outage leaves.
  * A younger file may belong to an upload or a restore that is under way.
  */
 export async function sweepOrphans(services: Services): Promise<void> {
   const { storage, clock } = services;
+  await removeAbandonedUploads(services);
   if (!(await storage.isOurs())) return;
   const before = clock.now().getTime() - DAY_MS;
   // A store lists its files folder by folder, so one organization's keys are held at a time.
@@ -35,5 +37,8 @@ async function keysInUse(
     .select('id')
     .where('id', '=', orgId)
     .executeTakeFirst();
-  return organization && namedKeys(db);
+  if (!organization) return undefined;
+  // Not among the named files, since a part that is missing is only sent again.
+  const parts = await db.selectFrom('upload_parts').select('key').execute();
+  return new Set([...(await namedKeys(db)), ...parts.map(({ key }) => key)]);
 }

@@ -1,6 +1,7 @@
 import type { Avatar } from '@frontline/core';
 import { refusal } from '../../../platform/http/errors.ts';
 import { transact, type CallerScope } from '../../../platform/scope.ts';
+import { findFfmpeg } from '../../media/video/ffmpeg.ts';
 import { discardFiles, withNewFiles } from '../../media/files.ts';
 import { identify } from '../../media/identify.ts';
 import { prepareAvatar } from '../../media/photo/preparePhoto.ts';
@@ -10,9 +11,10 @@ export async function setAvatar(
   scope: CallerScope,
   upload: Upload,
 ): Promise<Avatar> {
-  if ((await identify(upload)) !== 'photo')
-    throw refusal('unsupported_media.avatar');
-  const picture = await prepareAvatar(upload.path);
+  const file = await identify(upload, scope.caller.id);
+  if (file.kind !== 'photo') throw refusal('unsupported_media.avatar');
+  const ffmpeg = await findFfmpeg(scope.services.config.ffmpeg);
+  const picture = await prepareAvatar(file, ffmpeg);
   return withNewFiles(scope, async (keep) =>
     replaceAvatar(scope, await keep(picture, 'jpg')),
   );

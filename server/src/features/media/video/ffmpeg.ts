@@ -1,60 +1,98 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { constants, setPriority } from 'node:os';
+import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
-import { MEDIA_LIMITS } from '@frontline/core';
 
-const run = promisify(execFile);
+const TIME_LIMIT_MS = 10 * 60_000;
+/** A decoder keeps as many frames as its file asks for, and no header says for sure how many that is. */
+const MEMORY_LIMIT_KB = 560 * 1024;
+const MAX_LOG_LENGTH = 200_000;
 
-/** The longest side of a poster or a playable copy: full HD. */
-export const VIDEO_EDGE = 1920;
-
-/** An upload may name other files or addresses. ffmpeg gets to open only itself, as MP4 or WebM. */
-function untrusted(path: string): string[] {
-  return [
-    ...['-protocol_whitelist', 'file', '-format_whitelist', 'mov,matroska'],
-    ...['-max_pixels', String(MEDIA_LIMITS.pixels), '-threads', '2'],
-    ...['-i', `file:${path}`],
-  ];
-}
-
-const PICTURE_AND_SOUND = ['-map', '0:V:0', '-map', '0:a:0?'];
-const NO_METADATA = ['-map_metadata', '-1', '-map_chapters', '-1'];
-const INDEX_IN_FRONT = ['-movflags', '+faststart'];
-
-/** Square pixels, even sides as H.264 needs them, and no larger than VIDEO_EDGE. */
-const shrink = `min(1,${VIDEO_EDGE}/max(iw*sar,ih))`;
-const RESIZE = `scale=w='2*round(iw*sar*${shrink}/2)':h='2*round(ih*${shrink}/2)':out_range=tv,setsar=1`;
-
-const TONE_MAP =
-  'zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius:desat=0,zscale=t=bt709:m=bt709:r=tv';
-/** For builds without zscale. Right for an iPhone's HLG, which is made to be read so; flat for HDR10. */
-const NARROW_COLOURS = 'colorspace=all=bt709:iall=bt2020:format=yuv420p';
-
-export interface FfmpegTask {
-  source: string;
-  target: string;
+export interface RunOptions {
   signal?: AbortSignal;
+  /** Nobody is waiting for it. */
+  inBackground?: boolean;
+  /** Gets each line of its standard output. */
+  onLine?(line: string): void;
 }
 
 export interface Ffmpeg {
-  /** Copies picture and sound into a new QuickTime file, for codecs that mediabunny does not know. */
-  repack(task: FfmpegTask): Promise<void>;
-  /** Writes the frame at a second as a PNG. */
-  poster(task: FfmpegTask & { second: number; isHdr: boolean }): Promise<void>;
-  /** Writes an upright H.264 and AAC copy. */
-  transcode(task: FfmpegTask & { isHdr: boolean }): Promise<void>;
+  /** It has the `zscale` filter. */
+  canToneMap: boolean;
+  /** Gives what ffmpeg logged. */
+  run(words: string[], options?: RunOptions): Promise<string>;
 }
 
-/** Whether ffmpeg gave up on its input, so that another try would end the same way. */
-export function blamesFile(error: unknown): boolean {
-  const {
-    code,
-    killed,
-    stderr = '',
-  } = error as { code?: unknown; killed?: boolean; stderr?: string };
-  // 255 is ffmpeg's answer to a signal. `killed` is our time limit.
-  const gaveUp = typeof code === 'number' ? code !== 255 : killed === true;
-  return gaveUp && !/No space left|quota exceeded|Cannot allocate/.test(stderr);
+/** ffmpeg gave up on its input, or went past a limit, so another try would end the same way. */
+export class UnreadableFile extends Error {
+  readonly log: string;
+  readonly isTooDemanding: boolean;
+
+  constructor(log: string, isTooDemanding = false) {
+    super(log.slice(-1000));
+    this.log = log;
+    this.isTooDemanding = isTooDemanding;
+  }
+}
+
+/** An upload may name other files or addresses. ffmpeg gets to open only itself, as one of these formats. */
+export function untrusted(
+  path: string,
+  formats: string[],
+  maxPixels: number,
+): string[] {
+  return [
+    ...['-protocol_whitelist', 'file', '-format_whitelist', formats.join()],
+    ...['-max_pixels', String(maxPixels), '-i', `file:${path}`],
+  ];
+}
+
+/** Only Linux tells. Elsewhere the limits on a file's pixels are the bound. */
+async function residentKb(pid: number): Promise<number> {
+  const status = await readFile(`/proc/${pid}/status`, 'utf8').catch(() => '');
+  return Number(/^RssAnon:\s*(\d+)/m.exec(status)?.[1] ?? 0);
+}
+
+async function run(
+  program: string,
+  words: string[],
+  { signal, inBackground, onLine }: RunOptions = {},
+): Promise<string> {
+  const child = spawn(
+    program,
+    ['-nostdin', '-hide_banner', '-nostats', '-y', ...words],
+    { signal, timeout: TIME_LIMIT_MS, killSignal: 'SIGKILL' },
+  );
+  const { pid } = child;
+  const { PRIORITY_LOW, PRIORITY_BELOW_NORMAL } = constants.priority;
+  try {
+    if (pid)
+      setPriority(pid, inBackground ? PRIORITY_LOW : PRIORITY_BELOW_NORMAL);
+  } catch {
+    // It has ended already, and its result says how.
+  }
+
+  let log = '';
+  child.stderr.setEncoding('utf8').on('data', (text: string) => {
+    log += text;
+    // The start describes the input, and the end says how it went.
+    if (log.length > 2 * MAX_LOG_LENGTH)
+      log = log.slice(0, MAX_LOG_LENGTH) + log.slice(-MAX_LOG_LENGTH / 10);
+  });
+  createInterface(child.stdout).on('line', (line) => onLine?.(line));
+  const watch = setInterval(async () => {
+    if (pid && (await residentKb(pid)) > MEMORY_LIMIT_KB) child.kill('SIGKILL');
+  }, 50);
+  const [code] = await once(child, 'close').finally(() => clearInterval(watch));
+
+  if (code === 0) return log;
+  // 255 is ffmpeg's answer to a signal, and `killed` means one of our limits.
+  const gaveUp = code === null ? child.killed : code !== 255;
+  const isMachinesFault = /No space left|quota exceeded/.test(log.slice(-2000));
+  if (gaveUp && !isMachinesFault) throw new UnreadableFile(log, child.killed);
+  throw new Error(`ffmpeg was stopped: ${log.slice(-1000)}`);
 }
 
 const found = new Map<string, Promise<Ffmpeg | undefined>>();
@@ -68,7 +106,7 @@ export function findFfmpeg(program: string): Promise<Ffmpeg | undefined> {
 
 async function probe(program: string): Promise<Ffmpeg | undefined> {
   const listing = (what: string): Promise<string> =>
-    run(program, ['-hide_banner', what]).then(
+    promisify(execFile)(program, ['-hide_banner', what]).then(
       ({ stdout }) => stdout,
       () => '',
     );
@@ -77,71 +115,8 @@ async function probe(program: string): Promise<Ffmpeg | undefined> {
     listing('-filters'),
   ]);
   if (!encoders.includes(' libx264 ')) return undefined;
-
-  const toSdr = filters.includes(' zscale ') ? TONE_MAP : NARROW_COLOURS;
-  const look = (isHdr: boolean): string[] => [
-    '-vf',
-    isHdr ? `${RESIZE},${toSdr}` : RESIZE,
-  ];
-
-  async function ffmpeg(
-    { target, signal }: FfmpegTask,
-    options: string[],
-  ): Promise<void> {
-    const running = run(
-      program,
-      ['-nostdin', '-loglevel', 'error', '-y', ...options, `file:${target}`],
-      { signal, timeout: 10 * 60_000, killSignal: 'SIGKILL' },
-    );
-    try {
-      if (running.child.pid)
-        setPriority(running.child.pid, constants.priority.PRIORITY_LOW);
-    } catch {
-      // It has ended already, and its result says how.
-    }
-    await running;
-  }
-
   return {
-    repack: (task) =>
-      ffmpeg(task, [
-        ...untrusted(task.source),
-        ...[...PICTURE_AND_SOUND, ...NO_METADATA, ...INDEX_IN_FRONT],
-        ...['-c:v', 'copy', '-c:a', 'aac', '-f', 'mov'],
-      ]),
-
-    poster: (task) =>
-      ffmpeg(task, [
-        ...['-ss', task.second.toFixed(3), ...untrusted(task.source)],
-        ...['-map', '0:V:0', ...look(task.isHdr), '-frames:v', '1'],
-        ...['-pix_fmt', 'rgb24', '-c:v', 'png', '-f', 'image2pipe'],
-      ]),
-
-    transcode: (task) =>
-      ffmpeg(task, [
-        ...untrusted(task.source),
-        ...[...PICTURE_AND_SOUND, ...NO_METADATA, ...INDEX_IN_FRONT],
-        ...[
-          ...look(task.isHdr),
-          '-fpsmax',
-          '30',
-          '-pix_fmt',
-          'yuv420p',
-          '-color_range',
-          'tv',
-        ],
-        ...[
-          '-c:v',
-          'libx264',
-          '-preset',
-          'veryfast',
-          '-crf',
-          '23',
-          '-threads',
-          '2',
-        ],
-        ...['-maxrate', '4M', '-bufsize', '8M'],
-        ...['-c:a', 'aac', '-ac', '2', '-b:a', '128k', '-f', 'mp4'],
-      ]),
+    canToneMap: filters.includes(' zscale '),
+    run: (words, options) => run(program, words, options),
   };
 }

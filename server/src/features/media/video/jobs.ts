@@ -1,9 +1,7 @@
 import { sql } from 'kysely';
 import { createWriteStream } from 'node:fs';
-import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import type { Job } from '../../../platform/jobs.ts';
 import {
   type Scope,
   scopeOf,
@@ -13,104 +11,73 @@ import {
 import type { Services } from '../../../platform/services.ts';
 import { announce } from '../../idea/activity.ts';
 import { lockIdeaForJob } from '../../idea/lock.ts';
+import { findPictureColumns } from '../../idea/pictures.ts';
 import { updateIdea } from '../../idea/row.ts';
-import { type Keep, withNewFiles } from '../files.ts';
-import { makePreviews } from '../photo/previews.ts';
+import { type Ffmpeg, findFfmpeg, UnreadableFile } from './ffmpeg.ts';
+import { withNewFiles } from '../files.ts';
 import { changeOf, findMediaRow, type MediaRow } from '../queries.ts';
 import { withScratch } from '../scratch.ts';
-import {
-  blamesFile,
-  type Ffmpeg,
-  type FfmpegTask,
-  findFfmpeg,
-} from './ffmpeg.ts';
-import { findPictureColumns } from '../../idea/pictures.ts';
+import { inTurn } from '../turns.ts';
+import { megabytesToDecode } from './copies.ts';
+import { type Product, VIDEO_PRODUCTS, type VideoId } from './products.ts';
+import { readHeader } from './readHeader.ts';
 
-type VideoId = Pick<MediaRow, 'orgId' | 'id'>;
+export { VIDEO_PRODUCTS };
 
-/** One thing that ffmpeg makes of a video. */
-interface Product {
-  job: Job<VideoId>;
-  isWanted(video: MediaRow): boolean;
-  make(
-    ffmpeg: Ffmpeg,
-    task: FfmpegTask,
-    video: MediaRow,
-    keep: Keep,
-  ): Promise<Partial<MediaRow>>;
-  /** What to record when ffmpeg cannot read the video. */
-  givenUp: Partial<MediaRow>;
-}
+/** Catching up counts as one person, who comes after all the others. */
+const CATCHING_UP = { group: { id: 'earlier videos' }, priority: -1_000_000 };
+const ORDERS_AT_ONCE = 1000;
 
-// Tries for about a day, which outlasts a store that is down or a disk that is full.
-const options = {
-  retryLimit: 300,
-  retryDelay: 2,
-  retryBackoff: true,
-  retryDelayMax: 300,
-  heartbeatSeconds: 30,
-};
-
-// Two queues, so that a poster never waits behind someone's long conversion.
-export const VIDEO_PRODUCTS: Product[] = [
-  {
-    job: { name: 'video-poster', options },
-    isWanted: (video) => video.thumbnailKey === null,
-    async make(ffmpeg, task, { isHdr, durationSeconds }, keep) {
-      // The very first frame is often dark, but it is the only one sure to exist.
-      for (const second of [Math.min(1, (durationSeconds ?? 0) / 2), 0]) {
-        await ffmpeg.poster({ ...task, isHdr, second });
-        const frame = await readFile(task.target);
-        if (frame.length === 0) continue;
-        const { thumbnail, blurhash } = await makePreviews(frame);
-        return { blurhash, thumbnailKey: await keep(thumbnail, 'webp') };
-      }
-      return this.givenUp;
-    },
-    givenUp: { thumbnailKey: null },
-  },
-  {
-    job: { name: 'video-copy', options },
-    isWanted: (video) => video.needsCopy,
-    async make(ffmpeg, task, { isHdr }, keep) {
-      await ffmpeg.transcode({ ...task, isHdr });
-      const { size } = await stat(task.target);
-      return {
-        needsCopy: false,
-        sizeBytes: size,
-        copyKey: await keep(task.target, 'mp4'),
-      };
-    },
-    givenUp: { needsCopy: false },
-  },
-];
-
-/** Queues whatever is still to be made of a video. A photo needs nothing. */
+/** Queues what is still to be made of a video, behind others' if its uploader has more waiting than they have. */
 export async function queueVideoJobs(
   tx: Write,
   video: MediaRow,
+  before?: MediaRow,
 ): Promise<void> {
   const { config, jobs } = tx.services;
-  if (!(await findFfmpeg(config.ffmpeg))) return;
-  for (const { job } of VIDEO_PRODUCTS.filter((product) =>
-    product.isWanted(video),
-  )) {
-    await jobs.enqueue(tx.db, job, { orgId: video.orgId, id: video.id });
+  const wanted = VIDEO_PRODUCTS.filter(
+    (product) =>
+      product.isWanted(video) && !(before && product.isWanted(before)),
+  );
+  if (wanted.length === 0 || !(await findFfmpeg(config.ffmpeg))) return;
+
+  const { orgId, id, uploadedBy } = video;
+  const { waiting } = await tx.db
+    .selectFrom('media')
+    .select(sql<number>`count(*)::int`.as('waiting'))
+    .where('orgId', '=', orgId)
+    .where('uploadedBy', '=', uploadedBy)
+    .where(sql<boolean>`("needsCopy" or "needsSmall")`)
+    .executeTakeFirstOrThrow();
+  const place = { group: { id: uploadedBy }, priority: -waiting };
+  for (const { job } of wanted) {
+    await jobs.enqueue(tx.db, job, { orgId, id }, place);
     tx.afterCommit(() => jobs.wake(job));
   }
 }
 
-/** Catches up on what arrived without ffmpeg, or came from a backup. A job that is queued twice is harmless. */
-export async function queueEarlierVideos(services: Services): Promise<void> {
-  const videos = await services.database.system
+/** Catches up on what arrived without ffmpeg, or came from a backup or an earlier release. A job that is queued twice is harmless. */
+export async function queueEarlierVideos({
+  database,
+  jobs,
+}: Services): Promise<void> {
+  const videos = await database.system
     .selectFrom('media')
     .selectAll()
-    .where(sql<boolean>`"needsCopy" or "thumbnailKey" is null`)
+    .where(
+      sql<boolean>`"needsCopy" or "needsSmall" or ("thumbnailKey" is null and kind = 'video')`,
+    )
+    .orderBy('createdAt', 'desc')
     .execute();
-  for (const video of videos) {
-    await transact(scopeOf(services, video.orgId), (tx) =>
-      queueVideoJobs(tx, video),
-    );
+  for (const { job, isWanted } of VIDEO_PRODUCTS) {
+    const orders = videos
+      .filter(isWanted)
+      .map(({ orgId, id }) => ({ data: { orgId, id }, ...CATCHING_UP }));
+    while (orders.length > 0) {
+      const batch = orders.splice(0, ORDERS_AT_ONCE);
+      await jobs.enqueueMany(database.system, job, batch);
+    }
+    jobs.wake(job);
   }
 }
 
@@ -127,27 +94,34 @@ export async function makeVideoProduct(
   if (!video || !product.isWanted(video)) return;
 
   await withScratch(config, async (folder) => {
-    const task = {
-      source: join(folder, 'source'),
-      target: join(folder, 'target'),
-      signal,
-    };
-    const stored = await storage.read(video.fileKey);
-    if (!stored)
-      throw new Error(`The file ${video.fileKey} is missing from the store`);
-    await pipeline(stored.body, createWriteStream(task.source), { signal });
+    const [path, target] = [join(folder, 'source'), join(folder, 'target')];
+    const key = video.copyKey ?? video.fileKey;
+    const stored = await storage.read(key);
+    if (!stored) throw new Error(`The file ${key} is missing from the store`);
+    await pipeline(stored.body, createWriteStream(path), { signal });
 
     await withNewFiles(scope, async (keep, discard) => {
-      const columns = await product
-        .make(ffmpeg, task, video, keep)
-        .catch((error: unknown) => {
-          if (!blamesFile(error)) throw error;
-          log.warn(
-            { err: error, mediaId: id, job: product.job.name },
-            'ffmpeg cannot read this video',
-          );
-          return product.givenUp;
-        });
+      const options = { signal, inBackground: product.lane === 'slow' };
+      const make = async (): Promise<Partial<MediaRow>> => {
+        const source = await readHeader(ffmpeg, path, options);
+        if (!source) throw new UnreadableFile('It is in no known format');
+        const turn = {
+          personId: video.uploadedBy,
+          lane: product.lane,
+          megabytes: product.megabytes + megabytesToDecode(source),
+        };
+        return inTurn(turn, () =>
+          product.make({ ffmpeg, source, target, options, keep }, video),
+        );
+      };
+      const columns = await make().catch((error: unknown) => {
+        if (!(error instanceof UnreadableFile)) throw error;
+        log.warn(
+          { err: error, mediaId: id, job: product.job.name },
+          'ffmpeg cannot read this video',
+        );
+        return product.givenUp;
+      });
       if (!(await record(scope, video, product, columns))) await discard();
     });
   });
@@ -172,6 +146,7 @@ function record(
       .where('orgId', '=', orgId)
       .where('id', '=', id)
       .execute();
+    await queueVideoJobs(tx, { ...video, ...columns }, video);
     // Nobody did anything, so the idea keeps its place in the Feed.
     await updateIdea(tx, ideaId, await findPictureColumns(tx, ideaId));
     announce(tx, idea, changeOf(video));

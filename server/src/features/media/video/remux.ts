@@ -1,6 +1,8 @@
+// What a server without ffmpeg can do: copy a whole recording that needs no cutting.
 import { open, type FileHandle } from 'node:fs/promises';
 import {
   Conversion,
+  EncodedPacketSink,
   FilePathSource,
   Input,
   Logging,
@@ -15,106 +17,97 @@ import {
   WEBM,
   WebMOutputFormat,
   type InputAudioTrack,
+  type InputTrack,
   type InputVideoTrack,
   type OutputFormat,
 } from 'mediabunny';
 import { exceededMediaLimit, phrase, type Phrase } from '@frontline/core';
 import type { RefusalKey } from '@frontline/core/catalog';
-import { readPlayPlan } from './editList.ts';
-import { VIDEO_EDGE } from './ffmpeg.ts';
+import { FULL } from './copies.ts';
+import type { PreparedVideo } from './prepareVideo.ts';
+import type { Span } from './survey.ts';
 
 Logging.level = LogLevel.Silent;
 
-export interface VideoFacts {
-  width: number;
-  height: number;
-  durationSeconds: number;
-}
-
-export interface Playability {
-  /** In every browser and on every phone, as it is. */
-  playsEverywhere: boolean;
-  isHdr: boolean;
-}
-
-export type Remuxed =
-  | { refusal: Phrase<RefusalKey> }
-  /** Nothing was written, because of the named codec. */
-  | { facts: VideoFacts; unknownCodec: string }
-  | { facts: VideoFacts & Playability; extension: string };
-
-const DAMAGED = phrase('damaged_media', { kind: 'video' });
-const BUFFER_BYTES = 2 ** 20;
-
-/**
- * Copies a video's picture and sound, and nothing else, into a new file with
- * its index in front. A location, in a tag or in a track, stays behind.
- */
-export async function remux(task: {
+export interface RemuxTask {
   source: string;
   target: string;
-}): Promise<Remuxed> {
+  span: Span;
+  sizeBytes: number;
+}
+
+export type Remuxed = PreparedVideo | { refusal: Phrase<RefusalKey> };
+
+const NEEDS_FFMPEG = { refusal: phrase('unsupported_media.needsFfmpeg') };
+const BUFFER_BYTES = 2 ** 20;
+/** An encoder's lead-in, or a frame or two. That is no trim. */
+const SLACK_SECONDS = 0.15;
+
+/** Copies picture and sound, and nothing else, into a new file with its index in front. */
+export async function remux(task: RemuxTask): Promise<Remuxed> {
   try {
-    return await copyTracks(task.source, task.target);
+    return await copyTracks(task);
   } catch (error) {
     // A failed system call is the machine's fault. Anything else is the file's.
     if (error instanceof Error && 'syscall' in error) throw error;
-    return { refusal: DAMAGED };
+    return NEEDS_FFMPEG;
   }
 }
 
-async function playability(
-  picture: InputVideoTrack,
-  sound: InputAudioTrack | null,
-): Promise<Playability> {
-  const isHdr = ['pq', 'hlg'].includes(
-    (await picture.getColorSpace()).transfer ?? '',
-  );
-  // H.264's Baseline, Main and High profiles: eight bits, 4:2:0.
-  const isPlainH264 = /^avc1\.(42|4d|64)/i.test(
-    (await picture.getCodecParameterString()) ?? '',
-  );
-  const longEdge = Math.max(
-    await picture.getCodedWidth(),
-    await picture.getCodedHeight(),
-  );
-  const isAacOrSilent = !sound || (await sound.getCodec()) === 'aac';
-  return {
-    playsEverywhere:
-      isPlainH264 && isAacOrSilent && !isHdr && longEdge <= VIDEO_EDGE,
-    isHdr,
+/** mediabunny reads where an MP4 track stops playing, but has no public way to ask. A test holds it to these names. */
+interface Mp4Track {
+  _backing: {
+    internalTrack: {
+      durationInMovieTimescale?: number;
+      demuxer: { movieTimescale: number; isFragmented: boolean };
+    };
   };
 }
 
-async function copyTracks(source: string, target: string): Promise<Remuxed> {
+/** Whether the file holds a part of the track that its edit list does not play. */
+async function isTrimmed(track: InputTrack): Promise<boolean> {
+  const { durationInMovieTimescale: ticks, demuxer } = (
+    track as unknown as Mp4Track
+  )._backing.internalTrack;
+  const playsUntil =
+    ticks && !demuxer.isFragmented ? ticks / demuxer.movieTimescale : Infinity;
+  return (
+    (await track.getFirstTimestamp()) < -SLACK_SECONDS ||
+    (await track.computeDuration()) > playsUntil + SLACK_SECONDS
+  );
+}
+
+/** Each track's number of packets, and the size of its first. Losing a picture shows in these. */
+async function outline(tracks: InputTrack[]): Promise<number[]> {
+  const figures: number[] = [];
+  for (const track of tracks) {
+    const first = await new EncodedPacketSink(track).getFirstPacket();
+    const { packetCount } = await track.computePacketStats();
+    figures.push(packetCount, first?.byteLength ?? 0);
+  }
+  return figures;
+}
+
+async function copyTracks(task: RemuxTask): Promise<Remuxed> {
+  const { source, target, span, sizeBytes } = task;
   using input = openVideo(source);
   const { picture, sound } = await mainTracks(input);
-  if (!picture) return { refusal: phrase('unsupported_media.noPicture') };
-  const tracks = sound ? [picture, sound] : [picture];
-
-  const isMatroska = [WEBM, MATROSKA].includes(await input.getFormat());
-  const plan = isMatroska ? undefined : await readPlayPlan(source);
-  if (plan?.isCutShort) return { refusal: DAMAGED };
-  if (plan?.isSpliced) return { refusal: phrase('unsupported_media.spliced') };
-
+  const tracks = [picture, sound].filter((track) => track !== null);
   const start = Math.max(0, await input.getFirstTimestamp(tracks));
-  const end = Math.min(
-    await input.computeDuration(tracks),
-    plan?.end ?? Infinity,
-  );
+  const seconds = (await input.computeDuration(tracks)) - start;
+  const isCut = span.start > 0 || span.end < seconds - SLACK_SECONDS;
+  if (isCut || (await Promise.all(tracks.map(isTrimmed))).includes(true))
+    return NEEDS_FFMPEG;
+
   const facts = {
-    width: await picture.getDisplayWidth(),
-    height: await picture.getDisplayHeight(),
-    durationSeconds: Math.round((end - start) * 1000) / 1000,
-  };
-  if (!(facts.durationSeconds > 0 && facts.width > 0 && facts.height > 0)) {
-    return { refusal: DAMAGED };
-  }
-  const refusal = exceededMediaLimit({
-    kind: 'video',
-    durationSeconds: facts.durationSeconds,
-    pixels: facts.width * facts.height,
-  });
+    kind: picture ? 'video' : 'audio',
+    width: (await picture?.getDisplayWidth()) ?? 0,
+    height: (await picture?.getDisplayHeight()) ?? 0,
+    durationSeconds: Math.round(seconds * 1000) / 1000,
+  } as const;
+  if (!(facts.durationSeconds > 0)) return NEEDS_FFMPEG;
+  const pixels = facts.width * facts.height;
+  const refusal = exceededMediaLimit({ ...facts, sizeBytes, pixels });
   if (refusal) return { refusal };
 
   // An estimate of the index's size can fall short when the frame rate varies.
@@ -125,31 +118,43 @@ async function copyTracks(source: string, target: string): Promise<Remuxed> {
             (await track.computePacketStats()).packetCount + 1,
         }
       : { discard: true };
-  const format = await containerFor(picture, sound, isMatroska);
+  const format = await containerFor(input, tracks);
   await using file = await open(target, 'w');
   const conversion = await Conversion.init({
     input,
     output: new Output({ format, target: fileTarget(file) }),
     video: counted,
     audio: counted,
-    trim: { start, end: plan?.end },
+    trim: { start },
     copy: { mode: 'forced', shiftTolerance: Infinity },
     tags: {},
   });
-  // Left alone, a conversion goes ahead without the tracks that it cannot carry.
-  const lost = conversion.discardedTracks.find(
-    ({ reason }) => reason !== 'discarded_by_user',
-  );
-  if (lost)
-    return {
-      facts,
-      unknownCodec: String(await lost.track.getInternalCodecId()),
-    };
-
   await conversion.execute();
+
+  // Left alone, a conversion goes ahead without what it cannot carry.
+  using copy = openVideo(target);
+  const got = await outline(await copy.getTracks());
+  const wanted = await outline(tracks);
+  if (wanted.some((figure, at) => !((got[at] ?? 0) >= 0.8 * figure)))
+    return NEEDS_FFMPEG;
+
+  const { transfer = '' } = (await picture?.getColorSpace()) ?? {};
+  const isHdr = ['pq', 'hlg'].includes(transfer ?? '');
+  const mimeType = await copy.getMimeType();
+  // H.264's Baseline, Main and High profiles, and AAC.
+  const playsEverywhere =
+    /codecs="((avc1\.(42|4d|64)\w+|mp4a\.40\.\d+)(, )?)+"/i.test(mimeType) &&
+    !isHdr &&
+    Math.max(facts.width, facts.height) <= FULL.longEdge;
+  const extension = format.fileExtension.slice(1);
+  const stats = await picture?.computePacketStats();
   return {
-    facts: { ...facts, ...(await playability(picture, sound)) },
-    extension: format.fileExtension.slice(1),
+    ...facts,
+    path: target,
+    extension: !picture && extension === 'mp4' ? 'm4a' : extension,
+    frameRate: stats ? Math.round(stats.averagePacketRate * 100) / 100 : null,
+    isHdr,
+    mimeType: playsEverywhere ? null : mimeType,
   };
 }
 
@@ -176,14 +181,11 @@ async function mainTracks(
 }
 
 async function containerFor(
-  picture: InputVideoTrack,
-  sound: InputAudioTrack | null,
-  isMatroska: boolean,
+  input: Input,
+  tracks: InputTrack[],
 ): Promise<OutputFormat> {
-  const codecs = await Promise.all([
-    picture.getCodec(),
-    ...(sound ? [sound.getCodec()] : []),
-  ]);
+  const codecs = await Promise.all(tracks.map((track) => track.getCodec()));
+  const isMatroska = [WEBM, MATROSKA].includes(await input.getFormat());
   const webm = new WebMOutputFormat();
   if (
     isMatroska &&

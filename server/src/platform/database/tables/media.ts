@@ -40,13 +40,11 @@ export interface MediaTables {
     isHdr: Generated<boolean>;
     needsCopy: Generated<boolean>;
     needsSmall: Generated<boolean>;
-    /** It was on a step when a confirm that still stands was given. */
-    isConfirmed: Generated<boolean>;
     caption: string | null;
     uploadedBy: string;
     createdAt: string;
   };
-  /** A resumable upload that is not attached yet. Its id will be its file's. */
+  /** A resumable upload. Its id is its file's. */
   uploads: {
     orgId: string;
     id: string;
@@ -55,6 +53,9 @@ export interface MediaTables {
     metadata: ColumnType<UploadMetadata, string, string>;
     sizeBytes: number;
     receivedBytes: Generated<number>;
+    partCount: Generated<number>;
+    /** It was attached or refused, and has no parts any more. */
+    isFinished: Generated<boolean>;
     /** Why its content was refused, for a client that missed the reply. */
     refusal: ColumnType<Phrase<RefusalKey> | null, never, string>;
     lockedBy: string | null;
