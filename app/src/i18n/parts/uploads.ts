@@ -11,6 +11,7 @@ export const uploads = {
     rejected_one: '1 place is taken by a file of an earlier attempt.',
     rejected_other: '{{count}} places are taken by files of earlier attempts.',
     stepFull: 'A step holds {{max}} files. Remove one to add another.',
+    camera: { ghostAfter: 'Show “after”' },
     kinds: { audio: 'Voice note' },
     sources: { voice: 'Record a voice note' },
     review: { audio: 'Use voice note', part: 'Use this part' },

@@ -34,6 +34,7 @@ type Props = Pick<ViewfinderProps, 'mode' | 'facing' | 'onBlocked'> & {
   /** Is given what the system's Back should do. */
   back: Ref<() => void>;
   beforePhotoUri?: string;
+  ghostLabel?: string;
   /** Without it the camera takes photos only. */
   onModeChange?: (mode: CameraMode) => void;
   onFlip: () => void;
@@ -46,6 +47,7 @@ export function Camera({
   facing,
   back,
   beforePhotoUri,
+  ghostLabel,
   onModeChange,
   onFlip,
   onShot,
@@ -102,7 +104,7 @@ export function Camera({
           <PillButton
             role="switch"
             icon="layers"
-            label={t('media.camera.ghost')}
+            label={ghostLabel ?? t('media.camera.ghost')}
             selected={showsBeforePhoto}
             onPress={() => setShowsBeforePhoto(!showsBeforePhoto)}
           />

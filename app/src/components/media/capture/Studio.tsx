@@ -31,6 +31,7 @@ type Props = {
   back: Ref<() => void>;
   accepts: Accepts;
   beforePhotoUri?: string;
+  ghostLabel?: string;
   /** About files that were picked with these and turned down. */
   notice?: string;
   onUse: (media: CaptionedMedia) => Promise<unknown>;
@@ -44,6 +45,7 @@ export function Studio({
   back,
   accepts,
   beforePhotoUri,
+  ghostLabel,
   notice,
   onUse,
   onBlocked,
@@ -131,7 +133,7 @@ export function Studio({
       return <Recorder back={stageBack} {...{ onShot, onBlocked, onClose }} />;
     return (
       <Camera
-        {...{ mode, facing, beforePhotoUri, onBlocked, onClose }}
+        {...{ mode, facing, beforePhotoUri, ghostLabel, onBlocked, onClose }}
         back={stageBack}
         onModeChange={isPhotosOnly(accepts) ? undefined : setMode}
         onFlip={() => setFacing(facing === 'back' ? 'front' : 'back')}

@@ -29,6 +29,8 @@ export type CaptureRequest = {
   room: number;
   /** The "before" photo, to line the camera up with. */
   beforePhotoUri?: string;
+  /** Names its switch, where that photo is not the idea's Before. */
+  ghostLabel?: string;
   /** Takes over the file. If it rejects, the message shows and the person can try again. */
   onUse: (media: CaptionedMedia) => Promise<unknown>;
   /** The app is behind the system's library, or is back. */
@@ -157,6 +159,7 @@ export function useCapture(): Capture {
         back={back}
         accepts={request.accepts}
         beforePhotoUri={request.beforePhotoUri}
+        ghostLabel={request.ghostLabel}
         notice={refusal}
         onUse={request.onUse}
         onBlocked={(reason) => setProgress({ request, obstacle: reason })}

@@ -22,7 +22,7 @@ type Props = Holder & {
   media?: Media[];
   canAdd?: boolean;
   photosOnly?: boolean;
-  /** Shows faintly over the camera, to line the new photo up with. */
+  /** The idea's After, shown faintly over the camera to line the new photo up with. */
   ghostUri?: string;
   addLabel?: string;
   /** A row of the caller's, below the files, that takes a small button in place of the wide one. */
@@ -59,6 +59,7 @@ export function Attachments({
       purpose: 'attachment',
       accepts: photosOnly ? 'photos' : 'all',
       beforePhotoUri: ghostUri,
+      ghostLabel: t('media.camera.ghostAfter'),
     });
 
   return (
