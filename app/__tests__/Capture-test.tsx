@@ -3,7 +3,6 @@ import {
   screen,
   userEvent,
   waitFor,
-  within,
 } from '@testing-library/react-native';
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
@@ -263,8 +262,8 @@ test('sends the blurred picture at full size in place of the photo, and shows it
   await screen.findByText('Discard your marks?');
   await press('Cancel');
   await press('Done');
-  const layers = await waitFor(() =>
-    within(fullSize()).getAllByLabelText('', hidden),
+  const layers = (await waitFor(fullSize)).queryAll(
+    ({ props }) => props.onLoad,
   );
   expect(layers).toHaveLength(2);
   for (const layer of layers) {

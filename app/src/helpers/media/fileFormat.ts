@@ -17,18 +17,18 @@ const FORMATS: [RegExp, FileFormat][] = [
     /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP)/s,
     { kind: 'photo', isUniversal: true },
   ],
-  // HEIC and AVIF; then TIFF, BMP, JPEG 2000, JPEG XL and Netpbm.
+  // HEIC and AVIF; then TIFF, BMP, JPEG 2000 and Netpbm.
   [/^.{4}ftyp(hei[cxms]|hev[cxms]|m[is]f1|avi[fs])/s, { kind: 'photo' }],
-  [
-    /^(II[*+]\0|MM\0[*+]|BM.{4}\0{4}|.{4}(jP {2}|JXL )|\xff\n|P[1-7]\s)/s,
-    { kind: 'photo' },
-  ],
+  [/^(II[*+]\0|MM\0[*+]|BM.{4}\0{4}|.{4}jP {2}|P[1-7]\s)/s, { kind: 'photo' }],
   [/^.{4}(ftyp|moov|mdat|wide|free|skip)/s, { kind: 'video', hasBoxes: true }],
-  // WebM and Matroska, AVI, WMV, FLV, Ogg and MXF.
-  [/^(.E\xdf\xa3|RIFF.{4}AVI|0&\xb2u|FLV|OggS|.{2}\+4)/s, { kind: 'video' }],
-  // MPEG's transport stream, with a camcorder's four more bytes or without; its program stream; DV.
+  // WebM and Matroska, AVI, WMV, FLV, Dahua's recorders, Ogg and MXF.
   [
-    /^((G.{187}){3}|(.{4}G.{187}){3}|\0\0.[\xb3\xba]|.{3}[?\xbf].{76}\?)/s,
+    /^(.E\xdf\xa3|RIFF.{4}AVI|0&\xb2u|FLV|DHAV|OggS|.{2}\+4)/s,
+    { kind: 'video' },
+  ],
+  // MPEG's transport stream, with a camcorder's four more bytes or without; its program stream and bare H.264; DV.
+  [
+    /^((G.{187}){3}|(.{4}G.{187}){3}|\0{2,3}\x01|.{3}[?\xbf].{76}\?)/s,
     { kind: 'video' },
   ],
 ];

@@ -58,8 +58,7 @@ export const uploads = {
     },
     markup: {
       tools: { blur: 'Blur' },
-      blurHint:
-        'Drag over a face or a paper. Nobody will see what is under it.',
+      blurHint: 'Drag over a face or a paper to hide it.',
     },
     order: {
       open: 'Reorder',

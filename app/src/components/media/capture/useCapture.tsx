@@ -118,7 +118,8 @@ export function useCapture(): Capture {
     openSource,
     takeFiles,
     purpose: progress?.request.purpose,
-    refusal: progress?.refusal,
+    // The review says it first.
+    refusal: progress?.studio ? undefined : progress?.refusal,
   };
   if (!progress) return { ...actions, notes: null, overlay: null };
 
