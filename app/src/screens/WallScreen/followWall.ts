@@ -23,16 +23,22 @@ export function followWall(
   signal: AbortSignal,
 ): void {
   let state: WallState = { status: 'connecting' };
+  let failedLoads = 0;
+  let retry: ReturnType<typeof setTimeout> | undefined;
 
   async function load() {
+    clearTimeout(retry);
     try {
       const board = await fetchWallBoard(wall, signal);
       state = { status: 'live', board, heardAt: new Date().toISOString() };
+      failedLoads = 0;
     } catch (error) {
       if (toApiError(error).code === 'unauthenticated')
         state = { status: 'dark' };
       else if (state.status === 'live')
         state = { ...state, status: 'outOfDate' };
+      if (state.status !== 'dark')
+        retry = setTimeout(refresh, backoffMs(failedLoads++));
     }
     if (!signal.aborted) onState(state);
   }
