@@ -74,7 +74,7 @@ test('at 200% text the stepper, the tabs and Impact neither collide nor break wo
     }
   }
 
-  await expectWhole('idea', [stepper, page.getByRole('tablist')]);
+  await expectWhole('idea', [stepper, page.getByRole('tablist', { name: 'Parts of this idea' })]);
   await page.goto('/app/impact');
   await expect(page.getByText('Return on investment')).toBeVisible();
   await expectWhole('impact', [
