@@ -38,9 +38,9 @@ async function timeCycle(page: Page, tile: Locator, from: number, to: number) {
   await tile.click();
   await button(page, 'Time this video').click();
   await stepOn(page, from);
-  await button(page, 'Mark start').click();
+  await button(page, /^Mark start/).click();
   await stepOn(page, to - from);
-  await button(page, 'Mark end').click();
+  await button(page, /^Mark end/).click();
 }
 
 test('a before and an after video are timed, and a verifier sees those stretches', async ({

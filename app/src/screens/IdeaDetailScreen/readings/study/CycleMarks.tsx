@@ -135,7 +135,6 @@ function MarkButton({
 }: MarkProps): ReactElement {
   return (
     <Touchable
-      aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.mark, isNext && styles.next, disabled && styles.disabled]}
