@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { noteActivity } from '../helpers/activity';
 import { isShielded } from './tapShield';
 
 type Props = { children: ReactNode };
@@ -12,7 +13,11 @@ export function InputRoot({ children }: Props): ReactElement {
     <GestureHandlerRootView>
       <KeyboardProvider>
         {/* Every touch passes here first, also one inside an overlay. */}
-        <View onStartShouldSetResponderCapture={isShielded} style={styles.fill}>
+        <View
+          onStartShouldSetResponderCapture={isShielded}
+          onTouchStart={noteActivity}
+          style={styles.fill}
+        >
           {children}
         </View>
       </KeyboardProvider>

@@ -6,6 +6,7 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { noteActivity } from '../helpers/activity';
 import { colors, sizes, spacing, typography } from '../theme';
 import { Field, inputBox, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -56,6 +57,8 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.placeholder}
+          // The keys of a phone's keyboard are no touches of the app's.
+          onChange={noteActivity}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

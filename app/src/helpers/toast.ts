@@ -20,3 +20,7 @@ export function showToast(
   });
   announce(message);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

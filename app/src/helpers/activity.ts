@@ -1,0 +1,26 @@
+/** Whether someone is using the app, which keeps a shared device from locking. */
+const listeners = new Set<() => void>();
+let holds = 0;
+
+export function noteActivity(): void {
+  for (const listener of listeners) listener();
+}
+
+export function onActivity(listener: () => void, signal: AbortSignal): void {
+  listeners.add(listener);
+  signal.addEventListener('abort', () => listeners.delete(listener));
+}
+
+/** For work that needs no touches, such as filming. It lasts until the returned function is called. */
+export function holdUnlocked(): () => void {
+  holds += 1;
+  return () => {
+    // While the hold still counts, so that the idle time starts from here.
+    noteActivity();
+    holds -= 1;
+  };
+}
+
+export function isHeldUnlocked(): boolean {
+  return holds > 0;
+}
