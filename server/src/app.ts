@@ -27,6 +27,7 @@ import { boardsRoutes } from './features/boards/routes.ts';
 import { getIdea } from './features/views/detail.ts';
 import { openIdeasRoutes } from './features/views/openIdeas.ts';
 import { setupRoutes } from './features/views/setup.ts';
+import { teamFiguresRoutes } from './features/views/teamFigures.ts';
 import { viewsRoutes } from './features/views/routes.ts';
 import { startJobs } from './jobs.ts';
 import { type Api, OK } from './platform/http/api.ts';
@@ -46,6 +47,7 @@ const FEATURES: ((app: Api) => void | Promise<void>)[] = [
   viewsRoutes,
   openIdeasRoutes,
   setupRoutes,
+  teamFiguresRoutes,
   exportsRoutes,
   (app) => cycleRoutes(app, getIdea),
   pointsRoutes,

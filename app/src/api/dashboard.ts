@@ -1,11 +1,25 @@
-import type { Dashboard, DashboardQuery } from '@frontline/core';
+import type {
+  Dashboard,
+  DashboardQuery,
+  Page,
+  TeamFigures,
+} from '@frontline/core';
+import { timeZone } from '../helpers/format';
 import { baseApi } from './baseApi';
 
-export const { useGetDashboardQuery } = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    getDashboard: build.query<Dashboard, DashboardQuery>({
-      query: (params) => ({ url: '/dashboard', params }),
-      providesTags: ['Dashboard'],
+export const { useGetDashboardQuery, useGetTeamFiguresQuery } =
+  baseApi.injectEndpoints({
+    endpoints: (build) => ({
+      getDashboard: build.query<Dashboard, DashboardQuery>({
+        query: (params) => ({
+          url: '/dashboard',
+          params: { ...params, timeZone },
+        }),
+        providesTags: ['Dashboard'],
+      }),
+      getTeamFigures: build.query<Page<TeamFigures>, DashboardQuery>({
+        query: (params) => ({ url: '/dashboard/teams', params }),
+        providesTags: ['Dashboard', 'People'],
+      }),
     }),
-  }),
-});
+  });

@@ -21,6 +21,8 @@ type Props = {
   scroll?: boolean;
   /** The main action. It stays in view, above the keyboard. */
   footer?: ReactNode;
+  /** For figures and tables, which use a wide window's width. */
+  fullWidth?: boolean;
   scrollRef?: Ref<ScrollRef>;
   children: ReactNode;
 };
@@ -29,6 +31,7 @@ type Props = {
 export function Screen({
   scroll = true,
   footer,
+  fullWidth,
   scrollRef,
   children,
 }: Props): ReactElement {
@@ -45,7 +48,10 @@ export function Screen({
           ref={scrollRef}
           clearance={footer ? footerHeight + sizes.touch : sizes.belowField}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            fullWidth && styles.fullWidth,
+          ]}
         >
           {children}
           {!footer && <View style={clearOfHomeBar} />}
@@ -79,6 +85,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.lg,
   },
+  fullWidth: { maxWidth: '100%' },
   footer: {
     borderTopWidth: 1,
     borderTopColor: colors.border,

@@ -1058,6 +1058,27 @@ export const en = {
     byStep: 'Ideas by step',
     byStepHint: 'Today, whatever the period',
     stepCount: '{{step}}: {{count}}',
+    byTeam: 'By team',
+    byTeamHint:
+      'Someone took part if they voted, or are on an idea that was submitted or changed step.',
+    team: 'Team',
+    teamPeople_one: '{{count}} person',
+    teamPeople_other: '{{count, number}} people',
+    teamColumns: {
+      participation: 'Took part',
+      ideasPerPerson: 'Ideas per person',
+      medianDaysToDone: 'Median days to done',
+      stalledCount: 'Standing still',
+    },
+    print: 'Print',
+    closePage: 'Back to the figures',
+    pageTitle: 'Impact at {{organization}}',
+    pageScope: '{{team}} · {{count}} days to {{date}}',
+    pageHeld: 'Savings that held',
+    moreTeams_one:
+      '{{count}} smaller team is left out. Choose it to print its own page.',
+    moreTeams_other:
+      '{{count}} smaller teams are left out. Choose one to print its own page.',
     trend: 'Trend',
     measures: {
       completedCount: 'Ideas completed',

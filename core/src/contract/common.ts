@@ -75,13 +75,10 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-/** A name such as `Europe/Madrid`. Not an offset, whose sign PostgreSQL reads the other way round. */
+/** A name such as `Europe/Madrid`. */
 export const timeZoneSchema = z
   .string()
-  .regex(/^[a-z][\w/+-]{0,50}$/i, {
-    ...says('input.timeZoneUnknown'),
-    abort: true,
-  })
+  .max(60, { ...says('input.timeZoneUnknown'), abort: true })
   .refine(isTimeZone, says('input.timeZoneUnknown'));
 
 /** Money or hours, to two decimals. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { STEPS } from '../rules/cycle.ts';
 import { says } from '../words/issues.ts';
-import { idSchema, timeSchema } from './common.ts';
+import { idSchema, timeSchema, timeZoneSchema } from './common.ts';
 
 export const DASHBOARD_PERIODS = [30, 90, 365] as const;
 
@@ -12,6 +12,8 @@ export const dashboardQuerySchema = z.object({
     .number<number>()
     .pipe(z.literal(DASHBOARD_PERIODS, says('input.unknownPeriod')))
     .default(30),
+  /** Whose days the trend is cut by. Left out, it is UTC. */
+  timeZone: timeZoneSchema.optional(),
 });
 export type DashboardQuery = z.infer<typeof dashboardQuerySchema>;
 
@@ -45,3 +47,20 @@ export const dashboardSchema = z.object({
   ),
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;
+
+/** An item of GET /dashboard/teams, which takes the dashboard's `days` and `teamId`, and lists teams by name. */
+export const teamFiguresSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  /** Its active members today. */
+  peopleCount: z.int(),
+  /** The share of them who voted, or are on an idea that was submitted or changed step, in the period. Null for an empty team. */
+  participation: z.number().nullable(),
+  /** The team's ideas submitted in the period, for each member. */
+  ideasPerPerson: z.number().nullable(),
+  /** From submitted to done, for those done in the period. */
+  medianDaysToDone: z.number().nullable(),
+  /** Today, whatever the period. */
+  stalledCount: z.int(),
+});
+export type TeamFigures = z.infer<typeof teamFiguresSchema>;

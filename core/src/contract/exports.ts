@@ -5,11 +5,16 @@ import { calendarDateSchema, timeZoneSchema } from './common.ts';
 export const EXPORT_KINDS = ['orders', 'ideas', 'people'] as const;
 export type ExportKind = (typeof EXPORT_KINDS)[number];
 
+const daySchema = calendarDateSchema.refine(
+  (day) => day < '3000',
+  says('input.dateMalformed'),
+);
+
 /** GET /admin/exports/orders.csv, ideas.csv and people.csv. Both days are included, and one that is left out sets no bound. */
 export const exportQuerySchema = z
   .object({
-    from: calendarDateSchema.optional(),
-    to: calendarDateSchema.optional(),
+    from: daySchema.optional(),
+    to: daySchema.optional(),
     timeZone: timeZoneSchema.default('UTC'),
     /** With a comma, cells are parted by semicolons, as spreadsheets expect there. */
     decimal: z.enum(['.', ',']).default('.'),

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useRuler } from '../../components/useRuler';
 import { formatMoney, formatNumber, formatPercent } from '../../helpers/format';
 import { colors, spacing } from '../../theme';
+import { formatRating } from './formatRating';
 import { styles } from './styles';
 
 const NARROWEST_TILE = 104;
@@ -21,16 +22,10 @@ export function Figures({ dashboard, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const { roi, totalHours, hourlyCost, currency, missingFiguresCount } =
     dashboard;
-  const rating = (mean: number | null) =>
-    mean === null
-      ? '–'
-      : t('impact.rating', {
-          rating: formatNumber(Math.round(mean * 10) / 10),
-        });
   const tiles = [
     [t('impact.completed'), formatNumber(dashboard.completedCount)],
-    [t('impact.morale'), rating(dashboard.averageMorale)],
-    [t('impact.customer'), rating(dashboard.averageCustomer)],
+    [t('impact.morale'), formatRating(dashboard.averageMorale)],
+    [t('impact.customer'), formatRating(dashboard.averageCustomer)],
   ] as const;
   const { ruler, widths } = useRuler(
     tiles.flatMap(([label]) => label.split(' ')),

@@ -3,6 +3,8 @@ import { colors, radii, spacing, tones } from '../../theme';
 
 export const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stack: { gap: spacing.lg },
+  sideBySide: { flexDirection: 'row' },
   grow: { flex: 1 },
   headline: {
     gap: spacing.sm,

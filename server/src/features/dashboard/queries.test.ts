@@ -95,3 +95,61 @@ test('totals follow the team, later corrections and archiving; missing figures c
     'The period is 30, 90 or 365 days',
   );
 });
+
+test.each(['America/Los_Angeles', 'Asia/Calcutta', 'UTC'])(
+  "the trend's spans are whole days in %s, and hold what was done in them",
+  async (timeZone) => {
+    const { manager, finish } = await plant();
+    const doneAt = [];
+    // Every few hours, so that some fall between the reader's midnight and UTC's.
+    for (let turn = 0; turn < 6; turn++) {
+      doneAt.push((await finish({ savingsEstimate: 1 })).completedAt);
+      server.clock.advance(4 * 60 * MINUTE_MS);
+    }
+    for (let day = 0; day < 6; day++) {
+      const { trend, completedCount } = await manager.get(
+        `/dashboard?timeZone=${timeZone}`,
+      );
+      expect(completedCount).toBe(6);
+      for (const { from, to, completedCount } of trend.slice(1)) {
+        expect(new Date(from).toLocaleTimeString('sv', { timeZone })).toBe(
+          '00:00:00',
+        );
+        expect(completedCount).toBe(
+          doneAt.filter((time) => time >= from && time < to).length,
+        );
+      }
+      server.clock.advance(DAY_MS);
+    }
+  },
+);
+
+test('by team: who took part, ideas per person, days to done and ideas standing still', async () => {
+  const { org, ana, manager, finish } = await plant();
+  await org.addTeam('Empty');
+  await ideaAt('relate', ana);
+  await ideaAt('draft', ana);
+  await finish({});
+  const figures = async (days) =>
+    (await manager.get(`/dashboard/teams?days=${days}`)).items;
+  const [{ peopleCount }] = await figures(30);
+  const general = {
+    name: 'General',
+    participation: 3 / peopleCount,
+    ideasPerPerson: 2 / peopleCount,
+    medianDaysToDone: expect.closeTo(0),
+  };
+  expect(await figures(30)).toMatchObject([{ ...general, stalledCount: 0 }]);
+
+  server.clock.advance(31 * DAY_MS);
+  expect(await figures(90)).toMatchObject([{ ...general, stalledCount: 1 }]);
+  expect(await figures(30)).toMatchObject([
+    {
+      participation: 0,
+      ideasPerPerson: 0,
+      medianDaysToDone: null,
+      stalledCount: 1,
+    },
+  ]);
+  expect((await ana.request('GET', '/dashboard/teams')).status).toBe(403);
+});

@@ -8,6 +8,7 @@ import {
 import { sql } from 'kysely';
 import { type Params, prepare } from '../../platform/database/prepare.ts';
 import type { Scope } from '../../platform/scope.ts';
+import { type Zone, zoneOf } from '../../platform/timeZones.ts';
 import { resolveTeams } from '../directory/teams.ts';
 import { ALL_TEAMS, IMPACT_SUMS } from './tallies.ts';
 
@@ -31,24 +32,31 @@ interface Filter {
   teamId: string;
 }
 
-// Whole days come from the running totals. The period starts within a day, whose ideas are read one by one.
+// The running totals are by UTC day. A day that a span starts in is read idea by idea instead.
 const selectSpans = prepare(
   (
     _db,
-    params: Params<Filter & { since: string; spanStarts: string[] }>,
+    params: Params<
+      Filter & { since: string; spanStarts: string[]; cutDays: string[] }
+    >,
   ) => sql<SpanTotals>`
-    select width_bucket(day, ${params.spanStarts}::date[]) - 1 as span, sum(count) as count, sum(savings) as savings,
+    select span - 1 as span, sum(count) as count, sum(savings) as savings,
       sum(hours) as hours, sum(morale) as morale, sum(customer) as customer, sum("missingFigures") as "missingFigures",
       sum("heldCount") as "heldCount", sum("slippedCount") as "slippedCount", sum("heldSavings") as "heldSavings"
     from (
-      select day, count, savings, hours, morale, customer, "missingFigures", "heldCount", "slippedCount", "heldSavings" from impact_days
+      select width_bucket(day::timestamptz, ${params.spanStarts}::timestamptz[]) as span,
+        count, savings, hours, morale, customer, "missingFigures", "heldCount", "slippedCount", "heldSavings"
+      from impact_days
       where "orgId" = ${params.orgId} and "teamId" = ${params.teamId} and day > ${params.since}::timestamptz::date
+        and day <> all(${params.cutDays}::date[])
       union all
-      select "listedAt"::date, ${IMPACT_SUMS}
-      from idea_index listed
-      join ideas on ideas."orgId" = listed."orgId" and ideas.id = listed."ideaId", (select 1 as sign) weight
-      where listed."orgId" = ${params.orgId} and listed.step = 'done' and ${params.teamId}::uuid in (listed."teamId", ${sql.lit(ALL_TEAMS)})
-        and "listedAt" >= ${params.since} and "listedAt" < (${params.since}::timestamptz::date + 1)::timestamptz
+      select width_bucket("listedAt", ${params.spanStarts}::timestamptz[]), ${IMPACT_SUMS}
+      from unnest(${params.cutDays}::date[]) cut(day), lateral (
+        select "listedAt", "ideaId" from idea_index
+        where "orgId" = ${params.orgId} and step = 'done' and ${params.teamId}::uuid in ("teamId", ${sql.lit(ALL_TEAMS)})
+          and "listedAt" >= greatest(cut.day::timestamptz, ${params.since}) and "listedAt" < (cut.day + 1)::timestamptz
+        offset 0) listed
+      join ideas on ideas."orgId" = ${params.orgId} and ideas.id = listed."ideaId", (select 1 as sign) weight
       group by 1
     ) days
     group by 1`,
@@ -69,31 +77,41 @@ const selectStanding = prepare((db, params: Params<Filter>) =>
     .where('id', '=', params.orgId),
 );
 
-/** The first span starts with the period, and the others at midnight UTC. */
-function spanStartsOf(since: number, days: DashboardQuery['days']): string[] {
+/** The first span starts with the period, and the others at the reader's midnight. */
+function spanStartsOf(
+  since: Date,
+  days: DashboardQuery['days'],
+  zone: Zone,
+): string[] {
   const spans = SPANS_IN_PERIOD[days];
-  const midnight = since - (since % DAY_MS);
+  const firstDay = zone.wallClock(since.getTime()).slice(0, 10);
   return Array.from({ length: spans }, (_, span) =>
-    new Date(
-      span === 0
-        ? since
-        : midnight + (Math.round((span * days) / spans) + 1) * DAY_MS,
-    ).toISOString(),
+    span === 0
+      ? since.toISOString()
+      : zone.startOfDay(firstDay, Math.round((span * days) / spans) + 1),
   );
 }
 
 export async function getDashboard(
   scope: Scope,
-  { teamId, days }: DashboardQuery,
+  { teamId, days, timeZone = 'UTC' }: DashboardQuery,
 ): Promise<Dashboard> {
   const { db, orgId, now } = scope;
   if (teamId) await resolveTeams(scope, [teamId]);
   const filter = { orgId, teamId: teamId || ALL_TEAMS };
   const since = new Date(now.getTime() - days * DAY_MS);
-  const spanStarts = spanStartsOf(since.getTime(), days);
+  const spanStarts = spanStartsOf(since, days, zoneOf(timeZone));
+  const cutDays = spanStarts
+    .filter((start, span) => span === 0 || Date.parse(start) % DAY_MS !== 0)
+    .map((start) => start.slice(0, 10));
   const [[standing], spans] = await Promise.all([
     selectStanding(db, filter),
-    selectSpans(db, { ...filter, since: since.toISOString(), spanStarts }),
+    selectSpans(db, {
+      ...filter,
+      since: since.toISOString(),
+      spanStarts,
+      cutDays,
+    }),
   ]);
   if (!standing) throw new Error('The caller has no organization');
 

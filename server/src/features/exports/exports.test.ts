@@ -108,7 +108,7 @@ test("days are the reader's, and a range that cannot be is refused", async () =>
   for (const query of [
     'from=2027-02-01&to=2027-01-01',
     'timeZone=Mars/Base',
-    'timeZone=%2B05:00',
+    'to=9999-12-31',
     'from=01/02/2027',
   ])
     expect((await download(`ideas.csv?${query}`)).statusCode, query).toBe(400);

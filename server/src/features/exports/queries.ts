@@ -2,6 +2,7 @@ import type { ExportKind, ExportQuery } from '@frontline/core';
 import type { ExportColumn } from '@frontline/core/catalog';
 import { type RawBuilder, sql } from 'kysely';
 import type { Scope } from '../../platform/scope.ts';
+import { type Zone, zoneOf } from '../../platform/timeZones.ts';
 
 export type Cell = string | number | null;
 type Fragment = RawBuilder<unknown>;
@@ -11,6 +12,8 @@ export interface Listing {
   table: 'redemptions' | 'ideas' | 'users';
   condition: Fragment;
   order: Fragment;
+  zone: Zone;
+  /** Those whose name ends in `At` are times. */
   columns: Partial<Record<ExportColumn, Fragment>>;
 }
 
@@ -27,26 +30,25 @@ export function listingOf(
   kind: ExportKind,
   { from, to, timeZone }: ExportQuery,
 ): Listing {
-  const midnight = (day: Fragment) =>
-    sql`(${day})::timestamp at time zone ${timeZone}`;
+  const zone = zoneOf(timeZone);
+  const start = from ? zone.startOfDay(from) : '-infinity';
+  const end = to ? zone.startOfDay(to, 1) : 'infinity';
   const inRange = (time: Fragment) =>
-    sql`(${time} >= ${midnight(sql`${from ?? '-infinity'}::date`)} and ${time} < ${midnight(sql`${to ?? 'infinity'}::date + 1`)})`;
-  const localTime = (column: string) =>
-    sql`to_char(${own(column)} at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI')`;
+    sql`(${time} >= ${start} and ${time} < ${end})`;
   const points = (condition: Fragment) =>
     sql`(select coalesce(sum(amount), 0) from point_entries
       where "orgId" = item."orgId" and "userId" = item.id and ${inRange(sql`"createdAt"`)} and ${condition})`;
   // By the day it was settled, so that payroll meets each fulfilled order in exactly one month.
   const orderTime = sql`coalesce(item."settledAt", item."createdAt")`;
 
-  const listings: Record<ExportKind, Listing> = {
+  const listings: Record<ExportKind, Omit<Listing, 'zone'>> = {
     orders: {
       table: 'redemptions',
       condition: inRange(orderTime),
       order: orderTime,
       columns: {
-        orderedAt: localTime('createdAt'),
-        settledAt: localTime('settledAt'),
+        orderedAt: own('createdAt'),
+        settledAt: own('settledAt'),
         status: own('status'),
         employeeNumber: ofPerson('userId', 'employeeNumber'),
         name: ofPerson('userId', 'displayName'),
@@ -71,8 +73,8 @@ export function listingOf(
         author: ofPerson('authorId', 'displayName'),
         employeeNumber: ofPerson('authorId', 'employeeNumber'),
         collaborators: sql`(select string_agg("displayName", ', ' order by "searchName") from users where "orgId" = item."orgId" and id = any(item."collaboratorIds"))`,
-        submittedAt: localTime('submittedAt'),
-        completedAt: localTime('completedAt'),
+        submittedAt: own('submittedAt'),
+        completedAt: own('completedAt'),
         problem: own('relateText'),
         trial: own('experimentText'),
         result: own('verifyResult'),
@@ -107,7 +109,7 @@ export function listingOf(
       },
     },
   };
-  return listings[kind];
+  return { ...listings[kind], zone };
 }
 
 export async function listIds(
@@ -124,7 +126,7 @@ export async function listIds(
 /** In batches, so that a slow download holds neither a connection nor the whole table. */
 export async function* readRows(
   { db, orgId }: Scope,
-  { table, columns }: Listing,
+  { table, columns, zone }: Listing,
   ids: string[],
 ): AsyncGenerator<Cell[]> {
   const selected = Object.entries(columns).map(([name, value]) =>
@@ -136,6 +138,12 @@ export async function* readRows(
       from unnest(${ids.slice(start, start + BATCH)}::uuid[]) with ordinality wanted(item_id, place),
         lateral (select * from ${sql.table(table)} where "orgId" = ${orgId} and id = item_id offset 0) item
       order by place`.execute(db);
-    yield* rows.map((row) => Object.values(row));
+    yield* rows.map((row) =>
+      Object.entries(row).map(([name, cell]) =>
+        name.endsWith('At') && typeof cell === 'string'
+          ? zone.wallClock(Date.parse(cell))
+          : cell,
+      ),
+    );
   }
 }
