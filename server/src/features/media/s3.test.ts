@@ -23,7 +23,7 @@ test('on an S3 store a video is converted and served by range, and an outage giv
   await upload(
     ana,
     id,
-    await sampleVideo({ sound: '-c:a pcm_s16le', container: 'mov' }),
+    await sampleVideo({ picture: '-c:v libx264 -pix_fmt yuv444p' }),
   );
   await expect
     .poll(media, { timeout: 90_000 })

@@ -55,7 +55,13 @@ function decodedBytes(facts: Metadata): number {
     case 'png':
       return isProgressive ? whole + rows : rows;
     case 'heif':
-      return pixels * (sampleBytes === 1 ? 12 : 16);
+      // Measured for each decoder.
+      return (
+        pixels *
+        (facts.compression === 'hevc'
+          ? 8 + 4 * sampleBytes
+          : 8 + 9 * sampleBytes)
+      );
     default:
       return 2 * whole;
   }
