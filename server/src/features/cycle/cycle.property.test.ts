@@ -19,6 +19,8 @@ import { startTestServer } from '../../../test/server.ts';
 import { mediaClient } from '../../../test/uploads.ts';
 
 const server = await startTestServer();
+// Links to files change at midnight, so the test starts just after one.
+server.clock.advance(DAY_MS - (Date.now() % DAY_MS));
 const { upload } = mediaClient(server);
 const photo = await samplePhoto();
 const PEOPLE = 6;
@@ -59,7 +61,8 @@ const ACTIONS = {
   archive: post('archive'),
   restore: post('restore'),
   submitAgain: post('submit', FIXED),
-  rejectAsUnsafe: post('votes', { vote: 'reject', unsafe: true }),
+  rejectAsUnsafe: ({ other, idea }) =>
+    vote(other, idea.id, 'reject', { unsafe: true }),
   attach: ({ by, idea, pick }) =>
     upload(by, idea.id, photo, { step: oneOf(CYCLE_STEPS.slice(0, 4), pick) }),
   detach: ({ by, idea, pick }) =>
