@@ -2,7 +2,9 @@ import type { Media } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { formatClock } from '../../helpers/media/clock';
+import { colors, radii, spacing } from '../../theme';
+import { ReportButton } from '../Report';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Thumbnail } from './Thumbnail';
@@ -15,6 +17,36 @@ type Props = {
   /** Without them the files only show. */
   edits?: MediaEdits;
 };
+
+type TileProps = { item: Media; label: string; onPress: () => void };
+
+function Tile({ item, label, onPress }: TileProps): ReactElement {
+  const { thumbnailUrl, blurhash, kind, caption, durationSeconds } = item;
+  return (
+    <View style={styles.tile}>
+      <Touchable aria-label={label} onPress={onPress} style={styles.opener}>
+        <Thumbnail {...{ blurhash, kind }} uri={thumbnailUrl} size="100%" />
+        {caption ? (
+          <Text variant="meta" numberOfLines={2}>
+            {caption}
+          </Text>
+        ) : null}
+      </Touchable>
+      {/* Outside the button, whose name must hold all of its text. */}
+      {kind === 'video' && durationSeconds ? (
+        <View style={styles.length}>
+          <Text
+            variant="caption"
+            color={colors.onDark}
+            maxFontSizeMultiplier={1.2}
+          >
+            {formatClock(durationSeconds)}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}
 
 /** Tiles that open the full-screen viewer, and below them the voice notes. */
 export function Gallery({ media, edits }: Props): ReactElement | null {
@@ -39,25 +71,12 @@ export function Gallery({ media, edits }: Props): ReactElement | null {
       {pictures.length > 0 && (
         <View style={styles.grid}>
           {pictures.map((item) => (
-            <Touchable
+            <Tile
               key={item.id}
-              aria-label={labelOf(item, pictures)}
+              item={item}
+              label={labelOf(item, pictures)}
               onPress={() => viewer.open(item.id)}
-              style={styles.tile}
-            >
-              <Thumbnail
-                uri={item.thumbnailUrl}
-                blurhash={item.blurhash}
-                kind={item.kind}
-                durationSeconds={item.durationSeconds}
-                size="100%"
-              />
-              {item.caption ? (
-                <Text variant="meta" numberOfLines={2}>
-                  {item.caption}
-                </Text>
-              ) : null}
-            </Touchable>
+            />
           ))}
         </View>
       )}
@@ -68,7 +87,12 @@ export function Gallery({ media, edits }: Props): ReactElement | null {
           durationSeconds={item.durationSeconds}
           label={labelOf(item, voiceNotes)}
           caption={item.caption ?? item.uploader.displayName}
-          actions={edits && <MediaActions item={item} edits={edits} />}
+          actions={
+            <>
+              <ReportButton item={item} />
+              {edits && <MediaActions item={item} edits={edits} />}
+            </>
+          }
         />
       ))}
       {viewer.overlay}
@@ -79,5 +103,16 @@ export function Gallery({ media, edits }: Props): ReactElement | null {
 const styles = StyleSheet.create({
   gallery: { gap: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  tile: { width: '33.33%', maxWidth: 136, gap: 2, padding: spacing.xs },
+  tile: { width: '33.33%', maxWidth: 136, padding: spacing.xs },
+  opener: { gap: 2 },
+  length: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radii.round,
+    backgroundColor: colors.overPicture,
+    pointerEvents: 'none',
+  },
 });

@@ -1,12 +1,10 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatClock } from '../../helpers/media/clock';
 import type { MediaKind } from '../../helpers/media/localMedia';
 import { serverUrl } from '../../helpers/device/serverAddress';
 import { colors, radii, spacing } from '../../theme';
 import { Icon } from '../Icon';
-import { Text } from '../Text';
 
 const ICONS = { photo: 'image', video: 'video', audio: 'mic' } as const;
 
@@ -15,7 +13,6 @@ type Props = {
   uri: string | null;
   blurhash?: string | null;
   kind?: MediaKind;
-  durationSeconds?: number | null;
   size?: number | '100%';
 };
 
@@ -24,7 +21,6 @@ export function Thumbnail({
   uri,
   blurhash,
   kind = 'photo',
-  durationSeconds,
   size = 72,
 }: Props): ReactElement {
   return (
@@ -42,16 +38,7 @@ export function Thumbnail({
       )}
       {kind === 'video' && (uri !== null || size === '100%') && (
         <View style={styles.badge}>
-          <Icon name="play" size={12} color={colors.onDark} />
-          {durationSeconds ? (
-            <Text
-              variant="caption"
-              color={colors.onDark}
-              maxFontSizeMultiplier={1.2}
-            >
-              {formatClock(durationSeconds)}
-            </Text>
-          ) : null}
+          <Icon name="play" size={14} color={colors.onDark} />
         </View>
       )}
     </View>
@@ -71,11 +58,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.xs,
     bottom: spacing.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
+    padding: spacing.xs,
     borderRadius: radii.round,
     backgroundColor: colors.overPicture,
   },

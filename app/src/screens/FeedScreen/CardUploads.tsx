@@ -11,7 +11,11 @@ export function CardUploads({ ideaId }: Props): ReactElement {
   const { t } = useTranslation();
   const { uploads, retry, withdraw } = useUploads(ideaId);
   const [cancelling, setCancelling] = useState<string>();
-  const asked = uploads.filter(({ status }) => status.is !== 'held');
+  // A draft's card shows its photo already, and says that it is only on this device.
+  const asked = uploads.filter(
+    ({ status, kind }) =>
+      status.is !== 'held' && !(status.is === 'draft' && kind === 'photo'),
+  );
   const failed = asked.filter(({ status }) => 'reason' in status);
   const underway = asked.filter(({ status }) => !('reason' in status));
   const leading =

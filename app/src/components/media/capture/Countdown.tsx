@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../../theme';
 import { Text } from '../../Text';
+import { useHoldUnlocked } from '../../useHoldUnlocked';
 
 const TICK_MS = 250;
 
 /** Counts down from when it first shows. The camera stops the video by itself. */
 export function Countdown(): ReactElement {
   const { t } = useTranslation();
+  useHoldUnlocked(true);
   const [elapsed, setElapsed] = useState(0);
   useEffect(() => {
     const startedAt = Date.now();

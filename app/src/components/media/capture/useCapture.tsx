@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { holdUnlocked } from '../../../helpers/activity';
 import {
   isPhotosOnly,
   type Accepts,
@@ -97,6 +98,8 @@ export function useCapture(): Capture {
 
   async function openSource(request: CaptureRequest, source: Source) {
     setProgress({ request });
+    // The system's camera or library may be in front for minutes.
+    const release = holdUnlocked();
     try {
       if (source === 'library') return await openLibrary(request);
       if (source === 'audio')
@@ -109,6 +112,8 @@ export function useCapture(): Capture {
       else await takeFiles(request, answer);
     } catch {
       setProgress({ request, refusal: t('media.unreadable') });
+    } finally {
+      release();
     }
   }
 

@@ -86,7 +86,6 @@ export function MediaSlot({
               uri={sent ? sent.thumbnailUrl : preview}
               blurhash={sent?.blurhash}
               kind={file.kind}
-              durationSeconds={file.durationSeconds}
               size="100%"
             />
           ) : (
