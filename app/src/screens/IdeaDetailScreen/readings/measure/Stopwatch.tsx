@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button';
 import { ButtonRow } from '../../../../components/ButtonRow';
+import { useHoldUnlocked } from '../../../../components/useHoldUnlocked';
 import { formatStopwatch } from '../../../../helpers/readings';
 import { showToast } from '../../../../helpers/toast';
 import { colors } from '../../../../theme';
@@ -25,6 +26,7 @@ export function Stopwatch({
   const { t } = useTranslation();
   const [now, setNow] = useState(() => Date.now());
   const isRunning = startedAt > 0;
+  useHoldUnlocked(isRunning);
 
   useEffect(() => {
     if (!isRunning) return;
