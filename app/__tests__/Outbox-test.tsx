@@ -12,6 +12,7 @@ import { useSavedText } from '../src/hooks/useSavedFields';
 import { signOutAsked } from '../src/reducers/session.reducer';
 import stored from './fixtures/storedWork-1.json';
 import storedSecond from './fixtures/storedWork-2.json';
+import storedThird from './fixtures/storedWork-3.json';
 import { goOffline, signInAs, startApp, until } from './support/app';
 import { network } from './support/network';
 import { hookIn } from './support/render';
@@ -295,6 +296,32 @@ describe('the device', () => {
       text: 'And on days',
     });
     expect(await AsyncStorage.getItem(newer)).toBe('{"format":2,"value":{}}');
+  });
+
+  test('opens a stored follow-up, and takes a stored fix to Verify once, although a reply is lost', async () => {
+    const ids = {
+      SERVER: site.url,
+      USER: ana.id,
+      FIX: newId(),
+      FOLLOWING: newId(),
+      SLIPPED: newId(),
+    };
+    await putOnDevice(storedThird, ids);
+    const lost = network.loseReply(/submit$/);
+
+    const store = await startApp({ as: ana });
+    await lost;
+    await until(() => queueOf(store).length === 0);
+    expect(await ana.api.get(`/ideas/${ids.FIX}`)).toMatchObject({
+      step: 'verify',
+      experimentText: 'Hung a holder. It took a minute.',
+      experimentDate: '2026-03-02',
+      verifyResult: 'Nobody walks for tape.',
+    });
+    expect((await ana.api.get('/points')).balance).toBe(20);
+    expect(Object.values(store.getState().outbox.drafts)).toMatchObject([
+      { fields: { followsIdeaId: ids.SLIPPED } },
+    ]);
   });
 
   test('opens and sends stored withdrawals, edits and two versions', async () => {

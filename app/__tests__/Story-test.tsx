@@ -35,3 +35,14 @@ test('the phone prints the story with typed markup as text, and only a real fail
   await press();
   expect(await screen.findByText(/could not be printed/)).toBeOnTheScreen();
 });
+
+test('an idea that was archived after done is not told to finish', async () => {
+  const org = await newOrganization();
+  const verifiers = [await org.add('Ben Okafor'), await org.add('Caro Lind')];
+  const { id } = await ideaAt('done', { author: org.admin, verifiers });
+  await org.admin.api.post(`/ideas/${id}/archive`, {});
+  await renderScreen(StoryScreen, { as: org.admin, params: { id } });
+  expect(
+    await screen.findByText(/archived it after it was done/),
+  ).toBeOnTheScreen();
+});
