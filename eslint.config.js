@@ -67,6 +67,7 @@ const TABLES = {
     'sign_in_cards',
     'shared_devices',
     'pins',
+    'pin_tries',
   ],
   accounts: [
     'organizations',

@@ -26,7 +26,7 @@ test('a wide window opens ideas beside the Feed, which keeps its place, and besi
   await card.getByText('Problem 3').click();
   await expect(opened('Problem 3')).toBeVisible();
   await expect(page).toHaveURL(new RegExp(ideas[3].id));
-  await button(card, 'Me too').click();
+  await card.getByText('Me too').click();
   await expect
     .poll(async () => (await bo.api.get(`/ideas/${ideas[3].id}`)).supportCount)
     .toBe(1);

@@ -53,7 +53,19 @@ export function optionalTextSchema(
 
 // No quotes, comments or routing marks: each would give one mailbox many addresses.
 const EMAIL =
-  /^[\w'&+\u00C0-\u024F-]+(\.[\w'&+\u00C0-\u024F-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
+  /^[\w'&+\u00C0-\u024F-]+(\.[\w'&+\u00C0-\u024F-]+)*@([a-z\d\u00DF-\u024F][a-z\d\u00DF-\u024F-]*\.)+[a-z][a-z\d-]+$/;
+
+/** `bäckerei.test` as mail servers spell it. A phone's URL cannot convert it, and leaves that to the server. */
+export function asciiDomain(domain: string): string {
+  if (/^[\w.-]*$/.test(domain) || !/^[\p{L}\p{M}\d.-]+$/u.test(domain))
+    return domain;
+  try {
+    const { hostname } = new URL(`http://${domain}`);
+    return hostname.includes('xn--') ? hostname : domain;
+  } catch {
+    return domain;
+  }
+}
 
 export const emailSchema = z
   .string(says('input.emailMissing'))
@@ -61,6 +73,7 @@ export const emailSchema = z
   .max(254, { ...says('input.emailTooLong'), abort: true })
   .toLowerCase()
   .normalize()
+  .overwrite((email) => email.replace(/(?<=@)[^@]+$/, asciiDomain))
   .regex(EMAIL, says('input.emailMalformed'));
 
 export const calendarDateSchema = z.iso

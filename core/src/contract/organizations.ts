@@ -5,6 +5,7 @@ import { boundedList } from './boundedList.ts';
 import {
   expectedShape,
   amountSchema,
+  asciiDomain,
   emailSchema,
   idSchema,
   textSchema,
@@ -41,7 +42,7 @@ const domainSchema = z
   .trim()
   .max(254, { ...says('input.domainTooLong'), abort: true })
   .toLowerCase()
-  .overwrite((domain) => domain.replace(/^@/, ''))
+  .overwrite((domain) => asciiDomain(domain.replace(/^@/, '')))
   .regex(z.regexes.domain, {
     error: (issue) =>
       says('input.domainMalformed', { typed: String(issue.input) }).error(

@@ -80,7 +80,11 @@ export const ordersQuerySchema = pageQuerySchema.extend({
   status: redemptionStatusSchema.optional(),
 });
 export const orderSchema = redemptionSchema.extend({
-  person: personSchema.extend({ email: z.string(), active: z.boolean() }),
+  person: personSchema.extend({
+    email: z.string().nullable(),
+    employeeNumber: z.string().nullable(),
+    active: z.boolean(),
+  }),
   /** Where all the points that this person ever earned came from. */
   earned: z.object({
     verifiedIdeas: z.int(),

@@ -1,8 +1,9 @@
 import type { Role } from '../../contract/people.ts';
 
-interface Account {
+export interface Account {
   name: string;
-  email: string;
+  email: string | null;
+  employeeNumber?: string | null;
 }
 interface Reward {
   name: string;
@@ -19,7 +20,8 @@ interface Change<Value> {
   to: Value;
 }
 
-const account = ({ name, email }: Account): string => `${name} (${email})`;
+export const account = ({ name, email, employeeNumber }: Account): string =>
+  `${name} (${email ?? employeeNumber})`;
 
 const reward = ({ name, cost, stock, cashValue }: Reward): string =>
   `"${name}" (${cost} points, ${stock === null ? 'unlimited' : `${stock} in stock`}${cashValue === undefined ? '' : `, worth ${cashValue}`})`;

@@ -8,6 +8,7 @@ const FIELDS = {
   concern: 'The concern',
   contact: 'The contact',
   description: 'The description',
+  employeeNumber: 'The employee number',
   expansion: 'Where else it applies',
   hourlyCost: 'The hourly cost',
   hours: 'Hours',
@@ -94,6 +95,8 @@ export const input = {
   'input.tooManyDays': 'Give at most 365 days',
   'input.rangeBackwards': 'The last day cannot be before the first',
   'input.timeZoneUnknown': 'Give a time zone like America/Chicago',
+  'input.employeeNumberMalformed':
+    'An employee number has only letters, digits, spaces and - _ . / #',
   'input.limitOutOfRange': 'Enter a whole number from 1 to 1,000',
   'input.adjustmentOutOfRange':
     'Enter a whole number of points from 1 to 1,000,000',

@@ -99,8 +99,8 @@ export async function toOrders(
 ): Promise<Order[]> {
   const { db, orgId } = scope;
   const buyerIds = [...new Set(redemptions.map(({ userId }) => userId))];
-  const [earned, paces, confirmers, addresses, mayFulfilOwn] =
-    await Promise.all([
+  const [earned, paces, confirmers, accounts, mayFulfilOwn] = await Promise.all(
+    [
       sumEarnedBySource(scope, buyerIds),
       measurePace(
         scope,
@@ -109,12 +109,13 @@ export async function toOrders(
       countConfirmers(scope, buyerIds),
       db
         .selectFrom('users')
-        .select(['id', 'email'])
+        .select(['id', 'email', 'employeeNumber'])
         .where('orgId', '=', orgId)
         .where('id', '=', sql<string>`any(${buyerIds})`)
         .execute(),
       buyerIds.includes(scope.caller.id) && mayPayOutTo(scope, scope.caller.id),
-    ]);
+    ],
+  );
   const directory = await lookUpPeople(scope, [
     ...buyerIds,
     ...[...confirmers.values()].flatMap(({ by }) =>
@@ -123,13 +124,15 @@ export async function toOrders(
   ]);
   return redemptions.map((redemption) => {
     const { userId } = redemption;
+    const account = accounts.find(({ id }) => id === userId);
     const { ideaCount = 0, by = [] } = confirmers.get(userId) ?? {};
     return {
       ...redemption,
       person: {
         ...directory.person(userId),
         active: directory.isActive(userId),
-        email: addresses.find(({ id }) => id === userId)?.email ?? '',
+        email: account?.email ?? null,
+        employeeNumber: account?.employeeNumber ?? null,
       },
       earned: earned.get(userId) ?? {
         verifiedIdeas: 0,

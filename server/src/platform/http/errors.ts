@@ -30,6 +30,7 @@ const STATUS: Partial<Record<string, number>> = {
   id_taken: 409,
   idea_updated: 409,
   name_taken: 409,
+  number_taken: 409,
   passkey_exists: 409,
   removed: 410,
   too_large: 413,

@@ -35,7 +35,7 @@ export function OrderCard({ order, onSettle }: Props): ReactElement {
       <ListRow
         leading={<Avatar person={person} />}
         title={person.displayName}
-        subtitle={person.email}
+        subtitle={person.email ?? person.employeeNumber ?? undefined}
         onPress={() =>
           navigation.navigate(
             'Tabs',
