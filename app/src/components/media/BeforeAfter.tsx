@@ -15,16 +15,16 @@ import { useViewer } from './viewer/useViewer';
 
 const MAX_HEIGHT = 300;
 
-type SideBySideProps = Record<Side, Media | null | undefined> & {
+type PicturePairProps = Record<Side, Media | null | undefined> & {
   /** Without them the viewer only shows. */
   edits?: MediaEdits;
 };
 
 /** Before and After, or the one that there is, each whole and with where it comes from. */
-export function SideBySide({
+export function PicturePair({
   edits,
   ...pair
-}: SideBySideProps): ReactElement | null {
+}: PicturePairProps): ReactElement | null {
   const { t } = useTranslation();
   const sides = SIDES.flatMap((side) =>
     pair[side] ? { side, media: pair[side] } : [],
@@ -81,7 +81,7 @@ export function BeforeAfter({ idea, children }: Props): ReactElement | null {
       {isOverlaid ? (
         <PairOverlay before={before} after={after} />
       ) : (
-        <SideBySide before={before} after={after} />
+        <PicturePair before={before} after={after} />
       )}
       <View style={styles.actions}>
         {arePhotos && (

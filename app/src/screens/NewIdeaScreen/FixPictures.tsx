@@ -2,13 +2,13 @@ import type { CycleStep, Media } from '@frontline/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useGetIdeaQuery } from '../../api/feed';
 import { useAppSelector } from '../../hooks/useStore';
+import { spacing } from '../../theme';
 import { CaptureHost } from '../IdeaDetailScreen/media/CaptureHost';
 import { MediaSlot } from '../IdeaDetailScreen/media/MediaSlot';
 import { usePlaces } from '../IdeaDetailScreen/media/usePlace';
-import { styles } from '../IdeaDetailScreen/styles';
 
 const targetOf = (ideaId: string, step: CycleStep) => ({
   ideaId,
@@ -52,7 +52,7 @@ export function FixPictures({
   const { t } = useTranslation();
   return (
     <CaptureHost>
-      <View style={styles.columns}>
+      <View style={styles.slots}>
         <MediaSlot
           target={targetOf(draftId, 'relate')}
           label={t('media.compare.before')}
@@ -70,3 +70,7 @@ export function FixPictures({
     </CaptureHost>
   );
 }
+
+const styles = StyleSheet.create({
+  slots: { maxWidth: 440, flexDirection: 'row', gap: spacing.md },
+});

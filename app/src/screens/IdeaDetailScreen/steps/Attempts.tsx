@@ -6,7 +6,7 @@ import { useGetAttemptsInfiniteQuery } from '../../../api/attempts';
 import { Banner } from '../../../components/Banner';
 import { Result, Trial } from '../../../components/Evidence';
 import { Icon } from '../../../components/Icon';
-import { SideBySide } from '../../../components/media/BeforeAfter';
+import { PicturePair } from '../../../components/media/BeforeAfter';
 import { Gallery } from '../../../components/media/Gallery';
 import type { MediaEdits } from '../../../components/media/viewer/MediaActions';
 import { Panel } from '../../../components/Panel';
@@ -62,7 +62,7 @@ function AttemptPictures({ idea, attempt }: AttemptProps): ReactElement {
   );
   return (
     <>
-      <SideBySide {...pair} edits={edits} />
+      <PicturePair {...pair} edits={edits} />
       <Gallery media={others} edits={edits} />
     </>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Result } from '../../../components/Evidence';
 import { LabelledText } from '../../../components/LabelledText';
-import { SideBySide } from '../../../components/media/BeforeAfter';
+import { PicturePair } from '../../../components/media/BeforeAfter';
 import { Panel } from '../../../components/Panel';
 import { LinkedIdeaRow } from './Spread';
 
@@ -20,7 +20,7 @@ export function Original({ source, isBrief }: Props): ReactElement {
       />
       {!isBrief && (
         <>
-          <SideBySide before={source.before} after={source.after} />
+          <PicturePair before={source.before} after={source.after} />
           <Result of={source} inWords />
           <LabelledText
             label={t('idea.fields.reviewText')}
