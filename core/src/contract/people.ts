@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { TEXT_LIMITS } from '../rules/text.ts';
 import { says } from '../words/issues.ts';
+import { LANGUAGES } from '../words/languages.ts';
 import { boundedList } from './boundedList.ts';
 import {
   emailSchema,
@@ -16,9 +17,22 @@ import { personSchema } from './person.ts';
 export const roleSchema = z.enum(['member', 'manager', 'admin']);
 export type Role = z.infer<typeof roleSchema>;
 
+export const localeSchema = z.enum(LANGUAGES);
+
+/** Text, so that 0042 is not 42. Its case does not matter. */
+export const employeeNumberSchema = textSchema('employeeNumber', 1, 40)
+  .normalize('NFKC')
+  .regex(/^[\p{L}\p{N} ._/#-]*$/u, says('input.employeeNumberMalformed'));
+
+export const personNameSchema = textSchema('name', 1, TEXT_LIMITS.name);
+
 export const userSchema = personSchema.extend({
   orgId: idSchema,
-  email: z.string(),
+  /** Everyone has an address, an employee number, or both. */
+  email: z.string().nullable(),
+  employeeNumber: z.string().nullable(),
+  /** Null follows the device. */
+  locale: localeSchema.nullable(),
   role: roleSchema,
   teamIds: z.array(idSchema),
   active: z.boolean(),
@@ -38,6 +52,7 @@ export type Me = z.infer<typeof meSchema>;
 export const profileChangeBodySchema = z
   .object({
     displayName: textSchema('ownName', 1, TEXT_LIMITS.name),
+    locale: localeSchema.nullable(),
     notificationSettings: notificationSettingsSchema,
   })
   .partial()
@@ -68,19 +83,35 @@ export const accountSchema = userSchema.extend({
   hasSignedIn: z.boolean(),
   /** The mail server said that the invited address has no mailbox. */
   invitationRefused: z.boolean(),
+  /** A roster gave them their address, and nothing has been mailed to it yet. */
+  invitationUnsent: z.boolean(),
 });
 export type Account = z.infer<typeof accountSchema>;
 
 /** With none, the person is in General. */
 const teamIdsSchema = boundedList(z.array(idSchema), 200);
 
-/** PATCH /admin/people/{id}. `email` corrects an unused invitation, and sends it there. */
+/** POST /admin/accounts adds someone who has no mailbox. */
+export const newAccountBodySchema = z.object({
+  id: idSchema.optional(),
+  displayName: personNameSchema,
+  employeeNumber: employeeNumberSchema,
+  role: roleSchema.optional(),
+  teamIds: teamIdsSchema.optional(),
+});
+export type NewAccountBody = z.infer<typeof newAccountBodySchema>;
+
+/** PATCH /admin/people/{id}. A new `email` of someone who has not signed in gets their invitation. */
 export const accountChangeBodySchema = z
   .object({
     role: roleSchema,
     active: z.boolean(),
     teamIds: teamIdsSchema,
-    email: emailSchema,
+    displayName: personNameSchema,
+    employeeNumber: employeeNumberSchema.nullable(),
+    email: emailSchema.nullable(),
+    /** Needed to replace the address of someone who has signed in, which signs them out. */
+    movesSignIn: z.boolean(),
   })
   .partial()
   .extend(expectedShape);

@@ -25,6 +25,8 @@ const USER_COLUMNS = [
   'id',
   'orgId',
   'email',
+  'employeeNumber',
+  'locale',
   'displayName',
   'avatarKey',
   'role',
@@ -43,6 +45,27 @@ const teamsOfUser = sql<Me['teams']>`(
 const hasSignedIn = sql<boolean>`"firstSignedInAt" is not null`.as(
   'hasSignedIn',
 );
+
+const ACCOUNT_COLUMNS = [
+  ...USER_COLUMNS,
+  'invitationRefused',
+  'invitationUnsent',
+  hasSignedIn,
+  teamsOfUser,
+] as const;
+
+/** How the admin log names someone. */
+export function logged({
+  displayName: name,
+  email,
+  employeeNumber,
+}: Pick<Account, 'displayName' | 'email' | 'employeeNumber'>): {
+  name: string;
+  email: string | null;
+  employeeNumber: string | null;
+} {
+  return { name, email, employeeNumber };
+}
 
 function membersOf(orgId: string, teamIds: readonly string[]) {
   return sql`select "userId" from team_members where "orgId" = ${orgId} and "teamId" = any(${teamIds})`;
@@ -97,7 +120,7 @@ export async function getAccount(
 ): Promise<Account> {
   const row = await scope.db
     .selectFrom('users')
-    .select([...USER_COLUMNS, hasSignedIn, 'invitationRefused', teamsOfUser])
+    .select(ACCOUNT_COLUMNS)
     .where('orgId', '=', scope.orgId)
     .where('id', '=', userId)
     .where('withdrawn', '=', false)
@@ -105,18 +128,24 @@ export async function getAccount(
   return present(scope, row);
 }
 
-/** One page and a row, by name. Each word of `q` must be in the name or begin the address. */
+/** Colleagues see each other's names, so they find someone by that, or by how the address begins. */
+const namesColleague = (word: string) =>
+  sql<boolean>`(strpos("searchName", ${word}) > 0 or starts_with(email, ${word}))`;
+
+const namesAccount = (word: string) =>
+  sql<boolean>`(strpos("searchName", ${word}) > 0 or strpos(email, ${word}) > 0
+    or strpos(lower("employeeNumber"), ${word}) > 0)`;
+
+/** One page and a row, by name. Each word of `q` must match. */
 function selectByName(
   { db, orgId }: Scope,
   q: string | undefined,
+  matches: typeof namesAccount,
   afterId: string | undefined,
 ) {
   const words = foldText(q ?? '').match(/[^\s,]+/g) ?? [];
   let query = db.selectFrom('users').where('orgId', '=', orgId);
-  for (const word of words.slice(0, 6))
-    query = query.where(
-      sql<boolean>`(strpos("searchName", ${word}) > 0 or starts_with(email, ${word}))`,
-    );
+  for (const word of words.slice(0, 6)) query = query.where(matches(word));
   // A name can be longer than a cursor may be, so the cursor holds only the id.
   if (afterId)
     query = query.where(
@@ -132,18 +161,17 @@ export async function listAccounts(
   scope: Scope,
   { q, teamId, cursor }: AccountsQuery,
 ): Promise<Page<Account>> {
-  let query = selectByName(scope, q, readCursor(cursor, idSchema)).where(
-    'withdrawn',
-    '=',
-    false,
-  );
+  let query = selectByName(
+    scope,
+    q,
+    namesAccount,
+    readCursor(cursor, idSchema),
+  ).where('withdrawn', '=', false);
   if (teamId) {
     await resolveTeams(scope, [teamId]);
     query = query.where(isInAnyOf(scope.orgId, [teamId]));
   }
-  const rows = await query
-    .select([...USER_COLUMNS, hasSignedIn, 'invitationRefused', teamsOfUser])
-    .execute();
+  const rows = await query.select(ACCOUNT_COLUMNS).execute();
   return toPage(
     rows.map((row) => present(scope, row)),
     ({ id }) => id,
@@ -172,7 +200,7 @@ export async function listColleagues(
   for (const [rank, isOfRank] of ranks.entries()) {
     if (rank < firstRank || found.length > PAGE_SIZE) continue;
     const start = rank === firstRank ? afterId : undefined;
-    const rows = await selectByName(scope, q, start)
+    const rows = await selectByName(scope, q, namesColleague, start)
       .select(['id', 'displayName', 'avatarKey', teamsOfUser])
       .select([hasSignedIn, addressOfNamesake])
       .where(sql<boolean>`active and ${isOfRank}`)

@@ -17,7 +17,7 @@ export function AddressSheet({ account, onClose }: Props): ReactElement {
   const [seen] = useState(account);
   const [changeAccount] = useChangeAccountMutation();
   const label = t('admin.invitation.address');
-  const { save, twoVersions } = useEdit<{ email: string }>({
+  const { save, twoVersions } = useEdit<{ email: string | null }>({
     fields: { email: { label } },
     send: (change, id) => changeAccount({ ...change, id }).unwrap(),
     latest: (id) => dispatch(latestAccount(id)),
@@ -31,7 +31,7 @@ export function AddressSheet({ account, onClose }: Props): ReactElement {
       disabledReason={offlineReason}
       field={{
         label,
-        initial: seen.email,
+        initial: seen.email ?? '',
         rule: emailSchema,
         inputMode: 'email',
         autoCapitalize: 'none',

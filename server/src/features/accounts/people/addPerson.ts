@@ -1,12 +1,15 @@
-import { foldText, type Role } from '@frontline/core';
+import { foldText, type Language, type Role } from '@frontline/core';
 import { sql } from 'kysely';
 import type { Write } from '../../../platform/scope.ts';
 import { resolveTeams } from '../../directory/teams.ts';
 import { holdsAddress } from '../../directory/addresses.ts';
 
-interface Identity {
-  email: string;
+export interface Identity {
+  id?: string;
+  email: string | null;
+  employeeNumber?: string | null;
   displayName: string;
+  locale?: Language | null;
 }
 
 export interface Placement {
@@ -15,7 +18,11 @@ export interface Placement {
   teamIds: string[];
 }
 
-export type AddedPerson = Identity & { id: string };
+export interface AddedPerson {
+  id: string;
+  email: string | null;
+  displayName: string;
+}
 
 /** Makes these the only teams of each of the people. */
 export async function putInTeams(
@@ -57,14 +64,18 @@ export async function addPeople(
       'createdAt',
       'id',
       'email',
+      'employeeNumber',
+      'locale',
       'displayName',
       'searchName',
     ])
     // As arrays, a thousand people are one short statement, planned once.
     .expression(
       sql`select ${orgId}::uuid, ${role}, ${inviteRequestId}::uuid, ${now.toISOString()}::timestamptz, * from unnest(
-        ${people.map(() => crypto.randomUUID())}::uuid[],
+        ${people.map(({ id }) => id ?? crypto.randomUUID())}::uuid[],
         ${people.map(({ email }) => email)}::text[],
+        ${people.map(({ employeeNumber }) => employeeNumber ?? null)}::text[],
+        ${people.map(({ locale }) => locale ?? null)}::text[],
         ${people.map(({ displayName }) => displayName)}::text[],
         ${people.map(({ displayName }) => foldText(displayName))}::text[])`,
     )

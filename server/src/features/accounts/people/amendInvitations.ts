@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { Write } from '../../../platform/scope.ts';
 import { isInExactly, resolveTeams } from '../../directory/teams.ts';
 import { putInTeams, type AddedPerson, type Placement } from './addPerson.ts';
@@ -13,7 +13,7 @@ interface Amendment {
   /** Given another role or other teams. */
   moved: AddedPerson[];
   /** No longer in the list. */
-  withdrawn: AddedPerson[];
+  withdrawn: (AddedPerson & { email: string })[];
 }
 
 /**
@@ -42,6 +42,7 @@ export async function amendInvitations(
     .select(hasWork)
     .where((eb) => eb.and({ orgId, inviteRequestId: requestId, active: true }))
     .where('firstSignedInAt', 'is', null)
+    .$narrowType<{ email: NotNull }>()
     .execute();
 
   const withdrawn = earlier.filter(

@@ -6,7 +6,7 @@ import {
   transact,
 } from '../../../platform/scope.ts';
 import { recordAdminAction } from '../../audit/recordAdminAction.ts';
-import { getAccount, hasOtherAdmin } from '../../directory/accounts.ts';
+import { getAccount, hasOtherAdmin, logged } from '../../directory/accounts.ts';
 import { findForeignDomains, holdsAddress } from '../../directory/addresses.ts';
 import { isInExactly, resolveTeams } from '../../directory/teams.ts';
 import { refreshVotingScope } from '../../idea/flags.ts';
@@ -14,12 +14,8 @@ import { endSessionsOf } from '../../sessions/sessions.ts';
 import { lockOrganization } from '../../../platform/lockOrganization.ts';
 import { checkedChange } from '../../../platform/http/conflicts.ts';
 import { putInTeams } from './addPerson.ts';
-import { correctAddress } from './unusedInvitation.ts';
+import { correctIdentity } from './correctIdentity.ts';
 import { handOverWork } from './handOverWork.ts';
-
-function nameAndEmail({ displayName, email }: Account) {
-  return { name: displayName, email };
-}
 
 async function requireAddress(
   { db, orgId }: CallerWrite,
@@ -43,7 +39,7 @@ async function setTeams(
   if (isInExactly(account, teams)) return;
   await putInTeams(tx, [account.id], teams);
   await recordAdminAction(tx, 'log.teamsSet', {
-    ...nameAndEmail(account),
+    ...logged(account),
     teams: teams.map(({ name }) => name),
   });
 }
@@ -57,12 +53,8 @@ function updateAccount(
   return transact(scope, async (tx) => {
     await lockOrganization(tx);
     const before = await getAccount(tx, userId);
-    const {
-      role = before.role,
-      active = before.active,
-      email = before.email,
-      teamIds,
-    } = checkedChange(before, decide(before));
+    const change = checkedChange(before, decide(before));
+    const { role = before.role, active = before.active, teamIds } = change;
     if (
       before.role === 'admin' &&
       before.active &&
@@ -70,18 +62,18 @@ function updateAccount(
       !(await hasOtherAdmin(tx, userId))
     )
       throw refusal('last_admin');
-    if (email !== before.email) await correctAddress(tx, before, email);
+    await correctIdentity(tx, before, change);
     if (active && !before.active) await requireAddress(tx, userId);
 
     await tx.db
       .updateTable('users')
-      .set({ role, active, inviteRequestId: null })
+      .set({ active, inviteRequestId: null })
       .where('orgId', '=', tx.orgId)
       .where('id', '=', userId)
       .execute();
     if (role !== before.role)
       await recordAdminAction(tx, 'log.roleChanged', {
-        ...nameAndEmail(before),
+        ...logged(before),
         from: before.role,
         to: role,
       });
@@ -89,7 +81,7 @@ function updateAccount(
       await recordAdminAction(
         tx,
         active ? 'log.reactivated' : 'log.deactivated',
-        nameAndEmail(before),
+        logged(before),
       );
     // Deactivation keeps the session rows, so that the next request gets 403 with the reason instead
     // of 401. Delete them on reactivation, or a lost phone would be signed in again.
@@ -112,7 +104,7 @@ export async function changeAccount(
   const { email } = change;
   const { system } = scope.services.database;
   const isForeign =
-    email !== undefined &&
+    typeof email === 'string' &&
     (await findForeignDomains(system, scope.orgId, [email])).size > 0;
   return updateAccount(scope, userId, (account) => {
     if (isForeign && email !== account.email)

@@ -18,18 +18,22 @@ export function changeProfile(
       .where('id', '=', tx.caller.id)
       .forNoKeyUpdate()
       .execute();
-    const { displayName } = checkedChange(await getMe(tx, tx.caller.id), body);
+    const { displayName, locale } = checkedChange(
+      await getMe(tx, tx.caller.id),
+      body,
+    );
     await tx.db
       .updateTable('users')
       .set({
         displayName,
+        locale,
         searchName: displayName && foldText(displayName),
         notificationSettings: sql`"notificationSettings" || ${JSON.stringify(notificationSettings)}::jsonb`,
       })
       .where('orgId', '=', tx.orgId)
       .where('id', '=', tx.caller.id)
       .execute();
-    // Notification settings are nobody else's news.
+    // Settings are nobody else's news.
     tx.publish({ type: displayName === undefined ? 'me' : 'peopleChanged' }, [
       tx.caller.id,
     ]);

@@ -1,5 +1,6 @@
 import { phrase, word } from '@frontline/core';
 import { english } from '@frontline/core/catalog';
+import { sql } from 'kysely';
 import type { Job } from '../../../platform/jobs.ts';
 import { isMailboxRefused } from '../../../platform/mail.ts';
 import {
@@ -33,14 +34,25 @@ export const INVITATION_JOB: Job<Invitation> = {
 
 export async function queueInvitations(
   tx: Write,
-  people: { id: string; email: string }[],
+  people: { id: string; email: string | null }[],
   inviterName: string | null,
 ): Promise<void> {
   const { jobs } = tx.services;
+  const addressed = people.flatMap(({ id, email }) =>
+    email ? [{ id, email }] : [],
+  );
+  if (addressed.length === 0) return;
+  await tx.db
+    .updateTable('users')
+    .set({ invitationUnsent: false })
+    .where('orgId', '=', tx.orgId)
+    .where('id', '=', sql<string>`any(${addressed.map(({ id }) => id)})`)
+    .where('invitationUnsent', '=', true)
+    .execute();
   await jobs.enqueueMany(
     tx.db,
     INVITATION_JOB,
-    people.map(({ id, email }, place) => ({
+    addressed.map(({ id, email }, place) => ({
       data: { orgId: tx.orgId, userId: id, email, inviterName },
       // Lists take turns, so nobody's single invitation waits behind a thousand.
       priority: -place,
@@ -75,7 +87,7 @@ export async function sendInvitation(
     .where('firstSignedInAt', 'is', null)
     .executeTakeFirst();
   // A corrected address has a job of its own.
-  if (!person || (email && email !== person.email)) return;
+  if (!person?.email || (email && email !== person.email)) return;
   const { name } = await getOrganization(scope);
   const mail = {
     to: person.email,

@@ -47,7 +47,7 @@ function readEntries(emails: InviteBody['emails']): ListEntry[] {
 
 /** For the admin log, which cuts a long list short. */
 function summarize(people: AddedPerson[], max = MAX_NAMED) {
-  const emails = people.slice(0, max).map(({ email }) => email);
+  const emails = people.slice(0, max).flatMap(({ email }) => email ?? []);
   return { emails, others: people.length - emails.length };
 }
 

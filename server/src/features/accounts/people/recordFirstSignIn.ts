@@ -12,7 +12,11 @@ export async function recordFirstSignIn(
   await lockOrganization(tx);
   await tx.db
     .updateTable('users')
-    .set({ firstSignedInAt: tx.now.toISOString(), invitationRefused: false })
+    .set({
+      firstSignedInAt: tx.now.toISOString(),
+      invitationRefused: false,
+      invitationUnsent: false,
+    })
     .where('orgId', '=', tx.orgId)
     .where('id', '=', userId)
     .execute();

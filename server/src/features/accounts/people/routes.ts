@@ -7,6 +7,7 @@ import {
   inviteBodySchema,
   inviteResultSchema,
   meSchema,
+  newAccountBodySchema,
   okSchema,
   pageSchema,
   peopleQuerySchema,
@@ -19,6 +20,7 @@ import {
   listAccounts,
   listColleagues,
 } from '../../directory/accounts.ts';
+import { addAccount } from './addAccount.ts';
 import { changeAccount } from './changeAccount.ts';
 import { changeProfile } from './changeProfile.ts';
 import { invitePeople } from './invitePeople.ts';
@@ -40,7 +42,7 @@ export function peopleRoutes(app: Api): void {
     '/me',
     {
       schema: {
-        summary: "Change one's name or notification settings",
+        summary: "Change one's name, language or notification settings",
         body: profileChangeBodySchema,
         response: { 200: meSchema },
       },
@@ -88,6 +90,19 @@ export function peopleRoutes(app: Api): void {
         .send({ items: await invitePeople(scope, body), nextCursor: null }),
   );
 
+  app.post(
+    '/admin/accounts',
+    {
+      schema: {
+        summary: 'Add someone who has an employee number and no address',
+        body: newAccountBodySchema,
+        response: { 201: accountSchema },
+      },
+    },
+    async ({ scope, body }, reply) =>
+      reply.code(201).send(await addAccount(scope, body)),
+  );
+
   app.get(
     '/admin/people/:id',
     {
@@ -105,7 +120,7 @@ export function peopleRoutes(app: Api): void {
     {
       schema: {
         summary:
-          "Set role and teams, deactivate, reactivate, or correct an invitation's address",
+          'Set role and teams, deactivate, reactivate, or correct a name, number or address',
         params: idParamsSchema,
         body: accountChangeBodySchema,
         response: { 200: accountSchema },

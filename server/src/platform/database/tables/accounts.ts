@@ -1,7 +1,6 @@
-import type { NotificationSettings, Role } from '@frontline/core';
+import type { Language, NotificationSettings, Role } from '@frontline/core';
 import type { AdminLogKey } from '@frontline/core/catalog';
 import type { ColumnType, Generated } from 'kysely';
-import type { Language } from '@frontline/core';
 
 /** Milliseconds since 1970, written as JSON. */
 type Moments = ColumnType<number[], never, string>;
@@ -21,7 +20,8 @@ export interface AccountTables {
   users: {
     orgId: string;
     id: string;
-    email: string;
+    /** Null for someone who has only an employee number. An admin has one. */
+    email: string | null;
     /** Unique in the organization, whatever its case. */
     employeeNumber: string | null;
     /** Null follows the device. */
@@ -43,6 +43,8 @@ export interface AccountTables {
     firstSignedInAt: string | null;
     inviteRequestId: string | null;
     invitationRefused: Generated<boolean>;
+    /** A roster gave them their address, and nothing has been mailed to it yet. */
+    invitationUnsent: Generated<boolean>;
     invitationResentAt: string | null;
     withdrawn: Generated<boolean>;
     createdAt: string;
