@@ -114,6 +114,11 @@ export async function getMe(scope: Scope, userId: string): Promise<Me> {
   };
 }
 
+/** With the role that this sign-in acts in, which may be lower than the account's. */
+export async function getCaller(scope: CallerScope): Promise<Me> {
+  return { ...(await getMe(scope, scope.caller.id)), role: scope.caller.role };
+}
+
 export async function getAccount(
   scope: Scope,
   userId: string,

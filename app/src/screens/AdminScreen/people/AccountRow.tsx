@@ -13,12 +13,13 @@ export function AccountRow({ account, ...row }: Props): ReactElement {
   if (!active) details.push(t('admin.people.deactivated'));
   else if (invitationRefused) details.push(t('admin.people.invitationRefused'));
   else if (!hasSignedIn) details.push(t('admin.people.invited'));
+  const known = [account.employeeNumber, account.email].filter(Boolean);
   return (
     <ListRow
       {...row}
       leading={<Avatar person={account} />}
       title={account.displayName}
-      subtitle={`${account.email}\n${details.join(' · ')}`}
+      subtitle={`${known.join(' · ')}\n${details.join(' · ')}`}
     />
   );
 }

@@ -31,7 +31,7 @@ export function InvitationPanel({ account, onWithdrawn }: Props): ReactElement {
 
   const [resend, resending] = useSubmit(async () => {
     const sent = await resendInvitation(id).unwrap();
-    showToast(t('admin.invitation.sent', { email: sent.email }));
+    showToast(t('admin.invitation.sent', { email: sent.email ?? name }));
   });
   const withdraw = async () => {
     await withdrawInvitation(id).unwrap();
@@ -78,7 +78,9 @@ export function InvitationPanel({ account, onWithdrawn }: Props): ReactElement {
         <RequestSheet
           danger
           title={t('admin.invitation.withdrawTitle', { name })}
-          message={t('admin.invitation.withdrawMessage', { email })}
+          message={t('admin.invitation.withdrawMessage', {
+            email: email ?? name,
+          })}
           confirmLabel={t('admin.invitation.withdraw')}
           disabledReason={offlineReason}
           onSubmit={withdraw}

@@ -1,7 +1,7 @@
 import { foldText, type Me, type ProfileChangeBody } from '@frontline/core';
 import { sql } from 'kysely';
 import { transact, type CallerScope } from '../../../platform/scope.ts';
-import { getMe } from '../../directory/accounts.ts';
+import { getCaller } from '../../directory/accounts.ts';
 import { checkedChange } from '../../../platform/http/conflicts.ts';
 
 export function changeProfile(
@@ -18,10 +18,7 @@ export function changeProfile(
       .where('id', '=', tx.caller.id)
       .forNoKeyUpdate()
       .execute();
-    const { displayName, locale } = checkedChange(
-      await getMe(tx, tx.caller.id),
-      body,
-    );
+    const { displayName, locale } = checkedChange(await getCaller(tx), body);
     await tx.db
       .updateTable('users')
       .set({
@@ -37,6 +34,6 @@ export function changeProfile(
     tx.publish({ type: displayName === undefined ? 'me' : 'peopleChanged' }, [
       tx.caller.id,
     ]);
-    return getMe(tx, tx.caller.id);
+    return getCaller(tx);
   });
 }

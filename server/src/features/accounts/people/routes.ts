@@ -16,7 +16,7 @@ import {
 import { OK, type Api } from '../../../platform/http/api.ts';
 import {
   getAccount,
-  getMe,
+  getCaller,
   listAccounts,
   listColleagues,
 } from '../../directory/accounts.ts';
@@ -35,7 +35,7 @@ export function peopleRoutes(app: Api): void {
         response: { 200: meSchema },
       },
     },
-    ({ scope }) => getMe(scope, scope.caller.id),
+    ({ scope }) => getCaller(scope),
   );
 
   app.patch(

@@ -64,6 +64,8 @@ export interface AccountTables {
     tokenHash: string;
     orgId: string;
     userId: string;
+    maxRole: Generated<Role>;
+    sharedDeviceId: string | null;
     createdAt: string;
     expiresAt: string;
   };
@@ -72,6 +74,7 @@ export interface AccountTables {
     orgId: string;
     userId: string;
     publicKey: string;
+    maxRole: Generated<Role>;
     counter: number;
     credentialId: string;
     createdAt: string;
