@@ -23,7 +23,18 @@ const FORMATS: Record<Media['kind'], string[]> = {
     ...['mp4', 'm4v', 'mov', '3gp', '3g2', 'f4v', 'webm', 'mkv', 'avi'],
     ...['mts', 'mpg', 'asf', 'flv', 'ogv', 'ogm', 'mxf'],
   ],
-  audio: ['m4a', 'mp3', 'wav', 'ogg', 'oga', 'opus', 'aac', 'amr', 'flac'],
+  audio: [
+    'm4a',
+    'mp3',
+    'wav',
+    'ogg',
+    'oga',
+    'opus',
+    'aac',
+    'amr',
+    'flac',
+    'caf',
+  ],
 };
 
 export interface Identified extends Upload {

@@ -11,10 +11,11 @@ import {
   sampleVideo,
 } from '../../../../test/sampleMedia.ts';
 import { identify } from '../identify.ts';
-import { convert, FULL, writeFrame } from './copies.ts';
+import { convert, writeFrame } from './copies.ts';
 import { type Ffmpeg, findFfmpeg } from './ffmpeg.ts';
 import { prepareVideo, type Trim } from './prepareVideo.ts';
 import { readHeader } from './readHeader.ts';
+import { FULL } from './renditions.ts';
 import { survey } from './survey.ts';
 
 const dir = await mkdtemp(join(tmpdir(), 'frontline-video-'));
@@ -284,6 +285,18 @@ test('the part that was asked for is kept of a long clip, and only that is limit
     'is empty',
   );
 });
+
+test.each(['mp4', 'mkv'])(
+  'a part of a screen recording (%s) keeps its length, also where the screen stood still',
+  async (container) => {
+    const file = await ffmpeg(
+      "-f lavfi -i testsrc=s=64x48:r=10:d=4 -vf select='lt(t,0.3)+gt(t,3.5)' -fps_mode vfr -c:v libx264 -preset ultrafast -pix_fmt yuv420p",
+      `out.${container}`,
+    );
+    const video = await prepare(file, { trimStart: 1, trimEnd: 3 });
+    expect(video.durationSeconds).toBeCloseTo(2, 1);
+  },
+);
 
 test('a frame or a length with too many pixels is refused before it is decoded', async () => {
   const still = (size: string) =>

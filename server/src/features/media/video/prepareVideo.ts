@@ -9,16 +9,10 @@ import { type Ffmpeg, UnreadableFile } from './ffmpeg.ts';
 import type { Identified } from '../identify.ts';
 import { inWorker, wasRunaway } from '../inWorker.ts';
 import { inTurn } from '../turns.ts';
-import {
-  containerFor,
-  convert,
-  FULL,
-  megabytesToDecode,
-  repack,
-  SMALL,
-} from './copies.ts';
+import { containerFor, convert, megabytesToDecode, repack } from './copies.ts';
 import { mimeTypeOf, readHeader } from './readHeader.ts';
 import type { Remuxed } from './remux.ts';
+import { FULL, SMALL } from './renditions.ts';
 import { frameRateOf, type Span, survey, type Survey } from './survey.ts';
 
 export type Trim = Pick<FileFields, 'trimStart' | 'trimEnd'>;
@@ -124,8 +118,7 @@ async function measure(
     throw refusal('media_limit.videoWork');
 
   const source = await survey(ffmpeg, header, span);
-  const { packets } = picture ? source.frames : source.samples;
-  if (packets === 0 || !(source.seconds > 0)) {
+  if (!((picture ? source.frames : source.samples).end > 0)) {
     throw source.isCut
       ? refusal('media_limit.nothingKept')
       : refusal('damaged_media', { kind });

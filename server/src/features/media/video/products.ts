@@ -5,8 +5,9 @@ import type { Keep } from '../files.ts';
 import { makePreviews } from '../photo/previews.ts';
 import type { MediaRow } from '../queries.ts';
 import type { Turn } from '../turns.ts';
-import { convert, FULL, SMALL, writeFrame } from './copies.ts';
+import { convert, writeFrame } from './copies.ts';
 import type { Recording } from './readHeader.ts';
+import { FULL, SMALL } from './renditions.ts';
 import {
   frameRateOf,
   hidesFrames,

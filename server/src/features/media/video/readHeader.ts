@@ -25,6 +25,8 @@ export interface PictureTrack extends Track {
   /** Of one decoded frame. */
   pixels: number;
   frameBytes: number;
+  /** The rate that its frames keep to, where they have one. */
+  steadyRate: number | undefined;
   /** Eight bits and 4:2:0, which every decoder takes. */
   isPlain: boolean;
   isInterlaced: boolean;
@@ -37,6 +39,11 @@ export interface Recording {
   demuxer: string;
   picture?: PictureTrack;
   sound?: Track;
+}
+
+/** Whether its format lets a reader jump straight to a key frame. */
+export function isIndexed({ demuxer }: Recording): boolean {
+  return demuxer === 'mov' || demuxer === 'matroska';
 }
 
 export function inputOf(path: string): string[] {
@@ -73,6 +80,7 @@ function describePicture(track: Track, text: string): PictureTrack {
     height: sides[isOnSide ? 0 : 1],
     pixels: +across * +down,
     frameBytes: +across * +down * bytesPerPixel(format),
+    steadyRate: Number(/([\d.]+) tbr/.exec(line)?.[1]) || undefined,
     isPlain: /^yuvj?420p$/.test(format),
     isInterlaced: /(top|bottom) (coded )?first/.test(line),
     isHdr: /smpte2084|arib-std-b67/.test(line),

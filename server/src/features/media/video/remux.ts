@@ -23,8 +23,8 @@ import {
 } from 'mediabunny';
 import { exceededMediaLimit, phrase, type Phrase } from '@frontline/core';
 import type { RefusalKey } from '@frontline/core/catalog';
-import { FULL } from './copies.ts';
 import type { PreparedVideo } from './prepareVideo.ts';
+import { FULL } from './renditions.ts';
 import type { Span } from './survey.ts';
 
 Logging.level = LogLevel.Silent;

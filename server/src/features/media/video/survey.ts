@@ -20,6 +20,8 @@ export interface Tally {
   hiddenSeconds: number;
   /** Also those that are hidden, or that lead from a key frame to the span. */
   packetsToDecode: number;
+  /** In the file's own time: the last key frame before the span. */
+  keyFrameAt: number;
 }
 
 export interface Survey extends Recording {
@@ -48,6 +50,7 @@ const emptyTally = (): Tally => ({
   hiddenPackets: 0,
   hiddenSeconds: 0,
   packetsToDecode: 0,
+  keyFrameAt: 0,
 });
 
 export function mapsOf({ picture, sound }: Recording): string[] {
@@ -86,7 +89,8 @@ export async function survey(
     clocks[index] = Math.max(clocks[index]!, end);
     const isBefore = span.start > 0 && end <= span.start + SLACK_SECONDS;
     const isAfter = start >= span.end - SLACK_SECONDS;
-    if (isBefore && flags & KEY_FRAME) tally.packetsToDecode = 0;
+    if (span.start > 0 && start <= span.start && flags & KEY_FRAME)
+      Object.assign(tally, { packetsToDecode: 0, keyFrameAt: start });
     if (!isAfter) tally.packetsToDecode++;
 
     if (flags & DISCARDED) {
@@ -94,6 +98,8 @@ export async function survey(
       tally.hiddenSeconds += length * tick;
     } else if (isBefore || isAfter) {
       isCut = true;
+      // A frame shows until the next, and a recording of a still screen has few.
+      if (isAfter && tally === frames) tally.end = span.end - span.start;
     } else {
       tally.packets++;
       tally.bytes += bytes;
