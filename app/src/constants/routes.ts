@@ -24,6 +24,9 @@ export type AdminParams = {
   AdminActions: undefined;
   AdminReports: undefined;
   AdminExports: undefined;
+  AdminRoster: undefined;
+  AdminCards: { teamId?: string; userId?: string } | undefined;
+  AdminDevices: undefined;
 };
 
 export type AdminScreenProps<Name extends keyof AdminParams> =

@@ -13,6 +13,7 @@ export function describeEvent({
 }
 
 export function describeNotice(notice: Notice): string {
+  if (!notice.title) return describeEvent(notice);
   return t('inbox.notice', {
     event: describeEvent(notice),
     title: notice.title,
@@ -36,6 +37,8 @@ export function openNotice(
       return navigation.navigate('OrderToSettle', { id: place.id });
     case 'score':
       return navigation.navigate('Tabs', { screen: 'Score' }, { pop: true });
+    case 'profile':
+      return navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true });
     case 'reports':
       return navigation.navigate(
         'Tabs',

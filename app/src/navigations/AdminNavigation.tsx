@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AdminParams } from '../constants/routes';
+import { CardsScreen } from '../screens/AdminScreen/access/CardsScreen';
+import { SharedDevicesScreen } from '../screens/AdminScreen/access/SharedDevicesScreen';
 import { ActionsScreen } from '../screens/AdminScreen/ActionsScreen';
 import { AdminScreen } from '../screens/AdminScreen/AdminScreen';
 import { ExportsScreen } from '../screens/AdminScreen/ExportsScreen';
@@ -35,6 +37,8 @@ export function AdminNavigation(): ReactElement {
       <Stack.Screen name="AdminPerson" component={PersonScreen} />
       <Stack.Screen name="AdminTeams" component={TeamsScreen} />
       <Stack.Screen name="AdminTeam" component={TeamScreen} />
+      <Stack.Screen name="AdminCards" component={CardsScreen} />
+      <Stack.Screen name="AdminDevices" component={SharedDevicesScreen} />
       <Stack.Screen name="AdminRewards" component={RewardsScreen} />
       <Stack.Screen name="AdminRedemptions" component={RedemptionsScreen} />
       <Stack.Screen name="AdminPointRules" component={PointRulesScreen} />

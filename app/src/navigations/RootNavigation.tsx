@@ -1,9 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, type ReactElement } from 'react';
+import { lazy, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootParams } from '../constants/routes';
 import { streamPushChannel } from '../effects/live/streamPush';
+import { useDeviceToken } from '../hooks/useDeviceToken';
 import { IdeaDetailScreen } from '../screens/IdeaDetailScreen/IdeaDetailScreen';
 import { InboxScreen } from '../screens/InboxScreen/InboxScreen';
 import { AlreadyFixedScreen } from '../screens/NewIdeaScreen/AlreadyFixedScreen';
@@ -11,6 +12,7 @@ import { NewIdeaScreen } from '../screens/NewIdeaScreen/NewIdeaScreen';
 import { OrderScreen } from '../screens/ScoreScreen/OrderScreen';
 import { SearchScreen } from '../screens/SearchScreen/SearchScreen';
 import { VerificationQueueScreen } from '../screens/VerificationQueueScreen/VerificationQueueScreen';
+import { ScannedCardPrompt } from '../screens/WelcomeScreen/ScannedCardPrompt';
 import { BesideRail } from './BesideRail';
 import { containerOptions } from './containerOptions';
 import { linking } from './linking';
@@ -37,6 +39,13 @@ const Stack = createNativeStackNavigator<RootParams>();
 
 export function RootNavigation(): ReactElement {
   const { t } = useTranslation();
+  const deviceToken = useDeviceToken();
+  // A shared device must be able to lock while it is offline.
+  useEffect(() => {
+    if (deviceToken)
+      import('../screens/WelcomeScreen/floorSignIn').catch(() => undefined);
+  }, [deviceToken]);
+
   return (
     <ReporterProvider>
       <NavigationContainer linking={linking} {...containerOptions}>
@@ -69,6 +78,7 @@ export function RootNavigation(): ReactElement {
         </Stack.Navigator>
         <PushNotices channel={streamPushChannel} />
       </NavigationContainer>
+      <ScannedCardPrompt />
     </ReporterProvider>
   );
 }

@@ -7,8 +7,10 @@ import { OfflineBanner } from '../components/OfflineBanner';
 import { ScreenBoundary } from '../components/ScreenBoundary';
 import { useIsSplit } from '../components/useIsWide';
 import { useOnline } from '../hooks/useOnline';
+import { useAppSelector } from '../hooks/useStore';
 import { colors } from '../theme';
 import { WhileFocused } from './WhileFocused';
+import { WhoIsSignedIn } from './WhoIsSignedIn';
 
 const IN_LIST_PANE = ['Feed', 'Inbox'];
 const FULL_WIDTH = ['Board', 'Huddle', 'VerificationQueue'];
@@ -21,13 +23,18 @@ export function ScreenHeader({
   const isSplit = useIsSplit();
   // Screens below the top one stay mounted, and must not each announce it.
   const focused = useIsFocused();
+  const isShared = useAppSelector(
+    ({ session }) => session.deviceToken !== null && session.user !== null,
+  );
+  const fullWidth = isSplit && FULL_WIDTH.includes(screen);
   return (
     <WhileFocused>
       {isSplit && IN_LIST_PANE.includes(screen) ? (
         <BlankHeader />
       ) : (
-        <Header {...props} fullWidth={isSplit && FULL_WIDTH.includes(screen)} />
+        <Header {...props} fullWidth={fullWidth} />
       )}
+      {isShared && <WhoIsSignedIn fullWidth={fullWidth} />}
       {!online && focused && <OfflineBanner />}
     </WhileFocused>
   );

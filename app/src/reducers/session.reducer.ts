@@ -15,6 +15,10 @@ export type SessionState = {
   user: Me | null;
   /** Why the last session ended, when the person did not ask for it. */
   notice: string | null;
+  /** Set on a device that an admin has enrolled as a shared one. */
+  deviceToken: string | null;
+  /** The code of a sign-in card whose QR code opened the app. */
+  scannedCard: string | null;
 };
 
 const initialState: SessionState = {
@@ -23,9 +27,11 @@ const initialState: SessionState = {
   token: null,
   user: null,
   notice: null,
+  deviceToken: null,
+  scannedCard: null,
 };
 
-/** The server accepted a code or a passkey. The session starts once the person's work is loaded. */
+/** The server accepted a code, a passkey, a card or a PIN. The session starts once the person's work is loaded. */
 export const signedIn = createAction<Session>('session/signedIn');
 export const signOutAsked = createAction('session/signOutAsked');
 export const serverChosen = createAction<string>('session/serverChosen');
@@ -37,6 +43,17 @@ export const sessionSlice = createSlice({
     serverFound(state, { payload }: PayloadAction<string | null>) {
       state.server = payload;
     },
+    deviceFound(state, { payload }: PayloadAction<string | null>) {
+      state.deviceToken = payload;
+    },
+    /** With the server's reason. */
+    deviceRevoked(state, { payload }: PayloadAction<string>) {
+      state.deviceToken = null;
+      state.notice = payload;
+    },
+    cardScanned(state, { payload }: PayloadAction<string | null>) {
+      state.scannedCard = payload;
+    },
     sessionOpened(state, { payload }: PayloadAction<OpenSession>) {
       Object.assign(state, payload);
     },
@@ -46,22 +63,31 @@ export const sessionSlice = createSlice({
       state.notice = null;
     },
     sessionEnded: (
-      { server },
+      { server, deviceToken, scannedCard },
       { payload }: PayloadAction<{ notice: string | null }>,
     ): SessionState => ({
       ...initialState,
       ...payload,
       server,
+      deviceToken,
+      scannedCard,
       status: 'signedOut',
     }),
     profileReceived(state, { payload }: PayloadAction<Me>) {
       if (state.user?.id === payload.id) state.user = payload;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(signedIn, (state) => {
+      state.scannedCard = null;
+    }),
 });
 
 export const {
   serverFound,
+  deviceFound,
+  deviceRevoked,
+  cardScanned,
   sessionOpened,
   sessionReady,
   sessionEnded,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { westernDigits } from '../rules/amount.ts';
 import { says } from '../words/issues.ts';
 import { emailSchema } from './common.ts';
 import { meSchema, roleSchema } from './people.ts';
@@ -15,7 +16,7 @@ export const verifyCodeBodySchema = emailBodySchema.extend({
   code: z
     .string()
     .max(64, { ...says('input.codeMalformed'), abort: true })
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .overwrite((code) => westernDigits(code).replace(/[\s-]/g, ''))
     .regex(/^\d{6}$/, says('input.codeMalformed')),
 });
 export type VerifyCodeBody = z.infer<typeof verifyCodeBodySchema>;

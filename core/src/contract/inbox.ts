@@ -20,6 +20,7 @@ export const MAILED_KINDS = [
   'order_placed',
   'order_fulfilled',
   'order_refused',
+  'card_made',
 ] as const;
 export type MailedKind = (typeof MAILED_KINDS)[number];
 
@@ -49,6 +50,7 @@ export const inboxKindSchema = z.enum([
   'task_declined',
   'points_adjusted',
   'savings_corrected',
+  'signed_out',
 ]);
 export type InboxKind = z.infer<typeof inboxKindSchema>;
 
@@ -58,6 +60,13 @@ export const notificationSettingsSchema = z.partialRecord(
   z.boolean(),
 );
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
+
+/** Whoever has taken over an account must not be able to hide the next card from its owner. */
+export function canTurnOffMail(
+  kind: MailedKind,
+): kind is Exclude<MailedKind, 'card_made'> {
+  return kind !== 'card_made';
+}
 
 export function needsAction(kind: InboxKind): kind is MailedKind {
   return MAILED_KINDS.some((mailed) => mailed === kind);
@@ -71,7 +80,7 @@ export const inboxEntrySchema = z.object({
   ideaId: idSchema.nullable(),
   /** Null for an idea. */
   orderId: idSchema.nullable(),
-  /** The idea's title, or the reward's name. */
+  /** The idea's title, or the reward's name. Empty for news of the reader's own sign-in. */
   title: z.string(),
   actor: personSchema.nullable(),
   /** A comment, task, reason or note; for `step_advanced`, the step reached. */

@@ -58,7 +58,7 @@ const PANELS: Partial<Record<InboxKind, IdeaPlace['focus']>> = {
 export type NoticePlace =
   | ({ type: 'idea' } & IdeaPlace)
   | { type: 'order' | 'orderToSettle'; id: string }
-  | { type: 'score' | 'reports' };
+  | { type: 'score' | 'reports' | 'profile' };
 
 /** Where a notice leads, in the app and from a mail. */
 export function placeOfNotice({
@@ -67,6 +67,7 @@ export function placeOfNotice({
   orderId,
 }: Pick<Notice, 'kind' | 'ideaId' | 'orderId'>): NoticePlace {
   if (kind === 'reported') return { type: 'reports' };
+  if (kind === 'card_made' || kind === 'signed_out') return { type: 'profile' };
   if (ideaId) return { type: 'idea', id: ideaId, focus: PANELS[kind] };
   if (!orderId) return { type: 'score' };
   return {

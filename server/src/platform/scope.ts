@@ -1,4 +1,4 @@
-import type { Actor } from '@frontline/core';
+import type { Actor, Role } from '@frontline/core';
 import { sql } from 'kysely';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Db } from './database/index.ts';
@@ -24,6 +24,9 @@ export interface Caller extends Actor {
   /** The organization's setting. */
   stallDays: number;
   tokenHash: string;
+  /** The highest role that this sign-in acts with. `role` is held to it already. */
+  maxRole?: Role;
+  sharedDeviceId?: string | null;
 }
 
 export interface CallerScope extends Scope {

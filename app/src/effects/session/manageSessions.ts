@@ -1,6 +1,7 @@
 import { baseApi } from '../../api/baseApi';
 import { fetchProfile } from '../../api/session';
 import { onStoredElsewhere } from '../../helpers/device/appEvents';
+import { onCardLink } from '../../helpers/device/cardLink';
 import { forgetPictures } from '../../helpers/device/media/pictureCache';
 import {
   clearCache,
@@ -11,8 +12,19 @@ import {
   loadServerAddress,
   saveServerAddress,
 } from '../../helpers/device/serverAddress';
-import { clearToken, readToken, saveToken } from '../../helpers/device/token';
 import {
+  ENROLMENT_KEY,
+  forgetEnrolment,
+  readDeviceToken,
+  readLastUse,
+  saveLastUse,
+} from '../../helpers/device/sharedDevice';
+import { clearToken, readToken, saveToken } from '../../helpers/device/token';
+import { hideToast } from '../../helpers/toast';
+import {
+  cardScanned,
+  deviceFound,
+  deviceRevoked,
   serverChosen,
   serverFound,
   sessionEnded,
@@ -23,6 +35,7 @@ import {
   type OpenSession,
 } from '../../reducers/session.reducer';
 import type { EffectContext, SessionEffect } from '../effect';
+import { isIdleSince, lockWhenIdle } from './lockWhenIdle';
 import { forgetProfile, loadProfile, saveProfile } from './profile';
 import { runSignOuts } from './signOuts';
 
@@ -55,7 +68,7 @@ export function manageSessions(
     dispatch(sessionOpened(session));
     const context = { ...createContext(controller.signal), session };
     context.run(async () => {
-      for (const effect of effects) await effect(context);
+      for (const effect of [lockWhenIdle, ...effects]) await effect(context);
       context.dispatch(sessionReady());
     });
   }
@@ -65,7 +78,15 @@ export function manageSessions(
     const server = await loadServerAddress();
     // An unreadable keychain counts as signed out.
     const session = await storedSession(server).catch(() => null);
+    const deviceToken = await readDeviceToken(server).catch(() => null);
+    const isLocked = deviceToken !== null && isIdleSince(await readLastUse());
     dispatch(serverFound(server));
+    dispatch(deviceFound(deviceToken));
+    if (session && isLocked) {
+      // It is never shown, but ends as an open one does, which clears what the device holds of it.
+      open ??= { session, controller: new AbortController() };
+      return signOut();
+    }
     if (open && open.session.token === session?.token) return;
     if (open || !session) dispatch(sessionEnded({ notice: null }));
     if (session) start(session);
@@ -83,6 +104,7 @@ export function manageSessions(
     const { session, controller } = open;
     open = null;
     controller.abort();
+    hideToast();
     dispatch(baseApi.util.resetApiState());
     run(() =>
       Promise.all([
@@ -95,11 +117,13 @@ export function manageSessions(
   });
 
   onAction(signedIn.match, ({ payload: { token, user } }) => {
-    const { server } = getState().session;
+    const { server, deviceToken } = getState().session;
     if (server === null || open) return;
     const session = { server, token, user };
     run(async () => {
       try {
+        if (deviceToken)
+          await retryAfterClearingCache(() => saveLastUse(Date.now()));
         await saveProfile(session, user);
         await retryAfterClearingCache(() =>
           saveToken({ server, token, userId: user.id }),
@@ -111,6 +135,7 @@ export function manageSessions(
   });
 
   onAction(signOutAsked.match, signOut);
+  onAction(deviceRevoked.match, () => run(forgetEnrolment));
 
   onAction(serverChosen.match, ({ payload: server }) => {
     if (server === getState().session.server) return;
@@ -119,8 +144,9 @@ export function manageSessions(
   });
 
   onStoredElsewhere((key) => {
-    if (key === SECRET_KEY) run(restore);
+    if (key === SECRET_KEY || key === ENROLMENT_KEY) run(restore);
   }, signal);
+  onCardLink((code) => dispatch(cardScanned(code)), signal);
   signal.addEventListener('abort', () => open?.controller.abort());
   run(restore);
 }

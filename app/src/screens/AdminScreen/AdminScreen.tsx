@@ -11,6 +11,8 @@ import { SetupSteps } from './SetupSteps';
 const SECTIONS = [
   ['AdminPeople', 'user-plus'],
   ['AdminTeams', 'users'],
+  ['AdminCards', 'credit-card'],
+  ['AdminDevices', 'tablet'],
   ['AdminRewards', 'gift'],
   ['AdminRedemptions', 'package'],
   ['AdminPointRules', 'award'],

@@ -55,13 +55,16 @@ const APPEARANCE: Record<InboxKind, [IconName, Tone]> = {
   task_declined: ['x-square', 'warning'],
   points_adjusted: ['sliders', 'info'],
   savings_corrected: ['sliders', 'info'],
+  card_made: ['credit-card', 'warning'],
+  signed_out: ['shield-off', 'warning'],
 };
 
 type Props = { entry: InboxEntry; onPress: () => void };
 
 export function EntryCard({ entry, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const { kind, actor, detail, points, read } = entry;
+  const { kind, actor, points, read } = entry;
+  const detail = kind === 'card_made' ? t('inbox.cardHint') : entry.detail;
   // A newer server may send kinds that this release has not heard of.
   const [icon, tone] = APPEARANCE[kind] ?? ['bell', 'neutral'];
   const reached =
@@ -83,13 +86,17 @@ export function EntryCard({ entry, onPress }: Props): ReactElement {
         <Text variant={read ? 'body' : 'strong'}>
           {describeEvent({ kind, actorName: actor?.displayName ?? null })}
         </Text>
-        <Text variant="strong" color={colors.indigo} numberOfLines={2}>
-          {entry.title}
-        </Text>
+        {entry.title ? (
+          <Text variant="strong" color={colors.indigo} numberOfLines={2}>
+            {entry.title}
+          </Text>
+        ) : null}
         {detail && !reached ? (
           <Text
             color={colors.textMuted}
-            numberOfLines={kind === 'order_refused' ? undefined : 3}
+            numberOfLines={
+              ['order_refused', 'card_made'].includes(kind) ? undefined : 3
+            }
           >
             {detail}
           </Text>

@@ -28,7 +28,7 @@ export function Identity(): ReactElement {
           {me.displayName}
         </Text>
         <Text centered style={styles.words}>
-          {me.email}
+          {[me.employeeNumber, me.email].filter(Boolean).join(' · ')}
         </Text>
         <Text variant="meta" centered style={styles.words}>
           {t('profile.roleAt', {

@@ -1,5 +1,6 @@
 import {
   canAdminister,
+  canTurnOffMail,
   MAILED_KINDS,
   type NotificationSettings,
 } from '@frontline/core';
@@ -17,7 +18,7 @@ type Props = { onClose: () => void };
 export function NotificationsSheet({ onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { notificationSettings: saved, role } = useMe();
-  const kinds = MAILED_KINDS.filter(
+  const kinds = MAILED_KINDS.filter(canTurnOffMail).filter(
     (kind) => kind !== 'order_placed' || canAdminister(role),
   );
   const offlineReason = useOfflineReason();

@@ -10,14 +10,14 @@ import { useMe } from '../../hooks/useMe';
 import { Identity } from './Identity';
 import { NameSheet } from './NameSheet';
 import { NotificationsSheet } from './NotificationsSheet';
-import { PasskeysSheet } from './PasskeysSheet';
+import { SignInSettings } from './SignInSettings';
 import { SignOutButton } from './SignOutButton';
 import { styles } from './styles';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const { teams } = useMe();
-  const [sheet, setSheet] = useState<'name' | 'notifications' | 'passkeys'>();
+  const { teams, email } = useMe();
+  const [sheet, setSheet] = useState<'name' | 'notifications'>();
   const close = () => setSheet(undefined);
 
   return (
@@ -37,23 +37,19 @@ export function ProfileScreen(): ReactElement {
           title={t('profile.changeName')}
           onPress={() => setSheet('name')}
         />
-        <ListRow
-          icon="bell"
-          title={t('profile.notifications')}
-          subtitle={t('profile.notificationsHint')}
-          onPress={() => setSheet('notifications')}
-        />
-        <ListRow
-          icon="key"
-          title={t('passkeys.title')}
-          subtitle={t('passkeys.hint')}
-          onPress={() => setSheet('passkeys')}
-        />
+        {email !== null && (
+          <ListRow
+            icon="bell"
+            title={t('profile.notifications')}
+            subtitle={t('profile.notificationsHint')}
+            onPress={() => setSheet('notifications')}
+          />
+        )}
       </View>
+      <SignInSettings />
       <SignOutButton />
       {sheet === 'name' && <NameSheet onClose={close} />}
       {sheet === 'notifications' && <NotificationsSheet onClose={close} />}
-      {sheet === 'passkeys' && <PasskeysSheet onClose={close} />}
     </Screen>
   );
 }

@@ -1,21 +1,33 @@
-import { CODE_LENGTH } from '@frontline/core';
+import { CODE_LENGTH, westernDigits } from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { inputBox } from '../../components/Field';
 import { Text } from '../../components/Text';
+import { noteActivity } from '../../helpers/activity';
 import { colors, spacing, typography } from '../../theme';
 
-type Props = { value: string; onChange: (digits: string) => void };
+type Props = {
+  value: string;
+  onChange: (digits: string) => void;
+  label?: string;
+  /** A PIN, which is neither shown nor offered to the device to remember. */
+  isSecret?: boolean;
+};
 
 /** People paste "123 456", or the mail's whole subject, also after a few typed digits. */
 function digitsIn(text: string): string {
-  const digits = text.normalize('NFKC').replace(/\D/g, '');
+  const digits = westernDigits(text.normalize('NFKC')).replace(/\D/g, '');
   return digits.slice(-CODE_LENGTH);
 }
 
 /** Boxes drawn under one real input, so that paste and autofill work. */
-export function CodeInput({ value, onChange }: Props): ReactElement {
+export function CodeInput({
+  value,
+  onChange,
+  label,
+  isSecret,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
   return (
@@ -31,19 +43,22 @@ export function CodeInput({ value, onChange }: Props): ReactElement {
             ]}
           >
             <Text variant="page" role="none" maxFontSizeMultiplier={1.4}>
-              {value[index]}
+              {isSecret && value[index] ? '•' : value[index]}
             </Text>
           </View>
         ))}
       </View>
       <TextInput
-        aria-label={t('welcome.code')}
+        aria-label={label ?? t('welcome.code')}
         value={value}
         onChangeText={(text) => onChange(digitsIn(text))}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         inputMode="numeric"
-        autoComplete="one-time-code"
+        autoComplete={isSecret ? 'off' : 'one-time-code'}
+        // A browser would offer to keep a password field's PIN for the next person.
+        secureTextEntry={isSecret && Platform.OS !== 'web'}
+        onChange={noteActivity}
         autoFocus
         caretHidden
         style={styles.input}

@@ -13,6 +13,7 @@ import { canChooseServer } from '../../helpers/device/links';
 import { useOnline } from '../../hooks/useOnline';
 import { useSession } from '../../hooks/useSession';
 import { colors, sizes } from '../../theme';
+import { CardSignIn } from './CardSignIn';
 import { DemoSignIn } from './DemoSignIn';
 import { PasskeySignIn } from './PasskeySignIn';
 import { ServerSheet } from './ServerSheet';
@@ -48,6 +49,7 @@ export function WelcomeScreen(): ReactElement {
           <View key={server} style={styles.ways}>
             <SignInForm />
             <PasskeySignIn />
+            <CardSignIn />
             <DemoSignIn />
           </View>
         ) : (

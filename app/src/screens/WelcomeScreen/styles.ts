@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, readableColumn, spacing } from '../../theme';
+import { colors, radii, readableColumn, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.signIn },
@@ -19,6 +19,12 @@ export const styles = StyleSheet.create({
   },
   pitch: { gap: spacing.md, marginBottom: spacing.sm },
   ways: { gap: spacing.md },
+  card: {
+    gap: spacing.lg,
+    padding: spacing.lg,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.page,
+  },
   server: { justifyContent: 'center' },
   link: { textDecorationLine: 'underline' },
 });

@@ -20,6 +20,8 @@ const HEADLINES: Record<MailedKind, (who: string, title: string) => string> = {
   order_fulfilled: (_, title) => `Your order of ${title} is fulfilled`,
   order_refused: (_, title) =>
     `Your order of ${title} was refused, and its points are back`,
+  card_made: (who) =>
+    `${who} made a sign-in card for you, which signed you out everywhere`,
 };
 
 export const mail = {

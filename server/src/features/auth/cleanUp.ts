@@ -13,9 +13,18 @@ export async function removeExpiredCredentials({
     .deleteFrom('passkey_challenges')
     .where('expiresAt', '<', now.toISOString())
     .execute();
-  // An address's limits look back one day.
+  await system
+    .deleteFrom('sign_in_cards')
+    .where('expiresAt', '<', now.toISOString())
+    .execute();
+  // The limits on tries look back one day.
+  const dayAgo = new Date(now.getTime() - DAY_MS).toISOString();
+  await system
+    .deleteFrom('pin_tries')
+    .where('updatedAt', '<', dayAgo)
+    .execute();
   await system
     .deleteFrom('sign_in_codes')
-    .where('updatedAt', '<', new Date(now.getTime() - DAY_MS).toISOString())
+    .where('updatedAt', '<', dayAgo)
     .execute();
 }

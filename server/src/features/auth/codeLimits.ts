@@ -25,11 +25,11 @@ const NEWCOMER_LIMITS: Limit[] = [
   { max: 150, withinMs: DAY_MS },
 ];
 
-function refuseOverLimit(
+export function refuseOverLimit(
   moments: number[],
   limits: Limit[],
   now: number,
-  key: `too_many_requests.${'codesSent' | 'wrongCodes' | 'newcomers'}`,
+  key: `too_many_requests.${'codesSent' | 'wrongCodes' | 'newcomers' | 'pin' | 'device'}`,
 ): void {
   const freeAt = Math.max(
     ...limits.map(

@@ -1,6 +1,7 @@
 import {
   domainCheckSchema,
   emailBodySchema,
+  idParamsSchema,
   okSchema,
   sessionSchema,
   verifyCodeBodySchema,
@@ -8,13 +9,17 @@ import {
 import { type Api, OK } from '../../platform/http/api.ts';
 import { loadSecret } from '../../platform/secrets.ts';
 import { signOut } from '../sessions/sessions.ts';
+import { cardRoutes } from './cards/routes.ts';
 import { SignInCodes } from './codes.ts';
+import { deviceRoutes } from './devices/routes.ts';
 import {
   findOrganizationByEmail,
   requireOrganizationByEmail,
 } from './organizationByEmail.ts';
 import { passkeyRoutes } from './passkeys/routes.ts';
+import { pinRoutes } from './pins/routes.ts';
 import { signInByAddress } from './signIn.ts';
+import { signOutEverywhere } from './signOutEverywhere.ts';
 
 export async function authRoutes(app: Api): Promise<void> {
   const { services } = app;
@@ -24,6 +29,9 @@ export async function authRoutes(app: Api): Promise<void> {
   );
 
   passkeyRoutes(app);
+  cardRoutes(app);
+  pinRoutes(app);
+  deviceRoutes(app);
 
   app.post(
     '/auth/domain-check',
@@ -82,6 +90,35 @@ export async function authRoutes(app: Api): Promise<void> {
     { schema: { summary: 'End this session', response: { 200: okSchema } } },
     async ({ scope }) => {
       await signOut(scope);
+      return OK;
+    },
+  );
+
+  app.post(
+    '/auth/signout-everywhere',
+    {
+      schema: {
+        summary: "End all of the caller's sessions, and remove their passkeys",
+        response: { 200: okSchema },
+      },
+    },
+    async ({ scope }) => {
+      await signOutEverywhere(scope, scope.caller.id);
+      return OK;
+    },
+  );
+
+  app.post(
+    '/admin/people/:id/signout-everywhere',
+    {
+      schema: {
+        summary: "End all of a person's sessions, and remove their passkeys",
+        params: idParamsSchema,
+        response: { 200: okSchema },
+      },
+    },
+    async ({ scope, params }) => {
+      await signOutEverywhere(scope, params.id);
       return OK;
     },
   );

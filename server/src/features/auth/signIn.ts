@@ -13,6 +13,7 @@ import {
 } from '../directory/addresses.ts';
 import { getOrganization } from '../directory/organizations.ts';
 import { deactivated } from '../sessions/queries.ts';
+import { cappedRole, FULL_REACH, type Reach } from '../sessions/reach.ts';
 import { createSession } from '../sessions/sessions.ts';
 import {
   refuseTaggedAddress,
@@ -23,10 +24,14 @@ import {
 export async function startSession(
   tx: Write,
   userId: string,
+  reach: Reach,
 ): Promise<Session> {
   const user = await getMe(tx, userId);
   if (!user.active) throw deactivated();
-  return { token: await createSession(tx, userId), user };
+  return {
+    token: await createSession(tx, userId, reach),
+    user: { ...user, role: cappedRole(user.role, reach.maxRole) },
+  };
 }
 
 /** The invitation or the domain that led here may have been withdrawn since it was looked up. */
@@ -54,6 +59,6 @@ export async function signInByAddress(
     const known = await findByAddress(tx, email);
     const id = known?.id ?? (await joinByDomain(tx, email));
     if (!known?.firstSignedInAt) await recordFirstSignIn(tx, id);
-    return startSession(tx, id);
+    return startSession(tx, id, FULL_REACH);
   });
 }

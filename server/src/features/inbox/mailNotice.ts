@@ -1,6 +1,7 @@
 import {
   ADMINS_KINDS,
   canAdminister,
+  canTurnOffMail,
   DAY_MS,
   type MailedKind,
   needsAction,
@@ -28,6 +29,7 @@ interface MailOrder {
 }
 
 interface Addressee {
+  email: string | null;
   notificationSettings: NotificationSettings;
   firstSignedInAt: string | null;
 }
@@ -65,8 +67,9 @@ export const MAIL_JOB: Job<MailOrder> = {
 /** Until its owner has signed in, an address may be a stranger's. */
 function takesMail(person: Addressee, kind: MailedKind): boolean {
   return (
+    person.email !== null &&
     person.firstSignedInAt !== null &&
-    person.notificationSettings[kind] !== false
+    (!canTurnOffMail(kind) || person.notificationSettings[kind] !== false)
   );
 }
 
@@ -162,7 +165,7 @@ async function send(
     .where('orgId', '=', orgId)
     .where('id', '=', userId)
     .executeTakeFirst();
-  if (!user?.active || !takesMail(user, notice.kind)) return;
+  if (!user?.active || !user.email || !takesMail(user, notice.kind)) return;
   if (ADMINS_KINDS.includes(notice.kind) && !canAdminister(user.role)) return;
 
   let { detail } = notice;

@@ -24,6 +24,8 @@ function pathOf(notice: Notice): string {
       return `orders/${place.id}/settle`;
     case 'score':
       return 'score';
+    case 'profile':
+      return 'profile';
     case 'reports':
       return 'admin/reports';
   }

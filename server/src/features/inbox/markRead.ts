@@ -1,3 +1,4 @@
+import { ADMINS_KINDS, canAdminister } from '@frontline/core';
 import { sql } from 'kysely';
 import { refusal } from '../../platform/http/errors.ts';
 import type { CallerWrite, Write } from '../../platform/scope.ts';
@@ -67,6 +68,10 @@ export async function markAllRead(tx: CallerWrite): Promise<void> {
     .where('orgId', '=', tx.orgId)
     .where('userId', '=', tx.caller.id)
     .where(sql<boolean>`not read`)
+    // An admin on a shared device has not been shown these.
+    .$if(!canAdminister(tx.caller.role), (query) =>
+      query.where('kind', 'not in', ADMINS_KINDS),
+    )
     .forUpdate()
     .skipLocked();
   await markingRead(tx).where('id', 'in', unread).execute();

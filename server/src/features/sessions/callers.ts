@@ -13,28 +13,34 @@ import {
   signInRequired,
   type StoredSession,
 } from './queries.ts';
+import { cappedRole } from './reach.ts';
+
+function hasExpired({ expiresAt }: StoredSession, now: Date): boolean {
+  return Date.parse(expiresAt) <= now.getTime();
+}
 
 function requireAccess(
   session: StoredSession | undefined,
   access: Access,
   now: Date,
 ): Caller {
-  if (!session || Date.parse(session.expiresAt) <= now.getTime())
-    throw signInRequired();
+  if (!session || hasExpired(session, now)) throw signInRequired();
   if (!session.active) throw deactivated();
-  if (access === 'admin' && !canAdminister(session.role))
+  const role = cappedRole(session.role, session.maxRole);
+  if (access === 'admin' && !canAdminister(role))
     throw refusal('forbidden.adminsOnly');
-  if (access === 'manager' && !canSeeImpact(session.role))
+  if (access === 'manager' && !canSeeImpact(role))
     throw refusal('forbidden.managersOnly');
-  return session;
+  return role === session.role ? session : { ...session, role };
 }
 
 async function findSession(
-  { accountCache, database }: Services,
+  { accountCache, database, clock }: Services,
   tokenHash: string,
 ): Promise<StoredSession | undefined> {
   const known = accountCache.get<StoredSession>(tokenHash);
-  if (known) return known;
+  // A shared session may have been kept alive since it was read.
+  if (known && !hasExpired(known, clock.now())) return known;
   const remember = accountCache.beginLoad();
   const [session] = await selectSession(database.system, { tokenHash });
   if (session) remember(tokenHash, session, [session.id, session.orgId]);

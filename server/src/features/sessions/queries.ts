@@ -1,9 +1,11 @@
+import type { Role } from '@frontline/core';
 import { sql } from 'kysely';
 import { prepare, type Params } from '../../platform/database/prepare.ts';
 import { refusal, type HttpError } from '../../platform/http/errors.ts';
 import type { Caller, Scope } from '../../platform/scope.ts';
 
 export interface StoredSession extends Caller {
+  maxRole: Role;
   active: boolean;
   expiresAt: string;
 }
@@ -27,6 +29,8 @@ export const selectSession = prepare(
         'stallDays',
         'tokenHash',
         'expiresAt',
+        'maxRole',
+        'sharedDeviceId',
       ])
       .select(
         sql<

@@ -10,7 +10,8 @@ import {
 } from '@simplewebauthn/server/helpers';
 import { refusal } from '../../../platform/http/errors.ts';
 import { type CallerScope, transact } from '../../../platform/scope.ts';
-import { getAccount } from '../../directory/accounts.ts';
+import { maxRoleOf } from '../../sessions/reach.ts';
+import { getHolder } from '../holders.ts';
 import {
   CEREMONY_MS,
   completeCeremony,
@@ -36,15 +37,23 @@ export function listPasskeys(scope: CallerScope): Promise<Passkey[]> {
     .execute();
 }
 
+function refuseSharedDevice({ caller }: CallerScope): void {
+  if (caller.sharedDeviceId) throw refusal('forbidden.sharedDevice');
+}
+
 export async function beginEnrolment(
   scope: CallerScope,
 ): Promise<PublicKeyCredentialCreationOptionsJSON> {
-  const { id, email, displayName } = await getAccount(scope, scope.caller.id);
+  refuseSharedDevice(scope);
+  const { id, email, employeeNumber, displayName } = await getHolder(
+    scope,
+    scope.caller.id,
+  );
   const options = await generateRegistrationOptions({
     rpName: 'Frontline Ideas',
     rpID: relyingPartyId(scope.services.config),
     userID: new TextEncoder().encode(id),
-    userName: email,
+    userName: email ?? employeeNumber ?? displayName,
     userDisplayName: displayName,
     timeout: CEREMONY_MS,
     supportedAlgorithmIDs,
@@ -76,6 +85,7 @@ export async function addPasskey(
   scope: CallerScope,
   made: NewPasskeyBody,
 ): Promise<Passkey> {
+  refuseSharedDevice(scope);
   const { services, orgId, caller, now } = scope;
   const { clientDataJSON, attestationObject } = made.response;
   const credential = await completeCeremony(
@@ -104,6 +114,7 @@ export async function addPasskey(
         credentialId: credential.id,
         publicKey: isoBase64URL.fromBuffer(credential.publicKey),
         counter: credential.counter,
+        maxRole: maxRoleOf(caller),
         createdAt: now.toISOString(),
       })
       .onConflict((known) => known.doNothing())

@@ -59,13 +59,15 @@ export async function signInByPasskey(
   );
 
   return transact(scopeOf(services, orgId), async (tx) => {
-    await tx.db
+    // It may have been removed while its answer was checked.
+    const { maxRole } = await tx.db
       .updateTable('passkeys')
       .set({ counter: newCounter, lastUsedAt: tx.now.toISOString() })
       .where('orgId', '=', orgId)
       .where('credentialId', '=', answer.id)
-      .execute();
+      .returning('maxRole')
+      .executeTakeFirstOrThrow(() => refusal('passkey_unknown'));
     tx.publish({ type: 'sessionsChanged' }, [userId]);
-    return startSession(tx, userId);
+    return startSession(tx, userId, { maxRole, sharedDeviceId: null });
   });
 }
