@@ -1,1 +1,3 @@
+export { PrintCards } from './AdminScreen/access/PrintCards';
 export { StoryScreen } from './StoryScreen/StoryScreen';
+export { QrCode } from './WallScreen/QrCode';

@@ -1,4 +1,4 @@
-import type { LiveEvent } from '@frontline/core';
+import { ADMINS_KINDS, canAdminister, type LiveEvent } from '@frontline/core';
 import type { Envelope } from '../../platform/events/index.ts';
 import { scopeOf } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
@@ -97,7 +97,12 @@ export class Audience {
   #send(event: LiveEvent, userIds?: string[]): void {
     const frame = frameOf(event);
     if (!userIds) return this.#tellAll(frame);
-    for (const stream of this.#streamsOf(userIds)) stream.write(frame);
+    // An admin who signed in by PIN or card does not act as one.
+    const kind = event.type === 'inbox' ? event.notice?.kind : undefined;
+    const isForAdmins = ADMINS_KINDS.some((admins) => admins === kind);
+    for (const stream of this.#streamsOf(userIds))
+      if (!isForAdmins || canAdminister(stream.caller.role))
+        stream.write(frame);
   }
 
   /** Gathers one turn of the event loop into one write per stream: the busier, the larger the batch. */

@@ -30,7 +30,7 @@ export function SharedDevicesScreen(): ReactElement {
   const describe = ({ enrolledBy, lastUsedAt }: SharedDevice) =>
     t(lastUsedAt ? 'devices.used' : 'devices.unused', {
       name: enrolledBy.displayName,
-      time: lastUsedAt && formatRelativeTime(lastUsedAt),
+      time: lastUsedAt ? formatRelativeTime(lastUsedAt) : '',
     });
 
   return (
