@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AdminParams } from '../constants/routes';
 import { CardsScreen } from '../screens/AdminScreen/access/CardsScreen';
@@ -19,6 +19,11 @@ import { TeamScreen } from '../screens/AdminScreen/teams/TeamScreen';
 import { TeamsScreen } from '../screens/AdminScreen/teams/TeamsScreen';
 import { screenLayout, stackOptions } from './screenOptions';
 
+const RosterScreen = lazy(async () => ({
+  default: (await import('../screens/AdminScreen/people/roster/RosterScreen'))
+    .RosterScreen,
+}));
+
 const Stack = createNativeStackNavigator<AdminParams>();
 
 export function AdminNavigation(): ReactElement {
@@ -34,6 +39,7 @@ export function AdminNavigation(): ReactElement {
       <Stack.Screen name="AdminHome" component={AdminScreen} />
       <Stack.Screen name="AdminPeople" component={PeopleScreen} />
       <Stack.Screen name="AdminInvite" component={InviteScreen} />
+      <Stack.Screen name="AdminRoster" component={RosterScreen} />
       <Stack.Screen name="AdminPerson" component={PersonScreen} />
       <Stack.Screen name="AdminTeams" component={TeamsScreen} />
       <Stack.Screen name="AdminTeam" component={TeamScreen} />

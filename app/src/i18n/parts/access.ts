@@ -66,7 +66,7 @@ export const access = {
   profile: {
     signingIn: 'Signing in',
     limited:
-      'This sign-in began with a PIN or a card, so it does not have all the powers of your role. For those, sign in on your own device with a mailed code, or as a manager with a card.',
+      'This sign-in began with a PIN or a card, so it has fewer powers than your role. For all of them, sign in on your own device with a mailed code. A manager can also use a new card there.',
   },
   cards: {
     lead: 'A card lets someone sign in without a mailbox. It works once, within 14 days.',

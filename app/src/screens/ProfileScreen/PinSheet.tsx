@@ -37,7 +37,9 @@ export function PinSheet({ onClose }: Props): ReactElement {
 
   return (
     <Sheet visible title={t('pin.title')} onClose={onClose}>
-      <Text>{t('pin.lead', { employeeNumber: employeeNumber ?? email })}</Text>
+      <Text>
+        {t('pin.lead', { employeeNumber: employeeNumber ?? email ?? '' })}
+      </Text>
       {isShared && !currentPin ? (
         <CurrentPin error={error} onTyped={setCurrentPin} />
       ) : (

@@ -36,10 +36,12 @@ export async function signInByPin(
 ): Promise<Session> {
   const device = await requireDevice(services, deviceToken);
   const scope = scopeOf(services, device.orgId);
-  const typed = westernDigits(employeeNumber).toLowerCase();
-  const person = await findPerson(scope, typed);
+  const typed = employeeNumber.normalize('NFKC').toLowerCase();
+  const western = westernDigits(typed);
+  const person =
+    (await findPerson(scope, typed)) ?? (await findPerson(scope, western));
   const hash = person ? await findPinHash(scope, person.id) : null;
-  const subject = person?.id ?? hashToken(typed);
+  const subject = person?.id ?? hashToken(western);
   const isRight = await tryPin(scope, {
     subject,
     deviceId: device.id,
