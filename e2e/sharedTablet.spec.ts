@@ -38,6 +38,7 @@ test('a worker with no mailbox signs in by card, records an idea on a shared tab
   await expect(codes).toHaveCount(2);
   const [anas = '', bos = ''] = await codes.allTextContents();
 
+  await tablet.clock.install();
   await tablet.goto('/app/admin/devices');
   await press(tablet, 'Enrol this device');
   await tablet.getByLabel('Name', { exact: true }).fill('Line 2');

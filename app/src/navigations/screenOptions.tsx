@@ -13,7 +13,7 @@ import { WhileFocused } from './WhileFocused';
 import { WhoIsSignedIn } from './WhoIsSignedIn';
 
 const IN_LIST_PANE = ['Feed', 'Inbox'];
-const FULL_WIDTH = ['Board', 'Huddle', 'VerificationQueue'];
+const FULL_WIDTH = ['Board', 'Huddle', 'Impact', 'VerificationQueue'];
 
 export function ScreenHeader({
   screen,

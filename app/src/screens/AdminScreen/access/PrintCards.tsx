@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
@@ -32,19 +31,13 @@ export function PrintCards({ cards, teamName, onDone }: Props): ReactElement {
       footer={
         <>
           <ErrorNotice error={error && t('story.failed')} />
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={t('common.done')}
-              onPress={onDone}
-            />
-            <Button
-              icon="printer"
-              label={t('cards.print')}
-              busy={isLoading}
-              onPress={() => print()}
-            />
-          </ButtonRow>
+
+          <Button
+            icon="printer"
+            label={t('cards.print')}
+            busy={isLoading}
+            onPress={() => print()}
+          />
         </>
       }
     >
@@ -56,6 +49,7 @@ export function PrintCards({ cards, teamName, onDone }: Props): ReactElement {
           <ListRow key={userId} title={displayName} subtitle={code} />
         ))
       )}
+      <Button variant="secondary" label={t('common.done')} onPress={onDone} />
     </Screen>
   );
 }
