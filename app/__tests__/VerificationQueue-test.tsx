@@ -175,6 +175,25 @@ test('a reject as unsafe raises a concern, however its sentence is reworded', as
   ]);
 });
 
+test('a reject as unsafe that another vote overtakes still raises its concern', async () => {
+  const { admin, onServer } = await openQueue();
+  const { id } = await onServer();
+  await press('Reject');
+  await userEvent.press(
+    screen.getByRole('checkbox', { name: 'It is not safe.' }),
+  );
+  network.intercept(async (request, send) => {
+    if (request.url.endsWith('/votes'))
+      await admin.api.post(`/ideas/${id}/votes`, { vote: 'reject' });
+    return send();
+  });
+  await press('Yes, reject');
+  await screen.findByText(/your safety concern was raised/);
+  expect((await onServer()).concerns).toMatchObject([
+    { text: 'It is not safe.', author: { displayName: 'Ben Okafor' } },
+  ]);
+});
+
 test('a question is stored once after a lost reply, and a pass empties the queue', async () => {
   const { onServer } = await openQueue();
   await press('Ask a question');

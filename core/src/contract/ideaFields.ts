@@ -51,7 +51,7 @@ export const savingsSumSchema = z.object({
 export type SavingsSum = z.infer<typeof savingsSumSchema>;
 
 /** An attempt's Before and After: a photo or video each, from Relate, Experiment or Verify. */
-export const pairSchema = z.object({
+const pairSchema = z.object({
   beforeMediaId: idSchema.nullable(),
   afterMediaId: idSchema.nullable(),
 });

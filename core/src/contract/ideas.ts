@@ -158,6 +158,8 @@ export const ideaSchema = ideaCardSchema.extend({
   round: z.int(),
   /** The latest round that ended in a reject, or 0. */
   rejectedRound: z.int(),
+  /** Changes with anything that a verifier vouches for. A vote sends it back. */
+  evidenceMark: z.string(),
   voting: votingSchema,
   /** The five latest earlier rounds and the latest reject, newest first. GET /ideas/{id}/attempts pages through them all. */
   attempts: z.array(attemptSchema),

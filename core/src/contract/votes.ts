@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { TEXT_LIMITS } from '../rules/text.ts';
 import { idSchema, optionalTextSchema, timeSchema } from './common.ts';
-import { ideaFieldsSchema, pairSchema } from './ideaFields.ts';
+import { ideaFieldsSchema } from './ideaFields.ts';
 import { mediaSchema } from './media.ts';
 import { personSchema } from './person.ts';
 
@@ -11,7 +11,7 @@ const voteSchema = z.enum(['confirm', 'reject']);
 export const voteBasisSchema = z.enum(['saw', 'tried', 'read']);
 export type VoteBasis = z.infer<typeof voteBasisSchema>;
 
-/** POST /ideas/{id}/votes. Naming the round, the version and the pair that were read keeps a vote from landing on evidence that the voter has not seen. */
+/** POST /ideas/{id}/votes. Naming the round, the version or the `evidenceMark` that was read keeps a vote from landing on evidence that the voter has not seen. */
 export const voteBodySchema = z.object({
   id: idSchema.optional(),
   vote: voteSchema,
@@ -20,7 +20,7 @@ export const voteBodySchema = z.object({
   /** With a reject, this also raises a safety concern. */
   unsafe: z.boolean().optional(),
   round: z.int().min(1).optional(),
-  pair: pairSchema.optional(),
+  evidenceMark: z.string().max(100).optional(),
   expectedUpdatedAt: timeSchema.optional(),
 });
 export type VoteBody = z.infer<typeof voteBodySchema>;

@@ -84,10 +84,11 @@ test.each([
   ],
   [
     1,
-    { ...daily, after: 50 },
+    { ...daily, after: 50, better: 'lower' as const },
     'The measurement got worse. Are there really savings?',
   ],
-  [0, { ...daily, after: 50 }, null],
+  [0, { ...daily, after: 50, better: 'lower' as const }, null],
+  [1, { ...daily, after: 50 }, null],
   [300_000, null, null],
   [
     300_001,

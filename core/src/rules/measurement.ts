@@ -119,7 +119,8 @@ export function querySavings(
   costs: Costs,
   words: SharedCatalog = sharedEnglish,
 ): string | null {
-  if (savings > 0 && measurement && isWorse(measurement))
+  // One that names no direction may be a gain, and past Verify its team can no longer say so.
+  if (savings > 0 && measurement?.better && isWorse(measurement))
     return word(words, phrase('query.savingsOfWorseResult'));
   const suggested = measurement && suggestYearlySavings(measurement, costs);
   if (suggested) {

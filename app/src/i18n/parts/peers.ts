@@ -26,7 +26,12 @@ export const peers = {
       'The trial was too short.',
       'It causes another problem.',
     ],
+    changed: 'The evidence has just changed. Read it again, then vote.',
     unsafe: 'It is not safe.',
+    unsafeTooLate:
+      'Your reject came too late to count, but your safety concern was raised.',
+    unsafeNotRaised:
+      'Your safety concern was not raised. Open the idea and raise it there.',
     unsafeRaises:
       'This also raises a safety concern. The team and its managers are told at once.',
   },

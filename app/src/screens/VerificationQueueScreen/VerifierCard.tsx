@@ -1,4 +1,4 @@
-import type { Idea } from '@frontline/core';
+import { isOfRejectedAttempt, type Idea } from '@frontline/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +8,11 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Result, Trial } from '../../components/Evidence';
 import { LabelledText } from '../../components/LabelledText';
-import { BeforeAfter } from '../../components/media/BeforeAfter';
+import { BeforeAfter, PicturePair } from '../../components/media/BeforeAfter';
 import { Gallery } from '../../components/media/Gallery';
 import { Text } from '../../components/Text';
 import type { RootNavigation } from '../../constants/routes';
+import { pairOf } from '../../helpers/media/pairing';
 import { ConcernBanner } from '../IdeaDetailScreen/peers/ConcernBanner';
 import { ReadingsBehind } from '../IdeaDetailScreen/readings/ReadingsBehind';
 import { styles } from './styles';
@@ -25,9 +26,10 @@ export function VerifierCard({ idea }: Props): ReactElement {
   const reject = idea.attempts
     .flatMap(({ votes }) => votes)
     .find(({ vote }) => vote === 'reject');
-  const pair = [idea.beforeMediaId, idea.afterMediaId];
+  const pair = pairOf(idea);
   const others = idea.media.filter(
-    ({ id }) => pair.includes(null) || !pair.includes(id),
+    (file) =>
+      !Object.values(pair).includes(file) && !isOfRejectedAttempt(file, idea),
   );
   return (
     <Card testID="verifier-card">
@@ -46,7 +48,12 @@ export function VerifierCard({ idea }: Props): ReactElement {
         </View>
       </View>
       <ConcernBanner idea={idea} />
-      <BeforeAfter idea={idea} />
+      {/* A story prints a lone side too, so it is shown as what it is. */}
+      {pair.before && pair.after ? (
+        <BeforeAfter idea={idea} />
+      ) : (
+        <PicturePair {...pair} />
+      )}
       <Result of={idea} />
       <ReadingsBehind idea={idea} />
       <LabelledText

@@ -1,4 +1,4 @@
-import { EVIDENCE_FIELDS, type Idea } from '@frontline/core';
+import type { Idea } from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -13,14 +13,6 @@ import { VoteSheet } from './VoteSheet';
 
 type Vote = Ballot['vote'];
 type Props = { idea: Idea };
-
-const evidenceOf = (idea: Idea) =>
-  JSON.stringify([
-    idea.round,
-    idea.beforeMediaId,
-    idea.afterMediaId,
-    ...EVIDENCE_FIELDS.map((name) => idea[name]),
-  ]);
 
 /** Confirm and Reject. A vote cannot be taken back, so each asks first. */
 export function VoteActions({ idea }: Props): ReactElement {
@@ -42,13 +34,13 @@ export function VoteActions({ idea }: Props): ReactElement {
     },
   });
   const [submit, request, clearError] = useSubmit(castVote);
-  const [evidenceRead, setEvidenceRead] = useState(() => evidenceOf(idea));
+  const [evidenceRead, setEvidenceRead] = useState(idea.evidenceMark);
   // A live update can change the evidence behind the open sheet.
-  const hasChanged = evidenceRead !== evidenceOf(idea);
+  const hasChanged = evidenceRead !== idea.evidenceMark;
   const { pointsForVote, pastDailyLimit } = idea.voting;
 
   const ask = (vote: Vote) => {
-    setEvidenceRead(evidenceOf(idea));
+    setEvidenceRead(idea.evidenceMark);
     clearError();
     setAsking(vote);
   };

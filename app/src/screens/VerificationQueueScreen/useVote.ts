@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useVoteMutation } from '../../api/ideas';
 import { latest } from '../../api/latest';
+import { useRaiseConcernMutation } from '../../api/peerReview';
 import { isTemporary, toApiError } from '../../helpers/apiError';
 import { newId } from '../../helpers/newId';
 import { showToast } from '../../helpers/toast';
@@ -42,14 +43,29 @@ export function useVote(
   const dispatch = useAppDispatch();
   const me = useMe();
   const [castVote] = useVoteMutation();
+  const [raiseConcern] = useRaiseConcernMutation();
   const comments = useOutboxComments(idea.id, undefined);
   const unanswered = useRef<{ round: number; ballot: Ballot }>(undefined);
 
-  async function findOwnVote(round: number) {
-    const found = await dispatch(latest.idea(idea.id)).catch(() => undefined);
+  const fetchIdea = () => dispatch(latest.idea(idea.id)).catch(() => undefined);
+
+  function ownVoteOn(found: Idea | undefined, round: number) {
     return [found?.voting, ...(found?.attempts ?? [])]
       .flatMap((voting) => voting?.votes ?? [])
       .find((vote) => vote.verifierId === me.id && vote.round === round);
+  }
+
+  /** The sheet promised a concern, so it is raised even if the reject came too late to count. */
+  async function raiseUnlessRaised(found: Idea, { comment }: Ballot) {
+    const isRaised = found.concerns.some(({ author }) => author.id === me.id);
+    if (isRaised || !found.peerCan.raiseConcern) return;
+    const text = comment.trim() || t('voting.unsafe');
+    await raiseConcern({ ideaId: found.id, id: newId(), text })
+      .unwrap()
+      .then(
+        () => showToast(t('voting.unsafeTooLate'), 'info'),
+        () => showToast(t('voting.unsafeNotRaised'), 'error'),
+      );
   }
 
   function report(counted: Verification, meant: Ballot) {
@@ -75,34 +91,36 @@ export function useVote(
   const reportUnanswered = useEffectEvent(async () => {
     if (!unanswered.current) return;
     const { round, ballot } = unanswered.current;
-    const counted = await findOwnVote(round);
+    const counted = ownVoteOn(await fetchIdea(), round);
     if (counted) report(counted, typed ?? ballot);
   });
   useEffect(() => () => void reportUnanswered(), []);
 
   return async (ballot) => {
-    const { round, updatedAt, beforeMediaId, afterMediaId } = idea;
+    const { round, evidenceMark } = idea;
     const earlier = unanswered.current;
     unanswered.current = undefined;
-    const counted = await castVote({
-      ideaId: idea.id,
-      id: newId(),
-      vote: ballot.vote,
-      basis: ballot.basis,
-      unsafe: ballot.unsafe,
-      round,
-      pair: { beforeMediaId, afterMediaId },
-      expectedUpdatedAt: updatedAt,
-      comment: ballot.comment.trim() || null,
-    })
-      .unwrap()
-      .catch(async (error: unknown) => {
-        const found = await findOwnVote(round);
-        if (found) return found;
-        const mayCount = isTemporary(toApiError(error));
-        unanswered.current = mayCount ? { round, ballot } : earlier;
-        throw error;
+    try {
+      const sent = castVote({
+        ideaId: idea.id,
+        id: newId(),
+        vote: ballot.vote,
+        basis: ballot.basis,
+        unsafe: ballot.unsafe,
+        evidenceMark,
+        comment: ballot.comment.trim() || null,
       });
-    report(counted, ballot);
+      report(await sent.unwrap(), ballot);
+    } catch (error) {
+      const found = await fetchIdea();
+      const counted = ownVoteOn(found, round);
+      if (counted) report(counted, ballot);
+      if (ballot.unsafe && found && (counted || !found.can.reject))
+        await raiseUnlessRaised(found, ballot);
+      if (counted) return;
+      const mayCount = isTemporary(toApiError(error));
+      unanswered.current = mayCount ? { round, ballot } : earlier;
+      throw error;
+    }
   };
 }

@@ -4,6 +4,8 @@ import { grouped } from './format.ts';
 export const points = {
   'id_taken.order': 'Another order has this id',
   'forbidden.fulfilOwnOrder': 'Another admin has to fulfil your own order',
+  'forbidden.correctOwnSavings':
+    'Another admin has to correct the savings of your own idea',
   'forbidden.adjustOwnBalance': 'Another admin has to adjust your own balance',
   'id_taken.adjustment': ({ amount }: { amount: number }) =>
     `An earlier try went through, and moved a balance by ${amount}. Check the history before you adjust again.`,

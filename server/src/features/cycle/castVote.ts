@@ -4,7 +4,6 @@ import {
   EVIDENCE_FIELDS,
   filesFixedByConfirm,
   isOpenToOrganization,
-  PAIR_FIELDS,
   peopleOn,
   pointsForVote,
   type Verification,
@@ -18,6 +17,7 @@ import {
   transact,
 } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
+import { evidenceMarkOf } from '../idea/evidenceMark.ts';
 import { lockIdea } from '../idea/lock.ts';
 import { listStepFiles } from '../idea/pictures.ts';
 import type { IdeaRow } from '../idea/queries.ts';
@@ -30,13 +30,22 @@ import {
   toVerification,
   type VoteRow,
 } from '../idea/votes.ts';
-import { listMediaOfParents } from '../media/queries.ts';
+import { listMedia, listMediaOfParents } from '../media/queries.ts';
 import { raiseConcernOfReject } from '../peerReview/concerns.ts';
 import { payForVote } from '../points/ledger.ts';
 import { getPointRules } from '../points/pointRules.ts';
+import { describeReadings } from '../readings/queries.ts';
 import { changedSince } from './effectiveEdits.ts';
 import { sendBack } from './rounds.ts';
 import { revised, saveIdea } from './saveIdea.ts';
+
+async function findEvidenceMark(
+  tx: CallerWrite,
+  idea: IdeaRow,
+): Promise<string> {
+  const { readings } = await describeReadings(tx, idea);
+  return evidenceMarkOf(idea, await listMedia(tx, idea), readings.series);
+}
 
 async function checkVote(
   tx: CallerWrite,
@@ -44,7 +53,7 @@ async function checkVote(
   {
     vote,
     round = idea.round,
-    pair = idea,
+    evidenceMark,
     expectedUpdatedAt = idea.updatedAt,
   }: VoteBody,
 ): Promise<void> {
@@ -54,9 +63,9 @@ async function checkVote(
     openToOrganization: isOpenToOrganization(idea, peers),
     isOutdated:
       round !== idea.round ||
-      // Adding or removing a file can change the pair without a new version.
-      PAIR_FIELDS.some((side) => pair[side] !== idea[side]) ||
-      changedSince(idea, expectedUpdatedAt, EVIDENCE_FIELDS).length > 0,
+      changedSince(idea, expectedUpdatedAt, EVIDENCE_FIELDS).length > 0 ||
+      (evidenceMark !== undefined &&
+        evidenceMark !== (await findEvidenceMark(tx, idea))),
   });
   if (reason) throw new HttpError(reason);
 }
@@ -99,7 +108,7 @@ async function recordVote(
       verifierId: caller.id,
       round: idea.round,
       vote,
-      basis: body.basis ?? null,
+      basis: vote === 'confirm' ? body.basis : undefined,
       comment,
       pointsEarned: amount,
       createdAt: tx.now.toISOString(),

@@ -3,7 +3,7 @@ import { checkedChange } from '../../platform/http/conflicts.ts';
 import { refusal } from '../../platform/http/errors.ts';
 import { type CallerScope, transact } from '../../platform/scope.ts';
 import { recordAdminAction } from '../audit/recordAdminAction.ts';
-import { abilitiesOf } from '../idea/authorise.ts';
+import { abilitiesOf, mayJudgeSavings } from '../idea/authorise.ts';
 import { lockIdea } from '../idea/lock.ts';
 import { refuseIfArchived } from '../idea/queries.ts';
 import { tell } from '../idea/tell.ts';
@@ -22,6 +22,8 @@ export function correctSavings(
     refuseIfArchived(idea);
     if (!(await abilitiesOf(tx, idea)).correctSavings)
       throw refusal('no_savings');
+    if (!(await mayJudgeSavings(tx, idea)))
+      throw refusal('forbidden.correctOwnSavings');
     const { savingsEstimate: to } = checkedChange(idea, change);
     const { savingsEstimate: from, title } = idea;
     if (to === from) return;

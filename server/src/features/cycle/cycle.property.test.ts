@@ -5,16 +5,10 @@ import {
   PAIR_FIELDS,
 } from '@frontline/core';
 import * as fc from 'fast-check';
+import { sql } from 'kysely';
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import {
-  advance,
-  edit,
-  FIELDS_FOR,
-  ideaAt,
-  idsIn,
-  vote,
-} from '../../../test/ideas.ts';
-import { samplePhoto } from '../../../test/sampleMedia.ts';
+import { FIELDS_FOR, ideaAt, idsIn, vote } from '../../../test/ideas.ts';
 import { startTestServer } from '../../../test/server.ts';
 import { mediaClient } from '../../../test/uploads.ts';
 
@@ -22,7 +16,11 @@ const server = await startTestServer();
 // Links to files change at midnight, so the test starts just after one.
 server.clock.advance(DAY_MS - (Date.now() % DAY_MS));
 const { upload } = mediaClient(server);
-const photo = await samplePhoto();
+const photo = await sharp({
+  create: { width: 16, height: 16, channels: 3, background: 'grey' },
+})
+  .jpeg()
+  .toBuffer();
 const PEOPLE = 6;
 const ORDER = [...CYCLE_STEPS, 'done'];
 
@@ -36,11 +34,21 @@ const post =
   ({ by, idea }) =>
     by.request('POST', `/ideas/${idea.id}/${path}`, body);
 
+const change =
+  (method: string, path: string) =>
+  (by, idea, fields = {}) =>
+    by.request(method, `/ideas/${idea.id}${path}`, {
+      expectedUpdatedAt: idea.updatedAt,
+      ...fields,
+    });
+const advance = change('POST', '/advance');
+const edit = change('PATCH', '');
+
 const ACTIONS = {
   advance: ({ by, idea }) =>
     advance(
       by,
-      idea.id,
+      idea,
       idea.step === 'verify'
         ? {}
         : {
@@ -49,10 +57,11 @@ const ACTIONS = {
             ...(idea.step === 'expand' && { savingsEstimate: 500 }),
           },
     ),
-  advanceEmpty: ({ by, idea }) => advance(by, idea.id),
+  advanceEmpty: ({ by, idea }) => advance(by, idea),
   result: ({ by, idea, other }) =>
-    edit(by, idea.id, { verifyResult: `As seen by ${other.displayName}` }),
-  confirm: ({ by, idea }) => vote(by, idea.id),
+    edit(by, idea, { verifyResult: `As seen by ${other.displayName}` }),
+  confirm: ({ by, idea }) =>
+    vote(by, idea.id, 'confirm', { evidenceMark: idea.evidenceMark }),
   reject: ({ by, idea }) => vote(by, idea.id, 'reject'),
   add: ({ by, idea, other }) =>
     by.request('POST', `/ideas/${idea.id}/collaborators`, { userId: other.id }),
@@ -71,7 +80,7 @@ const ACTIONS = {
       `/ideas/${idea.id}/media/${idAmong(idea.media, pick)}`,
     ),
   choose: ({ by, idea, pick }) =>
-    edit(by, idea.id, {
+    edit(by, idea, {
       [oneOf(PAIR_FIELDS, pick)]: idAmong(idea.media, pick >> 1),
     }),
   reading: ({ by, idea, pick }) =>
@@ -155,6 +164,17 @@ function legalSteps(action, before) {
   ];
 }
 
+/** One query, since most moves are refused and reading the whole idea after each would take most of the time. */
+async function readStored({ db }, id: string) {
+  const count = (table: string) =>
+    sql`(select count(*)::int from ${sql.table(table)} where "orgId" = ideas."orgId")`;
+  const { rows } = await sql<{ entryCount: number }>`
+    select to_jsonb(ideas) as idea, ${count('point_entries')} as "entryCount",
+      array[${sql.join(['idea_events', 'votes', 'attempts', 'media'].map(count))}] as counts
+    from ideas where id = ${id}`.execute(db);
+  return rows[0]!;
+}
+
 const pairOf = (evidence) => PAIR_FIELDS.map((side) => evidence[side]);
 
 /** `chosen` has every file that the team ever named for the pair. */
@@ -169,7 +189,10 @@ function expectSoundEvidence(action, before, idea, chosen: Set<string>) {
       expect(round).toBeGreaterThan(idea.rejectedRound);
   }
   const isConfirmed = idea.voting.votes.length > 0;
-  if (isConfirmed) expect(pairOf(idea)).toEqual(pairOf(before));
+  if (isConfirmed) {
+    expect(pairOf(idea)).toEqual(pairOf(before));
+    expect(idea.evidenceMark).toBe(before.evidenceMark);
+  }
   if (idea.round > before.round) {
     expect(isConfirmed).toBe(false);
     expect(pairOf(idea.attempts[0])).toEqual(pairOf(before));
@@ -203,9 +226,7 @@ test('random moves by random people keep steps in order, the pair as peers saw i
       await people[0].post(`/ideas/${id}/submit`, isFixed ? FIXED : {});
       let idea = await admin.get(`/ideas/${id}`);
       const chosen = new Set<string>();
-      const readLedger = () =>
-        org.scope().db.selectFrom('point_entries').selectAll().execute();
-      let entries = await readLedger();
+      let stored = await readStored(org.scope(), id);
 
       for (const { action, by, other, pick } of play) {
         const before = idea;
@@ -217,22 +238,22 @@ test('random moves by random people keep steps in order, the pair as peers saw i
           idea,
           rewardId,
         });
-        idea = await admin.get(`/ideas/${idea.id}`);
-        reached.add(idea.step);
         expect(status).toBeLessThan(500);
-        const entryCount = entries.length;
-        entries = await readLedger();
-        if (status >= 400 || !MOVES_POINTS.test(action))
-          expect(entries).toHaveLength(entryCount);
+        const storedBefore = stored;
+        stored = await readStored(org.scope(), id);
         if (status >= 400) {
-          expect(idea).toEqual(before);
+          expect(stored).toEqual(storedBefore);
           continue;
         }
+        if (!MOVES_POINTS.test(action))
+          expect(stored.entryCount).toBe(storedBefore.entryCount);
+        idea = await admin.get(`/ideas/${id}`);
+        reached.add(idea.step);
         accepted.add(action);
         expect(legalSteps(action, before)).toContain(idea.step);
         if (action === 'choose') chosen.add(idAmong(before.media, pick >> 1));
         expectSoundEvidence(action, before, idea, chosen);
-        if (idea.sentBack)
+        if (idea.sentBack && idea.step === 'verify')
           expect(await idsIn(people[other], '/ideas?filter=verify')).toEqual(
             [],
           );
@@ -250,6 +271,11 @@ test('random moves by random people keep steps in order, the pair as peers saw i
         }
       }
 
+      const entries = await org
+        .scope()
+        .db.selectFrom('point_entries')
+        .selectAll()
+        .execute();
       const sum = (matching) =>
         entries
           .filter(matching)

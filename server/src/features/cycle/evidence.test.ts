@@ -125,18 +125,27 @@ test('a confirm fixes the pair and the files that were there, whatever the clock
   expect(await pair()).toEqual([before, null]);
 });
 
-test('a vote does not land on a pair that its verifier has not seen', async () => {
-  const { bo, id, add, remove } = await setUp();
+test('a vote does not land on a pair, a caption or readings that its verifier has not seen', async () => {
+  const { ana, bo, cy, id, add, remove } = await setUp();
+  const url = `/ideas/${id}`;
+  const log = () => ana.post(`${url}/readings`, { phase: 'after', value: 3 });
+  async function confirmAcross(change: () => Promise<unknown>, by = bo) {
+    const { evidenceMark } = await by.get(url);
+    await change();
+    return (await vote(by, id, 'confirm', { evidenceMark })).status;
+  }
   const seen = await add('verify');
-  await remove(seen);
   const swapped = await add('verify');
-  const confirm = async (afterMediaId) =>
-    (
-      await vote(bo, id, 'confirm', {
-        pair: { beforeMediaId: null, afterMediaId },
-      })
-    ).status;
-  expect([await confirm(seen), await confirm(swapped)]).toEqual([409, 201]);
+  for (const change of [
+    () => remove(seen),
+    () => ana.patch(`${url}/media/${swapped}`, { caption: 'After a month' }),
+    log,
+  ])
+    expect(await confirmAcross(change)).toBe(409);
+
+  // Neither a further picture nor a reading since a confirm is evidence.
+  expect(await confirmAcross(() => add('verify'))).toBe(201);
+  expect(await confirmAcross(log, cy)).toBe(201);
 });
 
 test('a rejected attempt keeps its pair, and its files are neither After nor fixed again', async () => {
@@ -228,7 +237,7 @@ test('a vote says how it was confirmed, and carries its verifier’s photos into
   const shown = { basis: 'saw', media: [{ id: file.id }] };
   expect((await vote(bo, id, 'confirm', sent)).body).toMatchObject(shown);
   expect(await read()).toMatchObject({ media: [], voting: { votes: [shown] } });
-  await vote(cy, id, 'reject');
+  await vote(cy, id, 'reject', { basis: 'saw' });
   expect((await read()).attempts[0].votes).toMatchObject([
     shown,
     { basis: null, media: [] },

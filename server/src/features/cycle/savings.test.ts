@@ -77,6 +77,28 @@ test('an admin corrects savings with a reason, everything follows, and the team 
   ).toBe(200);
 });
 
+test('an admin cannot undo a colleague’s correction of their own idea, unless they are the only admin left', async () => {
+  const { org, admin, bo, cy } = await plant();
+  const other = await org.addPerson('Other', { role: 'admin' });
+  const { id } = await ideaAt('done', admin, {
+    verifiers: [bo, cy],
+    review: { savingsEstimate: 4_000_000 },
+  });
+  const attempt = async (by, savingsEstimate: number) => [
+    (await by.get(`/ideas/${id}`)).can.correctSavings,
+    (
+      await by.request('POST', `/admin/ideas/${id}/savings`, {
+        savingsEstimate,
+        reason: 'Counted again',
+      })
+    ).status,
+  ];
+  expect(await attempt(other, 1000)).toEqual([true, 200]);
+  expect(await attempt(admin, 4_000_000)).toEqual([false, 403]);
+  await admin.patch(`/admin/people/${other.id}`, { active: false });
+  expect(await attempt(admin, 1200)).toEqual([true, 200]);
+});
+
 test('a step that pays nothing is told apart from one that has paid before', async () => {
   const { admin, ana } = await plant();
   await admin.patch('/admin/point-rules', { step_advanced: 0 });

@@ -7,6 +7,7 @@ import {
 } from '@frontline/core';
 import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope } from '../../platform/scope.ts';
+import { hasOtherAdmin } from '../directory/accounts.ts';
 import { lookUpPeople } from '../directory/people.ts';
 import type { IdeaRow } from './queries.ts';
 
@@ -26,6 +27,15 @@ export async function activePeopleOn(
 ): Promise<string[]> {
   const directory = await lookUpPeople(scope, peopleOn(idea));
   return peopleOn(idea).filter((id) => directory.isActive(id));
+}
+
+/** An admin corrects their own idea's savings only where no other admin could, or they could undo a colleague's correction. */
+export async function mayJudgeSavings(
+  scope: CallerScope,
+  idea: IdeaRow,
+): Promise<boolean> {
+  const { id } = scope.caller;
+  return !isOnIdea(id, idea) || !(await hasOtherAdmin(scope, id));
 }
 
 /** For writes other than a vote, which has to look at the team. */

@@ -78,6 +78,23 @@ test('five are asked, its confirmers first, and others in place of any who left'
   expect(await owedBy(bo)).toEqual([]);
 });
 
+test('when a small team stays silent for ten days, other teams are asked, once', async () => {
+  const { org, bo, id, checking } = await plant();
+  const teamIds = [await org.addTeam('Night')];
+  const eve = await org.addPerson('Eve', { teamIds });
+  await wait(30);
+  await wait(9);
+  expect(await owedBy(eve)).toEqual([]);
+
+  await Promise.all([wait(1), wait(0)]);
+  expect([await owedBy(bo), await owedBy(eve)]).toEqual([[id], [id]]);
+  const fay = await org.addPerson('Fay', { teamIds });
+  await wait(10);
+  expect(await owedBy(fay)).toEqual([]);
+  await eve.post(checking, held);
+  expect(await owedBy(bo)).toEqual([]);
+});
+
 test('an archived idea is not checked, and one that is long overdue asks nobody', async () => {
   const { ana, bo, finish, id, url, checking } = await plant();
   const late = await finish(1);

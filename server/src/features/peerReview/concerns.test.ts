@@ -37,6 +37,24 @@ test('the idea’s people and its team’s managers are told, or else the admins
   ).toEqual(['Ana', 'Manager']);
 });
 
+test('a reject as unsafe raises one concern, however often it arrives, and no other vote does', async () => {
+  const { ana, bo, cy, admin, idea, url } = await plant('verify');
+  await vote(cy, idea.id, 'confirm', { unsafe: true });
+  expect((await ana.get(url)).concerns).toEqual([]);
+
+  const reject = { id: randomUUID(), unsafe: true, comment: text };
+  await Promise.all([1, 2].map(() => vote(bo, idea.id, 'reject', reject)));
+  expect(await bo.get(url)).toMatchObject({
+    step: 'experiment',
+    hasConcern: true,
+    concerns: [{ author: { id: bo.id }, text, canClose: true }],
+  });
+  expect(await whoHeard('concern_raised', idea.id, [ana, cy, admin])).toEqual([
+    'Ana',
+    'Admin',
+  ]);
+});
+
 test('it blocks no step, even for someone who opened the idea before it', async () => {
   const { ana, di, idea, url, raising } = await plant('expand');
   await di.post(raising, { text });

@@ -18,7 +18,9 @@ import { type Params, prepare } from '../../platform/database/prepare.ts';
 import { refusal } from '../../platform/http/errors.ts';
 import type { CallerScope } from '../../platform/scope.ts';
 import { lookUpPeople } from '../directory/people.ts';
+import { mayJudgeSavings } from '../idea/authorise.ts';
 import { type Viewer, viewerOf, visibleTo } from '../idea/conditions.ts';
+import { evidenceMarkOf } from '../idea/evidenceMark.ts';
 import type { IdeaRow } from '../idea/queries.ts';
 import { listMedia } from '../media/queries.ts';
 import { getPointRules } from '../points/pointRules.ts';
@@ -106,6 +108,7 @@ export async function getIdea(
     isActive: directory.isActive,
     hasAskedToJoin: idea.askerIds.includes(caller.id),
   });
+  can.correctSavings &&= await mayJudgeSavings(scope, idea);
   const {
     step,
     archivedBy,
@@ -157,6 +160,7 @@ export async function getIdea(
       : [],
     round: idea.round,
     rejectedRound: idea.rejectedRound,
+    evidenceMark: evidenceMarkOf(idea, media, readings.readings.series),
     voting,
     attempts,
     pointRules,

@@ -6,7 +6,7 @@ export interface PeerReviewColumns {
   /** Who has passed on the current round as not their area, and has not voted in it since. */
   passerIds: Generated<string[]>;
   questionCount: Generated<number>;
-  /** Peers are still to be asked whether it held. */
+  /** Peers are still to be asked, or others after them, whether it held. */
   checkCallPending: Generated<boolean>;
   /** What the latest check found. */
   holdOutcome: CheckOutcome | null;
