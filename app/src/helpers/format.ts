@@ -1,20 +1,9 @@
-import { parseAmount, type ParsedAmount } from '@frontline/core';
-import { getLocales, type Locale } from 'expo-localization';
+import { parseAmount, type Language, type ParsedAmount } from '@frontline/core';
 import { t } from 'i18next';
+import { dateLocaleOf, decimalSeparator, locale } from '../i18n/device';
+import { currentLanguage } from '../i18n/language';
 
-/** WebKit passes on a system's language as it is, even "C", on which `Intl` throws. */
-function isKnownToIntl({ languageTag }: Locale): boolean {
-  try {
-    return Boolean(new Intl.NumberFormat(languageTag));
-  } catch {
-    return false;
-  }
-}
-
-const device = getLocales().find(isKnownToIntl);
-
-/** How this device writes numbers and dates, such as `de-DE`. */
-export const locale: string = device?.languageTag ?? 'en-US';
+export { decimalSeparator, locale };
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
@@ -24,17 +13,28 @@ const number = new Intl.NumberFormat(locale, { maximumFractionDigits: 6 });
 const percent = new Intl.NumberFormat(locale, { style: 'percent' });
 const dayParts = { day: 'numeric', month: 'short' } as const;
 const dateParts = { ...dayParts, year: 'numeric' } as const;
-const day = new Intl.DateTimeFormat(locale, dayParts);
-const date = new Intl.DateTimeFormat(locale, dateParts);
-const dateTime = new Intl.DateTimeFormat(locale, {
+
+/** Making a format is slow, so each language's is kept. */
+function dateFormat(parts: Intl.DateTimeFormatOptions) {
+  const formats: Partial<Record<Language, Intl.DateTimeFormat>> = {};
+  return (moment: Date, language = currentLanguage()) =>
+    (formats[language] ??= new Intl.DateTimeFormat(
+      dateLocaleOf(language),
+      parts,
+    )).format(moment);
+}
+
+const day = dateFormat(dayParts);
+const date = dateFormat(dateParts);
+const dateTime = dateFormat({
   ...dateParts,
   hour: 'numeric',
   minute: '2-digit',
 });
 
-export const timeZone: string = day.resolvedOptions().timeZone;
-
-export const decimalSeparator: string = device?.decimalSeparator ?? '.';
+export const timeZone: string = new Intl.DateTimeFormat(
+  locale,
+).resolvedOptions().timeZone;
 
 /** Reads a typed number the way that this device writes numbers. */
 export function readAmount(typed: string): ParsedAmount {
@@ -80,17 +80,21 @@ export function toCalendarDate(moment: Date): string {
   return new Date(wallClock).toISOString().slice(0, 10);
 }
 
-export function formatCalendarDate(calendarDate: string): string {
-  return date.format(fromCalendarDate(calendarDate));
+/** `language` is for what is printed for someone else. */
+export function formatCalendarDate(
+  calendarDate: string,
+  language?: Language,
+): string {
+  return date(fromCalendarDate(calendarDate), language);
 }
 
 /** A calendar date without its year. */
 export function formatDay(calendarDate: string): string {
-  return day.format(fromCalendarDate(calendarDate));
+  return day(fromCalendarDate(calendarDate));
 }
 
 export function formatDateTime(isoTime: string): string {
-  return dateTime.format(new Date(isoTime));
+  return dateTime(new Date(isoTime));
 }
 
 /** "5 min ago" within a week, and the date after that. */
@@ -101,7 +105,7 @@ export function formatRelativeTime(isoTime: string, now = Date.now()): string {
   if (age < HOUR) return t('common.minutesAgo', whole(MINUTE));
   if (age < DAY) return t('common.hoursAgo', whole(HOUR));
   if (age < 7 * DAY) return t('common.daysAgo', whole(DAY));
-  return date.format(new Date(isoTime));
+  return date(new Date(isoTime));
 }
 
 /** With its sign: +5, or −37. */

@@ -15,6 +15,8 @@ export const en = {
     loading: 'Loading',
     showMore: 'Show more',
     optional: 'Optional',
+    language: 'Language',
+    invalid: 'This is not valid',
     offline: 'Offline',
     needsConnection: 'This needs a connection.',
     unknownError: 'Something went wrong. Try again.',

@@ -1,6 +1,7 @@
 import { isolated } from '@frontline/core';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { locale } from './device';
 import { en } from './en';
 import { steps } from './parts/steps';
 import { peers } from './parts/peers';
@@ -29,10 +30,13 @@ declare module 'i18next' {
 
 void i18next.use(initReactI18next).init({
   lng: 'en',
+  fallbackLng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
   // React shows strings as text, so a value needs no HTML escaping.
   interpolation: { escape: isolated },
 });
+const number = new Intl.NumberFormat(locale);
+i18next.services.formatter?.add('number', (value) => number.format(value));
 for (const part of [roster, access, steps, peers, floor, board, help, uploads])
   i18next.addResourceBundle('en', 'translation', part, true, true);

@@ -13,6 +13,8 @@ import { limits } from './en/limits.ts';
 import { mail } from './en/mail.ts';
 import { refusals } from './en/refusals.ts';
 import type { Entry } from './entry.ts';
+import { spanish } from './es/index.ts';
+import { DEFAULT_LANGUAGE, type Language } from './languages.ts';
 import { sharedEnglish, type RulePhrase } from './shared.ts';
 
 const allRefusals = {
@@ -41,7 +43,17 @@ export const english = {
 /** Every language is one object of this type. */
 export type Catalog = typeof english;
 
+const CATALOGS: Record<Language, Catalog> = {
+  en: english,
+  es: { ...english, ...spanish },
+};
+
+/** Null is for someone who has no language of their own yet. */
+export function catalogOf(language: Language | null): Catalog {
+  return CATALOGS[language ?? DEFAULT_LANGUAGE];
+}
+
 export type RefusalKey = keyof typeof allRefusals | RulePhrase['key'];
-export type { ExportColumn } from './en/exports.ts';
+export type { ExportColumn, ExportValue } from './en/exports.ts';
 export type AdminLogKey =
   keyof typeof adminLog | keyof typeof accessLog | keyof typeof rosterLog;

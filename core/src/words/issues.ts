@@ -1,9 +1,9 @@
 import type * as z from 'zod';
 import { phrase, word, type Phrase, type ValuesOf } from './phrase.ts';
-import { sharedEnglish, type SharedCatalog } from './shared.ts';
+import { sharedWords, type SharedCatalog } from './shared.ts';
 
 /**
- * A check's zod `error`. The issue's message is English, and the issue also keeps its phrase,
+ * A check's zod `error`. Beside its message the issue keeps its phrase, for the server to word,
  * since zod copies an issue's own fields after asking for its message.
  */
 export function says<Key extends keyof SharedCatalog>(
@@ -14,7 +14,7 @@ export function says<Key extends keyof SharedCatalog>(
   return {
     error(issue) {
       Object.assign(issue, { phrase: said });
-      return word<keyof SharedCatalog>(sharedEnglish, said);
+      return word<keyof SharedCatalog>(sharedWords(), said);
     },
   };
 }

@@ -11,6 +11,7 @@ import { baseApi, type EndpointOptions } from '../../api/baseApi';
 import { toApiError } from '../../helpers/apiError';
 import { createBatcher } from '../../helpers/createBatcher';
 import { deviceRecords } from '../../helpers/device/records';
+import { currentLanguage, onLanguageChanged } from '../../i18n/language';
 import type { SessionContext } from '../effect';
 
 const MAX_PER_ENDPOINT = 20;
@@ -21,11 +22,16 @@ const SAVE_PACE = { delayMs: 100, intervalMs: 1000 };
 const savedReply = z.object({
   /** Another release's replies may have another shape, so they are not shown. */
   version: z.string(),
+  /** Nor are those in another language. Without one, it is English. */
+  language: z.string().optional(),
   endpointName: z.string(),
   json: z.string(),
   savedAt: z.number(),
 });
 type SavedReply = z.infer<typeof savedReply>;
+
+const canShow = (reply: SavedReply): boolean =>
+  reply.version === version && (reply.language ?? 'en') === currentLanguage();
 
 type LatestReply = { endpointName: string; data: unknown };
 
@@ -74,7 +80,7 @@ function keysToEvict(saved: Map<string, SavedReply>): string[] {
     .filter(([, reply]) => {
       const count = (counts.get(reply.endpointName) ?? 0) + 1;
       const fits =
-        reply.version === version &&
+        canShow(reply) &&
         count <= MAX_PER_ENDPOINT &&
         size + reply.json.length <= MAX_TOTAL_LENGTH;
       if (!fits) return true;
@@ -118,7 +124,13 @@ export async function keepReadCache(context: SessionContext): Promise<void> {
       const { endpointName, data } = latest;
       const json = JSON.stringify(firstPageOf(data));
       savedAt = Math.max(Date.now(), savedAt + 1);
-      store(key, { version, endpointName, json, savedAt });
+      store(key, {
+        version,
+        language: currentLanguage(),
+        endpointName,
+        json,
+        savedAt,
+      });
       if (!entryOf(key)) latestReplies.delete(key);
     }
     keysToEvict(saved).forEach(forget);
@@ -131,6 +143,7 @@ export async function keepReadCache(context: SessionContext): Promise<void> {
   }
 
   keysToEvict(saved).forEach(forget);
+  onLanguageChanged(() => keysToEvict(saved).forEach(forget), signal);
 
   onAction(queryThat(isPending), ({ meta: { arg } }) => {
     const reply = saved.get(arg.queryCacheKey);

@@ -5,7 +5,7 @@ export interface Account {
   email: string | null;
   employeeNumber?: string | null;
 }
-interface Reward {
+export interface Reward {
   name: string;
   cost: number;
   stock: number | null;

@@ -1,3 +1,7 @@
+import type { Role } from '../../contract/people.ts';
+import type { Redemption } from '../../contract/rewards.ts';
+import type { Idea } from '../../contract/ideas.ts';
+
 const COLUMNS = {
   id: 'ID',
   orderedAt: 'Ordered',
@@ -38,6 +42,18 @@ const COLUMNS = {
 
 export type ExportColumn = keyof typeof COLUMNS;
 
+/** A state, step or role as the API names it. */
+export type ExportValue =
+  | Idea['step']
+  | Role
+  | Redemption['status']
+  | 'held'
+  | 'slipped'
+  | 'invited'
+  | 'active'
+  | 'deactivated';
+
 export const exportWords = {
+  'export.value': ({ value }: { value: ExportValue }): string => value,
   'export.heading': ({ column }: { column: ExportColumn }) => COLUMNS[column],
 };
