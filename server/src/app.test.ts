@@ -10,10 +10,29 @@ const server = await startTestServer();
 const routes = server.app.routeTable.filter(({ method }) => method !== 'HEAD');
 const nameOf = ({ method, url }) => `${method} ${url}`;
 
+const TUS = { 'tus-resumable': '1.0.0' };
+
+async function startUpload({ headers }, ideaId: string) {
+  const metadata = `ideaId ${btoa(ideaId)},step ${btoa('relate')}`;
+  const reply = await server.app.inject({
+    method: 'POST',
+    url: '/uploads',
+    headers: {
+      ...headers,
+      ...TUS,
+      'upload-length': '9',
+      'upload-metadata': metadata,
+    },
+  });
+  return reply.statusCode === 201
+    ? String(reply.headers.location).split('/').at(-1)
+    : undefined;
+}
+
 /** An organization with one of everything that has an id, named by the word before `:id` in an address. */
 async function furnishedOrganization() {
   const org = await server.newOrganization();
-  const { ana, bo, cy } = await addCrew(org);
+  const { ana, bo, cy, di } = await addCrew(org);
   const admin = await org.addPerson('Admin', { role: 'admin' });
   const idea = await ideaAt('verify', ana, { collaborators: [bo] });
   const reward = await admin.post('/admin/rewards', {
@@ -22,7 +41,27 @@ async function furnishedOrganization() {
     cost: 1,
     kind: 'benefit',
   });
+  const done = await ideaAt('done', ana, { verifiers: [cy, di] });
+  await org
+    .scope()
+    .db.updateTable('ideas')
+    .set({ completedAt: '2020-01-01T00:00:00Z' })
+    .where('id', '=', done.id)
+    .execute();
+  const add = async (person, what, body, { id } = idea) =>
+    (await person.post(`/ideas/${id}/${what}`, body)).id;
+  const reported = await add(bo, 'comments', { text: 'Rude' });
+  await cy.post('/reports', { targetType: 'comment', targetId: reported });
   const ids = {
+    readings: await add(ana, 'readings', { phase: 'before', value: 3 }),
+    questions: await add(di, 'questions', { text: 'How long?' }),
+    concerns: await add(di, 'concerns', { text: 'Sharp edge' }),
+    votes: await add(di, 'votes', { vote: 'confirm' }),
+    checks: await add(cy, 'checks', { outcome: 'held' }, done),
+    reports: reported,
+    'wall-links': (await admin.post(`/teams/${org.generalTeamId}/wall-links`))
+      .id,
+    uploads: await startUpload(ana, idea.id),
     organizations: org.id,
     'access-requests': crypto.randomUUID(),
     ideas: idea.id,
@@ -75,14 +114,33 @@ const ANY_BODY = {
   mine: true,
   active: false,
   done: true,
+  note: 'Fine now',
+  phase: 'before',
+  value: 1,
+  outcome: 'held',
+  savingsEstimate: 1,
 };
 
-const call = (client, { method, url }, ids = theirs.ids) =>
-  client.request(
+async function call(client, { method, url }, ids = theirs.ids) {
+  if (!url.startsWith('/uploads/'))
+    return client.request(
+      method,
+      `${address(url, ids)}?step=relate`,
+      method === 'GET' ? undefined : ANY_BODY,
+    );
+  const { statusCode } = await server.app.inject({
     method,
-    address(url, ids),
-    method === 'GET' ? undefined : ANY_BODY,
-  );
+    url: address(url, ids),
+    headers: {
+      ...client.headers,
+      ...TUS,
+      'upload-offset': '0',
+      'content-type': 'application/offset+octet-stream',
+    },
+    payload: 'a',
+  });
+  return { status: statusCode };
+}
 
 async function everythingOf(orgId: string) {
   const { system } = server.services.database;
@@ -131,6 +189,7 @@ test('only these routes are open to a stranger', () => {
       "GET /operator",
       "GET /operator/page.css",
       "GET /operator/page.js",
+      "GET /wall",
       "POST /access-requests",
       "POST /auth/code",
       "POST /auth/code/verify",
@@ -178,7 +237,7 @@ test("another organization's ids give 404 on every route, and nothing changes", 
   const before = await everythingOf(theirs.org.id);
   const withIds = routes.filter(
     ({ access, url }) =>
-      !['public', 'operator'].includes(access) && url.includes(':'),
+      !['public', 'operator', 'wall'].includes(access) && url.includes(':'),
   );
   expect(await statusesOf(ours.admin, withIds)).toEqual(all(withIds, 404));
 
@@ -200,12 +259,31 @@ test("another organization's ids give 404 on every route, and nothing changes", 
       mentionIds: [people],
     }),
     await ours.ana.request('POST', '/redemptions', { rewardId: rewards }),
+    await ours.ana.request('POST', `${mine}/tasks`, {
+      text: 'Do',
+      teamId: teams,
+    }),
+    await ours.ana.request('POST', '/ideas', {
+      ...draft,
+      followsIdeaId: ideas,
+    }),
+    await ours.ana.request('POST', '/reports', {
+      targetType: 'media',
+      targetId: theirs.ids.media,
+    }),
+    await ours.admin.request('POST', '/admin/point-adjustments', {
+      userId: people,
+      amount: 1,
+      reason: 'Ours',
+    }),
+    await ours.admin.request('GET', `/dashboard/teams?teamId=${teams}`),
     await ours.ana.request('GET', `/ideas?teamId=${teams}`),
     await ours.admin.request('GET', `/dashboard?teamId=${teams}`),
     await ours.admin.request('PATCH', `/admin/people/${ours.ana.id}`, {
       teamIds: [teams],
     }),
   ];
+  expect(await startUpload(ours.ana, ideas)).toBeUndefined();
   expect(smuggled.map(({ status }) => status)).toEqual(smuggled.map(() => 404));
   expect(await everythingOf(theirs.org.id)).toEqual(before);
 });
@@ -232,6 +310,9 @@ test('no write route trusts the cache about its caller', async () => {
     step_advanced: 1,
     verified_peer: 1,
     completed: 1,
+    amount: 1,
+    targetType: 'comment',
+    targetId: ids.comments,
   };
   const writes = routes.filter(
     ({ method, access }) =>
@@ -267,7 +348,11 @@ test("no list holds another organization's ids", async () => {
       !['public', 'operator'].includes(access),
   );
   for (const { url } of lists) {
-    const text = JSON.stringify(await ours.admin.get(`${url}?q=labels`));
+    const { statusCode, body: text } = await server.app.inject({
+      url: `${url}?q=labels`,
+      headers: ours.admin.headers,
+    });
+    expect(statusCode, url).toBe(200);
     for (const id of [theirs.org.id, ...Object.values(theirs.ids)])
       expect(text, url).not.toContain(id);
   }

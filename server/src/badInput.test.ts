@@ -77,6 +77,20 @@ async function furnishedOrganization(step: 'verify' | 'review') {
       teams: teamId,
       rewards: rewardId,
       redemptions: await create('/redemptions', { rewardId }),
+      readings: await create(`/ideas/${idea.id}/readings`, {
+        phase: 'before',
+        value: 3,
+      }),
+      concerns: await create(`/ideas/${idea.id}/concerns`, {
+        text: 'Sharp edge',
+      }),
+      ...(step === 'verify' && {
+        questions: (
+          await peer.api.post(`/ideas/${idea.id}/questions`, {
+            text: 'How long?',
+          })
+        ).id,
+      }),
       tasks: await create(`/ideas/${idea.id}/tasks`, { text: 'Order it' }),
       comments: await create(`/ideas/${idea.id}/comments`, {
         text: 'Good one',
@@ -139,7 +153,7 @@ test.each(operations)(
     );
     const caller = path.startsWith('/operator/')
       ? server.operator
-      : /votes|join-requests$/.test(path)
+      : /(votes|join-requests|questions|passes|support|checks)$/.test(path)
         ? peer
         : admin;
     const faults: string[] = [];

@@ -75,6 +75,10 @@ test('every other PATCH names its version in another way', async () => {
     (path) =>
       paths[path].patch && !(path in CHANGES) && !path.startsWith('/operator/'),
   );
-  // By `expectedUpdatedAt`, and by leaving pending only once.
-  expect(others.sort()).toEqual(['/admin/redemptions/{id}', '/ideas/{id}']);
+  // By leaving pending only once, by `expectedUpdatedAt`, and by Upload-Offset.
+  expect(others.sort()).toEqual([
+    '/admin/redemptions/{id}',
+    '/ideas/{id}',
+    '/uploads/{id}',
+  ]);
 });
