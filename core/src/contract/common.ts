@@ -57,7 +57,7 @@ const EMAIL =
 
 /** `bäckerei.test` as mail servers spell it. A phone's URL cannot convert it, and leaves that to the server. */
 export function asciiDomain(domain: string): string {
-  if (/^[\w.-]*$/.test(domain) || !/^[\p{L}\p{M}\d.-]+$/u.test(domain))
+  if (/^[\w.-]*$/.test(domain) || !/^[\p{L}\p{M}\d.-]+\.[a-z]+$/u.test(domain))
     return domain;
   try {
     const { hostname } = new URL(`http://${domain}`);

@@ -184,7 +184,7 @@ test('a change to how data is derived comes with a new DERIVED_VERSION', async (
     `select "searchName" from users order by 1`,
   ]);
   // Add a line for the new version; never change an earlier one.
-  const FINGERPRINTS = { 1: 'c680c22cac3ac382' };
+  const FINGERPRINTS = { 1: 'c680c22cac3ac382', 2: 'c680c22cac3ac382' };
   expect(hash('sha256', JSON.stringify(rows)).slice(0, 16)).toBe(
     FINGERPRINTS[DERIVED_VERSION],
   );
