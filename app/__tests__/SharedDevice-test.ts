@@ -5,6 +5,7 @@ import {
   saveEnrolment,
 } from '../src/helpers/device/sharedDevice';
 import { signInAs, startApp, until } from './support/app';
+import { network } from './support/network';
 import { newOrganization, site } from './support/server';
 
 const realNow = Date.now;
@@ -30,6 +31,7 @@ test('a shared device stays open while filming, but not for good, and a touch af
   await signInAs(store, await org.add('Ana'));
   const stopFilming = holdUnlocked();
   skipMinutes(3);
+  await until(() => network.requests.includes('POST /auth/keep-alive'));
   stopFilming();
   skipMinutes(1.5);
   noteActivity();

@@ -1,5 +1,10 @@
 import type { Me } from '@frontline/core';
-import { client } from './client';
+import type { ApiThunk } from './baseApi';
+import { client, request } from './client';
+
+export function keepSessionAlive(): ApiThunk<unknown> {
+  return request({ method: 'POST', url: '/auth/keep-alive' });
+}
 
 // These take the token as an argument, because they run while the store holds no session.
 type Credentials = { server: string; token: string };

@@ -1,6 +1,6 @@
 import { IDLE_LOCK_MS } from '@frontline/core';
 import { t } from 'i18next';
-import { request } from '../../api/client';
+import { keepSessionAlive } from '../../api/session';
 import { isHeldUnlocked, onActivity } from '../../helpers/activity';
 import { onStoredElsewhere } from '../../helpers/device/appEvents';
 import {
@@ -42,7 +42,7 @@ export async function lockWhenIdle(context: SessionContext): Promise<void> {
 
   function tellServer(use: number) {
     toldAt = Date.now();
-    dispatch(request({ method: 'POST', url: '/auth/keep-alive' })).then(
+    dispatch(keepSessionAlive()).then(
       () => (toldUse = use),
       // It is sent again in its turn. A session that has ended locks the device by its 401.
       () => undefined,

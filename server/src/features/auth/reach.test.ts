@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { PIN, plantWithTablet } from '../../../test/access.ts';
 import { createAuthenticator } from '../../../test/authenticator.ts';
 import type { Client } from '../../../test/client.ts';
+import { listen, PATIENTLY } from '../../../test/events.ts';
 import { addCrew, ideaAt } from '../../../test/ideas.ts';
 import { startTestServer } from '../../../test/server.ts';
 
@@ -49,7 +50,7 @@ const notForbidden = (codes: object) =>
   Object.entries(codes).filter(([, code]) => code !== 'forbidden');
 
 describe("an admin's sign-in", async () => {
-  const { org, cardFor, onTablet } = await plantWithTablet(server);
+  const { org, admin, cardFor, onTablet } = await plantWithTablet(server);
   const { ana } = await addCrew(org);
   const idea = await ideaAt('relate', ana);
   const comment = await ana.post(`/ideas/${idea.id}/comments`, { text: 'Hi' });
@@ -96,6 +97,37 @@ describe("an admin's sign-in", async () => {
       role,
     );
     expect((await client.get('/me/access')).isLimited).toBe(true);
+  });
+
+  test("by PIN neither hears nor clears the admins' notices", async () => {
+    const reward = await admin.post('/admin/rewards', {
+      name: 'Coffee',
+      description: '',
+      cost: 1,
+      kind: 'benefit',
+    });
+    await admin.post('/admin/point-adjustments', {
+      userId: ana.id,
+      amount: 1,
+      reason: 'Because',
+    });
+    const stream = await listen(server, byPin);
+    await ana.post('/redemptions', { rewardId: reward.id });
+    await byPin.post('/inbox/read');
+    await expect
+      .poll(() => stream.events, PATIENTLY)
+      .toContainEqual({ type: 'inbox' });
+    expect(
+      JSON.stringify([stream.events, await byPin.get('/inbox')]),
+    ).not.toContain('Coffee');
+    const unread = await org
+      .scope()
+      .db.selectFrom('inbox_entries')
+      .select('kind')
+      .where('userId', '=', boss.id)
+      .where('read', '=', false)
+      .execute();
+    expect(unread).toEqual([{ kind: 'order_placed' }]);
   });
 
   test('on a shared device adds no passkey', async () => {

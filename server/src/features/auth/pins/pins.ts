@@ -46,11 +46,11 @@ export async function acceptPin(
 export async function storePin(
   tx: Write,
   userId: string,
-  pin: { hash: string; setOnOwnDevice: boolean },
+  pin: { hash: string; setOnOwnDevice?: boolean },
 ): Promise<void> {
   await tx.db
     .insertInto('pins')
-    .values({ orgId: tx.orgId, userId, ...pin })
+    .values({ orgId: tx.orgId, userId, setOnOwnDevice: false, ...pin })
     .onConflict((known) => known.columns(['orgId', 'userId']).doUpdateSet(pin))
     .execute();
   await forgetTries(tx, [userId]);
@@ -79,6 +79,11 @@ export async function changePin(
   await requirePinIfShared(scope, currentPin);
   await transact(scope, async (tx) => {
     await lockOrganization(tx);
-    await storePin(tx, id, { hash, setOnOwnDevice: !sharedDeviceId });
+    // A PIN that was changed with the last one is as doubtful as that was.
+    await storePin(
+      tx,
+      id,
+      sharedDeviceId ? { hash } : { hash, setOnOwnDevice: true },
+    );
   });
 }

@@ -29,7 +29,7 @@ export interface AccessTables {
     orgId: string;
     userId: string;
     hash: string;
-    /** Without a card or the earlier PIN, so whoever held that device could have set it. */
+    /** It goes back to one that was set without a card, as the finder of a phone could. */
     setOnOwnDevice: boolean;
   };
   pin_tries: {
