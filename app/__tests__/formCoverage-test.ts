@@ -15,6 +15,24 @@ const TESTED_SINGLY: Sends = {
   useVote: ['vote'],
 };
 
+/** Each keeps its id across tries, and the server's own tests send that id twice. */
+const KEEPING_THEIR_ID: Sends = {
+  AdjustmentSheet: ['adjustBalance'],
+  EnrolSheet: ['enrolDevice'],
+  HuddleScreen: ['finishHuddle'],
+  InsteadOfVoting: ['askQuestion', 'passIdea'],
+  NewLinkSheet: ['makeWallLink'],
+  RaiseConcernButton: ['raiseConcern'],
+  useCheckForm: ['checkIdea'],
+  useVote: ['raiseConcern'],
+};
+
+/** A second one replaces the first. */
+const ISSUING_CODES: Sends = {
+  ChooseHolders: ['makeCards'],
+  PhoneLinkSheet: ['makePhoneLink'],
+};
+
 /** Each sets one state outright, so there is no second version to lose and no second copy to make. */
 const SWITCHES: Sends = {
   ActivationButton: ['changeAccount'],
@@ -22,7 +40,7 @@ const SWITCHES: Sends = {
   CatalogCard: ['changeReward'],
   HelpWanted: ['editIdea'],
   Identity: ['removeAvatar'],
-  InboxScreen: ['markRead', 'markAllRead'],
+  InboxList: ['markRead', 'markAllRead'],
   InvitationPanel: ['withdrawInvitation'],
   InviteSheet: ['addCollaborator'],
   JoinRequest: ['dropJoinRequest'],
@@ -32,7 +50,21 @@ const SWITCHES: Sends = {
   RemovalSheet: ['removeComment'],
   RemovePersonSheet: ['removeCollaborator'],
   SimilarIdea: ['askToJoin'],
-  TasksPanel: ['changeTask'],
+  ConcernBanner: ['closeConcern'],
+  MeTooButton: ['setSupport'],
+  PairSheet: ['editIdea'],
+  PersonAccess: ['signOutPerson'],
+  PinSheet: ['changePin'],
+  ProfileLanguage: ['setLanguage'],
+  PromiseSheet: ['takeTask'],
+  Questions: ['answerQuestion'],
+  ReportCard: ['dismissReports', 'removeReportedFile'],
+  ReporterProvider: ['report'],
+  SharedDevicesScreen: ['revokeDevice'],
+  SignOutEverywhereSheet: ['signOutEverywhere'],
+  TaskAnswers: ['changeTask', 'declineTask', 'takeTask'],
+  TaskRow: ['changeTask'],
+  WallLinksSheet: ['revokeWallLink'],
   useMarkSeen: ['markIdeaSeen'],
   useMembership: ['setMembership', 'changeAccount'],
 };
@@ -45,6 +77,9 @@ const LIMITED_BY_SERVER: Sends = {
 
 /** Steps of signing in, which store nothing that a person wrote. */
 const SIGNING_IN: Sends = {
+  CardSheet: ['checkCard', 'cardSignIn'],
+  LockScreen: ['checkDevice'],
+  PinForm: ['pinSignIn'],
   CodeSheet: ['sendCode', 'verifyCode'],
   DemoSignIn: ['demoSignIn'],
   NotSetUpScreen: ['checkDomain'],
@@ -61,6 +96,8 @@ const SIGNING_IN: Sends = {
 const listed = [
   ...[...EDIT_FORMS, ...CREATE_FORMS].map(({ sends }) => sends),
   TESTED_SINGLY,
+  KEEPING_THEIR_ID,
+  ISSUING_CODES,
   SWITCHES,
   LIMITED_BY_SERVER,
   SIGNING_IN,
