@@ -3,9 +3,39 @@
 (function () {
   const notice = document.getElementById('not-started');
 
+  // No catalog can be loaded yet. English is in index.html.
+  const WORDS = {
+    en: { failed: 'Frontline Ideas could not start' },
+    es: {
+      failed: 'Frontline Ideas no pudo abrir',
+      h1: 'Frontline Ideas está tardando en abrir',
+      p: 'Revisa tu conexión. Lo que no has enviado está guardado.',
+      a: 'Volver a cargar',
+    },
+  };
+  let tags = navigator.languages || [];
+  try {
+    tags = [localStorage.getItem('frontline:language') || ''].concat(tags);
+  } catch (_blocked) {
+    // The browser's languages will do.
+  }
+  const language =
+    tags
+      .map(function (tag) {
+        return tag.slice(0, 2);
+      })
+      .filter(function (code) {
+        return WORDS[code];
+      })[0] || 'en';
+  const words = WORDS[language];
+  document.documentElement.lang = language;
+  ['h1', 'p', 'a'].forEach(function (tag) {
+    if (words[tag]) notice.querySelector(tag).textContent = words[tag];
+  });
+
   function sayIfNotStarted() {
     if (getComputedStyle(notice).display === 'none') return;
-    notice.querySelector('h1').textContent = 'Frontline Ideas could not start';
+    notice.querySelector('h1').textContent = words.failed;
     notice.setAttribute('role', 'alert');
     // Nobody stands at a wall screen to press Reload.
     if (location.pathname === '/wall') {

@@ -11,6 +11,7 @@ import { toApiError, type ApiError } from '../helpers/apiError';
 import type { DeviceState } from '../reducers';
 import { connectionCheckRequested } from '../reducers/connection.reducer';
 import { sessionEnded } from '../reducers/session.reducer';
+import { currentLanguage } from '../i18n/language';
 
 declare module 'axios' {
   interface AxiosRequestConfig {
@@ -48,6 +49,7 @@ export const client = create({
 });
 
 client.interceptors.request.use((config) => {
+  config.headers['Accept-Language'] = currentLanguage();
   if (config.token) config.headers.Authorization = `Bearer ${config.token}`;
   // On a phone, axios would label an empty body as a form, which the server refuses.
   if (config.data === undefined) config.headers.setContentType(false);

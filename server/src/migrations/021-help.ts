@@ -45,5 +45,8 @@ create table reports (
 create index on reports ("orgId", "reporterId", "createdAt");
 create index reports_open on reports ("orgId", "createdAt") where "dismissedAt" is null;
 
+alter table inbox_entries add "reportedId" uuid;
+create index inbox_reported on inbox_entries ("orgId", "reportedId") where not read and "reportedId" is not null;
+
 ${fence('supporters', 'reports')}
 `;

@@ -36,7 +36,13 @@ create index ideas_newest on ideas ("orgId", "teamId", "submittedAt", id)
 create index ideas_unanswered on ideas ("orgId", "teamId", "submittedAt", id)
   where step in ('relate', 'experiment', 'verify', 'expand', 'review') and "answeredAt" is null;
 create index ideas_wins on ideas ("orgId", "teamId", "completedAt", id) where step = 'done';
-create index tasks_due on tasks ("orgId", coalesce("promisedDate", "dueDate")) where not done;
+
+alter table ideas add "nextTaskDay" date;
+update ideas set "nextTaskDay" = due.day
+from (select "orgId", "ideaId", min("dueDate") as day from tasks where not done and "dueDate" is not null group by 1, 2) due
+where ideas."orgId" = due."orgId" and ideas.id = due."ideaId";
+create index ideas_due on ideas ("orgId", "teamId", "nextTaskDay", id)
+  where "nextTaskDay" is not null and step not in ('draft', 'archived');
 
 ${fence('wall_links', 'huddles')}
 `;

@@ -54,6 +54,10 @@ export const help = {
       'You have asked to join. The idea is full, so its people have to make room first.',
     declineTold: 'They are told, and can ask again.',
   },
+  inbox: {
+    events: { task_withdrawn: '{{name}} took back the task' },
+    folded: { task_withdrawn: 'Task taken back' },
+  },
   support: {
     meToo: 'Me too',
     withCount: 'Me too · {{count, number}}',

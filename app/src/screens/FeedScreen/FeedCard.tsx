@@ -1,6 +1,7 @@
 import { maySupport, type IdeaCard } from '@frontline/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IdeaSummary } from '../../components/IdeaSummary';
 import type { RootNavigation } from '../../constants/routes';
@@ -12,6 +13,8 @@ import { CardFrame } from './CardFrame';
 type Props = { idea: IdeaCard };
 
 export const FeedCard = memo(function FeedCard({ idea }: Props): ReactElement {
+  // Draws the card again when the language changes, which `memo` would prevent.
+  useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const me = useMe();
   const { id } = idea;

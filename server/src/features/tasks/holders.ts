@@ -6,7 +6,7 @@ import { lookUpPeople } from '../directory/people.ts';
 import { requirePeople } from '../directory/requirePeople.ts';
 import { resolveTeams } from '../directory/teams.ts';
 import type { IdeaHead } from '../idea/queries.ts';
-import type { TaskRow } from './queries.ts';
+import { listTaskRows, type TaskRow } from './queries.ts';
 
 /** Keeps one task from mailing a whole plant. The rest of the team finds it in "Your turn". */
 const MAX_TOLD_IN_TEAM = 50;
@@ -41,6 +41,17 @@ export async function listHolderIds(
     .limit(MAX_TOLD_IN_TEAM)
     .execute();
   return members.map(({ id }) => id);
+}
+
+/** Everyone who has one of the idea's open tasks, or whose team is asked to take one. */
+export async function listTaskHolderIds(
+  scope: Scope,
+  ideaId: string,
+): Promise<string[]> {
+  const ids: string[] = [];
+  for (const task of await listTaskRows(scope, ideaId))
+    if (!task.done) ids.push(...(await listHolderIds(scope, task)));
+  return ids;
 }
 
 async function checkHolder(tx: CallerWrite, holder: Holder): Promise<void> {

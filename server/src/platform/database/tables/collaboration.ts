@@ -68,6 +68,8 @@ export interface CollaborationTables {
     id: Generated<string>;
     ideaId: string | null;
     orderId: string | null;
+    /** The comment or file that a report is about. */
+    reportedId: string | null;
     title: string;
     /** This and the next four describe the weightiest notice, the latest among equals. */
     kind: InboxKind;
