@@ -46,6 +46,19 @@ const config: ExpoConfig = {
     favicon: './assets/favicon.png',
     themeColor: brandColor,
   },
+  // The system shows these itself, so they cannot come from a catalog.
+  locales: {
+    es: {
+      ios: {
+        NSCameraUsageDescription:
+          'Frontline Ideas usa la cámara para tomar fotos y videos para tus ideas.',
+        NSMicrophoneUsageDescription:
+          'Frontline Ideas usa el micrófono para las notas de voz y el sonido de tus videos.',
+        NSPhotoLibraryUsageDescription:
+          'Frontline Ideas adjunta a tus ideas las fotos y los videos que elijas.',
+      },
+    },
+  },
   experiments: { baseUrl: '/app' },
   plugins: [
     [
@@ -66,7 +79,7 @@ const config: ExpoConfig = {
         backgroundColor: brandColor,
       },
     ],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
     '@react-native-community/datetimepicker',
   ],
 };

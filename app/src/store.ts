@@ -15,6 +15,7 @@ import {
 } from './effects/effect';
 import { followLiveEvents } from './effects/live/followLiveEvents';
 import { runOutbox } from './effects/outbox/runOutbox';
+import { followLanguage } from './effects/session/language';
 import { keepProfile } from './effects/session/profile';
 import { keepReadCache } from './effects/storage/readCache';
 import { keepSavedFields } from './effects/storage/savedFields';
@@ -30,6 +31,7 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & {
 
 /** Started in this order when someone signs in, and stopped when their session ends. */
 const sessionEffects: SessionEffect[] = [
+  followLanguage,
   keepSavedFields,
   keepReadCache,
   runOutbox,

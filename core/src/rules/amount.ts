@@ -1,6 +1,6 @@
 import { isCurrency } from './currency.ts';
 import { phrase, word } from '../words/phrase.ts';
-import { sharedEnglish, type SharedCatalog } from '../words/shared.ts';
+import { sharedWords, type SharedCatalog } from '../words/shared.ts';
 
 export type ParsedAmount =
   { ok: true; value: number | null } | { ok: false; message: string };
@@ -44,7 +44,7 @@ function isMoneySign(sign: string): boolean {
 export function parseAmount(
   typed: string,
   decimalSeparator: string,
-  words: SharedCatalog = sharedEnglish,
+  words: SharedCatalog = sharedWords(),
 ): ParsedAmount {
   const malformed = (): ParsedAmount => ({
     ok: false,

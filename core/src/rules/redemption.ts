@@ -2,7 +2,7 @@ import type { Unmet } from '../contract/common.ts';
 import type { Reward } from '../contract/rewards.ts';
 import { phrase, toUnmet } from '../words/phrase.ts';
 import {
-  sharedEnglish,
+  sharedWords,
   type RulePhrase,
   type SharedCatalog,
 } from '../words/shared.ts';
@@ -21,7 +21,7 @@ export function unmetOrderRules(reward: Offer, balance: number): RulePhrase[] {
 export function whyNotRedeemable(
   reward: Offer,
   balance: number,
-  words: SharedCatalog = sharedEnglish,
+  words: SharedCatalog = sharedWords(),
 ): Unmet[] {
   return unmetOrderRules(reward, balance).map((rule) => toUnmet(words, rule));
 }

@@ -1,4 +1,36 @@
-import { sharedEnglish } from '@frontline/core';
+import { sharedSpanish } from '@frontline/core/es';
 import type { Translation } from '../translation';
+import { admin } from './admin';
+import { board } from './board';
+import { common } from './common';
+import { feed } from './feed';
+import { idea } from './idea';
+import { inbox } from './inbox';
+import { media } from './media';
+import { peers } from './peers';
+import { profile } from './profile';
+import { readings } from './readings';
+import { score } from './score';
+import { signIn } from './signIn';
+import { staff } from './staff';
+import { teamwork } from './teamwork';
 
-export const translation: Translation = { strings: {}, shared: sharedEnglish };
+export const translation: Translation = {
+  strings: {
+    ...common,
+    ...signIn,
+    ...feed,
+    ...idea,
+    ...peers,
+    ...teamwork,
+    ...media,
+    ...readings,
+    ...board,
+    ...inbox,
+    ...score,
+    ...admin,
+    ...staff,
+    ...profile,
+  },
+  shared: sharedSpanish,
+};
