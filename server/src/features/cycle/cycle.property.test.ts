@@ -153,6 +153,22 @@ const moves = fc.array(
   { minLength: 110, maxLength: 110 },
 );
 
+const ONLY_AT = [
+  [/^(confirm|reject|ask|pass)/, 'verify'],
+  [/^restore/, 'archived'],
+  [/^check/, 'done'],
+] as const;
+const BY_ITS_PEOPLE = /^(advance|result|attach|choose|reading|answer)/;
+
+/** Most random moves are at the wrong step or by the wrong person, and one in five of those is enough. */
+function isWorthSending(action: string, idea, by, pick: number): boolean {
+  const isFutile =
+    ONLY_AT.some(([kind, step]) => kind.test(action) && idea.step !== step) ||
+    (BY_ITS_PEOPLE.test(action) &&
+      (idea.archived || idea.people.every(({ id }) => id !== by.id)));
+  return !isFutile || pick % 5 === 0;
+}
+
 function legalSteps(action, before) {
   if (action.startsWith('advance'))
     return [ORDER[ORDER.indexOf(before.step) + 1]];
@@ -229,6 +245,7 @@ test('random moves by random people keep steps in order, the pair as peers saw i
       let stored = await readStored(org.scope(), id);
 
       for (const { action, by, other, pick } of play) {
+        if (!isWorthSending(action, idea, people[by], pick)) continue;
         const before = idea;
         const { status } = await ACTIONS[action]({
           by: people[by],
