@@ -1,6 +1,6 @@
 import type {
   AdjustmentBody,
-  IdeaCard,
+  LinkedIdea,
   Page,
   PointEntry,
   PointsPage,
@@ -22,7 +22,7 @@ export const {
       }),
       providesTags: ['People'],
     }),
-    getIdeasOfPerson: build.infiniteQuery<Page<IdeaCard>, string, Cursor>({
+    getIdeasOfPerson: build.infiniteQuery<Page<LinkedIdea>, string, Cursor>({
       infiniteQueryOptions: byCursor,
       query: ({ queryArg: id, pageParam: cursor }) => ({
         url: `/admin/people/${id}/ideas`,

@@ -1,6 +1,8 @@
 import {
   CYCLE_STEPS,
-  ideaCardSchema,
+  type LinkedIdea,
+  linkedIdeaSchema,
+  timeSchema,
   idParamsSchema,
   pageQuerySchema,
   pageSchema,
@@ -14,16 +16,20 @@ import {
 } from '../../platform/database/paging.ts';
 import type { Api } from '../../platform/http/api.ts';
 import { requirePeople } from '../directory/requirePeople.ts';
-import { ideaIdsOf } from '../idea/conditions.ts';
-import { prepareCardList } from './cardLists.ts';
+import { ideaIdsOf, type Viewer, viewerOf } from '../idea/conditions.ts';
+import { type Params, prepare } from '../../platform/database/prepare.ts';
 
-const listOpenIdeas = prepareCardList<TimeKey & { personId: string }>(
-  (params) => sql`
-    select * from ideas
-    where "orgId" = ${params.orgId} and id = any(array(${ideaIdsOf({ orgId: params.orgId, teamIds: params.teamIds, userId: params.personId })}))
+const selectOpenIdeas = prepare(
+  (_db, params: Params<Viewer & TimeKey>) => sql<
+    LinkedIdea & { createdAt: string }
+  >`
+    select id, title, step, "teamId", "createdAt",
+      (select name from teams where "orgId" = ideas."orgId" and id = ideas."teamId") as "teamName"
+    from ideas
+    where "orgId" = ${params.orgId} and id = any(array(${ideaIdsOf(params)}))
       and step in (${sql.join(CYCLE_STEPS.map((step) => sql.lit(step)))})
-      and ("lastActivityAt", id) < (${params.time}, ${params.id})
-    order by "lastActivityAt" desc, id desc limit ${sql.lit(PAGE_SIZE + 1)}`,
+      and ("createdAt", id) < (${params.time}, ${params.id})
+    order by "createdAt" desc, id desc limit ${sql.lit(PAGE_SIZE + 1)}`,
 );
 
 export function openIdeasRoutes(app: Api): void {
@@ -31,19 +37,22 @@ export function openIdeasRoutes(app: Api): void {
     '/admin/people/:id/ideas',
     {
       schema: {
-        summary: 'The ideas under way that someone is on',
+        summary: 'The ideas under way that someone is on, newest first',
         params: idParamsSchema,
         querystring: pageQuerySchema,
-        response: { 200: pageSchema(ideaCardSchema) },
+        response: {
+          200: pageSchema(linkedIdeaSchema.extend({ createdAt: timeSchema })),
+        },
       },
     },
     async ({ scope, params, query }) => {
       await requirePeople(scope, [params.id]);
-      const cards = await listOpenIdeas(scope, {
+      const rows = await selectOpenIdeas(scope.db, {
+        ...viewerOf(scope),
         ...readTimeCursor(query.cursor),
-        personId: params.id,
+        userId: params.id,
       });
-      return toPage(cards, ({ lastActivityAt, id }) => [lastActivityAt, id]);
+      return toPage(rows, ({ createdAt, id }) => [createdAt, id]);
     },
   );
 }
