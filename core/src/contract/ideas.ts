@@ -54,6 +54,8 @@ export const ideaCardSchema = z.object({
       what: z.string().nullable(),
       percentChange: z.number().nullable(),
       isWorse: z.boolean(),
+      /** The start of its written result, for a win with no figure. */
+      result: z.string().nullable().optional(),
     })
     .nullable(),
   stalled: z.boolean(),

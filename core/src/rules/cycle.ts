@@ -2,7 +2,7 @@ import type { Unmet } from '../contract/common.ts';
 import type { IdeaField, IdeaFields } from '../contract/ideaFields.ts';
 import { codeOf, phrase, toUnmet, word } from '../words/phrase.ts';
 import {
-  sharedEnglish,
+  sharedWords,
   type RulePhrase,
   type SharedCatalog,
 } from '../words/shared.ts';
@@ -88,7 +88,7 @@ export function checklist(
   step: CycleStep,
   fields: Partial<IdeaFields>,
   confirmCount: number,
-  words: SharedCatalog = sharedEnglish,
+  words: SharedCatalog = sharedWords(),
 ): Requirement[] {
   return rulesForLeaving(step, fields, confirmCount).map(({ rule, met }) => ({
     ...toUnmet(words, rule),
@@ -153,7 +153,7 @@ const FAR_AHEAD_DAYS = 30;
 export function queryTrialDate(
   date: string,
   today: string,
-  words: SharedCatalog = sharedEnglish,
+  words: SharedCatalog = sharedWords(),
 ): string | null {
   const days = (Date.parse(date) - Date.parse(today)) / DAY_MS;
   return days > FAR_AHEAD_DAYS

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { queryTrialDate } from './cycle.ts';
 import {
+  costOfUnit,
   describeMeasurement,
   describeResult,
   explainYearlySavings,
@@ -108,4 +109,15 @@ test.each([
   ['2028-01-06', 'That is 365 days from now. Is the date right?'],
 ])('a trial dated %s', (date, query) => {
   expect(queryTrialDate(date, '2027-01-06')).toBe(query);
+});
+
+test.each([
+  ['seg', 1 / 60],
+  ['segundos', 1 / 60],
+  ['minutos', 1],
+  ['hs', 60],
+  ['Horas', 60],
+  ['m', null],
+])('the Spanish unit %s', (unit, cost) => {
+  expect(costOfUnit(unit, { currency: 'EUR', hourlyCost: 60 })).toBe(cost);
 });

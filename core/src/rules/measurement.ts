@@ -1,6 +1,6 @@
 import type { Measurement, SavingsSum } from '../contract/ideaFields.ts';
 import { phrase, word } from '../words/phrase.ts';
-import { sharedEnglish, type SharedCatalog } from '../words/shared.ts';
+import { sharedWords, type SharedCatalog } from '../words/shared.ts';
 import { roundToCents } from './amount.ts';
 
 /** The change in percent of `before`, or null where `before` is 0. */
@@ -28,7 +28,7 @@ export function isWorse(measurement: Directed): boolean {
 /** With a `locale`, its numbers are written as that reader writes them. Without, as they are stored. */
 export function describeMeasurement(
   measurement: Measurement,
-  words: SharedCatalog = sharedEnglish,
+  words: SharedCatalog = sharedWords(),
   locale?: string,
 ): string {
   const values = { ...measurement, locale };
@@ -48,7 +48,7 @@ interface Result {
 export function describeResult(
   { verifyResult, resultIsGenerated, measurement }: Result,
   locale: string,
-  words: SharedCatalog = sharedEnglish,
+  words: SharedCatalog = sharedWords(),
 ): string | null {
   return resultIsGenerated && measurement
     ? describeMeasurement(measurement, words, locale)
@@ -64,9 +64,9 @@ export const PERIODS_PER_YEAR = {
 } as const;
 
 const HOURS_PER_TIME_UNIT: [RegExp, number][] = [
-  [/^(s|secs?|seconds?)\.?$/i, 1 / 3600],
-  [/^(mins?|minutes?)\.?$/i, 1 / 60],
-  [/^(h|hrs?|hours?)\.?$/i, 1],
+  [/^(s|secs?|seconds?|segs?|segundos?)\.?$/i, 1 / 3600],
+  [/^(mins?|minutes?|minutos?)\.?$/i, 1 / 60],
+  [/^(h|hrs?|hours?|hs|horas?)\.?$/i, 1],
 ];
 
 export interface Costs {
@@ -117,7 +117,7 @@ export function querySavings(
   savings: number,
   measurement: Measurement | null,
   costs: Costs,
-  words: SharedCatalog = sharedEnglish,
+  words: SharedCatalog = sharedWords(),
 ): string | null {
   // One that names no direction may be a gain, and past Verify its team can no longer say so.
   if (savings > 0 && measurement?.better && isWorse(measurement))

@@ -28,7 +28,14 @@ type VotePageProps = {
 };
 
 function VotePage({ card, header, children }: VotePageProps): ReactElement {
-  const { data: idea, error, refetch } = useGetIdeaQuery(card.id);
+  // It was fetched ahead, and the vote before it may have been the last paid one of the day.
+  const {
+    data: idea,
+    error,
+    refetch,
+  } = useGetIdeaQuery(card.id, {
+    refetchOnMountOrArgChange: true,
+  });
   return (
     <Screen footer={idea?.can.reject && <VoteActions idea={idea} />}>
       {header}

@@ -1,3 +1,4 @@
+import { withUnit, written } from '../numbers.ts';
 import { grouped } from './format.ts';
 
 interface Reading {
@@ -11,14 +12,6 @@ interface Change extends Reading {
   before: number;
   percent: number | null;
 }
-
-const written = (number: number, locale?: string): string =>
-  locale
-    ? number.toLocaleString(locale, { maximumSignificantDigits: 15 })
-    : String(number);
-
-const withUnit = ({ after, unit, locale }: Reading): string =>
-  `${written(after, locale)} ${unit}`.trim();
 
 export const measurement = {
   'measurement.unchanged': (reading: Reading) =>

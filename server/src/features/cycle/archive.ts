@@ -13,13 +13,15 @@ import { tell } from '../idea/tell.ts';
 import { addToTimeline } from '../idea/timeline.ts';
 import { listVoterIds } from '../idea/votes.ts';
 import { listFollowerIds } from '../support/queries.ts';
+import { listTaskHolderIds } from '../tasks/holders.ts';
 import { revised, saveIdea } from './saveIdea.ts';
 
-/** Its people, and unless they have heard that it is done, its verifiers and followers. */
+/** Its people, whoever holds an open task, and unless they have heard that it is done, its verifiers and followers. */
 async function whoAwaitsIt(tx: Scope, idea: IdeaRow): Promise<string[]> {
-  if (idea.step === 'done') return peopleOn(idea);
+  const atWork = [...peopleOn(idea), ...(await listTaskHolderIds(tx, idea.id))];
+  if (idea.step === 'done') return atWork;
   return [
-    ...peopleOn(idea),
+    ...atWork,
     ...(await listVoterIds(tx, idea.id)),
     ...(await listFollowerIds(tx, idea)),
   ];

@@ -75,6 +75,8 @@ interface IdeasTable
   /** Who, outside the idea's people, holds its next open task. */
   waitingOnTeamId: string | null;
   waitingOnUserId: string | null;
+  /** The soonest day by which an open task is expected. */
+  nextTaskDay: string | null;
   /** When someone other than its author first did anything about it. */
   answeredAt: string | null;
   commentCount: Generated<number>;
