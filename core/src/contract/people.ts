@@ -148,6 +148,8 @@ export const inviteResultSchema = z.object({
     'no_address',
     'withdrawn',
   ]),
+  /** The line had other words, which nothing marked as the person's name. */
+  nameLeftOut: z.boolean().optional(),
   /** Set when the address has an account here. */
   person: z.object({ id: idSchema, displayName: z.string() }).nullable(),
 });

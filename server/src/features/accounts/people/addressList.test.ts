@@ -1,6 +1,7 @@
 import { emailSchema } from '@frontline/core';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { HttpError } from '../../../platform/http/errors.ts';
 import { readAddressList } from './addressList.ts';
 
 const entriesOf = (text: string) => [...readAddressList(text)];
@@ -37,7 +38,6 @@ test.each([
   'Lima, Ana <ana@acme.test>; Ruiz, José <jose@acme.test>',
   "'Ana Lima' <ana@acme.test>; José Ruiz [mailto:jose@acme.test]",
   'Ana Lima (ana@acme.test), José Ruiz (Nights) <jose@acme.test>.',
-  'Ana\tLima\tana@acme.test\tPacking\nJosé\tRuiz\tjose@acme.test\tPaint',
   'ana@acme.test;Ana Lima;Packing\njose@acme.test;José Ruiz;Paint',
   '1041,Ana Lima,ana@acme.test\n1042,José Ruiz,jose@acme.test',
   '- Ana Lima: ana@acme.test\n- José Ruiz - \u200bjose@acme.test',
@@ -51,10 +51,38 @@ test.each([
   ]);
 });
 
-test('takes no name where several cells could be one', () => {
-  expect(read('Packing\tAna Lima\tana@acme.test')).toEqual([
-    ['ana@acme.test', null],
-  ]);
+test.each([
+  [
+    'Name,Employee Email,Manager Email\nAna Lima,u1@acme.test,boss@acme.test',
+    'Ana Lima',
+  ],
+  [
+    'Name\tEmail\tWork Email\nAna Lima\tana@home.test\tu1@acme.test',
+    'Ana Lima',
+  ],
+  ['Name\tStation\tEmail\nAna Lima\t12" saw\tu1@acme.test', 'Ana Lima'],
+  ['van der Berg, Bo <u1@acme.test>', 'Bo van der Berg'],
+  ['Ana Lima\tu1@acme.test', 'Ana Lima'],
+  ['Packing\tAna Lima <u1@acme.test>', 'Ana Lima'],
+  ['u1@acme.test\tPacking\tAna Lima', null],
+  ['Packing\tAna Lima\tu1@acme.test', null],
+  ['u1@acme.test, Forklift driver', null],
+  ['u1@acme.test Forklift Driver', null],
+  ['Forklift driver\tu1@acme.test', null],
+])('invites one person from %j, as %j', (text, name) => {
+  expect(read(text)).toEqual([['u1@acme.test', name]]);
+});
+
+test.each([
+  'Ana Lima,u1@acme.test,boss@acme.test',
+  'u1@acme.test\tboss@acme.test\nu2@acme.test\tchief@acme.test',
+  'u1@acme.test,boss@acme.test\nu2@acme.test,boss@acme.test',
+  'Name,Manager Email\nAna Lima,boss@acme.test',
+  'Email,E-mail\nu1@acme.test,boss@acme.test',
+])('refuses %j, where an address may be someone else’s', (text) => {
+  expect(() => read(text)).toThrow(
+    expect.objectContaining({ code: 'columns_unclear' }),
+  );
 });
 
 test('reports what it cannot read by line, and repairs nothing', () => {
@@ -77,6 +105,15 @@ test.each(['ana lima@acme.test', 'Ana. lima@acme.test', 'ana @acme.test'])(
   },
 );
 
+function unlessRefused(text: string) {
+  try {
+    return entriesOf(text);
+  } catch (error) {
+    if (error instanceof HttpError) return [];
+    throw error;
+  }
+}
+
 const PIECES = [
   ...' \t\n\r,;|"\'()<>[]@.:-‹\u0301\u0316\u200b\0',
   'ana',
@@ -96,7 +133,7 @@ test('whatever is pasted, it gives only valid addresses that stand in the text, 
   fc.assert(
     fc.property(pasted, (pieces) => {
       const text = pieces.join('');
-      const entries = entriesOf(text);
+      const entries = unlessRefused(text);
       const lines = entries.map(({ line }) => line);
       expect(lines).toEqual(lines.toSorted((a, b) => a - b));
       const plain = text.replaceAll('\u200b', '').toLowerCase().normalize();

@@ -12,7 +12,7 @@ import { findByAddress, nameFromAddress } from '../../directory/addresses.ts';
 import { endSessionsOf } from '../../sessions/sessions.ts';
 import { queueInvitations } from './invitationMail.ts';
 
-const UNIQUE_VIOLATION = '23505';
+export const UNIQUE_VIOLATION = '23505';
 
 export async function requireFreeNumber(
   { db, orgId }: CallerWrite,

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { InviteBody, InviteResult, Role } from '@frontline/core';
 import { sql } from 'kysely';
 import { refusal } from '../../../platform/http/errors.ts';
@@ -16,14 +15,14 @@ import {
 } from '../../directory/addresses.ts';
 import { lockOrganization } from '../../../platform/lockOrganization.ts';
 import { type AddedPerson, addPeople } from './addPerson.ts';
-import { type ListEntry, readAddressList } from './addressList.ts';
+import { readAddressList } from './addressList.ts';
 import { amendInvitations } from './amendInvitations.ts';
+import type { ListEntry } from './freeLines.ts';
+import { inParts } from './inParts.ts';
 import { queueInvitations } from './invitationMail.ts';
 
 const MAX_ENTRIES = 1000;
 const MAX_CHARACTERS = 300 * MAX_ENTRIES;
-/** A write has its organization to itself, and on the embedded database the whole server. */
-const PEOPLE_A_WRITE = 200;
 const MAX_NAMED = 5;
 const MAX_QUOTED_LENGTH = 300;
 
@@ -94,6 +93,7 @@ async function report(
       line: entry.line,
       text: entry.text.slice(0, MAX_QUOTED_LENGTH),
       outcome: outcomeOf(entry),
+      ...(entry.hasLooseWords && !entry.name && { nameLeftOut: true }),
       person: account
         ? { id: account.id, displayName: account.displayName }
         : null,
@@ -150,17 +150,12 @@ export async function invitePeople(
     await logInvited(tx, moved, role);
     return withdrawn;
   });
-  for (let from = 0; from < newcomers.length; from += PEOPLE_A_WRITE) {
-    // The embedded database answers without returning to the event loop.
-    await setImmediate();
-    await transact(scope, async (tx) => {
-      await lockOrganization(tx);
-      const part = newcomers.slice(from, from + PEOPLE_A_WRITE);
-      const added = await addPeople(tx, part, placement, id);
-      await queueInvitations(tx, added, tx.caller.displayName);
-      await logInvited(tx, added, role);
-    });
-  }
+  await inParts(scope, newcomers, async (tx, part) => {
+    const added = await addPeople(tx, part, placement, id);
+    await queueInvitations(tx, added, tx.caller.displayName);
+    await logInvited(tx, added, role);
+    return added;
+  });
 
   return (await report(scope, id, entries, firstMentions)).concat(
     takenOut.map(({ email }) => ({

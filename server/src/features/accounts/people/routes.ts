@@ -20,6 +20,7 @@ import {
   listAccounts,
   listColleagues,
 } from '../../directory/accounts.ts';
+import { rosterRoutes } from '../roster/routes.ts';
 import { addAccount } from './addAccount.ts';
 import { changeAccount } from './changeAccount.ts';
 import { changeProfile } from './changeProfile.ts';
@@ -27,6 +28,8 @@ import { invitePeople } from './invitePeople.ts';
 import { resendInvitation, withdrawInvitation } from './unusedInvitation.ts';
 
 export function peopleRoutes(app: Api): void {
+  void app.register(rosterRoutes);
+
   app.get(
     '/me',
     {
