@@ -42,7 +42,7 @@ test('An admin invites a pasted list, and corrects the line that was wrong', asy
 
   await page.goto('/app/admin/people');
   await expect(button(page, /Olga Admin/)).toBeVisible();
-  await page.getByLabel('Search by name or e-mail').fill('jose');
+  await page.getByLabel('Search by name, number or e-mail').fill('jose');
   await expect(button(page, /Olga Admin/)).toBeHidden();
   await expect(button(page, /José Ruiz.*Invited/)).toBeVisible();
 });

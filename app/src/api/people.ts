@@ -4,6 +4,7 @@ import type {
   AccountsQuery,
   InviteBody,
   InviteResult,
+  NewAccountBody,
   NewTeamBody,
   Page,
   Team,
@@ -27,6 +28,7 @@ export const {
   useGetAccountsInfiniteQuery,
   useGetAccountQuery,
   useInviteMutation,
+  useAddAccountMutation,
   useChangeAccountMutation,
   useResendInvitationMutation,
   useWithdrawInvitationMutation,
@@ -51,6 +53,10 @@ export const {
     invite: build.mutation<InviteResult[], InviteBody>({
       query: (data) => ({ method: 'POST', url: '/admin/people', data }),
       transformResponse: (page: Page<InviteResult>) => page.items,
+      invalidatesTags,
+    }),
+    addAccount: build.mutation<Account, NewAccountBody>({
+      query: (data) => ({ method: 'POST', url: '/admin/accounts', data }),
       invalidatesTags,
     }),
     changeAccount: build.mutation<Account, AccountChangeBody & { id: string }>({

@@ -1,7 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, type ReactElement } from 'react';
+import {
+  createElement,
+  Fragment,
+  useEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import {
   useForm,
+  useWatch,
   type Control,
   type DefaultValues,
   type FieldValues,
@@ -9,6 +16,7 @@ import {
 import type * as z from 'zod';
 import { fieldNames, isSameValue } from '../helpers/changedFields';
 import { useEdit, type EditOptions } from './useEdit';
+import { useLeaveGuard } from './useLeaveGuard';
 import { useSubmit, type Submission } from './useSubmit';
 
 type Options<Fields, Typed> = EditOptions<Fields> & {
@@ -24,7 +32,8 @@ type EditForm<Fields, Typed extends FieldValues> = {
   control: Control<Typed, unknown, Fields>;
   save: () => void;
   request: Submission;
-  twoVersions: ReactElement | null;
+  /** Two versions, and the question before Back drops an edit. Render this inside the form. */
+  twoVersions: ReactElement;
 };
 
 /**
@@ -66,6 +75,11 @@ export function useEditForm<
     if (!isSameValue(typed, getValues())) reset(typed, { keepErrors: true });
   }, [stored, toTyped, getValues, reset]);
 
+  useWatch({ control });
+  const leaveGuard = useLeaveGuard(
+    () => !isSameValue(getValues(), toTyped(seen.current)),
+  );
+
   const [submit, request] = useSubmit(async (edited: Fields) => {
     const sent = { ...getValues() };
     seen.current = await edit.save(seen.current, edited);
@@ -83,6 +97,6 @@ export function useEditForm<
     control,
     save: () => void handleSubmit(submit)(),
     request,
-    twoVersions: edit.twoVersions,
+    twoVersions: createElement(Fragment, null, edit.twoVersions, leaveGuard),
   };
 }

@@ -12,7 +12,11 @@ export function AccountRow({ account, ...row }: Props): ReactElement {
   const details: string[] = [t(`roles.${role}`)];
   if (!active) details.push(t('admin.people.deactivated'));
   else if (invitationRefused) details.push(t('admin.people.invitationRefused'));
-  else if (!hasSignedIn) details.push(t('admin.people.invited'));
+  else if (account.invitationUnsent) details.push(t('admin.people.notInvited'));
+  else if (!hasSignedIn)
+    details.push(
+      t(account.email ? 'admin.people.invited' : 'admin.people.notSignedIn'),
+    );
   const known = [account.employeeNumber, account.email].filter(Boolean);
   return (
     <ListRow

@@ -15,7 +15,7 @@ import { Text } from '../../../components/Text';
 import { showToast } from '../../../helpers/toast';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useSubmit } from '../../../hooks/useSubmit';
-import { AddressSheet } from './AddressSheet';
+import { IdentitySheet } from './IdentitySheet';
 
 type Props = { account: Account; onWithdrawn: () => void };
 
@@ -35,9 +35,16 @@ export function InvitationPanel({ account, onWithdrawn }: Props): ReactElement {
   });
   const withdraw = async () => {
     await withdrawInvitation(id).unwrap();
-    showToast(t('admin.invitation.withdrawn'));
+    showToast(
+      email
+        ? t('admin.invitation.withdrawn')
+        : t('admin.invitation.removed', { name }),
+    );
     onWithdrawn();
   };
+
+  const mailed = account.invitationUnsent ? 'unsent' : 'unused';
+  const ending = email ? 'withdraw' : 'remove';
 
   return (
     <Panel title={t('admin.invitation.title')}>
@@ -48,40 +55,48 @@ export function InvitationPanel({ account, onWithdrawn }: Props): ReactElement {
           message={t('admin.invitation.refused')}
         />
       ) : (
-        <Text>{t('admin.invitation.unused')}</Text>
+        <Text>{t(`admin.invitation.${email ? mailed : 'byCard'}`)}</Text>
       )}
       <ErrorNotice error={resending.error} />
-      <Button
-        variant="secondary"
-        label={t('admin.invitation.correct')}
-        onPress={() => setSheet('address')}
-      />
+      {email !== null && (
+        <Button
+          variant="secondary"
+          label={t('admin.invitation.correct')}
+          onPress={() => setSheet('address')}
+        />
+      )}
       <ButtonRow>
-        {account.active && (
+        {account.active && email !== null && (
           <Button
             variant="secondary"
-            label={t('admin.invitation.resend')}
+            label={t(
+              account.invitationUnsent
+                ? 'admin.invitation.send'
+                : 'admin.invitation.resend',
+            )}
             busy={resending.isLoading}
             onPress={() => void resend()}
           />
         )}
         <Button
           variant="secondary"
-          label={t('admin.invitation.withdraw')}
+          label={t(`admin.invitation.${ending}`)}
           onPress={() => setSheet('withdraw')}
         />
       </ButtonRow>
       {sheet === 'address' && (
-        <AddressSheet account={account} onClose={close} />
+        <IdentitySheet field="email" account={account} onClose={close} />
       )}
       {sheet === 'withdraw' && (
         <RequestSheet
           danger
-          title={t('admin.invitation.withdrawTitle', { name })}
-          message={t('admin.invitation.withdrawMessage', {
-            email: email ?? name,
-          })}
-          confirmLabel={t('admin.invitation.withdraw')}
+          title={t(`admin.invitation.${ending}Title`, { name })}
+          message={
+            email
+              ? t('admin.invitation.withdrawMessage', { email })
+              : t('admin.invitation.removeMessage')
+          }
+          confirmLabel={t(`admin.invitation.${ending}`)}
           disabledReason={offlineReason}
           onSubmit={withdraw}
           onClose={close}

@@ -35,6 +35,23 @@ export function InviteReport({
   const withOutcome = (outcome: InviteResult['outcome']) =>
     results.filter((result) => result.outcome === outcome);
 
+  function describe({
+    outcome,
+    line,
+    text,
+    person,
+    nameLeftOut,
+  }: InviteResult) {
+    const name = person?.displayName ?? text;
+    if (outcome === 'withdrawn') return t('admin.invite.withdrawn');
+    if (outcome === 'invited' && nameLeftOut)
+      return t('admin.invite.nameLeftOut', { line, name });
+    return t('admin.invite.line', {
+      line,
+      outcome: t(`admin.invite.outcomes.${outcome}`, { name }),
+    });
+  }
+
   return (
     <Screen
       footer={
@@ -57,21 +74,12 @@ export function InviteReport({
       </Text>
       <View>
         {OUTCOMES.flatMap(({ outcome, ...look }) =>
-          withOutcome(outcome).map(({ line, text, person }, index) => (
+          withOutcome(outcome).map((result, index) => (
             <ListRow
               {...look}
               key={`${outcome} ${index}`}
-              title={text}
-              subtitle={
-                outcome === 'withdrawn'
-                  ? t('admin.invite.withdrawn')
-                  : t('admin.invite.line', {
-                      line,
-                      outcome: t(`admin.invite.outcomes.${outcome}`, {
-                        name: person?.displayName ?? text,
-                      }),
-                    })
-              }
+              title={result.text}
+              subtitle={describe(result)}
             />
           )),
         )}

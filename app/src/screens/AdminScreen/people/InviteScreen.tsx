@@ -1,4 +1,8 @@
-import type { InviteBody, InviteResult, Role } from '@frontline/core';
+import {
+  roleSchema,
+  type InviteBody,
+  type InviteResult,
+} from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -11,7 +15,7 @@ import { SelectField } from '../../../components/SelectField';
 import { TextField } from '../../../components/TextField';
 import type { AdminScreenProps } from '../../../constants/routes';
 import { useCreate } from '../../../hooks/useCreate';
-import { useSavedText } from '../../../hooks/useSavedFields';
+import { useSavedFields, useSavedText } from '../../../hooks/useSavedFields';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { SubmitFooter } from '../SubmitFooter';
 import { InviteReport } from './InviteReport';
@@ -27,8 +31,11 @@ export function InviteScreen({
   const { create, unanswered, startAnother } = useCreate('invite-request', {
     send: (fields: InviteBody, id) => invite({ ...fields, id }).unwrap(),
   });
-  const [role, setRole] = useState<Role>(unanswered?.role ?? 'member');
-  const [chosenTeamId, setTeamId] = useState(unanswered?.teamIds?.[0]);
+  // Kept with the list, so that a list that is reopened is not sent as something else.
+  const [placement, keepPlacement] = useSavedFields('invite-placement');
+  const role =
+    roleSchema.safeParse(placement?.role).data ?? unanswered?.role ?? 'member';
+  const chosenTeamId = placement?.teamId ?? unanswered?.teamIds?.[0];
   const [results, setResults] = useState<InviteResult[]>();
   const teamId = chosenTeamId ?? teams?.find(({ isGeneral }) => isGeneral)?.id;
 
@@ -40,12 +47,11 @@ export function InviteScreen({
     });
     setResults(report);
     // Only what needs correcting stays in the field.
-    setEmails(
-      report
-        .filter(({ outcome }) => outcome === 'invalid')
-        .map(({ text }) => text)
-        .join('\n'),
-    );
+    const wrong = report.filter(({ outcome }) => outcome === 'invalid');
+    setEmails(wrong.map(({ text }) => text).join('\n'));
+    // The next list must not make admins because this one did.
+    if (wrong.length === 0 && role === 'admin')
+      keepPlacement({ ...placement, role: 'member' });
   });
 
   if (results)
@@ -79,7 +85,7 @@ export function InviteScreen({
       ) : null}
       <TextField
         label={t('admin.invite.addresses')}
-        hint={t('admin.invite.addressesHint')}
+        hint={t('admin.invite.listHint')}
         value={emails}
         onChangeText={setEmails}
         multiline
@@ -88,13 +94,16 @@ export function InviteScreen({
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <RoleChips value={role} onChange={setRole} />
+      <RoleChips
+        value={role}
+        onChange={(chosen) => keepPlacement({ ...placement, role: chosen })}
+      />
       {teams && teamId ? (
         <SelectField
           label={t('admin.invite.team')}
           options={teams.map(({ id, name }) => ({ value: id, label: name }))}
           value={teamId}
-          onChange={setTeamId}
+          onChange={(chosen) => keepPlacement({ ...placement, teamId: chosen })}
         />
       ) : null}
     </Screen>

@@ -10,9 +10,11 @@ import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../helpers/toast';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { PersonAccess } from '../access/PersonAccess';
 import { SubmitFooter } from '../SubmitFooter';
 import { AccountRow } from './AccountRow';
 import { ActivationButton } from './ActivationButton';
+import { IdentityRows } from './IdentityRows';
 import { InvitationPanel } from './InvitationPanel';
 import { PersonRecord } from './PersonRecord';
 import { RoleChips } from './RoleChips';
@@ -93,6 +95,7 @@ export function PersonForm({ account, teams, onDone }: Props): ReactElement {
       {!account.hasSignedIn && (
         <InvitationPanel account={account} onWithdrawn={onDone} />
       )}
+      <IdentityRows account={account} />
       <RoleChips value={role.value} onChange={role.onChange} />
       <Field label={t('admin.people.teams')} hint={t('admin.people.teamsHint')}>
         <View>
@@ -106,6 +109,7 @@ export function PersonForm({ account, teams, onDone }: Props): ReactElement {
           ))}
         </View>
       </Field>
+      <PersonAccess account={account} />
       <ActivationButton account={account} />
       <PersonRecord account={account} />
       {twoVersions}

@@ -9,6 +9,7 @@ import { PagedList } from '../../../components/PagedList';
 import { Panel } from '../../../components/Panel';
 import { Text } from '../../../components/Text';
 import { usePagedList } from '../../../hooks/usePagedList';
+import { TeamCardsButton } from '../access/TeamCardsButton';
 import { AccountRow } from '../people/AccountRow';
 import { TeamNameSheet } from './TeamNameSheet';
 import { useMembership } from './useMembership';
@@ -43,6 +44,7 @@ export function Members({ team }: Props): ReactElement {
               <Text variant="meta">{t('admin.teams.generalHint')}</Text>
             )}
             <Text variant="meta">{t('admin.teams.managersHint')}</Text>
+            <TeamCardsButton teamId={team.id} />
           </Panel>
         }
         renderItem={(account) => (

@@ -47,7 +47,7 @@ test('someone without a mailbox is added once, found by number, and corrected', 
     expect((await admin.get(`/admin/people?q=${q}`)).items).toMatchObject([
       { id: body.id },
     ]);
-  expect(JSON.stringify(await admin.get('/admin/audit'))).toContain(
+  expect(JSON.stringify(await admin.get('/admin/actions'))).toContain(
     'Added Ana Lima (E-0042) as member',
   );
 
@@ -86,20 +86,19 @@ test('a domain with an umlaut is one domain, however it is spelled', async () =>
     { outcome: 'duplicate' },
   ]);
   expect(
-    await admin.post('/auth/domain', { email: 'ana@bäckerei.test' }),
+    await admin.post('/auth/domain-check', { email: 'ana@bäckerei.test' }),
   ).toEqual({ organizationFound: true });
 });
 
 test("a claimed domain frees its people's tasks, and leaves an account that has a number", async () => {
-  const { org, admin, load } = await rosterPlant(server);
+  const { admin, load } = await rosterPlant(server);
   const domain = `${randomUUID()}.test`;
   const { items } = await load(
     `ID,Name,Email\n,Ana,ana@${domain}\n2,Bo,bo@${domain}`,
   );
   const [ana, bo] = items.map(({ userId }) => userId);
-  const idea = await ideaAt('potential', await org.addPerson('Cy'));
+  const idea = await ideaAt('potential', admin);
   const tasks = `/ideas/${idea.id}/tasks`;
-  await admin.post(`/ideas/${idea.id}/collaborators`, { userId: admin.id });
   await admin.post(tasks, { text: 'Order the bin', assigneeId: ana });
 
   await claim(domain);

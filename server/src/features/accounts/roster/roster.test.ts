@@ -142,7 +142,7 @@ test('roles need to be roles, an admin needs an address, and the caller stays on
     'created admin_needs_address',
     'updated',
   ]);
-  expect(JSON.stringify(await admin.get('/admin/audit'))).toContain(
+  expect(JSON.stringify(await admin.get('/admin/actions'))).toContain(
     'from member to admin',
   );
 });

@@ -38,8 +38,18 @@ async function savePeople(tx: CallerWrite, changes: Change[]): Promise<void> {
   }));
   await tx.db
     .insertInto('users')
-    .columns(['orgId', 'createdAt', 'id', 'displayName', 'searchName'])
-    .columns(['employeeNumber', 'email', 'role', 'locale', 'invitationUnsent'])
+    .columns([
+      'orgId',
+      'createdAt',
+      'id',
+      'displayName',
+      'searchName',
+      'employeeNumber',
+      'email',
+      'role',
+      'locale',
+      'invitationUnsent',
+    ])
     .expression(
       sql`select ${tx.orgId}::uuid, ${tx.now.toISOString()}::timestamptz, *
         from json_to_recordset(${JSON.stringify(rows)}::json) as row(id uuid, "displayName" text, "searchName" text,

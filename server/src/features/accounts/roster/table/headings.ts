@@ -6,7 +6,7 @@ export type Columns = (RosterField | null)[];
 const STAFF = '(employee|emp|ee|staff|worker|associate|personnel|payroll)';
 const OF_STAFF = '( del?)? (empleado|empleada|trabajador|colaborador|nomina)';
 const NUMBER = '(number|num|no|nr|n|id|code|#)';
-const NUMERO = '(numero|num|nro|no|n|id|codigo|clave|#)';
+const NUMERO = '(numero|num|nro|n ?o|n|id|codigo|clave|#)';
 const MAIL = '(e ?mail|mail|correo)( ?(add?ress?e?|electronico|id))?';
 const AT_WORK = '(work|business|company|corporate|office)';
 
