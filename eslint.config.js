@@ -6,6 +6,7 @@ import typescript from 'typescript-eslint';
 import { floors } from './scripts/lint/floors.js';
 import { hermes } from './scripts/lint/hermes.js';
 import { tableWriters } from './scripts/lint/tableWriters.js';
+import { words } from './scripts/lint/words.js';
 
 const TESTS = [
   '**/*.test.ts',
@@ -109,7 +110,11 @@ const IN_EVERY_FEATURE = [
 ];
 
 const houseRules = [
-  { plugins: { house: { rules: { floors, 'table-writers': tableWriters } } } },
+  {
+    plugins: {
+      house: { rules: { floors, 'table-writers': tableWriters, words } },
+    },
+  },
   ...Object.entries(FLOORS).map(([root, floors]) => ({
     files: [`${root}/**/*.{js,ts,tsx}`],
     ignores: TESTS,
@@ -157,6 +162,11 @@ const houseRules = [
         },
       ],
     },
+  },
+  {
+    files: ['app/src/**/*.{ts,tsx}'],
+    ignores: ['app/src/i18n/**'],
+    rules: { 'house/words': 'error' },
   },
   {
     files: ['core/src/**'],

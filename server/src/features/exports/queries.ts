@@ -1,10 +1,11 @@
-import type { ExportKind, ExportQuery } from '@frontline/core';
+import type { ExportKind, ExportQuery, Measurement } from '@frontline/core';
 import type { ExportColumn } from '@frontline/core/catalog';
 import { type RawBuilder, sql } from 'kysely';
 import type { Scope } from '../../platform/scope.ts';
 import { type Zone, zoneOf } from '../../platform/timeZones.ts';
 
-export type Cell = string | number | null;
+/** A measurement stands for the sentence that is made from it. */
+export type Cell = string | number | Measurement | null;
 type Fragment = RawBuilder<unknown>;
 
 /** One export. Its fragments call the table's row `item`. */
@@ -77,7 +78,7 @@ export function listingOf(
         completedAt: own('completedAt'),
         problem: own('relateText'),
         trial: own('experimentText'),
-        result: own('verifyResult'),
+        result: sql`case when "resultIsGenerated" then measurement else to_jsonb("verifyResult") end`,
         savings: own('savingsEstimate'),
         currency: CURRENCY,
         hours: own('hoursInvested'),

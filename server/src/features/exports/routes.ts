@@ -1,16 +1,21 @@
 import { pipeline } from 'node:stream';
 import {
+  describeMeasurement,
   EXPORT_KINDS,
   type ExportQuery,
   exportQuerySchema,
   phrase,
   word,
 } from '@frontline/core';
-import type { ExportColumn } from '@frontline/core/catalog';
+import type {
+  Catalog,
+  ExportColumn,
+  ExportValue,
+} from '@frontline/core/catalog';
 import { type Options, stringify } from 'csv-stringify';
 import type { Api } from '../../platform/http/api.ts';
 import { wordsFor } from '../../platform/http/language.ts';
-import { listIds, listingOf, readRows } from './queries.ts';
+import { type Cell, listIds, listingOf, readRows } from './queries.ts';
 
 /** Text that a spreadsheet would turn into a number or a date. It holds no quote, so it is safe inside ="…". */
 const LOOKS_NUMERIC = /^\d[\d.,/eE-]{0,100}$/;
@@ -37,6 +42,28 @@ function csvOptions({ decimal, for: use }: ExportQuery): Options {
   };
 }
 
+const CODED: ExportColumn[] = ['status', 'step', 'role', 'state', 'hold'];
+
+async function* wordRows(
+  rows: AsyncIterable<Cell[]>,
+  columns: ExportColumn[],
+  query: ExportQuery,
+  words: Catalog,
+): AsyncGenerator<Cell[]> {
+  // A program gets the API's own names, whoever asked for the file.
+  const isWorded = columns.map(
+    (column) => query.for === 'spreadsheet' && CODED.includes(column),
+  );
+  for await (const row of rows)
+    yield row.map((cell, place) => {
+      if (cell === null) return cell;
+      if (typeof cell === 'object') return describeMeasurement(cell, words);
+      return isWorded[place]
+        ? word(words, phrase('export.value', { value: cell as ExportValue }))
+        : cell;
+    });
+}
+
 export function exportsRoutes(app: Api): void {
   for (const kind of EXPORT_KINDS)
     app.get(
@@ -51,12 +78,13 @@ export function exportsRoutes(app: Api): void {
         const { scope, query } = request;
         const listing = listingOf(kind, query);
         const ids = await listIds(scope, listing);
-        const columns = (Object.keys(listing.columns) as ExportColumn[]).map(
-          (column) =>
-            word(wordsFor(request), phrase('export.heading', { column })),
+        const words = wordsFor(request);
+        const names = Object.keys(listing.columns) as ExportColumn[];
+        const columns = names.map((column) =>
+          word(words, phrase('export.heading', { column })),
         );
         const csv = pipeline(
-          readRows(scope, listing, ids),
+          wordRows(readRows(scope, listing, ids), names, query, words),
           stringify({ ...csvOptions(query), header: true, columns }),
           // A failure destroys `csv`, on which Fastify breaks the reply off.
           () => undefined,

@@ -15,7 +15,7 @@ const ALPHABETS = [
 /** One typed word, as the beginnings of the words that it may mean. */
 export interface Term {
   spellings: string[];
-  /** A word like "the", which says nothing about an idea. */
+  /** A word like "the" or "para", which says nothing about an idea. */
   isCommon: boolean;
 }
 
@@ -41,9 +41,11 @@ const selectKnown = prepare(
   (_db, params: Params<{ orgId: string; words: string[] }>) => sql<{
     word: string;
     stem: string | null;
+    isCommonInSpanish: boolean;
     isKnown: boolean;
   }>`
-    select typed as word, (ts_lexize('english_stem', typed))[1] as stem, starts_with(coalesce(
+    select typed as word, (ts_lexize('english_stem', typed))[1] as stem,
+      ts_lexize('spanish_stem', typed) = '{}' as "isCommonInSpanish", starts_with(coalesce(
       (select word from search_words where "orgId" = ${params.orgId} and word >= typed order by word limit 1), ''), typed) as "isKnown"
     from unnest(${params.words}::text[]) typed`,
 );
@@ -77,7 +79,7 @@ export async function readTerms(
     words: wordsOf(typed).slice(0, MAX_TERMS),
   });
   return Promise.all(
-    words.map(async ({ word, stem, isKnown }) => {
+    words.map(async ({ word, stem, isCommonInSpanish, isKnown }) => {
       // "empty" stems to "empti", which no word starts with.
       const root = stem?.replace(/i$/, '') ?? '';
       const start =
@@ -92,7 +94,7 @@ export async function readTerms(
           });
       return {
         spellings: [start, ...corrections.map((found) => found.word)],
-        isCommon: stem === null,
+        isCommon: stem === null || isCommonInSpanish,
       };
     }),
   );

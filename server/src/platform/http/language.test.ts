@@ -1,11 +1,10 @@
 import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { english, type Catalog } from '@frontline/core/catalog';
-import { describe, expect, test, vi } from 'vitest';
+import { catalogOf, english } from '@frontline/core/catalog';
+import { describe, expect, test } from 'vitest';
+import { ideaAt } from '../../../test/ideas.ts';
 import { startTestServer } from '../../../test/server.ts';
-import { wordsFor } from './language.ts';
-
-vi.mock('./language.ts', { spy: true });
+import { languageOf } from './language.ts';
 
 const server = await startTestServer();
 const organization = await server.newOrganization();
@@ -23,76 +22,121 @@ test('every key of the catalog is used', () => {
   expect(unused).toEqual([]);
 });
 
-describe('another catalog changes the words, and no code or status, of', () => {
-  const spanish: Catalog = {
-    ...english,
-    'not_found.idea': 'No se encontró esta idea',
-    'input.tooShort': ({ field, limit }) => `${field}: mínimo ${limit}`,
-    'experimentText.missing': 'Describe la prueba',
-    'log.teamCreated': ({ name }) => `Creó el equipo ${name}`,
-  };
+test.each([
+  [undefined, 'en'],
+  ['es', 'es'],
+  ['ES-mx,es;q=0.9,en;q=0.8', 'es'],
+  ['en-US,es;q=0.9', 'en'],
+  ['en;q=0.2, es-419; q=0.7', 'es'],
+  ['pt-BR,es;q=0.5', 'es'],
+  ['es;q=0,de', 'en'],
+  ['est, *, ;;q=, constructor', 'en'],
+])('Accept-Language: %s is answered in %s', (header, language) => {
+  expect(languageOf({ headers: { 'accept-language': header } })).toBe(language);
+});
 
-  async function inBoth(method: string, url: string, payload?: object) {
-    const ask = async (words: Catalog) => {
-      vi.mocked(wordsFor).mockReturnValue(words);
-      const { status, body } = await admin.request(method, url, payload);
-      return { status, ...body };
-    };
-    return [await ask(english), await ask(spanish)];
-  }
+test('no entry of the Spanish catalog is missing, extra or left in English', () => {
+  const spanish = catalogOf('es');
+  expect(Object.keys(spanish).sort()).toEqual(Object.keys(english).sort());
+  expect(
+    Object.keys(english).filter((key) => spanish[key] === english[key]),
+  ).toEqual([]);
+});
 
+async function askInSpanish(method, url: string, payload?: object | string) {
+  const headers = { ...admin.headers, 'accept-language': 'es' };
+  if (payload) headers['content-type'] = 'application/json';
+  return server.app.inject({ method, url, payload, headers });
+}
+
+async function inSpanish(
+  method: string,
+  url: string,
+  payload?: object | string,
+) {
+  const reply = await askInSpanish(method, url, payload);
+  return { status: reply.statusCode, ...reply.json() };
+}
+
+describe('Spanish changes the words, and no code or status, of', () => {
   test('a refusal', async () => {
-    expect(await inBoth('GET', `/ideas/${crypto.randomUUID()}`)).toEqual([
-      { status: 404, code: 'not_found', message: 'This idea was not found' },
-      { status: 404, code: 'not_found', message: 'No se encontró esta idea' },
-    ]);
+    const url = `/ideas/${crypto.randomUUID()}`;
+    expect(await admin.request('GET', url)).toMatchObject({
+      status: 404,
+      body: { code: 'not_found', message: 'This idea was not found' },
+    });
+    expect(await inSpanish('GET', url)).toEqual({
+      status: 404,
+      code: 'not_found',
+      message: 'No se encontró esta idea',
+    });
   });
 
-  test("a field's error, beside one of zod's own", async () => {
+  test("a field's error, and zod's and Fastify's own", async () => {
     const body = { title: 'A', relateText: 'Tools get lost', teamId: 'none' };
-    expect(await inBoth('POST', '/ideas', body)).toEqual(
-      ['The title needs at least 3 characters', 'title: mínimo 3'].map(
-        (message) => ({
-          status: 400,
-          code: 'invalid_input',
-          message: `${message}. teamId: Invalid UUID`,
-          unmet: [
-            { code: 'title', message },
-            { code: 'teamId', message: 'teamId: Invalid UUID' },
-          ],
-        }),
-      ),
+    expect((await admin.request('POST', '/ideas', body)).body.message).toBe(
+      'The title needs at least 3 characters. teamId: Invalid UUID',
     );
+    expect(await inSpanish('POST', '/ideas', body)).toMatchObject({
+      status: 400,
+      code: 'invalid_input',
+      unmet: [
+        { code: 'title', message: 'El título necesita al menos 3 caracteres' },
+        { code: 'teamId', message: 'teamId: falta el valor o no es válido' },
+      ],
+    });
+    expect(await inSpanish('POST', '/ideas', '{')).toMatchObject({
+      status: 400,
+      code: 'invalid_input',
+      message: 'El servidor no pudo leer esta solicitud',
+    });
   });
 
-  test('a checklist item, on the idea and in the refusal to advance', async () => {
-    const { id } = await admin.post('/ideas', {
-      title: 'Shadow board',
-      relateText: 'Tools get lost',
-    });
-    const submitted = await admin.post(`/ideas/${id}/submit`);
-    const { updatedAt } = await admin.post(`/ideas/${id}/advance`, {
-      expectedUpdatedAt: submitted.updatedAt,
-    });
-    const items = ['Describe the trial', 'Describe la prueba'].map(
-      (message) => ({ code: 'experimentText', message }),
+  test('an unmet rule, on the idea and in the refusal to advance', async () => {
+    const { id, updatedAt } = await ideaAt('relate', admin).then((idea) =>
+      admin.post(`/ideas/${idea.id}/advance`, {
+        expectedUpdatedAt: idea.updatedAt,
+      }),
     );
-
-    const ideas = await inBoth('GET', `/ideas/${id}`);
-    expect(ideas.map(({ unmet }) => unmet[0])).toEqual(items);
+    const rule = { code: 'experimentText', message: 'Describe la prueba' };
+    expect((await inSpanish('GET', `/ideas/${id}`)).unmet[0]).toEqual(rule);
     expect(
-      await inBoth('POST', `/ideas/${id}/advance`, {
+      await inSpanish('POST', `/ideas/${id}/advance`, {
         expectedUpdatedAt: updatedAt,
       }),
-    ).toMatchObject(items.map((item) => ({ status: 422, ...item })));
+    ).toMatchObject({ status: 422, ...rule });
   });
 
   test('a log entry that is already stored', async () => {
     await admin.post('/admin/teams', { name: 'Paint' });
-    const pages = await inBoth('GET', '/admin/actions');
-    expect(pages.map(({ items }) => items[0].summary)).toEqual([
-      'Created the team Paint',
-      'Creó el equipo Paint',
-    ]);
+    const { items } = await inSpanish('GET', '/admin/actions');
+    expect(items[0].summary).toBe('Creó el equipo Paint');
   });
+
+  test('an export, whose states stay as they are for a program', async () => {
+    const { id, updatedAt } = await ideaAt('verify', admin);
+    await admin.patch(`/ideas/${id}`, {
+      expectedUpdatedAt: updatedAt,
+      verifyResult: null,
+      measurement: { what: 'Empaque', before: 4, after: 3, unit: 'minutos' },
+    });
+    const csv = async (use: string) =>
+      (await askInSpanish('GET', `/admin/exports/ideas.csv?for=${use}`)).body;
+    expect(await csv('spreadsheet')).toMatch(
+      /Título,Paso,.*,verificar,.*Empaque: de 4 a 3 minutos \(-25%\)/s,
+    );
+    expect(await csv('program')).toContain(',verify,');
+  });
+});
+
+test('ideas that share only common Spanish words are not similar', async () => {
+  const { id } = await admin.post('/ideas', {
+    title: 'Una repisa para los guantes',
+    relateText: 'Los guantes se pierden',
+  });
+  await admin.post(`/ideas/${id}/submit`);
+  const similarTo = async (q: string) =>
+    (await admin.get(`/ideas/similar?${new URLSearchParams({ q })}`)).items;
+  expect(await similarTo('Una rampa para los carritos')).toEqual([]);
+  expect(await similarTo('Repisas para guantes')).toMatchObject([{ id }]);
 });
