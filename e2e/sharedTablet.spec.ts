@@ -1,22 +1,6 @@
-import type { Page } from '@playwright/test';
 import { expect, test } from './support/index.ts';
 import { setOffline, writeDraft } from './support/offline.ts';
-
-const press = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-async function choosePin(page: Page, pin: string) {
-  await page.getByLabel('Choose a PIN of six digits').fill(pin);
-  await page.getByLabel('Enter the same PIN again').fill(pin);
-}
-
-/** As a badge scanner does, into whatever has the focus. */
-async function scanBadge(tablet: Page, number: string, pin: string) {
-  await expect(tablet.getByLabel('Employee number or e-mail')).toBeFocused();
-  await tablet.keyboard.type(`${number}\n`);
-  await expect(tablet.getByLabel('PIN', { exact: true })).toBeFocused();
-  await tablet.keyboard.type(pin);
-}
+import { choosePin, enrol, press, scanBadge } from './support/sharedTablet.ts';
 
 test('a worker with no mailbox signs in by card, records an idea on a shared tablet, and hands it over', async ({
   org,
@@ -39,11 +23,7 @@ test('a worker with no mailbox signs in by card, records an idea on a shared tab
   const [anas = '', bos = ''] = await codes.allTextContents();
 
   await tablet.clock.install();
-  await tablet.goto('/app/admin/devices');
-  await press(tablet, 'Enrol this device');
-  await tablet.getByLabel('Name', { exact: true }).fill('Line 2');
-  await press(tablet, 'Enrol');
-  await expect(tablet.getByText('Who is next?')).toBeVisible();
+  await enrol(tablet, 'Line 2');
   await expect
     .poll(() =>
       org.admin.api.get('/me').then(

@@ -93,6 +93,7 @@ export type CardCheckBody = z.infer<typeof cardCheckBodySchema>;
 
 export const cardCheckSchema = z.object({
   displayName: z.string(),
+  locale: z.enum(LANGUAGES).nullable(),
   /** True for a printed card, and false for a code from Profile. */
   needsPin: z.boolean(),
 });

@@ -48,6 +48,7 @@ export const inboxKindSchema = z.enum([
   'task_taken',
   'task_done',
   'task_declined',
+  'task_withdrawn',
   'points_adjusted',
   'savings_corrected',
   'signed_out',

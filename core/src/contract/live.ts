@@ -52,6 +52,7 @@ const PANELS: Partial<Record<InboxKind, IdeaPlace['focus']>> = {
   task_taken: 'tasks',
   task_done: 'tasks',
   task_declined: 'tasks',
+  task_withdrawn: 'tasks',
   join_requested: 'people',
 };
 

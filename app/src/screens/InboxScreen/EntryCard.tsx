@@ -53,6 +53,7 @@ const APPEARANCE: Record<InboxKind, [IconName, Tone]> = {
   task_taken: ['check-square', 'info'],
   task_done: ['check-square', 'success'],
   task_declined: ['x-square', 'warning'],
+  task_withdrawn: ['x-square', 'neutral'],
   points_adjusted: ['sliders', 'info'],
   savings_corrected: ['sliders', 'info'],
   card_made: ['credit-card', 'warning'],

@@ -7,6 +7,7 @@ import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useMe } from '../../hooks/useMe';
+import { ProfileLanguage } from '../language/ProfileLanguage';
 import { Identity } from './Identity';
 import { NameSheet } from './NameSheet';
 import { NotificationsSheet } from './NotificationsSheet';
@@ -31,6 +32,7 @@ export function ProfileScreen(): ReactElement {
         </View>
         <Text variant="meta">{t('profile.teamsHint')}</Text>
       </Panel>
+      <ProfileLanguage />
       <View>
         <ListRow
           icon="edit-2"

@@ -7,6 +7,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { showLanguageSoon } from '../../helpers/device/languageChoice';
 import { newId } from '../../helpers/newId';
 import { useDeviceToken } from '../../hooks/useDeviceToken';
 import { useSignedOutFields } from '../../hooks/useSignedOutFields';
@@ -39,8 +40,13 @@ function CardSteps({
     await cardSignIn({ id, code, pin, deviceToken }).unwrap();
     onSignedIn();
   }
+  async function greet() {
+    const found = await checkCard({ id, code }).unwrap();
+    if (found.locale) await showLanguageSoon(found.locale);
+    setHolder(found);
+  }
   const [proceed, { isLoading, error }, clearError] = useSubmit(() =>
-    holder ? signIn() : checkCard({ id, code }).unwrap().then(setHolder),
+    holder ? signIn() : greet(),
   );
   const checkScanned = useEffectEvent(() => scanned && proceed());
   useEffect(() => void checkScanned(), []);

@@ -1,6 +1,7 @@
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { showStartingLanguage } from '../../helpers/device/languageChoice';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { cardScanned } from '../../reducers/session.reducer';
 
@@ -17,6 +18,8 @@ export function CardSignIn(): ReactElement {
   const close = () => {
     setIsTyping(false);
     dispatch(cardScanned(null));
+    // The sheet may have changed to the language of the card.
+    void showStartingLanguage();
   };
   return (
     <>

@@ -10,12 +10,14 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Text } from '../../components/Text';
 import { onActivity } from '../../helpers/activity';
 import { toApiError } from '../../helpers/apiError';
+import { showStartingLanguage } from '../../helpers/device/languageChoice';
 import { forgetLink } from '../../helpers/device/links';
 import { useOnline } from '../../hooks/useOnline';
 import { useSession } from '../../hooks/useSession';
 import { useAppDispatch } from '../../hooks/useStore';
 import { cardScanned, deviceRevoked } from '../../reducers/session.reducer';
 import { colors, sizes } from '../../theme';
+import { WelcomeLanguage } from '../language/WelcomeLanguage';
 import { CardSignIn } from './CardSignIn';
 import { PinForm } from './PinForm';
 import { styles } from './styles';
@@ -33,6 +35,7 @@ function useAbandonments(): number {
       clearTimeout(timer);
       timer = setTimeout(() => {
         dispatch(cardScanned(null));
+        void showStartingLanguage();
         setCount((before) => before + 1);
       }, ABANDONED_MS);
     };
@@ -76,6 +79,7 @@ export function LockScreen({ deviceToken }: Props): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
+        <WelcomeLanguage />
         <View style={styles.brand}>
           <Mark size={48} />
           <Text variant="title" color={colors.onDark}>

@@ -13,6 +13,7 @@ import { canChooseServer } from '../../helpers/device/links';
 import { useOnline } from '../../hooks/useOnline';
 import { useSession } from '../../hooks/useSession';
 import { colors, sizes } from '../../theme';
+import { WelcomeLanguage } from '../language/WelcomeLanguage';
 import { CardSignIn } from './CardSignIn';
 import { DemoSignIn } from './DemoSignIn';
 import { PasskeySignIn } from './PasskeySignIn';
@@ -34,6 +35,7 @@ export function WelcomeScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
+        <WelcomeLanguage />
         <View style={styles.brand}>
           <Mark size={48} />
           <Text variant="title" color={colors.onDark}>

@@ -1,6 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { CODE_LENGTH, phrase, word } from '@frontline/core';
-import { english } from '@frontline/core/catalog';
+import type { Catalog } from '@frontline/core/catalog';
 import { sql, type Selectable } from 'kysely';
 import type { Db } from '../../platform/database/index.ts';
 import type { AccountTables } from '../../platform/database/tables/accounts.ts';
@@ -121,7 +121,11 @@ export class SignInCodes {
   }
 
   /** `joiningOrgId` is for an address that has no account yet. */
-  async send(email: string, joiningOrgId: string | null): Promise<void> {
+  async send(
+    email: string,
+    joiningOrgId: string | null,
+    words: Catalog,
+  ): Promise<void> {
     const { database, clock, mailer } = this.#services;
     const now = clock.now().getTime();
     const expiresAt = new Date(now + CODE_MINUTES * MINUTE_MS).toISOString();
@@ -135,9 +139,9 @@ export class SignInCodes {
     try {
       await mailer.send({
         to: email,
-        subject: word(english, phrase('mail.code.subject', { code })),
+        subject: word(words, phrase('mail.code.subject', { code })),
         text: word(
-          english,
+          words,
           phrase('mail.code.text', { code, minutes: CODE_MINUTES }),
         ),
       });

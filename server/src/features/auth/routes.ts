@@ -7,6 +7,7 @@ import {
   verifyCodeBodySchema,
 } from '@frontline/core';
 import { type Api, OK } from '../../platform/http/api.ts';
+import { wordsFor } from '../../platform/http/language.ts';
 import { loadSecret } from '../../platform/secrets.ts';
 import { signOut } from '../sessions/sessions.ts';
 import { cardRoutes } from './cards/routes.ts';
@@ -59,12 +60,13 @@ export async function authRoutes(app: Api): Promise<void> {
         response: { 200: okSchema },
       },
     },
-    async ({ body }) => {
+    async (request) => {
+      const { body } = request;
       const { orgId, userId } = await requireOrganizationByEmail(
         services,
         body.email,
       );
-      await codes.send(body.email, userId ? null : orgId);
+      await codes.send(body.email, userId ? null : orgId, wordsFor(request));
       return OK;
     },
   );

@@ -7,6 +7,7 @@ import {
   needsAction,
   type NotificationSettings,
 } from '@frontline/core';
+import { catalogOf } from '@frontline/core/catalog';
 import { sql } from 'kysely';
 import type { Job } from '../../platform/jobs.ts';
 import { isMailboxRefused } from '../../platform/mail.ts';
@@ -159,6 +160,7 @@ async function send(
       'email',
       'active',
       'role',
+      'locale',
       'notificationSettings',
       'firstSignedInAt',
     ])
@@ -182,7 +184,11 @@ async function send(
   try {
     await services.mailer.send({
       to: user.email,
-      ...wordMail({ ...notice, detail }, services.config.publicUrl),
+      ...wordMail(
+        { ...notice, detail },
+        services.config.publicUrl,
+        catalogOf(user.locale),
+      ),
     });
   } catch (error) {
     if (!isMailboxRefused(error)) throw error;

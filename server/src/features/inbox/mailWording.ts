@@ -5,7 +5,7 @@ import {
   type MailedKind,
   type Notice,
 } from '@frontline/core';
-import { english } from '@frontline/core/catalog';
+import type { Catalog } from '@frontline/core/catalog';
 import type { Mail } from '../../platform/mail.ts';
 
 export interface MailedNotice extends Notice {
@@ -34,10 +34,11 @@ function pathOf(notice: Notice): string {
 export function wordMail(
   notice: MailedNotice,
   publicUrl: string,
+  words: Catalog,
 ): Omit<Mail, 'to'> {
   const { kind, actorName, title, detail } = notice;
   const subject = word(
-    english,
+    words,
     phrase('mail.notice.subject', { kind, actorName, title }),
   ).replace(/\s+/g, ' ');
   const text = phrase('mail.notice.text', {
@@ -47,5 +48,5 @@ export function wordMail(
     url: `${publicUrl}/app/${pathOf(notice)}`,
     settingsUrl: `${publicUrl}/app/profile`,
   });
-  return { subject, text: word(english, text) };
+  return { subject, text: word(words, text) };
 }

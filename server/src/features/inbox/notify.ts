@@ -11,6 +11,8 @@ export interface Notification {
   actorId: string | null;
   ideaId: string | null;
   orderId?: string;
+  /** The comment or file that a report is about. */
+  reportedId?: string;
   /** The idea's title, or the reward's name. */
   title: string;
   /** A reason, a note, a task or the step reached. */
@@ -34,9 +36,12 @@ const HEADLINE = ['kind', 'weight', 'actorId', 'commentId', 'detail'].map(
     ),
 );
 
-type Filed = Required<Omit<Notification, 'commentId' | 'orderId'>> & {
+type Filed = Required<
+  Omit<Notification, 'commentId' | 'orderId' | 'reportedId'>
+> & {
   orgId: string;
   orderId: string | null;
+  reportedId: string | null;
   commentId: string | null;
   weight: number;
   time: string;
@@ -50,8 +55,8 @@ const fileNotice = prepare(
       where "orgId" = ${params.orgId} and id = any(${params.recipientIds}) and active and id is distinct from ${params.actorId}
     ), filed as (
       insert into inbox_entries as entry
-        ("orgId", "userId", "ideaId", "orderId", title, kind, weight, "actorId", "commentId", detail, kinds, points, "updatedAt")
-      select ${params.orgId}, id, ${params.ideaId}, ${params.orderId}, ${params.title}, ${params.kind}, ${params.weight}, ${params.actorId},
+        ("orgId", "userId", "ideaId", "orderId", "reportedId", title, kind, weight, "actorId", "commentId", detail, kinds, points, "updatedAt")
+      select ${params.orgId}, id, ${params.ideaId}, ${params.orderId}, ${params.reportedId}, ${params.title}, ${params.kind}, ${params.weight}, ${params.actorId},
         ${params.commentId}, ${params.detail}, array[${params.kind}], ${params.points}, ${params.time}
       from recipients order by id
       on conflict ("orgId", "userId", "ideaId") where not read do update set
@@ -77,6 +82,7 @@ export async function notify(
   const told = await fileNotice(tx.db, {
     ...notification,
     orderId: orderId ?? null,
+    reportedId: notification.reportedId ?? null,
     detail,
     commentId,
     points,

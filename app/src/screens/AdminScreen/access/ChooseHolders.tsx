@@ -1,4 +1,9 @@
-import type { CardHolder, CardHolders, SignInCard } from '@frontline/core';
+import {
+  LANGUAGES,
+  type CardHolder,
+  type CardHolders,
+  type SignInCard,
+} from '@frontline/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +19,7 @@ import { Text } from '../../../components/Text';
 import { formatDay, toCalendarDate } from '../../../helpers/format';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useSubmit } from '../../../hooks/useSubmit';
+import { loadLanguage } from '../../../i18n/language';
 
 type Props = {
   holders: CardHolders;
@@ -50,7 +56,14 @@ export function ChooseHolders({
       ...before,
       ...Object.fromEntries(userIds.map((id) => [id, true])),
     }));
-    onMade(await makeCards({ userIds }).unwrap());
+    const cards = await makeCards({ userIds }).unwrap();
+    // A card in English is better than none, and these cannot be fetched again.
+    await Promise.allSettled(
+      LANGUAGES.filter((language) =>
+        cards.some(({ locale }) => locale === language),
+      ).map(loadLanguage),
+    );
+    onMade(cards);
   }
   const [submit, { isLoading, error }] = useSubmit(make);
 

@@ -1,6 +1,7 @@
 import type { SignInCard } from '@frontline/core';
 import { t } from 'i18next';
 import { formatCalendarDate, toCalendarDate } from '../../../helpers/format';
+import { currentLanguage } from '../../../i18n/language';
 import { colors } from '../../../theme';
 import { markup, type Markup } from '../../StoryScreen/markup';
 import { SHEET } from '../../StoryScreen/sheetStyle';
@@ -27,23 +28,24 @@ code { font: 700 20px/1.2 ui-monospace, monospace; white-space: nowrap; }`,
 
 function cardMarkup(card: SignInCard): Markup {
   const { displayName, employeeNumber, email, code, url, expiresAt } = card;
-  const date = formatCalendarDate(toCalendarDate(new Date(expiresAt)));
+  const lng = card.locale ?? currentLanguage();
+  const date = formatCalendarDate(toCalendarDate(new Date(expiresAt)), lng);
   const site = url.replace(/^https:\/\/|\/app\/#.*$/g, '');
-  return markup`<div class="card">
+  return markup`<div class="card" lang="${lng}">
     <p class="name" dir="auto">${displayName}</p>
     <p class="who">${t('common.appName')} · ${employeeNumber ?? email}</p>
     <div class="ways">
-      ${qrMarkup(url, t('cards.paper.qr', { name: displayName }))}
+      ${qrMarkup(url, t('cards.paper.qr', { name: displayName, lng }))}
       <div>
-        <p>${t('cards.paper.how', { site, button: t('card.open') })}</p>
+        <p>${t('cards.paper.how', { site, button: t('card.open', { lng }), lng })}</p>
         <code>${code}</code>
-        <p>${t('cards.paper.terms', { date })}</p>
+        <p>${t('cards.paper.terms', { date, lng })}</p>
       </div>
     </div>
   </div>`;
 }
 
-/** Sheets of cards to cut apart. */
+/** Sheets of cards to cut apart, each in its holder's language if that has been loaded. */
 export function cardsMarkup(cards: SignInCard[], heading: string): string {
   const sheets = Array.from(
     { length: Math.ceil(cards.length / CARDS_ON_SHEET) },

@@ -22,6 +22,7 @@ test('a card works once, however it is typed, and only its hash is stored', asyn
   expect(JSON.stringify(stored)).not.toContain(code.replaceAll('-', ''));
   expect(await stranger.post('/auth/card/check', { code })).toEqual({
     displayName: 'Ana',
+    locale: null,
     needsPin: true,
   });
 

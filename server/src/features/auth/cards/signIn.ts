@@ -43,7 +43,11 @@ export async function checkCard(
   const card = await requireCard(database.system, body, clock.now());
   const person = await getHolder(scopeOf(services, card.orgId), card.userId);
   if (!person.active) throw deactivated();
-  return { displayName: person.displayName, needsPin: card.kind === 'printed' };
+  return {
+    displayName: person.displayName,
+    locale: person.locale,
+    needsPin: card.kind === 'printed',
+  };
 }
 
 /** Any refusal leaves the card unused. */
