@@ -5,6 +5,8 @@ export const points: Partial<typeof english> = {
   'id_taken.order': 'Otro pedido ya tiene este id',
   'forbidden.fulfilOwnOrder':
     'Tu propio pedido lo tiene que entregar otro administrador',
+  'forbidden.correctOwnSavings':
+    'El ahorro de tu propia idea lo tiene que corregir otro administrador',
   'forbidden.adjustOwnBalance':
     'Tu propio saldo lo tiene que ajustar otro administrador',
   'id_taken.adjustment': ({ amount }) =>

@@ -18,7 +18,12 @@ test('every key of the catalog is used', () => {
     .join('\n');
   // A key before a colon is only listed, as in the table of statuses.
   const used = new Set(source.match(/(?<=')[\w.]+(?='(?!:))/g));
-  const unused = Object.keys(english).filter((key) => !used.has(key));
+  // A key may also be put together, as in `too_many_requests.${limit}` with 'pin'.
+  const isBuilt = ([code, variant]: string[]) =>
+    source.includes(`\`${code}.\${`) && used.has(variant);
+  const unused = Object.keys(english).filter(
+    (key) => !used.has(key) && !isBuilt(key.split('.')),
+  );
   expect(unused).toEqual([]);
 });
 

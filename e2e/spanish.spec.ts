@@ -1,0 +1,150 @@
+import type { Page } from '@playwright/test';
+import { apiClient } from './support/api.ts';
+import { faultsIn } from './support/clipping.ts';
+import { button, ideaPath } from './support/cycle.ts';
+import { expect, test } from './support/index.ts';
+import { startFrontline } from './support/serverProcess.ts';
+
+const SPANISH_PHONE = {
+  locale: 'es-MX',
+  viewport: { width: 320, height: 1600 },
+};
+
+async function expectWhole(page: Page, name: string) {
+  const dialog = page.getByRole('dialog');
+  await expect(page.getByRole('heading').or(dialog).first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Cargando' })).toHaveCount(
+    0,
+  );
+  const area = (await dialog.count()) ? dialog.last() : page.locator('#root');
+  await expect
+    .configure({ soft: true, timeout: 3000 })
+    .poll(() => faultsIn(area), { message: name })
+    .toEqual([]);
+  await page.screenshot({
+    path: test.info().outputPath(`${name.replace(/\W+/g, '-')}.png`),
+  });
+}
+
+test('the language follows the device, is loaded only when used, and can be changed on Welcome and in Profile', async ({
+  page,
+  org,
+  open,
+}) => {
+  const scripts: string[] = [];
+  page.on('request', (request) => scripts.push(request.url()));
+  await page.goto('/app/');
+  await page.getByLabel('Work e-mail').fill(org.admin.email);
+  const loadedInEnglish = scripts.filter((url) => url.endsWith('.js')).length;
+  await button(page, 'Español').click();
+  await expect(page.getByLabel('Correo del trabajo')).toHaveValue(
+    org.admin.email,
+  );
+  expect(scripts.filter((url) => url.endsWith('.js'))).toHaveLength(
+    loadedInEnglish + 1,
+  );
+  await page.reload();
+  await expect(button(page, 'Enviarme un código')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'es');
+
+  const phone = await open(org.admin, '/app/profile', SPANISH_PHONE);
+  const saved = async () => (await org.admin.api.get('/me')).locale;
+  await expect.poll(saved).toBe('es');
+  await phone.getByRole('radio', { name: 'English' }).click();
+  await expect(phone.getByText('My teams')).toBeVisible();
+  await expect(phone.getByRole('navigation')).toContainText('Feed');
+  expect(await saved()).toBe('en');
+});
+
+test("no screen of the demo's plant clips in Spanish at 320 wide", async ({
+  browser,
+}) => {
+  test.slow();
+  const demo = await startFrontline(['demo']);
+  try {
+    await using page = await browser.newPage({
+      ...SPANISH_PHONE,
+      baseURL: demo.url,
+    });
+    const { token, user } = await apiClient(demo.url).post('/demo/sign-in', {
+      role: 'member',
+    });
+    const api = apiClient(demo.url, token);
+
+    async function visit(name: string, path: string, sheets: string[] = []) {
+      await page.goto(path);
+      await expectWhole(page, name);
+      for (const sheet of sheets) {
+        await button(page, sheet).first().click();
+        await expect(page.getByRole('dialog')).toBeVisible();
+        await expectWhole(page, `${name} ${sheet}`);
+        await page.keyboard.press('Escape');
+        await expect(page.getByRole('dialog')).toHaveCount(0);
+      }
+    }
+    async function signInAs(role: RegExp) {
+      await button(page, role).click();
+      await expect(page.getByTestId('feed-card').first()).toBeVisible();
+    }
+
+    await visit('request-access', '/app/request-access');
+    await visit('welcome', '/app/', ['Tengo una tarjeta de acceso']);
+    await signInAs(/^Entrar como miembro/i);
+    for (const screen of [
+      'feed',
+      'new',
+      'fixed',
+      'search',
+      'inbox',
+      'score',
+      'board',
+      'huddle',
+    ])
+      await visit(screen, `/app/${screen}`);
+    await visit('verify', '/app/verify', ['Confirmar', 'Rechazar']);
+    for (const step of [
+      'relate',
+      'experiment',
+      'verify',
+      'expand',
+      'review',
+      'done',
+    ]) {
+      const mine = await api.get(`/ideas?filter=mine&step=${step}`);
+      const [idea] = [
+        ...mine.items,
+        ...(await api.get(`/ideas?step=${step}`)).items,
+      ];
+      await visit(`at ${step}`, ideaPath(idea));
+      if (step === 'done') await visit('story', `${ideaPath(idea)}/story`);
+      if (step !== 'experiment') continue;
+      for (const focus of ['comments', 'people', 'history'])
+        await visit(focus, `${ideaPath(idea)}?focus=${focus}`);
+    }
+    await visit('profile', '/app/profile');
+
+    await button(page, 'Cerrar sesión').click();
+    await signInAs(/^Entrar como admin/i);
+    await visit('impact', '/app/impact');
+    for (const section of [
+      '',
+      'people',
+      'invite',
+      'roster',
+      'cards',
+      'devices',
+      'teams',
+      'rewards',
+      'redemptions',
+      'point-rules',
+      'organization',
+      'actions',
+      'reports',
+      'exports',
+    ])
+      await visit(`admin ${section}`, `/app/admin/${section}`);
+    await visit('person', `/app/admin/people/${user.id}`);
+  } finally {
+    await demo.stop();
+  }
+});
