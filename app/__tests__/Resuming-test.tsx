@@ -9,6 +9,7 @@ import { FeedScreen } from '../src/screens/FeedScreen/FeedScreen';
 import type { AppStore } from '../src/store';
 import { goOffline, killApp, startApp, until } from './support/app';
 import { lostConnection, network } from './support/network';
+import { node } from './support/nodeGlobals';
 import { cachedFile, keptFiles, wipePhone } from './support/phoneFiles';
 import { renderScreen } from './support/render';
 import { newOrganization, site } from './support/server';
@@ -30,6 +31,10 @@ beforeEach(async () => {
 afterEach(wipePhone);
 
 const onServer = async () => (await ana.api.get(`/ideas/${ideaId}`)).media;
+const tusHeaders = () => ({
+  'Tus-Resumable': '1.0.0',
+  Authorization: `Bearer ${store.getState().session.token}`,
+});
 const chunkCount = () =>
   network.requests.filter((line) => line.startsWith('PATCH /uploads')).length;
 
@@ -87,6 +92,20 @@ test('goes on after a restart from where the server has it, and bears a lost las
   expect(await onServer()).toHaveLength(1);
 });
 
+test('starts again by itself when the server has lost its parts, as after a restore', async () => {
+  network.intercept(async (request, send) => {
+    if (request.method === 'PATCH' && chunkCount() === 2)
+      await node.fetch(request.url, {
+        method: 'DELETE',
+        headers: tusHeaders(),
+      });
+    return send();
+  });
+  await queueVideo(1.2 * MB);
+  await until(() => keptFiles().length === 0);
+  expect(await onServer()).toHaveLength(1);
+});
+
 test('a withdrawn upload leaves no part on the server', async () => {
   const stalled = stallAfterFirstChunk();
   const id = await queueVideo(3 * MB);
@@ -95,10 +114,7 @@ test('a withdrawn upload leaves no part on the server', async () => {
   const ask = () =>
     fetch(`${site.url}/uploads/${id}`, {
       method: 'HEAD',
-      headers: {
-        'Tus-Resumable': '1.0.0',
-        Authorization: `Bearer ${store.getState().session.token}`,
-      },
+      headers: tusHeaders(),
     });
   expect((await ask()).ok).toBe(true);
 

@@ -21,8 +21,10 @@ type Resumable = FileTransfer & {
 const causeOf = (error: Error | DetailedError): ApiError =>
   toApiError('causingError' in error ? error.causingError : undefined);
 
-/** A dropped link, or an upload that another request has moved or still holds. */
-function isWorthAskingAgain({ status }: ApiError): boolean {
+/** A dropped link, an upload that another request has moved or still holds, or one whose parts the server has lost. */
+function isWorthAskingAgain(error: DetailedError): boolean {
+  const { status } = causeOf(error);
+  if (status === 404) return error.originalRequest.getMethod() === 'PATCH';
   return status === 0 || status === 409 || status === 423;
 }
 
@@ -73,7 +75,7 @@ export function sendResumable({
           if (request.getMethod() === 'HEAD' && response.getStatus() < 300)
             upload.options.chunkSize = CHUNK_BYTES_AFTER_DROP;
         },
-        onShouldRetry: (error) => isWorthAskingAgain(causeOf(error)),
+        onShouldRetry: isWorthAskingAgain,
         onProgress(sent) {
           share = sent / size;
           if (!signal?.aborted) onProgress?.(share);

@@ -6,6 +6,8 @@ export const uploads = {
     noPlaceFor_one: 'There is no place for more, so 1 file was left out.',
     noPlaceFor_other:
       'There is no place for more, so {{count}} files were left out.',
+    shortenFirst:
+      '{{message}} Shorten it in your gallery first, or record it with this app.',
     notPhoto: 'Only a photo can go here.',
     damaged: 'This file is damaged or incomplete, and cannot be read.',
     rejected_one: '1 place is taken by a file of an earlier attempt.',
@@ -14,7 +16,12 @@ export const uploads = {
     camera: { ghostAfter: 'Show “after”' },
     kinds: { audio: 'Voice note' },
     sources: { voice: 'Record a voice note' },
-    review: { audio: 'Use voice note', part: 'Use this part' },
+    review: {
+      audio: 'Use voice note',
+      part: 'Use this part',
+      sentAsItIs:
+        'There is no preview of this format here, so nothing in it can be blurred or marked. It is sent as it is.',
+    },
     viewer: { removeTitle: { audio: 'Remove this voice note?' } },
     blocked: {
       microphone: {

@@ -133,7 +133,11 @@ export function Review({
             style={[styles.stage, shape === null && styles.hidden]}
           />
           {shape === null && (
-            <StageNote message={t('media.review.noPreview')} />
+            <StageNote
+              message={t(
+                `media.review.${isPlain ? 'noPreview' : 'sentAsItIs'}`,
+              )}
+            />
           )}
         </View>
       )}

@@ -2,6 +2,7 @@ import { uriOfBlob } from './blobs';
 import type { PickedFile } from '../../media/localMedia';
 
 const METADATA_WAIT_MS = 5000;
+const FAR_SECONDS = 1e9;
 
 /** Null if the file does not say, or this browser cannot read it. The server measures it too. */
 function durationOf(uri: string): Promise<number | null> {
@@ -10,12 +11,17 @@ function durationOf(uri: string): Promise<number | null> {
     const timer = setTimeout(finish, METADATA_WAIT_MS);
     function finish() {
       clearTimeout(timer);
+      video.ondurationchange = null;
       resolve(Number.isFinite(video.duration) ? video.duration : null);
       video.removeAttribute('src');
       video.load();
     }
     video.preload = 'metadata';
-    video.onloadedmetadata = finish;
+    video.ondurationchange = () => {
+      // What a browser recorded states no length until its end has been sought.
+      if (video.duration === Infinity) video.currentTime = FAR_SECONDS;
+      else if (video.duration > 0) finish();
+    };
     video.onerror = finish;
     video.src = uri;
   });

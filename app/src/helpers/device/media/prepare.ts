@@ -15,6 +15,7 @@ import {
   type LocalMedia,
   type PickedFile,
 } from '../../media/localMedia';
+import { statedSeconds } from '../../media/statedLength';
 import { firstMinute } from '../../media/trim';
 import { readBytes, releaseFile, sizeOf } from './files';
 import { isTooLargeToOpen, openPhoto } from './photos';
@@ -59,7 +60,7 @@ function shouldKeepOriginal(opening: string, sizeBytes: number): boolean {
 /** A recording or a copy that was broken off lacks its index, and nothing can play it. */
 async function lacksIndex(uri: string): Promise<boolean> {
   const end = sizeOf(uri);
-  for (let at = 0; at + 16 <= end; ) {
+  for (let at = 0; at + 16 <= end;) {
     const header = await readBytes(uri, at, at + 16);
     if (asLatin1(header).startsWith('moov', 4)) return false;
     const view = new DataView(header.buffer, header.byteOffset);
@@ -87,7 +88,11 @@ export function withinLimits(file: PickedFile): Prepared {
   const sizeBytes = sizeOf(uri);
   if (sizeBytes === 0) return refuse(file, t('media.emptyFile'));
   const pastLimit = whyMediaIsRefused({ kind, sizeBytes });
-  if (pastLimit) return refuse(file, pastLimit);
+  if (pastLimit) {
+    // The server does the trimming, so the whole clip must fit.
+    const advised = t('media.shortenFirst', { message: pastLimit });
+    return refuse(file, kind === 'video' ? advised : pastLimit);
+  }
   const trim = firstMinute(durationSeconds);
   return { media: { ...file, durationSeconds, ...(trim && { trim }) } };
 }
@@ -109,8 +114,17 @@ export async function prepareMedia(
   const file = { ...picked, kind: format.kind };
   if (file.kind === 'video') {
     if (isPhotosOnly(accepts)) return refuse(file, t('media.notPhoto'));
-    const isBroken = format.hasBoxes && (await lacksIndex(uri));
-    return isBroken ? refuse(file, t('media.damaged')) : withinLimits(file);
+    if (format.hasBoxes) {
+      const isBroken = await lacksIndex(uri);
+      return isBroken ? refuse(file, t('media.damaged')) : withinLimits(file);
+    }
+    const durationSeconds =
+      file.durationSeconds ??
+      (await statedSeconds({
+        sizeBytes,
+        read: (start, end) => readBytes(uri, start, end),
+      }));
+    return withinLimits({ ...file, durationSeconds });
   }
   if (shouldKeepOriginal(opening, sizeBytes)) return withinLimits(file);
 
@@ -142,6 +156,7 @@ export async function prepareBatch(
     if ('media' in prepared) batch.ready.push(prepared.media);
     else batch.refusals.push(prepared.refusal);
   }
-  if (leftOut > 0) batch.refusals.push(t('media.noPlaceFor', { count: leftOut }));
+  if (leftOut > 0)
+    batch.refusals.push(t('media.noPlaceFor', { count: leftOut }));
   return batch;
 }
