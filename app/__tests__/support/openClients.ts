@@ -26,6 +26,8 @@ type Query = [name: string, arg: unknown];
 function comparable(name: string, { data, error }: any) {
   if (error) return { status: error.status };
   if (name === 'getIdea') return { ...data, lastSeenAt: 0, unread: 0 };
+  if (name === 'getSharedDevices')
+    return data.map((device: any) => ({ ...device, lastUsedAt: 0 }));
   if (name !== 'getDashboard') return data;
   return {
     ...data,
