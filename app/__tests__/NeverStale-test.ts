@@ -117,6 +117,7 @@ async function openPlant() {
     getPointsOfPerson: [ana.id],
     getIdeasOfPerson: [ana.id],
     getSetup: once,
+    getUninvited: once,
     getOwnAccess: once,
     getCardHolders: [{ teamId: generalId }],
     getSharedDevices: once,
@@ -235,7 +236,7 @@ async function goAndSee({
   });
 }
 
-async function workWithoutMail({ admin, ana, cleo }: Plant) {
+async function workWithoutMail({ admin, ana, cleo, domain }: Plant) {
   const [employeeNumber, pin] = ['0042', '483917'];
   await write(ana, 'PUT /me/pin', [], { pin });
   await write(ana, 'POST /me/phone-link', [], {});
@@ -262,6 +263,17 @@ async function workWithoutMail({ admin, ana, cleo }: Plant) {
   await write(admin, 'DELETE /admin/shared-devices/{id}', [device.id]);
   await write(admin, 'POST /admin/people/{id}/signout-everywhere', [id]);
   await write(cleo, 'POST /auth/signout-everywhere');
+
+  const sheet = new FormData();
+  sheet.set(
+    'file',
+    new Blob([
+      `Name,E-mail,Team\nEli Cohen,eli@${domain},Stores\nAna Lima,${ana.email},Stores`,
+    ]),
+  );
+  await write(admin, 'POST /admin/roster', [], sheet);
+  await write(admin, 'POST /admin/roster/invitations');
+  await write(admin, 'POST /admin/roster/deactivations', [], { userIds: [id] });
 }
 
 async function workOnIdeas({

@@ -51,6 +51,8 @@ const SWITCHES: Sends = {
   RemovePersonSheet: ['removeCollaborator'],
   SimilarIdea: ['askToJoin'],
   ConcernBanner: ['closeConcern'],
+  MissingPeople: ['deactivatePeople'],
+  UninvitedNotice: ['inviteUninvited'],
   MeTooButton: ['setSupport'],
   PairSheet: ['editIdea'],
   PersonAccess: ['signOutPerson'],

@@ -344,7 +344,9 @@ test('no write route trusts the cache about its caller', async () => {
   }
   // Uploads and these need a file or a credential to get as far as their transaction, or store only a challenge.
   expect(
-    notRefused.filter((name) => !/\/media$|\/uploads/.test(name)).sort(),
+    notRefused
+      .filter((name) => !/\/media$|\/uploads|\/roster$/.test(name))
+      .sort(),
   ).toEqual([
     'POST /me/passkeys',
     'POST /me/passkeys/options',
