@@ -1,59 +1,35 @@
-import {
-  useEffect,
-  useState,
-  type ComponentType,
-  type ReactElement,
-} from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { codeChunk } from '../../../components/codeChunk';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { onDemand } from '../../../components/media/onDemand';
 import { Sheet } from '../../../components/Sheet';
+import type * as Tools from './tools';
+
+type WaitingProps = { onClose: () => void; onRetry?: () => void };
+
+/** It shows nothing while the code loads, since that was asked for early. */
+function WaitingSheet({ onClose, onRetry }: WaitingProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      visible={onRetry !== undefined}
+      title={t('readings.title')}
+      onClose={onClose}
+    >
+      <ErrorNotice error={t('media.notLoaded')} onRetry={onRetry} />
+    </Sheet>
+  );
+}
 
 const load = () => import('./tools');
+const chunk = codeChunk(load);
+const sheet = <Props extends { onClose: () => void }>(
+  pick: (tools: typeof Tools) => ComponentType<Props>,
+) => chunk.part(pick, WaitingSheet);
 
-/** Like `onDemand`, for a whole sheet. It shows nothing while it loads, since it was asked for early. */
-function sheetOnDemand<Props extends { onClose: () => void }>(
-  loadSheet: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> {
-  return function SheetOnDemand(props: Props): ReactElement {
-    const { t } = useTranslation();
-    const [loaded, setLoaded] = useState<{ Part: ComponentType<Props> }>();
-    const [hasFailed, setFailed] = useState(false);
-
-    useEffect(() => {
-      if (hasFailed) return;
-      loadSheet().then(
-        (Part) => setLoaded({ Part }),
-        () => setFailed(true),
-      );
-    }, [hasFailed]);
-
-    if (loaded) return <loaded.Part {...props} />;
-    return (
-      <Sheet
-        visible={hasFailed}
-        title={t('readings.title')}
-        onClose={props.onClose}
-      >
-        <ErrorNotice
-          error={t('media.notLoaded')}
-          onRetry={() => setFailed(false)}
-        />
-      </Sheet>
-    );
-  };
-}
-
-export const MeasureSheet = sheetOnDemand(
-  async () => (await load()).MeasureSheet,
-);
-export const ReadingsSheet = sheetOnDemand(
-  async () => (await load()).ReadingsSheet,
-);
+export const preloadTools = chunk.preload;
+export const MeasureSheet = sheet((all) => all.MeasureSheet);
+export const ReadingsSheet = sheet((all) => all.ReadingsSheet);
 export const SideBySide = onDemand(async () => (await load()).SideBySide);
 export const Study = onDemand(async () => (await load()).Study);
-
-/** Loads the tools' code early, since the connection may be gone when they are needed. */
-export function preloadTools(): void {
-  load().catch(() => undefined);
-}

@@ -1,0 +1,4 @@
+export * from './laterScreens';
+
+/** A phone has the whole app already. */
+export function preloadScreens(): void {}
