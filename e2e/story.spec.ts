@@ -1,14 +1,10 @@
+import { DAY_MS } from '@frontline/core';
 import type { Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
+import { test } from './support/clockedSite.ts';
 import { button, edit, ideaPath } from './support/cycle.ts';
-import {
-  expect,
-  ideaAt,
-  mediaForm,
-  test,
-  type Account,
-} from './support/index.ts';
+import { expect, ideaAt, mediaForm, type Account } from './support/index.ts';
 import { samplePhoto } from './support/samplePhoto.ts';
 
 let author: Account;
@@ -46,7 +42,7 @@ test('a story without photos is one page, with a QR code that scans to the idea'
 
   const story = page.getByTestId('story').locator('article');
   await expect(story).toContainText(
-    /right wrench.*station 4.*18 to 11 minutes.*\$1,000.*Ana Ruiz.*Verified by/s,
+    /right wrench.*station 4.*18 to 11 minutes.*\$1,000.*Ana Ruiz.*Result verified by/s,
   );
   await expectOnePage(page);
 
@@ -70,8 +66,9 @@ test('a story without photos is one page, with a QR code that scans to the idea'
   await expect(page).toHaveTitle('Printed');
 });
 
-test('a story with the longest texts, a chart, photos and a concern is still one page', async ({
+test('a story with the longest texts, a chart, photos, a concern and a slip is still one page', async ({
   open,
+  server,
 }) => {
   const long =
     'We walked to the far rack, and back again, for every single box. '.repeat(
@@ -100,7 +97,8 @@ test('a story with the longest texts, a chart, photos and a concern is still one
       `${path}/media`,
       mediaForm(await samplePhoto(), { step }),
     );
-  await author.api.post(`${path}/readings`, { phase: 'after', value: 4.5 });
+  for (const [phase, value] of Object.entries({ before: 1e12, after: 4.5 }))
+    await author.api.post(`${path}/readings`, { phase, value });
   for (const { api } of verifiers)
     await api.post(`${path}/votes`, { vote: 'confirm', basis: 'tried' });
   for (const fields of [
@@ -126,9 +124,15 @@ test('a story with the longest texts, a chart, photos and a concern is still one
     mediaForm(await samplePhoto(320), { step: 'review' }),
   );
 
+  server.skipAhead(30 * DAY_MS);
+  await verifiers[0]!.api.post(`${path}/checks`, {
+    outcome: 'slipped',
+    comment: long.slice(0, 1000),
+  });
+
   const page = await open(author, `${ideaPath(idea)}/story`);
   await expect(page.getByTestId('story').locator('article')).toContainText(
-    /^\s*Do not copy.*1 reading.*Ben Okafor \(tried it\)/s,
+    /^\s*Do not copy.*had slipped.*2 readings.*Ben Okafor \(tried it\)/s,
   );
   for (const name of ['Before', 'After']) {
     await expect(

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 import { ffmpeg } from '../server/test/sampleMedia.ts';
 import { expectAccessible } from './support/axe.ts';
-import { button, field, ideaPath } from './support/cycle.ts';
+import { button, edit, field, ideaPath } from './support/cycle.ts';
 import {
   expect,
   ideaAt,
@@ -151,5 +151,44 @@ test('a slow link gets the small rendition, and a video without a picture says s
   await button(page, /^Video 1 of 1/).click();
   await expect(
     page.getByText(/copy that plays here is being made/),
+  ).toBeVisible();
+});
+
+test('a study keeps its place and its open mark when the served copy replaces the upload', async ({
+  org,
+  open,
+}) => {
+  const ana = await org.add('Ana Ruiz');
+  const idea = await ideaAt('relate', { author: ana });
+  await addVideo(ana, idea.id, 'relate');
+  const other = await ideaAt('relate', { author: ana });
+  const copy = await addVideo(ana, other.id, 'relate');
+  const page = await open(ana, ideaPath(idea));
+  const study = page.getByRole('dialog', { name: 'Video study' });
+  await button(page, /^Video 1 of 1/).click();
+  await button(page, 'Time this video').click();
+  await stepOn(page, 3);
+  await button(page, /^Mark start/).click();
+  await stepOn(page, 2);
+
+  await page.route(
+    ({ pathname }) => pathname === `/ideas/${idea.id}`,
+    async (route) => {
+      const json = await (await route.fetch()).json();
+      json.media[0].url = copy.url;
+      await route.fulfill({ json });
+    },
+  );
+  await edit(ana, idea, { title: 'Makes the screen fetch the idea again' });
+  await expect(study.locator('video')).toHaveAttribute(
+    'src',
+    new URL(copy.url, page.url()).href,
+  );
+  await expect(study.getByRole('timer')).toHaveText('0:00.50');
+  await expect.poll(async () => (await timeOf(study)).time).toBeCloseTo(0.5, 0);
+  await stepOn(page, 4);
+  await button(page, /^Mark end/).click();
+  await expect(
+    study.getByRole('radio', { name: 'Cycle 1: 0.6 s' }),
   ).toBeVisible();
 });

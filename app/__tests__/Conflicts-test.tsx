@@ -15,7 +15,7 @@ async function saveSecond(form: EditForm) {
   await thing.open();
   await form.write(form.values.mine);
   network.intercept(async (request, send) => {
-    if (request.method === 'PATCH') {
+    if (request.method !== 'GET' && form.address.test(request.url)) {
       network.intercept(undefined);
       await thing.change({ [form.field]: form.values.theirs, ...form.besides });
     }

@@ -152,3 +152,29 @@ test('the daily limit is said before the advance that it leaves unpaid', async (
   await screen.findByText(/paid you nothing/);
   expect(screen.queryByText(/paid before/)).toBeNull();
 });
+
+test('a verifier hears which figure no reading backs, and the team sees a stored frequency on request', async () => {
+  const { ana, ben } = await team();
+  const idea = await ideaAt('verify', { author: ana });
+  await change(ana, idea, {
+    measurement: {
+      ...{ what: 'Scrap', before: 10, after: 4, unit: 'kg' },
+      frequency: { times: 1, per: 'day' },
+    },
+  });
+  const reading = { phase: 'before', value: 10, unit: 'kg' };
+  await ana.api.post(`/ideas/${idea.id}/readings`, reading);
+  await show(ben, idea);
+  await screen.findByText('No reading backs the figure for After.');
+  expect(screen.getByText(/Once a day/)).toBeOnTheScreen();
+  await screen.unmount();
+
+  await show(ana, idea);
+  await press('Edit Verify');
+  expect(screen.queryByLabelText(/^How often it happens/)).toBeNull();
+  await press('Change how often it happens');
+  expect(screen.getByLabelText(/^How often it happens/)).toHaveDisplayValue(
+    '1',
+  );
+  expect(screen.queryByText(/\btimes\b|^Read as/)).toBeNull();
+});

@@ -1,5 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { ideaAt } from '../../e2e/support/ideas.ts';
+import {
+  selectHasUnsentWork,
+  selectUnsentCount,
+} from '../src/reducers/outbox.selectors';
+import { AlreadyFixedScreen } from '../src/screens/NewIdeaScreen/AlreadyFixedScreen';
 import { NewIdeaScreen } from '../src/screens/NewIdeaScreen/NewIdeaScreen';
 import { titleOf } from '../src/screens/NewIdeaScreen/titleOf';
 import { fill, listOf, press } from './support/forms';
@@ -51,6 +56,30 @@ test('a link to a team of another organization starts an idea for my own', async
       { step: 'relate', teamName: 'General' },
     ]),
   );
+});
+
+test('past the day’s limit, Already fixed it says so before Submit', async () => {
+  const { admin } = await newOrganization();
+  await admin.api.patch('/admin/organization', { paidIdeasPerDay: 1 });
+  await ideaAt('experiment', { author: admin });
+  await renderScreen(AlreadyFixedScreen, { as: admin });
+  expect(
+    await screen.findByText(/You can go on, without points/),
+  ).toBeOnTheScreen();
+});
+
+test('the result of a saved fix counts as unsent work, since only this device has it', async () => {
+  const { admin } = await newOrganization();
+  const { store } = await renderScreen(AlreadyFixedScreen, { as: admin });
+  await fill('What was wrong', 'The tape was far away.');
+  await fill('What I did', 'Hung a holder.');
+  await fill('What is better now', 'Nobody walks.');
+  await press('Save draft');
+  const [id] = Object.keys(store.getState().outbox.drafts);
+  await waitFor(() =>
+    expect(selectHasUnsentWork(store.getState(), id!)).toBe(false),
+  );
+  expect(selectUnsentCount(store.getState())).toBe(1);
 });
 
 test.each([

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { ideaAt } from '../../e2e/support/ideas.ts';
 import { StoryScreen } from '../src/screens/StoryScreen/StoryScreen';
+import { storyMarkup } from '../src/screens/StoryScreen/story';
 import { renderScreen } from './support/render';
 import { newOrganization } from './support/server';
 
@@ -45,4 +46,31 @@ test('an idea that was archived after done is not told to finish', async () => {
   expect(
     await screen.findByText(/archived it after it was done/),
   ).toBeOnTheScreen();
+});
+
+test('a story calls its result measured only if the readings bear it out', async () => {
+  const org = await newOrganization();
+  const verifiers = [await org.add('Ben Okafor'), await org.add('Caro Lind')];
+  const idea = await ideaAt('done', { author: org.admin, verifiers });
+  const storyWith = (mean: number | null) =>
+    storyMarkup(
+      {
+        ...idea,
+        measurement: { what: 'Scrap', before: 10, after: 4, unit: 'kg' },
+        readings: {
+          ...idea.readings,
+          series: [
+            {
+              ...{ unit: 'kg', days: 1, people: 1 },
+              before: { count: 2, mean: 10 },
+              after: { count: mean === null ? 0 : 1, mean },
+            },
+          ],
+        },
+      },
+      'USD',
+    );
+  expect(storyWith(4)).toMatch(/Measured in .?3 readings/);
+  expect(storyWith(9)).not.toContain('Measured in');
+  expect(storyWith(null)).not.toContain('Measured in');
 });

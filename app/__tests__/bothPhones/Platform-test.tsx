@@ -95,7 +95,7 @@ describe('Overlay', () => {
   });
 });
 
-describe('ResultFields', () => {
+describe('MeasurementFields', () => {
   test('offers a keypad with a minus sign for a reading', async () => {
     const { admin } = await newOrganization();
     const { id } = await ideaAt('verify', { author: admin });

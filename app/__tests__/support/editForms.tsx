@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
 import { mediaForm } from '../../../e2e/support/api.ts';
 import { ideaAt } from '../../../e2e/support/ideas.ts';
-import type { Account } from '../../../e2e/support/organization.ts';
+import { signIn, type Account } from '../../../e2e/support/organization.ts';
 import { addReward } from '../../../e2e/support/rewards.ts';
 import { samplePhoto } from '../../../e2e/support/samplePhoto.ts';
 import { Button } from '../../src/components/Button';
@@ -15,8 +15,16 @@ import { TeamNameSheet } from '../../src/screens/AdminScreen/teams/TeamNameSheet
 import { IdeaDetailScreen } from '../../src/screens/IdeaDetailScreen/IdeaDetailScreen';
 import { TasksPanel } from '../../src/screens/IdeaDetailScreen/tasks/TasksPanel';
 import { NameSheet } from '../../src/screens/ProfileScreen/NameSheet';
-import { listOf, press, showAndPress, typeInto, type Form } from './forms';
+import {
+  fill,
+  listOf,
+  press,
+  showAndPress,
+  typeInto,
+  type Form,
+} from './forms';
 import { renderScreen } from './render';
+import { site } from './server';
 
 type Values = Record<string, unknown>;
 
@@ -44,6 +52,11 @@ function openSheet(as: Account, sheet: (close: () => void) => ReactElement) {
   }
   return showAndPress(Host, as, 'Open');
 }
+
+const colleaguesOf = ({ email }: Account) =>
+  Promise.all(
+    ['ben', 'caro'].map((name) => signIn(site, email.replace(/^[^@]+/, name))),
+  );
 
 const newAddress = () => `${newId()}@agency.test`;
 
@@ -179,6 +192,33 @@ export const EDIT_FORMS: EditForm[] = [
           admin.api.patch(`/ideas/${id}`, {
             ...values,
             expectedUpdatedAt: (await read()).updatedAt,
+          }),
+      };
+    },
+  },
+  {
+    name: 'Correct the savings',
+    sends: { CorrectSavings: ['correctSavings'] },
+    address: /savings$/,
+    write: typeInto('The right savings a year'),
+    field: 'savingsEstimate',
+    values: NUMBERS,
+    async prepare(admin) {
+      const { id } = await ideaAt('done', {
+        author: admin,
+        verifiers: await colleaguesOf(admin),
+      });
+      return {
+        async open() {
+          await renderScreen(IdeaDetailScreen, { as: admin, params: { id } });
+          await press('Correct the savings');
+          await fill('Reason', 'A zero too many.');
+        },
+        read: () => admin.api.get(`/ideas/${id}`),
+        change: (values) =>
+          admin.api.post(`/admin/ideas/${id}/savings`, {
+            ...values,
+            reason: 'Checked with finance.',
           }),
       };
     },

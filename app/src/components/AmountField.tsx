@@ -13,7 +13,7 @@ type Props = Omit<TextFieldProps, 'value' | 'trailing'> & {
   unit?: string;
 };
 
-/** A number field that shows how it read what was typed. */
+/** A number field that shows how it read what was typed, unless that would only repeat it. */
 export function AmountField({
   currency,
   unit,
@@ -34,7 +34,9 @@ export function AmountField({
       inputMode="decimal"
       error={amount.ok ? error : amount.message}
       hint={
-        amount.ok && amount.value !== null
+        amount.ok &&
+        amount.value !== null &&
+        (currency || formatNumber(amount.value) !== field.value.trim())
           ? t('common.readAs', { amount: write(amount.value) })
           : hint
       }

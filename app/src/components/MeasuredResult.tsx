@@ -19,7 +19,8 @@ export function MeasuredResult({ measurement }: Props): ReactElement {
     hasWorsened && t('measuring.worse'),
     better && t(`measuring.better.${better}`),
     frequency &&
-      t('measuring.frequency', {
+      t('measuring.often', {
+        count: frequency.times,
         times: formatNumber(frequency.times),
         period: t(`measuring.per.${frequency.per}`),
       }),

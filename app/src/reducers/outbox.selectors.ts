@@ -89,8 +89,9 @@ export function selectWithdrawingCount(state: DeviceState): number {
 
 /** Drafts with changes that the server lacks, and comments and readings that it has not taken. */
 export function selectUnsentCount(state: DeviceState): number {
-  const drafts = Object.keys(state.outbox.drafts).filter((id) =>
-    selectHasUnsentWork(state, id),
+  const drafts = Object.values(state.outbox.drafts).filter(
+    // The result of a fix reaches the server only with Submit.
+    ({ id, fix }) => selectHasUnsentWork(state, id) || fix?.result.trim(),
   );
   const others = selectQueue(state).filter(
     ({ kind }) => kind === 'comment' || kind === 'reading',

@@ -132,3 +132,11 @@ export function differsFromMeans(
     (differs('before') || differs('after'))
   );
 }
+
+/** Whether a result may be called measured: its readings cover both phases, and it keeps to their means. */
+export function backsResult(
+  series: Series,
+  result: Parameters<typeof differsFromMeans>[0] | null,
+): boolean {
+  return hasBothPhases(series) && !(result && differsFromMeans(result, series));
+}

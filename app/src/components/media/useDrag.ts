@@ -5,10 +5,11 @@ import type { Point } from '../../helpers/media/marks';
 type Handlers = {
   onStart: (point: Point) => void;
   onMove: (point: Point) => void;
+  onEnd?: () => void;
 };
 
 /** Props for a view without pressable children. Points are measured from where it was at the start. */
-export function useDrag({ onStart, onMove }: Handlers): ViewProps {
+export function useDrag({ onStart, onMove, onEnd }: Handlers): ViewProps {
   const origin = useRef<Point>({ x: 0, y: 0 });
   return {
     onStartShouldSetResponder: () => true,
@@ -27,5 +28,6 @@ export function useDrag({ onStart, onMove }: Handlers): ViewProps {
       const { x, y } = origin.current;
       onMove({ x: touch.pageX - x, y: touch.pageY - y });
     },
+    onResponderRelease: onEnd,
   };
 }

@@ -64,6 +64,10 @@ export const floor = {
       people_other: '{{count, number}} people',
       detail:
         '{{before, number}} before, {{after, number}} after · {{days}} · {{people}}',
+      lacks: {
+        before: 'No reading backs the figure for Before.',
+        after: 'No reading backs the figure for After.',
+      },
       differs:
         'The readings average {{before}} before and {{after}} after, which is not what the result says.',
     },

@@ -50,7 +50,10 @@ function CorrectionSheet({ idea, onClose }: Props & { onClose: () => void }) {
   });
 
   async function submit(why: string) {
-    if (!checked.success || checked.data === seen.savingsEstimate)
+    const isUnchanged = [seen, idea].every(
+      ({ savingsEstimate }) => savingsEstimate === checked.data,
+    );
+    if (!checked.success || isUnchanged)
       throw new Error(t('savings.needsFigure'));
     reason.current = why;
     const stored = await save(seen, { savingsEstimate: checked.data });

@@ -18,14 +18,18 @@ export function mainActionOf(
   hasUnsaved: boolean,
 ): MainActionKind | null {
   const { can } = idea;
+  const hasSlipped = idea.hold?.outcome === 'slipped';
   if (can.advance || hasUnsaved) return 'step';
   if (can.reject) return 'vote';
   if (idea.hold?.askedOfMe) return 'check';
   if (can.restore) return 'restore';
-  if (can.copy && !can.edit && idea.hold?.outcome !== 'slipped') return 'copy';
+  if (can.copy && !can.edit && !hasSlipped) return 'copy';
   if (can.askToJoin || idea.joinRequests.some(({ id }) => id === myId))
     return 'join';
-  return idea.step === 'done' ? 'story' : null;
+  // An idea that has slipped, or may be unsafe, needs mending more than a poster.
+  return idea.step === 'done' && !hasSlipped && !idea.hasConcern
+    ? 'story'
+    : null;
 }
 
 type Props = { kind: MainActionKind; idea: Idea; editor: IdeaEditor };

@@ -1,4 +1,5 @@
 import {
+  backsResult,
   countOf,
   describeResult,
   seriesBehind,
@@ -6,7 +7,6 @@ import {
   type Measurement,
 } from '@frontline/core';
 import { t } from 'i18next';
-import { create as createQrCode } from 'qrcode';
 import { ideaPageUrl } from '../../api/pages';
 import {
   formatCalendarDate,
@@ -19,6 +19,7 @@ import { pairOf, SIDES, stillOf } from '../../helpers/media/pairing';
 import { describeOrigin } from '../../helpers/media/provenance';
 import { RATED_FIELDS } from '../../helpers/ratings';
 import { serverUrl } from '../../helpers/device/serverAddress';
+import { qrMarkup } from '../AdminScreen/access/qrMarkup';
 import { fitText } from './fitText';
 import { markup, type Markup } from './markup';
 import { sheetStyle } from './sheetStyle';
@@ -31,21 +32,9 @@ const HEIGHTS = {
   readings: 24,
   notice: 78,
 };
-const QR_MARGIN = 4;
 
 const dayOf = (time: string) =>
   formatCalendarDate(toCalendarDate(new Date(time)));
-
-function qrCode(address: string): Markup {
-  const { size, data } = createQrCode(address).modules;
-  const squares = Array.from(data, (dark, index) =>
-    dark
-      ? `M${(index % size) + QR_MARGIN} ${Math.floor(index / size) + QR_MARGIN}h1v1h-1z`
-      : '',
-  );
-  const side = size + 2 * QR_MARGIN;
-  return markup`<svg role="img" aria-label="${address}" viewBox="0 0 ${side} ${side}" shape-rendering="crispEdges"><path d="${squares}" /></svg>`;
-}
 
 function chart(measurement: Measurement): Markup {
   return markup`<div class="chart">
@@ -99,14 +88,12 @@ function noticesOf({ concerns, hold }: Idea): Markup[] {
 
 function readingsOf({ readings, measurement }: Idea): string | undefined {
   const series = seriesBehind(readings.series, measurement?.unit);
-  return (
-    series &&
-    t('story.readings', {
-      readings: t('story.readingCount', { count: countOf(series) }),
-      days: t('story.dayCount', { count: series.days }),
-      people: t('story.peopleCount', { count: series.people }),
-    })
-  );
+  if (!series || !backsResult(series, measurement)) return undefined;
+  return t('story.readings', {
+    readings: t('story.readingCount', { count: countOf(series) }),
+    days: t('story.dayCount', { count: series.days }),
+    people: t('story.peopleCount', { count: series.people }),
+  });
 }
 
 function figuresOf(idea: Idea, currency: string): Markup[] {
@@ -157,6 +144,7 @@ export function storyMarkup(idea: Idea, currency: string): string {
     .map(({ verifier: { displayName: name }, basis }) =>
       basis ? t(`story.basis.${basis}`, { name }) : name,
     );
+  const address = ideaPageUrl(idea.id);
   const finished = dayOf(idea.completedAt ?? idea.stepChangedAt);
 
   return markup`<style>${sheetStyle}</style>
@@ -186,10 +174,10 @@ export function storyMarkup(idea: Idea, currency: string): string {
         <section>
           <h2>${t('story.people')}</h2>
           <b class="clamp">${names(idea.people)}</b>
-          ${verifiers.length > 0 && markup`<p class="clamp">${t('story.verifiedBy', { names: verifiers.join(', ') })}</p>`}
+          ${verifiers.length > 0 && markup`<p class="clamp">${t('story.resultVerifiedBy', { names: verifiers.join(', ') })}</p>`}
         </section>
         <p class="scan">${t(idea.hasConcern ? 'story.scanToRead' : 'story.scan')}</p>
-        ${qrCode(ideaPageUrl(idea.id))}
+        ${qrMarkup(address, address)}
       </footer>
     </article>`.source;
 }

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { formatCalendarDate } from '../../../helpers/format';
-import type { FormField, FormValues } from './formValues';
+import { timesOf, type FormField, type FormValues } from './formValues';
 
 /** A field's value as plain text, for setting two versions side by side. */
 export function describeValue(
@@ -19,7 +19,8 @@ export function describeValue(
         `${what}: ${before} → ${after} ${unit}`,
         t(`measuring.better.${better ?? 'lower'}`),
         times &&
-          t('measuring.frequency', {
+          t('measuring.often', {
+            count: timesOf(values.measurement),
             times,
             period: t(`measuring.per.${per}`),
           }),

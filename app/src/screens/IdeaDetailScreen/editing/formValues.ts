@@ -186,3 +186,9 @@ export function readFields(
   }
   return { fields, errors };
 }
+
+/** How often it happens, as far as the typed text can be read. */
+export function timesOf({ times }: TypedMeasurement): number {
+  const amount = readAmount(times);
+  return amount.ok ? (amount.value ?? 0) : 0;
+}

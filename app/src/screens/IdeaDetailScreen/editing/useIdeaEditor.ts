@@ -79,11 +79,12 @@ const messagesOf = ({ message, unmet }: ApiError) =>
   unmet.length > 0 ? unmet.map((rule) => rule.message).join('\n') : message;
 
 /** What the form lacks for there to be anything to send, in the server's own words. */
-const NO_RESULT: FormErrors = Object.fromEntries(
-  checklist('verify', {}, CONFIRMS_NEEDED)
-    .filter(({ met }) => !met)
-    .map(({ code, message }) => [code, message]),
-);
+const noResult = (): FormErrors =>
+  Object.fromEntries(
+    checklist('verify', {}, CONFIRMS_NEEDED)
+      .filter(({ met }) => !met)
+      .map(({ code, message }) => [code, message]),
+  );
 
 function newsOf(action: Action, before: Idea, reply: Idea): string {
   if (reply.step !== 'verify') return t('idea.saved');
@@ -185,7 +186,7 @@ export function useIdeaEditor({
     invalid === 'send' && idea.step === 'verify' && !hasResult(state.values);
   const errors: FormErrors = {
     ...(invalid && state.errors),
-    ...(lacksResult && NO_RESULT),
+    ...(lacksResult && noResult()),
   };
   const unmet = Object.fromEntries(
     error?.unmet.map(({ code, message }) => [code, message]) ?? [],

@@ -1,6 +1,7 @@
 import {
   countOf,
   differsFromMeans,
+  PHASES,
   seriesBehind,
   type Idea,
 } from '@frontline/core';
@@ -21,6 +22,7 @@ export function ReadingsBehind({ idea }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const { measurement } = idea;
   const series = seriesBehind(idea.readings.series, measurement?.unit);
+  const unmeasured = PHASES.find((phase) => series?.[phase].count === 0);
 
   return (
     <>
@@ -43,6 +45,11 @@ export function ReadingsBehind({ idea }: Props): ReactElement {
             before: formatMean(series.before.mean ?? 0, series.unit),
             after: formatMean(series.after.mean ?? 0, series.unit),
           })}
+        </Text>
+      )}
+      {measurement && unmeasured && (
+        <Text variant="meta" color={colors.warning}>
+          {t(`readings.behind.lacks.${unmeasured}`)}
         </Text>
       )}
       <CompareVideosButton idea={idea} />

@@ -78,7 +78,7 @@ export function RunChart({ series, readings }: Props): ReactElement | null {
           })}
           // Unlike a drag, this gives way to the page's scrolling.
           onStartShouldSetResponder={() => true}
-          onResponderRelease={({ nativeEvent }) =>
+          onResponderGrant={({ nativeEvent }) =>
             pick((nativeEvent.locationX - INSET) / gap)
           }
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

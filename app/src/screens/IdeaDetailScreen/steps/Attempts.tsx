@@ -35,9 +35,7 @@ export function RejectNotice({ attempts }: Props): ReactElement | null {
       icon="corner-up-left"
       title={t('voting.sentBack', { name: reject.verifier.displayName })}
       message={reject.comment ?? t('voting.noReason')}
-    >
-      <Text variant="meta">{t('voting.newTrial')}</Text>
-    </Banner>
+    />
   );
 }
 

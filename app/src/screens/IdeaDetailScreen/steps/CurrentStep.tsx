@@ -27,7 +27,9 @@ export function CurrentStep({ idea, step, editor }: Props): ReactElement {
   const isWritten =
     step === 'relate' || (step === 'verify' && hasSentResult(idea));
   const showsForm = editing.canEdit && (!isWritten || editing.isEditing);
-  const hasPair = idea.beforeMediaId !== null && idea.afterMediaId !== null;
+  const sideCount = PAIR_FIELDS.filter((side) => idea[side] !== null).length;
+  // A story prints even a lone side as verified, so a verifier sees it first.
+  const hasPair = sideCount >= (idea.can.reject ? 1 : 2);
   const leadsWithPair = hasPair && !showsForm && step !== 'relate';
   const isSentBack = step === 'verify' && idea.sentBack;
   const media = <StepMedia idea={idea} step={step} />;
@@ -57,11 +59,12 @@ export function CurrentStep({ idea, step, editor }: Props): ReactElement {
             </View>
           )}
         </View>
-        {showsForm && (
+        {/* After a reject its reason says what to do, and the camera stays in sight. */}
+        {showsForm && !idea.sentBack && (
           <Text variant="meta">{t(`idea.guide.${step}.purpose`)}</Text>
         )}
       </View>
-      {leadsWithPair ? <Pictures idea={idea} /> : media}
+      {leadsWithPair ? <Pictures idea={idea} leads /> : media}
       {isSentBack && showsForm && idea.verifyResult !== null && (
         <Banner
           tone="warning"

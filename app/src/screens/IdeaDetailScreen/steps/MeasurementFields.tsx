@@ -7,7 +7,11 @@ import { ChoiceChips } from '../../../components/ChoiceChips';
 import { TextField } from '../../../components/TextField';
 import { SIDES } from '../../../helpers/media/pairing';
 import { useMe } from '../../../hooks/useMe';
-import { withBetter, type TypedMeasurement } from '../editing/formValues';
+import {
+  timesOf,
+  withBetter,
+  type TypedMeasurement,
+} from '../editing/formValues';
 import { styles } from '../styles';
 import type { EditorProps } from './fields';
 import { OnRequest } from './OnRequest';
@@ -76,13 +80,16 @@ export function MeasurementFields({ editor, typed }: Props): ReactElement {
       )}
       {(hasNumbers || hasFrequency || typed.unitCost !== '') && (
         <OnRequest
-          label={t('measuring.addTimes')}
-          isNeeded={hasFrequency || typed.unitCost !== ''}
+          label={t(
+            hasFrequency ? 'measuring.changeTimes' : 'measuring.addTimes',
+          )}
+          icon={hasFrequency ? 'edit-2' : 'plus'}
+          isNeeded={Boolean(part('times').error ?? part('unitCost').error)}
         >
           <AmountField
             {...part('times')}
             optional
-            unit={t('measuring.timesUnit')}
+            unit={t('measuring.timesSuffix', { count: timesOf(typed) })}
             hint={t('measuring.timesHint')}
           />
           {hasFrequency && (

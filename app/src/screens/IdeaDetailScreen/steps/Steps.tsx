@@ -39,6 +39,7 @@ export function Steps({ idea, editor, mainAction }: Props): ReactElement {
   );
   const hasResult = hasSentResult(idea) && hasPassed(reached, 'experiment');
   const isVoting = mainAction === 'vote';
+  const hasSlipped = idea.hold?.outcome === 'slipped';
   const owesAnswer = idea.questions.some(({ canAnswer }) => canAnswer);
   // A result links to its readings, so from then on only whoever can add to them needs the chart.
   const readings = <ReadingsPanel idea={idea} />;
@@ -47,11 +48,12 @@ export function Steps({ idea, editor, mainAction }: Props): ReactElement {
       {editor.locked.length > 0 && <LockedEdits editor={editor} />}
       {!isVoting && <NextTask idea={idea} />}
       {owesAnswer && <Questions idea={idea} />}
+      {hasSlipped && <HoldCheck idea={idea} />}
       {step === 'experiment' && <RejectNotice attempts={idea.attempts} />}
       {isCycleStep(step) ? (
         <CurrentStep key={step} idea={idea} step={step} editor={editor} />
       ) : (
-        <Pictures idea={idea} />
+        <Pictures idea={idea} leads={step === 'done'} />
       )}
       {step === 'done' && idea.measurement && (
         <MeasuredResult measurement={idea.measurement} />
@@ -59,13 +61,13 @@ export function Steps({ idea, editor, mainAction }: Props): ReactElement {
       {step === 'done' && mainAction !== 'story' && (
         <StoryButton idea={idea} variant="quiet" />
       )}
-      <HoldCheck idea={idea} />
+      {!hasSlipped && <HoldCheck idea={idea} />}
       {!owesAnswer && <Questions idea={idea} />}
       {step === 'verify' && (hasResult || voting.tooFewVerifiers) && (
         <Verifiers idea={idea} />
       )}
       {isVoting && <NextTask idea={idea} />}
-      <MeToo idea={idea} />
+      {!isVoting && <MeToo idea={idea} />}
       {!hasResult && readings}
       {idea.source && (
         <Original
