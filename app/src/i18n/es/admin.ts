@@ -61,6 +61,9 @@ export const admin = {
       points: 'Puntos',
       balance: 'Saldo',
       noPoints: 'Todavía no tiene puntos.',
+      find: 'Buscar por nombre, número o correo',
+      notInvited: 'Sin invitar todavía',
+      notSignedIn: 'No ha entrado',
     },
     setup: {
       title: 'Falta configurar',
@@ -120,8 +123,6 @@ export const admin = {
     },
     invite: {
       addresses: 'Correos',
-      addressesHint:
-        'Escribe uno, o pega una lista de una hoja de cálculo o de un correo. Se conservan los nombres que estén junto a los correos.',
       team: 'Equipo',
       send: 'Enviar invitaciones',
       result_one: '{{count}} persona invitada',
@@ -142,6 +143,10 @@ export const admin = {
         'Tu última lista no tuvo respuesta y puede que se haya enviado. Si la envías de nuevo, se corrige: se retira la invitación de los correos que quites.',
       startAnother: 'Nueva lista',
       withdrawn: 'Ya no está en la lista, así que se retiró su invitación',
+      listHint:
+        'Escribe uno, o pega una lista de un correo. Si tienes una lista con equipos o números de empleado, usa Cargar personal.',
+      nameLeftOut:
+        'Línea {{line}}: se invitó como {{name}}, porque no estaba claro cuál era el nombre. Corrígelo en Personas.',
     },
     teams: {
       create: 'Nuevo equipo',
@@ -289,6 +294,38 @@ export const admin = {
       withdrawMessage:
         'Deja de aparecer en Personas, y se puede invitar de nuevo a {{email}}. Con un correo de uno de tus dominios todavía puede entrar como miembro; para evitarlo, desactiva la cuenta.',
       withdrawn: 'Se retiró la invitación',
+      unsent: 'Todavía no se ha enviado su invitación.',
+      send: 'Enviar la invitación',
+      byCard: 'Todavía no ha entrado. Imprímele una tarjeta de acceso.',
+      remove: 'Quitar',
+      removeTitle: '¿Quitar a {{name}}?',
+      removeMessage:
+        'Deja de aparecer en Personas, y su número de empleado se puede volver a usar.',
+      removed: 'Se quitó a {{name}}',
+    },
+    identity: {
+      labels: {
+        displayName: 'Nombre',
+        employeeNumber: 'Número de empleado',
+        email: 'Correo',
+      },
+      titles: {
+        displayName: 'Corregir el nombre',
+        employeeNumber: 'Corregir el número de empleado',
+        email: 'Corregir el correo',
+      },
+      none: 'No tiene',
+      addressGivesAccess:
+        'Quien lea este correo puede entrar como esta persona y gastar sus puntos.',
+      addressMoves:
+        'Su sesión se cierra. Quien lea el correo nuevo puede entrar como esta persona y gastar sus puntos.',
+      ownAddress: 'Tus códigos para entrar llegarán al correo nuevo.',
+    },
+    addAccount: {
+      open: 'Agregar por número',
+      title: 'Agregar a alguien sin correo',
+      message: 'Entrará con una tarjeta impresa.',
+      confirm: 'Agregar',
     },
   },
 };

@@ -1,4 +1,93 @@
 export const staff = {
+  roster: {
+    open: 'Cargar personal',
+    intro:
+      'Trae la lista de personal de Recursos Humanos, en un archivo de Excel o CSV. Cada persona necesita un número de empleado o un correo. Verás lo que va a pasar antes de que cambie nada.',
+    choose: 'Elegir un archivo',
+    paste: 'O pega las filas',
+    pasteHint: 'Cópialas de una hoja de cálculo, con sus encabezados.',
+    readPasted: 'Leer las filas pegadas',
+    back: 'Atrás',
+    next: 'Siguiente',
+    columns: {
+      title: '¿Qué hay en cada columna?',
+      sheet: 'Hoja',
+      hasHeadings: 'La fila {{line}} tiene los encabezados',
+      unnamed: 'Columna {{number}}',
+    },
+    fields: {
+      ignored: 'No se usa',
+      name: 'Nombre completo',
+      firstName: 'Nombre',
+      lastName: 'Apellido',
+      employeeNumber: 'Número de empleado',
+      email: 'Correo',
+      team: 'Equipo',
+      role: 'Rol en esta app',
+      locale: 'Idioma',
+    },
+    languages: {
+      en: 'Inglés',
+      es: 'Español',
+    },
+    review: {
+      title: 'Lo que va a pasar',
+      hint: 'Todavía no ha cambiado nada. Al cargar no se envía ningún correo.',
+      newTeams_one: 'Equipo nuevo: {{names}}',
+      newTeams_other: '{{count}} equipos nuevos: {{names}}',
+      newAdmins_one: '{{names}} tendrá el rol de administrador.',
+      newAdmins_other: 'Tendrán el rol de administrador: {{names}}',
+      missing_one:
+        '{{count}} persona no está en esta lista. Después decides qué hacer con su cuenta.',
+      missing_other:
+        '{{count}} personas no están en esta lista. Después decides qué hacer con sus cuentas.',
+      load: 'Cargar',
+      progress: 'Filas cargadas: {{done}} de {{total}}',
+      brokeOff:
+        'Puede que algunas filas ya estén cargadas. Carga de nuevo para terminar.',
+    },
+    rows: {
+      show: 'Filas',
+      groups: {
+        skipped: 'Omitidas: {{total}}',
+        noted: 'Por revisar: {{total}}',
+        created: 'Nuevas: {{total}}',
+        updated: 'Con cambios: {{total}}',
+        unchanged: 'Iguales: {{total}}',
+      },
+      line: 'Fila {{line}}',
+      change: '{{field}}: {{from}} → {{to}}',
+      noName: 'Sin nombre',
+      more: 'Ver más',
+    },
+    result: {
+      title: 'La lista de personal está cargada',
+      counts:
+        'Nuevas: {{created}}. Con cambios: {{updated}}. Omitidas: {{skipped}}.',
+      cards_one: '{{count}} persona no tiene correo y entra con tarjeta.',
+      cards_other: '{{count}} personas no tienen correo y entran con tarjeta.',
+      printCards: 'Imprimir tarjetas',
+    },
+    uninvited: {
+      count_one: 'Falta invitar a {{count}} persona de una lista de personal.',
+      count_other:
+        'Falta invitar a {{count}} personas de una lista de personal.',
+      send: 'Enviar invitaciones',
+      title_one: '¿Invitar a {{count}} persona?',
+      title_other: '¿Invitar a {{count}} personas?',
+      message: 'Cada una recibe un correo que explica cómo entrar.',
+      sent: 'Las invitaciones van en camino',
+    },
+    missing: {
+      title: 'No están en esta lista',
+      hint: 'Se quedan como están, a menos que las elijas y las desactives.',
+      all: 'Elegir a todas ({{total}})',
+      deactivate: 'Desactivar a las elegidas',
+      ask_one: '¿Desactivar a {{count}} persona?',
+      ask_other: '¿Desactivar a {{count}} personas?',
+      done: 'Se desactivaron sus cuentas',
+    },
+  },
   cards: {
     lead: 'Con una tarjeta se puede entrar sin correo. Sirve una sola vez, dentro de 14 días.',
     team: 'Equipo',
