@@ -12,6 +12,8 @@ type Props = {
   uri: string;
   size: Size;
   marks: Mark[];
+  /** While it is being saved: a blur drawn then would show, and not be in the file. */
+  isFixed: boolean;
   onStart: (point: Point) => void;
   onMove: (point: Point) => void;
   onEnd: () => void;
@@ -22,6 +24,7 @@ export function MarkedPhoto({
   uri,
   size,
   marks,
+  isFixed,
   onStart,
   onMove,
   onEnd,
@@ -36,14 +39,14 @@ export function MarkedPhoto({
   const drag = useDrag({
     onStart: (point) => onStart(onPhoto(point)),
     onMove: (point) => onMove(onPhoto(point)),
+    onEnd,
   });
 
   return (
     <View style={[styles.paper, size]}>
       <MarkLayers {...{ uri, size, marks }} />
       <View
-        {...drag}
-        onResponderRelease={onEnd}
+        {...(!isFixed && drag)}
         accessible
         role="img"
         aria-label={t('media.markup.canvas')}

@@ -115,6 +115,7 @@ export function Markup({
         {(size) => (
           <MarkedPhoto
             {...{ uri, size, marks }}
+            isFixed={isSaving}
             onStart={begin}
             onMove={extend}
             onEnd={showBlur}
@@ -165,7 +166,7 @@ export function Markup({
             repeats
             icon="corner-up-left"
             label={t('media.markup.undo')}
-            disabled={marks.length === 0}
+            disabled={isSaving || marks.length === 0}
             onPress={() => setMarks(marks.slice(0, -1))}
           />
         </View>
