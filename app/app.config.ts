@@ -59,7 +59,8 @@ const config: ExpoConfig = {
       },
     },
   },
-  experiments: { baseUrl: '/app' },
+  // Without granular chunks, code that two lazy screens share becomes part of the first load.
+  experiments: { baseUrl: '/app', chunking: { mode: 'granular' } },
   plugins: [
     [
       'expo-camera',

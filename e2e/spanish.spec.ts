@@ -31,18 +31,23 @@ test('the language follows the device, is loaded only when used, and can be chan
   org,
   open,
 }) => {
-  const scripts: string[] = [];
-  page.on('request', (request) => scripts.push(request.url()));
+  const scripts: Promise<string>[] = [];
+  page.on('response', (response) => {
+    if (response.url().endsWith('.js')) scripts.push(response.text());
+  });
+  const hasSpanish = async () =>
+    (await Promise.all(scripts)).some((script) =>
+      script.includes('Mejora tu turno'),
+    );
   await page.goto('/app/');
   await page.getByLabel('Work e-mail').fill(org.admin.email);
-  const loadedInEnglish = scripts.filter((url) => url.endsWith('.js')).length;
+  expect(await hasSpanish()).toBe(false);
   await button(page, 'Español').click();
   await expect(page.getByLabel('Correo del trabajo')).toHaveValue(
     org.admin.email,
   );
-  expect(scripts.filter((url) => url.endsWith('.js'))).toHaveLength(
-    loadedInEnglish + 1,
-  );
+  expect(await hasSpanish()).toBe(true);
+  page.removeAllListeners('response');
   await page.reload();
   await expect(button(page, 'Enviarme un código')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
@@ -89,7 +94,7 @@ test("no screen of the demo's plant clips in Spanish at 320 wide", async ({
 
     await visit('request-access', '/app/request-access');
     await visit('welcome', '/app/', ['Tengo una tarjeta de acceso']);
-    await signInAs(/^Entrar como miembro/i);
+    await signInAs(/^Entrar como .* Ana/);
     for (const screen of [
       'feed',
       'new',
@@ -124,7 +129,7 @@ test("no screen of the demo's plant clips in Spanish at 320 wide", async ({
     await visit('profile', '/app/profile');
 
     await button(page, 'Cerrar sesión').click();
-    await signInAs(/^Entrar como admin/i);
+    await signInAs(/^Entrar como admin/);
     await visit('impact', '/app/impact');
     for (const section of [
       '',

@@ -9,6 +9,8 @@ export function faultsIn(area: Locator): Promise<string[]> {
     for (let text; (text = texts.nextNode());) {
       const holder = text.parentElement!;
       if (!holder.checkVisibility({ opacityProperty: true })) continue;
+      // A screen that lies under the open one.
+      if (holder.closest('[aria-hidden="true"]:has(main, h1)')) continue;
       if (holder.scrollWidth > holder.clientWidth + 1)
         faults.push(`cut off: ${text.textContent}`);
       for (const { 0: word, index } of text.textContent!.matchAll(/\S+/g)) {

@@ -97,6 +97,8 @@ export const media = {
       leaveOutTitle: '¿No usar este archivo?',
       audio: 'Usar nota de voz',
       part: 'Usar esta parte',
+      sentAsItIs:
+        'Aquí no hay vista previa de este formato, así que no se puede tapar ni dibujar nada. Se envía tal como está.',
     },
     markup: {
       canvas: 'Área de dibujo',
@@ -183,6 +185,8 @@ export const media = {
     noPlaceFor_one: 'No caben más, así que 1 archivo quedó fuera.',
     noPlaceFor_other:
       'No caben más, así que {{count}} archivos quedaron fuera.',
+    shortenFirst:
+      '{{message}} Primero recórtalo en tu galería, o grábalo con esta app.',
     notPhoto: 'Aquí solo puede ir una foto.',
     damaged: 'Este archivo está dañado o incompleto y no se puede leer.',
     rejected_one: '1 lugar lo ocupa un archivo de un intento anterior.',

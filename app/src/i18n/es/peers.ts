@@ -34,8 +34,6 @@ export const peers = {
     sentBack: '{{name}} la devolvió',
     oldResult:
       'Este sigue siendo el resultado del intento que se devolvió. Cámbialo por lo que encontraste esta vez.',
-    newTrial:
-      'Una prueba nueva necesita un resultado nuevo. El anterior queda en Intentos anteriores.',
     noReason: 'No se dio un motivo. Pregunta en los comentarios.',
     attempts: 'Intentos anteriores',
     attempt: 'Intento {{number}}',

@@ -52,6 +52,10 @@ export const readings = {
       people_other: '{{count, number}} personas',
       detail:
         '{{before, number}} antes, {{after, number}} después · {{days}} · {{people}}',
+      lacks: {
+        before: 'Ninguna lectura respalda la cifra de Antes.',
+        after: 'Ninguna lectura respalda la cifra de Después.',
+      },
       differs:
         'El promedio de las lecturas es {{before}} antes y {{after}} después, y no es lo que dice el resultado.',
     },
