@@ -5,13 +5,16 @@ import { useTranslation } from 'react-i18next';
 import type { RootParams } from '../constants/routes';
 import { streamPushChannel } from '../effects/live/streamPush';
 import { useDeviceToken } from '../hooks/useDeviceToken';
-import { IdeaDetailScreen } from '../screens/IdeaDetailScreen/IdeaDetailScreen';
-import { InboxScreen } from '../screens/InboxScreen/InboxScreen';
+import {
+  IdeaDetailScreen,
+  InboxScreen,
+  OrderScreen,
+  preloadScreens,
+  SearchScreen,
+  VerificationQueueScreen,
+} from '../screens/laterScreensChunk';
 import { AlreadyFixedScreen } from '../screens/NewIdeaScreen/AlreadyFixedScreen';
 import { NewIdeaScreen } from '../screens/NewIdeaScreen/NewIdeaScreen';
-import { OrderScreen } from '../screens/ScoreScreen/OrderScreen';
-import { SearchScreen } from '../screens/SearchScreen/SearchScreen';
-import { VerificationQueueScreen } from '../screens/VerificationQueueScreen/VerificationQueueScreen';
 import { ScannedCardPrompt } from '../screens/WelcomeScreen/ScannedCardPrompt';
 import { BesideRail } from './BesideRail';
 import { containerOptions } from './containerOptions';
@@ -39,6 +42,7 @@ const Stack = createNativeStackNavigator<RootParams>();
 
 export function RootNavigation(): ReactElement {
   const { t } = useTranslation();
+  useEffect(preloadScreens, []);
   const deviceToken = useDeviceToken();
   // A shared device must be able to lock while it is offline.
   useEffect(() => {
