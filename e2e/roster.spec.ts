@@ -33,7 +33,9 @@ test('An admin loads a 600-row HR sheet, and corrects one of its people', async 
   await page.getByLabel('Search by name, number or e-mail').fill('00002');
   await button(/José Muñoz/).click();
   await button(/^Name/).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Pepe Muñoz');
+  await page
+    .getByRole('textbox', { name: 'Name', exact: true })
+    .fill('Pepe Muñoz');
   await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
   await expect(button(/^Name.*Pepe Muñoz/)).toBeVisible();
 

@@ -1,4 +1,4 @@
-import type { Account, IdeaCard, PointEntry } from '@frontline/core';
+import type { Account, LinkedIdea, PointEntry } from '@frontline/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ type Props = { account: Account };
 function OpenIdeas({ account }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const list = usePagedList<IdeaCard>(
+  const list = usePagedList<LinkedIdea>(
     useGetIdeasOfPersonInfiniteQuery(account.id),
   );
   return (

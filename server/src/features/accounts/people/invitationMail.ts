@@ -1,5 +1,5 @@
 import { phrase, word } from '@frontline/core';
-import { english } from '@frontline/core/catalog';
+import { catalogOf } from '@frontline/core/catalog';
 import { sql } from 'kysely';
 import type { Job } from '../../../platform/jobs.ts';
 import { isMailboxRefused } from '../../../platform/mail.ts';
@@ -80,7 +80,7 @@ export async function sendInvitation(
   const scope = scopeOf(services, orgId);
   const person = await scope.db
     .selectFrom('users')
-    .select('email')
+    .select(['email', 'locale'])
     .where('orgId', '=', orgId)
     .where('id', '=', userId)
     .where('active', '=', true)
@@ -89,11 +89,12 @@ export async function sendInvitation(
   // A corrected address has a job of its own.
   if (!person?.email || (email && email !== person.email)) return;
   const { name } = await getOrganization(scope);
+  const words = catalogOf(person.locale);
   const mail = {
     to: person.email,
-    subject: word(english, phrase('mail.invitation.subject')),
+    subject: word(words, phrase('mail.invitation.subject')),
     text: word(
-      english,
+      words,
       phrase('mail.invitation.text', {
         inviterName,
         orgName: name,

@@ -38,6 +38,10 @@ export const readRole = (text: string): Role | null => keyMatching(ROLES, text);
 export const readLanguage = (text: string): Language | null =>
   keyMatching(LANGUAGE_NAMES, text);
 
+/** "Paint", "PAINT" and "Paint." are one team. */
+export const teamKey = (name: string): string =>
+  foldText(name).replace(/\.$/, '');
+
 /** The cells of a field's columns that hold something. */
 export function cellsOf(
   cells: string[],
@@ -73,5 +77,7 @@ export function nameIn(cells: string[], columns: Columns): string {
 
 export function readName(text: string): string | null {
   const name = personNameSchema.safeParse(text).data;
-  return name && /\p{L}/u.test(name) && !/[@\ufffd]/.test(name) ? name : null;
+  return name && /\p{L}/u.test(name) && !/[@\ufffd\p{Cc}]/u.test(name)
+    ? name
+    : null;
 }

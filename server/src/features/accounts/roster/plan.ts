@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
-  foldText,
   phrase,
   type Role,
   type RosterItem,
   type RosterPerson,
 } from '@frontline/core';
 import { nameFromAddress } from '../../directory/addresses.ts';
+import { teamKey } from './cells.ts';
 import { numberKey, type Entry } from './entries.ts';
 import type { Note } from './layout.ts';
 import { matcher, withoutZeros } from './match.ts';
@@ -106,12 +106,12 @@ export function planRows(
     isGeneral ? name : [],
   );
   // A team is spelled as it was first.
-  const spellings = new Map(teams.map(({ name }) => [foldText(name), name]));
+  const spellings = new Map(teams.map(({ name }) => [teamKey(name), name]));
   const named = new Set<string>();
   const lineOf = new Map<string, number>();
 
   function spelled(name: string): string {
-    const key = foldText(name);
+    const key = teamKey(name);
     if (!spellings.has(key)) spellings.set(key, name);
     return spellings.get(key) ?? name;
   }

@@ -78,11 +78,11 @@ export function columnsOf(headings: string[]): Columns {
   });
 }
 
-/** How many known headings a row has. A row with an address is a person's. */
+/** How many known headings a row has. A row with an address is a person's, and so is `0042, Ana, Crew`. */
 export function countHeadings({ cells }: Row): number {
-  return cells.some((cell) => cell.includes('@'))
-    ? 0
-    : cells.filter(matchOf).length;
+  if (cells.some((cell) => cell.includes('@'))) return 0;
+  const count = cells.filter(matchOf).length;
+  return count === 1 && cells.some((cell) => /^\d+$/.test(cell)) ? 0 : count;
 }
 
 /** The first of the rows with the most known headings, if there is one. */
