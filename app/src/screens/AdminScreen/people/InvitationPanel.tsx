@@ -1,4 +1,5 @@
 import type { Account } from '@frontline/core';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,6 +13,7 @@ import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Panel } from '../../../components/Panel';
 import { RequestSheet } from '../../../components/RequestSheet';
 import { Text } from '../../../components/Text';
+import type { AdminParams } from '../../../constants/routes';
 import { showToast } from '../../../helpers/toast';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useSubmit } from '../../../hooks/useSubmit';
@@ -23,6 +25,7 @@ type Props = { account: Account; onWithdrawn: () => void };
 export function InvitationPanel({ account, onWithdrawn }: Props): ReactElement {
   const { t } = useTranslation();
   const { id, email, displayName: name } = account;
+  const navigation = useNavigation<NavigationProp<AdminParams>>();
   const offlineReason = useOfflineReason();
   const [sheet, setSheet] = useState<'address' | 'withdraw'>();
   const close = () => setSheet(undefined);
@@ -66,6 +69,13 @@ export function InvitationPanel({ account, onWithdrawn }: Props): ReactElement {
         />
       )}
       <ButtonRow>
+        {account.active && email === null && (
+          <Button
+            variant="secondary"
+            label={t('cards.forPerson')}
+            onPress={() => navigation.navigate('AdminCards', { userId: id })}
+          />
+        )}
         {account.active && email !== null && (
           <Button
             variant="secondary"
