@@ -94,7 +94,7 @@ export const orderSchema = redemptionSchema.extend({
   }),
   /** What they earned in the 24 hours, 7 days and 30 days before this order. */
   pace: z.object({ day: z.int(), week: z.int(), month: z.int() }),
-  /** Of up to 50 ideas that last paid them for Verify, how many each of the three keenest confirmers confirmed. */
+  /** Of up to 50 ideas that last paid them for Verify or a later step, how many each of the three keenest confirmers confirmed. */
   confirms: z.object({
     ideaCount: z.int(),
     by: z.array(z.object({ person: personSchema, count: z.int() })),

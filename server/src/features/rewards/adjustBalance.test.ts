@@ -1,6 +1,6 @@
 import { DAY_MS } from '@frontline/core';
 import { expect, test } from 'vitest';
-import { addCrew, balanceOf, ideaAt } from '../../../test/ideas.ts';
+import { addCrew, advance, balanceOf, ideaAt } from '../../../test/ideas.ts';
 import { startTestServer } from '../../../test/server.ts';
 
 const server = await startTestServer();
@@ -124,4 +124,17 @@ test("an order shows its buyer's pace and confirmers, and their page their open 
   expect(
     (await admin.get(`/admin/people/${ana.id}/ideas`)).items,
   ).toMatchObject([{ id: open.id }]);
+});
+
+test('someone who joins ideas only after their confirms is shown with those confirmers too', async () => {
+  const { admin, offer, ana, bo, cy, di } = await plant();
+  const idea = await ideaAt('expand', ana, { verifiers: [bo, cy] });
+  await ana.post(`/ideas/${idea.id}/collaborators`, { userId: di.id });
+  await advance(ana, idea.id);
+  const rewardId = (await offer({})).id;
+  const { id } = await di.post('/redemptions', { rewardId });
+  expect((await admin.get(`/admin/redemptions/${id}`)).confirms).toMatchObject({
+    ideaCount: 1,
+    by: [{ count: 1 }, { count: 1 }],
+  });
 });

@@ -5,6 +5,8 @@ import type { Scope } from '../../platform/scope.ts';
 // What an admin weighs before a reward goes out.
 
 const LATEST_IDEAS = 50;
+/** Three steps and the bonus. */
+const ENTRIES_FROM_VERIFY_ON = 4;
 const CONFIRMERS_SHOWN = 3;
 
 /** Where each person's points came from. */
@@ -58,7 +60,7 @@ interface Confirms {
   by: { verifierId: string; count: number }[];
 }
 
-/** By buyer: who confirmed the ideas that last paid them for Verify. */
+/** By buyer: who confirmed the ideas that last paid them for Verify or later, since one can join after the confirms. */
 export async function countConfirmers(
   { db, orgId }: Scope,
   userIds: string[],
@@ -71,9 +73,12 @@ export async function countConfirmers(
         group by 1 order by 2 desc, 1 limit ${sql.lit(CONFIRMERS_SHOWN)}) keenest) as by
     from unnest(${userIds}::uuid[]) buyer(id), lateral (
       select array(
-        select "ideaId" from point_entries
-        where "orgId" = ${orgId} and "userId" = buyer.id and reason = 'step_advanced' and step = 'verify'
-        order by "createdAt" desc limit ${sql.lit(LATEST_IDEAS)}) as ids
+        select "ideaId" from (
+          select "ideaId", "createdAt" from point_entries
+          where "orgId" = ${orgId} and "userId" = buyer.id and reason in ('step_advanced', 'completed')
+            and step in ('verify', 'expand', 'review')
+          order by "createdAt" desc limit ${sql.lit(LATEST_IDEAS * ENTRIES_FROM_VERIFY_ON)}) paid
+        group by "ideaId" order by max("createdAt") desc limit ${sql.lit(LATEST_IDEAS)}) as ids
       offset 0) latest`.execute(db);
   return new Map(rows.map(({ userId, ...confirms }) => [userId, confirms]));
 }
