@@ -1,7 +1,7 @@
 import type { Media } from '../contract/media.ts';
 import { phrase, word } from '../words/phrase.ts';
 import {
-  sharedEnglish,
+  sharedWords,
   type RulePhrase,
   type SharedCatalog,
 } from '../words/shared.ts';
@@ -78,7 +78,7 @@ export function exceededMediaLimit({
 
 export function whyMediaIsRefused(
   facts: MediaFacts,
-  words: SharedCatalog = sharedEnglish,
+  words: SharedCatalog = sharedWords(),
 ): string | null {
   const limit = exceededMediaLimit(facts);
   return limit && word(words, limit);

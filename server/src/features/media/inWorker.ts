@@ -1,41 +1,54 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { constants, getPriority, setPriority } from 'node:os';
 import { extname } from 'node:path';
-import { Piscina } from 'piscina';
-import type * as tasks from './mediaWorker.ts';
-
-type Tasks = typeof tasks;
+import type { Answer, Tasks } from './mediaWorker.ts';
 
 /** Far beyond any real file, even on a busy machine. */
-export const TASK_TIMEOUT_MS = 120_000;
+const TASK_TIMEOUT_MS = 300_000;
 
-/** Runs a task on a thread of its own. The thread ends with it, since WebAssembly never gives memory back. */
+/** The worker is TypeScript in a checkout and JavaScript in the package. */
+const WORKER = new URL(
+  `mediaWorker${extname(import.meta.url)}`,
+  import.meta.url,
+);
+
+/** A task was stopped for the time or the memory that its file asked for, or its decoder crashed. */
+export class Runaway extends Error {}
+
+/** Runs a task in a process of its own. A thread would not give its memory back to the system afterwards. */
 export async function inWorker<Name extends keyof Tasks>(
   name: Name,
   argument: Parameters<Tasks[Name]>[0],
 ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-  const thread = new Piscina({
-    // The worker is TypeScript in a checkout and JavaScript in the package.
-    filename: new URL(`mediaWorker${extname(import.meta.url)}`, import.meta.url)
-      .href,
-    minThreads: 0,
-    maxThreads: 1,
-    atomics: 'disabled',
-    resourceLimits: {
-      maxOldGenerationSizeMb: 256,
-      maxYoungGenerationSizeMb: 8,
-    },
+  const worker = fork(WORKER, {
+    execArgv: ['--max-old-space-size=256'],
+    // Keeps glibc from holding on to the large blocks that one stage frees while the next one runs.
+    env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '1048576' },
+    serialization: 'advanced',
+    // libheif prints its failures as well as returning them, which would litter the structured log.
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+    timeout: TASK_TIMEOUT_MS,
+    killSignal: 'SIGKILL',
   });
-  try {
-    return await thread.run(argument, {
-      name,
-      signal: AbortSignal.timeout(TASK_TIMEOUT_MS),
-    });
-  } finally {
-    await thread.destroy();
+  let answer: Answer | undefined;
+  worker.once('message', (message: Answer) => (answer = message));
+  const closed = once(worker, 'close');
+  if (worker.pid) {
+    setPriority(
+      worker.pid,
+      Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL),
+    );
+    worker.send({ name, argument });
   }
-}
+  const [, signal] = await closed;
 
-/** Whether a task was stopped for the time or the memory that its file asked for. */
-export function wasRunaway(error: unknown): boolean {
-  const { name, code } = error as NodeJS.ErrnoException;
-  return name === 'AbortError' || code === 'ERR_WORKER_OUT_OF_MEMORY';
+  if (answer && 'result' in answer)
+    return answer.result as Awaited<ReturnType<Tasks[Name]>>;
+  if (answer) throw Object.assign(new Error(), answer.error);
+  if (worker.killed || ['SIGABRT', 'SIGSEGV', 'SIGBUS'].includes(signal))
+    throw new Runaway(`The task ${name} ended with ${signal}`);
+  throw Object.assign(new Error(`The task ${name} was stopped`), {
+    code: 'ERR_WORKER_STOPPED',
+  });
 }

@@ -1,14 +1,26 @@
-// The tasks that would block the event loop. Each thread runs one, so each loads only its own libraries.
-import type { HeifTask } from './photo/redrawHeif.ts';
-import type { Remuxed, RemuxTask } from './video/remux.ts';
+// The process that `inWorker` starts. It does one task, and loads only that task's libraries.
+import type { Drawing } from './photo/drawPhoto.ts';
+import type { RemuxTask } from './video/remux.ts';
 
-export async function redrawHeif(task: HeifTask): Promise<void> {
-  return (await import('./photo/redrawHeif.ts')).redrawHeif(task);
-}
+const tasks = {
+  drawPhoto: async (drawing: Drawing) =>
+    (await import('./photo/drawPhoto.ts')).drawPhoto(drawing),
+  remux: async (task: RemuxTask) =>
+    (await import('./video/remux.ts')).remux(task),
+};
 
-export async function remux(task: RemuxTask): Promise<Remuxed> {
-  return (await import('./video/remux.ts')).remux(task);
-}
+export type Tasks = typeof tasks;
+export type Answer = { result: unknown } | { error: object };
 
-// libheif prints its failures as well as returning them, which would litter the structured log.
-console.log = () => undefined;
+process.once(
+  'message',
+  async ({ name, argument }: { name: keyof Tasks; argument: never }) => {
+    const answer: Answer = await tasks[name](argument).then(
+      (result) => ({ result }),
+      // Sending an Error would drop its code.
+      (error: Error) => ({ error: { ...error, message: error.message } }),
+    );
+    process.send?.(answer, () => process.exit());
+  },
+);
+process.once('disconnect', () => process.exit());

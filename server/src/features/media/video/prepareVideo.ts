@@ -7,7 +7,7 @@ import {
 import { HttpError, refusal } from '../../../platform/http/errors.ts';
 import { type Ffmpeg, UnreadableFile } from './ffmpeg.ts';
 import type { Identified } from '../identify.ts';
-import { inWorker, wasRunaway } from '../inWorker.ts';
+import { inWorker, Runaway } from '../inWorker.ts';
 import { inTurn } from '../turns.ts';
 import { containerFor, convert, megabytesToDecode, repack } from './copies.ts';
 import { mimeTypeOf, readHeader } from './readHeader.ts';
@@ -165,7 +165,7 @@ async function withoutFfmpeg(
     { personId: senderId, lane: 'quick', megabytes: HEADER_MEGABYTES },
     () => inWorker('remux', { source, target, span, sizeBytes }),
   ).catch((error: unknown): Remuxed => {
-    if (!wasRunaway(error)) throw error;
+    if (!(error instanceof Runaway)) throw error;
     return { refusal: phrase('damaged_media', { kind }) };
   });
   if ('refusal' in result) throw new HttpError(result.refusal);

@@ -4,25 +4,12 @@ import sharp, { type Metadata, type Sharp } from 'sharp';
 import type { Size } from './sizes.ts';
 import { type Colours, isHdr, P3_PRIMARIES, toneMap } from './toneMap.ts';
 
-export interface HeifTask {
-  source: string;
-  target: string;
-  size: Size;
-}
-
 /** A PNG's signature and header chunk, after which a profile may follow. */
 const PNG_HEADER_BYTES = 33;
 
-/**
- * Writes a HEIC or an AVIF as an upright PNG of the given size, with its true colours.
- * This blocks for a second or more, so it runs in a worker.
- */
-export async function redrawHeif({
-  source,
-  target,
-  size,
-}: HeifTask): Promise<void> {
-  const file = await readFile(source);
+/** Opens a HEIC or an AVIF, upright and with its true colours. This blocks for a second or more. */
+export async function openHeif(path: string, size: Size): Promise<Sharp> {
+  const file = await readFile(path);
   const facts = await sharp(file).metadata();
   // A profile is the primary image's own. A number may be that of a gain map beside it.
   const named = facts.icc ? undefined : namedColours(file);
@@ -30,7 +17,7 @@ export async function redrawHeif({
   let image = isHeic
     ? await decodeHeic(file, facts)
     : sharp(file, { ignoreIcc: true });
-  image.resize({ ...size, fit: 'fill' });
+  image.resize(size);
 
   let profile = facts.icc;
   if (named && isHdr(named)) {
@@ -42,12 +29,16 @@ export async function redrawHeif({
     profile = await displayP3();
   }
 
+  if (!profile) return image;
+
   // sharp cannot be told which profile bare pixels are in, but it reads one from a PNG.
   const png = await image
     .flatten({ background: 'white' })
     .png({ compressionLevel: 0 })
     .toBuffer();
-  await writeFile(target, profile ? withProfile(png, profile) : png);
+  const tagged = `${path}.png`;
+  await writeFile(tagged, withProfile(png, profile));
+  return sharp(tagged);
 }
 
 async function decodeHeic(buffer: Buffer, facts: Metadata): Promise<Sharp> {
