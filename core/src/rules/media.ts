@@ -23,8 +23,8 @@ export const MEDIA_LIMITS = {
   pixels: 65_000_000,
   /** A JPEG shrinks as it is read, so it may come from a 200 MP camera. */
   jpegPixels: 202_000_000,
-  /** Of a video's frame. Fits 8K. */
-  framePixels: 36_000_000,
+  /** Of a video's frame. Fits 6K. */
+  framePixels: 24_000_000,
 } as const;
 
 export interface MediaFacts {

@@ -40,7 +40,7 @@ export const media = {
     'This was recorded in a format that the server cannot read. Export it as an MP4 and send that.',
   'unsupported_media.needsFfmpeg':
     'This file must be converted or cut, and the server has no ffmpeg to do that. Send a JPEG, or a whole MP4 video, or ask whoever runs the server to install ffmpeg.',
-  'unsupported_media.avatar': 'A profile photo must be a photo.',
+  'unsupported_media.avatar': 'A profile photo cannot be a video.',
   damaged_media: ({ kind }: { kind: keyof typeof MEDIA_KIND_NAMES }) =>
     `This ${MEDIA_KIND_NAMES[kind]} is damaged or incomplete, and cannot be read.`,
   'media_limit.nothingKept': 'The part to keep is empty, or lies past the end.',
@@ -50,6 +50,8 @@ export const media = {
     `This photo has ${megapixels} megapixels, which is more than the server can open in its format. Make it smaller and send it again.`,
   'media_limit.animation': ({ frames }: { frames: number }) =>
     `This animation has ${frames} frames, which is too many at its size. Send a shorter one, or a video.`,
+  'media_limit.videoFrame':
+    'This video’s picture is too large to convert. Record or export it at 4K or less.',
   'media_limit.videoWork':
     'This video has too much detail to convert. Keep a shorter part, or record at 4K and 30 frames a second or less.',
   'invalid_input.uploadTarget':

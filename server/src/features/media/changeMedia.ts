@@ -14,6 +14,7 @@ import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
 import { rememberRemoval } from '../idea/removals.ts';
 import { updateIdea } from '../idea/row.ts';
 import { addToTimeline } from '../idea/timeline.ts';
+import { markReportsSettled } from '../inbox/markReportsSettled.ts';
 import { discardFiles } from './files.ts';
 import {
   changeOf,
@@ -95,6 +96,7 @@ export async function removeMedia(
       .where('orgId', '=', tx.orgId)
       .where('id', '=', mediaId)
       .execute();
+    await markReportsSettled(tx, [mediaId]);
     if (!parent || removable === 'with_reason') {
       const entry = { kind: 'media_removed', step, note: reason } as const;
       await addToTimeline(tx, idea, entry);
@@ -137,9 +139,16 @@ export async function removeMediaOfParent(
     .where('orgId', '=', tx.orgId)
     .where('ideaId', '=', idea.id)
     .where('parentId', '=', parentId)
-    .returning(KEY_COLUMNS)
+    .returning(['id', ...KEY_COLUMNS])
     .execute();
-  discardAfterCommit(tx, rows);
+  await markReportsSettled(
+    tx,
+    rows.map(({ id }) => id),
+  );
+  discardAfterCommit(
+    tx,
+    rows.map(({ id, ...keys }) => keys),
+  );
 }
 
 /** Call before deleting an idea. Its files go once that has committed. */

@@ -12,6 +12,8 @@ export async function setAvatar(
   upload: Upload,
 ): Promise<Avatar> {
   const file = await identify(upload, scope.caller.id);
+  if (!file.kind)
+    throw refusal('unsupported_media.format', { format: undefined });
   if (file.kind !== 'photo') throw refusal('unsupported_media.avatar');
   const ffmpeg = await findFfmpeg(scope.services.config.ffmpeg);
   const picture = await prepareAvatar(file, ffmpeg);

@@ -31,8 +31,8 @@ export interface PreparedVideo {
   mimeType: string | null;
 }
 
-/** 8K in eight bits. */
-const MAX_FRAME_BYTES = 54_000_000;
+/** 6K in eight bits, or 4K from any camera. Converting 8K takes over 500 MB. */
+const MAX_FRAME_BYTES = 36_000_000;
 /** Pixels times frames: a minute of 4K at 30 frames a second. */
 const MAX_PIXELS_TO_DECODE = 16e9;
 const HEADER_MEGABYTES = 100;
@@ -110,12 +110,15 @@ async function measure(
   const { picture, sound } = header;
   const kind = picture ? 'video' : 'audio';
   const pixels = picture?.pixels ?? 0;
-  const tooLarge = exceededMediaLimit({ kind, sizeBytes, pixels });
+  const tooLarge = exceededMediaLimit({ kind, sizeBytes });
   if (tooLarge) throw new HttpError(tooLarge);
   if (picture?.codec === 'none' || sound?.codec === 'none')
     throw refusal('unsupported_media.unknownCodec');
-  if (picture && picture.frameBytes > MAX_FRAME_BYTES)
-    throw refusal('media_limit.videoWork');
+  if (
+    pixels > MEDIA_LIMITS.framePixels ||
+    (picture?.frameBytes ?? 0) > MAX_FRAME_BYTES
+  )
+    throw refusal('media_limit.videoFrame');
 
   const source = await survey(ffmpeg, header, span);
   if (!((picture ? source.frames : source.samples).end > 0)) {
