@@ -3,6 +3,7 @@ import { ideaAt } from '../../../e2e/support/ideas.ts';
 import type { Account } from '../../../e2e/support/organization.ts';
 import { OPERATOR_TOKEN } from '../../../e2e/support/serverProcess.ts';
 import { InviteScreen } from '../../src/screens/AdminScreen/people/InviteScreen';
+import { PeopleScreen } from '../../src/screens/AdminScreen/people/PeopleScreen';
 import { RewardsScreen } from '../../src/screens/AdminScreen/rewards/RewardsScreen';
 import { TeamsScreen } from '../../src/screens/AdminScreen/teams/TeamsScreen';
 import { TasksPanel } from '../../src/screens/IdeaDetailScreen/tasks/TasksPanel';
@@ -52,6 +53,21 @@ export const CREATE_FORMS: CreateForm[] = [
         (await listOf(admin, '/admin/teams'))
           .filter(({ isGeneral }) => !isGeneral)
           .map(({ name }) => name),
+    }),
+  },
+  {
+    name: 'Add by number',
+    sends: { AddAccountSheet: ['addAccount', 'changeAccount'] },
+    address: /accounts$/,
+    submit: 'Add',
+    write: typeInto('Name'),
+    fillRest: () => fill('Employee number', '0042'),
+    prepare: async (admin) => ({
+      open: () => showAndPress(PeopleScreen, admin, 'Add by number'),
+      list: async () =>
+        (await listOf(admin, '/admin/people'))
+          .filter(({ id }) => id !== admin.id)
+          .map(({ displayName }) => displayName),
     }),
   },
   {
