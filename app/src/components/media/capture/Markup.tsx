@@ -5,28 +5,19 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Point, Tool } from '../../../helpers/media/marks';
 import { prepareMedia } from '../../../helpers/device/media/prepare';
-import { colors, inks, radii, spacing } from '../../../theme';
+import { colors, inks } from '../../../theme';
 import { Button } from '../../Button';
 import { ConfirmSheet } from '../../ConfirmSheet';
 import { ErrorNotice } from '../../ErrorNotice';
 import { Text } from '../../Text';
-import { Touchable } from '../../Touchable';
-import { BottomBar, Fitted, PillButton, TopBar } from '../Stage';
+import { BottomBar, Fitted, TopBar } from '../Stage';
 import { withPatches } from './blurMarks';
 import { MarkedPhoto } from './MarkedPhoto';
+import { MarkupTools } from './MarkupTools';
 import type { Shot } from './shot';
 import { useBurner } from './useBurner';
-
-const TOOLS = [
-  { tool: 'arrow', icon: 'arrow-up-right' },
-  { tool: 'circle', icon: 'circle' },
-  { tool: 'pen', icon: 'edit-3' },
-  { tool: 'blur', icon: 'eye-off' },
-] as const;
-const MARK_COLORS = ['magenta', 'yellow', 'cyan'] as const;
 
 type Props = {
   shot: Shot;
@@ -127,49 +118,13 @@ export function Markup({
         <Text variant="meta" color={colors.onDark} centered>
           {t(tool === 'blur' ? 'media.markup.blurHint' : 'media.markup.hint')}
         </Text>
-        <View
-          role="radiogroup"
-          aria-label={t('media.markup.tool')}
-          style={styles.row}
-        >
-          {TOOLS.map((option) => (
-            <PillButton
-              key={option.tool}
-              role="radio"
-              icon={option.icon}
-              label={t(`media.markup.tools.${option.tool}`)}
-              selected={option.tool === tool}
-              onPress={() => setTool(option.tool)}
-            />
-          ))}
-        </View>
-        <View style={styles.row}>
-          <View
-            role="radiogroup"
-            aria-label={t('media.markup.ink')}
-            style={styles.row}
-          >
-            {MARK_COLORS.map((ink) => (
-              <Touchable
-                key={ink}
-                role="radio"
-                aria-label={t(`media.markup.inks.${ink}`)}
-                aria-checked={inks[ink] === color}
-                onPress={() => setColor(inks[ink])}
-                style={[styles.well, inks[ink] === color && styles.chosen]}
-              >
-                <View style={[styles.ink, { backgroundColor: inks[ink] }]} />
-              </Touchable>
-            ))}
-          </View>
-          <PillButton
-            repeats
-            icon="corner-up-left"
-            label={t('media.markup.undo')}
-            disabled={isSaving || marks.length === 0}
-            onPress={() => setMarks(marks.slice(0, -1))}
-          />
-        </View>
+        <MarkupTools
+          {...{ tool, color }}
+          canUndo={!isSaving && marks.length > 0}
+          onTool={setTool}
+          onColor={setColor}
+          onUndo={() => setMarks(marks.slice(0, -1))}
+        />
       </BottomBar>
       <ConfirmSheet
         danger
@@ -183,21 +138,3 @@ export function Markup({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
-  well: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 3,
-    borderColor: colors.transparent,
-    borderRadius: radii.round,
-  },
-  chosen: { borderColor: colors.onDark },
-  ink: { width: 34, height: 34, borderRadius: radii.round },
-});

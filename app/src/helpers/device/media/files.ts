@@ -32,7 +32,13 @@ export async function readBytes(
 }
 
 /** A range of a file, as the body of a request. */
-export const sliceOf: (...range: Parameters<typeof readBytes>) => Promise<Uint8Array | Blob> = readBytes;
+export function sliceOf(
+  uri: string,
+  start: number,
+  end: number,
+): Promise<Uint8Array | Blob> {
+  return readBytes(uri, start, end);
+}
 
 /** Frees a temporary file. Anything outside the app's cache is not ours to delete. */
 export function releaseFile(uri: string): void {
