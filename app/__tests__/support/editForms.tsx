@@ -237,7 +237,7 @@ export const EDIT_FORMS: EditForm[] = [
   },
   {
     name: 'An invitation’s address',
-    sends: { AddressSheet: ['changeAccount'] },
+    sends: { IdentitySheet: ['changeAccount'] },
     address: /people\//,
     write: typeInto('E-mail address'),
     field: 'email',

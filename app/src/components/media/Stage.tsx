@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Size } from '../../helpers/media/localMedia';
 import { colors, opacities, radii, readableColumn, spacing } from '../../theme';
 import { Icon, type IconName } from '../Icon';
@@ -116,12 +116,12 @@ export function StageNote({
   children?: ReactNode;
 }): ReactElement {
   return (
-    <View style={[styles.centre, styles.note]}>
+    <ScrollView style={styles.noteFrame} contentContainerStyle={styles.note}>
       <Text color={colors.onDark} centered>
         {message}
       </Text>
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -152,9 +152,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  noteFrame: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.overPicture,
+  },
   note: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.lg,
     padding: spacing.xl,
-    backgroundColor: colors.overPicture,
   },
 });
