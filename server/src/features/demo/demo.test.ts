@@ -55,6 +55,21 @@ test('the plant has a win, a request to another team, a concern, support and che
   ).toHaveLength(1);
 });
 
+test('the first team’s board has a request, an overdue task and an unanswered idea', async () => {
+  const member = await signIn('member');
+  const [team] = (await member.get('/me')).teams;
+  const { columns, requests } = await member.get(`/teams/${team.id}/board`);
+  const cards = columns.flatMap(({ items }) => items);
+  const today = demo.clock.now().toISOString().slice(0, 10);
+  expect(requests.items).toHaveLength(1);
+  expect(
+    cards.filter(({ nextTask }) => nextTask?.dueDate < today),
+  ).toHaveLength(1);
+  expect(cards.filter(({ unanswered }) => unanswered)).toHaveLength(1);
+  const admin = await signIn('admin');
+  expect((await admin.get('/admin/reports')).items).toHaveLength(1);
+});
+
 test('a real server has none of the shortcuts', async () => {
   expect(await real.stranger.get('/demo')).toEqual({ people: [] });
   expect(
