@@ -30,6 +30,10 @@ const MOST_OF_TOPIC: Record<HuddleTopic, number> = {
 const FETCHED = Object.values(MOST_OF_TOPIC).reduce((a, b) => a + b) + 1;
 const FIRST_HUDDLE_DAYS = 7;
 
+/** Spelled out, as its index is. A done idea's tasks still fall due. */
+const IS_OPEN = sql`step not in ('draft', 'archived')`;
+const DUE_FIRST = sql`"nextTaskDay", id`;
+
 interface Bounds {
   teamId: string;
   since: string;
@@ -73,15 +77,11 @@ const findCandidates = prepareCardLists<Bounds, HuddleTopic>((params) => {
         union all ${unanswered}) ideas
       order by ${STUCK_FIRST} limit 2 * ${limit})`,
     due: sql`(
-      select ideas.* from (
-        select id as "ideaId", null::date as day, true as asks from unnest(${params.askingIds}::uuid[]) id
+      select * from (
+        ${firstOfTeam(params, sql`${IS_OPEN} and "nextTaskDay" <= ${params.today}`, DUE_FIRST, FETCHED)}
         union all
-        select "ideaId", min(coalesce("promisedDate", "dueDate")), false from tasks
-        where "orgId" = ${orgId} and not done and coalesce("promisedDate", "dueDate") <= ${params.today}
-        group by 1) due
-      join ideas on ideas."orgId" = ${orgId} and ideas.id = due."ideaId"
-      where (asks or "teamId" = ${teamId}) and step not in ('draft', 'archived')
-      order by day, ideas.id limit 2 * ${limit})`,
+        select * from ideas where "orgId" = ${orgId} and id = any(${params.askingIds}::uuid[])) ideas
+      order by "teamId" <> ${teamId}, ${DUE_FIRST} limit 2 * ${limit})`,
     votes: sql`(
       select * from (${inQueue(false)} union all ${inQueue(true)}) ideas
       order by "lastActivityAt", id limit ${limit})`,

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@frontline/core';
 import { describe, expect, test } from 'vitest';
-import { addCrew, edit, ideaAt } from '../../../test/ideas.ts';
+import { addCrew, edit, FIELDS_FOR, ideaAt } from '../../../test/ideas.ts';
 import { startTestServer } from '../../../test/server.ts';
 
 const server = await startTestServer();
@@ -43,6 +43,7 @@ describe('the board', () => {
     ]);
     expect(board.columns[2].items[0].confirmsMissing).toBe(1);
     expect(titles(board.wins)).toEqual(['Second win', 'First win']);
+    expect(board.wins.items[0].win.result).toBe(FIELDS_FOR.verify.verifyResult);
     expect(titles({ items: board.newest })).toEqual(['Waiting', 'Fresh']);
     expect(board.can).toEqual({ leadHuddle: true, manageWalls: false });
     expect((await mo.get(`${team}/board`)).can.leadHuddle).toBe(false);
@@ -167,6 +168,26 @@ describe('a huddle', () => {
     expect(topics(await ana.get(`${team}/huddle?today=${day(1)}`))).toContain(
       'due: Due later',
     );
+  });
+
+  test('has an idea as due by its soonest open task, or by the promise made for it', async () => {
+    const { ana, mo, team, add } = await plant();
+    const { id } = await add('done', 'Win');
+    server.clock.advance(1000);
+    await ana.post(`${team}/huddles`);
+    const due = async () => topics(await ana.get(`${team}/huddle`));
+    const task = await ana.post(`/ideas/${id}/tasks`, {
+      text: 'Paint it',
+      assigneeId: mo.id,
+      dueDate: day(-1),
+    });
+    expect(await due()).toEqual(['due: Win']);
+    await mo.post(`/tasks/${task.id}/take`, { promisedDate: day(2) });
+    expect(await due()).toEqual([]);
+    server.clock.advance(2 * DAY_MS);
+    expect(await due()).toEqual(['due: Win']);
+    await mo.patch(`/tasks/${task.id}`, { done: true });
+    expect(await due()).toEqual([]);
   });
 
   test('keeps what arrived meanwhile for next time, which nothing moves back or ahead', async () => {

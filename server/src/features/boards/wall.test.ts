@@ -1,7 +1,10 @@
+import { DAY_MS } from '@frontline/core';
 import { expect, test } from 'vitest';
 import { listen, PATIENTLY } from '../../../test/events.ts';
 import { addCrew, ideaAt } from '../../../test/ideas.ts';
+import { samplePhoto } from '../../../test/sampleMedia.ts';
 import { onPostgres, startTestServer } from '../../../test/server.ts';
+import { mediaClient } from '../../../test/uploads.ts';
 
 const server = await startTestServer();
 const { databaseUrl } = server.services.config;
@@ -150,4 +153,19 @@ test('a wall hears only that its board has changed, by another team’s task too
   await heard(2);
   await pia.post(`/ideas/${theirs.id}/archive`);
   await heard(3);
+});
+
+test('a wall is given a picture’s next link long before the last one expires', async () => {
+  const { ana, wall, team } = await plant();
+  const { id } = await ideaAt('relate', ana);
+  await mediaClient(server).upload(ana, id, await samplePhoto());
+  const linkNow = async (): Promise<string> =>
+    (await wall.get(`${team}/board`)).columns[0].items[0].thumbnailUrl;
+  const works = async (link: string) => (await fetch(server.url + link)).ok;
+  const first = await linkNow();
+  server.clock.advance(DAY_MS);
+  const second = await linkNow();
+  expect([await works(first), await works(second)]).toEqual([true, true]);
+  server.clock.advance(DAY_MS);
+  expect([await works(first), await works(second)]).toEqual([false, true]);
 });

@@ -11,6 +11,7 @@ import { announce } from '../idea/activity.ts';
 import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
 import { removeForGood } from '../idea/removals.ts';
 import { updateIdea } from '../idea/row.ts';
+import { markReportsSettled } from '../inbox/markReportsSettled.ts';
 import { removeMediaOfParent } from '../media/changeMedia.ts';
 import { lockComment } from './lockComment.ts';
 import { findComment, refuseIfRemoved } from './queries.ts';
@@ -23,6 +24,7 @@ async function erase(
 ): Promise<void> {
   const { db, orgId } = tx;
   await removeMediaOfParent(tx, idea, id);
+  await markReportsSettled(tx, [id]);
   await db
     .updateTable('comments')
     .set({ ...mark, text: '', mentionIds: [], editedAt: null })

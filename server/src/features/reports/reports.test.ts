@@ -102,3 +102,24 @@ test('a person’s reports are bounded by the day, and the list is paged', async
   const listedIds = [...page.items, ...rest.items].map(({ id }) => id);
   expect(listedIds.sort()).toEqual(ids.sort());
 });
+
+test('a report that is settled, in any way, is read for every admin', async () => {
+  const { ana, bo, admin, idea, comment, notices } = await setUp();
+  const [kept, removed, deleted] = [
+    await comment(),
+    await comment(),
+    await comment(),
+  ];
+  const photo = (await upload(ana, idea.id, await samplePhoto())).body.id;
+  for (const id of [kept, removed, deleted]) await report(bo, id);
+  await report(bo, photo, { targetType: 'media' });
+  const unread = async () => (await notices()).filter(({ read }) => !read);
+
+  await admin.post(`/admin/reports/${kept}/dismissal`);
+  expect(await unread()).toHaveLength(3);
+  await admin.post(`/admin/comments/${removed}/removal`, { reason: 'Rude' });
+  await ana.delete(`/comments/${deleted}`);
+  expect(await unread()).toHaveLength(1);
+  await ana.delete(`/ideas/${idea.id}/media/${photo}`);
+  expect(await unread()).toEqual([]);
+});

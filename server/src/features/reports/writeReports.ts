@@ -13,6 +13,7 @@ import { lockComment } from '../comments/lockComment.ts';
 import { refuseIfRemoved } from '../comments/queries.ts';
 import { lockIdeaHead } from '../idea/lock.ts';
 import type { IdeaHead } from '../idea/queries.ts';
+import { markReportsSettled } from '../inbox/markReportsSettled.ts';
 import { notify } from '../inbox/notify.ts';
 import { findMediaRow } from '../media/queries.ts';
 
@@ -85,6 +86,7 @@ export function report(scope: CallerScope, body: ReportBody): Promise<void> {
       recipientIds: adminIds,
       actorId: caller.id,
       ideaId: null,
+      reportedId: targetId,
       title: idea.title,
       detail: reason,
     });
@@ -110,7 +112,8 @@ export function dismissReports(
       .where((row) => row.and({ orgId, targetId }))
       .where('dismissedAt', 'is', null)
       .executeTakeFirstOrThrow();
-    if (numUpdatedRows > 0)
-      await recordAdminAction(tx, 'log.reportDismissed', { targetType, title });
+    if (numUpdatedRows === 0n) return;
+    await markReportsSettled(tx, [targetId]);
+    await recordAdminAction(tx, 'log.reportDismissed', { targetType, title });
   });
 }

@@ -220,3 +220,33 @@ test('a stalled idea reminds those that it waits on, once, when they have had ti
   expect(await remindedAfter(2)).toEqual([]);
   expect(await remindedAfter(3)).toEqual(['Max']);
 });
+
+test('whoever has a task hears when it goes to another, is deleted, or its idea is archived', async () => {
+  const { ana, max, mia, teamId, url, ask } = await setUp();
+  const task = await ask({ teamId });
+  await max.post(`${task}/take`, {});
+  for (const person of [max, mia]) await news(person);
+
+  await ana.patch(task, { assigneeId: mia.id });
+  expect(await news(max)).toEqual(['task_withdrawn']);
+  expect(await news(mia)).toEqual(['task_assigned']);
+  await ana.delete(task);
+  expect(await news(mia)).toEqual(['task_withdrawn']);
+
+  await ask({ assigneeId: max.id });
+  await news(max);
+  await ana.post(`${url}/archive`);
+  expect([await news(max), await news(mia)]).toEqual([['archived'], []]);
+});
+
+test('an idea that waits on a team with nobody left reminds its own people', async () => {
+  const { org, ana, max, mia, teamId, ask } = await setUp();
+  const admin = await org.addPerson('Admin', { role: 'admin' });
+  await ask({ teamId });
+  for (const { id } of [max, mia])
+    await admin.patch(`/admin/people/${id}`, { active: false });
+  await news(ana);
+  server.clock.advance(8 * DAY_MS);
+  await remindOfStalledIdeas(server.services);
+  expect(await news(ana)).toEqual(['stalled']);
+});

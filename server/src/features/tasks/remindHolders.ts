@@ -1,4 +1,4 @@
-import { DAY_MS, isStalled } from '@frontline/core';
+import { DAY_MS, isStalled, peopleOn } from '@frontline/core';
 import { sql } from 'kysely';
 import { scopeOf, transact, type Write } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
@@ -24,7 +24,9 @@ async function remind(
   );
   const holderIds: string[] = [];
   for (const task of late) {
-    holderIds.push(...(await listHolderIds(tx, task)));
+    const ids = await listHolderIds(tx, task);
+    // A team may have emptied since it was asked. Then the idea's people must ask elsewhere.
+    holderIds.push(...(ids.length > 0 ? ids : peopleOn(idea)));
     await tx.db
       .updateTable('tasks')
       .set({ remindedAt: now })

@@ -1,4 +1,9 @@
-import { isCycleStep, isHeldOutside, openTasksInOrder } from '@frontline/core';
+import {
+  dayOfTask,
+  isCycleStep,
+  isHeldOutside,
+  openTasksInOrder,
+} from '@frontline/core';
 import { sql } from 'kysely';
 import type { Scope, Write } from '../../platform/scope.ts';
 import { announce } from '../idea/activity.ts';
@@ -8,16 +13,25 @@ import { updateIdea } from '../idea/row.ts';
 import { UNTAKEN } from './holders.ts';
 import { listTaskRows, type TaskRow } from './queries.ts';
 
-type WaitingColumns = Pick<IdeaRow, 'waitingOnTeamId' | 'waitingOnUserId'>;
+type WaitingColumns = Pick<
+  IdeaRow,
+  'waitingOnTeamId' | 'waitingOnUserId' | 'nextTaskDay'
+>;
+
+function awaitedAmong(open: TaskRow[], idea: IdeaHead): TaskRow[] {
+  return isCycleStep(idea.step)
+    ? open.filter((task) => isHeldOutside(task, idea))
+    : [];
+}
 
 /** The open tasks that others hold for an idea that is under way, soonest first. */
 export async function listAwaitedTasks(
   scope: Scope,
   idea: IdeaHead,
 ): Promise<TaskRow[]> {
-  if (!isCycleStep(idea.step)) return [];
-  return openTasksInOrder(await listTaskRows(scope, idea.id)).filter((task) =>
-    isHeldOutside(task, idea),
+  return awaitedAmong(
+    openTasksInOrder(await listTaskRows(scope, idea.id)),
+    idea,
   );
 }
 
@@ -26,8 +40,10 @@ export async function findWaitingColumns(
   scope: Scope,
   idea: IdeaHead,
 ): Promise<WaitingColumns> {
-  const [next] = await listAwaitedTasks(scope, idea);
+  const open = openTasksInOrder(await listTaskRows(scope, idea.id));
+  const [next] = awaitedAmong(open, idea);
   return {
+    nextTaskDay: open[0] ? dayOfTask(open[0]) : null,
     waitingOnTeamId: next?.teamId ?? null,
     waitingOnUserId: next && !next.teamId ? next.assigneeId : null,
   };

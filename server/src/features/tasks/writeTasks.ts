@@ -43,6 +43,21 @@ async function tellHolders(
   });
 }
 
+/** Whoever had an open task must not go on with it. Those who have it now hear that instead. */
+async function tellFormerHolders(
+  tx: CallerWrite,
+  idea: IdeaHead,
+  former: TaskRow,
+  holder: Holder = { assigneeId: null, teamId: null },
+): Promise<void> {
+  if (former.done) return;
+  const keptIds = await listHolderIds(tx, holder);
+  const formerIds = (await listHolderIds(tx, former)).filter(
+    (id) => !keptIds.includes(id),
+  );
+  await tell(tx, idea, 'task_withdrawn', formerIds, { detail: former.text });
+}
+
 export function addTask(
   scope: CallerScope,
   ideaId: string,
@@ -139,6 +154,7 @@ export function changeTask(
 
     await saveTask(tx, idea, task);
     if (isFinished) await tellOfTask(tx, idea, 'task_done', task);
+    if (holder) await tellFormerHolders(tx, idea, before, holder);
     if (isReopened || (holder && !task.done)) await tellHolders(tx, idea, task);
     return getTask(tx, idea, id);
   });
@@ -159,6 +175,7 @@ export async function deleteTask(
       .where('id', '=', id)
       .execute();
     await recordTaskChange(tx, idea);
+    await tellFormerHolders(tx, idea, task);
   });
   if (!wasThere) throw refusal('not_found.task');
 }

@@ -16,12 +16,15 @@ export function lastSeenBy(viewer: Params<Viewer>): RawBuilder<string | null> {
   return sql`(select "seenAt" from idea_reads where "orgId" = ideas."orgId" and "ideaId" = ideas.id and "userId" = ${viewer.userId})`;
 }
 
+const RESULT_SHOWN = sql.lit(140);
+
 /** What a card needs beyond the row of `ideas` in the query that this is put in. */
 export function cardExtras(viewer: Params<Viewer>): RawBuilder<unknown> {
   return sql`(select name from teams where "orgId" = ideas."orgId" and id = ideas."teamId") as "teamName",
     case when "waitingOnTeamId" is not null then (select json_build_object('type', 'team', 'id', id, 'name', name) from teams where "orgId" = ideas."orgId" and id = ideas."waitingOnTeamId")
       when "waitingOnUserId" is not null then (select json_build_object('type', 'person', 'id', id, 'name', "displayName") from users where "orgId" = ideas."orgId" and id = ideas."waitingOnUserId")
       end as "waitingOn",
+    case when step = 'done' then left("verifyResult", ${RESULT_SHOWN}) || case when length("verifyResult") > ${RESULT_SHOWN} then '…' else '' end end as "winResult",
     "lastActorId" <> ${viewer.userId} and "lastActivityAt" > coalesce(${lastSeenBy(viewer)}, '-infinity') as unread,
     "supportCount" > 0 and exists (select from supporters where "orgId" = ideas."orgId" and "ideaId" = ideas.id and "userId" = ${viewer.userId} and not withdrawn) as "supportedByMe",
     ${inQueueOf(viewer)} as "needsMyVote"`;
@@ -52,7 +55,7 @@ export type CardRow = Pick<IdeaRow, (typeof CARD_COLUMNS)[number]> &
   Pick<
     IdeaCard,
     'teamName' | 'waitingOn' | 'unread' | 'supportedByMe' | 'needsMyVote'
-  >;
+  > & { winResult: string | null };
 
 export function toCard(
   { caller, now, services }: CallerScope,
@@ -84,6 +87,7 @@ export function toCard(
             afterUrl: row.afterKey && services.links.urlFor(row.afterKey),
             what: row.measurement?.what ?? null,
             percentChange: row.measurement && percentChange(row.measurement),
+            result: row.winResult,
             isWorse: row.measurement !== null && isWorse(row.measurement),
           }
         : null,
