@@ -1,9 +1,9 @@
 import { isolated, type IdeaCard } from '@frontline/core';
 import { Image } from 'expo-image';
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { picturesOf } from '../helpers/cardFacts';
 import { formatNumber, formatRelativeTime } from '../helpers/format';
 import { serverUrl } from '../helpers/device/serverAddress';
 import { colors, radii, spacing } from '../theme';
@@ -22,16 +22,6 @@ type Props = {
   /** The card has a Me too button, which says the count. */
   hidesSupport?: boolean;
 };
-
-function picturesOf({ win, thumbnailUrl }: IdeaCard, t: TFunction) {
-  if (win?.beforeUrl && win.afterUrl)
-    return [
-      { uri: serverUrl(win.beforeUrl), label: t('feed.before') },
-      { uri: serverUrl(win.afterUrl), label: t('feed.after') },
-    ];
-  const url = win?.afterUrl ?? thumbnailUrl;
-  return url ? [{ uri: serverUrl(url) }] : [];
-}
 
 function Count({
   icon,
@@ -63,7 +53,7 @@ export function IdeaSummary({
   return (
     <View style={styles.summary}>
       {!compact && (
-        <CardPictures ideaId={idea.id} pictures={picturesOf(idea, t)} />
+        <CardPictures ideaId={idea.id} pictures={picturesOf(idea)} />
       )}
       {idea.hasConcern && (
         <View style={styles.concern}>

@@ -2,7 +2,7 @@ import { isolated, type IdeaCard } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatChange } from '../helpers/format';
+import { changeOf } from '../helpers/cardFacts';
 import { colors, radii, spacing, tones, typography } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -20,20 +20,21 @@ export function IdeaWin({ win, people }: Props): ReactElement {
     .map(({ displayName }) => isolated(displayName))
     .join(', ');
   const others = people.length - NAMES_SHOWN;
-  const percent = Math.round(win.percentChange ?? 0) || win.percentChange;
+  const change = changeOf(win);
+  const what = change ? win.what : win.result;
   return (
     <View style={[styles.win, { backgroundColor: tint }]}>
-      {percent ? (
+      {change ? (
         <Text color={text} style={styles.figure}>
-          {t('feed.percent', { change: formatChange(percent) })}
+          {change}
         </Text>
       ) : (
         <Icon name="award" size={28} color={text} />
       )}
       <View style={styles.words}>
-        {percent && win.what ? (
-          <Text variant="strong" numberOfLines={2}>
-            {win.what}
+        {what ? (
+          <Text variant="strong" numberOfLines={3}>
+            {what}
           </Text>
         ) : null}
         <Text variant="meta" color={colors.text}>

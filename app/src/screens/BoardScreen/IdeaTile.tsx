@@ -1,4 +1,4 @@
-import { isolated, type BoardCard, type TaskSummary } from '@frontline/core';
+import type { BoardCard, TaskSummary } from '@frontline/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,10 +10,11 @@ import { Icon } from '../../components/Icon';
 import { IdeaWin } from '../../components/IdeaWin';
 import { Text } from '../../components/Text';
 import type { RootNavigation } from '../../constants/routes';
+import { picturesOf } from '../../helpers/cardFacts';
 import { colors, radii, spacing, tones } from '../../theme';
 import { useTaskWords } from '../IdeaDetailScreen/tasks/useTaskWords';
-import { marksOf, picturesOf, waitsOf } from './cardFacts';
 import { MarkLine } from './MarkLine';
+import { marksOf, waitsOf } from './marks';
 
 type Props = { card: BoardCard };
 
@@ -26,7 +27,7 @@ function NextTask({ card, task }: Props & { task: TaskSummary }): ReactElement {
   return (
     <View style={styles.task}>
       <Text variant="label" numberOfLines={2}>
-        {t('board.next', { task: isolated(task.text) })}
+        {t('board.next', { task: task.text })}
       </Text>
       {!isNamedAbove && (
         <Text variant="meta" numberOfLines={1}>
@@ -130,6 +131,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   figure: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

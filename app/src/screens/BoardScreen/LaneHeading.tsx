@@ -8,7 +8,7 @@ import { laneCount, laneName, laneTone, type Lane } from './lanes';
 type Props = { board: Board; lane: Lane };
 
 export function LaneHeading({ board, lane }: Props): ReactElement {
-  const { text, tint } = laneTone(lane);
+  const { text, tint } = laneTone(board, lane);
   return (
     <View style={[styles.heading, { backgroundColor: tint }]}>
       <Text variant="title" role="heading" aria-level={2} color={text}>

@@ -15,7 +15,7 @@ export function LaneTabs({ board, lane: open, onChange }: Props): ReactElement {
   return (
     <View role="tablist" aria-label={t('board.lanes')} style={styles.tabs}>
       {LANES.map((lane) => {
-        const { text, tint } = laneTone(lane);
+        const { text, tint } = laneTone(board, lane);
         const selected = lane === open;
         const color = selected ? colors.onDark : text;
         const isStep = lane !== 'requests' && lane !== 'done';

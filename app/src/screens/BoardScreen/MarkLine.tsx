@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { tones } from '../../theme';
-import type { CardMark } from './cardFacts';
+import type { CardMark } from './marks';
 
 export function MarkLine({ icon, tone, label }: CardMark): ReactElement {
   const color = tones[tone].text;

@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../theme';
 import { IdeaTile } from './IdeaTile';
-import type { Lane } from './lanes';
+import { firstLane } from './lanes';
 import { LaneTabs } from './LaneTabs';
 import { Requests } from './Requests';
 import { useColumn } from './useColumn';
@@ -28,9 +28,7 @@ export function NarrowBoard({
   teamPicker,
   mainAction,
 }: Props): ReactElement {
-  const [lane, setLane] = useState<Lane>(
-    () => board.columns.find(({ count }) => count > 0)?.step ?? 'relate',
-  );
+  const [lane, setLane] = useState(() => firstLane(board));
   const { t } = useTranslation();
   const column = useColumn(board, lane === 'requests' ? 'done' : lane);
   const list = lane === 'requests' ? { items: [] } : column;

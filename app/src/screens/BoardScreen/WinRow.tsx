@@ -6,15 +6,15 @@ import { StyleSheet } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import type { RootNavigation } from '../../constants/routes';
-import { colors, radii, sizes } from '../../theme';
-import { changeOf, picturesOf } from './cardFacts';
+import { changeOf, picturesOf } from '../../helpers/cardFacts';
+import { colors, radii, sizes, tones } from '../../theme';
 
 type Props = { card: BoardCard };
 
 export function WinRow({ card }: Props): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const picture = picturesOf(card).at(-1);
-  const change = changeOf(card);
+  const change = changeOf(card.win);
   return (
     <ListRow
       title={card.title}
@@ -35,8 +35,11 @@ export function WinRow({ card }: Props): ReactElement {
       }
       trailing={
         change && (
-          <Text variant="title" color={change.color}>
-            {change.text}
+          <Text
+            variant="title"
+            color={tones[card.win?.isWorse ? 'neutral' : 'success'].text}
+          >
+            {change}
           </Text>
         )
       }

@@ -16,8 +16,25 @@ export function laneName(lane: Lane): string {
   return lane === 'done' ? t('board.wins') : t(`steps.${lane}`);
 }
 
-export function laneTone(lane: Lane): { text: string; tint: string } {
-  return tones[lane === 'requests' ? 'neutral' : stepTones[lane]];
+/** Someone is waiting for the team to say whether it will help. */
+function hasUntakenRequest({ requests }: Board): boolean {
+  return requests.items.some(({ taken }) => !taken);
+}
+
+export function laneTone(
+  board: Board,
+  lane: Lane,
+): { text: string; tint: string } {
+  if (lane !== 'requests') return tones[stepTones[lane]];
+  return tones[hasUntakenRequest(board) ? 'accent' : 'neutral'];
+}
+
+/** What a phone opens on: the first part with anything in it. */
+export function firstLane(board: Board): Lane {
+  const hasItems = (lane: Lane) =>
+    (lane === 'requests' ? board.requests : columnOf(board, lane)).items
+      .length > 0;
+  return LANES.find(hasItems) ?? 'relate';
 }
 
 export function laneCount(board: Board, lane: Lane): string {

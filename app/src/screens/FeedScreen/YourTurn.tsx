@@ -7,12 +7,14 @@ import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
+import { useIsSplit } from '../../components/useIsWide';
 import type { RootNavigation } from '../../constants/routes';
 import { spacing } from '../../theme';
 import { DueTaskRow } from '../IdeaDetailScreen/tasks/DueTaskRow';
 
 // More would push the Feed itself off a phone's screen.
-const SHOWN_AT_FIRST = 2;
+const SHOWN_ABOVE_FEED = 2;
+const SHOWN_BESIDE_FEED = 8;
 
 /** What is waiting for this person: tasks, checks of done ideas, and ideas that can advance. */
 export function YourTurn(): ReactElement | null {
@@ -20,6 +22,7 @@ export function YourTurn(): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
   const { data: turn } = useGetYourTurnQuery();
   const [expanded, setExpanded] = useState(false);
+  const shownAtFirst = useIsSplit() ? SHOWN_BESIDE_FEED : SHOWN_ABOVE_FEED;
   if (!turn) return null;
 
   const rows = [
@@ -61,7 +64,7 @@ export function YourTurn(): ReactElement | null {
   ];
   if (rows.length === 0) return null;
 
-  const hidden = rows.length - SHOWN_AT_FIRST;
+  const hidden = rows.length - shownAtFirst;
   return (
     <Panel
       title={t('feed.yourTurn')}
@@ -80,7 +83,7 @@ export function YourTurn(): ReactElement | null {
         )
       }
     >
-      <View>{expanded ? rows : rows.slice(0, SHOWN_AT_FIRST)}</View>
+      <View>{expanded ? rows : rows.slice(0, shownAtFirst)}</View>
       {expanded && turn.hasMoreTasks && (
         <Text variant="meta">{t('tasks.moreToCome')}</Text>
       )}

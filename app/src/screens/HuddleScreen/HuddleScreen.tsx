@@ -20,18 +20,20 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { spacing } from '../../theme';
 import { HuddleCard } from './HuddleCard';
 import { Progress } from './Progress';
+import { usePlace } from './usePlace';
 
 type WalkProps = { teamId: string; agenda: Agenda; onFinished: () => void };
 
 function Walk({ teamId, agenda, onFinished }: WalkProps): ReactElement {
   const { t } = useTranslation();
-  const { items, asOf, lastTime, shortened } = agenda;
-  const [place, setPlace] = useState(0);
+  const { asOf, lastTime, shortened } = agenda;
+  const { items, place, goTo, forget } = usePlace(teamId, agenda);
   const [id] = useState(newId);
   const [finishHuddle] = useFinishHuddleMutation();
   const offlineReason = useOfflineReason();
   const [finish, finishing] = useSubmit(async () => {
     await finishHuddle({ teamId, id, asOf }).unwrap();
+    forget();
     showToast(t('huddle.finished'));
     onFinished();
   });
@@ -47,14 +49,14 @@ function Walk({ teamId, agenda, onFinished }: WalkProps): ReactElement {
             variant="secondary"
             label={t('huddle.previous')}
             disabled={place === 0}
-            onPress={() => setPlace(place - 1)}
+            onPress={() => goTo(place - 1)}
           />
         )}
         <Button
           label={t(isLast ? 'huddle.finish' : 'huddle.next')}
           busy={finishing.isLoading}
           disabledReason={isLast && offlineReason}
-          onPress={isLast ? finish : () => setPlace(place + 1)}
+          onPress={isLast ? finish : () => goTo(place + 1)}
         />
       </ButtonRow>
     </>
@@ -63,6 +65,13 @@ function Walk({ teamId, agenda, onFinished }: WalkProps): ReactElement {
   return (
     <Screen scroll={false} footer={footer}>
       <ScrollView key={place} contentContainerStyle={styles.page}>
+        {place === 0 && (
+          <Text variant="meta" centered>
+            {lastTime
+              ? t('huddle.lastTime', { when: formatRelativeTime(lastTime) })
+              : t('huddle.first')}
+          </Text>
+        )}
         {item ? (
           <>
             <Progress items={items} place={place} topic={item.topic} />
@@ -83,13 +92,6 @@ function Walk({ teamId, agenda, onFinished }: WalkProps): ReactElement {
                 .join(', '),
             })}
           />
-        )}
-        {place === 0 && (
-          <Text variant="meta" centered>
-            {lastTime
-              ? t('huddle.lastTime', { when: formatRelativeTime(lastTime) })
-              : t('huddle.first')}
-          </Text>
         )}
       </ScrollView>
     </Screen>

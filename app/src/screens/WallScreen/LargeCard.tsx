@@ -4,20 +4,24 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AvatarRow } from '../../components/AvatarRow';
 import { Icon } from '../../components/Icon';
+import { changeOf, picturesOf } from '../../helpers/cardFacts';
 import { colors, radii, spacing, tones } from '../../theme';
-import { changeOf, marksOf, picturesOf } from '../BoardScreen/cardFacts';
+import { marksOf } from '../BoardScreen/marks';
 import { WallText } from './WallText';
 
 const FACES_SHOWN = 3;
 /** In a row, this leaves a photo its usual shape. */
 const PICTURE_WIDTH = 570;
+const BADGE_WIDTH = 280;
 
 type Props = { card: BoardCard; isRow: boolean };
 
 /** A win, or a new idea, with its pictures large. */
 export function LargeCard({ card, isRow }: Props): ReactElement {
   const pictures = picturesOf(card);
-  const change = changeOf(card);
+  const change = changeOf(card.win);
+  const result = !change && card.win?.result;
+  const hasRoom = isRow && pictures.length === 0;
   const [mark] = marksOf(card);
   const { text, tint } = tones[card.win ? 'success' : 'info'];
   return (
@@ -31,7 +35,7 @@ export function LargeCard({ card, isRow }: Props): ReactElement {
       <View
         style={[
           styles.pictures,
-          isRow && { maxWidth: PICTURE_WIDTH * Math.max(1, pictures.length) },
+          isRow && { maxWidth: PICTURE_WIDTH * pictures.length || BADGE_WIDTH },
         ]}
       >
         {pictures.map(({ uri, label }, place) => (
@@ -64,17 +68,33 @@ export function LargeCard({ card, isRow }: Props): ReactElement {
         )}
         {change && (
           <View style={styles.row}>
-            <WallText size="figure" color={change.color}>
-              {change.text}
+            <WallText
+              size="figure"
+              color={card.win?.isWorse ? tones.neutral.text : text}
+            >
+              {change}
             </WallText>
             <WallText numberOfLines={3} style={styles.rest}>
               {card.win?.what}
             </WallText>
           </View>
         )}
-        <WallText size="heading" color={colors.indigo} numberOfLines={3}>
+        <WallText
+          size={hasRoom ? 'team' : 'heading'}
+          color={colors.indigo}
+          numberOfLines={result || hasRoom ? 2 : 3}
+        >
           {card.title}
         </WallText>
+        {result ? (
+          <WallText
+            size={hasRoom ? 'heading' : 'title'}
+            color={text}
+            numberOfLines={hasRoom ? 2 : 3}
+          >
+            {result}
+          </WallText>
+        ) : null}
         <View style={styles.row}>
           <AvatarRow people={card.people.slice(0, FACES_SHOWN)} size={64} />
           <WallText numberOfLines={2} style={styles.rest}>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { picturesOf } from '../../helpers/cardFacts';
 import { formatNumber } from '../../helpers/format';
 import { colors, radii, spacing, stepTones, tones } from '../../theme';
 import { LargeCard } from './LargeCard';
@@ -90,7 +91,10 @@ export function PageView({ page, room, isPortrait }: Props): ReactElement {
             <LargeCard
               key={card.id}
               card={card}
-              isRow={!isPortrait && page.cards.length > 1}
+              isRow={
+                !isPortrait &&
+                (page.cards.length > 1 || picturesOf(card).length === 0)
+              }
             />
           ))}
         </Slots>

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { picturesOf } from '../../helpers/cardFacts';
 import { colors, radii, spacing, tones } from '../../theme';
-import { marksOf, picturesOf, waitsOf } from '../BoardScreen/cardFacts';
+import { marksOf, waitsOf } from '../BoardScreen/marks';
 import { WallText } from './WallText';
 
 type Props = { card: BoardCard };
@@ -16,14 +17,13 @@ function namesOf({ people }: BoardCard): string {
   return isolated(name) + (people.length > 1 ? ` +${people.length - 1}` : '');
 }
 
-/** From across a room there is space for one mark and one next move, so each is the gravest. */
+/** From across a room there is space for one mark and, under a picture, one next move. Each is the gravest. */
 export function WallCard({ card }: Props): ReactElement {
   const { t } = useTranslation();
   const [mark] = marksOf(card);
   const [wait] = waitsOf(card);
   const [picture] = picturesOf(card);
-  const next =
-    card.nextTask && t('board.next', { task: isolated(card.nextTask.text) });
+  const next = card.nextTask && t('board.next', { task: card.nextTask.text });
   const markColor = mark && tones[mark.tone].text;
   return (
     <View style={[styles.card, mark && { borderColor: markColor }]}>
@@ -46,16 +46,26 @@ export function WallCard({ card }: Props): ReactElement {
         <WallText
           size="title"
           color={colors.indigo}
-          numberOfLines={picture ? 3 : 5}
+          numberOfLines={picture || (wait && next) ? 3 : 4}
         >
           {card.title}
         </WallText>
-        {(wait ?? next) && (
-          <WallText color={wait && tones[wait.tone].text} numberOfLines={2}>
-            {wait?.label ?? next}
+        {wait && (
+          <WallText color={tones[wait.tone].text} numberOfLines={2}>
+            {wait.label}
           </WallText>
         )}
+        {next && !(wait && picture) && (
+          <WallText numberOfLines={picture || wait ? 2 : 3}>{next}</WallText>
+        )}
         <View style={styles.foot}>
+          {/* Away from the days, with which it would read as one number. */}
+          {card.supportCount > 0 && (
+            <View style={styles.support}>
+              <WallText color={colors.action}>{card.supportCount}</WallText>
+              <Icon name="thumbs-up" size={26} color={colors.action} />
+            </View>
+          )}
           <WallText
             color={colors.textMuted}
             numberOfLines={1}
@@ -63,12 +73,6 @@ export function WallCard({ card }: Props): ReactElement {
           >
             {namesOf(card)}
           </WallText>
-          {card.supportCount > 0 && (
-            <View style={styles.support}>
-              <Icon name="thumbs-up" size={26} />
-              <WallText>{card.supportCount}</WallText>
-            </View>
-          )}
           <WallText numberOfLines={1}>
             {t('board.days', { count: card.daysInStep })}
           </WallText>

@@ -1,9 +1,7 @@
-import { isolated, type BoardCard } from '@frontline/core';
+import type { BoardCard } from '@frontline/core';
 import { t } from 'i18next';
 import type { IconName } from '../../components/Icon';
-import { serverUrl } from '../../helpers/device/serverAddress';
-import { formatChange } from '../../helpers/format';
-import { tones, type Tone } from '../../theme';
+import type { Tone } from '../../theme';
 
 export type CardMark = { icon: IconName; tone: Tone; label: string };
 
@@ -25,7 +23,7 @@ export function marksOf(card: BoardCard): CardMark[] {
 export function waitsOf({ waitingOn, confirmsMissing }: BoardCard): CardMark[] {
   const waits: CardMark[] = [];
   if (waitingOn) {
-    const label = t('feed.waitingOn', { name: isolated(waitingOn.name) });
+    const label = t('feed.waitingOn', { name: waitingOn.name });
     waits.push({ icon: 'tool', tone: 'info', label });
   }
   if (confirmsMissing > 0) {
@@ -33,32 +31,4 @@ export function waitsOf({ waitingOn, confirmsMissing }: BoardCard): CardMark[] {
     waits.push({ icon: 'check-circle', tone: 'action', label });
   }
   return waits;
-}
-
-/** A win's Before and After, or else the cover. */
-export function picturesOf({
-  win,
-  thumbnailUrl,
-}: BoardCard): { uri: string; label?: string }[] {
-  if (win?.beforeUrl && win.afterUrl)
-    return [
-      { uri: serverUrl(win.beforeUrl), label: t('feed.before') },
-      { uri: serverUrl(win.afterUrl), label: t('feed.after') },
-    ];
-  const only = win?.afterUrl ?? thumbnailUrl;
-  return only ? [{ uri: serverUrl(only) }] : [];
-}
-
-/** What a win measured, such as "−37%". */
-export function changeOf({
-  win,
-}: BoardCard): { text: string; color: string } | undefined {
-  if (!win?.percentChange) return undefined;
-  const change = formatChange(
-    Math.round(win.percentChange) || win.percentChange,
-  );
-  return {
-    text: t('feed.percent', { change }),
-    color: tones[win.isWorse ? 'neutral' : 'success'].text,
-  };
 }
