@@ -65,13 +65,6 @@ function Walk({ teamId, agenda, onFinished }: WalkProps): ReactElement {
   return (
     <Screen scroll={false} footer={footer}>
       <ScrollView key={place} contentContainerStyle={styles.page}>
-        {place === 0 && (
-          <Text variant="meta" centered>
-            {lastTime
-              ? t('huddle.lastTime', { when: formatRelativeTime(lastTime) })
-              : t('huddle.first')}
-          </Text>
-        )}
         {item ? (
           <>
             <Progress items={items} place={place} topic={item.topic} />
@@ -92,6 +85,13 @@ function Walk({ teamId, agenda, onFinished }: WalkProps): ReactElement {
                 .join(', '),
             })}
           />
+        )}
+        {place === 0 && (
+          <Text variant="meta" centered>
+            {lastTime
+              ? t('huddle.lastTime', { when: formatRelativeTime(lastTime) })
+              : t('huddle.first')}
+          </Text>
         )}
       </ScrollView>
     </Screen>

@@ -2,7 +2,7 @@ import type { DueTask } from '@frontline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, spacing, tones } from '../../theme';
 import { taskWords } from '../IdeaDetailScreen/tasks/taskWords';
 import { WallText } from './WallText';
 
@@ -12,7 +12,13 @@ export function RequestCard({ task, isNarrow }: Props): ReactElement {
   const { t } = useTranslation();
   const day = taskWords().day(task);
   return (
-    <View style={[styles.card, !isNarrow && styles.wide]}>
+    <View
+      style={[
+        styles.card,
+        !isNarrow && styles.wide,
+        !task.taken && styles.untaken,
+      ]}
+    >
       <View style={!isNarrow && styles.what}>
         <WallText
           size={isNarrow ? 'title' : 'heading'}
@@ -48,6 +54,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.panel,
   },
+  untaken: { backgroundColor: tones.accent.tint },
   wide: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
   what: { flex: 2 },
   who: { flex: 1, alignItems: 'flex-end' },

@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { picturesOf } from '../../helpers/cardFacts';
 import { colors, radii, spacing, tones } from '../../theme';
 import { marksOf, waitsOf } from '../BoardScreen/marks';
+import { taskWords } from '../IdeaDetailScreen/tasks/taskWords';
 import { WallText } from './WallText';
 
 type Props = { card: BoardCard };
@@ -17,11 +18,19 @@ function namesOf({ people }: BoardCard): string {
   return isolated(name) + (people.length > 1 ? ` +${people.length - 1}` : '');
 }
 
+/** What holds it up: others, or else a task that is overdue. */
+function waitOf(card: BoardCard): { text: string; color: string } | undefined {
+  const [wait] = waitsOf(card);
+  if (wait) return { text: wait.label, color: tones[wait.tone].text };
+  const day = card.nextTask && taskWords().day(card.nextTask);
+  return day?.isOverdue ? day : undefined;
+}
+
 /** From across a room there is space for one mark and, under a picture, one next move. Each is the gravest. */
 export function WallCard({ card }: Props): ReactElement {
   const { t } = useTranslation();
   const [mark] = marksOf(card);
-  const [wait] = waitsOf(card);
+  const wait = waitOf(card);
   const [picture] = picturesOf(card);
   const next = card.nextTask && t('board.next', { task: card.nextTask.text });
   const markColor = mark && tones[mark.tone].text;
@@ -51,8 +60,8 @@ export function WallCard({ card }: Props): ReactElement {
           {card.title}
         </WallText>
         {wait && (
-          <WallText color={tones[wait.tone].text} numberOfLines={2}>
-            {wait.label}
+          <WallText color={wait.color} numberOfLines={2}>
+            {wait.text}
           </WallText>
         )}
         {next && !(wait && picture) && (

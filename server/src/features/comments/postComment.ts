@@ -13,7 +13,12 @@ import { lockIdeaHead } from '../idea/lock.ts';
 import { type IdeaHead, refuseIfArchived } from '../idea/queries.ts';
 import { refuseIfRemovedId } from '../idea/removals.ts';
 import { tell } from '../idea/tell.ts';
-import { type CommentRow, findComment, presentComment, presentNewComment } from './queries.ts';
+import {
+  type CommentRow,
+  findComment,
+  presentComment,
+  presentNewComment,
+} from './queries.ts';
 import { withTypedMentions } from './typedMentions.ts';
 import { lockKey } from '../../platform/lockKey.ts';
 
@@ -88,7 +93,12 @@ async function storeComment(
   );
   await tell(tx, idea, 'commented', unmentioned, { commentId: id });
   await tell(tx, idea, 'mentioned', mentionIds, { commentId: id });
-  const row = { ...comment, reactions: null, removedReason: null, editedAt: null };
+  const row = {
+    ...comment,
+    reactions: null,
+    removedReason: null,
+    editedAt: null,
+  };
   return { idea, row, isNew: true };
 }
 
@@ -101,5 +111,7 @@ export async function postComment(
   const { idea, row, isNew } = await transact(scope, (tx) =>
     storeComment(tx, ideaId, body),
   );
-  return isNew ? presentNewComment(scope, row) : presentComment(scope, idea, row);
+  return isNew
+    ? presentNewComment(scope, row)
+    : presentComment(scope, idea, row);
 }
