@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 import { hrSheet } from '../server/test/hrSheet.ts';
+import { expectWhole } from './support/clipping.ts';
 import { expect, test } from './support/index.ts';
 import { setOffline } from './support/offline.ts';
 import { choosePin, enrol, press, scanBadge } from './support/sharedTablet.ts';
 
 const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
+  page.getByText(text).filter({ visible: true }).first();
 
 async function writeIdea(page: Page, title: string) {
   await press(page, 'Nueva idea');
@@ -49,6 +50,7 @@ test('from a 600-row sheet to an idea in Spanish on a shared tablet, of which th
   await expect(cardOf(colleague)).toContainText('Scan with your phone');
   const josesCode = await cardOf(jose).locator('code').innerText();
   const colleaguesCode = await cardOf(colleague).locator('code').innerText();
+  await tablet.screenshot({ path: '/tmp/shots/spanish/cards.png' }); //TMP
   await enrol(tablet, 'Line 2');
 
   await phone.goto(`/app/#card=${josesCode.replaceAll('-', '')}`);
@@ -56,10 +58,12 @@ test('from a 600-row sheet to an idea in Spanish on a shared tablet, of which th
   await phone.getByLabel('Escribe otra vez el mismo PIN').fill('482917');
   await expect(shown(phone, 'Todavía no hay ideas')).toBeVisible();
 
+  await tablet.setViewportSize({ width: 320, height: 700 });
   await scanBadge(tablet, jose.employeeNumber, '482917');
   await writeIdea(tablet, 'Espejo en la esquina ciega');
   await press(tablet, 'Enviar');
   await expect(shown(tablet, /¡Gracias!/)).toBeVisible();
+  await expectWhole(tablet, 'submitted');
   await expect(shown(phone, 'Espejo en la esquina ciega')).toBeVisible();
   await tablet.goto('/app/feed');
   await expect(shown(tablet, 'Espejo en la esquina ciega')).toBeVisible();

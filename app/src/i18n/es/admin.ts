@@ -201,8 +201,8 @@ export const admin = {
       emptyHint: 'Un pedido queda pendiente en cuanto alguien canjea puntos.',
       earned: 'De dónde vienen sus puntos',
       sources: {
-        verifiedIdeas: 'Ideas verificadas por compañeros',
-        unverifiedIdeas: 'Ideas sin verificar o archivadas',
+        verifiedIdeas: 'Ideas verificadas',
+        unverifiedIdeas: 'Sin verificar o archivadas',
         votes: 'Votos',
         adjustments: 'Ajustes de administradores',
       },
@@ -216,7 +216,7 @@ export const admin = {
       confirmed: '{{count, number}} de {{total, number}}',
       own: 'Tu propio pedido lo tiene que entregar otro administrador.',
       actions: {
-        fulfilled: 'Marcar entregado',
+        fulfilled: 'Entregar',
         refused: 'Rechazar',
       },
       titles: {

@@ -52,7 +52,7 @@ export const common = {
     Welcome: 'Bienvenida',
     NotSetUp: 'Pedir acceso',
     Feed: 'Inicio',
-    Score: 'Puntos y premios',
+    Score: 'Puntos',
     Impact: 'Impacto',
     Admin: 'Admin',
     Profile: 'Perfil',

@@ -83,7 +83,7 @@ export const inbox = {
       finished: 'Terminada',
       submitted: 'Nueva idea',
       supported: 'A mí también',
-      enough_confirms: 'Confirmaciones completas',
+      enough_confirms: 'Puede avanzar',
       join_declined: 'Solicitud rechazada',
       removed: 'Te quitaron',
       archived: 'Archivada',

@@ -43,7 +43,7 @@ export const profile = {
       'Falta quitar {{count}} cosa que retiraste. Tus compañeros podrían verla hasta que vuelvas a entrar aquí.',
     withdrawing_other:
       'Falta quitar {{count}} cosas que retiraste. Tus compañeros podrían verlas hasta que vuelvas a entrar aquí.',
-    signingIn: 'Tu acceso',
+    signingIn: 'Acceso',
     limited:
       'Esta sesión empezó con un PIN o una tarjeta, así que tiene menos permisos que tu rol. Para tenerlos todos, entra en tu propio dispositivo con un código por correo. Un supervisor también puede usar ahí una tarjeta nueva.',
   },

@@ -52,7 +52,7 @@ export const signIn = {
     signsOut: 'Se cerrará tu sesión en {{server}}.',
   },
   card: {
-    open: 'Tengo una tarjeta de acceso',
+    open: 'Tengo una tarjeta',
     title: 'Entrar con una tarjeta',
     code: 'Código de tu tarjeta',
     codeHint: 'Doce letras y dígitos. Aquí también sirve un código de Perfil.',

@@ -43,7 +43,7 @@ export const media: Partial<typeof english> = {
     'Esto se grabó en un formato que el servidor no puede leer. Expórtalo como MP4 y envía ese archivo.',
   'unsupported_media.needsFfmpeg':
     'Hay que convertir o recortar este archivo, y el servidor no tiene ffmpeg para hacerlo. Envía un JPEG o un video MP4 completo, o pide a quien maneja el servidor que instale ffmpeg.',
-  'unsupported_media.avatar': 'La foto de perfil tiene que ser una foto.',
+  'unsupported_media.avatar': 'La foto de perfil no puede ser un video.',
   damaged_media: ({ kind }) =>
     `No se puede leer ${THIS_KIND[kind]}: el archivo está dañado o incompleto.`,
   'media_limit.nothingKept':
@@ -54,6 +54,8 @@ export const media: Partial<typeof english> = {
     `Esta foto tiene ${megapixels} megapíxeles, más de lo que el servidor puede abrir en su formato. Hazla más pequeña y envíala de nuevo.`,
   'media_limit.animation': ({ frames }) =>
     `Esta animación tiene ${frames} cuadros, demasiados para su tamaño. Envía una más corta o un video.`,
+  'media_limit.videoFrame':
+    'La imagen de este video es demasiado grande para convertirla. Grábalo o expórtalo en 4K o menos.',
   'media_limit.videoWork':
     'Este video tiene demasiado detalle para convertirlo. Elige una parte más corta, o graba a 4K y 30 cuadros por segundo o menos.',
   'invalid_input.uploadTarget':
