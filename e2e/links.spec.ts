@@ -55,7 +55,7 @@ test('a link opened signed out leads there after sign-in, and not the next perso
   await expect(page).toHaveURL(`/app/ideas/${idea.id}`);
 
   await page.goto('/app/profile');
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await signIn(page, site, ben.email);
   await expect(page).toHaveURL('/app/feed');
 });
