@@ -43,7 +43,7 @@ function expectPair(page: Page, before: Photo, after: Photo) {
 }
 
 async function logReading(page: Page, phase: string, value: string) {
-  await button(page, /^(Measure it|Add a reading)/).click();
+  await button(page, /^Measure/).click();
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('tab', { name: 'Number' }).click();
   await sheet.getByRole('radio', { name: phase }).click();
