@@ -1,4 +1,4 @@
-import type { FileFields, Media, UploadFields } from '@frontline/core';
+import type { FileFields, Media } from '@frontline/core';
 import { HttpError, refusal } from '../../platform/http/errors.ts';
 import { type CallerScope, transact } from '../../platform/scope.ts';
 import { activityTime, announce, recordActivity } from '../idea/activity.ts';
@@ -17,16 +17,6 @@ import { lockQuota, refusePastQuota } from './quota.ts';
 import type { Upload } from './receiveUpload.ts';
 import { storeFile } from './storeFile.ts';
 import { queueVideoJobs } from './video/jobs.ts';
-
-/** Adds a file to one of an idea's steps. */
-export function attachMedia(
-  scope: CallerScope,
-  ideaId: string,
-  upload: Upload,
-  { step, round, ...fields }: UploadFields,
-): Promise<Media> {
-  return attachFile(scope, { ideaId, step, round }, upload, fields);
-}
 
 /** Its files are durable before its row is written, and the same `id` again gives the first result. */
 export async function attachFile(

@@ -17,9 +17,9 @@ const LIGHT_PIXELS = 4_000_000;
 
 const MB = 2 ** 20;
 /** What a decoder may hold of one photo. */
-const MAX_DECODED_MEGABYTES = 320;
+const MAX_DECODED_MEGABYTES = 220;
 /** For a worker, the photo as it is served, and what is made of that. */
-const DRAWING_MEGABYTES = 130;
+const DRAWING_MEGABYTES = 190;
 /** Pixels times frames: a quarter of a minute of a 720p screen at 30 frames a second. */
 const MAX_ANIMATION_PIXELS = 420_000_000;
 const MAX_ANIMATION_FRAMES = 1000;
@@ -48,12 +48,10 @@ function decodedBytes(facts: Metadata): number {
     case 'png':
       return isProgressive ? whole + rows : rows;
     case 'heif':
-      // Measured for each decoder.
+      // About what each decoder adds to the cost of drawing.
       return (
         pixels *
-        (facts.compression === 'hevc'
-          ? 6 + 4 * sampleBytes
-          : 8 + 9 * sampleBytes)
+        (facts.compression === 'hevc' ? 7 + sampleBytes : 10 + 4 * sampleBytes)
       );
     default:
       return 2 * whole;

@@ -12,6 +12,7 @@ import {
   asH264,
   filtersFor,
   FULL,
+  hasLargeFrames,
   type Rendition,
 } from './renditions.ts';
 import {
@@ -24,8 +25,6 @@ import {
 } from './survey.ts';
 
 const LENGTH_TOLERANCE_SECONDS = 0.35;
-/** Above 4K in eight bits. Each decoding thread holds frames of its own. */
-const LARGE_FRAME_BYTES = 14_000_000;
 
 const NO_METADATA = ['-map_metadata', '-1', '-map_chapters', '-1'];
 const AS_MP4 = ['-movflags', '+faststart', '-f', 'mp4'];
@@ -35,9 +34,13 @@ export function megabytesToDecode({ picture }: Recording): number {
   return 30 + (8 * (picture?.frameBytes ?? 0)) / 2 ** 20;
 }
 
-function decodedInputOf({ path, picture }: Recording): string[] {
-  const isLarge = (picture?.frameBytes ?? 0) > LARGE_FRAME_BYTES;
-  return ['-threads', isLarge ? '1' : '2', ...inputOf(path)];
+function decodedInputOf(source: Recording): string[] {
+  // Each decoding thread holds frames of its own.
+  return [
+    '-threads',
+    hasLargeFrames(source) ? '1' : '2',
+    ...inputOf(source.path),
+  ];
 }
 
 /** Writes the frame at a second as a PNG. The file is empty if there is no such frame. */

@@ -7,7 +7,7 @@ import { promisify } from 'node:util';
 
 const TIME_LIMIT_MS = 10 * 60_000;
 /** A decoder keeps as many frames as its file asks for, and no header says for sure how many that is. */
-const MEMORY_LIMIT_KB = 500 * 1024;
+const MEMORY_LIMIT_KB = 440 * 1024;
 const MAX_LOG_LENGTH = 200_000;
 
 export interface RunOptions {

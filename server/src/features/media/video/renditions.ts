@@ -1,5 +1,5 @@
 import type { Ffmpeg } from './ffmpeg.ts';
-import type { PictureTrack } from './readHeader.ts';
+import type { PictureTrack, Recording } from './readHeader.ts';
 import { frameRateOf, type Survey } from './survey.ts';
 
 export interface Rendition {
@@ -32,6 +32,11 @@ const TONE_MAP =
   'zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius:desat=0,zscale=t=bt709:m=bt709:r=tv';
 /** For builds without zscale. Right for an iPhone's HLG, which is made to be read so; flat for HDR10. */
 const NARROW_COLOURS = 'colorspace=all=bt709:iall=bt2020:format=yuv420p';
+
+/** Above 4K in eight bits. */
+export function hasLargeFrames({ picture }: Recording): boolean {
+  return (picture?.frameBytes ?? 0) > 14_000_000;
+}
 
 /** Whole frames in standard range, with square pixels and even sides as H.264 needs them. */
 export function filtersFor(
@@ -80,6 +85,10 @@ export function asH264(
     ...['-pix_fmt', 'yuv420p', '-color_range', 'tv', '-c:v', 'libx264'],
     ...['-preset', 'veryfast', '-crf', String(quality), '-threads', '2'],
     ...['-maxrate', `${pictureKbps}k`, '-bufsize', `${2 * pictureKbps}k`],
+    // The encoder holds fewer frames where the decoder needs the memory.
+    ...(hasLargeFrames(source)
+      ? ['-x264-params', 'rc-lookahead=0:sync-lookahead=0:bframes=0']
+      : []),
     // Stepping backwards decodes from the key frame before.
     ...['-g', String(2 * FRAME_RATE)],
   ];
