@@ -52,6 +52,7 @@ export const inboxKindSchema = z.enum([
   'points_adjusted',
   'savings_corrected',
   'signed_out',
+  'address_changed',
 ]);
 export type InboxKind = z.infer<typeof inboxKindSchema>;
 

@@ -68,7 +68,8 @@ export function placeOfNotice({
   orderId,
 }: Pick<Notice, 'kind' | 'ideaId' | 'orderId'>): NoticePlace {
   if (kind === 'reported') return { type: 'reports' };
-  if (kind === 'card_made' || kind === 'signed_out') return { type: 'profile' };
+  if (['card_made', 'signed_out', 'address_changed'].includes(kind))
+    return { type: 'profile' };
   if (ideaId) return { type: 'idea', id: ideaId, focus: PANELS[kind] };
   if (!orderId) return { type: 'score' };
   return {

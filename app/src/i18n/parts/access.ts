@@ -131,8 +131,13 @@ export const access = {
     events: {
       card_made: '{{name}} made a sign-in card for you',
       signed_out: '{{name}} signed you out everywhere',
+      address_changed: '{{name}} changed the address that signs you in',
     },
-    folded: { card_made: 'New sign-in card', signed_out: 'Signed out' },
+    folded: {
+      card_made: 'New sign-in card',
+      signed_out: 'Signed out',
+      address_changed: 'Address changed',
+    },
     cardHint:
       'Whoever has that card can sign in as you. If you never got it, check your points and tell another admin.',
   },

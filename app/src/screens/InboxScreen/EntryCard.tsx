@@ -57,6 +57,7 @@ const APPEARANCE: Record<InboxKind, [IconName, Tone]> = {
   points_adjusted: ['sliders', 'info'],
   savings_corrected: ['sliders', 'info'],
   card_made: ['credit-card', 'warning'],
+  address_changed: ['at-sign', 'warning'],
   signed_out: ['shield-off', 'warning'],
 };
 

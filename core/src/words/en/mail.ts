@@ -46,6 +46,11 @@ export const mail = {
       `Sign in with ${values.email} here:\n${values.url}`,
     ].join('\n\n'),
 
+  'mail.addressChanged.subject':
+    'This address no longer signs you in to Frontline Ideas',
+  'mail.addressChanged.text': ({ adminName }: { adminName: string }) =>
+    `${isolated(adminName)} changed the address of your account, with its ideas and points. If you did not expect this, tell another admin or your manager.`,
+
   'mail.notice.subject': (values: {
     kind: MailedKind;
     actorName: string | null;
