@@ -50,7 +50,6 @@ test('from a 600-row sheet to an idea in Spanish on a shared tablet, of which th
   await expect(cardOf(colleague)).toContainText('Scan with your phone');
   const josesCode = await cardOf(jose).locator('code').innerText();
   const colleaguesCode = await cardOf(colleague).locator('code').innerText();
-  await tablet.screenshot({ path: '/tmp/shots/spanish/cards.png' }); //TMP
   await enrol(tablet, 'Line 2');
 
   await phone.goto(`/app/#card=${josesCode.replaceAll('-', '')}`);

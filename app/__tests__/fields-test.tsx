@@ -12,6 +12,14 @@ import {
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'de-DE', decimalSeparator: ',' }],
 }));
+// The set-up has read the device already.
+jest.mock('../src/i18n/device', () => {
+  let device;
+  jest.isolateModules(() => {
+    device = jest.requireActual('../src/i18n/device');
+  });
+  return device;
+});
 
 test.each([
   ['1234,50', /Read as 1\.234,50\s€/],

@@ -5,6 +5,18 @@ const { join } = require('node:path');
 const MOSTLY_UNUSED =
   /node_modules[\\/]react-native-(reanimated|gesture-handler|svg)[\\/]/;
 
+/** Jest has no `import()`, with which the app loads a language. */
+const importByRequire = ({ template }) => ({
+  visitor: {
+    Import({ parentPath: call }) {
+      const [name] = call.node.arguments;
+      call.replaceWith(
+        template.expression.ast`Promise.resolve().then(() => require(${name}))`,
+      );
+    },
+  },
+});
+
 /** Compiling takes much of a first run, so skip what no test needs. */
 function withLessWork(options) {
   const [preset] = options.presets;
@@ -12,6 +24,7 @@ function withLessWork(options) {
     ...options,
     overrides: [
       { test: /node_modules/, sourceMaps: false, inputSourceMap: false },
+      { test: /src[\\/]i18n/, plugins: [importByRequire] },
       // A module of these is loaded, and so compiled, only when it is first used.
       { test: MOSTLY_UNUSED, presets: [[preset, { lazyImports: () => true }]] },
     ],

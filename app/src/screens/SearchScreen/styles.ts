@@ -8,6 +8,6 @@ export const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  filters: { flexDirection: 'row', gap: spacing.sm },
-  filter: { flex: 1 },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  filter: { flexGrow: 1, flexShrink: 1 },
 });
