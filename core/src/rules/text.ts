@@ -59,7 +59,10 @@ export function isFarTooLong(text: string, max: number): boolean {
 const CHANGES_DIRECTION =
   /[\u0590-\u08ff\u200f\u202a-\u202e\u2066-\u2069\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
 
-/** Someone's words inside a sentence of ours, marked off so that right-to-left script cannot reorder that sentence. */
+/**
+ * Someone's words inside a sentence of ours, marked off so that right-to-left script cannot reorder that sentence. A browser
+ * takes a sentence's direction from its first letter, even an isolated one, so a left-to-right mark leads.
+ */
 export function isolated(text: string): string {
-  return CHANGES_DIRECTION.test(text) ? `\u2068${text}\u2069` : text;
+  return CHANGES_DIRECTION.test(text) ? `\u200e\u2068${text}\u2069` : text;
 }
