@@ -19,7 +19,10 @@ test.each([
   ['-3', -3],
   ['1.200 kr', 1200],
   ['kr. 1.200,50', 1200.5],
+  ['kr 1.200,-', 1200],
   ['USD 500', 500],
+  ['USD 1,200', 1200],
+  ['12,000円', 12000],
   ['500 eur', 500],
   ['$500 MXN', 500],
   ['R$ 1.200,00', 1200],
@@ -43,6 +46,14 @@ test("the phone's own separator decides what 1,234 means", () => {
 });
 
 test.each([
+  ['1,200 kr', 1200],
+  ['1.250 ft', 1.25],
+  ['$1.250', 1.25],
+])('%s on a phone with a decimal point is %d', (typed, value) => {
+  expect(parseAmount(typed, '.')).toEqual({ ok: true, value });
+});
+
+test.each([
   'ten',
   '1,2,3',
   '1.234,567.890',
@@ -55,6 +66,8 @@ test.each([
   '$',
   '+-5',
   '5$5',
+  '12 50',
+  "5'10",
 ])('%s is refused by name', (typed) => {
   expect(parseAmount(typed, '.')).toEqual({
     ok: false,

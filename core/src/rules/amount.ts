@@ -21,9 +21,12 @@ export function westernDigits(text: string): string {
 }
 
 /** Where these are written, the point groups thousands whatever the device says. */
-const COMMA_CURRENCY = /^(kr|r\$|zł|kč|ft|lei|rp|₽|руб|₺|₫|₴)$/;
+const COMMA_CURRENCY =
+  /^(kr|r\$|zł|kč|lei|rp|₽|руб|₺|₫|₴|brl|dkk|nok|sek|pln|czk|huf|ars|clp|cop)$/;
+/** And here the comma does. A bare $ or € is written both ways. */
+const POINT_CURRENCY = /^(us\$|[£¥₹₩₱円元원]|usd|mxn|gbp|jpy|cny|inr|krw)$/;
 const CURRENCY_WORD =
-  /^([a-z]{0,3}[$€£¥₹₩₪₱₦฿]|円|元|원|fr|rs|rm|s\/|euros?|pesos?|dollars?|d[oó]lar(es)?)$/;
+  /^([a-z]{0,3}[$€£¥₹₩₪₱₦฿]|円|元|원|ft|fr|rs|rm|s\/|euros?|pesos?|dollars?|d[oó]lar(es)?)$/;
 /** What stands before and after the number. A sign may come before the currency or after it. */
 const PARTS =
   /^([+-]?)((?:kr|fr|rs|rp)\.|[^\d.,+-]+)?([+-]?)([\d.,]*?)([^\d.,+-]+\.?)?$/;
@@ -38,8 +41,8 @@ function isMoneySign(sign: string): boolean {
 
 /**
  * Reads a number as people type it: `1234,50`, `1 234.50`, `1.234,50`, `€ 1'234`, `USD 500`.
- * A lone separator before exactly three digits could be either kind, so there the
- * device's own decimal separator decides. Empty text is `null`.
+ * A lone separator before exactly three digits could be either kind, so it groups thousands
+ * if it does on this device or in the currency. Empty text is `null`.
  */
 export function parseAmount(
   typed: string,
@@ -62,10 +65,15 @@ export function parseAmount(
   if (/[²³¹¼-¾\u2070-\u209f\u2150-\u218f\u2460-\u24ff]/.test(typed))
     return malformed();
 
-  const written = westernDigits(typed.normalize('NFKC'))
+  const spaced = westernDigits(typed.normalize('NFKC'));
+  // A space or an apostrophe groups thousands. "12 50" and "5'10" are two numbers.
+  if (/\d[\s'’]+(?!\d{3}(?!\d))\d/.test(spaced)) return malformed();
+
+  const written = spaced
     .replace(/[\s'’٬]/g, '')
     .replace('٫', '.')
     .replace('−', '-')
+    .replace(/(\d)[.,][-–]{1,2}(?!\d)/, '$1')
     .toLowerCase();
   if (written === '') return { ok: true, value: null };
 
@@ -82,17 +90,18 @@ export function parseAmount(
     .map((sign) => sign.replace(/\.$/, ''));
   if (!signs.every(isMoneySign) || (outerSign && innerSign)) return malformed();
   const compact = (outerSign + innerSign).replace('+', '') + digits;
-  const ownSeparator = signs.some((sign) => COMMA_CURRENCY.test(sign))
-    ? ','
-    : decimalSeparator;
 
   const separators = compact.replace(/[^.,]/g, '');
   const last = separators.at(-1);
   const looksGrouped = /^-?[1-9]\d{0,2}[.,]\d{3}$/.test(compact);
+  const groupsWithLast = last === '.' ? COMMA_CURRENCY : POINT_CURRENCY;
+  const isDecimalHere =
+    last === decimalSeparator &&
+    !signs.some((sign) => groupsWithLast.test(sign));
   const hasFraction =
     last !== undefined &&
     separators.indexOf(last) === separators.length - 1 &&
-    (!looksGrouped || last === ownSeparator || typed.includes('٫'));
+    (!looksGrouped || isDecimalHere || typed.includes('٫'));
 
   const point = hasFraction ? compact.lastIndexOf(last) : compact.length;
   const whole = compact.slice(0, point);

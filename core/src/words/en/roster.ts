@@ -93,7 +93,12 @@ export const roster = {
   two_accounts: (values: { byNumber: string; byAddress: string }) =>
     `The number is that of ${values.byNumber}, but the address is that of another account, ${values.byAddress}`,
   'someone_else.number': ({ name }: Named) =>
-    `This number is that of ${name}, who has points. If it is the same person, correct the name in People.`,
+    `This number is that of ${name}, whose account is in use. If it is the same person, correct the name in People. If not, change their number there.`,
+  'someone_else.name': ({ name }: Named) =>
+    `This address is that of ${name}, who has points. If it is the same person, correct the name in People.`,
+  same_name: ({ name, text }: Named & Cell) =>
+    `${name} already has an account (${text}) that is not in this roster. If it is the same person, first give it this number or address in People.`,
+  has_left: ({ text }: Cell) => `Their status is "${text}"`,
   'someone_else.address': ({ name }: Named) =>
     `This address is that of ${name}, who has another employee number`,
   'deactivated.row': 'They are deactivated. Reactivate them in People.',

@@ -41,7 +41,7 @@ test('an order is in the month that it was settled, with its number and the valu
   const order = await ana.post('/redemptions', { rewardId: reward.id });
   const ordered = today();
   expect(await rowsOf(`orders.csv?to=${ordered}`)).toMatchObject([
-    { Status: 'pending' },
+    { Status: 'pending', 'Cash value': '' },
   ]);
 
   server.clock.advance(3 * DAY_MS);
@@ -91,6 +91,21 @@ test("users' text stays text, and drafts and other organizations stay out", asyn
   expect((await download('orders.csv')).body).toMatch(
     /^\ufeffOrdered,Settled,.*\r\n$/,
   );
+});
+
+test('a program gets the same headings in any language', async () => {
+  const { admin } = await plant();
+  const inSpanish = async (use) => {
+    const { body } = await server.app.inject({
+      url: `/admin/exports/people.csv?for=${use}`,
+      headers: { ...admin.headers, 'accept-language': 'es' },
+    });
+    return parse(body, { bom: true })[0][0];
+  };
+  expect([await inSpanish('program'), await inSpanish('spreadsheet')]).toEqual([
+    'Employee number',
+    'Número de empleado',
+  ]);
 });
 
 test("days are the reader's, and a range that cannot be is refused", async () => {

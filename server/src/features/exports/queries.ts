@@ -56,8 +56,9 @@ export function listingOf(
         email: ofPerson('userId', 'email'),
         reward: own('rewardName'),
         cost: own('cost'),
-        // The reward may have been given its value only after the order.
-        cashValue: sql`coalesce(item."cashValue", (select "cashValue" from rewards where "orgId" = item."orgId" and id = item."rewardId"))`,
+        // Payroll sums this column, so it has only what was handed over. A reward may have got its value after the order.
+        cashValue: sql`case when item.status = 'fulfilled' then
+          coalesce(item."cashValue", (select "cashValue" from rewards where "orgId" = item."orgId" and id = item."rewardId")) end`,
         currency: CURRENCY,
         settledBy: ofPerson('settledBy', 'displayName'),
         id: own('id'),

@@ -7,10 +7,11 @@ import {
   phrase,
   word,
 } from '@frontline/core';
-import type {
-  Catalog,
-  ExportColumn,
-  ExportValue,
+import {
+  type Catalog,
+  english,
+  type ExportColumn,
+  type ExportValue,
 } from '@frontline/core/catalog';
 import { type Options, stringify } from 'csv-stringify';
 import type { Api } from '../../platform/http/api.ts';
@@ -18,7 +19,7 @@ import { wordsFor } from '../../platform/http/language.ts';
 import { type Cell, listIds, listingOf, readRows } from './queries.ts';
 
 /** Text that a spreadsheet would turn into a number or a date. It holds no quote, so it is safe inside ="…". */
-const LOOKS_NUMERIC = /^\d[\d.,/eE-]{0,100}$/;
+const LOOKS_NUMERIC = /^(\d[\d.,/:%e -]{0,100}|[a-z]{3}[ /-]?\d{1,4})$/i;
 
 function csvOptions({ decimal, for: use }: ExportQuery): Options {
   return {
@@ -78,7 +79,8 @@ export function exportsRoutes(app: Api): void {
         const { scope, query } = request;
         const listing = listingOf(kind, query);
         const ids = await listIds(scope, listing);
-        const words = wordsFor(request);
+        // A program is set up for one set of headings, whoever asks for the file.
+        const words = query.for === 'program' ? english : wordsFor(request);
         const names = Object.keys(listing.columns) as ExportColumn[];
         const columns = names.map((column) =>
           word(words, phrase('export.heading', { column })),

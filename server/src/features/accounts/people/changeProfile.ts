@@ -1,8 +1,9 @@
-import { foldText, type Me, type ProfileChangeBody } from '@frontline/core';
+import type { Me, ProfileChangeBody } from '@frontline/core';
 import { sql } from 'kysely';
 import { transact, type CallerScope } from '../../../platform/scope.ts';
 import { getCaller } from '../../directory/accounts.ts';
 import { checkedChange } from '../../../platform/http/conflicts.ts';
+import { renamed } from './renamed.ts';
 
 export function changeProfile(
   scope: CallerScope,
@@ -22,9 +23,8 @@ export function changeProfile(
     await tx.db
       .updateTable('users')
       .set({
-        displayName,
+        ...(displayName && renamed(displayName)),
         locale,
-        searchName: displayName && foldText(displayName),
         notificationSettings: sql`"notificationSettings" || ${JSON.stringify(notificationSettings)}::jsonb`,
       })
       .where('orgId', '=', tx.orgId)

@@ -1,8 +1,4 @@
-import {
-  foldText,
-  type Account,
-  type AccountChangeBody,
-} from '@frontline/core';
+import type { Account, AccountChangeBody } from '@frontline/core';
 import { sql } from 'kysely';
 import { refusal } from '../../../platform/http/errors.ts';
 import type { CallerWrite } from '../../../platform/scope.ts';
@@ -11,6 +7,7 @@ import { logged } from '../../directory/accounts.ts';
 import { findByAddress, nameFromAddress } from '../../directory/addresses.ts';
 import { endSessionsOf } from '../../sessions/sessions.ts';
 import { queueInvitations } from './invitationMail.ts';
+import { renamed } from './renamed.ts';
 
 export const UNIQUE_VIOLATION = '23505';
 
@@ -95,8 +92,7 @@ export async function correctIdentity(
       role,
       email,
       employeeNumber,
-      displayName,
-      searchName: foldText(displayName),
+      ...(displayName !== before.displayName && renamed(displayName)),
       ...(isMoved && { addressReleased: false, invitationRefused: false }),
       ...(!email && { invitationUnsent: false }),
     })

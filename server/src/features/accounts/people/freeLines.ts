@@ -8,8 +8,10 @@ export interface ListEntry {
   text: string;
   kind: 'address' | 'invalid' | 'no_address';
   name: string | null;
-  /** Words stood apart from the address, and were not taken for its name. */
+  /** Words stood in cells of their own, as in a table's row. */
   hasLooseWords?: boolean;
+  /** There were words, but none was surely the name. */
+  nameLeftOut?: boolean;
 }
 
 interface Token {
@@ -68,39 +70,32 @@ function follows({ source, index }: Token, text: string): boolean {
   return source.endsWith(text, index);
 }
 
+/** Whether the part of an address before its @ has a word of a name. */
+function spells(email: string, name: string): boolean {
+  const mailbox = foldText(email.slice(0, email.indexOf('@')));
+  return (foldText(name).match(/\p{L}{3,}/gu) ?? []).some((word) =>
+    mailbox.includes(word),
+  );
+}
+
 /** As mail programs write it: `Ana Lima <…>`, or `van der Berg, Bo <…>`. */
-function nameBeforeBracket(cells: Cell[]): string | null {
+function nameBeforeBracket(cells: Cell[], email: string): string | null {
   const [own, earlier] = [textOf(cells.at(-1)), cells.at(-2)];
-  const isSurname = cells.length === 2 && earlier?.end === ',';
+  // In "Packing, Ana Lima <…>" the name is whole without the first cell.
+  const isSurname =
+    cells.length === 2 &&
+    earlier?.end === ',' &&
+    (!FULL_NAME.test(own.replace(/ \p{L}\.?$/u, '')) ||
+      spells(email, textOf(earlier)));
   return (isSurname && toName(`${textOf(earlier)}, ${own}`)) || toName(own);
 }
 
-/**
- * A cell could be a team or a job as well as a name. It is a name if the address spells part of
- * it, or if it is a full name and stands alone before the address.
- */
-function nameAmong(
-  before: Cell[],
-  after: Cell[],
-  email: string,
-): string | null {
-  const namesIn = (cells: Cell[]) =>
-    cells.flatMap((cell) => toName(textOf(cell)) ?? []);
-  const [ahead, behind] = [namesIn(before), namesIn(after)];
-  const mailbox = foldText(email.slice(0, email.indexOf('@')));
-  const isSpelled = (name: string) =>
-    (foldText(name).match(/\p{L}{3,}/gu) ?? []).some((word) =>
-      mailbox.includes(word),
-    );
-  const fullNames = [...ahead, ...behind].filter((name) =>
-    FULL_NAME.test(name),
-  );
-  const [spelled, ...others] = fullNames.filter(isSpelled);
-  if (spelled) return others.length === 0 ? spelled : null;
-  const [only = ''] = ahead;
-  return ahead.length === 1 && fullNames.length === 1 && FULL_NAME.test(only)
-    ? only
-    : null;
+/** "Night Shift" looks as much like a name as "Ana Lima", so a cell is one only if the address spells part of it. */
+function nameAmong(cells: Cell[], email: string): string | null {
+  const [name = null, ...others] = cells
+    .flatMap((cell) => toName(textOf(cell)) ?? [])
+    .filter((words) => FULL_NAME.test(words) && spells(email, words));
+  return others.length === 0 ? name : null;
 }
 
 interface Found {
@@ -114,12 +109,16 @@ function named(
   after: Cell[],
 ): ListEntry {
   const name = isBracketed
-    ? nameBeforeBracket(before)
-    : nameAmong(before, after, entry.text);
-  const apart = [...before.slice(0, -1), ...after];
-  const hasLooseWords =
-    !isBracketed && apart.some((cell) => /\p{L}/u.test(textOf(cell)));
-  return { ...entry, name, hasLooseWords };
+    ? nameBeforeBracket(before, entry.text)
+    : nameAmong([...before, ...after], entry.text);
+  const hasWords = (cell: Cell) => /\p{L}/u.test(textOf(cell));
+  return {
+    ...entry,
+    name,
+    hasLooseWords:
+      !isBracketed && [...before.slice(0, -1), ...after].some(hasWords),
+    nameLeftOut: !name && [...before, ...after].some(hasWords),
+  };
 }
 
 /** Reads the addresses in a line that has no headings above it, such as a mail's list of recipients. */

@@ -93,7 +93,7 @@ async function report(
       line: entry.line,
       text: entry.text.slice(0, MAX_QUOTED_LENGTH),
       outcome: outcomeOf(entry),
-      ...(entry.hasLooseWords && !entry.name && { nameLeftOut: true }),
+      ...(entry.nameLeftOut && !entry.name && { nameLeftOut: true }),
       person: account
         ? { id: account.id, displayName: account.displayName }
         : null,

@@ -8,7 +8,7 @@ import type { Columns } from './table/headings.ts';
 
 const ROLES: Record<Role, RegExp> = {
   member: /^(member|employee|user|miembro|emplead[oa]|usuari[oa])$/,
-  manager: /^(manager|gerente)$/,
+  manager: /^(manager|gerente|supervisora?)$/,
   admin: /^(admin|administrator|administradora?)$/,
 };
 
@@ -32,6 +32,13 @@ function keyMatching<Key extends string>(
   const keys = Object.keys(patterns) as Key[];
   return keys.find((key) => patterns[key].test(folded)) ?? null;
 }
+
+const LEFT =
+  /^(terminated|termed|inactive|resigned|retired|separated|deceased|left|leaver|former|deactivated|baja|inactiv[oa]|desactivad[oa])$/;
+
+/** Whether a status says that the person no longer works here. */
+export const saysLeft = (status: string): boolean =>
+  LEFT.test(foldText(status));
 
 export const readRole = (text: string): Role | null => keyMatching(ROLES, text);
 

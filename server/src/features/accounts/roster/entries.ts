@@ -6,7 +6,14 @@ import {
   teamNameBodySchema,
   type RosterPerson,
 } from '@frontline/core';
-import { cellsOf, nameIn, readLanguage, readName, readRole } from './cells.ts';
+import {
+  cellsOf,
+  nameIn,
+  readLanguage,
+  readName,
+  readRole,
+  saysLeft,
+} from './cells.ts';
 import type { Layout, Note } from './layout.ts';
 import type { Row } from './table/table.ts';
 
@@ -16,6 +23,7 @@ export interface Entry extends RosterPerson {
   notes: Note[];
   /** Why the row cannot be loaded, whoever has an account. */
   fault?: Note;
+  hasLeft: boolean;
 }
 
 /** How a spreadsheet shows a long number, having lost its last digits. */
@@ -34,10 +42,12 @@ function splitTeams(cell: string, known: Set<string>): string[] {
 
 function readEntry(
   { line, cells }: Row,
-  { columns, width }: Layout,
+  { columns, statusColumns, width }: Layout,
   knownTeams: Set<string>,
 ): Entry {
   const faults: Note[] = cells.length > width ? [phrase('extra_cells')] : [];
+  const left = statusColumns.map((index) => cells[index] ?? '').find(saysLeft);
+  if (left) faults.push(phrase('has_left', { text: left }));
   const notes: Note[] = [];
   /** Reads a cell, and says so in `said` if it holds something that cannot be read. */
   function take<Value>(
@@ -98,7 +108,7 @@ function readEntry(
     (text) => phrase('unknown_language', { text }),
   );
   const person = { displayName, employeeNumber, email, teams, role, locale };
-  return { ...person, line, notes, fault: faults[0] };
+  return { ...person, line, notes, fault: faults[0], hasLeft: Boolean(left) };
 }
 
 /** Rows that agree are one person, in the teams of them all. Rows that disagree are all skipped. */

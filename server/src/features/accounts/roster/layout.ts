@@ -12,6 +12,7 @@ import {
   columnsOf,
   countHeadings,
   findHeadings,
+  headsStatus,
   ROWS_SEARCHED,
   type Columns,
 } from './table/headings.ts';
@@ -24,6 +25,7 @@ export interface Layout {
   /** The rows of people. */
   rows: Row[];
   columns: Columns;
+  statusColumns: number[];
   /** How many columns have headings. */
   width: number;
   shown: Pick<
@@ -154,6 +156,9 @@ export function layOut(table: Table, mapping: RosterMapping): Layout {
   return {
     rows,
     columns,
+    statusColumns: headings.flatMap((heading, index) =>
+      headsStatus(heading) ? index : [],
+    ),
     width:
       sheet.name === null && headings.length > 0
         ? Math.max(

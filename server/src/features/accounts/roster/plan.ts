@@ -9,7 +9,7 @@ import { nameFromAddress } from '../../directory/addresses.ts';
 import { teamKey } from './cells.ts';
 import { numberKey, type Entry } from './entries.ts';
 import type { Note } from './layout.ts';
-import { matcher, withoutZeros } from './match.ts';
+import { matchRows, withoutZeros, type Match } from './match.ts';
 import type { Member, NamedTeam } from './queries.ts';
 
 export type Planned = RosterPerson & { displayName: string; role: Role };
@@ -32,6 +32,16 @@ export interface Circumstances {
   /** Every number in the roster, by `numberKey`. */
   listed: Set<string>;
   foreignAddresses: Set<string>;
+}
+
+/** A name that was corrected here stays until HR changes theirs. */
+function chooseName(
+  { displayName }: Entry,
+  member: Member | undefined,
+): string | undefined {
+  return !displayName || displayName === member?.nameBeforeEdit
+    ? member?.displayName
+    : displayName;
 }
 
 function chooseAddress(
@@ -100,7 +110,6 @@ export function planRows(
   teams: NamedTeam[],
   circumstances: Circumstances,
 ): { steps: Step[]; named: Set<string> } {
-  const match = matcher(members, circumstances.listed);
   const teamNames = new Map(teams.map(({ id, name }) => [id, name]));
   const general = teams.flatMap(({ name, isGeneral }) =>
     isGeneral ? name : [],
@@ -116,15 +125,15 @@ export function planRows(
     return spellings.get(key) ?? name;
   }
 
-  function planRow(entry: Entry): Step {
-    const notes = [...entry.notes];
+  function planRow(row: Match & { entry: Entry }): Step {
+    const { entry, members: found, fault, note } = row;
+    const notes = note ? [note, ...entry.notes] : [...entry.notes];
     const skip = (...why: Note[]): Step => ({
       entry,
       outcome: 'skipped',
       before: {},
       notes: why,
     });
-    const { members: found, fault } = match(entry);
     for (const { id } of found) named.add(id);
     const refused = entry.fault ?? fault;
     if (refused) return skip(refused);
@@ -137,9 +146,7 @@ export function planRows(
     const employeeNumber = chooseNumber(entry, member, notes);
     if (!email && !employeeNumber) return skip(...notes);
     const displayName =
-      entry.displayName ??
-      member?.displayName ??
-      (email && nameFromAddress(email));
+      chooseName(entry, member) ?? (email && nameFromAddress(email));
     if (!displayName) return skip(phrase('no_name'));
 
     const heldTeams =
@@ -175,12 +182,13 @@ export function planRows(
     };
   }
 
-  return { steps: entries.map(planRow), named };
+  const rows = matchRows(entries, members, circumstances.listed);
+  return { steps: rows.map(planRow), named };
 }
 
 export function numbersIn(entries: Entry[]): string[] {
-  return entries.flatMap(({ employeeNumber }) =>
-    employeeNumber ? numberKey(employeeNumber) : [],
+  return entries.flatMap(({ employeeNumber, hasLeft }) =>
+    employeeNumber && !hasLeft ? numberKey(employeeNumber) : [],
   );
 }
 

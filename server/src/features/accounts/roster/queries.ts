@@ -10,6 +10,7 @@ import {
 export interface Member {
   id: string;
   displayName: string;
+  nameBeforeEdit: string | null;
   employeeNumber: string | null;
   email: string | null;
   role: Role;
@@ -42,7 +43,7 @@ export function listMembers(
   const everyone = db
     .selectFrom('users')
     .select(['id', 'displayName', 'employeeNumber', 'email', 'role', 'locale'])
-    .select(['active', 'addressReleased', 'pointBalance'])
+    .select(['active', 'addressReleased', 'pointBalance', 'nameBeforeEdit'])
     .select([
       sql<boolean>`"firstSignedInAt" is not null`.as('hasSignedIn'),
       sql<

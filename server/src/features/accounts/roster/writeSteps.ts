@@ -6,6 +6,8 @@ import { recordAdminAction } from '../../audit/recordAdminAction.ts';
 import { logged } from '../../directory/accounts.ts';
 import { refreshVotingScope } from '../../idea/flags.ts';
 import { UNIQUE_VIOLATION } from '../people/correctIdentity.ts';
+import { isInUse } from './match.ts';
+import { isSameName, isUnnamed } from './names.ts';
 import { findNewTeams, type Planned, type Step } from './plan.ts';
 import type { NamedTeam } from './queries.ts';
 
@@ -59,6 +61,7 @@ async function savePeople(tx: CallerWrite, changes: Change[]): Promise<void> {
       known.columns(['orgId', 'id']).doUpdateSet((eb) => ({
         displayName: eb.ref('excluded.displayName'),
         searchName: eb.ref('excluded.searchName'),
+        nameBeforeEdit: sql`case when users."displayName" = excluded."displayName" then users."nameBeforeEdit" end`,
         employeeNumber: eb.ref('excluded.employeeNumber'),
         email: eb.ref('excluded.email'),
         role: eb.ref('excluded.role'),
@@ -119,7 +122,7 @@ async function saveMemberships(
   );
 }
 
-/** The log counts the rows. It names whoever's rights change, and each change to how a used account signs in. */
+/** The log counts the rows. It names whoever's rights change, and each change to whose a used account is. */
 async function logAccess(
   tx: CallerWrite,
   { person, member, before }: Change,
@@ -133,7 +136,12 @@ async function logAccess(
       from: before.role,
       to: role,
     });
-  if (!member || !(member.hasSignedIn || role === 'admin')) return;
+  if (!member || !(isInUse(member) || role === 'admin')) return;
+  if (before.displayName && !isUnnamed(member) && !isSameName(name, member))
+    await recordAdminAction(tx, 'log.nameCorrected', {
+      ...logged(member),
+      to: name,
+    });
   if (before.email !== undefined)
     await recordAdminAction(tx, 'log.addressChanged', {
       name,

@@ -24,6 +24,8 @@ export interface AccountTables {
     email: string | null;
     /** Unique in the organization, whatever its case. */
     employeeNumber: string | null;
+    /** The name before the person or an admin first changed it. A roster that still has it leaves the change alone. */
+    nameBeforeEdit: string | null;
     /** Null follows the device. */
     locale: Language | null;
     addressReleased: Generated<boolean>;

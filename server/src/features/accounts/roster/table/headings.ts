@@ -78,6 +78,14 @@ export function columnsOf(headings: string[]): Columns {
   });
 }
 
+const STATUS = new RegExp(
+  `^((${STAFF}|employment|position) )?status$|^(estatus|estado|situacion)(${OF_STAFF}| laboral)?$|^(account|cuenta)$`,
+);
+
+/** HR's lists often keep those who have left, and mark them in such a column. */
+export const headsStatus = (cell: string): boolean =>
+  STATUS.test(foldText(cell));
+
 /** How many known headings a row has. A row with an address is a person's, and so is `0042, Ana, Crew`. */
 export function countHeadings({ cells }: Row): number {
   if (cells.some((cell) => cell.includes('@'))) return 0;
