@@ -1,5 +1,9 @@
 import { DAY_MS } from '@frontline/core';
 import {
+  ADDRESS_NOTICE_JOB,
+  sendAddressNotice,
+} from './features/accounts/people/addressNotice.ts';
+import {
   INVITATION_JOB,
   sendInvitation,
 } from './features/accounts/people/invitationMail.ts';
@@ -24,6 +28,9 @@ async function startMailWorkers(services: Services): Promise<void> {
   const { jobs } = services;
   await jobs.work(MAIL_JOB, (order) => sendNoticeMail(services, order));
   await jobs.work(INVITATION_JOB, (order) => sendInvitation(services, order));
+  await jobs.work(ADDRESS_NOTICE_JOB, (notice) =>
+    sendAddressNotice(services, notice),
+  );
 }
 
 async function startVideoWorkers(
