@@ -50,6 +50,9 @@ alter table sessions
   add foreign key ("orgId", "sharedDeviceId") references shared_devices;
 create index on sessions ("orgId", "sharedDeviceId") where "sharedDeviceId" is not null;
 
+alter table users add "provedEmail" text;
+update users set "provedEmail" = email where "firstSignedInAt" is not null;
+
 alter table passkeys add "maxRole" text not null default 'admin';
 
 ${fence('shared_devices', 'sign_in_cards', 'pins', 'pin_tries')}
