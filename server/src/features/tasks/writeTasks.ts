@@ -179,5 +179,3 @@ export async function deleteTask(
   });
   if (!wasThere) throw refusal('not_found.task');
 }
-
-export { unassignTasks } from './waiting.ts';
