@@ -6,6 +6,7 @@ import { recordAdminAction } from '../../audit/recordAdminAction.ts';
 import { logged } from '../../directory/accounts.ts';
 import { findByAddress, nameFromAddress } from '../../directory/addresses.ts';
 import { endSessionsOf } from '../../sessions/sessions.ts';
+import { tellOfNewAddress } from './addressNotice.ts';
 import { queueInvitations } from './invitationMail.ts';
 import { renamed } from './renamed.ts';
 
@@ -46,6 +47,7 @@ async function followAddress(
     await queueInvitations(tx, [{ id, email: to }], tx.caller.displayName);
   // Whoever reads the earlier mailbox may be someone else.
   if (hasSignedIn && from && id !== tx.caller.id) await endSessionsOf(tx, id);
+  await tellOfNewAddress(tx, before, to);
   if (from && to && !hasSignedIn)
     await recordAdminAction(tx, 'log.invitationCorrected', {
       from,

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { PATIENTLY } from '../../../../test/events.ts';
 import { ideaAt } from '../../../../test/ideas.ts';
+import { mailsTo } from '../../../../test/mail.ts';
 import { rosterPlant } from '../../../../test/roster.ts';
 import { startTestServer } from '../../../../test/server.ts';
+import { signInByAddress } from '../../auth/signIn.ts';
 import { createOrganization } from '../organizations/createOrganization.ts';
 
 const server = await startTestServer();
@@ -65,6 +68,20 @@ test('replacing the address of someone who has signed in is asked for, and signs
     displayName: 'Bo',
   });
   expect((await bo.request('GET', '/me')).status).toBe(401);
+});
+
+test('an admin who borrows an account by its address cannot hide it from its owner', async () => {
+  const { org, admin, at } = await rosterPlant(server);
+  const bo = await org.addPerson('Bo');
+  for (const email of [at('olga2'), bo.email])
+    await admin.patch(`/admin/people/${bo.id}`, { email, movesSignIn: true });
+  await expect
+    .poll(async () => (await mailsTo(server, bo.email)).at(-1)?.text, PATIENTLY)
+    .toMatch(/Olga.* changed the address/);
+  const { token } = await signInByAddress(server.services, bo.email);
+  expect((await server.clientFor(token).get('/inbox')).items).toContainEqual(
+    expect.objectContaining({ kind: 'address_changed', read: false }),
+  );
 });
 
 test('a person chooses a language, or follows the device again', async () => {

@@ -77,6 +77,7 @@ test('a name that was changed here stays until HR changes theirs', async () => {
     'José Muñoz Ruiz',
     'Bo',
   ]);
+  expect(await namesAfter('José')).toEqual(['José Muñoz Ruiz', 'Bo']);
 });
 
 test('those whom the sheet marks as having left are not added, and count as missing', async () => {

@@ -34,13 +34,16 @@ export interface Circumstances {
   foreignAddresses: Set<string>;
 }
 
-/** A name that was corrected here stays until HR changes theirs. */
+/** A name that was corrected here stays until HR changes theirs, and an empty surname takes none away. */
 function chooseName(
   { displayName }: Entry,
   member: Member | undefined,
 ): string | undefined {
-  return !displayName || displayName === member?.nameBeforeEdit
-    ? member?.displayName
+  const held = member?.displayName;
+  return !displayName ||
+    displayName === member?.nameBeforeEdit ||
+    held?.startsWith(`${displayName} `)
+    ? held
     : displayName;
 }
 

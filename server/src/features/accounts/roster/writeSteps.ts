@@ -5,6 +5,7 @@ import type { CallerWrite } from '../../../platform/scope.ts';
 import { recordAdminAction } from '../../audit/recordAdminAction.ts';
 import { logged } from '../../directory/accounts.ts';
 import { refreshVotingScope } from '../../idea/flags.ts';
+import { tellOfNewAddress } from '../people/addressNotice.ts';
 import { UNIQUE_VIOLATION } from '../people/correctIdentity.ts';
 import { isInUse } from './match.ts';
 import { isSameName, isUnnamed } from './names.ts';
@@ -178,6 +179,9 @@ export async function writeSteps(
   await savePeople(tx, changes);
   await saveMemberships(tx, changes, [...teams, ...newTeams]);
   for (const change of changes) await logAccess(tx, change);
+  for (const { member, person } of changes)
+    if (member && member.email !== person.email)
+      await tellOfNewAddress(tx, member, person.email);
   const updated = changes.filter(({ member }) => member).length;
   await recordAdminAction(tx, 'log.rosterLoaded', {
     created: changes.length - updated,
