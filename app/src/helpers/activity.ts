@@ -24,3 +24,15 @@ export function holdUnlocked(): () => void {
 export function isHeldUnlocked(): boolean {
   return holds > 0;
 }
+
+const keepers = new Set<() => void>();
+
+/** For work that only a screen holds. It is called while its author is still signed in. */
+export function beforeSessionEnds(keep: () => void): () => void {
+  keepers.add(keep);
+  return () => void keepers.delete(keep);
+}
+
+export function keepOpenWork(): void {
+  for (const keep of keepers) keep();
+}

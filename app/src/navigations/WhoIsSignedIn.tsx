@@ -9,12 +9,14 @@ import { useMe } from '../hooks/useMe';
 import { useSession } from '../hooks/useSession';
 import { readableColumn, spacing, tones } from '../theme';
 
-/** Under every header of a shared device. Unsent work is kept, so handing over asks nothing. */
-export function WhoIsSignedIn({
-  fullWidth,
-}: {
+type Props = {
   fullWidth: boolean;
-}): ReactElement {
+  /** Without the button, where a slip of the thumb would end a recording. */
+  isBare?: boolean;
+};
+
+/** Under every header of a shared device. Unsent work is kept, so handing over asks nothing. */
+export function WhoIsSignedIn({ fullWidth, isBare }: Props): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
   const { signOut } = useSession();
@@ -22,7 +24,7 @@ export function WhoIsSignedIn({
     <SafeAreaView
       role="region"
       aria-label={t('shared.signedInAs', { name: me.displayName })}
-      edges={['left', 'right']}
+      edges={isBare ? [] : ['left', 'right']}
       style={styles.band}
     >
       <View style={[styles.row, !fullWidth && readableColumn]}>
@@ -30,12 +32,14 @@ export function WhoIsSignedIn({
         <Text variant="strong" numberOfLines={2} style={styles.name}>
           {me.displayName}
         </Text>
-        <Button
-          variant="quiet"
-          icon="lock"
-          label={t('shared.handOver')}
-          onPress={signOut}
-        />
+        {!isBare && (
+          <Button
+            variant="quiet"
+            icon="lock"
+            label={t('shared.handOver')}
+            onPress={signOut}
+          />
+        )}
       </View>
     </SafeAreaView>
   );
@@ -47,6 +51,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    minHeight: 40,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },

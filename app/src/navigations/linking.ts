@@ -57,6 +57,12 @@ export const linking: LinkingOptions<RootParams> = {
   },
 };
 
+/** A browser's history outlasts a hand-over, so it gets nobody's pages or searches. */
+export const sharedLinking: LinkingOptions<RootParams> = {
+  ...linking,
+  getPathFromState: () => `/${basePath}/`,
+};
+
 export const signInLinking: LinkingOptions<SignInParams> = {
   prefixes: linking.prefixes,
   config: {

@@ -1,6 +1,9 @@
 import { baseApi } from '../../api/baseApi';
 import { fetchProfile } from '../../api/session';
-import { onStoredElsewhere } from '../../helpers/device/appEvents';
+import {
+  onPageRevived,
+  onStoredElsewhere,
+} from '../../helpers/device/appEvents';
 import { onCardLink } from '../../helpers/device/cardLink';
 import { forgetPictures } from '../../helpers/device/media/pictureCache';
 import {
@@ -146,6 +149,7 @@ export function manageSessions(
   onStoredElsewhere((key) => {
     if (key === SECRET_KEY || key === ENROLMENT_KEY) run(restore);
   }, signal);
+  onPageRevived(() => run(restore), signal);
   onCardLink((code) => dispatch(cardScanned(code)), signal);
   signal.addEventListener('abort', () => open?.controller.abort());
   run(restore);

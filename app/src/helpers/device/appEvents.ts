@@ -16,3 +16,9 @@ export function onStoredElsewhere(
   _listener: (key: string, text: string | null) => void,
   _signal: AbortSignal,
 ): void {}
+
+/** Calls back when a browser's Back revives a page that it had frozen, and that heard nothing meanwhile. */
+export function onPageRevived(
+  _listener: () => void,
+  _signal: AbortSignal,
+): void {}

@@ -27,3 +27,11 @@ export function onStoredElsewhere(
     { signal },
   );
 }
+
+export function onPageRevived(listener: () => void, signal: AbortSignal): void {
+  window.addEventListener(
+    'pageshow',
+    ({ persisted }) => persisted && listener(),
+    { signal },
+  );
+}

@@ -37,6 +37,8 @@ export const access = {
       'No PIN, or forgot it? Set one in Profile on your own phone, or ask an admin for a card.',
     signedInAs: 'Signed in as {{name}}',
     handOver: 'Hand over',
+    lockedInReview:
+      'You were signed out before you used this, so it was not sent.',
     locking_one: 'Locking in {{count}} second. Touch the screen to stay.',
     locking_other: 'Locking in {{count}} seconds. Touch the screen to stay.',
   },

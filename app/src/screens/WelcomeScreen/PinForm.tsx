@@ -7,7 +7,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { isTemporary, toApiError } from '../../helpers/apiError';
+import { toApiError } from '../../helpers/apiError';
 import { useAppDispatch } from '../../hooks/useStore';
 import { cardScanned, deviceRevoked } from '../../reducers/session.reducer';
 import { CodeInput } from './CodeInput';
@@ -37,7 +37,8 @@ export function PinForm({ deviceToken }: Props): ReactElement {
     if (!reply.error) return;
     const refusal = toApiError(reply.error);
     if (refusal.status === 401) dispatch(deviceRevoked(refusal.message));
-    else if (!isTemporary(refusal)) setPin('');
+    // Also when the network failed: its owner may walk away, and anyone could send it again.
+    else setPin('');
   }
 
   if (!employeeNumber)
