@@ -225,7 +225,7 @@ export async function listColleagues(
   return { ...page, items: page.items.map(({ colleague }) => colleague) };
 }
 
-/** Whether the organization has an active admin besides this person, if one is given. An unused invitation is none. */
+/** Whether the organization has an active admin besides this person, if one is given. Only a mailed code reaches Admin, so one who has entered none does not count. */
 export async function hasOtherAdmin(
   { db, orgId }: Scope,
   userId: string | null,
@@ -235,7 +235,7 @@ export async function hasOtherAdmin(
     .select('id')
     .where((eb) => eb.and({ orgId, role: 'admin', active: true }))
     .where('id', 'is distinct from', userId)
-    .where('firstSignedInAt', 'is not', null)
+    .whereRef('provedEmail', '=', 'email')
     .limit(1)
     .executeTakeFirst();
   return other !== undefined;

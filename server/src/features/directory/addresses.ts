@@ -41,10 +41,13 @@ export async function findForeignDomains(
 export function findByAddress(
   { db, orgId }: Scope,
   email: string,
-): Promise<{ id: string; firstSignedInAt: string | null } | undefined> {
+): Promise<
+  | { id: string; firstSignedInAt: string | null; provedEmail: string | null }
+  | undefined
+> {
   return db
     .selectFrom('users')
-    .select(['id', 'firstSignedInAt'])
+    .select(['id', 'firstSignedInAt', 'provedEmail'])
     .where('orgId', '=', orgId)
     .where('email', '=', email)
     .where(holdsAddress)

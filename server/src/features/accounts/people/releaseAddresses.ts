@@ -4,9 +4,9 @@ import { holdsAddress } from '../../directory/addresses.ts';
 import { handOverWork } from './handOverWork.ts';
 
 // An organization's first admin may not have signed in yet, and must not be taken from it.
-const isInactiveOrUnused = sql<boolean>`(not active or ("firstSignedInAt" is null and (role <> 'admin' or exists (
+const isInactiveOrUnused = sql<boolean>`(not active or ("provedEmail" is distinct from email and (role <> 'admin' or exists (
   select from users as other
-  where other."orgId" = users."orgId" and other.role = 'admin' and other.active and other."firstSignedInAt" is not null))))`;
+  where other."orgId" = users."orgId" and other.role = 'admin' and other.active and other."provedEmail" = other.email))))`;
 
 /** The same transaction, acting in another organization and telling its people. */
 function writeIn(tx: Write, orgId: string): Write {

@@ -43,6 +43,8 @@ export interface AccountTables {
       string
     >;
     firstSignedInAt: string | null;
+    /** Where their last mailed code went. A card proves no address. */
+    provedEmail: string | null;
     inviteRequestId: string | null;
     invitationRefused: Generated<boolean>;
     /** A roster gave them their address, and nothing has been mailed to it yet. */
