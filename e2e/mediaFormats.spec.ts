@@ -206,17 +206,29 @@ test('files from real phones arrive through the app in their own shape', async (
   const ana = await org.add('Ana Ruiz');
   const page = await open(ana);
 
-  for (const sample of JSON.parse(readFileSync(manifest, 'utf8'))) {
-    if (sample.durationSeconds >= 60.5) continue;
+  const samples = JSON.parse(readFileSync(manifest, 'utf8')).filter(
+    ({ durationSeconds = 0 }) => durationSeconds < 60.5,
+  );
+  while (samples.length > 0) {
+    const picked = samples.splice(0, 5);
     const idea = await ideaAt('relate', { author: ana });
     await page.goto(`/app/ideas/${idea.id}`);
-    const buffer = readFileSync(new URL(sample.file, folder));
-    await attachFiles(page, { name: sample.file, mimeType: '', buffer });
-    const [{ kind, width, height }] = await mediaOn(ana, idea.id, 1);
-    expect(kind, sample.file).toBe(sample.kind);
-    expect(width / height, sample.file).toBeCloseTo(
-      sample.displayWidth / sample.displayHeight,
-      1,
+    await attachFiles(
+      page,
+      ...picked.map(({ file }) => ({
+        name: file,
+        mimeType: '',
+        buffer: readFileSync(new URL(file, folder)),
+      })),
     );
+    const arrived = await mediaOn(ana, idea.id, picked.length);
+    for (const [place, sample] of picked.entries()) {
+      const { kind, width, height } = arrived[place];
+      expect(kind, sample.file).toBe(sample.kind);
+      expect(width / height, sample.file).toBeCloseTo(
+        sample.displayWidth / sample.displayHeight,
+        1,
+      );
+    }
   }
 });
