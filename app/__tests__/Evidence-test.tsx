@@ -153,7 +153,7 @@ test('the daily limit is said before the advance that it leaves unpaid', async (
   expect(screen.queryByText(/paid before/)).toBeNull();
 });
 
-test('a verifier hears which figure no reading backs, and the team sees a stored frequency on request', async () => {
+async function scrapOnceADay() {
   const { ana, ben } = await team();
   const idea = await ideaAt('verify', { author: ana });
   await change(ana, idea, {
@@ -162,13 +162,20 @@ test('a verifier hears which figure no reading backs, and the team sees a stored
       frequency: { times: 1, per: 'day' },
     },
   });
+  return { ana, ben, idea };
+}
+
+test('a verifier hears which figure no reading backs', async () => {
+  const { ana, ben, idea } = await scrapOnceADay();
   const reading = { phase: 'before', value: 10, unit: 'kg' };
   await ana.api.post(`/ideas/${idea.id}/readings`, reading);
   await show(ben, idea);
   await screen.findByText('No reading backs the figure for After.');
   expect(screen.getByText(/Once a day/)).toBeOnTheScreen();
-  await screen.unmount();
+});
 
+test('a stored frequency shows its fields only on request', async () => {
+  const { ana, idea } = await scrapOnceADay();
   await show(ana, idea);
   await press('Edit Verify');
   expect(screen.queryByLabelText(/^How often it happens/)).toBeNull();
