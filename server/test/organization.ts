@@ -69,7 +69,7 @@ export async function createTestOrganization(
         if (signedIn)
           await tx.db
             .updateTable('users')
-            .set({ firstSignedInAt: createdAt })
+            .set({ firstSignedInAt: createdAt, provedEmail: email })
             .where('id', '=', id)
             .execute();
         await refreshVotingScope(tx, teamIds);

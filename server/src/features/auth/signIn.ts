@@ -5,6 +5,7 @@ import { scopeOf, transact, type Write } from '../../platform/scope.ts';
 import type { Services } from '../../platform/services.ts';
 import { addPeople } from '../accounts/people/addPerson.ts';
 import { recordFirstSignIn } from '../accounts/people/recordFirstSignIn.ts';
+import { recordProvedAddress } from '../accounts/people/recordProvedAddress.ts';
 import { getMe } from '../directory/accounts.ts';
 import {
   domainOf,
@@ -59,6 +60,7 @@ export async function signInByAddress(
     const known = await findByAddress(tx, email);
     const id = known?.id ?? (await joinByDomain(tx, email));
     if (!known?.firstSignedInAt) await recordFirstSignIn(tx, id);
+    if (known?.provedEmail !== email) await recordProvedAddress(tx, id, email);
     return startSession(tx, id, FULL_REACH);
   });
 }

@@ -32,7 +32,7 @@ interface MailOrder {
 interface Addressee {
   email: string | null;
   notificationSettings: NotificationSettings;
-  firstSignedInAt: string | null;
+  provedEmail: string | null;
 }
 
 export type Recipient = Addressee & { id: string; entryId: string };
@@ -65,11 +65,11 @@ export const MAIL_JOB: Job<MailOrder> = {
   },
 };
 
-/** Until its owner has signed in, an address may be a stranger's. */
+/** Until a code that was mailed to it has been entered, an address may be a stranger's. */
 function takesMail(person: Addressee, kind: MailedKind): boolean {
   return (
     person.email !== null &&
-    person.firstSignedInAt !== null &&
+    person.email === person.provedEmail &&
     (!canTurnOffMail(kind) || person.notificationSettings[kind] !== false)
   );
 }
@@ -162,7 +162,7 @@ async function send(
       'role',
       'locale',
       'notificationSettings',
-      'firstSignedInAt',
+      'provedEmail',
     ])
     .where('orgId', '=', orgId)
     .where('id', '=', userId)

@@ -51,7 +51,7 @@ type Filed = Required<
 const fileNotice = prepare(
   (_db, params: Params<Filed>) => sql<Recipient>`
     with recipients as (
-      select id, email, "notificationSettings", "firstSignedInAt" from users
+      select id, email, "notificationSettings", "provedEmail" from users
       where "orgId" = ${params.orgId} and id = any(${params.recipientIds}) and active and id is distinct from ${params.actorId}
     ), filed as (
       insert into inbox_entries as entry
