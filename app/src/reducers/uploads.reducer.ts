@@ -34,6 +34,9 @@ export const storedUpload = z.object({
 });
 export type Upload = z.infer<typeof storedUpload>;
 
+/** The code of a file that left its review unconfirmed. It may be unblurred, so only its author sends it. */
+export const UNREVIEWED = 'unreviewed';
+
 type UploadsState = {
   items: Record<string, Upload>;
   /** From 0 to 1, for the files that are on their way. */
@@ -114,7 +117,7 @@ export const uploadsSlice = createSlice({
       for (const upload of Object.values(state.items)) {
         if (upload.ideaId !== id) continue;
         upload.ideaId = successorOf(id);
-        clearRefusal(upload);
+        if (upload.refusalCode !== UNREVIEWED) clearRefusal(upload);
       }
     }),
 });

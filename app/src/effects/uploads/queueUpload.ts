@@ -14,6 +14,7 @@ import { currentDraftId } from '../../reducers/outbox.items';
 import { outboxActions } from '../../reducers/outbox.reducer';
 import {
   storedUpload,
+  UNREVIEWED,
   uploadActions,
   type Upload,
 } from '../../reducers/uploads.reducer';
@@ -51,7 +52,7 @@ function placeOf(
 /** Gives the file's id once the file is safe on the device. If it rejects, the caller still has the file. */
 export function queueUpload(
   target: UploadTarget,
-  { uri, ...media }: CaptionedMedia,
+  { uri, heldBecause, ...media }: CaptionedMedia,
   /** The position of a file that it must follow, whatever this device's clock says. */
   after = 0,
 ): ThunkAction<Promise<string>, RootState, unknown, UnknownAction> {
@@ -73,6 +74,12 @@ export function queueUpload(
       ...placeOf(target),
       position,
       refusal: null,
+      // A form's files wait for their author anyway.
+      ...(heldBecause &&
+        !('form' in target) && {
+          refusal: heldBecause,
+          refusalCode: UNREVIEWED,
+        }),
     };
     try {
       await keepFile(id, uri);

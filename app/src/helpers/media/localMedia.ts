@@ -24,7 +24,11 @@ export type LocalMedia = Omit<PickedFile, 'durationSeconds'> & {
   trim?: Trim;
 };
 
-export type CaptionedMedia = LocalMedia & { caption: string };
+export type CaptionedMedia = LocalMedia & {
+  caption: string;
+  /** Why it must wait for its author's word before it is sent. */
+  heldBecause?: string;
+};
 
 /** What a place takes. `pictures` are photos and videos, and `all` adds voice notes. */
 export type Accepts = 'avatar' | 'photos' | 'pictures' | 'all';

@@ -21,6 +21,7 @@ import { Camera } from './Camera';
 import { Markup } from './Markup';
 import { Review } from './Review';
 import { isAnnotated, newShot, releaseShot, type Shot } from './shot';
+import { useKeepShots } from './useKeepShots';
 import type { Facing } from './Viewfinder.types';
 
 export type StudioStart = { record: MediaKind } | { picked: LocalMedia[] };
@@ -64,6 +65,7 @@ export function Studio({
   const [isLeaving, setLeaving] = useState(false);
 
   const [dropping, setDropping] = useState<Shot>();
+  useKeepShots(isAvatar ? [] : shots, onUse);
 
   // The camera and the mark-up each know what Back means while they show.
   const stageBack = useRef<() => void>(null);
