@@ -37,9 +37,13 @@ async function photoIn(frame: Locator): Promise<Photo> {
 function expectPair(page: Page, before: Photo, after: Photo) {
   const shown = (side: string) =>
     photoIn(page.getByTestId(`pair-${side}`).filter({ visible: true }).first());
-  return expect
-    .poll(async () => [await shown('before'), await shown('after')])
-    .toEqual([before, after]);
+  // Not `poll`: a cached idea's expired link throws, until the fresh idea replaces it.
+  return expect(async () =>
+    expect([await shown('before'), await shown('after')]).toEqual([
+      before,
+      after,
+    ]),
+  ).toPass({ timeout: 15_000 });
 }
 
 async function logReading(page: Page, phase: string, value: string) {
