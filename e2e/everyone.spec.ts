@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import { hrSheet } from '../server/test/hrSheet.ts';
 import { expectWhole } from './support/clipping.ts';
 import { expect, test } from './support/index.ts';
-import { setOffline } from './support/offline.ts';
 import { choosePin, enrol, press, scanBadge } from './support/sharedTablet.ts';
 
 const shown = (page: Page, text: string | RegExp) =>
@@ -66,12 +65,13 @@ test('from a 600-row sheet to an idea in Spanish on a shared tablet, of which th
   await expect(shown(phone, 'Espejo en la esquina ciega')).toBeVisible();
   await tablet.goto('/app/feed');
   await expect(shown(tablet, 'Espejo en la esquina ciega')).toBeVisible();
-  await setOffline(tablet, true);
+  await tablet.context().setOffline(true);
+  await expect(shown(tablet, 'Sin conexión')).toBeVisible();
   await writeIdea(tablet, 'Borrador secreto');
   await press(tablet, 'Guardar borrador');
   await press(tablet, 'Pasar a otro');
   await expect(shown(tablet, 'Who is next?')).toBeVisible();
-  await setOffline(tablet, false);
+  await tablet.context().setOffline(false);
 
   await press(tablet, 'I have a sign-in card');
   await tablet.getByLabel('Code on your card').fill(colleaguesCode);

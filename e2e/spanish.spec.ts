@@ -9,39 +9,47 @@ const SPANISH_PHONE = {
   viewport: { width: 320, height: 1600 },
 };
 
-test('the language follows the device, is loaded only when used, and can be changed on Welcome and in Profile', async ({
-  page,
-  org,
-  open,
-}) => {
-  const scripts: Promise<string>[] = [];
-  page.on('response', (response) => {
-    if (response.url().endsWith('.js')) scripts.push(response.text());
-  });
-  const hasSpanish = async () =>
-    (await Promise.all(scripts)).some((script) =>
-      script.includes('Mejora tu turno'),
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+  test('the language follows the device, is loaded only when used, works offline, and can be changed on Welcome and in Profile', async ({
+    page,
+    org,
+    open,
+  }) => {
+    const scripts: Promise<string>[] = [];
+    page.on('response', (response) => {
+      if (response.url().endsWith('.js')) scripts.push(response.text());
+    });
+    const hasSpanish = async () =>
+      (await Promise.all(scripts)).some((script) =>
+        script.includes('Mejora tu turno'),
+      );
+    await page.goto('/app/');
+    await page.getByLabel('Work e-mail').fill(org.admin.email);
+    expect(await hasSpanish()).toBe(false);
+    await button(page, 'Español').click();
+    await expect(page.getByLabel('Correo del trabajo')).toHaveValue(
+      org.admin.email,
     );
-  await page.goto('/app/');
-  await page.getByLabel('Work e-mail').fill(org.admin.email);
-  expect(await hasSpanish()).toBe(false);
-  await button(page, 'Español').click();
-  await expect(page.getByLabel('Correo del trabajo')).toHaveValue(
-    org.admin.email,
-  );
-  expect(await hasSpanish()).toBe(true);
-  page.removeAllListeners('response');
-  await page.reload();
-  await expect(button(page, 'Enviarme un código')).toBeVisible();
-  await expect(page.locator('html')).toHaveAttribute('lang', 'es');
+    expect(await hasSpanish()).toBe(true);
+    page.removeAllListeners('response');
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await page.context().setOffline(true);
+    await page.reload();
+    await expect(button(page, 'Enviarme un código')).toBeVisible();
+    await expect(page.locator('html')).toHaveAttribute('lang', 'es');
 
-  const phone = await open(org.admin, '/app/profile', SPANISH_PHONE);
-  const saved = async () => (await org.admin.api.get('/me')).locale;
-  await expect.poll(saved).toBe('es');
-  await phone.getByRole('radio', { name: 'English' }).click();
-  await expect(phone.getByText('My teams')).toBeVisible();
-  await expect(phone.getByRole('navigation')).toContainText('Feed');
-  expect(await saved()).toBe('en');
+    const phone = await open(org.admin, '/app/profile', {
+      ...SPANISH_PHONE,
+      serviceWorkers: 'block',
+    });
+    const saved = async () => (await org.admin.api.get('/me')).locale;
+    await expect.poll(saved).toBe('es');
+    await phone.getByRole('radio', { name: 'English' }).click();
+    await expect(phone.getByText('My teams')).toBeVisible();
+    await expect(phone.getByRole('navigation')).toContainText('Feed');
+    expect(await saved()).toBe('en');
+  });
 });
 
 test("no screen of the demo's plant clips in Spanish at 320 wide", async ({
@@ -59,8 +67,12 @@ test("no screen of the demo's plant clips in Spanish at 320 wide", async ({
     });
     const api = apiClient(demo.url, token);
 
-    const titles = (await api.get('/ideas')).items.map(
-      ({ title }: { title: string }) => title,
+    const lists = [
+      await api.get('/ideas'),
+      await api.get('/ideas?filter=verify'),
+    ];
+    const titles = lists.flatMap(({ items }) =>
+      items.map(({ title }: { title: string }) => title),
     );
 
     async function visit(
@@ -141,6 +153,18 @@ test("no screen of the demo's plant clips in Spanish at 320 wide", async ({
     ])
       await visit(`admin ${section}`, `/app/admin/${section}`);
     await visit('person', `/app/admin/people/${user.id}`);
+
+    const manager = await apiClient(demo.url).post('/demo/sign-in', {
+      role: 'manager',
+    });
+    const { url } = await apiClient(demo.url, manager.token).post(
+      `/teams/${user.teams[0].id}/wall-links`,
+      {},
+    );
+    await page.setViewportSize({ width: 1920, height: 1080 });
+    await page.goto(url.slice(url.indexOf('/wall')));
+    await expect(page.getByText('¿Tienes una idea?')).toBeVisible();
+    await expectWhole(page, 'wall', titles);
   } finally {
     await demo.stop();
   }

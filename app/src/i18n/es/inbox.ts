@@ -53,6 +53,7 @@ export const inbox = {
       savings_corrected: '{{name}} corrigió su ahorro',
       card_made: '{{name}} te hizo una tarjeta de acceso',
       signed_out: '{{name}} cerró todas tus sesiones',
+      address_changed: '{{name}} cambió el correo con el que entras',
       task_withdrawn: '{{name}} retiró la tarea',
     },
     folded: {
@@ -94,6 +95,7 @@ export const inbox = {
       savings_corrected: 'Ahorro corregido',
       card_made: 'Nueva tarjeta de acceso',
       signed_out: 'Sesiones cerradas',
+      address_changed: 'Cambio de correo',
       task_withdrawn: 'Tarea retirada',
     },
     otherEvent: 'Hay novedades',

@@ -40,6 +40,11 @@ export const mail: Partial<typeof english> = {
       `Entra aquí con ${email}:\n${url}`,
     ].join('\n\n'),
 
+  'mail.addressChanged.subject':
+    'Este correo ya no sirve para entrar a Frontline Ideas',
+  'mail.addressChanged.text': ({ adminName }) =>
+    `${isolated(adminName)} cambió el correo de tu cuenta, con sus ideas y sus puntos. Si no lo esperabas, avisa a otro administrador o a tu supervisor.`,
+
   'mail.notice.subject': ({ kind, actorName, title }) =>
     HEADLINES[kind](isolated(actorName ?? 'Alguien'), `“${isolated(title)}”`),
   'mail.notice.text': ({ subject, quote, url, settingsUrl }) =>

@@ -2,7 +2,10 @@ import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { catalogOf, english } from '@frontline/core/catalog';
 import { describe, expect, test } from 'vitest';
+import { PATIENTLY } from '../../../test/events.ts';
 import { ideaAt } from '../../../test/ideas.ts';
+import { mailsTo } from '../../../test/mail.ts';
+import { rosterPlant } from '../../../test/roster.ts';
 import { startTestServer } from '../../../test/server.ts';
 import { languageOf } from './language.ts';
 
@@ -144,4 +147,28 @@ test('ideas that share only common Spanish words are not similar', async () => {
     (await admin.get(`/ideas/similar?${new URLSearchParams({ q })}`)).items;
   expect(await similarTo('Una rampa para los carritos')).toEqual([]);
   expect(await similarTo('Repisas para guantes')).toMatchObject([{ id }]);
+});
+
+test("a code's mail follows the request, and other mail its reader", async () => {
+  const expectMail = (email: string, subject: string) =>
+    expect
+      .poll(
+        async () =>
+          (await mailsTo(server, email)).map((mail) => mail.subject).join(),
+        PATIENTLY,
+      )
+      .toContain(subject);
+  const rosa = await organization.addPerson('Rosa');
+  await askInSpanish('POST', '/auth/code', { email: rosa.email });
+  await expectMail(rosa.email, 'es tu código');
+
+  await rosa.patch('/me', { locale: 'es' });
+  await ideaAt('relate', admin, { collaborators: [rosa] });
+  await expectMail(rosa.email, 'Olga te agregó a');
+
+  const plant = await rosterPlant(server);
+  const email = plant.at('nuevo');
+  await plant.load(`Nombre;Correo;Idioma\nNuevo;${email};Español`);
+  await plant.admin.post('/admin/roster/invitations');
+  await expectMail(email, 'Te invitaron');
 });
