@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme';
 import { BesideKeyboard } from '../keyboard';
 import { Overlay } from '../Overlay';
 import { useCloseOnLeave } from '../useCloseOnLeave';
+import { FullScreenBand } from './fullScreenBand';
 import { useBrowserBack } from './useBrowserBack';
 
 type Props = { label: string; onBack: () => void; children: ReactNode };
@@ -12,6 +13,7 @@ type Props = { label: string; onBack: () => void; children: ReactNode };
 /** The dark page of the camera and the viewer, over the screen that opened it. */
 export function FullScreen({ label, onBack, children }: Props): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const band = useContext(FullScreenBand);
   useBrowserBack(onBack);
   useCloseOnLeave(onBack);
 
@@ -29,6 +31,7 @@ export function FullScreen({ label, onBack, children }: Props): ReactElement {
             },
           ]}
         >
+          {band}
           {children}
         </View>
       </BesideKeyboard>
