@@ -99,6 +99,7 @@ test('a worse result suggests no savings and queries any', async () => {
       before: 2,
       after: 5,
       unit: 'kg',
+      better: 'lower',
       unitCost: 10,
       frequency,
     },
