@@ -1,7 +1,7 @@
 import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@frontline/core';
-import i18next from 'i18next';
+import { en } from '../src/i18n/en';
 import { loadLanguage } from '../src/i18n/language';
 
 const PLURAL = /_(zero|one|many|other)$/;
@@ -20,12 +20,12 @@ function flatten(strings: object, path = ''): Record<string, string> {
   );
 }
 
-const english = flatten(i18next.getResourceBundle('en', 'translation'));
+const english = flatten(en);
 
 test('the app uses every key', () => {
   const root = join(__dirname, '../src');
   const source = globSync('**/*.{ts,tsx}', { cwd: root })
-    .filter((path) => !/^i18n.(en|es|parts)\b/.test(path))
+    .filter((path) => !/^i18n.(en|es)\b/.test(path))
     .map((path) => readFileSync(join(root, path), 'utf8'))
     .join('\n');
   const named = new Set(source.match(/(?<=['"])\w+\.[\w.]+(?=['"])/g));

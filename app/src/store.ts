@@ -2,6 +2,8 @@ import {
   combineReducers,
   configureStore,
   createListenerMiddleware,
+  isAnyOf,
+  type Middleware,
   type Reducer,
   type Store,
 } from '@reduxjs/toolkit';
@@ -22,8 +24,9 @@ import { keepSavedFields } from './effects/storage/savedFields';
 import { followServerDrafts } from './effects/outbox/serverDrafts';
 import { manageSessions } from './effects/session/manageSessions';
 import { runUploads } from './effects/uploads/runUploads';
+import { keepOpenWork } from './helpers/activity';
 import { reducers } from './reducers';
-import { sessionEnded } from './reducers/session.reducer';
+import { sessionEnded, sessionOpened } from './reducers/session.reducer';
 
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & {
   dispatch: AppDispatch;
@@ -43,11 +46,18 @@ const sessionEffects: SessionEffect[] = [
 
 const combined = combineReducers({ ...reducers, api: baseApi.reducer });
 
-/** Clears a person's state when their session ends, so that the next person cannot see it. */
+const isHandOver = isAnyOf(sessionEnded, sessionOpened);
+
+/** Clears a person's state when their session ends, and whatever came late when the next one opens. */
 const rootReducer: Reducer<RootState> = (state, action) => {
-  if (!state || !sessionEnded.match(action)) return combined(state, action);
+  if (!state || !isHandOver(action)) return combined(state, action);
   const { session, connection, api } = state;
   return combined({ session, connection, api }, action);
+};
+
+const keepWorkFirst: Middleware = () => (next) => (action) => {
+  if (sessionEnded.match(action)) keepOpenWork();
+  return next(action);
 };
 
 /** Makes the store and starts its effects, which run until `signal` aborts. */
@@ -58,7 +68,7 @@ export function createStore(signal = new AbortController().signal): AppStore {
     middleware: (defaults) =>
       // These two checks walk the whole cache on each keystroke, and uploads carry files.
       defaults({ immutableCheck: false, serializableCheck: false })
-        .prepend(listeners.middleware)
+        .prepend(keepWorkFirst, listeners.middleware)
         .concat(baseApi.middleware),
   });
 

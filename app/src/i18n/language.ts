@@ -6,11 +6,14 @@ import {
 } from '@frontline/core';
 import i18next from 'i18next';
 import * as z from 'zod';
-import type { Strings, Translation } from './translation';
+import { en } from './en';
+import type { Translation } from './translation';
+
+type Strings = { readonly [key: string]: string | readonly string[] | Strings };
 
 const LOADERS: Record<Language, () => Promise<{ translation: Translation }>> = {
   // English is always there, as what the app starts in.
-  en: async () => ({ translation: { strings: {}, shared: sharedEnglish } }),
+  en: async () => ({ translation: { strings: en, shared: sharedEnglish } }),
   es: () => import('./es'),
 };
 

@@ -1,8 +1,15 @@
 import type { SharedCatalog } from '@frontline/core';
+import type { en } from './en';
 
-export type Strings = {
-  readonly [key: string]: string | readonly string[] | Strings;
-};
+/** The same keys, with any words. */
+type Reworded<Part> = Part extends string
+  ? string
+  : Part extends readonly string[]
+    ? readonly string[]
+    : { readonly [Key in keyof Part]: Reworded<Part[Key]> };
 
 /** All that the app needs to speak a language. */
-export type Translation = { strings: Strings; shared: SharedCatalog };
+export type Translation = {
+  strings: Reworded<typeof en>;
+  shared: SharedCatalog;
+};

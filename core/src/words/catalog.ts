@@ -45,7 +45,7 @@ export type Catalog = typeof english;
 
 const CATALOGS: Record<Language, Catalog> = {
   en: english,
-  es: { ...english, ...spanish },
+  es: spanish,
 };
 
 /** Null is for someone who has no language of their own yet. */

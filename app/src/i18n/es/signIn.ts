@@ -76,6 +76,8 @@ export const signIn = {
       '¿No tienes PIN o lo olvidaste? Crea uno en Perfil desde tu teléfono, o pide una tarjeta a un administrador.',
     signedInAs: 'Sesión de {{name}}',
     handOver: 'Pasar a otro',
+    lockedInReview:
+      'Tu sesión se cerró antes de que usaras esto, así que no se envió.',
     locking_one:
       'Se bloquea en {{count}} segundo. Toca la pantalla para seguir.',
     locking_other:

@@ -4,7 +4,7 @@ import type {
 } from '../en/access.ts';
 import { wait } from './format.ts';
 
-export const access: Partial<typeof english> = {
+export const access: typeof english = {
   'code_expired.card':
     'Este código está mal escrito, ya se usó o venció. Revísalo o pide una tarjeta nueva a un administrador.',
   pin_needed: 'Elige un PIN de seis dígitos',
@@ -36,7 +36,7 @@ const holder = ({
   knownAs: string | null;
 }): string => (knownAs ? `${name} (${knownAs})` : name);
 
-export const accessLog: Partial<typeof englishLog> = {
+export const accessLog: typeof englishLog = {
   'log.cardsMade': ({ people, others }) =>
     `Hizo una tarjeta de acceso para ${people.map(holder).join(', ')}${others > 0 ? ` y ${others} más` : ''}`,
   'log.cardReplaced': (values) =>

@@ -21,7 +21,7 @@ const SETTINGS = {
   paidVotesPerDay: 'los votos que dan puntos a una persona en 24 horas',
 };
 
-export const adminLog: Partial<typeof english> = {
+export const adminLog: typeof english = {
   'log.settingChanged': ({ setting, from, to }) =>
     `Cambió ${SETTINGS[setting]} de ${from} a ${to}`,
   'log.pointRulesSet': ({ step, vote, finish }) =>

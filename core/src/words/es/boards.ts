@@ -1,6 +1,6 @@
 import type { boards as english } from '../en/boards.ts';
 
-export const boards: Partial<typeof english> = {
+export const boards: typeof english = {
   'forbidden.leadHuddle':
     'Solo las personas del equipo, los supervisores y los administradores pueden dirigir su reunión',
   'id_taken.huddle': 'Otra reunión ya tiene este id',

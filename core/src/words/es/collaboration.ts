@@ -1,6 +1,6 @@
 import type { collaboration as english } from '../en/collaboration.ts';
 
-export const collaboration: Partial<typeof english> = {
+export const collaboration: typeof english = {
   'forbidden.editComment': 'Solo quien escribió un comentario puede editarlo',
   'forbidden.deleteComment': 'Solo quien escribió un comentario puede borrarlo',
   'id_taken.comment': 'Otro comentario ya tiene este id',

@@ -68,7 +68,7 @@ const VALUES: Record<ExportValue, string> = {
   deactivated: 'desactivada',
 };
 
-export const exportWords: Partial<typeof english> = {
+export const exportWords: typeof english = {
   'export.heading': ({ column }) => COLUMNS[column],
   'export.value': ({ value }) => VALUES[value],
 };

@@ -36,7 +36,7 @@ const FIELDS: Record<FieldName, string> = {
   voteComment: 'El comentario',
 };
 
-export const input: Partial<typeof english> = {
+export const input: typeof english = {
   'input.required': ({ field }) => `Falta ${FIELDS[field].toLowerCase()}`,
   'input.unstorable': ({ field }) =>
     `${FIELDS[field]} tiene un carácter que no se puede guardar`,

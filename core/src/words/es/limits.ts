@@ -1,7 +1,7 @@
 import type { limits as english } from '../en/limits.ts';
 import { grouped } from './format.ts';
 
-export const limits: Partial<typeof english> = {
+export const limits: typeof english = {
   'too_many_requests.person': ({ seconds }) =>
     `Enviaste demasiadas solicitudes. Intenta de nuevo en ${seconds} s.`,
   'too_many_requests.uploads': ({ limit }) =>

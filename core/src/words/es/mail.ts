@@ -25,7 +25,7 @@ const HEADLINES: Record<MailedKind, (who: string, title: string) => string> = {
     `Tu pedido de ${title} fue rechazado y recuperaste tus puntos`,
 };
 
-export const mail: Partial<typeof english> = {
+export const mail: typeof english = {
   'mail.code.subject': ({ code }) => `${code} es tu código de Frontline Ideas`,
   'mail.code.text': ({ code, minutes }) =>
     `Escribe ${code} para entrar a Frontline Ideas. Sirve una sola vez, durante ${minutes} minutos.\n\nSi no lo pediste, ignora este correo. No le des el código a nadie.`,

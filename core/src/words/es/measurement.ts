@@ -2,7 +2,7 @@ import type { measurement as english } from '../en/measurement.ts';
 import { withUnit, written } from '../numbers.ts';
 import { grouped } from './format.ts';
 
-export const measurement: Partial<typeof english> = {
+export const measurement: typeof english = {
   // What was measured may be singular or plural, so no verb agrees with it.
   'measurement.unchanged': (reading) =>
     `${reading.what}: sin cambio, ${withUnit(reading)}.`,

@@ -9,7 +9,7 @@ const THIS_KIND = {
   audio: 'esta nota de voz',
 };
 
-export const media: Partial<typeof english> = {
+export const media: typeof english = {
   'id_taken.upload': 'Otra subida ya tiene este id',
   'forbidden.addMedia':
     'Solo quienes participan en esta idea pueden agregar fotos y videos',

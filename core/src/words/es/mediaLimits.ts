@@ -7,7 +7,7 @@ export const ONE_OF_KIND = {
   audio: 'una nota de voz',
 };
 
-export const mediaLimits: Partial<typeof english> = {
+export const mediaLimits: typeof english = {
   'media_limit.megabytes': ({ kind, max, actual }) =>
     `El máximo para ${ONE_OF_KIND[kind]} es ${max} MB. Este archivo pesa ${actual} MB.`,
   'media_limit.seconds': ({ kind, max, actual }) =>

@@ -1,6 +1,6 @@
 import type { peerReview as english } from '../en/peerReview.ts';
 
-export const peerReview: Partial<typeof english> = {
+export const peerReview: typeof english = {
   'not_found.question': 'No se encontró esta pregunta',
   'id_taken.question': 'Otra pregunta ya tiene este id',
   'own_idea.ask':

@@ -1,7 +1,7 @@
 import type { points as english } from '../en/points.ts';
 import { count, grouped } from './format.ts';
 
-export const points: Partial<typeof english> = {
+export const points: typeof english = {
   'id_taken.order': 'Otro pedido ya tiene este id',
   'forbidden.fulfilOwnOrder':
     'Tu propio pedido lo tiene que entregar otro administrador',

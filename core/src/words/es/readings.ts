@@ -1,6 +1,6 @@
 import type { readings as english } from '../en/readings.ts';
 
-export const readings: Partial<typeof english> = {
+export const readings: typeof english = {
   'forbidden.logReading':
     'Solo quienes participan en una idea pueden anotar sus lecturas',
   'forbidden.withdrawReading': 'Solo quien tomó una lectura puede retirarla',

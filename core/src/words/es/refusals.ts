@@ -9,7 +9,7 @@ const IDEA_ACTIONS = {
   nudge: 'mandar un recordatorio a un verificador',
 };
 
-export const refusals: Partial<typeof english> = {
+export const refusals: typeof english = {
   // Any request
   server_error: 'Algo falló en el servidor. Intenta de nuevo.',
   'unavailable.data':

@@ -18,7 +18,7 @@ const FIELDS: Record<RosterField, string> = {
   locale: 'el idioma',
 };
 
-export const roster: Partial<typeof english> = {
+export const roster: typeof english = {
   number_taken: ({ number, name }) =>
     `${name} ya tiene el número de empleado ${number}`,
   address_or_number_needed:
@@ -84,7 +84,12 @@ export const roster: Partial<typeof english> = {
   two_accounts: ({ byNumber, byAddress }) =>
     `El número es de ${byNumber}, pero el correo es de otra cuenta, la de ${byAddress}`,
   'someone_else.number': ({ name }) =>
-    `Este número es de ${name}, que tiene puntos. Si es la misma persona, corrige el nombre en Personas.`,
+    `Este número es de ${name}, y su cuenta está en uso. Si es la misma persona, corrige el nombre en Personas. Si no, cámbiale ahí el número.`,
+  'someone_else.name': ({ name }) =>
+    `Este correo es de ${name}, que tiene puntos. Si es la misma persona, corrige el nombre en Personas.`,
+  same_name: ({ name, text }) =>
+    `${name} ya tiene una cuenta (${text}) que no está en esta lista. Si es la misma persona, ponle primero este número o correo en Personas.`,
+  has_left: ({ text }) => `Su estado es “${text}”`,
   'someone_else.address': ({ name }) =>
     `Este correo es de ${name}, que tiene otro número de empleado`,
   'deactivated.row': 'Su cuenta está desactivada. Reactívala en Personas.',
@@ -106,7 +111,7 @@ export const roster: Partial<typeof english> = {
   language_kept: 'Ya entró, así que su idioma sigue siendo el que elija',
 };
 
-export const rosterLog: Partial<typeof englishLog> = {
+export const rosterLog: typeof englishLog = {
   'log.personAdded': (values) =>
     `Agregó a ${account(values)} con el rol de ${ROLES[values.role]}`,
   'log.rosterLoaded': ({ created, updated }) =>

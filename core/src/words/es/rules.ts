@@ -2,7 +2,7 @@ import type { rules as english } from '../en/rules.ts';
 import { count } from './format.ts';
 import { mediaLimits } from './mediaLimits.ts';
 
-export const rules: Partial<typeof english> = {
+export const rules: typeof english = {
   'relateText.missing': 'Describe el problema',
   'experimentText.missing': 'Describe la prueba',
   'experimentDate.missing': 'Anota la fecha de la prueba',

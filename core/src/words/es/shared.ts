@@ -1,11 +1,10 @@
 // This is `@frontline/core/es`, the part of the Spanish catalog that the app loads.
-import { sharedEnglish, type SharedCatalog } from '../shared.ts';
+import type { SharedCatalog } from '../shared.ts';
 import { input } from './input.ts';
 import { measurement } from './measurement.ts';
 import { rules } from './rules.ts';
 
 export const sharedSpanish: SharedCatalog = {
-  ...sharedEnglish,
   ...input,
   ...measurement,
   ...rules,

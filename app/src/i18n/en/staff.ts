@@ -1,51 +1,4 @@
-export const roster = {
-  admin: {
-    people: {
-      find: 'Search by name, number or e-mail',
-      notInvited: 'Not invited yet',
-      notSignedIn: 'Has not signed in',
-    },
-    invite: {
-      listHint:
-        'Type one, or paste a list from a mail. For a staff list with teams or employee numbers, load a roster.',
-      nameLeftOut:
-        'Line {{line}}: invited as {{name}}, since it was unclear which words are the name. Correct it in People.',
-    },
-    invitation: {
-      unsent: 'Their invitation has not been sent yet.',
-      send: 'Send the invitation',
-      byCard: 'They have not signed in yet. Print them a sign-in card.',
-      remove: 'Remove',
-      removeTitle: 'Remove {{name}}?',
-      removeMessage:
-        'They leave People, and their employee number can be used again.',
-      removed: '{{name}} was removed',
-    },
-    identity: {
-      labels: {
-        displayName: 'Name',
-        employeeNumber: 'Employee number',
-        email: 'E-mail address',
-      },
-      titles: {
-        displayName: 'Correct the name',
-        employeeNumber: 'Correct the employee number',
-        email: 'Correct the address',
-      },
-      none: 'None',
-      addressGivesAccess:
-        'Whoever reads this mailbox can sign in as them, and spend their points.',
-      addressMoves:
-        'They are signed out. Whoever reads the new mailbox can sign in as them, and spend their points.',
-      ownAddress: 'Your sign-in codes will go to the new address.',
-    },
-    addAccount: {
-      open: 'Add by number',
-      title: 'Add someone without e-mail',
-      message: 'They sign in with a printed card.',
-      confirm: 'Add',
-    },
-  },
+export const staff = {
   roster: {
     open: 'Load a roster',
     intro:
@@ -73,7 +26,10 @@ export const roster = {
       role: 'Role in this app',
       locale: 'Language',
     },
-    languages: { en: 'English', es: 'Spanish' },
+    languages: {
+      en: 'English',
+      es: 'Spanish',
+    },
     review: {
       title: 'What will happen',
       hint: 'Nothing has changed yet. Loading sends no mail.',
@@ -128,5 +84,53 @@ export const roster = {
       ask_other: 'Deactivate {{count}} people?',
       done: 'They are deactivated',
     },
+  },
+  cards: {
+    lead: 'A card lets someone sign in without a mailbox. It works once, within 14 days.',
+    team: 'Team',
+    everyone: 'Everyone listed',
+    notSignedIn: 'Has not signed in',
+    signedIn: 'Has signed in',
+    hasCard: 'Has a card until {{day}}',
+    nobody: 'Nobody to make a card for',
+    nobodyHint: 'Only active people can get one. Add some under People.',
+    others_one:
+      '{{count}} more person is not listed. Whoever still needs a card appears once these are made.',
+    others_other:
+      '{{count, number}} more people are not listed. Whoever still needs a card appears once these are made.',
+    make_zero: 'Choose who gets a card',
+    make_one: 'Make {{count}} card',
+    make_other: 'Make {{count}} cards',
+    replaceTitle_one: 'Sign out {{count}} person?',
+    replaceTitle_other: 'Sign out {{count}} people?',
+    replaceHint:
+      'A new card signs its person out everywhere, and ends their PIN and earlier card. They are told that you made it, and it is logged.',
+    once: 'Print these now, because they cannot be shown again. Give each card only to its person: whoever has it can sign in as them.',
+    print: 'Print',
+    forPerson: 'Make a sign-in card',
+    forPersonHint: 'For a first sign-in, or a forgotten PIN',
+    paper: {
+      qr: 'QR code of {{name}}',
+      how: 'Scan with your phone. Or open {{site}}, tap “{{button}}” and type:',
+      terms: 'Works once, until {{date}}. Let nobody else use it.',
+    },
+  },
+  devices: {
+    none: 'No shared devices yet',
+    noneHint:
+      'Open this page on the tablet and enrol it. People then sign in there with their number and PIN.',
+    enrol: 'Enrol this device',
+    enrolHint:
+      'You are signed out here, and from then on this device takes only a PIN or a card. To undo it, revoke it from another device.',
+    enrolConfirm: 'Enrol',
+    name: 'Name',
+    nameHint: 'Where it is kept, such as Line 2.',
+    used: 'Last sign-in {{time}} · Enrolled by {{name}}',
+    unused: 'Not used yet · Enrolled by {{name}}',
+    revoke: 'Revoke',
+    revokeNamed: 'Revoke {{name}}',
+    revokeTitle: 'Revoke {{name}}?',
+    revokeHint:
+      'Whoever is using it is signed out at once, and no PIN works there until it is enrolled again.',
   },
 } as const;

@@ -1,7 +1,55 @@
 export const peers = {
   voting: {
+    confirm: 'Confirm',
+    reject: 'Reject',
+    rejectTitle: 'Reject this result?',
+    rejectMessage:
+      'The idea returns to Experiment and its votes are cleared. A reason helps the next try.',
+    rejectAction: 'Yes, reject',
+    reasonsLabel: 'Common reasons',
+    comment: 'Comment',
+    pays_one: 'Either vote earns you {{count, number}} point.',
+    pays_other: 'Either vote earns you {{count, number}} points.',
+    paysNothing: 'This vote earns no points.',
+    noResultYet: 'There is no result to confirm yet.',
+    voted_confirm: 'Confirmed',
+    voted_reject: 'Sent back to Experiment',
+    votedAndWon: '{{outcome}}. {{won}}',
+    changed: 'The evidence has just changed. Read it again, then vote.',
+    peers: 'Peer verification',
+    tally: '{{count}} of {{needed}} confirmed',
+    confirmedWhen: 'Confirmed {{when}}',
+    rejectedWhen: 'Rejected {{when}}',
+    notCounted: 'Has since joined the idea, so this no longer counts',
+    awaitsResult: 'Peers are asked as soon as there is a result.',
+    openToTeam: 'Anyone in {{team}} who is not on the idea can vote.',
+    tooFew:
+      'This idea has to wait: the organization has too few people who are not on it. An admin can invite more colleagues.',
+    candidates: 'Who could confirm',
+    nudge: 'Nudge',
+    nudgeName: 'Nudge {{name}}',
+    nudged: 'Nudged today',
+    sentBack: '{{name}} sent this back',
+    oldResult:
+      'This is still the result of the attempt that was sent back. Update it with what you found this time.',
+    noReason: 'No reason was given. Ask in the comments.',
+    attempts: 'Earlier attempts',
+    attempt: 'Attempt {{number}}',
+    outcome_rejected: 'Rejected {{when}}',
+    outcome_changed: 'Changed after a confirmation, {{when}}',
+    countedEarlier: {
+      confirm:
+        'Your first try went through, as Confirm. A vote cannot be changed.',
+      reject:
+        'Your first try went through, as Reject. A vote cannot be changed.',
+    },
+    addAsComment: 'Add as comment',
     basisTitle: 'How do you know that it works?',
-    basis: { saw: 'I saw it', tried: 'I tried it', read: 'I read it' },
+    basis: {
+      saw: 'I saw it',
+      tried: 'I tried it',
+      read: 'I read it',
+    },
     basisWhen: {
       saw: 'Saw it work, {{when}}',
       tried: 'Tried it, {{when}}',
@@ -26,7 +74,6 @@ export const peers = {
       'The trial was too short.',
       'It causes another problem.',
     ],
-    changed: 'The evidence has just changed. Read it again, then vote.',
     unsafe: 'It is not safe.',
     unsafeTooLate:
       'Your reject came too late to count, but your safety concern was raised.',
@@ -35,7 +82,19 @@ export const peers = {
     unsafeRaises:
       'This also raises a safety concern. The team and its managers are told at once.',
   },
-  queue: { list: 'Ideas that await your vote' },
+  queue: {
+    position_one: '{{count}} idea awaits your vote',
+    position_other: '{{count}} ideas await your vote',
+    positionMore: 'More than {{count}} ideas await your vote',
+    trialOn: 'Trial on {{date}}',
+    sentBackBefore: 'Why {{name}} sent an earlier attempt back',
+    open: 'Open the whole idea',
+    upNext: 'Up next',
+    empty: 'Nothing to verify',
+    emptyHint:
+      'When a colleague records a result, it shows up here for your vote.',
+    list: 'Ideas that await your vote',
+  },
   questions: {
     title: 'Questions',
     ask: 'Ask a question',
@@ -86,8 +145,14 @@ export const peers = {
     yourTurn: 'Go and see whether it still works as it did when it was done.',
     check: 'Check that it still works',
     question: 'Does it still work? Checking earns no points.',
-    outcome: { held: 'It held', slipped: 'It slipped' },
-    sheetTitle: { held: 'It still works', slipped: 'It has slipped' },
+    outcome: {
+      held: 'It held',
+      slipped: 'It slipped',
+    },
+    sheetTitle: {
+      held: 'It still works',
+      slipped: 'It has slipped',
+    },
     sheetMessage: {
       held: 'The people who made the fix will hear of it.',
       slipped:
@@ -109,13 +174,4 @@ export const peers = {
     followUpRow: 'Follow-up',
     follows: 'Follows up on a fix that slipped',
   },
-  impact: {
-    held: 'Savings that held',
-    heldCount: 'Held',
-    slippedCount: 'Slipped',
-    uncheckedCount: 'Not checked',
-    heldShare: 'Of {{total}} estimated',
-    heldTooEarly:
-      'Peers check an idea 30 days after it is done. Choose a longer period to see what held.',
-  },
-};
+} as const;

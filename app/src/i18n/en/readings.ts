@@ -1,21 +1,4 @@
-export const floor = {
-  sync: {
-    readingParked: 'Your reading was not sent',
-    notWithdrawn: { deleteReading: 'Your reading was not withdrawn' },
-    confirmedMeanwhile: 'A peer confirmed the result before it arrived.',
-    pictureNotChosen: {
-      beforeMediaId: 'The frame was not made the Before. {{reason}}',
-      afterMediaId: 'The frame was not made the After. {{reason}}',
-    },
-  },
-  media: {
-    viewer: {
-      removeTitle: { audio: 'Remove this voice note?' },
-      unplayable:
-        'This device cannot play this kind of video. Try it on another one.',
-      showFull: 'Show in full quality',
-    },
-  },
+export const readings = {
   readings: {
     title: 'Readings',
     start: 'Measure it',
@@ -27,7 +10,10 @@ export const floor = {
       stopwatch: 'Your stopwatch is running',
     },
     all: 'All readings',
-    phases: { before: 'Before', after: 'After' },
+    phases: {
+      before: 'Before',
+      after: 'After',
+    },
     phase: 'Before or after the change',
     none: 'None yet',
     meanOf_one: '{{count, number}} reading',
@@ -74,7 +60,11 @@ export const floor = {
     measure: {
       title: 'Measure',
       tool: 'How to measure',
-      tools: { counter: 'Counter', stopwatch: 'Stopwatch', typed: 'Number' },
+      tools: {
+        counter: 'Counter',
+        stopwatch: 'Stopwatch',
+        typed: 'Number',
+      },
       tapToCount: 'Tap to count',
       takeOneOff: 'Take one off',
       reset: 'Reset',
@@ -83,7 +73,10 @@ export const floor = {
       stop: 'Stop and save',
       lap: 'Next cycle',
       value: 'Reading',
-      saveAs: { before: 'Save as Before', after: 'Save as After' },
+      saveAs: {
+        before: 'Save as Before',
+        after: 'Save as After',
+      },
       saved: {
         before: '{{value}} saved as Before',
         after: '{{value}} saved as After',
