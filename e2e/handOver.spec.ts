@@ -1,0 +1,60 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/index.ts';
+import { CAMERA } from './support/media.ts';
+import { setOffline } from './support/offline.ts';
+import { enrol, press, scanBadge } from './support/sharedTablet.ts';
+
+const PIN = '482917';
+const signedInAs = (name: string) => ({
+  name: new RegExp(`Signed in as.*${name}`),
+});
+const isLocked = (page: Page) =>
+  expect(page.getByText('Who is next?')).toBeVisible();
+
+test('a lock keeps a shot in review for its author, and leaves the next person nothing', async ({
+  org,
+  open,
+}) => {
+  const [ana, bo] = [await org.add('Ana Ruiz'), await org.add('Bo Lind')];
+  for (const { api } of [ana, bo]) await api.put('/me/pin', { pin: PIN });
+  const tablet = await open(org.admin, '/app/', CAMERA);
+  await tablet.clock.install();
+  await enrol(tablet, 'Line 2');
+
+  await scanBadge(tablet, ana.email, PIN);
+  await press(tablet, 'Search');
+  await tablet.getByRole('searchbox').fill('overtime');
+  await expect(tablet.getByText(/No .*(match|found)/i)).toBeVisible();
+  expect(tablet.url()).not.toContain('overtime');
+  await tablet.goBack();
+  await press(tablet, 'Start with a photo');
+  await press(tablet, 'Take photo');
+  await tablet.getByLabel('Caption').fill('Oil under press 2');
+  await expect(
+    tablet.getByRole('dialog').getByRole('region', signedInAs('Ana Ruiz')),
+  ).toBeVisible();
+  await tablet.screenshot({ path: '/tmp/shots/r17b/review.png' }); // SHOT
+  await tablet.clock.setSystemTime(Date.now() + 3 * 60_000);
+  await isLocked(tablet);
+
+  await setOffline(tablet, true);
+  await scanBadge(tablet, ana.email, PIN);
+  await expect(tablet.getByLabel('PIN', { exact: true })).toHaveValue('');
+  await tablet.screenshot({ path: '/tmp/shots/r17b/offline-pin.png' }); // SHOT
+  await setOffline(tablet, false);
+  await press(tablet, 'Back');
+
+  await tablet.goBack();
+  await scanBadge(tablet, bo.email, PIN);
+  await expect(tablet.getByText('No ideas yet')).toBeVisible();
+  const otherTab = await tablet.context().newPage();
+  await otherTab.goto('/app/');
+  await press(otherTab, 'Hand over');
+  await isLocked(tablet);
+  await otherTab.close();
+
+  await scanBadge(tablet, ana.email, PIN);
+  await expect(tablet.getByText('before you used this')).toBeVisible();
+  await tablet.screenshot({ path: '/tmp/shots/r17b/kept.png' }); // SHOT
+  await expect(tablet.getByTestId('upload')).toContainText('Oil under press 2');
+});
