@@ -41,14 +41,14 @@ export async function tellOfNewAddress(
     title: '',
     detail: email,
   });
-  // Until its owner has signed in, an address may be a stranger's.
-  if (!earlier || !hasSignedIn) return;
-  const { locale } = await tx.db
+  const { locale, provedEmail } = await tx.db
     .selectFrom('users')
-    .select('locale')
+    .select(['locale', 'provedEmail'])
     .where('orgId', '=', tx.orgId)
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
+  // An address that no code was entered from may be a stranger's.
+  if (!earlier || earlier !== provedEmail) return;
   const { jobs } = tx.services;
   await jobs.enqueue(tx.db, ADDRESS_NOTICE_JOB, {
     to: earlier,

@@ -44,7 +44,7 @@ async function followAddress(
 ): Promise<void> {
   const { id, email: from, hasSignedIn, pointBalance: points } = before;
   if (!hasSignedIn && !before.invitationUnsent)
-    await queueInvitations(tx, [{ id, email: to }], tx.caller.displayName);
+    await queueInvitations(tx, [{ id, email: to }], tx.caller);
   // Whoever reads the earlier mailbox may be someone else.
   if (hasSignedIn && from && id !== tx.caller.id) await endSessionsOf(tx, id);
   await tellOfNewAddress(tx, before, to);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { catalogOf } from '@frontline/core/catalog';
 import { expect, test } from 'vitest';
 import { PATIENTLY } from '../../../../test/events.ts';
 import { ideaAt } from '../../../../test/ideas.ts';
@@ -82,6 +83,15 @@ test('an admin who borrows an account by its address cannot hide it from its own
   expect((await server.clientFor(token).get('/inbox')).items).toContainEqual(
     expect.objectContaining({ kind: 'address_changed', read: false }),
   );
+});
+
+test("an invitation is in the inviter's language", async () => {
+  const { admin, at } = await rosterPlant(server);
+  await admin.patch('/me', { locale: 'es' });
+  await admin.post('/admin/people', { emails: at('ana') });
+  await expect
+    .poll(async () => (await mailsTo(server, at('ana')))[0]?.subject, PATIENTLY)
+    .toBe(catalogOf('es')['mail.invitation.subject']);
 });
 
 test('a person chooses a language, or follows the device again', async () => {

@@ -1,4 +1,4 @@
-import { phrase, word } from '@frontline/core';
+import { phrase, word, type Language } from '@frontline/core';
 import { catalogOf } from '@frontline/core/catalog';
 import { sql } from 'kysely';
 import type { Job } from '../../../platform/jobs.ts';
@@ -19,6 +19,8 @@ interface Invitation {
   email?: string;
   /** Null for an organization's first admin. */
   inviterName: string | null;
+  /** Their language is used for someone who has none yet. */
+  inviterId?: string;
 }
 
 // Keeps trying for about two days.
@@ -35,7 +37,7 @@ export const INVITATION_JOB: Job<Invitation> = {
 export async function queueInvitations(
   tx: Write,
   people: { id: string; email: string | null }[],
-  inviterName: string | null,
+  inviter: { id: string; displayName: string } | null,
 ): Promise<void> {
   const { jobs } = tx.services;
   const addressed = people.flatMap(({ id, email }) =>
@@ -53,7 +55,13 @@ export async function queueInvitations(
     tx.db,
     INVITATION_JOB,
     addressed.map(({ id, email }, place) => ({
-      data: { orgId: tx.orgId, userId: id, email, inviterName },
+      data: {
+        orgId: tx.orgId,
+        userId: id,
+        email,
+        inviterName: inviter?.displayName ?? null,
+        inviterId: inviter?.id,
+      },
       // Lists take turns, so nobody's single invitation waits behind a thousand.
       priority: -place,
     })),
@@ -75,12 +83,17 @@ function recordRefusal(scope: Scope, id: string, email: string): Promise<void> {
 
 export async function sendInvitation(
   services: Services,
-  { orgId, userId, email, inviterName }: Invitation,
+  { orgId, userId, email, inviterName, inviterId }: Invitation,
 ): Promise<void> {
   const scope = scopeOf(services, orgId);
   const person = await scope.db
     .selectFrom('users')
-    .select(['email', 'locale'])
+    .select('email')
+    .select(
+      sql<Language | null>`coalesce(locale, (select locale from users where "orgId" = ${orgId} and id = ${inviterId ?? null}))`.as(
+        'locale',
+      ),
+    )
     .where('orgId', '=', orgId)
     .where('id', '=', userId)
     .where('active', '=', true)

@@ -152,7 +152,7 @@ export async function invitePeople(
   });
   await inParts(scope, newcomers, async (tx, part) => {
     const added = await addPeople(tx, part, placement, id);
-    await queueInvitations(tx, added, tx.caller.displayName);
+    await queueInvitations(tx, added, tx.caller);
     await logInvited(tx, added, role);
     return added;
   });

@@ -47,7 +47,7 @@ export function resendInvitation(
       .returning('id')
       .executeTakeFirst();
     if (!isDue) return account;
-    await queueInvitations(tx, [account], tx.caller.displayName);
+    await queueInvitations(tx, [account], tx.caller);
     await recordAdminAction(
       tx,
       account.invitationUnsent ? 'log.invitationSent' : 'log.invitationResent',

@@ -25,7 +25,7 @@ export async function inviteUninvited(
       .execute();
     const ids = people.map(({ id }) => id);
     if (ids.length === 0) return [];
-    await queueInvitations(tx, people, tx.caller.displayName);
+    await queueInvitations(tx, people, tx.caller);
     await recordAdminAction(tx, 'log.rosterInvited', { count: ids.length });
     tx.publish({ type: 'peopleChanged' }, ids);
     return ids;
