@@ -20,7 +20,7 @@ test('at month end an admin adjusts a balance, exports the orders and prints Imp
     await org.admin.api.put(`/admin/teams/${id}/members/${bo.id}`);
   }
   const reward = await addReward(org.admin, { cost: 50, cashValue: 12.5 });
-  await ana.api.post('/redemptions', { rewardId: reward.id });
+  const order = await ana.api.post('/redemptions', { rewardId: reward.id });
   const page = await open(org.admin, '/app/admin/redemptions', {
     viewport: { width: 1280, height: 800 },
   });
@@ -43,6 +43,9 @@ test('at month end an admin adjusts a balance, exports the orders and prints Imp
   await expect(page.getByText('−10')).toBeVisible();
   expect((await ana.api.get('/points')).balance).toBe(20);
 
+  await org.admin.api.patch(`/admin/redemptions/${order.id}`, {
+    status: 'fulfilled',
+  });
   await page.goto('/app/admin/exports');
   await field(page, 'Last day').fill('2999-12-31');
   const [download] = await Promise.all([
@@ -50,7 +53,7 @@ test('at month end an admin adjusts a balance, exports the orders and prints Imp
     button(page, 'Download').click(),
   ]);
   expect(await readFile(await download.path(), 'utf8')).toMatch(
-    /^\ufeffOrdered,.*\r\n.*,pending,,Añá Lima,.*,50,12\.5,/,
+    /^\ufeffOrdered,.*\r\n.*,fulfilled,,Añá Lima,.*,50,12\.5,/,
   );
 
   await page.goto('/app/impact');

@@ -44,6 +44,7 @@ export type ImpactReport = {
 function figures(dashboard: Dashboard): Markup {
   const { roi, currency, totalHours, hourlyCost } = dashboard;
   const money = (amount: number) => formatMoney(Math.round(amount), currency);
+  const isChecked = dashboard.heldCount + dashboard.slippedCount > 0;
   const tiles = [
     [t('impact.roi'), roi === null ? '–' : formatPercent(roi)],
     [t('impact.savings'), money(dashboard.totalSavings)],
@@ -54,7 +55,7 @@ function figures(dashboard: Dashboard): Markup {
       }),
       money(totalHours * hourlyCost),
     ],
-    [t('impact.pageHeld'), money(dashboard.heldSavings)],
+    [t('impact.pageHeld'), isChecked ? money(dashboard.heldSavings) : '–'],
     [t('impact.completed'), formatNumber(dashboard.completedCount)],
     [t('impact.morale'), formatRating(dashboard.averageMorale)],
     [t('impact.customer'), formatRating(dashboard.averageCustomer)],

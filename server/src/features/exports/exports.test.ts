@@ -65,7 +65,13 @@ test('an order is in the month that it was settled, with its number and the valu
   expect(JSON.stringify(rows)).not.toContain('CODE-7788');
   expect(
     await rowsOf('orders.csv?decimal=,&for=spreadsheet', ';'),
-  ).toMatchObject([{ 'Employee number': '="00123"', 'Cash value': '12,5' }]);
+  ).toMatchObject([
+    {
+      Ordered: expect.stringMatching(/^\d{4}-/),
+      'Employee number': '="00123"',
+      'Cash value': '12,5',
+    },
+  ]);
   expect(await rowsOf(`people.csv?to=${ordered}`)).toContainEqual(
     expect.objectContaining({
       Name: 'Ana',

@@ -19,7 +19,7 @@ import { wordsFor } from '../../platform/http/language.ts';
 import { type Cell, listIds, listingOf, readRows } from './queries.ts';
 
 /** Text that a spreadsheet would turn into a number or a date. It holds no quote, so it is safe inside ="…". */
-const LOOKS_NUMERIC = /^(\d[\d.,/:%e -]{0,100}|[a-z]{3}[ /-]?\d{1,4})$/i;
+const LOOKS_NUMERIC = /^(\d[\d.,/:%e-]{0,100}|[a-z]{3}[ /-]?\d{1,4})$/i;
 
 function csvOptions({ decimal, for: use }: ExportQuery): Options {
   return {
