@@ -1,6 +1,10 @@
 import type { PeopleCount } from '@frontline/core';
 import { sql } from 'kysely';
-import type { CallerScope, Scope } from '../../../platform/scope.ts';
+import {
+  transact,
+  type CallerScope,
+  type Scope,
+} from '../../../platform/scope.ts';
 import { recordAdminAction } from '../../audit/recordAdminAction.ts';
 import { inParts } from '../people/inParts.ts';
 import { queueInvitations } from '../people/invitationMail.ts';
@@ -18,7 +22,7 @@ function selectUninvited({ db, orgId }: Scope) {
 export async function inviteUninvited(
   scope: CallerScope,
 ): Promise<PeopleCount> {
-  const waiting = await selectUninvited(scope).execute();
+  const waiting = await transact(scope, (tx) => selectUninvited(tx).execute());
   const invited = await inParts(scope, waiting, async (tx, part) => {
     const people = await selectUninvited(tx)
       .where('id', '=', sql<string>`any(${part.map(({ id }) => id)})`)
