@@ -75,7 +75,7 @@ test('from a 600-row sheet to an idea in Spanish on a shared tablet, of which th
 
   await press(tablet, 'I have a sign-in card');
   await tablet.getByLabel('Code on your card').fill(colleaguesCode);
-  await press(tablet, 'Continue');
+  await tablet.keyboard.press('Enter');
   await choosePin(tablet, '906142');
   // The submitted idea is the team's to read. The draft and the language are not.
   await expect(shown(tablet, 'Espejo en la esquina ciega')).toBeVisible();

@@ -67,13 +67,12 @@ test("no screen of the demo's plant clips in Spanish at 320 wide", async ({
     });
     const api = apiClient(demo.url, token);
 
-    const lists = [
-      await api.get('/ideas'),
+    const lists = JSON.stringify([
       await api.get('/ideas?filter=verify'),
-    ];
-    const titles = lists.flatMap(({ items }) =>
-      items.map(({ title }: { title: string }) => title),
-    );
+      await api.get(`/teams/${user.teams[0].id}/board`),
+      await api.get('/ideas'),
+    ]);
+    const typed = lists.match(/(?<="(title|text)":")[^"]+/g) ?? [];
 
     async function visit(
       name: string,
@@ -81,11 +80,11 @@ test("no screen of the demo's plant clips in Spanish at 320 wide", async ({
       sheets: (string | RegExp)[] = [],
     ) {
       await page.goto(path);
-      await expectWhole(page, name, titles);
+      await expectWhole(page, name, typed);
       for (const sheet of sheets) {
         await button(page, sheet).first().click();
         await expect(page.getByRole('dialog')).toBeVisible();
-        await expectWhole(page, `${name} ${sheet}`, titles);
+        await expectWhole(page, `${name} ${sheet}`, typed);
         await page.keyboard.press('Escape');
         await expect(page.getByRole('dialog')).toHaveCount(0);
       }
@@ -164,7 +163,7 @@ test("no screen of the demo's plant clips in Spanish at 320 wide", async ({
     await page.setViewportSize({ width: 1920, height: 1080 });
     await page.goto(url.slice(url.indexOf('/wall')));
     await expect(page.getByText('¿Tienes una idea?')).toBeVisible();
-    await expectWhole(page, 'wall', titles);
+    await expectWhole(page, 'wall', typed);
   } finally {
     await demo.stop();
   }
