@@ -10,6 +10,7 @@ export const profile = {
     teamsHint: 'An admin sets your teams.',
     notifications: 'Notification settings',
     notificationsHint: 'Choose what is mailed to you',
+    mailUnproved: 'Mail starts once you have signed in with a mailed code.',
     mailLead: 'Everything reaches your inbox in the app. Mail me as well when:',
     kinds: {
       added: 'I am added to an idea',

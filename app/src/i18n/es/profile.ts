@@ -10,6 +10,8 @@ export const profile = {
     teamsHint: 'Un administrador asigna tus equipos.',
     notifications: 'Avisos por correo',
     notificationsHint: 'Elige qué te llega por correo',
+    mailUnproved:
+      'Recibirás correos después de entrar con un código enviado a tu correo.',
     mailLead:
       'Todo llega a tus avisos en la app. Enviarme también un correo cuando:',
     kinds: {
