@@ -33,7 +33,9 @@ export function refuseOverLimit(
 ): void {
   const freeAt = Math.max(
     ...limits.map(
-      ({ max, withinMs }) => (moments.at(-max) ?? -Infinity) + withinMs,
+      // A try that began later than this one may have been counted first.
+      ({ max, withinMs }) =>
+        Math.min(moments.at(-max) ?? -Infinity, now) + withinMs,
     ),
   );
   if (freeAt <= now) return;
