@@ -23,8 +23,8 @@ test('a lock keeps a shot in review for its author, and leaves the next person n
 
   await scanBadge(tablet, ana.email, PIN);
   await press(tablet, 'Search');
-  await tablet.getByRole('searchbox').fill('overtime');
-  await expect(tablet.getByText(/No .*(match|found)/i)).toBeVisible();
+  await tablet.getByLabel('Search ideas').fill('overtime');
+  await expect(tablet.getByText('No ideas found')).toBeVisible();
   expect(tablet.url()).not.toContain('overtime');
   await tablet.goBack();
   await press(tablet, 'Start with a photo');
@@ -33,14 +33,12 @@ test('a lock keeps a shot in review for its author, and leaves the next person n
   await expect(
     tablet.getByRole('dialog').getByRole('region', signedInAs('Ana Ruiz')),
   ).toBeVisible();
-  await tablet.screenshot({ path: '/tmp/shots/r17b/review.png' }); // SHOT
   await tablet.clock.setSystemTime(Date.now() + 3 * 60_000);
   await isLocked(tablet);
 
   await setOffline(tablet, true);
   await scanBadge(tablet, ana.email, PIN);
   await expect(tablet.getByLabel('PIN', { exact: true })).toHaveValue('');
-  await tablet.screenshot({ path: '/tmp/shots/r17b/offline-pin.png' }); // SHOT
   await setOffline(tablet, false);
   await press(tablet, 'Back');
 
@@ -55,6 +53,5 @@ test('a lock keeps a shot in review for its author, and leaves the next person n
 
   await scanBadge(tablet, ana.email, PIN);
   await expect(tablet.getByText('before you used this')).toBeVisible();
-  await tablet.screenshot({ path: '/tmp/shots/r17b/kept.png' }); // SHOT
   await expect(tablet.getByTestId('upload')).toContainText('Oil under press 2');
 });

@@ -49,11 +49,14 @@ const styles = StyleSheet.create({
   band: { backgroundColor: tones.action.tint },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     minHeight: 40,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
-  name: { flex: 1 },
+  // Under large text the button takes a line of its own.
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });

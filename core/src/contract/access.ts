@@ -141,6 +141,8 @@ export const ownAccessSchema = z.object({
   hasPin: z.boolean(),
   /** This sign-in acts with a lower role than the person has. */
   isLimited: z.boolean(),
+  /** Notices are mailed only to an address that a mailed code has reached. */
+  getsMail: z.boolean(),
 });
 export type OwnAccess = z.infer<typeof ownAccessSchema>;
 

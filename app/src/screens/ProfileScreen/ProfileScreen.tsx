@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useGetOwnAccessQuery } from '../../api/access';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { Pill } from '../../components/Pill';
@@ -18,6 +19,7 @@ import { styles } from './styles';
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { teams, email } = useMe();
+  const { data: access } = useGetOwnAccessQuery();
   const [sheet, setSheet] = useState<'name' | 'notifications'>();
   const close = () => setSheet(undefined);
 
@@ -43,7 +45,11 @@ export function ProfileScreen(): ReactElement {
           <ListRow
             icon="bell"
             title={t('profile.notifications')}
-            subtitle={t('profile.notificationsHint')}
+            subtitle={t(
+              access?.getsMail === false
+                ? 'profile.mailUnproved'
+                : 'profile.notificationsHint',
+            )}
             onPress={() => setSheet('notifications')}
           />
         )}

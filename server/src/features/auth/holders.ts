@@ -8,6 +8,7 @@ export interface Holder {
   id: string;
   displayName: string;
   email: string | null;
+  provedEmail: string | null;
   employeeNumber: string | null;
   locale: Language | null;
   role: Role;
@@ -24,7 +25,7 @@ export async function getHolders(
   const rows = await db
     .selectFrom('users')
     .select(['id', 'displayName', 'email', 'employeeNumber', 'locale', 'role'])
-    .select(['active', 'pointBalance', 'firstSignedInAt'])
+    .select(['active', 'pointBalance', 'firstSignedInAt', 'provedEmail'])
     .where('orgId', '=', orgId)
     .where('id', '=', sql<string>`any(${userIds})`)
     .where('withdrawn', '=', false)

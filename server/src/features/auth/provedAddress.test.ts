@@ -10,12 +10,15 @@ async function inviteAndHandCard(role: 'member' | 'admin') {
   const plant = await plantWithTablet(server);
   const bo = await plant.org.addPerson('Bo', { role, signedIn: false });
   const { code } = await plant.cardFor(bo.id);
-  await server.stranger.post('/auth/card', { code, pin: PIN });
-  return { ...plant, bo };
+  const { token } = await server.stranger.post('/auth/card', {
+    code,
+    pin: PIN,
+  });
+  return { ...plant, bo, phone: server.clientFor(token) };
 }
 
 test('a card proves no address, so notices are mailed only after a mailed code', async () => {
-  const { org, bo, cardFor } = await inviteAndHandCard('member');
+  const { org, bo, phone, cardFor } = await inviteAndHandCard('member');
   const mailedCount = async () =>
     (
       await org
@@ -26,10 +29,12 @@ test('a card proves no address, so notices are mailed only after a mailed code',
         .where('mailedAt', 'is not', null)
         .execute()
     ).length;
+  expect((await phone.get('/me/access')).getsMail).toBe(false);
   await cardFor(bo.id);
   expect(await mailedCount()).toBe(0);
 
-  await signInByCode(server, bo.email);
+  const desk = await signInByCode(server, bo.email);
+  expect((await desk.get('/me/access')).getsMail).toBe(true);
   await cardFor(bo.id);
   expect(await mailedCount()).toBe(1);
   await vi.waitFor(

@@ -1,7 +1,7 @@
 import type { SharedDevice } from '@frontline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   useGetSharedDevicesQuery,
   useRevokeDeviceMutation,
@@ -53,20 +53,21 @@ export function SharedDevicesScreen(): ReactElement {
       )}
       <View>
         {query.data.map((device) => (
-          <ListRow
-            key={device.id}
-            icon="tablet"
-            title={device.name}
-            subtitle={describe(device)}
-            trailing={
-              <Button
-                variant="quiet"
-                label={t('devices.revoke')}
-                accessibilityLabel={t('devices.revokeNamed', device)}
-                onPress={() => setRevoking(device)}
+          <View key={device.id} style={styles.device}>
+            <View style={styles.words}>
+              <ListRow
+                icon="tablet"
+                title={device.name}
+                subtitle={describe(device)}
               />
-            }
-          />
+            </View>
+            <Button
+              variant="quiet"
+              label={t('devices.revoke')}
+              accessibilityLabel={t('devices.revokeNamed', device)}
+              onPress={() => setRevoking(device)}
+            />
+          </View>
         ))}
       </View>
       {isEnrolling && <EnrolSheet onClose={() => setIsEnrolling(false)} />}
@@ -84,3 +85,13 @@ export function SharedDevicesScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  device: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+});

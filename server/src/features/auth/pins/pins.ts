@@ -27,9 +27,11 @@ export async function findPinHash(
 
 export async function getOwnAccess(scope: CallerScope): Promise<OwnAccess> {
   const { id, role } = scope.caller;
+  const holder = await getHolder(scope, id);
   return {
     hasPin: (await findPinHash(scope, id)) !== null,
-    isLimited: (await getHolder(scope, id)).role !== role,
+    isLimited: holder.role !== role,
+    getsMail: holder.email !== null && holder.email === holder.provedEmail,
   };
 }
 

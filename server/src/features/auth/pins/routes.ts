@@ -43,7 +43,8 @@ export function pinRoutes(app: Api): void {
     '/me/access',
     {
       schema: {
-        summary: 'Whether the caller has a PIN, and acts with a lower role',
+        summary:
+          'Whether the caller has a PIN, acts with a lower role, and gets mail',
         response: { 200: ownAccessSchema },
       },
     },
