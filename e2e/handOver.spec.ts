@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './support/index.ts';
 import { CAMERA } from './support/media.ts';
 import { setOffline } from './support/offline.ts';
-import { enrol, press, scanBadge } from './support/sharedTablet.ts';
+import { choosePin, enrol, press, scanBadge } from './support/sharedTablet.ts';
 
 const PIN = '482917';
 const signedInAs = (name: string) => ({
@@ -54,4 +54,28 @@ test('a lock keeps a shot in review for its author, and leaves the next person n
   await scanBadge(tablet, ana.email, PIN);
   await expect(tablet.getByText('before you used this')).toBeVisible();
   await expect(tablet.getByTestId('upload')).toContainText('Oil under press 2');
+});
+
+test('a card on a revoked tablet signs nobody in, and says why', async ({
+  org,
+  open,
+}) => {
+  const [ana, olga] = [
+    await org.add('Ana Ruiz'),
+    await org.add('Olga Berg', { role: 'admin' }),
+  ];
+  const cards = await olga.api.post('/admin/sign-in-cards', {
+    userIds: [ana.id],
+  });
+  const tablet = await open(org.admin);
+  await enrol(tablet, 'Line 2');
+  await expect(tablet.getByText('Shared device: Line 2')).toBeVisible();
+  const devices = await olga.api.get('/admin/shared-devices');
+  await olga.api.delete(`/admin/shared-devices/${devices.items[0].id}`);
+
+  await tablet.keyboard.type(`${cards.items[0].url}\n`);
+  await choosePin(tablet, PIN);
+  await expect(tablet.getByText('Make your shift better')).toBeVisible();
+  await expect(tablet.getByText(/no longer|not .*shared/)).toBeVisible();
+  await expect(tablet.getByRole('dialog')).toHaveCount(0);
 });

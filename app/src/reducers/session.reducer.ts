@@ -49,6 +49,8 @@ export const sessionSlice = createSlice({
     /** With the server's reason. */
     deviceRevoked(state, { payload }: PayloadAction<string>) {
       state.deviceToken = null;
+      // The card must not go on to sign in for good, as it would on a person's own phone.
+      state.scannedCard = null;
       state.notice = payload;
     },
     cardScanned(state, { payload }: PayloadAction<string | null>) {

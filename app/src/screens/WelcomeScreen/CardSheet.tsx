@@ -7,11 +7,14 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { toApiError } from '../../helpers/apiError';
 import { showLanguageSoon } from '../../helpers/device/languageChoice';
 import { newId } from '../../helpers/newId';
 import { useDeviceToken } from '../../hooks/useDeviceToken';
 import { useSignedOutFields } from '../../hooks/useSignedOutFields';
+import { useAppDispatch } from '../../hooks/useStore';
 import { useSubmit } from '../../hooks/useSubmit';
+import { deviceRevoked } from '../../reducers/session.reducer';
 import { NewPin } from './NewPin';
 
 type Props = { scanned: string | null; onClose: () => void };
@@ -28,6 +31,7 @@ function CardSteps({
   onSignedIn,
 }: Props & Attempt): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const deviceToken = useDeviceToken();
   const [typed, setTyped] = useState(scanned ?? '');
   const [holder, setHolder] = useState<CardCheck>();
@@ -37,7 +41,13 @@ function CardSteps({
 
   async function signIn(pin?: string) {
     onSend();
-    await cardSignIn({ id, code, pin, deviceToken }).unwrap();
+    await cardSignIn({ id, code, pin, deviceToken })
+      .unwrap()
+      .catch((thrown: unknown) => {
+        const { status, message } = toApiError(thrown);
+        if (deviceToken && status === 401) dispatch(deviceRevoked(message));
+        throw thrown;
+      });
     onSignedIn();
   }
   async function greet() {
