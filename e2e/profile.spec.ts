@@ -29,7 +29,7 @@ test('A member changes their name and what is mailed to them, and signs out', as
     .poll(async () => (await ana.api.get('/me')).notificationSettings)
     .toEqual({ mentioned: false });
 
-  await button(page, 'Sign out').click();
+  await button(page, /^Sign out$/).click();
   await expect(page.getByLabel('Work e-mail')).toBeVisible();
   await expect
     .poll(async () => (await ana.api.send('GET', '/me')).status)
@@ -74,7 +74,7 @@ test('A passkey is added, signs in, and stops working once removed', async ({
   });
   async function signInAgain() {
     await button(page, 'Close').click();
-    await button(page, 'Sign out').click();
+    await button(page, /^Sign out$/).click();
     await button(page, 'Use a passkey').click();
   }
 
