@@ -22,7 +22,7 @@ export const admin = {
       AdminPeople: 'Invitar, asignar roles, desactivar',
       AdminTeams: 'Miembros y supervisores',
       AdminRewards: 'Lo que se puede canjear con puntos',
-      AdminRedemptions: 'Entregar o rechazar pedidos',
+      AdminRedemptions: 'Marcarlos como listos o rechazarlos',
       AdminPointRules: 'Cuánto dan los pasos y los votos',
       AdminOrganization: 'Moneda, costo por hora y límites diarios',
       AdminExports: 'Pedidos, ideas y personas, en CSV',
@@ -75,7 +75,7 @@ export const admin = {
       hints: {
         teams: 'Un equipo comparte un tablero y verifica sus ideas',
         people: 'Dos compañeros deben confirmar cada resultado',
-        rewards: 'Los puntos necesitan algo que canjear',
+        rewards: 'Para que haya en qué gastar los puntos',
       },
     },
     exports: {
@@ -87,7 +87,7 @@ export const admin = {
       },
       hints: {
         orders:
-          'Los pedidos entregados o rechazados en estos días, y los que se hicieron en ellos y siguen pendientes.',
+          'Los pedidos que quedaron listos o se rechazaron en estos días, y los que se hicieron en ellos y siguen pendientes.',
         ideas: 'Las ideas enviadas o terminadas en estos días.',
         people: 'Todas las personas, con las ideas y los puntos de estos días.',
       },
@@ -184,10 +184,10 @@ export const admin = {
       cashValueHint: 'Para la nómina. Aparece al exportar los pedidos.',
       stockHint: 'Déjalo vacío si no hay límite.',
       unlimited: 'Sin límite',
-      left: '{{count, number}} en existencia',
-      retire: 'Retirar',
-      retireNamed: 'Retirar {{name}}',
-      retired: 'Retirado',
+      left: 'Hay {{count, number}}',
+      retire: 'Ya no ofrecer',
+      retireNamed: 'Ya no ofrecer: {{name}}',
+      retired: 'No se ofrece',
       restore: 'Ofrecer de nuevo',
       restoreNamed: 'Ofrecer de nuevo: {{name}}',
     },
@@ -195,7 +195,7 @@ export const admin = {
       status: 'Estado',
       empty: {
         pending: 'No hay pedidos en espera',
-        fulfilled: 'No hay pedidos entregados',
+        fulfilled: 'No hay pedidos listos',
         refused: 'No hay pedidos rechazados',
       },
       emptyHint: 'Un pedido queda pendiente en cuanto alguien canjea puntos.',
@@ -214,14 +214,14 @@ export const admin = {
       },
       confirmers: 'Quién confirmó sus últimas ideas',
       confirmed: '{{count, number}} de {{total, number}}',
-      own: 'Tu propio pedido lo tiene que entregar otro administrador.',
+      own: 'Tu propio pedido lo tiene que marcar como listo otro administrador.',
       actions: {
-        fulfilled: 'Entregar',
+        fulfilled: 'Marcar listo',
         refused: 'Rechazar',
       },
       titles: {
-        fulfilled: '¿Entregar {{reward}}?',
-        refused: '¿Rechazar {{reward}}?',
+        fulfilled: '¿Marcar como listo el pedido de {{reward}}?',
+        refused: '¿Rechazar el pedido de {{reward}}?',
       },
       messages: {
         fulfilled: 'Se avisa a {{name}} que está listo. No se puede deshacer.',
@@ -231,12 +231,12 @@ export const admin = {
       note: 'Nota',
       noteHints: {
         fulfilled:
-          'El código de la tarjeta de regalo, o dónde recogerlo. Solo lo ven esa persona y los administradores.',
+          'El código de la tarjeta de regalo, o dónde recoger el premio. Solo lo ven esa persona y los administradores.',
         refused:
           'Explica por qué. Solo lo ven esa persona y los administradores.',
       },
       settled: {
-        fulfilled: 'Pedido entregado',
+        fulfilled: 'Pedido listo',
         refused: 'Pedido rechazado',
       },
       settledEarlier: {
@@ -316,9 +316,9 @@ export const admin = {
       },
       none: 'No tiene',
       addressGivesAccess:
-        'Quien lea este correo puede entrar como esta persona y gastar sus puntos.',
+        'Quien tenga acceso a este correo puede entrar como esta persona y gastar sus puntos.',
       addressMoves:
-        'Su sesión se cierra. Quien lea el correo nuevo puede entrar como esta persona y gastar sus puntos.',
+        'Su sesión se cierra. Quien tenga acceso al correo nuevo puede entrar como esta persona y gastar sus puntos.',
       ownAddress: 'Tus códigos para entrar llegarán al correo nuevo.',
     },
     addAccount: {

@@ -75,7 +75,7 @@ export const board = {
     topics: {
       new: 'Nuevas desde la última vez',
       stuck: 'Trabadas',
-      due: 'Por vencer',
+      due: 'Para hoy o atrasadas',
       votes: 'Esperan votos',
       wins: 'Logros',
     },
@@ -103,6 +103,6 @@ export const board = {
     finished: 'Reunión terminada',
     shortened: 'El tablero tiene más de lo que cupo en: {{topics}}.',
     nothing: 'No hay nada que tratar',
-    nothingHint: 'No hay nada nuevo, trabado, por vencer ni esperando votos.',
+    nothingHint: 'No hay nada nuevo, trabado, para hoy ni esperando votos.',
   },
 };

@@ -119,7 +119,7 @@ export const common = {
       'Este borrador se descartó en otro dispositivo. Lo que agregaste aquí se guardó como un borrador nuevo.',
     draftGone: 'Este borrador se descartó en otro dispositivo.',
     commentChanged:
-      'En otro dispositivo cambiaste este comentario a “{{text}}”. Si reintentas, este lo reemplaza.',
+      'En otro dispositivo cambiaste este comentario a “{{text}}”. Si tocas Reintentar, se queda el de aquí y se pierde ese.',
     keepsFailing:
       'El servidor sigue fallando con esto. Edítalo o reintenta más tarde.',
     withdrawalRefused: 'Eso no se pudo retirar. {{reason}}',
@@ -131,9 +131,9 @@ export const common = {
     },
     dismiss: 'Cerrar',
     withdrawing_one:
-      'Falta quitar {{count}} cosa que retiraste. Si ya había llegado, tus compañeros pueden verla mientras tanto.',
+      'Retiraste {{count}} cosa y todavía no se ha quitado. Si ya había llegado, tus compañeros pueden verla mientras tanto.',
     withdrawing_other:
-      'Falta quitar {{count}} cosas que retiraste. Si ya habían llegado, tus compañeros pueden verlas mientras tanto.',
+      'Retiraste {{count}} cosas y todavía no se han quitado. Si ya habían llegado, tus compañeros pueden verlas mientras tanto.',
     readingParked: 'Tu lectura no se envió',
     confirmedMeanwhile:
       'Un compañero confirmó el resultado antes de que llegara.',
@@ -161,7 +161,7 @@ export const common = {
     lead: 'Alguien más cambió esto mientras escribías.',
     both: 'Las dos juntas',
     whatStays: 'Qué se queda',
-    apply: 'Guardar elección',
+    apply: 'Guardar así',
     undecided_one: 'Elige qué se queda.',
     undecided_other: 'Elige en cada uno de los {{count}} campos.',
     gone: 'Esto ya no está.',

@@ -42,7 +42,7 @@ export const feed = {
     untitled: 'Idea sin título',
     draftStatus: {
       local: 'En este dispositivo',
-      waiting: 'Por guardar',
+      waiting: 'Por subir',
       submitting: 'Por enviar',
       sent: 'Guardado',
       attention: 'Necesita atención',

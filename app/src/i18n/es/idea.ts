@@ -38,7 +38,7 @@ export const idea = {
     updated: 'Esta idea cambió, vuelve a cargarla',
     reload: 'Actualizar',
     reloaded: 'Esta es la última versión. Lo que escribiste sigue aquí.',
-    editStep: 'Editar {{step}}',
+    editStep: 'Editar el paso {{step}}',
     discardEdits: 'Descartar cambios',
     clearsVotes_one:
       'Si guardas otra prueba u otro resultado, se borra la confirmación y tus compañeros votan de nuevo.',
@@ -60,7 +60,7 @@ export const idea = {
     plus: '+{{count, number}}',
     won_one: '+{{count, number}} punto para ti',
     won_other: '+{{count, number}} puntos para ti',
-    reached: 'Sigue {{step}}',
+    reached: 'Siguiente paso: {{step}}',
     finished: '¡Lo lograste!',
     printStory: 'Imprimir la historia',
     archive: 'Archivar esta idea',
@@ -106,11 +106,11 @@ export const idea = {
       },
       experiment: {
         purpose:
-          'Prueba el cambio en pequeño. Cuenta qué hiciste, cuándo y qué pasó.',
+          'Haz una prueba pequeña del cambio. Cuenta qué hiciste, cuándo y qué pasó.',
         example:
           'Colgamos un portacinta en la mesa 2 por una semana. Nadie fue al estante.',
         awaited:
-          'El cambio se está probando en pequeño. La prueba aparecerá aquí cuando la anoten.',
+          'Se está haciendo una prueba pequeña del cambio. Aparecerá aquí cuando la anoten.',
       },
       verify: {
         purpose:
@@ -128,11 +128,11 @@ export const idea = {
           'Los compañeros confirmaron que funciona. Sigue la lista de otros lugares donde ayudaría.',
       },
       review: {
-        purpose: 'Mira atrás: ¿qué aprendiste y cuánto valió?',
+        purpose: '¿Qué aprendiste y qué se ganó con el cambio?',
         example:
           'Preguntar primero al turno de noche. Sabían cuál era el mejor lugar para el portacinta.',
         awaited:
-          'Es el último paso. Lo aprendido y lo que valió el cambio aparecerán aquí cuando los anoten.',
+          'Es el último paso. Lo aprendido y lo que se ganó con el cambio aparecerán aquí cuando los anoten.',
       },
     },
     today: 'Hoy',
@@ -141,10 +141,10 @@ export const idea = {
     hoursHint: 'La suma del tiempo de todos en esta idea.',
     savingsHint: 'Basta con una cifra aproximada.',
     suggestion: 'Tu medición indica {{amount}} al año.',
-    suggestionBasis_day: 'Eso cuenta {{periods}} días de trabajo.',
-    suggestionBasis_week: 'Eso cuenta {{periods}} semanas de trabajo.',
-    suggestionBasis_month: 'Eso cuenta {{periods}} meses.',
-    suggestionBasis_year: 'Eso cuenta un año.',
+    suggestionBasis_day: 'Se calcula con {{periods}} días de trabajo.',
+    suggestionBasis_week: 'Se calcula con {{periods}} semanas de trabajo.',
+    suggestionBasis_month: 'Se calcula con {{periods}} meses.',
+    suggestionBasis_year: 'Se calcula con un año.',
     useSuggestion: 'Usar esta cifra',
     rating: '{{value}} de 5: {{anchor}}',
     ratingHint: '1 es “{{low}}”, 5 es “{{high}}”.',
@@ -288,7 +288,7 @@ export const idea = {
     result_sent: '{{actor}} pidió verificar el resultado',
     asked: '{{actor}} hizo una pregunta',
     answered: '{{actor}} respondió una pregunta',
-    concern_raised: '{{actor}} abrió una alerta de seguridad',
+    concern_raised: '{{actor}} envió una alerta de seguridad',
     concern_closed: '{{actor}} cerró una alerta de seguridad',
     held: '{{actor}} vio que sigue funcionando',
     slipped: '{{actor}} vio que dejó de funcionar',
@@ -319,10 +319,10 @@ export const idea = {
     dayCount_other: '{{count, number}} días',
     peopleCount_one: '{{count, number}} persona',
     peopleCount_other: '{{count, number}} personas',
-    concern_one: 'No copiar: {{name}} abrió una alerta de seguridad',
+    concern_one: 'No copiar: {{name}} envió una alerta de seguridad',
     concern_other:
       'No copiar: hay {{count}} alertas de seguridad abiertas, una de {{name}}',
-    concernWithoutText: 'Se rechazó porque no es segura.',
+    concernWithoutText: 'Se rechazó porque es peligrosa.',
     held: 'Seguía funcionando el {{date}}',
     slipped: '{{name}} vio el {{date}} que había dejado de funcionar',
     scanToRead: 'Escanea para leer más',
@@ -330,6 +330,6 @@ export const idea = {
     archivedDone:
       '{{name}} la archivó después de terminada. Su historia se podrá imprimir de nuevo si la restauran.',
     archivedEarly:
-      '{{name}} la archivó antes de terminarla, así que no tiene historia.',
+      '{{name}} la archivó antes de que se terminara, así que no tiene historia.',
   },
 };

@@ -34,16 +34,16 @@ export const peers = {
     sentBack: '{{name}} la devolvió',
     oldResult:
       'Este sigue siendo el resultado del intento que se devolvió. Cámbialo por lo que encontraste esta vez.',
-    noReason: 'No se dio un motivo. Pregunta en los comentarios.',
+    noReason: 'No se dio un motivo. Pregunta en el Chat.',
     attempts: 'Intentos anteriores',
     attempt: 'Intento {{number}}',
     outcome_rejected: 'Rechazado: {{when}}',
     outcome_changed: 'Cambió después de una confirmación, {{when}}',
     countedEarlier: {
       confirm:
-        'Tu primer intento sí llegó, como Confirmar. Un voto no se puede cambiar.',
+        'Tu voto ya había llegado como “Confirmar”. Un voto no se puede cambiar.',
       reject:
-        'Tu primer intento sí llegó, como Rechazar. Un voto no se puede cambiar.',
+        'Tu voto ya había llegado como “Rechazar”. Un voto no se puede cambiar.',
     },
     addAsComment: 'Agregar como comentario',
     basisTitle: '¿Cómo sabes que funciona?',
@@ -76,13 +76,14 @@ export const peers = {
       'La prueba fue muy corta.',
       'Causa otro problema.',
     ],
-    unsafe: 'No es seguro.',
+    // "No es seguro" also means "it is not certain", which a verifier in doubt would choose.
+    unsafe: 'Es peligroso.',
     unsafeTooLate:
-      'Tu rechazo llegó tarde y no contó, pero tu alerta de seguridad sí se abrió.',
+      'Tu rechazo llegó tarde y no contó, pero tu alerta de seguridad sí se envió.',
     unsafeNotRaised:
-      'Tu alerta de seguridad no se abrió. Entra a la idea y ábrela ahí.',
+      'Tu alerta de seguridad no se envió. Abre la idea y toca “Avisar de un peligro”.',
     unsafeRaises:
-      'Esto también abre una alerta de seguridad. Se avisa de inmediato al equipo y a sus supervisores.',
+      'Esto también envía una alerta de seguridad. Se avisa de inmediato al equipo y a sus supervisores.',
   },
   queue: {
     position_one: '{{count}} idea espera tu voto',
@@ -120,21 +121,21 @@ export const peers = {
   concerns: {
     title_one: 'Alerta de seguridad',
     title_other: '{{count}} alertas de seguridad',
-    raise: 'Abrir alerta de seguridad',
+    raise: 'Avisar de un peligro',
     raiseMessage:
       'Se avisa de inmediato a quienes participan en esta idea y a los supervisores del equipo. Si alguien está en peligro ahora, detén el trabajo y avisa en persona a un supervisor.',
     field: '¿Qué podría salir mal?',
-    raiseAction: 'Abrir alerta',
+    raiseAction: 'Enviar alerta',
     offline: 'Para esto hace falta conexión. Avisa en persona a un supervisor.',
-    raised: 'Alerta de seguridad abierta',
+    raised: 'Alerta de seguridad enviada',
     by: '{{name}}, {{when}}',
-    ofReject: 'Se rechazó porque no es segura.',
+    ofReject: 'Se rechazó porque es peligrosa.',
     meaning:
-      'La idea no se puede copiar hasta que quien abrió la alerta, o un supervisor, la cierre.',
+      'La idea no se puede copiar hasta que quien envió la alerta, o un supervisor, la cierre.',
     close: 'Cerrar con una nota',
-    closeName: 'Cerrar con una nota la alerta que abrió {{name}}',
+    closeName: 'Cerrar con una nota la alerta que envió {{name}}',
     closeTitle: '¿Cerrar esta alerta de seguridad?',
-    noteField: '¿Por qué ya es seguro?',
+    noteField: '¿Por qué ya no hay peligro?',
     closeAction: 'Cerrar alerta',
     closed: 'Alerta de seguridad cerrada',
     ofSourceTitle: 'Alerta de seguridad en la idea original',
@@ -166,8 +167,8 @@ export const peers = {
     send: 'Enviar',
     thanks: 'Gracias por revisar',
     countedEarlier: {
-      held: 'Tu primer intento sí llegó, como “Sí funciona”.',
-      slipped: 'Tu primer intento sí llegó, como “Ya no funciona”.',
+      held: 'Tu respuesta ya había llegado como “Sí funciona”.',
+      slipped: 'Tu respuesta ya había llegado como “Ya no funciona”.',
     },
     found: {
       held: 'Vio que sigue funcionando, {{when}}',

@@ -23,11 +23,11 @@ export const profile = {
       nudged: 'Alguien me recuerda que vote',
       rejected: 'Mi idea vuelve a Probar',
       stalled: 'Mi idea está detenida',
-      order_fulfilled: 'Entregan mi pedido',
+      order_fulfilled: 'Mi pedido está listo',
       order_refused: 'Rechazan mi pedido',
       order_placed: 'Alguien pide un premio',
       asked: 'Un verificador pregunta por mi idea',
-      concern_raised: 'Alguien abre una alerta de seguridad',
+      concern_raised: 'Alguien envía una alerta de seguridad',
       check_wanted: 'Me piden revisar si una mejora sigue funcionando',
       slipped: 'Mi mejora deja de funcionar',
       reported: 'Alguien reporta una imagen o un comentario',
@@ -42,9 +42,9 @@ export const profile = {
     removePhotoTitle: '¿Quitar tu foto?',
     removePhotoHint: 'Tus compañeros verán tus iniciales en su lugar.',
     withdrawing_one:
-      'Falta quitar {{count}} cosa que retiraste. Tus compañeros podrían verla hasta que vuelvas a entrar aquí.',
+      'Retiraste {{count}} cosa y todavía no se ha quitado. Tus compañeros podrían seguir viéndola mientras no vuelvas a entrar aquí.',
     withdrawing_other:
-      'Falta quitar {{count}} cosas que retiraste. Tus compañeros podrían verlas hasta que vuelvas a entrar aquí.',
+      'Retiraste {{count}} cosas y todavía no se han quitado. Tus compañeros podrían seguir viéndolas mientras no vuelvas a entrar aquí.',
     signingIn: 'Acceso',
     limited:
       'Esta sesión empezó con un PIN o una tarjeta, así que tiene menos permisos que tu rol. Para tenerlos todos, entra en tu propio dispositivo con un código por correo. Un supervisor también puede usar ahí una tarjeta nueva.',
@@ -89,7 +89,7 @@ export const profile = {
     hint: 'Muestra un código QR para escanearlo',
     lead: 'Quien escanee el código entra como tú, así que no dejes que nadie más lo vea.',
     show: 'Mostrar el código',
-    scan: 'Escanéalo con la cámara de tu teléfono, o toca “{{button}}” en el teléfono y escribe el código. Sirve una sola vez, por dos minutos.',
+    scan: 'Escanéalo con la cámara de tu teléfono, o toca “{{button}}” en el teléfono y escribe el código. Sirve una sola vez y vence en dos minutos.',
     qr: 'Código QR para entrar en tu teléfono',
   },
   everywhere: {

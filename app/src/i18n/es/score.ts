@@ -13,8 +13,8 @@ export const score = {
       verified_peer: 'Voto en {{step}}',
       completed: 'Bono por terminar la idea',
       redemption: 'Canje',
-      refund: 'Devolución',
-      adjustment: 'Ajuste de {{name}}',
+      refund: 'Puntos devueltos',
+      adjustment: 'Ajuste hecho por {{name}}',
     },
     noHistory: 'Todavía no tienes puntos',
     noHistoryHint:
@@ -28,15 +28,15 @@ export const score = {
       gift_card: 'Tarjeta de regalo',
       benefit: 'Beneficio',
     },
-    stockLeft: '{{count, number}} en existencia',
+    stockLeft: 'Hay {{count, number}}',
     redeem: 'Canjear',
     redeemReward: 'Canjear {{name}}',
     confirmTitle: '¿Canjear {{name}}?',
     cost: 'Costo',
-    balanceAfter: 'Saldo después',
+    balanceAfter: 'Saldo que te queda',
     statuses: {
       pending: 'Pendiente',
-      fulfilled: 'Entregado',
+      fulfilled: 'Listo',
       refused: 'Rechazado',
     },
     statusHints: {
@@ -51,7 +51,7 @@ export const score = {
     orderAnother: 'Pedir otro',
     orderedOnce: {
       pending: 'De estos intentos tienes un solo pedido.',
-      fulfilled: 'Tu pedido anterior fue entregado. No se pidió nada más.',
+      fulfilled: 'Tu pedido anterior ya está listo. No se pidió nada más.',
       refused: 'Tu pedido anterior fue rechazado. No se pidió nada más.',
     },
     dearer_one: 'El costo subió a {{count}} punto.',
@@ -104,9 +104,9 @@ export const score = {
     pageScope: '{{team}} · {{count}} días hasta el {{date}}',
     pageHeld: 'Ahorro que se mantiene',
     moreTeams_one:
-      'Falta {{count}} equipo más pequeño. Elígelo para imprimir su propia hoja.',
+      'No cupo {{count}} equipo más pequeño. Elígelo para imprimir su propia hoja.',
     moreTeams_other:
-      'Faltan {{count}} equipos más pequeños. Elige uno para imprimir su propia hoja.',
+      'No cupieron {{count}} equipos más pequeños. Elige uno para imprimir su propia hoja.',
     trend: 'Tendencia',
     measures: {
       completedCount: 'Ideas terminadas',

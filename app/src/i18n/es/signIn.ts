@@ -70,7 +70,7 @@ export const signIn = {
     named: 'Dispositivo compartido: {{name}}, {{organizationName}}',
     unnamed: 'Dispositivo compartido',
     number: 'Número de empleado o correo',
-    numberHint: 'Escríbelo o escanea tu credencial.',
+    numberHint: 'Escríbelo o escanea tu gafete.',
     pinOf: 'Escribe el PIN de {{employeeNumber}}',
     noPin:
       '¿No tienes PIN o lo olvidaste? Crea uno en Perfil desde tu teléfono, o pide una tarjeta a un administrador.',

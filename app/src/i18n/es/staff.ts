@@ -89,12 +89,12 @@ export const staff = {
     },
   },
   cards: {
-    lead: 'Con una tarjeta se puede entrar sin correo. Sirve una sola vez, dentro de 14 días.',
+    lead: 'Con una tarjeta se puede entrar sin correo. Sirve una sola vez y vence en 14 días.',
     team: 'Equipo',
     everyone: 'Todos los de la lista',
     notSignedIn: 'No ha entrado',
     signedIn: 'Ya entró',
-    hasCard: 'Tiene tarjeta hasta el {{day}}',
+    hasCard: 'Su tarjeta vence el {{day}}',
     nobody: 'No hay a quién hacerle una tarjeta',
     nobodyHint:
       'Solo las personas activas pueden tener una. Agrégalas en Personas.',
@@ -116,7 +116,7 @@ export const staff = {
     paper: {
       qr: 'Código QR de {{name}}',
       how: 'Escanea con tu teléfono. O abre {{site}}, toca “{{button}}” y escribe:',
-      terms: 'Sirve una vez, hasta el {{date}}. No se la prestes a nadie.',
+      terms: 'Sirve una vez y vence el {{date}}. No se la prestes a nadie.',
     },
   },
   devices: {

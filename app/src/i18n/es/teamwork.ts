@@ -2,7 +2,7 @@ export const teamwork = {
   people: {
     title: 'Personas',
     author: 'Autor',
-    collaborator: 'Colaborador',
+    collaborator: 'Participante',
     deactivated: 'Cuenta desactivada',
     you: '{{name}} (tú)',
     invite: 'Invitar',
@@ -40,7 +40,7 @@ export const teamwork = {
     helpWanted: 'Se busca ayuda',
     helpWantedHint: 'Aparece en Inicio, para que los compañeros pidan unirse.',
     wantsHelp: 'Les vendría bien una mano.',
-    declineTitle: '¿Rechazar a {{name}}?',
+    declineTitle: '¿Rechazar la solicitud de {{name}}?',
     neverSignedIn: 'Todavía no ha entrado',
     makeRoom: 'Esta idea está llena. Para aceptar, primero quita a alguien.',
     authorMakesRoom:
@@ -96,7 +96,7 @@ export const teamwork = {
   },
   tasks: {
     title: 'Tareas',
-    progress: '{{done}} de {{total}} terminadas',
+    progress: 'Terminadas: {{done}} de {{total}}',
     empty: 'Reparte los trabajos pequeños. Las tareas nunca frenan un paso.',
     add: 'Agregar tarea',
     newTitle: 'Nueva tarea',
@@ -126,7 +126,7 @@ export const teamwork = {
     waitingOn: 'Esperando a {{name}}',
     askedOf: 'Pedida a {{team}}',
     notTaken: 'Nadie la ha tomado',
-    forTeam: '{{name}}, por {{team}}',
+    forTeam: '{{name}}, de {{team}}',
     taken: 'Ya la tomó',
     askedBy: 'La pidió {{name}}',
     declinedBy: 'La rechazó {{name}}',
@@ -147,7 +147,7 @@ export const teamwork = {
     declineTitle: '¿Rechazar esta tarea?',
     declineHint: 'Vuelve a quienes participan en la idea, y se les avisa.',
     declineForTeam:
-      'La rechazas por todo {{team}}. Vuelve a quienes participan en la idea, y se les avisa.',
+      'La rechazas a nombre de todo el equipo {{team}}. Vuelve a quienes participan en la idea, y se les avisa.',
     declineReason: 'Por qué, o quién podría ayudar',
     openIdea: 'Abrir la idea',
     moreToCome:

@@ -69,11 +69,12 @@ export const adminLog: typeof english = {
 
   'log.rewardAdded': (values) => `Agregó el premio ${reward(values)}`,
   'log.rewardEdited': (values) => `Editó el premio ${reward(values)}`,
-  'log.rewardRetired': (values) => `Retiró el premio ${reward(values)}`,
+  'log.rewardRetired': (values) =>
+    `Dejó de ofrecer el premio ${reward(values)}`,
   'log.rewardBroughtBack': (values) =>
     `Volvió a ofrecer el premio ${reward(values)}`,
   'log.orderFulfilled': (order) =>
-    `Entregó el pedido de “${order.reward}” de ${order.buyer}`,
+    `Marcó como listo el pedido de “${order.reward}” de ${order.buyer}`,
   'log.orderRefused': (order) =>
     `Rechazó el pedido de “${order.reward}” de ${order.buyer}`,
 };

@@ -6,7 +6,7 @@ import type {
 
 const COLUMNS: Record<ExportColumn, string> = {
   id: 'ID',
-  orderedAt: 'Pedido',
+  orderedAt: 'Fecha del pedido',
   settledAt: 'Resuelto',
   status: 'Estado',
   employeeNumber: 'Número de empleado',
@@ -21,7 +21,7 @@ const COLUMNS: Record<ExportColumn, string> = {
   step: 'Paso',
   team: 'Equipo',
   author: 'Autor',
-  collaborators: 'Colaboradores',
+  collaborators: 'Participantes',
   submittedAt: 'Enviada',
   completedAt: 'Terminada',
   problem: 'Problema',
@@ -59,7 +59,7 @@ const VALUES: Record<ExportValue, string> = {
   done: 'terminada',
   archived: 'archivada',
   pending: 'pendiente',
-  fulfilled: 'entregado',
+  fulfilled: 'listo',
   refused: 'rechazado',
   held: 'sigue funcionando',
   slipped: 'dejó de funcionar',

@@ -13,14 +13,14 @@ const HEADLINES: Record<MailedKind, (who: string, title: string) => string> = {
   stalled: (_, title) => `${title} lleva un tiempo sin avanzar`,
   asked: (who, title) => `${who} tiene una pregunta sobre ${title}`,
   concern_raised: (who, title) =>
-    `${who} abrió una alerta de seguridad en ${title}`,
+    `${who} envió una alerta de seguridad sobre ${title}`,
   check_wanted: (_, title) => `¿Sigue funcionando ${title}?`,
   slipped: (who, title) => `${who} vio que ${title} dejó de funcionar`,
   reported: (who, title) => `${who} reportó algo en ${title}`,
   order_placed: (who, title) => `${who} pidió ${title}`,
   card_made: (who) =>
     `${who} te hizo una tarjeta de acceso, y con eso se cerraron todas tus sesiones`,
-  order_fulfilled: (_, title) => `Tu pedido de ${title} fue entregado`,
+  order_fulfilled: (_, title) => `Tu pedido de ${title} está listo`,
   order_refused: (_, title) =>
     `Tu pedido de ${title} fue rechazado y recuperaste tus puntos`,
 };

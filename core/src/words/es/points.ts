@@ -4,7 +4,7 @@ import { count, grouped } from './format.ts';
 export const points: typeof english = {
   'id_taken.order': 'Otro pedido ya tiene este id',
   'forbidden.fulfilOwnOrder':
-    'Tu propio pedido lo tiene que entregar otro administrador',
+    'Tu propio pedido lo tiene que marcar como listo otro administrador',
   'forbidden.correctOwnSavings':
     'El ahorro de tu propia idea lo tiene que corregir otro administrador',
   'forbidden.adjustOwnBalance':
@@ -20,5 +20,5 @@ export const points: typeof english = {
   cost_changed: ({ cost }) =>
     `Este premio ahora cuesta ${count(cost, 'punto')}`,
   already_settled: ({ status }) =>
-    `Este pedido ya fue ${status === 'fulfilled' ? 'entregado' : 'rechazado'}`,
+    `Este pedido ya ${status === 'fulfilled' ? 'está listo' : 'fue rechazado'}`,
 };

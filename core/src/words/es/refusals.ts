@@ -2,8 +2,8 @@ import type { refusals as english } from '../en/refusals.ts';
 import { count, grouped, wait } from './format.ts';
 
 const IDEA_ACTIONS = {
-  edit: 'editar esta idea',
-  advance: 'avanzar esta idea',
+  edit: 'editarla',
+  advance: 'avanzarla',
   addPeople: 'agregar personas',
   declineRequest: 'rechazar una solicitud para unirse',
   nudge: 'mandar un recordatorio a un verificador',
@@ -104,7 +104,7 @@ export const refusals: typeof english = {
 
   // Ideas
   'forbidden.notOnIdea': ({ action }) =>
-    `Solo el autor y los colaboradores pueden ${IDEA_ACTIONS[action]}`,
+    `Solo quienes participan en la idea pueden ${IDEA_ACTIONS[action]}`,
   'archived.idea': 'Esta idea está archivada y no se puede cambiar',
   'draft.archive': 'Un borrador se descarta, no se archiva',
   'forbidden.archive':
@@ -118,7 +118,8 @@ export const refusals: typeof english = {
   'id_taken.vote': 'Otro voto ya tiene este id',
   'done.changePeople':
     'Esta idea está terminada, así que sus participantes no pueden cambiar',
-  'forbidden.removeCollaborator': 'Solo el autor puede quitar a un colaborador',
+  'forbidden.removeCollaborator':
+    'Solo el autor puede quitar a un participante',
   'author.leave': 'El autor no puede dejar la idea. Puedes archivarla.',
   'id_taken.idea': 'Otra idea ya tiene este id',
   not_verified:
