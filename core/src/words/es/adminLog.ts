@@ -69,8 +69,7 @@ export const adminLog: typeof english = {
 
   'log.rewardAdded': (values) => `Agregó el premio ${reward(values)}`,
   'log.rewardEdited': (values) => `Editó el premio ${reward(values)}`,
-  'log.rewardRetired': (values) =>
-    `Dejó de ofrecer el premio ${reward(values)}`,
+  'log.rewardRetired': (values) => `Ocultó el premio ${reward(values)}`,
   'log.rewardBroughtBack': (values) =>
     `Volvió a ofrecer el premio ${reward(values)}`,
   'log.orderFulfilled': (order) =>
