@@ -26,10 +26,12 @@ const COMMA_CURRENCY =
 /** And here the comma does. A bare $ or € is written both ways. */
 const POINT_CURRENCY = /^(us\$|[£¥₹₩₱円元원]|usd|mxn|gbp|jpy|cny|inr|krw)$/;
 const CURRENCY_WORD =
-  /^([a-z]{0,3}[$€£¥₹₩₪₱₦฿]|円|元|원|ft|fr|rs|rm|s\/|euros?|pesos?|dollars?|d[oó]lar(es)?)$/;
+  /^([a-z]{0,3}[$€£¥₹₩₪₱₦฿₡]|円|元|원|ft|fr|rs|rm|lps|[sb]\/|euros?|pesos?|dollars?|d[oó]lar(es)?|quetzal(es)?|lempiras?|c[oó]rdobas?|col[oó]n(es)?)$/;
+/** Quetzales and lempiras, in front only: "5 L" is five lakh. */
+const LETTER_SIGN = /^[ql]\.?$/;
 /** What stands before and after the number. A sign may come before the currency or after it. */
 const PARTS =
-  /^([+-]?)((?:kr|fr|rs|rp)\.|[^\d.,+-]+)?([+-]?)([\d.,]*?)([^\d.,+-]+\.?)?$/;
+  /^([+-]?)((?:kr|fr|rs|rp|lps|[ql]|[sb]\/)\.|[^\d.,+-]+)?([+-]?)([\d.,]*?)([^\d.,+-]+\.?)?$/;
 
 function isMoneySign(sign: string): boolean {
   return (
@@ -85,7 +87,7 @@ export function parseAmount(
     digits = '',
     after = '',
   ] = PARTS.exec(written) ?? [];
-  const signs = [before, after]
+  const signs = [before.replace(LETTER_SIGN, ''), after]
     .filter(Boolean)
     .map((sign) => sign.replace(/\.$/, ''));
   if (!signs.every(isMoneySign) || (outerSign && innerSign)) return malformed();
