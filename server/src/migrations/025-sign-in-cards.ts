@@ -55,5 +55,15 @@ update users set "provedEmail" = email where "firstSignedInAt" is not null;
 
 alter table passkeys add "maxRole" text not null default 'admin';
 
+-- Whoever read the earlier mailbox may be someone else, and may have made any of these.
+create function forget_credentials() returns trigger language plpgsql as $$ begin
+  delete from passkeys where "orgId" = new."orgId" and "userId" = new.id;
+  delete from pins where "orgId" = new."orgId" and "userId" = new.id;
+  delete from sign_in_cards where "orgId" = new."orgId" and "userId" = new.id;
+  return null;
+end $$;
+create trigger address_replaced after update of email on users for each row
+  when (old."provedEmail" = old.email and new.email is distinct from old.email) execute function forget_credentials();
+
 ${fence('shared_devices', 'sign_in_cards', 'pins', 'pin_tries')}
 `;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { catalogOf } from '@frontline/core/catalog';
 import { expect, test } from 'vitest';
+import { createAuthenticator } from '../../../../test/authenticator.ts';
 import { PATIENTLY } from '../../../../test/events.ts';
 import { ideaAt } from '../../../../test/ideas.ts';
 import { mailsTo } from '../../../../test/mail.ts';
@@ -83,6 +84,32 @@ test('an admin who borrows an account by its address cannot hide it from its own
   expect((await server.clientFor(token).get('/inbox')).items).toContainEqual(
     expect.objectContaining({ kind: 'address_changed', read: false }),
   );
+});
+
+test('whoever had the earlier address keeps no passkey, PIN or code', async () => {
+  const { org, admin, at } = await rosterPlant(server);
+  const bo = await org.addPerson('Bo');
+  const device = createAuthenticator(server.services.config.publicUrl);
+  await bo.post(
+    '/me/passkeys',
+    device.create(await bo.post('/me/passkeys/options')),
+  );
+  await bo.put('/me/pin', { pin: '483917' });
+  const { code } = await bo.post('/me/phone-link');
+  await admin.patch(`/admin/people/${bo.id}`, {
+    email: at('bo.park'),
+    movesSignIn: true,
+  });
+
+  const { token } = await signInByAddress(server.services, at('bo.park'));
+  const owner = server.clientFor(token);
+  expect([
+    (await owner.get('/me/passkeys')).items,
+    (await owner.get('/me/access')).hasPin,
+  ]).toEqual([[], false]);
+  expect(
+    (await server.stranger.request('POST', '/auth/card', { code })).status,
+  ).toBe(422);
 });
 
 test("an invitation is in the inviter's language", async () => {
