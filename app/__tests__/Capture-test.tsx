@@ -181,9 +181,14 @@ test('offers to keep a part of a 63 s clip from the library', async () => {
   await press('Start a second later');
   await screen.findByText('0:02 to 1:01 of 1:03 is kept.');
   await press('Use this part');
-  await screen.findByRole('button', { name: 'Video 1 of 1' });
+  // The server converts the part, at the lowest priority.
+  await screen.findByRole(
+    'button',
+    { name: 'Video 1 of 1' },
+    { timeout: 150_000 },
+  );
   expect((await media())[0].durationSeconds).toBeCloseTo(59, 0);
-});
+}, 180_000);
 
 test('records a voice note with one button, once the microphone is allowed', async () => {
   answer(requestRecordingPermissionsAsync, false);

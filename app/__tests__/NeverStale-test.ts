@@ -445,18 +445,23 @@ async function operate({ domain, orgId, cleo }: Plant) {
   });
 }
 
-// One test, because the end of a test cuts the streams, and reconnecting refreshes everything.
-test('after each write route, an open app equals a fresh one', async () => {
-  // Several plants, since one admin would pass the limit on requests a minute.
-  for (const parts of [
-    [talk, workOnIdeas],
-    [goAndSee, workWithoutMail],
-    [administer, operate, comeAndGo],
-  ]) {
+// Several plants, since one admin would pass the limit on requests a minute. Each is one test,
+// because the end of a test cuts the streams, and reconnecting refreshes everything.
+test.each([
+  ['talk and ideas', [talk, workOnIdeas]],
+  ['peer review and help', [goAndSee]],
+  ['cards and the roster', [workWithoutMail]],
+  ['administration', [administer, operate, comeAndGo]],
+])(
+  'after each write of %s, an open app equals a fresh one',
+  async (_, parts) => {
     const plant = await openPlant();
     for (const part of parts) await part(plant);
-  }
+  },
+  300_000,
+);
 
+test('those are all the write routes', async () => {
   const { paths } = await stranger.api.get('/openapi.json');
   const writeRoutes = Object.entries<object>(paths).flatMap(([path, methods]) =>
     Object.keys(methods)
@@ -468,7 +473,7 @@ test('after each write route, an open app equals a fresh one', async () => {
     (route) => !tried.has(route) && !/\/(checks|uploads)\b/.test(route),
   );
   expect(untried).toEqual([]);
-}, 300_000);
+});
 
 test("a colleague's new name is fetched only where it shows", async () => {
   const org = await newOrganization();

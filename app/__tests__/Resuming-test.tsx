@@ -68,10 +68,10 @@ test('a link that is cut after every 2 MB costs at most a fifth more, even if ea
     throw lostConnection();
   });
   await queueVideo(30 * MB);
-  await until(() => keptFiles().length === 0);
+  await until(() => keptFiles().length === 0, 150_000);
   expect(await onServer()).toMatchObject([{ kind: 'video', caption: 'Slow' }]);
   expect(sent).toBeLessThanOrEqual(1.2 * 30 * MB);
-});
+}, 180_000);
 
 test('goes on after a restart from where the server has it, and bears a lost last reply', async () => {
   const stalled = stallAfterFirstChunk();

@@ -17,8 +17,11 @@ const TIMEOUT_MS = 20_000;
 const POLL_MS = 10;
 
 /** Waits until `condition` is `true`. To wait for an `expect`, use Testing Library's `waitFor`. */
-export async function until(condition: () => boolean | Promise<boolean>) {
-  const deadline = Date.now() + TIMEOUT_MS;
+export async function until(
+  condition: () => boolean | Promise<boolean>,
+  timeoutMs = TIMEOUT_MS,
+) {
+  const deadline = Date.now() + timeoutMs;
   while ((await condition()) !== true) {
     if (Date.now() > deadline) throw new Error(`Never true: ${condition}`);
     await new Promise((resolve) => setTimeout(resolve, POLL_MS));

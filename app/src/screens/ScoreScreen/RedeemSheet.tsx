@@ -116,7 +116,10 @@ export function RedeemSheet({
         {line(t('score.cost'), reward.cost)}
         {line(
           t('score.balanceAfter'),
-          isLoading ? balanceAtPress : balanceAfter,
+          // Its order may be seen before its debit.
+          isLoading || (placed && placed.id !== idAtOpening)
+            ? balanceAtPress
+            : balanceAfter,
         )}
       </Panel>
     </ConfirmSheet>

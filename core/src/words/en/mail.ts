@@ -67,7 +67,7 @@ export const mail = {
     settingsUrl: string;
   }) =>
     [
-      `${values.subject}.`,
+      values.subject.endsWith('?') ? values.subject : `${values.subject}.`,
       values.quote,
       `Open it in Frontline Ideas:\n${values.url}`,
       `Choose which mail you get:\n${values.settingsUrl}`,
