@@ -71,7 +71,7 @@ export function BlankHeader(): ReactElement {
 const styles = StyleSheet.create({
   band: { backgroundColor: colors.indigo },
   row: {
-    minHeight: 60,
+    minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.xs,

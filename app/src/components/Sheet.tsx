@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '../theme';
+import { colors, radii, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { BesideKeyboard, ShrinkingScroll } from './keyboard';
+import { FullScreenBand } from './media/fullScreenBand';
 import { Overlay } from './Overlay';
 import { Rise } from './Rise';
 import { Text } from './Text';
@@ -35,6 +36,10 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  // On a shared device, the name of whoever is signed in stays in view above a sheet.
+  const headroom = use(FullScreenBand)
+    ? sizes.header + sizes.touch
+    : spacing.xl;
   useCloseOnLeave(visible ? onClose : undefined);
   if (!visible) return null;
 
@@ -45,7 +50,7 @@ export function Sheet({
           styles.scrim,
           wide && styles.centered,
           {
-            paddingTop: insets.top + spacing.xl,
+            paddingTop: insets.top + headroom,
             paddingLeft: insets.left,
             paddingRight: insets.right,
           },

@@ -16,6 +16,7 @@ export const sizes = {
   /** The smallest side of anything that is pressed. */
   touch: 48,
   floating: 56,
+  header: 60,
   /** Kept clear of the keyboard below a focused field, for its message and its button. */
   belowField: 120,
   /** The widest that content grows. */

@@ -71,6 +71,8 @@ export const colleagueSchema = personSchema.extend({
   hasSignedIn: z.boolean(),
   /** Given only where another active colleague has the same name. */
   email: z.string().nullable(),
+  /** Given only for such a namesake who has no address. */
+  employeeNumber: z.string().nullable(),
 });
 export type Colleague = z.infer<typeof colleagueSchema>;
 

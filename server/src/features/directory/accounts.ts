@@ -8,7 +8,7 @@ import {
   type Page,
   type PeopleQuery,
 } from '@frontline/core';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import * as z from 'zod';
 import {
   PAGE_SIZE,
@@ -183,9 +183,11 @@ export async function listAccounts(
   );
 }
 
-const addressOfNamesake = sql<string | null>`case when exists (
+const ofNamesake = (
+  value: RawBuilder<unknown>,
+): RawBuilder<string | null> => sql`case when exists (
   select from users other where other."orgId" = users."orgId" and other."searchName" = users."searchName"
-    and other.id <> users.id and other.active) then email end`.as('email');
+    and other.id <> users.id and other.active) then ${value} end`;
 
 const colleagueCursorSchema = z.tuple([z.literal([0, 1, 2]), idSchema]);
 
@@ -207,7 +209,13 @@ export async function listColleagues(
     const start = rank === firstRank ? afterId : undefined;
     const rows = await selectByName(scope, q, namesColleague, start)
       .select(['id', 'displayName', 'avatarKey', teamsOfUser])
-      .select([hasSignedIn, addressOfNamesake])
+      .select([
+        hasSignedIn,
+        ofNamesake(sql`email`).as('email'),
+        ofNamesake(sql`case when email is null then "employeeNumber" end`).as(
+          'employeeNumber',
+        ),
+      ])
       .where(sql<boolean>`active and ${isOfRank}`)
       .execute();
     for (const { avatarKey, teams, ...person } of rows)

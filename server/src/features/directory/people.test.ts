@@ -50,3 +50,21 @@ test('namesakes show their addresses, and whoever has never signed in comes last
     namesakes.map(({ email }) => email),
   );
 });
+
+test('namesakes without an address show their numbers, and nobody else does', async () => {
+  const org = await server.newOrganization();
+  const admin = await org.addPerson('Admin', { role: 'admin' });
+  for (const [employeeNumber, displayName] of [
+    'José García',
+    'Jose Garcia',
+    'Ana Ruiz',
+  ].entries())
+    await admin.post('/admin/accounts', {
+      displayName,
+      employeeNumber: `00${employeeNumber}`,
+    });
+  const { items } = await admin.get('/people');
+  expect(
+    items.flatMap(({ employeeNumber }) => employeeNumber ?? []).sort(),
+  ).toEqual(['000', '001']);
+});

@@ -27,14 +27,15 @@ type Props = {
   onChange: (holder: Holder, name?: string) => void;
 };
 
-/** Names, with the address where two of these people share one. */
+/** Names, with the address or number where two of these people share one. */
 function useLabels(people: Person[]): (person: Person) => string {
   const names = people.map(({ displayName }) => foldText(displayName));
   const shared = names.find((name, place) => names.indexOf(name) !== place);
   const { data } = useFindColleaguesQuery(shared ?? '', { skip: !shared });
   return ({ id, displayName }) => {
-    const email = data?.items.find((found) => found.id === id)?.email;
-    return email ? `${displayName} · ${email}` : displayName;
+    const namesake = data?.items.find((found) => found.id === id);
+    const detail = namesake?.email ?? namesake?.employeeNumber;
+    return detail ? `${displayName} · ${detail}` : displayName;
   };
 }
 
