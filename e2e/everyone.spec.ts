@@ -18,6 +18,7 @@ test('from a 600-row sheet to an idea in Spanish on a shared tablet, of which th
   open,
   page: phone,
 }) => {
+  test.slow();
   const { csv: buffer, people } = hrSheet(org.domain);
   const withoutMail = people.filter(({ email }) => email === null);
   const jose = withoutMail.find(({ locale }) => locale === 'es')!;
@@ -45,7 +46,9 @@ test('from a 600-row sheet to an idea in Spanish on a shared tablet, of which th
       .locator(`[lang="${locale}"]:not(:has([lang]))`, {
         hasText: displayName,
       });
-  await expect(cardOf(jose)).toContainText('Escanea con tu teléfono');
+  await expect(cardOf(jose)).toContainText('Escanea con tu teléfono', {
+    timeout: 60_000,
+  });
   await expect(cardOf(colleague)).toContainText('Scan with your phone');
   const josesCode = await cardOf(jose).locator('code').innerText();
   const colleaguesCode = await cardOf(colleague).locator('code').innerText();

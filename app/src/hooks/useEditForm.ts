@@ -52,6 +52,8 @@ export function useEditForm<
 }: Options<Fields, Typed>): EditForm<Fields, Typed> {
   const edit = useEdit(options);
   const seen = useRef(stored);
+  // A try without a reply may have been stored, so going back to the earlier value is a change too.
+  const tried = useRef(new Set<keyof Fields>());
   const { control, handleSubmit, getValues, reset } = useForm<
     Typed,
     unknown,
@@ -65,10 +67,9 @@ export function useEditForm<
     const [before, after] = [toTyped(seen.current), toTyped(stored)];
     const typed = { ...getValues() };
     for (const name of fieldNames<Record<keyof Fields, unknown>>(after)) {
-      const isTouched = [before, after].every(
-        (values) => !isSameValue(values[name], typed[name]),
-      );
-      if (isTouched) continue;
+      const isTouched =
+        tried.current.has(name) || !isSameValue(before[name], typed[name]);
+      if (isTouched && !isSameValue(after[name], typed[name])) continue;
       typed[name] = after[name];
       seen.current = { ...seen.current, [name]: stored[name] };
     }
@@ -82,7 +83,11 @@ export function useEditForm<
 
   const [submit, request] = useSubmit(async (edited: Fields) => {
     const sent = { ...getValues() };
+    for (const name of fieldNames(edited))
+      if (!isSameValue(edited[name], seen.current[name]))
+        tried.current.add(name);
     seen.current = await edit.save(seen.current, edited);
+    tried.current.clear();
     const typed = toTyped(seen.current);
     // What was typed during the request stays.
     for (const name of fieldNames(edited)) {

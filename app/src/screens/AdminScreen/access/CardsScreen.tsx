@@ -1,16 +1,13 @@
 import type { SignInCard } from '@frontline/core';
-import { lazy, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetCardHoldersQuery } from '../../../api/access';
 import { useGetTeamSummariesQuery } from '../../../api/people';
 import { LoadingOrError } from '../../../components/LoadingOrError';
 import { SelectField } from '../../../components/SelectField';
 import type { AdminScreenProps } from '../../../constants/routes';
+import type * as QrScreens from '../../qrScreens';
 import { ChooseHolders } from './ChooseHolders';
-
-const PrintCards = lazy(async () => ({
-  default: (await import('../../qrScreens')).PrintCards,
-}));
 
 export function CardsScreen({
   route,
@@ -25,11 +22,12 @@ export function CardsScreen({
     { skip: !userId && !teamId, refetchOnMountOrArgChange: true },
   );
   const [cards, setCards] = useState<SignInCard[]>();
+  const [qrScreens, setQrScreens] = useState<typeof QrScreens>();
   if (!teams.data) return <LoadingOrError query={teams} />;
 
-  if (cards)
+  if (cards && qrScreens)
     return (
-      <PrintCards
+      <qrScreens.PrintCards
         cards={cards}
         teamName={teams.data.find(({ id }) => id === teamId)?.name}
         onDone={() => (userId ? navigation.goBack() : setCards(undefined))}
@@ -41,6 +39,7 @@ export function CardsScreen({
       key={teamId ?? userId}
       holders={holders.currentData}
       isOnePerson={userId !== undefined}
+      loadPrinting={async () => setQrScreens(await import('../../qrScreens'))}
       onMade={setCards}
     >
       {teamId && (

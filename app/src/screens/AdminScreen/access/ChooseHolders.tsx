@@ -25,6 +25,8 @@ type Props = {
   holders: CardHolders;
   /** The screen was opened for one person, who is chosen whatever they have. */
   isOnePerson: boolean;
+  /** Comes first, since cards that have been made cannot be fetched again. */
+  loadPrinting: () => Promise<void>;
   onMade: (cards: SignInCard[]) => void;
   children: ReactNode;
 };
@@ -36,6 +38,7 @@ const hasAccess = ({ hasSignedIn, cardExpiresAt }: CardHolder) =>
 export function ChooseHolders({
   holders: { items, others },
   isOnePerson,
+  loadPrinting,
   onMade,
   children,
 }: Props): ReactElement {
@@ -50,6 +53,7 @@ export function ChooseHolders({
   const replaced = chosen.filter(hasAccess).length;
 
   async function make() {
+    await loadPrinting();
     const userIds = chosen.map(({ userId }) => userId);
     // After a lost reply these people have cards that nobody saw, and must stay chosen.
     setChoices((before) => ({
