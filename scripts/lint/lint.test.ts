@@ -16,7 +16,7 @@ test.each([
   [`${FEATURES}/cycle/a.ts`, `import '../idea/queries.ts';`, []],
   [`${FEATURES}/media/video/a.ts`, `import '../files.ts';`, []],
   [`${FEATURES}/idea/a.ts`, `import '../cycle/drafts.ts';`, ['upwards']],
-  [`${FEATURES}/tasks/a.ts`, `export * from '../media/a.ts';`, ['upwards']],
+  [`${FEATURES}/tasks/a.ts`, `export * from '../comments/a.ts';`, ['upwards']],
   [`${FEATURES}/idea/a.ts`, `void import('../../app.ts');`, ['upwards']],
   [`${FEATURES}/unheardOf/a.ts`, ``, ['unlisted']],
   [
