@@ -26,7 +26,10 @@ function isShown(node) {
       parent.test === node || /[=<>]|in/.test(parent.operator ?? '');
     return !isOnlyTested && isShown(parent);
   }
-  if (type === 'JSXAttribute') return SHOWN_NAME.test(parent.name.name);
+  if (type === 'JSXAttribute')
+    return SHOWN_NAME.test(
+      /** @type {Record<string, any>} */ (parent).name.name,
+    );
   if (SHOWS_ITS_ARGUMENT.test(calleeOf(parent)))
     return parent.arguments[0] === node;
   return type === 'JSXElement' || type === 'JSXFragment';

@@ -55,6 +55,9 @@ export function optionalTextSchema(
 const EMAIL =
   /^[\w'&+\u00C0-\u024F-]+(\.[\w'&+\u00C0-\u024F-]+)*@([a-z\d\u00DF-\u024F][a-z\d\u00DF-\u024F-]*\.)+[a-z][a-z\d-]+$/;
 
+// Node, browsers and phones all have it, though it is no part of the language.
+declare const URL: new (address: string) => { hostname: string };
+
 /** `bäckerei.test` as mail servers spell it. A phone's URL cannot convert it, and leaves that to the server. */
 export function asciiDomain(domain: string): string {
   if (/^[\w.-]*$/.test(domain) || !/^[\p{L}\p{M}\d.-]+\.[a-z]+$/u.test(domain))

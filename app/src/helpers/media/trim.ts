@@ -23,10 +23,15 @@ export function moveEnd(
   duration: number,
 ): Trim {
   if (which === 'start') {
-    const start = clamp(Math.round(seconds), 0, Math.floor(duration) - SHORTEST);
+    const start = clamp(
+      Math.round(seconds),
+      0,
+      Math.floor(duration) - SHORTEST,
+    );
     const latest = Math.min(duration, start + LONGEST);
     // A start past the end begins a new part, of the full length.
-    const end = trim.end < start + SHORTEST ? latest : Math.min(trim.end, latest);
+    const end =
+      trim.end < start + SHORTEST ? latest : Math.min(trim.end, latest);
     return { start, end };
   }
   const end = clamp(Math.round(seconds), SHORTEST, duration);

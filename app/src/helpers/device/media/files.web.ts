@@ -13,11 +13,19 @@ export function sizeOf(uri: string): number {
   return blobAt(uri).size;
 }
 
-export async function sliceOf(uri: string, start: number, end: number): Promise<Blob> {
+export async function sliceOf(
+  uri: string,
+  start: number,
+  end: number,
+): Promise<Blob> {
   return blobAt(uri).slice(start, end);
 }
 
-export async function readBytes(uri: string, start: number, end: number): Promise<Uint8Array> {
+export async function readBytes(
+  uri: string,
+  start: number,
+  end: number,
+): Promise<Uint8Array> {
   return new Uint8Array(await blobAt(uri).slice(start, end).arrayBuffer());
 }
 

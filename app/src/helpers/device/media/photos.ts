@@ -4,11 +4,7 @@ import {
   type ImageManipulatorContext,
   type ImageRef,
 } from 'expo-image-manipulator';
-import {
-  sizeToSend,
-  type OpenPhoto,
-  type Size,
-} from '../../media/localMedia';
+import { sizeToSend, type OpenPhoto, type Size } from '../../media/localMedia';
 import { BLUR_SIDES } from '../../media/marks';
 import { releaseFile } from './files';
 

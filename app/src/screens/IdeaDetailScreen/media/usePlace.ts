@@ -59,7 +59,8 @@ export function usePlaces(
       count,
       adding: {
         room: MEDIA_LIMITS.perStep - count,
-        onUse: (file) => dispatch(queueUpload(target, file, attached.at(-1)?.position)),
+        onUse: (file) =>
+          dispatch(queueUpload(target, file, attached.at(-1)?.position)),
         onPicking: (isPicking) =>
           dispatch(pickingFor(isPicking ? target : null)),
       },

@@ -17,7 +17,7 @@ const LIGHT_PIXELS = 4_000_000;
 
 const MB = 2 ** 20;
 /** What a decoder may hold of one photo. */
-const MAX_DECODED_MEGABYTES = 220;
+const MAX_DECODED_MEGABYTES = 200;
 /** For a worker, the photo as it is served, and what is made of that. */
 const DRAWING_MEGABYTES = 190;
 /** Pixels times frames: a quarter of a minute of a 720p screen at 30 frames a second. */

@@ -56,7 +56,9 @@ function nitsOfHlg(signal: number): number {
 }
 
 function srgbOf(light: number): number {
-  return light <= 0.0031308 ? 12.92 * light : 1.055 * light ** (1 / 2.4) - 0.055;
+  return light <= 0.0031308
+    ? 12.92 * light
+    : 1.055 * light ** (1 / 2.4) - 0.055;
 }
 
 function table(valueAt: (share: number) => number): Float32Array {

@@ -40,7 +40,10 @@ function asWebRequest(request: FastifyRequest, id = ''): Request {
   );
   return new Request(`http://localhost/uploads/${id}`, {
     method,
-    headers: ofProtocol.map(([name, value]) => [name, String(value)]),
+    headers: ofProtocol.map(([name, value]): [string, string] => [
+      name,
+      String(value),
+    ]),
     ...(headers['content-type'] === CHUNK_TYPE &&
       method !== 'HEAD' && { body: bodyAsFarAsItCame(raw), duplex: 'half' }),
   });
