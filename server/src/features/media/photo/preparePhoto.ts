@@ -48,10 +48,12 @@ function decodedBytes(facts: Metadata): number {
     case 'png':
       return isProgressive ? whole + rows : rows;
     case 'heif':
-      // About what each decoder adds to the cost of drawing.
+      // About what each decoder adds to the cost of drawing. A 24 MP HEIC fits at any depth.
       return (
         pixels *
-        (facts.compression === 'hevc' ? 7 + sampleBytes : 10 + 4 * sampleBytes)
+        (facts.compression === 'hevc'
+          ? 7.5 + sampleBytes / 2
+          : 10 + 4 * sampleBytes)
       );
     default:
       return 2 * whole;
