@@ -5,7 +5,6 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useCheckDeviceMutation } from '../../api/access';
 import { Banner } from '../../components/Banner';
 import { FormScroll } from '../../components/keyboard';
-import { Mark } from '../../components/Mark';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Text } from '../../components/Text';
 import { onActivity } from '../../helpers/activity';
@@ -17,9 +16,9 @@ import { useSession } from '../../hooks/useSession';
 import { useAppDispatch } from '../../hooks/useStore';
 import { cardScanned, deviceRevoked } from '../../reducers/session.reducer';
 import { colors, sizes } from '../../theme';
-import { WelcomeLanguage } from '../language/WelcomeLanguage';
 import { CardSignIn } from './CardSignIn';
 import { PinForm } from './PinForm';
+import { SignInHeading } from './SignInHeading';
 import { styles } from './styles';
 
 const ABANDONED_MS = 60_000;
@@ -79,19 +78,10 @@ export function LockScreen({ deviceToken }: Props): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <WelcomeLanguage />
-        <View style={styles.brand}>
-          <Mark size={48} />
-          <Text variant="title" color={colors.onDark}>
-            {t('common.appName')}
-          </Text>
-        </View>
-        <View style={styles.pitch}>
-          <Text variant="welcome">{t('shared.title')}</Text>
-          <Text color={colors.onDarkMuted}>
-            {device ? t('shared.named', device) : t('shared.unnamed')}
-          </Text>
-        </View>
+        <SignInHeading
+          title={t('shared.title')}
+          lead={device ? t('shared.named', device) : t('shared.unnamed')}
+        />
         {notice && abandonments === 0 ? (
           <Banner tone="warning" message={notice} />
         ) : null}

@@ -5,7 +5,6 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormScroll } from '../../components/keyboard';
-import { Mark } from '../../components/Mark';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -13,12 +12,12 @@ import { canChooseServer } from '../../helpers/device/links';
 import { useOnline } from '../../hooks/useOnline';
 import { useSession } from '../../hooks/useSession';
 import { colors, sizes } from '../../theme';
-import { WelcomeLanguage } from '../language/WelcomeLanguage';
 import { CardSignIn } from './CardSignIn';
 import { DemoSignIn } from './DemoSignIn';
 import { PasskeySignIn } from './PasskeySignIn';
 import { ServerSheet } from './ServerSheet';
 import { SignInForm } from './SignInForm';
+import { SignInHeading } from './SignInHeading';
 import { styles } from './styles';
 
 export function WelcomeScreen(): ReactElement {
@@ -35,17 +34,7 @@ export function WelcomeScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <WelcomeLanguage />
-        <View style={styles.brand}>
-          <Mark size={48} />
-          <Text variant="title" color={colors.onDark}>
-            {t('common.appName')}
-          </Text>
-        </View>
-        <View style={styles.pitch}>
-          <Text variant="welcome">{t('welcome.title')}</Text>
-          <Text color={colors.onDarkMuted}>{t('welcome.lead')}</Text>
-        </View>
+        <SignInHeading title={t('welcome.title')} lead={t('welcome.lead')} />
         {notice ? <Banner tone="warning" message={notice} /> : null}
         {server ? (
           <View key={server} style={styles.ways}>
